@@ -1,0 +1,82 @@
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.tokens import ClaimedSessionId
+from convoca.core.database import DatabaseSession
+from convoca.core.errors import ErrorCode, UnauthenticatedError
+from convoca.models.auth import UserSession
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.users import User
+
+SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
+SESSION_MEMBERSHIPS = (
+    select(
+        UserSession.user_id, Membership.role, Community.id, Community.parent_id, Community.root_id
+    )
+    .outerjoin(
+        Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
+    )
+    .outerjoin(Community, Community.id == Membership.community_id)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def get_highest_role(roles: Iterable[Role | None]) -> Role | None:
+    return max(filter(None, roles), key=lambda role: role.rank, default=None)
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The signed-in user, loaded once per request so that authorization needs no further query."""
+
+    id: UUID
+    # One entry per current membership. The role includes roles inherited from ancestors.
+    roles: Mapping[UUID, Role]
+
+    @property
+    def community_ids(self) -> list[UUID]:
+        return list(self.roles)
+
+    def is_member(self, community_id: UUID) -> bool:
+        return community_id in self.roles
+
+    def has_role(self, community_id: UUID, role: Role) -> bool:
+        return self.is_member(community_id) and self.roles[community_id].includes(role)
+
+    def has_inherited_role(self, community: Community, role: Role) -> bool:
+        """Whether the actor has `role` in `community` or an ancestor, as a member or not."""
+        return any(self.has_role(community_id, role) for community_id in community.lineage_ids)
+
+
+async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
+    rows = (await session.execute(SESSION_MEMBERSHIPS, {"session_id": session_id})).all()
+    if not rows:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
+
+    assigned_roles = {row.id: row.role for row in rows}
+    roles = {}
+    for _, _, community_id, parent_id, root_id in rows:
+        if role := get_highest_role(map(assigned_roles.get, (community_id, parent_id, root_id))):
+            roles[community_id] = role
+    return Actor(id=rows[0].user_id, roles=roles)
+
+
+async def get_current_actor(session_id: ClaimedSessionId, session: DatabaseSession) -> Actor:
+    return await load_actor(session, session_id)
+
+
+async def get_current_user(session_id: ClaimedSessionId, session: DatabaseSession) -> User:
+    user = await session.scalar(SESSION_USER, {"session_id": session_id})
+    if user is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
+    return user
+
+
+CurrentActor = Annotated[Actor, Depends(get_current_actor)]
+CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,0 +1,60 @@
+"""SQL fragments that restrict a query to members, roles or a community subtree."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select, true
+
+from convoca.core.text import normalize_search_text
+from convoca.models.communities import Community, Membership, Role
+
+IdExpression = UUID | SQLColumnExpression[UUID]
+
+
+def match_membership(user_id: IdExpression, community_id: IdExpression) -> ColumnElement[bool]:
+    """Match the current membership row of `user_id` in `community_id`."""
+    return and_(
+        Membership.user_id == user_id,
+        Membership.community_id == community_id,
+        Membership.ended_at.is_(None),
+    )
+
+
+def match_search_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Match rows whose normalized `search_text` contains every word of `query`."""
+    words = normalize_search_text(query).split()
+    return and_(true(), *(search_text.contains(word, autoescape=True) for word in words))
+
+
+def select_member_ids(community_id: UUID) -> Select[UUID]:
+    return select(Membership.user_id).where(
+        Membership.community_id == community_id, Membership.ended_at.is_(None)
+    )
+
+
+def select_role_holder_ids(community: Community, role: Role) -> Select[UUID]:
+    """Select the users who have at least `role` in `community` or an ancestor."""
+    return (
+        select(Membership.user_id)
+        .where(
+            Membership.community_id.in_(community.lineage_ids),
+            Membership.role.in_([candidate for candidate in Role if candidate.includes(role)]),
+            Membership.ended_at.is_(None),
+        )
+        .distinct()
+        .correlate(None)
+    )
+
+
+def select_subtree_ids(community_id: UUID) -> Select[UUID]:
+    """Select `community_id` and the ids of all communities below it."""
+    return (
+        select(Community.id)
+        .where(
+            or_(
+                Community.id == community_id,
+                Community.parent_id == community_id,
+                Community.root_id == community_id,
+            )
+        )
+        .correlate(None)
+    )

@@ -1,0 +1,71 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from hashlib import sha256
+from uuid import UUID
+
+from sqlalchemy import case, delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ErrorCode, RateLimitedError
+from convoca.models.auth import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_attempts: int
+    window: timedelta
+
+    def hash_key(self, subject: str | UUID) -> str:
+        return sha256(f"{self.name}:{subject}".encode()).hexdigest()
+
+
+CODES_PER_EMAIL = RateLimit("codes_per_email", 5, timedelta(minutes=15))
+# Allows 500 people behind one router to request 5 codes each.
+CODES_PER_IP_ADDRESS = RateLimit("codes_per_ip_address", 2500, timedelta(minutes=15))
+WRONG_INVITE_CODES_PER_USER = RateLimit("wrong_invite_codes_per_user", 20, timedelta(hours=1))
+JOINS_PER_USER = RateLimit("joins_per_user", 30, timedelta(hours=1))
+POSTS_PER_USER = RateLimit("posts_per_user", 120, timedelta(minutes=1))
+REPORTS_PER_USER = RateLimit("reports_per_user", 60, timedelta(hours=1))
+# Communities, announcements, polls, threads, events, directories and uploads together.
+CREATIONS_PER_USER = RateLimit("creations_per_user", 600, timedelta(hours=1))
+
+
+async def consume_attempt(session: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:
+    """Count one attempt. The counter row stays locked until the transaction ends."""
+    now = get_current_time()
+    has_expired = RateLimitCounter.expires_at <= now
+    result = await session.execute(
+        insert(RateLimitCounter)
+        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=now + limit.window)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "attempt_count": case((has_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "expires_at": case(
+                    (has_expired, now + limit.window), else_=RateLimitCounter.expires_at
+                ),
+            },
+        )
+        .returning(RateLimitCounter.attempt_count)
+    )
+    if result.scalar_one() > limit.max_attempts:
+        raise RateLimitedError(
+            ErrorCode.RATE_LIMITED, f"{limit.name} allows {limit.max_attempts} in {limit.window}"
+        )
+
+
+async def refund_attempt(session: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key_hash == limit.hash_key(subject))
+        .values(attempt_count=RateLimitCounter.attempt_count - 1)
+    )
+
+
+async def delete_expired_counters(session: AsyncSession) -> None:
+    await session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.expires_at <= get_current_time())
+    )

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.models.communities import Community, Membership, Role
+
+STAFF_MEMBERSHIPS = (
+    select(Membership.user_id, Membership.role)
+    .join(
+        Community,
+        Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
+    )
+    .where(
+        Community.id == bindparam("community_id"),
+        Membership.role.in_([Role.MODERATOR, Role.ORGANIZER]),
+        Membership.ended_at.is_(None),
+    )
+)
+
+
+async def get_staff_roles(session: AsyncSession, community_id: UUID) -> dict[UUID, Role]:
+    """Map each moderator and organizer of a community or its ancestors to their highest role."""
+    rows = await session.execute(STAFF_MEMBERSHIPS, {"community_id": community_id})
+    return {row.user_id: row.role for row in sorted(rows, key=lambda row: row.role.rank)}
+
+
+def get_role(staff_roles: dict[UUID, Role], user_id: UUID | None) -> Role:
+    return staff_roles.get(user_id, Role.MEMBER) if user_id else Role.MEMBER

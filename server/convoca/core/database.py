@@ -1,0 +1,48 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from convoca.core.settings import DatabaseSettings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    # asyncpg parses the URL itself, so libpq parameters such as sslmode work unchanged.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": settings.database_url},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
+AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def begin_transaction(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
+    async with session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# scope="function" commits before the response is sent, so a failed commit cannot return 200.
+DatabaseSession = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]

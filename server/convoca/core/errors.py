@@ -1,0 +1,106 @@
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+
+class ErrorCode(StrEnum):
+    """Machine-readable cause of a refusal. The app translates each value."""
+
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+    UNAUTHENTICATED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    INVALID_INPUT = auto()
+    REQUEST_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    ID_CONFLICT = auto()
+    INVALID_CODE = auto()
+
+    LAST_ORGANIZER = auto()
+    ROLE_INHERITED = auto()
+    NESTING_TOO_DEEP = auto()
+    NOT_PARENT_MEMBER = auto()
+    APPROVAL_REQUIRED = auto()
+    ALREADY_HANDLED = auto()
+
+    ACKNOWLEDGEMENT_NOT_REQUIRED = auto()
+    REMINDER_TOO_SOON = auto()
+
+    POLL_NOT_OPEN = auto()
+    POLL_CLOSED = auto()
+    POLL_CANCELLED = auto()
+    POLL_NOT_CLOSED = auto()
+    POLL_LOCKED = auto()
+    POLL_CHANGED = auto()
+    NOT_ELIGIBLE = auto()
+    INVALID_ANSWER = auto()
+    INVALID_SCHEDULE = auto()
+    RESULTS_HIDDEN = auto()
+
+    MUTED = auto()
+    CONTENT_UNAVAILABLE = auto()
+    OWN_CONTENT = auto()
+    ALREADY_REPORTED = auto()
+    OWN_CASE = auto()
+    CANNOT_MUTE_ORGANIZER = auto()
+    ALREADY_APPEALED = auto()
+
+    EVENT_FULL = auto()
+    EVENT_CANCELLED = auto()
+    EVENT_ENDED = auto()
+    CALENDAR_FEED_DISABLED = auto()
+
+    FILE_TOO_LARGE = auto()
+    EXECUTABLE_FILE = auto()
+    QUOTA_EXCEEDED = auto()
+    STORAGE_UNAVAILABLE = auto()
+    ATTACHMENT_UNAVAILABLE = auto()
+    NAME_TAKEN = auto()
+    DIRECTORY_NOT_EMPTY = auto()
+
+
+class ApiError(Exception):
+    """A refusal that becomes an HTTP response with the body `{code, detail}`."""
+
+    status_code: HTTPStatus
+
+    def __init__(self, code: ErrorCode, detail: str) -> None:
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+
+
+class UnauthenticatedError(ApiError):
+    status_code = HTTPStatus.UNAUTHORIZED
+
+
+class ForbiddenError(ApiError):
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(ApiError):
+    status_code = HTTPStatus.NOT_FOUND
+
+    def __init__(self, code: ErrorCode = ErrorCode.NOT_FOUND) -> None:
+        # One detail for every 404, so that a response does not reveal whether an id exists.
+        super().__init__(code, "the resource does not exist or is not visible to this user")
+
+
+class ConflictError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+
+
+class PayloadTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InvalidInputError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class RateLimitedError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class InsufficientStorageError(ApiError):
+    status_code = HTTPStatus.INSUFFICIENT_STORAGE

@@ -1,0 +1,66 @@
+import re
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+SUPPORTED_YEARS = range(2000, 2200)
+
+
+class RequestModel(BaseModel):
+    """Base of request bodies and query parameters: camelCase, trimmed, storable strings."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        str_strip_whitespace=True,
+        allow_inf_nan=False,
+    )
+
+    @field_validator("*")
+    @classmethod
+    def reject_unstorable_characters(cls, value: object) -> object:
+        if isinstance(value, str) and UNSTORABLE_CHARACTER.search(value):
+            raise ValueError("must not contain NUL or an unpaired surrogate")
+        return value
+
+
+class ResponseModel(BaseModel):
+    """Base of response bodies: camelCase, built from keyword arguments or ORM attributes."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+    )
+
+
+def collapse_whitespace(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+def require_supported_year(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year must be between {SUPPORTED_YEARS[0]} and {SUPPORTED_YEARS[-1]}")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+SingleLine = Annotated[str, BeforeValidator(collapse_whitespace)]
+CalendarDate = Annotated[date, AfterValidator(require_supported_year)]
+Instant = Annotated[
+    AwareDatetime, AfterValidator(require_supported_year), AfterValidator(convert_to_utc)
+]

@@ -1,0 +1,33 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from convoca.models.base import Base, CreationTime, PrimaryKey, UserId
+from convoca.models.users import Language
+
+
+class SignInCode(Base):
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    locale: Mapped[Language]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class UserSession(Base):
+    __tablename__ = "user_sessions"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,110 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
+
+from convoca.models.base import (
+    AttributedUserId,
+    Base,
+    CommunityId,
+    CreationTime,
+    PrimaryKey,
+    UserId,
+)
+from convoca.models.users import User
+
+
+class SubjectType(StrEnum):
+    GENERAL = auto()
+    POLL = auto()
+    EVENT = auto()
+    ANNOUNCEMENT = auto()
+
+
+class PostStatus(StrEnum):
+    VISIBLE = auto()
+    HIDDEN = auto()
+    DELETED = auto()
+
+
+class Thread(Base):
+    __tablename__ = "threads"
+    __table_args__ = (Index(None, "community_id", "last_activity_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId]
+    # Empty after the root post has been deleted.
+    title: Mapped[str]
+    search_text: Mapped[str] = mapped_column(deferred=True)
+    subject_type: Mapped[SubjectType]
+    subject_id: Mapped[UUID | None]
+    # True while the subject, or the root post of a general thread, is hidden by moderation.
+    is_title_hidden: Mapped[bool] = mapped_column(default=False)
+    reply_count: Mapped[int] = mapped_column(default=0)
+    last_post_number: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreationTime]
+    last_activity_at: Mapped[CreationTime]
+
+    @property
+    def visible_title(self) -> str:
+        return "" if self.is_title_hidden else self.title
+
+
+class ThreadSubject:
+    """Columns that announcements, polls and events share."""
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId]
+    author_id: Mapped[AttributedUserId]
+    thread_id: Mapped[UUID] = mapped_column(
+        ForeignKey("threads.id", ondelete="CASCADE"), unique=True
+    )
+    search_text: Mapped[str] = mapped_column(deferred=True)
+
+    @declared_attr
+    @classmethod
+    def reply_count(cls) -> Mapped[int]:
+        reply_count = select(Thread.reply_count).where(Thread.id == cls.thread_id)
+        return column_property(
+            reply_count.correlate_except(Thread).scalar_subquery(), expire_on_flush=False
+        )
+
+
+class Post(Base):
+    __tablename__ = "posts"
+    __table_args__ = (
+        UniqueConstraint("thread_id", "number"),
+        Index(None, "thread_id", "sort_path"),
+    )
+
+    id: Mapped[PrimaryKey]
+    thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
+    parent_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("posts.id", ondelete="CASCADE"), index=True
+    )
+    author_id: Mapped[AttributedUserId] = mapped_column(index=True)
+    body: Mapped[str]
+    search_text: Mapped[str] = mapped_column(deferred=True)
+    is_root: Mapped[bool] = mapped_column(default=False)
+    depth: Mapped[int]
+    # Position in the thread in order of arrival, starting at 1.
+    number: Mapped[int]
+    # The zero-padded numbers of the ancestors and of this post. Sorting gives depth-first order.
+    sort_path: Mapped[str] = mapped_column(Text(collation="C"))
+    status: Mapped[PostStatus] = mapped_column(default=PostStatus.VISIBLE)
+    created_at: Mapped[CreationTime]
+    edited_at: Mapped[datetime | None]
+
+    author: Mapped[User | None] = relationship(lazy="joined")
+
+
+class ThreadReadMarker(Base):
+    __tablename__ = "thread_read_markers"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    thread_id: Mapped[UUID] = mapped_column(
+        ForeignKey("threads.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    last_post_number: Mapped[int]

@@ -1,0 +1,82 @@
+from datetime import date, datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from convoca.models.base import (
+    Base,
+    CommunityId,
+    CreationTime,
+    UserId,
+)
+from convoca.models.discussions import ThreadSubject
+
+
+class EventStatus(StrEnum):
+    SCHEDULED = auto()
+    CANCELLED = auto()
+
+
+class RsvpAnswer(StrEnum):
+    GOING = auto()
+    MAYBE = auto()
+    NO = auto()
+
+
+class Event(ThreadSubject, Base):
+    __tablename__ = "events"
+    __table_args__ = (
+        Index(None, "community_id", "starts_at", "id"),
+        Index(None, "community_id", "ends_at"),
+        CheckConstraint("ends_at > starts_at", name="ends_after_start"),
+    )
+
+    title: Mapped[str]
+    location: Mapped[str] = mapped_column(default="")
+    description: Mapped[str] = mapped_column(default="")
+    # An all-day event stores calendar dates as midnight UTC; ends_at is the day after its last.
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    all_day: Mapped[bool] = mapped_column(default=False)
+    capacity: Mapped[int | None]
+    status: Mapped[EventStatus] = mapped_column(default=EventStatus.SCHEDULED)
+    going_count: Mapped[int] = mapped_column(default=0)
+    maybe_count: Mapped[int] = mapped_column(default=0)
+    no_count: Mapped[int] = mapped_column(default=0)
+    # The iCalendar SEQUENCE.
+    sequence: Mapped[int] = mapped_column(default=0)
+    # NULL when no reminder is pending.
+    remind_at: Mapped[datetime | None] = mapped_column(index=True)
+    created_at: Mapped[CreationTime]
+    updated_at: Mapped[CreationTime]
+
+    @property
+    def start_date(self) -> date | None:
+        return self.starts_at.date() if self.all_day else None
+
+    @property
+    def end_date(self) -> date | None:
+        """The last day of an all-day event."""
+        return self.ends_at.date() - timedelta(days=1) if self.all_day else None
+
+
+class Rsvp(Base):
+    __tablename__ = "rsvps"
+    __table_args__ = (Index(None, "event_id", "answer", "answered_at", "user_id"),)
+
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    answer: Mapped[RsvpAnswer]
+    answered_at: Mapped[CreationTime]
+
+
+class CalendarFeed(Base):
+    __tablename__ = "calendar_feeds"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    community_id: Mapped[CommunityId] = mapped_column(primary_key=True)
+    token: Mapped[str] = mapped_column(unique=True)

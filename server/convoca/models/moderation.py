@@ -1,0 +1,120 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from convoca.models.base import (
+    AttributedUserId,
+    Base,
+    CommunityId,
+    CreationTime,
+    PrimaryKey,
+    UserId,
+)
+from convoca.models.users import User
+
+
+class TargetType(StrEnum):
+    POST = auto()
+    ANNOUNCEMENT = auto()
+    FILE = auto()
+    USER = auto()
+
+
+class ActionType(StrEnum):
+    HIDE = auto()
+    MUTE = auto()
+    RESTORE = auto()
+    UNMUTE = auto()
+    DISMISS = auto()
+
+
+class ReportReason(StrEnum):
+    SPAM = auto()
+    ABUSE = auto()
+    OFF_TOPIC = auto()
+    PRIVATE_INFO = auto()
+    OTHER = auto()
+
+
+class ReportStatus(StrEnum):
+    OPEN = auto()
+    DISMISSED = auto()
+    ACTIONED = auto()
+
+
+class AppealStatus(StrEnum):
+    PENDING = auto()
+    UPHELD = auto()
+    REVERSED = auto()
+
+
+class Report(Base):
+    __tablename__ = "reports"
+    __table_args__ = (
+        UniqueConstraint("target_id", "community_id", "reporter_id"),
+        Index(None, "community_id", "status"),
+    )
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId]
+    target_type: Mapped[TargetType]
+    target_id: Mapped[UUID]
+    # The author of the target, or the reported user.
+    affected_user_id: Mapped[AttributedUserId]
+    reporter_id: Mapped[AttributedUserId]
+    reason: Mapped[ReportReason]
+    note: Mapped[str] = mapped_column(default="")
+    status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
+    created_at: Mapped[CreationTime]
+
+
+class Appeal(Base):
+    __tablename__ = "appeals"
+
+    id: Mapped[PrimaryKey]
+    action_id: Mapped[UUID] = mapped_column(
+        ForeignKey("moderation_actions.id", ondelete="CASCADE"), unique=True
+    )
+    user_id: Mapped[UserId]
+    text: Mapped[str]
+    status: Mapped[AppealStatus] = mapped_column(default=AppealStatus.PENDING)
+    created_at: Mapped[CreationTime]
+    decided_by: Mapped[AttributedUserId]
+    decided_at: Mapped[datetime | None]
+
+
+class ModerationAction(Base):
+    __tablename__ = "moderation_actions"
+    __table_args__ = (Index(None, "community_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId]
+    moderator_id: Mapped[AttributedUserId]
+    action: Mapped[ActionType]
+    target_type: Mapped[TargetType]
+    target_id: Mapped[UUID]
+    affected_user_id: Mapped[AttributedUserId] = mapped_column(index=True)
+    is_automatic: Mapped[bool] = mapped_column(default=False)
+    is_own_case: Mapped[bool] = mapped_column(default=False)
+    until: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+    reversed_at: Mapped[datetime | None]
+
+    moderator: Mapped[User | None] = relationship(
+        foreign_keys="ModerationAction.moderator_id", lazy="joined"
+    )
+    affected_user: Mapped[User | None] = relationship(
+        foreign_keys="ModerationAction.affected_user_id", lazy="joined"
+    )
+    appeal: Mapped[Appeal | None] = relationship(lazy="joined")
+
+    @property
+    def is_reversible(self) -> bool:
+        return self.action in (ActionType.HIDE, ActionType.MUTE) and self.reversed_at is None
+
+    @property
+    def pending_appeal(self) -> Appeal | None:
+        return self.appeal if self.appeal and self.appeal.status is AppealStatus.PENDING else None

@@ -1,0 +1,107 @@
+from datetime import datetime, time
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from convoca.models.base import Base, CommunityId, CreationTime, UserId
+
+
+class NotificationCategory(StrEnum):
+    ANNOUNCEMENTS = auto()
+    POLLS = auto()
+    EVENTS = auto()
+    DISCUSSIONS = auto()
+    FILES = auto()
+    MODERATION = auto()
+
+
+class NotificationChannel(StrEnum):
+    PUSH = auto()
+    INAPP = auto()
+    OFF = auto()
+
+
+class DevicePlatform(StrEnum):
+    IOS = auto()
+    ANDROID = auto()
+
+
+class NotificationKind(StrEnum):
+    ANNOUNCEMENT_PUBLISHED = auto()
+    ANNOUNCEMENT_CHANGED = auto()
+    ANNOUNCEMENT_REMINDER = auto()
+    POLL_OPENED = auto()
+    POLL_REMINDER = auto()
+    POLL_CLOSED = auto()
+    POLL_CANCELLED = auto()
+    POLL_OUTCOME_PUBLISHED = auto()
+    EVENT_CREATED = auto()
+    EVENT_CHANGED = auto()
+    EVENT_CANCELLED = auto()
+    EVENT_REMINDER = auto()
+    REPLY_POSTED = auto()
+    FILE_UPLOADED = auto()
+    JOIN_REQUESTED = auto()
+    JOIN_APPROVED = auto()
+    REPORT_FILED = auto()
+    CONTENT_AUTO_HIDDEN = auto()
+    APPEAL_FILED = auto()
+    CONTENT_HIDDEN = auto()
+    CONTENT_RESTORED = auto()
+    MEMBER_MUTED = auto()
+    MEMBER_UNMUTED = auto()
+    APPEAL_UPHELD = auto()
+    APPEAL_REVERSED = auto()
+
+
+class Notification(Base):
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    user_id: Mapped[UserId]
+    community_id: Mapped[CommunityId]
+    kind: Mapped[NotificationKind]
+    ref_id: Mapped[UUID]
+    post_id: Mapped[UUID | None]
+    created_at: Mapped[CreationTime]
+    read_at: Mapped[datetime | None]
+    # NULL when no push is pending.
+    push_due_at: Mapped[datetime | None]
+    push_attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class NotificationPreference(Base):
+    __tablename__ = "notification_preferences"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    # Always a root community.
+    community_id: Mapped[CommunityId] = mapped_column(primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    channel: Mapped[NotificationChannel]
+
+
+class QuietHours(Base):
+    __tablename__ = "quiet_hours"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    quiet_start: Mapped[time]
+    quiet_end: Mapped[time]
+    time_zone: Mapped[str]
+
+
+class DeviceToken(Base):
+    __tablename__ = "device_tokens"
+
+    # Revoking the session deletes its token.
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="CASCADE"), primary_key=True
+    )
+    token: Mapped[str] = mapped_column(index=True)
+    platform: Mapped[DevicePlatform]
+    updated_at: Mapped[CreationTime]

@@ -1,0 +1,122 @@
+import secrets
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from convoca.models.base import (
+    AttributedUserId,
+    Base,
+    CreationTime,
+    PrimaryKey,
+    UserId,
+)
+from convoca.models.discussions import ThreadSubject
+
+
+class PollKind(StrEnum):
+    SINGLE_CHOICE = auto()
+    YES_NO = auto()
+    YES_NO_ABSTAIN = auto()
+    MULTIPLE_CHOICE = auto()
+    APPROVAL = auto()
+    RANKED = auto()
+    SCORING = auto()
+    LIKERT = auto()
+    DATE = auto()
+    BUDGET = auto()
+    FEATURE_FEEDBACK = auto()
+    OPEN_TEXT = auto()
+    NUMERIC_ESTIMATE = auto()
+
+
+class PollStatus(StrEnum):
+    DRAFT = auto()
+    OPEN = auto()
+    CLOSED = auto()
+    CANCELLED = auto()
+
+
+class Poll(ThreadSubject, Base):
+    __tablename__ = "polls"
+    __table_args__ = (
+        Index(None, "community_id", "status", "closes_at", "id"),
+        Index(None, "status", "closes_at"),
+    )
+
+    kind: Mapped[PollKind]
+    question: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    options: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    config: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    quorum_percent: Mapped[int | None]
+    anonymous: Mapped[bool]
+    live_results: Mapped[bool]
+    status: Mapped[PollStatus] = mapped_column(default=PollStatus.DRAFT)
+    opens_at: Mapped[datetime]
+    # An early close or a cancellation sets closes_at to the time of that action.
+    closes_at: Mapped[datetime]
+    ended_early: Mapped[bool] = mapped_column(default=False)
+    ended_by_id: Mapped[AttributedUserId]
+    # NULL after the reminder has been sent.
+    remind_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+
+    # Incremented when an edit changes what voters are asked or promised.
+    revision: Mapped[int] = mapped_column(default=1)
+    lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
+    eligible_count: Mapped[int] = mapped_column(default=0)
+    ballot_count: Mapped[int] = mapped_column(default=0)
+    # Counts first and changed ballots. A snapshot with a lower value is stale.
+    submission_count: Mapped[int] = mapped_column(default=0)
+
+    outcome_text: Mapped[str | None]
+    outcome_author_id: Mapped[AttributedUserId]
+    outcome_published_at: Mapped[datetime | None]
+
+    @property
+    def option_ids(self) -> list[str]:
+        return [option["id"] for option in self.options]
+
+
+class TallySnapshot(Base):
+    """The latest counts of a poll, without names. It never changes after the poll has closed."""
+
+    __tablename__ = "tally_snapshots"
+
+    poll_id: Mapped[UUID] = mapped_column(
+        ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
+    )
+    submission_count: Mapped[int]
+    ballot_count: Mapped[int]
+    tally: Mapped[dict[str, Any]] = mapped_column(JSONB)
+
+
+class EligibleVoter(Base):
+    __tablename__ = "eligible_voters"
+
+    poll_id: Mapped[UUID] = mapped_column(
+        ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    has_voted: Mapped[bool] = mapped_column(default=False)
+
+
+class Ballot(Base):
+    __tablename__ = "ballots"
+    __table_args__ = (
+        UniqueConstraint("poll_id", "voter_id"),
+        Index(None, "poll_id", "cast_at", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id", ondelete="CASCADE"))
+    answer: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # These three columns are NULL after an anonymous poll has ended.
+    voter_id: Mapped[AttributedUserId]
+    cast_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime | None]
