@@ -1,0 +1,53 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter, BackgroundTasks, Request
+from fastapi.responses import RedirectResponse
+
+from convoca.adapters.container import AppAdapters
+from convoca.auth import service
+from convoca.auth.schemas import CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
+from convoca.auth.sign_in_email import build_sign_in_email, send_with_retries
+from convoca.authorization.tokens import ClaimedSessionId, encode_session_token
+from convoca.core.app_links import redirect_to_app
+from convoca.core.database import DatabaseSession
+from convoca.core.settings import AppSettings
+from convoca.users.schemas import Profile
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/request-code")
+async def request_code(
+    session: DatabaseSession,
+    settings: AppSettings,
+    adapters: AppAdapters,
+    background_tasks: BackgroundTasks,
+    http_request: Request,
+    request: CodeRequest,
+) -> CodeRequestResponse:
+    ip_address = http_request.client.host if http_request.client else ""
+    issued_code = await service.issue_code(session, request=request, ip_address=ip_address)
+    email = build_sign_in_email(settings, issued_code)
+    background_tasks.add_task(send_with_retries, adapters.email_sender, email)
+    return CodeRequestResponse(expires_in_seconds=int(service.CODE_LIFETIME.total_seconds()))
+
+
+@router.post("/auth/verify")
+async def verify_code(
+    session: DatabaseSession, settings: AppSettings, request: CodeVerification
+) -> SignInResponse:
+    user = await service.redeem_code(session, email=request.email, code=request.code)
+    user_session = await service.create_user_session(session, user_id=user.id)
+    return SignInResponse(
+        token=encode_session_token(settings, user_session), user=Profile.model_validate(user)
+    )
+
+
+@router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(session: DatabaseSession, session_id: ClaimedSessionId) -> None:
+    await service.revoke_session(session, session_id=session_id)
+
+
+@router.get("/links/sign-in", status_code=HTTPStatus.FOUND, response_class=RedirectResponse)
+async def open_sign_in_link(email: str, code: str) -> RedirectResponse:
+    return redirect_to_app("sign-in", email=email, code=code)

@@ -1,0 +1,85 @@
+"""Writes membership rows and keeps `Community.member_count` equal to their number."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.filters import match_membership, select_subtree_ids
+from convoca.core.clock import get_current_time
+from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.text import normalize_search_text
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.users import User
+from convoca.realtime.publisher import publish_access_change
+
+
+async def lock_memberships(session: AsyncSession, community: Community) -> None:
+    """Serialize membership and role changes in the tree that contains `community`."""
+    await acquire_lock(session, LockScope.MEMBERSHIPS, community.root_id)
+
+
+async def find_membership(
+    session: AsyncSession, community_id: UUID, user_id: UUID
+) -> Membership | None:
+    return await session.scalar(select(Membership).where(match_membership(user_id, community_id)))
+
+
+async def find_latest_membership(
+    session: AsyncSession, community_id: UUID, user_id: UUID
+) -> Membership | None:
+    """Return the current membership, or else the one that ended last."""
+    return await session.scalar(
+        select(Membership)
+        .filter_by(community_id=community_id, user_id=user_id)
+        .order_by(Membership.joined_at.desc())
+        .limit(1)
+    )
+
+
+async def start_membership(
+    session: AsyncSession, community: Community, user_id: UUID, role: Role = Role.MEMBER
+) -> None:
+    """Add the user unless they are a member already. The caller holds `lock_memberships`."""
+    latest = await find_latest_membership(session, community.id, user_id)
+    if latest is not None and latest.ended_at is None:
+        return
+
+    user = await session.get_one(User, user_id)
+    session.add(
+        Membership(
+            community_id=community.id,
+            user_id=user_id,
+            role=role,
+            search_name=normalize_search_text(user.display_name or ""),
+            is_hidden=latest is not None and latest.is_hidden,
+        )
+    )
+    await session.execute(
+        update(Community)
+        .where(Community.id == community.id)
+        .values(member_count=Community.member_count + 1)
+    )
+    await publish_access_change(session, community.id, user_id)
+
+
+async def end_memberships(session: AsyncSession, community: Community, user_id: UUID) -> list[UUID]:
+    """End the user's memberships in `community` and below it. Return those communities' ids."""
+    result = await session.scalars(
+        update(Membership)
+        .where(
+            Membership.user_id == user_id,
+            Membership.community_id.in_(select_subtree_ids(community.id)),
+            Membership.ended_at.is_(None),
+        )
+        .values(ended_at=get_current_time())
+        .returning(Membership.community_id)
+    )
+    community_ids = list(result)
+    await session.execute(
+        update(Community)
+        .where(Community.id.in_(community_ids))
+        .values(member_count=Community.member_count - 1)
+    )
+    await publish_access_change(session, community.id, user_id)
+    return community_ids

@@ -1,0 +1,88 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.permissions import (
+    can_see_community_name,
+    get_listed_community,
+    require_membership,
+)
+from convoca.communities.schemas import CommunityResponse
+from convoca.core.pagination import Page
+from convoca.core.text import normalize_search_text
+from convoca.models.communities import Community, Role
+
+
+def can_upload(actor: Actor, community: Community) -> bool:
+    required_role = Role.MEMBER if community.members_can_upload else Role.ORGANIZER
+    return actor.has_role(community.id, required_role)
+
+
+def can_join(actor: Actor, community: Community) -> bool:
+    if community.parent_id is None or actor.is_member(community.id):
+        return False
+    is_open_to_actor = community.is_open and actor.is_member(community.parent_id)
+    return is_open_to_actor or actor.has_inherited_role(community, Role.ORGANIZER)
+
+
+def can_have_sub_communities(community: Community) -> bool:
+    return community.parent_id in (None, community.root_id)
+
+
+def build_community_response(actor: Actor, community: Community) -> CommunityResponse:
+    is_organizer = actor.has_inherited_role(community, Role.ORGANIZER)
+    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
+    can_see_details = actor.is_member(community.id) or community.is_open or is_moderator
+    return CommunityResponse(
+        id=community.id,
+        parent_id=community.parent_id,
+        root_id=community.root_id,
+        name=community.name,
+        description=community.description if can_see_details else "",
+        language=community.language,
+        member_count=community.member_count if can_see_details else None,
+        requires_approval=community.requires_approval,
+        is_open=community.is_open,
+        members_can_upload=community.members_can_upload,
+        calendar_feed_enabled=community.calendar_feed_enabled,
+        invite_code=community.invite_code if is_organizer else None,
+        invite_expires_at=community.invite_expires_at if is_organizer else None,
+        role=actor.roles.get(community.id),
+        can_join=can_join(actor, community),
+        can_publish=actor.has_role(community.id, Role.ORGANIZER),
+        can_upload=can_upload(actor, community),
+        can_moderate=is_moderator,
+        can_manage=is_organizer,
+        can_add_sub_community=is_organizer and can_have_sub_communities(community),
+    )
+
+
+async def get_community(
+    session: AsyncSession, *, actor: Actor, community_id: UUID
+) -> CommunityResponse:
+    return build_community_response(actor, await get_listed_community(session, actor, community_id))
+
+
+async def list_communities(session: AsyncSession, *, actor: Actor) -> Page[CommunityResponse]:
+    """List the actor's communities and the sub-communities whose names they see, in one page."""
+    communities = await session.scalars(
+        select(Community).where(Community.root_id.in_(actor.community_ids))
+    )
+    items = [
+        build_community_response(actor, community)
+        for community in communities
+        if can_see_community_name(actor, community)
+    ]
+    items.sort(key=lambda item: (normalize_search_text(item.name), item.id))
+    return Page(items=items, next_cursor=None)
+
+
+async def list_joined_subtree_ids(
+    session: AsyncSession, actor: Actor, community_id: UUID
+) -> list[UUID]:
+    """List `community_id` and the communities below it of which the actor is a member."""
+    require_membership(actor, community_id)
+    return list(filter(actor.is_member, await session.scalars(select_subtree_ids(community_id))))

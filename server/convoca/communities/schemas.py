@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from convoca.authorization.idempotency import IdempotentRequest
+from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.models.communities import Role
+from convoca.models.users import Language
+
+CommunityName = Annotated[SingleLine, Field(min_length=3, max_length=60)]
+CommunityDescription = Annotated[str, Field(max_length=1000)]
+
+
+class CommunityCreate(IdempotentRequest):
+    name: CommunityName
+    description: CommunityDescription = ""
+    language: Language = Language.EN
+    requires_approval: bool = False
+
+
+class SubCommunityCreate(IdempotentRequest):
+    name: CommunityName
+    description: CommunityDescription = ""
+    is_open: bool = False
+
+
+class CommunityUpdate(RequestModel):
+    name: CommunityName | None = None
+    description: CommunityDescription | None = None
+    language: Language | None = None
+    requires_approval: bool | None = None
+    is_open: bool | None = None
+    members_can_upload: bool | None = None
+    calendar_feed_enabled: bool | None = None
+
+
+class CommunityResponse(ResponseModel):
+    id: UUID
+    parent_id: UUID | None
+    root_id: UUID
+    name: str
+    description: str
+    language: Language
+    member_count: int | None = Field(description="Null if the viewer may see only the name.")
+    requires_approval: bool
+    is_open: bool
+    members_can_upload: bool
+    calendar_feed_enabled: bool
+    invite_code: str | None = Field(description="Only for organizers of a root community.")
+    invite_expires_at: datetime | None
+    role: Role | None = Field(description="The viewer's role. Null if they are not a member.")
+    can_join: bool
+    can_publish: bool
+    can_upload: bool
+    can_moderate: bool
+    can_manage: bool
+    can_add_sub_community: bool

@@ -1,0 +1,105 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.idempotency import find_earlier_creation
+from convoca.authorization.permissions import get_administered_community
+from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.communities.invite_codes import assign_invite_code
+from convoca.communities.members import find_membership, lock_memberships, start_membership
+from convoca.communities.queries import build_community_response, can_have_sub_communities
+from convoca.communities.schemas import (
+    CommunityCreate,
+    CommunityResponse,
+    CommunityUpdate,
+    SubCommunityCreate,
+)
+from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
+from convoca.models.communities import Community, Role
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+
+def build_creator_response(actor: Actor, community: Community) -> CommunityResponse:
+    creator = Actor(id=actor.id, roles={**actor.roles, community.id: Role.ORGANIZER})
+    return build_community_response(creator, community)
+
+
+async def find_created_community(
+    session: AsyncSession, actor: Actor, community_id: UUID
+) -> CommunityResponse | None:
+    community = await find_earlier_creation(session, Community, community_id, created_by=actor.id)
+    if community is None:
+        return None
+    if not actor.is_member(community_id):
+        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={community_id} is already in use")
+    return build_community_response(actor, community)
+
+
+async def create_community(
+    session: AsyncSession, *, actor: Actor, request: CommunityCreate
+) -> CommunityResponse:
+    if earlier_response := await find_created_community(session, actor, request.id):
+        return earlier_response
+    await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+
+    community = Community(**request.model_dump(), root_id=request.id, created_by=actor.id)
+    assign_invite_code(community)
+    session.add(community)
+    await start_membership(session, community, actor.id, Role.ORGANIZER)
+    return build_creator_response(actor, community)
+
+
+async def create_sub_community(
+    session: AsyncSession, *, actor: Actor, parent_id: UUID, request: SubCommunityCreate
+) -> CommunityResponse:
+    parent = await get_administered_community(session, actor, parent_id, Role.ORGANIZER)
+    if not can_have_sub_communities(parent):
+        raise ConflictError(
+            ErrorCode.NESTING_TOO_DEEP, f"parent_id={parent_id} is two levels below its root"
+        )
+    if earlier_response := await find_created_community(session, actor, request.id):
+        return earlier_response
+    await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+    await lock_memberships(session, parent)
+    if await find_membership(session, parent.root_id, actor.id) is None:
+        raise NotFoundError
+
+    community = Community(
+        **request.model_dump(),
+        parent_id=parent.id,
+        root_id=parent.root_id,
+        language=parent.language,
+        created_by=actor.id,
+    )
+    session.add(community)
+    # The creator's role is inherited, so that stepping down above also applies here.
+    await start_membership(session, parent, actor.id)
+    await start_membership(session, community, actor.id)
+    await publish_event(session, RealtimeEventType.COMMUNITY_UPDATED, parent.id, community.id)
+    return build_creator_response(actor, community)
+
+
+async def update_community(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, request: CommunityUpdate
+) -> CommunityResponse:
+    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+
+    for name, value in request.model_dump(exclude_none=True).items():
+        setattr(community, name, value)
+    audience_id = community.parent_id or community.id
+    await publish_event(session, RealtimeEventType.COMMUNITY_UPDATED, audience_id, community.id)
+    return build_community_response(actor, community)
+
+
+async def replace_invite_code(
+    session: AsyncSession, *, actor: Actor, community_id: UUID
+) -> CommunityResponse:
+    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    if community.parent_id is not None:
+        raise NotFoundError
+
+    assign_invite_code(community)
+    await publish_event(session, RealtimeEventType.COMMUNITY_UPDATED, community.id, community.id)
+    return build_community_response(actor, community)

@@ -1,0 +1,94 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.core.clock import get_current_time
+from convoca.core.errors import NotFoundError
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.models.communities import Community
+from convoca.models.discussions import Post
+from convoca.models.notifications import Notification
+from convoca.models.users import User
+from convoca.notifications.kinds import REF_TYPES_BY_KIND, get_category
+from convoca.notifications.schemas import NotificationResponse, UnreadCount
+from convoca.notifications.visibility import IS_VISIBLE, TARGET_TITLE
+
+MAX_UNREAD_COUNT = 100
+RETENTION_PERIOD = timedelta(days=180)
+
+REPLY_AUTHOR_NAME = (
+    select(User.display_name).join(Post).where(Post.id == Notification.post_id).scalar_subquery()
+)
+
+
+async def list_notifications(
+    session: AsyncSession, *, actor: Actor, page: PageRequest
+) -> Page[NotificationResponse]:
+    statement = (
+        select(Notification, Community.name, TARGET_TITLE, REPLY_AUTHOR_NAME)
+        .join(Community, Community.id == Notification.community_id)
+        .where(Notification.user_id == actor.id, IS_VISIBLE)
+    )
+    result = await fetch_page(
+        session,
+        statement,
+        page,
+        sort_keys=[Notification.created_at, Notification.id],
+        descending=True,
+    )
+    items = [
+        NotificationResponse(
+            id=notification.id,
+            kind=notification.kind,
+            category=get_category(notification.kind),
+            ref_type=REF_TYPES_BY_KIND[notification.kind],
+            ref_id=notification.ref_id,
+            post_id=notification.post_id,
+            community_id=notification.community_id,
+            community_name=community_name,
+            title=title,
+            author_name=author_name,
+            created_at=notification.created_at,
+            read_at=notification.read_at,
+        )
+        for notification, community_name, title, author_name in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def count_unread(session: AsyncSession, *, actor: Actor) -> UnreadCount:
+    unread = (
+        select(Notification.id)
+        .where(Notification.user_id == actor.id, Notification.read_at.is_(None), IS_VISIBLE)
+        .limit(MAX_UNREAD_COUNT)
+    )
+    result = await session.execute(select(func.count()).select_from(unread.subquery()))
+    return UnreadCount(count=result.scalar_one())
+
+
+async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUID) -> None:
+    notification = await session.get(Notification, notification_id)
+    if notification is None or notification.user_id != actor.id:
+        raise NotFoundError
+    notification.read_at = notification.read_at or get_current_time()
+
+
+async def mark_all_read(session: AsyncSession, *, actor: Actor, ref_id: UUID | None = None) -> None:
+    """Mark the actor's notifications as read: all of them, or those about `ref_id`."""
+    statement = (
+        update(Notification)
+        .where(Notification.user_id == actor.id, Notification.read_at.is_(None))
+        .values(read_at=get_current_time())
+    )
+    if ref_id is not None:
+        statement = statement.where(Notification.ref_id == ref_id)
+    await session.execute(statement)
+
+
+async def delete_old_notifications(session: AsyncSession) -> None:
+    await session.execute(
+        delete(Notification).where(Notification.created_at < get_current_time() - RETENTION_PERIOD)
+    )

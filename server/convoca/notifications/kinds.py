@@ -1,0 +1,80 @@
+from enum import StrEnum, auto
+
+from convoca.models.notifications import NotificationCategory, NotificationChannel, NotificationKind
+
+
+class RefType(StrEnum):
+    """What a notification's refId identifies."""
+
+    ANNOUNCEMENT = auto()
+    POLL = auto()
+    EVENT = auto()
+    THREAD = auto()
+    FILE = auto()
+    COMMUNITY = auto()
+    MODERATION_ACTION = auto()
+
+
+KINDS_BY_REF_TYPE = {
+    RefType.ANNOUNCEMENT: [
+        NotificationKind.ANNOUNCEMENT_PUBLISHED,
+        NotificationKind.ANNOUNCEMENT_CHANGED,
+        NotificationKind.ANNOUNCEMENT_REMINDER,
+    ],
+    RefType.POLL: [
+        NotificationKind.POLL_OPENED,
+        NotificationKind.POLL_REMINDER,
+        NotificationKind.POLL_CLOSED,
+        NotificationKind.POLL_CANCELLED,
+        NotificationKind.POLL_OUTCOME_PUBLISHED,
+    ],
+    RefType.EVENT: [
+        NotificationKind.EVENT_CREATED,
+        NotificationKind.EVENT_CHANGED,
+        NotificationKind.EVENT_CANCELLED,
+        NotificationKind.EVENT_REMINDER,
+    ],
+    RefType.THREAD: [NotificationKind.REPLY_POSTED],
+    RefType.FILE: [NotificationKind.FILE_UPLOADED],
+    RefType.COMMUNITY: [
+        NotificationKind.JOIN_REQUESTED,
+        NotificationKind.JOIN_APPROVED,
+        NotificationKind.REPORT_FILED,
+        NotificationKind.CONTENT_AUTO_HIDDEN,
+        NotificationKind.APPEAL_FILED,
+    ],
+    RefType.MODERATION_ACTION: [
+        NotificationKind.CONTENT_HIDDEN,
+        NotificationKind.CONTENT_RESTORED,
+        NotificationKind.MEMBER_MUTED,
+        NotificationKind.MEMBER_UNMUTED,
+        NotificationKind.APPEAL_UPHELD,
+        NotificationKind.APPEAL_REVERSED,
+    ],
+}
+REF_TYPES_BY_KIND = {
+    kind: ref_type for ref_type, kinds in KINDS_BY_REF_TYPE.items() for kind in kinds
+}
+CATEGORIES_BY_REF_TYPE = {
+    RefType.ANNOUNCEMENT: NotificationCategory.ANNOUNCEMENTS,
+    RefType.POLL: NotificationCategory.POLLS,
+    RefType.EVENT: NotificationCategory.EVENTS,
+    RefType.THREAD: NotificationCategory.DISCUSSIONS,
+    RefType.FILE: NotificationCategory.FILES,
+    RefType.COMMUNITY: NotificationCategory.MODERATION,
+    RefType.MODERATION_ACTION: NotificationCategory.MODERATION,
+}
+
+
+def get_category(kind: NotificationKind) -> NotificationCategory:
+    return CATEGORIES_BY_REF_TYPE[REF_TYPES_BY_KIND[kind]]
+
+
+def get_default_channel(category: NotificationCategory) -> NotificationChannel:
+    if category is NotificationCategory.FILES:
+        return NotificationChannel.INAPP
+    return NotificationChannel.PUSH
+
+
+def is_decision_about_recipient(kind: NotificationKind) -> bool:
+    return REF_TYPES_BY_KIND[kind] is RefType.MODERATION_ACTION

@@ -1,0 +1,89 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.permissions import require_membership
+from convoca.core.clock import get_current_time
+from convoca.core.pagination import Page
+from convoca.models.base import build_upsert
+from convoca.models.communities import Community
+from convoca.models.notifications import (
+    DeviceToken,
+    NotificationCategory,
+    NotificationChannel,
+    NotificationPreference,
+    QuietHours,
+)
+from convoca.notifications.kinds import get_default_channel
+from convoca.notifications.schemas import DeviceTokenUpdate, PreferenceResponse, QuietWindow
+
+
+async def list_preferences(
+    session: AsyncSession, *, actor: Actor, community_id: UUID
+) -> Page[PreferenceResponse]:
+    require_membership(actor, community_id)
+    community = await session.get_one(Community, community_id)
+    preferences = await session.scalars(
+        select(NotificationPreference).filter_by(user_id=actor.id, community_id=community.root_id)
+    )
+    channels = {preference.category: preference.channel for preference in preferences}
+    items = [
+        PreferenceResponse(
+            category=category, channel=channels.get(category, get_default_channel(category))
+        )
+        for category in NotificationCategory
+    ]
+    return Page(items=items, next_cursor=None)
+
+
+async def set_preference(
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    community_id: UUID,
+    category: NotificationCategory,
+    channel: NotificationChannel,
+) -> None:
+    require_membership(actor, community_id)
+    community = await session.get_one(Community, community_id)
+    await session.execute(
+        build_upsert(
+            NotificationPreference,
+            user_id=actor.id,
+            community_id=community.root_id,
+            category=category,
+            channel=channel,
+        )
+    )
+
+
+async def find_quiet_window(session: AsyncSession, *, actor: Actor) -> QuietWindow | None:
+    quiet_hours = await session.get(QuietHours, actor.id)
+    return QuietWindow.model_validate(quiet_hours, from_attributes=True) if quiet_hours else None
+
+
+async def set_quiet_window(
+    session: AsyncSession, *, actor: Actor, window: QuietWindow | None
+) -> None:
+    if window is None:
+        await session.execute(delete(QuietHours).where(QuietHours.user_id == actor.id))
+    else:
+        await session.execute(build_upsert(QuietHours, user_id=actor.id, **window.model_dump()))
+
+
+async def register_device_token(
+    session: AsyncSession, *, session_id: UUID, request: DeviceTokenUpdate
+) -> None:
+    # An earlier session on the same phone, possibly another user's, must stop receiving pushes.
+    await session.execute(delete(DeviceToken).where(DeviceToken.token == request.token))
+    await session.execute(
+        build_upsert(
+            DeviceToken,
+            session_id=session_id,
+            token=request.token,
+            platform=request.platform,
+            updated_at=get_current_time(),
+        )
+    )

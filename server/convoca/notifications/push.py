@@ -1,0 +1,92 @@
+import asyncio
+import logging
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.adapters.push import PushDeliveryError, PushPayload, PushSender, PushToken
+from convoca.core.clock import get_current_time
+from convoca.core.translations import get_translation
+from convoca.models.auth import UserSession
+from convoca.models.notifications import DeviceToken, Notification, QuietHours
+from convoca.models.users import Language, User
+from convoca.notifications.quiet_hours import is_within_quiet_hours
+from convoca.notifications.visibility import IS_VISIBLE
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 50
+RETRY_DELAYS = [
+    timedelta(seconds=30),
+    timedelta(minutes=2),
+    timedelta(minutes=10),
+    timedelta(hours=1),
+]
+
+
+def build_payload(notification: Notification, language: Language) -> PushPayload:
+    data = {
+        "id": str(notification.id),
+        "kind": notification.kind.value,
+        "refId": str(notification.ref_id),
+    }
+    if notification.post_id:
+        data["postId"] = str(notification.post_id)
+    return PushPayload(message=get_translation(language, "push", notification.kind), data=data)
+
+
+async def list_tokens_by_user(
+    session: AsyncSession, user_ids: Collection[UUID]
+) -> defaultdict[UUID, list[PushToken]]:
+    rows = await session.execute(
+        select(UserSession.user_id, DeviceToken.token, DeviceToken.platform)
+        .join(DeviceToken)
+        .where(UserSession.user_id.in_(user_ids))
+    )
+    tokens = defaultdict(list)
+    for user_id, token, platform in rows:
+        tokens[user_id].append(PushToken(value=token, platform=platform))
+    return tokens
+
+
+async def send_push(
+    sender: PushSender, notification: Notification, language: Language, tokens: list[PushToken]
+) -> None:
+    try:
+        for token in tokens:
+            await sender.send(token, build_payload(notification, language))
+    except PushDeliveryError as error:
+        logger.warning("Push of notification_id=%s failed: %s", notification.id, error)
+        if notification.push_attempt_count < len(RETRY_DELAYS):
+            retry_delay = RETRY_DELAYS[notification.push_attempt_count]
+            notification.push_due_at = get_current_time() + retry_delay
+        notification.push_attempt_count += 1
+
+
+async def dispatch_push_batch(session: AsyncSession, *, sender: PushSender) -> int:
+    """Claim and send one batch of due pushes. Return the number of claimed notifications."""
+    now = get_current_time()
+    result = await session.execute(
+        select(Notification, User.locale, QuietHours, IS_VISIBLE)
+        .join(User, User.id == Notification.user_id)
+        .outerjoin(QuietHours, QuietHours.user_id == Notification.user_id)
+        .where(Notification.push_due_at <= now)
+        .order_by(Notification.push_due_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=Notification, skip_locked=True)
+    )
+    rows = result.all()
+    tokens = await list_tokens_by_user(session, {row.Notification.user_id for row in rows})
+
+    async with asyncio.TaskGroup() as tasks:
+        for notification, language, quiet_hours, is_visible in rows:
+            notification.push_due_at = None
+            is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
+            if is_visible and not is_quiet and notification.read_at is None:
+                user_tokens = tokens[notification.user_id]
+                tasks.create_task(send_push(sender, notification, language, user_tokens))
+    return len(rows)

@@ -1,0 +1,75 @@
+from datetime import datetime, time
+from typing import Self
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import Field, field_validator, model_validator
+
+from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.models.notifications import (
+    DevicePlatform,
+    NotificationCategory,
+    NotificationChannel,
+    NotificationKind,
+)
+from convoca.notifications.kinds import RefType
+
+TIME_ZONE_NAMES = available_timezones()
+
+
+class NotificationResponse(ResponseModel):
+    id: UUID
+    kind: NotificationKind
+    category: NotificationCategory
+    ref_type: RefType
+    ref_id: UUID
+    post_id: UUID | None
+    community_id: UUID
+    community_name: str
+    title: str = Field(description="Title of the target. Empty if the target has none.")
+    author_name: str | None = Field(description="Author of the reply, for reply_posted.")
+    created_at: datetime
+    read_at: datetime | None
+
+
+class UnreadCount(ResponseModel):
+    count: int = Field(description="At most 100.")
+
+
+class PreferenceResponse(ResponseModel):
+    category: NotificationCategory
+    channel: NotificationChannel
+
+
+class PreferenceUpdate(RequestModel):
+    channel: NotificationChannel
+
+
+class QuietWindow(RequestModel):
+    quiet_start: time
+    quiet_end: time
+    time_zone: str
+
+    @field_validator("time_zone")
+    @classmethod
+    def require_iana_time_zone(cls, time_zone: str) -> str:
+        if time_zone not in TIME_ZONE_NAMES:
+            raise ValueError("must be an IANA time zone name")
+        return time_zone
+
+    @model_validator(mode="after")
+    def require_distinct_local_times(self) -> Self:
+        if self.quiet_start.tzinfo or self.quiet_end.tzinfo:
+            raise ValueError("quietStart and quietEnd must not have a UTC offset")
+        if self.quiet_start == self.quiet_end:
+            raise ValueError("quietStart and quietEnd must differ")
+        return self
+
+
+class QuietHoursSetting(RequestModel):
+    window: QuietWindow | None
+
+
+class DeviceTokenUpdate(RequestModel):
+    token: str = Field(pattern=r"^[!-~]{1,1000}$")
+    platform: DevicePlatform

@@ -1,0 +1,38 @@
+"""A notification stores ids only. Its title is read from the target, so hiding takes effect."""
+
+from sqlalchemy import and_, case, exists, select
+
+from convoca.authorization.filters import match_membership
+from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.discussions import Post, PostStatus, Thread
+from convoca.models.events import Event
+from convoca.models.files import File
+from convoca.models.notifications import Notification
+from convoca.models.polls import Poll
+from convoca.notifications.kinds import KINDS_BY_REF_TYPE, RefType
+
+TITLE_QUERIES = {
+    RefType.ANNOUNCEMENT: select(Announcement.title).where(
+        Announcement.id == Notification.ref_id, Announcement.status == AnnouncementStatus.PUBLISHED
+    ),
+    RefType.POLL: select(Poll.question).where(Poll.id == Notification.ref_id),
+    RefType.EVENT: select(Event.title).where(Event.id == Notification.ref_id),
+    RefType.FILE: select(File.name).where(File.id == Notification.ref_id, ~File.is_hidden),
+    RefType.THREAD: select(case((Thread.is_title_hidden, ""), else_=Thread.title))
+    .join(Post, Post.thread_id == Thread.id)
+    .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE),
+}
+
+# NULL if the target is hidden or deleted.
+TARGET_TITLE = case(
+    *(
+        (Notification.kind.in_(KINDS_BY_REF_TYPE[ref_type]), query.scalar_subquery())
+        for ref_type, query in TITLE_QUERIES.items()
+    ),
+    else_="",
+)
+
+IS_VISIBLE = and_(
+    TARGET_TITLE.is_not(None),
+    exists().where(match_membership(Notification.user_id, Notification.community_id)),
+)

@@ -1,0 +1,34 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.realtime.schemas import Envelope, RealtimeEvent, RealtimeEventType
+
+NOTIFY_CHANNEL = "convoca_events"
+NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+
+
+async def publish_event(
+    session: AsyncSession,
+    event_type: RealtimeEventType,
+    community_id: UUID,
+    ref_id: UUID,
+    *,
+    user_id: UUID | None = None,
+    notified_at: datetime | None = None,
+) -> None:
+    """Queue an event for all workers. PostgreSQL delivers it only if the transaction commits."""
+    event = RealtimeEvent(type=event_type, community_id=community_id, ref_id=ref_id)
+    envelope = Envelope(event=event, user_id=user_id, notified_at=notified_at)
+    await session.execute(
+        NOTIFY, {"channel": NOTIFY_CHANNEL, "payload": envelope.model_dump_json()}
+    )
+
+
+async def publish_access_change(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:
+    """Tell one user that their membership, role or mute in `community_id` has changed."""
+    await publish_event(
+        session, RealtimeEventType.ACCESS_CHANGED, community_id, community_id, user_id=user_id
+    )

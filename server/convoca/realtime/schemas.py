@@ -1,0 +1,57 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict, Field
+
+from convoca.core.schemas import RequestModel, ResponseModel
+
+
+class RealtimeEventType(StrEnum):
+    """refId is the thread for post events, the event for rsvp.changed, else the named resource."""
+
+    POST_CREATED = "post.created"
+    POST_UPDATED = "post.updated"
+    POLL_UPDATED = "poll.updated"
+    RSVP_CHANGED = "rsvp.changed"
+    EVENT_UPDATED = "event.updated"
+    ANNOUNCEMENT_UPDATED = "announcement.updated"
+    ACKNOWLEDGEMENT_CREATED = "acknowledgement.created"
+    POLL_STATUS_CHANGED = "poll.status_changed"
+    FILE_UPDATED = "file.updated"
+    COMMUNITY_UPDATED = "community.updated"
+    NOTIFICATION_CREATED = "notification.created"
+    ACCESS_CHANGED = "access.changed"
+
+
+class RealtimeEvent(ResponseModel):
+    """Tells a client what to refetch. It carries ids only."""
+
+    model_config = ConfigDict(frozen=True)
+
+    type: RealtimeEventType
+    community_id: UUID
+    ref_id: UUID
+
+
+class ReadyMessage(ResponseModel):
+    """Sent after authentication, and again whenever events may have been missed."""
+
+    type: Literal["ready"] = "ready"
+
+
+class AuthenticationMessage(RequestModel):
+    token: str = Field(max_length=1000)
+
+
+class Envelope(BaseModel):
+    """The NOTIFY payload. The audience is the event's community unless a field narrows it."""
+
+    model_config = ConfigDict(frozen=True)
+
+    event: RealtimeEvent
+    # Only this user, whether or not they are still a member.
+    user_id: UUID | None = None
+    # Only the members who received a notification with this created_at.
+    notified_at: datetime | None = None

@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.models.users import Language, User
+
+
+class UserSummary(ResponseModel):
+    """What other members see of a user. It never includes the e-mail address."""
+
+    id: UUID
+    display_name: str
+
+
+class Profile(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str | None
+    locale: Language
+
+
+class ProfileUpdate(RequestModel):
+    display_name: SingleLine | None = Field(default=None, min_length=2, max_length=40)
+    locale: Language | None = None
+
+
+def summarize_member(user: User) -> UserSummary:
+    return UserSummary(id=user.id, display_name=user.display_name or "")
+
+
+def summarize_user(user: User | None) -> UserSummary | None:
+    """Return None for a deleted account, which the app shows as "Deleted member"."""
+    if user is None or user.deletion_requested_at is not None:
+        return None
+    return summarize_member(user)

@@ -1,0 +1,31 @@
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.core.clock import get_current_time
+from convoca.core.text import normalize_search_text
+from convoca.models.communities import Membership
+from convoca.models.users import User
+from convoca.users.schemas import ProfileUpdate
+
+
+async def set_display_name(session: AsyncSession, user: User, display_name: str | None) -> None:
+    user.display_name = display_name
+    await session.execute(
+        update(Membership)
+        .where(Membership.user_id == user.id)
+        .values(search_name=normalize_search_text(display_name or ""))
+    )
+
+
+async def update_profile(session: AsyncSession, *, user: User, request: ProfileUpdate) -> None:
+    if request.locale is not None:
+        user.locale = request.locale
+    if request.display_name is not None:
+        await set_display_name(session, user, request.display_name)
+
+
+async def clear_profile(session: AsyncSession, user: User) -> None:
+    """Remove the address and the name, and mark the account for the erasure job."""
+    user.email = None
+    user.deletion_requested_at = get_current_time()
+    await set_display_name(session, user, None)
