@@ -1,0 +1,132 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Nullable, Select, and_, case, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.announcements.schemas import (
+    AcknowledgementProgress,
+    AnnouncementDetail,
+    AnnouncementSummary,
+)
+from convoca.authorization.actor import Actor
+from convoca.authorization.permissions import (
+    can_see_hidden_content,
+    get_content,
+    require_membership,
+)
+from convoca.core.clock import get_current_time
+from convoca.core.errors import NotFoundError
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.core.text import build_excerpt
+from convoca.files.attachments import list_attachments
+from convoca.models.announcements import Announcement, AnnouncementReceipt, AnnouncementStatus
+from convoca.models.communities import Role
+from convoca.users.schemas import summarize_user
+
+REMINDER_INTERVAL = timedelta(days=1)
+IS_PUBLISHED = Announcement.status == AnnouncementStatus.PUBLISHED
+
+
+def is_reminder_interval_over(announcement: Announcement) -> bool:
+    reminded_at = announcement.reminded_at
+    return reminded_at is None or reminded_at + REMINDER_INTERVAL <= get_current_time()
+
+
+def select_with_receipts(actor: Actor) -> Select[Announcement, AnnouncementReceipt | None]:
+    return select(Announcement, Nullable(AnnouncementReceipt)).outerjoin(
+        AnnouncementReceipt,
+        and_(
+            AnnouncementReceipt.announcement_id == Announcement.id,
+            AnnouncementReceipt.user_id == actor.id,
+        ),
+    )
+
+
+def build_summary(
+    actor: Actor, announcement: Announcement, receipt: AnnouncementReceipt | None
+) -> AnnouncementSummary:
+    is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
+    shows_progress = is_organizer and announcement.requires_ack
+    return AnnouncementSummary(
+        id=announcement.id,
+        community_id=announcement.community_id,
+        title=announcement.title,
+        excerpt=build_excerpt(announcement.body),
+        author=summarize_user(announcement.author),
+        status=announcement.status,
+        requires_ack=announcement.requires_ack,
+        published_at=announcement.published_at,
+        edited_at=announcement.edited_at,
+        is_seen=receipt is None or receipt.is_seen,
+        acknowledged_at=receipt.acknowledged_at if receipt else None,
+        progress=AcknowledgementProgress.model_validate(announcement) if shows_progress else None,
+    )
+
+
+async def get_visible_announcement(
+    session: AsyncSession, actor: Actor, announcement_id: UUID, *, for_update: bool = False
+) -> Announcement:
+    announcement = await get_content(
+        session, actor, Announcement, announcement_id, for_update=for_update
+    )
+    if announcement.status is AnnouncementStatus.HIDDEN and not can_see_hidden_content(
+        actor, announcement.community_id, announcement.author_id
+    ):
+        raise NotFoundError
+    return announcement
+
+
+async def get_announcement(
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID
+) -> AnnouncementDetail:
+    announcement = await get_visible_announcement(session, actor, announcement_id)
+    receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
+    is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
+    return AnnouncementDetail(
+        **dict(build_summary(actor, announcement, receipt)),
+        body=announcement.body,
+        attachments=await list_attachments(session, actor, announcement_id),
+        thread_id=announcement.thread_id,
+        reply_count=announcement.reply_count,
+        is_own=announcement.author_id == actor.id,
+        can_manage=is_organizer,
+        can_remind=is_organizer
+        and announcement.requires_ack
+        and is_reminder_interval_over(announcement),
+    )
+
+
+async def list_announcements(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[AnnouncementSummary]:
+    require_membership(actor, community_id)
+    statement = select_with_receipts(actor).where(Announcement.community_id == community_id)
+    if not actor.has_role(community_id, Role.MODERATOR):
+        statement = statement.where(or_(IS_PUBLISHED, Announcement.author_id == actor.id))
+    result = await fetch_page(
+        session,
+        statement,
+        page,
+        sort_keys=[Announcement.published_at, Announcement.id],
+        descending=True,
+    )
+    items = [build_summary(actor, *row) for row in result.rows]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def list_pending_announcements(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
+) -> list[AnnouncementSummary]:
+    """List the unacknowledged announcements, then the unseen ones that need no acknowledgement."""
+    is_pending = case(
+        (Announcement.requires_ack, AnnouncementReceipt.acknowledged_at.is_(None)),
+        else_=~AnnouncementReceipt.is_seen,
+    )
+    rows = await session.execute(
+        select_with_receipts(actor)
+        .where(Announcement.community_id.in_(community_ids), IS_PUBLISHED, is_pending)
+        .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
+        .limit(limit)
+    )
+    return [build_summary(actor, *row) for row in rows]

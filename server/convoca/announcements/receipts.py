@@ -1,0 +1,122 @@
+from uuid import UUID
+
+from sqlalchemy import Select, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.announcements.queries import (
+    REMINDER_INTERVAL,
+    get_visible_announcement,
+    is_reminder_interval_over,
+)
+from convoca.announcements.schemas import Acknowledgement, RecipientQuery
+from convoca.announcements.service import lock_managed_announcement
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_membership
+from convoca.authorization.permissions import require_role
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.pagination import Page, fetch_page
+from convoca.models.announcements import Announcement, AnnouncementReceipt
+from convoca.models.communities import Membership, Role
+from convoca.models.notifications import NotificationKind
+from convoca.models.users import User
+from convoca.notifications.inbox import mark_all_read
+from convoca.notifications.service import create_notifications
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+from convoca.users.schemas import UserSummary, summarize_member
+
+
+def require_acknowledgement_requested(announcement: Announcement) -> None:
+    if not announcement.requires_ack:
+        raise ConflictError(
+            ErrorCode.ACKNOWLEDGEMENT_NOT_REQUIRED,
+            f"announcement_id={announcement.id} has requiresAck=false",
+        )
+
+
+def select_recipient_ids(announcement_id: UUID, *, acknowledged: bool) -> Select[UUID]:
+    return select(AnnouncementReceipt.user_id).where(
+        AnnouncementReceipt.announcement_id == announcement_id,
+        AnnouncementReceipt.is_recipient,
+        AnnouncementReceipt.acknowledged_at.is_not(None) == acknowledged,
+    )
+
+
+async def mark_seen(session: AsyncSession, *, actor: Actor, announcement_id: UUID) -> None:
+    await get_visible_announcement(session, actor, announcement_id)
+
+    await session.execute(
+        update(AnnouncementReceipt)
+        .filter_by(announcement_id=announcement_id, user_id=actor.id)
+        .values(is_seen=True)
+    )
+    await mark_all_read(session, actor=actor, ref_id=announcement_id)
+
+
+async def acknowledge_announcement(
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID
+) -> Acknowledgement:
+    announcement = await get_visible_announcement(session, actor, announcement_id, for_update=True)
+    require_acknowledgement_requested(announcement)
+
+    receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
+    if receipt is None:
+        receipt = AnnouncementReceipt(
+            announcement_id=announcement_id, user_id=actor.id, is_recipient=False
+        )
+        session.add(receipt)
+    if receipt.acknowledged_at is None:
+        receipt.acknowledged_at = get_current_time()
+        receipt.is_seen = True
+        if receipt.is_recipient:
+            announcement.acknowledged_count += 1
+        await publish_event(
+            session,
+            RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
+            announcement.community_id,
+            announcement_id,
+        )
+    return Acknowledgement(
+        announcement_id=announcement_id, user_id=actor.id, at=receipt.acknowledged_at
+    )
+
+
+async def list_recipients(
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID, query: RecipientQuery
+) -> Page[UserSummary]:
+    """List the recipients who are still members, by name."""
+    announcement = await get_visible_announcement(session, actor, announcement_id)
+    require_role(actor, announcement.community_id, Role.ORGANIZER)
+    require_acknowledgement_requested(announcement)
+
+    statement = (
+        select(User)
+        .join(Membership, match_membership(User.id, announcement.community_id))
+        .where(User.id.in_(select_recipient_ids(announcement_id, acknowledged=query.acknowledged)))
+    )
+    result = await fetch_page(
+        session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
+    )
+    return Page(
+        items=[summarize_member(user) for (user,) in result.rows], next_cursor=result.next_cursor
+    )
+
+
+async def send_reminder(session: AsyncSession, *, actor: Actor, announcement_id: UUID) -> None:
+    announcement = await lock_managed_announcement(session, actor, announcement_id)
+    require_acknowledgement_requested(announcement)
+    if not is_reminder_interval_over(announcement):
+        raise ConflictError(
+            ErrorCode.REMINDER_TOO_SOON, f"reminders must be {REMINDER_INTERVAL} apart"
+        )
+
+    announcement.reminded_at = get_current_time()
+    await create_notifications(
+        session,
+        NotificationKind.ANNOUNCEMENT_REMINDER,
+        announcement.community_id,
+        announcement_id,
+        actor_id=actor.id,
+        recipient_ids=select_recipient_ids(announcement_id, acknowledged=False),
+    )

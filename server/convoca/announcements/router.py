@@ -1,0 +1,102 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from convoca.announcements import queries, receipts, service
+from convoca.announcements.schemas import (
+    Acknowledgement,
+    AnnouncementCreate,
+    AnnouncementDetail,
+    AnnouncementSummary,
+    AnnouncementUpdate,
+    RecipientQuery,
+)
+from convoca.authorization.actor import CurrentActor
+from convoca.core.database import DatabaseSession
+from convoca.core.pagination import Page, PageQuery
+from convoca.users.schemas import UserSummary
+
+router = APIRouter(tags=["announcements"])
+
+
+@router.get("/communities/{community_id}/announcements")
+async def list_announcements(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
+) -> Page[AnnouncementSummary]:
+    return await queries.list_announcements(
+        session, actor=actor, community_id=community_id, page=page
+    )
+
+
+@router.post("/communities/{community_id}/announcements", status_code=HTTPStatus.CREATED)
+async def create_announcement(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, request: AnnouncementCreate
+) -> AnnouncementDetail:
+    await service.create_announcement(
+        session, actor=actor, community_id=community_id, request=request
+    )
+    return await queries.get_announcement(session, actor=actor, announcement_id=request.id)
+
+
+@router.get("/announcements/{announcement_id}")
+async def get_announcement(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> AnnouncementDetail:
+    return await queries.get_announcement(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.put("/announcements/{announcement_id}")
+async def update_announcement(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    announcement_id: UUID,
+    request: AnnouncementUpdate,
+) -> AnnouncementDetail:
+    await service.update_announcement(
+        session, actor=actor, announcement_id=announcement_id, request=request
+    )
+    return await queries.get_announcement(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.delete("/announcements/{announcement_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_announcement(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> None:
+    await service.delete_announcement(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.put("/announcements/{announcement_id}/seen", status_code=HTTPStatus.NO_CONTENT)
+async def mark_announcement_seen(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> None:
+    await receipts.mark_seen(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.put("/announcements/{announcement_id}/acknowledgement")
+async def acknowledge_announcement(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> Acknowledgement:
+    return await receipts.acknowledge_announcement(
+        session, actor=actor, announcement_id=announcement_id
+    )
+
+
+@router.get("/announcements/{announcement_id}/recipients")
+async def list_recipients(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    announcement_id: UUID,
+    query: Annotated[RecipientQuery, Query()],
+) -> Page[UserSummary]:
+    return await receipts.list_recipients(
+        session, actor=actor, announcement_id=announcement_id, query=query
+    )
+
+
+@router.post("/announcements/{announcement_id}/reminder", status_code=HTTPStatus.NO_CONTENT)
+async def send_announcement_reminder(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> None:
+    await receipts.send_reminder(session, actor=actor, announcement_id=announcement_id)

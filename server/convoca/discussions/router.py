@@ -1,0 +1,82 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from convoca.authorization.actor import CurrentActor
+from convoca.core.database import DatabaseSession
+from convoca.core.pagination import Page, PageQuery
+from convoca.discussions import post_queries, service, threads
+from convoca.discussions.schemas import (
+    PostCreate,
+    PostListQuery,
+    PostResponse,
+    PostUpdate,
+    ReadMarkerUpdate,
+    ThreadCreate,
+    ThreadDetail,
+    ThreadSummary,
+)
+
+router = APIRouter(tags=["discussions"])
+
+
+@router.get("/communities/{community_id}/threads")
+async def list_threads(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
+) -> Page[ThreadSummary]:
+    return await threads.list_threads(session, actor=actor, community_id=community_id, page=page)
+
+
+@router.post("/communities/{community_id}/threads", status_code=HTTPStatus.CREATED)
+async def create_thread(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, request: ThreadCreate
+) -> ThreadDetail:
+    await service.create_thread(session, actor=actor, community_id=community_id, request=request)
+    return await threads.get_thread(session, actor=actor, thread_id=request.id)
+
+
+@router.get("/threads/{thread_id}")
+async def get_thread(
+    session: DatabaseSession, actor: CurrentActor, thread_id: UUID
+) -> ThreadDetail:
+    return await threads.get_thread(session, actor=actor, thread_id=thread_id)
+
+
+@router.put("/threads/{thread_id}/read-marker", status_code=HTTPStatus.NO_CONTENT)
+async def mark_thread_read(
+    session: DatabaseSession, actor: CurrentActor, thread_id: UUID, request: ReadMarkerUpdate
+) -> None:
+    await threads.mark_thread_read(
+        session, actor=actor, thread_id=thread_id, last_post_number=request.last_post_number
+    )
+
+
+@router.get("/threads/{thread_id}/posts")
+async def list_posts(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    thread_id: UUID,
+    query: Annotated[PostListQuery, Query()],
+) -> Page[PostResponse]:
+    return await post_queries.list_posts(session, actor=actor, thread_id=thread_id, query=query)
+
+
+@router.post("/threads/{thread_id}/posts", status_code=HTTPStatus.CREATED)
+async def create_post(
+    session: DatabaseSession, actor: CurrentActor, thread_id: UUID, request: PostCreate
+) -> PostResponse:
+    return await service.create_post(session, actor=actor, thread_id=thread_id, request=request)
+
+
+@router.patch("/posts/{post_id}")
+async def edit_post(
+    session: DatabaseSession, actor: CurrentActor, post_id: UUID, request: PostUpdate
+) -> PostResponse:
+    return await service.edit_post(session, actor=actor, post_id=post_id, body=request.body)
+
+
+@router.delete("/posts/{post_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_post(session: DatabaseSession, actor: CurrentActor, post_id: UUID) -> None:
+    await service.delete_post(session, actor=actor, post_id=post_id)

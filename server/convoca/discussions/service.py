@@ -1,0 +1,176 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.idempotency import find_earlier_creation
+from convoca.authorization.mutes import require_not_muted
+from convoca.authorization.permissions import get_content, require_membership
+from convoca.authorization.rate_limits import CREATIONS_PER_USER, POSTS_PER_USER, consume_attempt
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from convoca.core.text import normalize_search_text
+from convoca.discussions.post_queries import build_post_response, get_post_in_thread
+from convoca.discussions.schemas import PostCreate, PostResponse, ThreadCreate
+from convoca.models.discussions import Post, PostStatus, SubjectType, Thread
+from convoca.models.notifications import NotificationKind
+from convoca.notifications.service import create_notifications
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+MAX_DEPTH = 3
+PATH_SEGMENT_LENGTH = 7
+
+
+def build_post(
+    thread: Thread, *, post_id: UUID, author_id: UUID, body: str, parent: Post | None
+) -> Post:
+    """Build the next post of `thread` and advance the thread's counters."""
+    is_root = thread.subject_type is SubjectType.GENERAL and parent is None
+    thread.last_post_number += 1
+    thread.reply_count += 0 if is_root else 1
+    thread.last_activity_at = get_current_time()
+    parent_path = parent.sort_path if parent else ""
+    return Post(
+        id=post_id,
+        thread_id=thread.id,
+        parent_id=parent.id if parent else None,
+        author_id=author_id,
+        body=body,
+        search_text=normalize_search_text(body),
+        is_root=is_root,
+        depth=parent.depth + 1 if parent else 0,
+        number=thread.last_post_number,
+        sort_path=f"{parent_path}{thread.last_post_number:0{PATH_SEGMENT_LENGTH}d}",
+        created_at=thread.last_activity_at,
+    )
+
+
+async def create_thread(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, request: ThreadCreate
+) -> None:
+    """Create a general thread. Its root post has the same id as the thread."""
+    require_membership(actor, community_id)
+    if await find_earlier_creation(
+        session, Post, request.id, author_id=actor.id, thread_id=request.id
+    ):
+        return
+    if await session.get(Thread, request.id):
+        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={request.id} is already in use")
+    await require_not_muted(session, actor, community_id)
+    await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+
+    thread = Thread(
+        id=request.id,
+        community_id=community_id,
+        title=request.title,
+        search_text=normalize_search_text(request.title),
+        subject_type=SubjectType.GENERAL,
+    )
+    session.add(thread)
+    await session.flush()
+    session.add(
+        build_post(thread, post_id=thread.id, author_id=actor.id, body=request.body, parent=None)
+    )
+    await publish_event(session, RealtimeEventType.POST_CREATED, community_id, thread.id)
+
+
+async def resolve_parent(
+    session: AsyncSession, thread: Thread, parent_id: UUID | None
+) -> Post | None:
+    if parent_id is None and thread.subject_type is not SubjectType.GENERAL:
+        return None
+    parent = await get_post_in_thread(session, thread.id, parent_id or thread.id)
+    if parent.depth == MAX_DEPTH:
+        return await session.get_one(Post, parent.parent_id)
+    return parent
+
+
+async def create_post(
+    session: AsyncSession, *, actor: Actor, thread_id: UUID, request: PostCreate
+) -> PostResponse:
+    thread = await get_content(session, actor, Thread, thread_id, for_update=True)
+    role = actor.roles[thread.community_id]
+    if post := await find_earlier_creation(
+        session, Post, request.id, author_id=actor.id, thread_id=thread_id
+    ):
+        return build_post_response(actor, thread, post, role)
+    await require_not_muted(session, actor, thread.community_id)
+    await consume_attempt(session, POSTS_PER_USER, actor.id)
+    parent = await resolve_parent(session, thread, request.parent_id)
+
+    post = build_post(
+        thread, post_id=request.id, author_id=actor.id, body=request.body, parent=parent
+    )
+    session.add(post)
+    await create_notifications(
+        session,
+        NotificationKind.REPLY_POSTED,
+        thread.community_id,
+        thread_id,
+        actor_id=actor.id,
+        recipient_ids=select(Post.author_id).where(Post.thread_id == thread_id),
+        post_id=post.id,
+    )
+    await publish_event(session, RealtimeEventType.POST_CREATED, thread.community_id, thread_id)
+    await session.refresh(post)
+    return build_post_response(actor, thread, post, role)
+
+
+async def lock_own_post(session: AsyncSession, actor: Actor, post_id: UUID) -> tuple[Thread, Post]:
+    """Load the actor's post. The lock on its thread serializes changes to the thread's posts."""
+    thread_id = await session.scalar(select(Post.thread_id).where(Post.id == post_id))
+    if thread_id is None:
+        raise NotFoundError
+    thread = await get_content(session, actor, Thread, thread_id, for_update=True)
+    post = await session.get_one(Post, post_id)
+    if post.author_id != actor.id:
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"post_id={post_id} has another author")
+    return thread, post
+
+
+async def edit_post(
+    session: AsyncSession, *, actor: Actor, post_id: UUID, body: str
+) -> PostResponse:
+    thread, post = await lock_own_post(session, actor, post_id)
+    await require_not_muted(session, actor, thread.community_id)
+    if post.status is not PostStatus.VISIBLE:
+        raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, f"post_id={post_id} is {post.status}")
+    await consume_attempt(session, POSTS_PER_USER, actor.id)
+
+    if body != post.body:
+        post.body = body
+        post.search_text = normalize_search_text(body)
+        post.edited_at = get_current_time()
+    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
+    return build_post_response(actor, thread, post, actor.roles[thread.community_id])
+
+
+async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> None:
+    thread, post = await lock_own_post(session, actor, post_id)
+    if post.status is PostStatus.DELETED:
+        return
+
+    post.status = PostStatus.DELETED
+    post.body = post.search_text = ""
+    if post.is_root:
+        thread.title = thread.search_text = ""
+    else:
+        thread.reply_count -= 1
+    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
+    if thread.title == "" and thread.reply_count == 0:
+        await session.delete(thread)
+
+
+async def set_post_hidden(session: AsyncSession, post_id: UUID, *, is_hidden: bool) -> None:
+    post = await session.get_one(Post, post_id)
+    thread = await session.get_one(Thread, post.thread_id, with_for_update={"key_share": True})
+    await session.refresh(post)
+    if post.status is PostStatus.DELETED:
+        return
+
+    post.status = PostStatus.HIDDEN if is_hidden else PostStatus.VISIBLE
+    if post.is_root:
+        thread.is_title_hidden = is_hidden
+    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)

@@ -1,0 +1,47 @@
+"""The threads that belong to a poll, an event or an announcement."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.core.text import normalize_search_text
+from convoca.models.discussions import SubjectType, Thread
+
+
+async def create_subject_thread(
+    session: AsyncSession,
+    subject_type: SubjectType,
+    subject_id: UUID,
+    *,
+    community_id: UUID,
+    title: str,
+) -> UUID:
+    thread = Thread(
+        community_id=community_id,
+        title=title,
+        search_text=normalize_search_text(title),
+        subject_type=subject_type,
+        subject_id=subject_id,
+    )
+    session.add(thread)
+    await session.flush()
+    return thread.id
+
+
+async def rename_thread(session: AsyncSession, thread_id: UUID, title: str) -> None:
+    await session.execute(
+        update(Thread)
+        .where(Thread.id == thread_id)
+        .values(title=title, search_text=normalize_search_text(title))
+    )
+
+
+async def set_title_hidden(session: AsyncSession, thread_id: UUID, *, is_hidden: bool) -> None:
+    await session.execute(
+        update(Thread).where(Thread.id == thread_id).values(is_title_hidden=is_hidden)
+    )
+
+
+async def delete_thread(session: AsyncSession, thread_id: UUID) -> None:
+    await session.execute(delete(Thread).where(Thread.id == thread_id))

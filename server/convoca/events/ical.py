@@ -1,0 +1,53 @@
+import re
+from collections.abc import Iterable
+from uuid import UUID
+
+import icalendar
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.models.communities import Community
+from convoca.models.events import Event, EventStatus
+
+ICAL_STATUSES = {EventStatus.SCHEDULED: "CONFIRMED", EventStatus.CANCELLED: "CANCELLED"}
+# RFC 5545 allows no control character in TEXT except tab and the escaped line break.
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
+
+
+def clean_text(text: str) -> str:
+    return CONTROL_CHARACTERS.sub("", "\n".join(text.splitlines()))
+
+
+def build_component(event: Event) -> icalendar.Event:
+    component = icalendar.Event()
+    component.add("uid", f"{event.id}@convoca")
+    component.add("sequence", event.sequence)
+    component.add("dtstamp", event.updated_at)
+    component.add("dtstart", event.starts_at.date() if event.all_day else event.starts_at)
+    component.add("dtend", event.ends_at.date() if event.all_day else event.ends_at)
+    component.add("status", ICAL_STATUSES[event.status])
+    component.add("summary", clean_text(event.title))
+    if event.location:
+        component.add("location", clean_text(event.location))
+    if event.description:
+        component.add("description", clean_text(event.description))
+    return component
+
+
+def render_calendar(events: Iterable[Event], *, name: str | None = None) -> bytes:
+    calendar = icalendar.Calendar()
+    calendar.add("prodid", "-//Convoca//Calendar//EN")
+    calendar.add("version", "2.0")
+    if name is not None:
+        calendar.add("x-wr-calname", icalendar.vText(clean_text(name)))
+    for event in events:
+        calendar.add_component(build_component(event))
+    return bytes(calendar.to_ical())
+
+
+async def render_community_calendar(session: AsyncSession, community_id: UUID) -> bytes:
+    community = await session.get_one(Community, community_id)
+    events = await session.scalars(
+        select(Event).where(Event.community_id == community_id).order_by(Event.starts_at)
+    )
+    return render_calendar(events, name=community.name)

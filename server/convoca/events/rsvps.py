@@ -1,0 +1,74 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.permissions import get_content
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode
+from convoca.events.queries import LAST_TIME_ZONE_DELAY, build_summary, has_ended
+from convoca.events.schemas import EventSummary
+from convoca.events.service import require_scheduled
+from convoca.models.events import Event, Rsvp, RsvpAnswer
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+
+def adjust_answer_count(event: Event, answer: RsvpAnswer, change: int) -> None:
+    match answer:
+        case RsvpAnswer.GOING:
+            event.going_count += change
+        case RsvpAnswer.MAYBE:
+            event.maybe_count += change
+        case RsvpAnswer.NO:
+            event.no_count += change
+
+
+async def set_rsvp(
+    session: AsyncSession, *, actor: Actor, event_id: UUID, answer: RsvpAnswer
+) -> EventSummary:
+    event = await get_content(session, actor, Event, event_id, for_update=True)
+    require_scheduled(event)
+    if has_ended(event):
+        raise ConflictError(ErrorCode.EVENT_ENDED, f"event_id={event_id} has ended")
+    rsvp = await session.get(Rsvp, (event_id, actor.id))
+    if rsvp is not None and rsvp.answer is answer:
+        return build_summary(event, answer)
+    is_full = event.capacity is not None and event.going_count >= event.capacity
+    if answer is RsvpAnswer.GOING and is_full:
+        raise ConflictError(ErrorCode.EVENT_FULL, f"capacity={event.capacity} is reached")
+
+    if rsvp is None:
+        session.add(Rsvp(event_id=event_id, user_id=actor.id, answer=answer))
+    else:
+        adjust_answer_count(event, rsvp.answer, -1)
+        rsvp.answer = answer
+        rsvp.answered_at = get_current_time()
+    adjust_answer_count(event, answer, 1)
+    await publish_event(session, RealtimeEventType.RSVP_CHANGED, event.community_id, event_id)
+    return build_summary(event, answer)
+
+
+async def release_future_rsvps(
+    session: AsyncSession, user_id: UUID, community_ids: list[UUID]
+) -> None:
+    events = await session.scalars(
+        select(Event)
+        .join(Rsvp)
+        .where(
+            Rsvp.user_id == user_id,
+            Event.community_id.in_(community_ids),
+            Event.ends_at > get_current_time() - LAST_TIME_ZONE_DELAY,
+        )
+        .order_by(Event.id)
+        .with_for_update(of=Event, key_share=True)
+    )
+    for event in events.all():
+        if not has_ended(event):
+            rsvp = await session.get_one(Rsvp, (event.id, user_id))
+            adjust_answer_count(event, rsvp.answer, -1)
+            await session.delete(rsvp)
+            await publish_event(
+                session, RealtimeEventType.RSVP_CHANGED, event.community_id, event.id
+            )

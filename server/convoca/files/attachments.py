@@ -1,0 +1,56 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ErrorCode, InvalidInputError
+from convoca.files.deletion import delete_files
+from convoca.files.queries import build_file_metadata
+from convoca.files.schemas import FileMetadata
+from convoca.models.announcements import Announcement
+from convoca.models.files import File
+
+UNUSED_ATTACHMENT_LIFETIME = timedelta(days=30)
+IS_UNUSED_ATTACHMENT = and_(File.directory_path.is_(None), File.announcement_id.is_(None))
+
+
+async def list_attachments(
+    session: AsyncSession, actor: Actor, announcement_id: UUID
+) -> list[FileMetadata]:
+    files = await session.scalars(
+        select(File)
+        .where(File.announcement_id == announcement_id, ~File.is_hidden)
+        .order_by(File.created_at)
+    )
+    return [build_file_metadata(actor, file) for file in files]
+
+
+async def set_attachments(
+    session: AsyncSession, actor: Actor, announcement: Announcement, file_ids: set[UUID]
+) -> None:
+    """Attach the actor's uploads in `file_ids`, and delete the attachments that it omits."""
+    is_attached = File.announcement_id == announcement.id
+    attached_ids = await session.scalars(
+        update(File)
+        .where(
+            File.id.in_(file_ids),
+            File.community_id == announcement.community_id,
+            or_(is_attached, and_(IS_UNUSED_ATTACHMENT, File.uploader_id == actor.id)),
+        )
+        .values(announcement_id=announcement.id)
+        .returning(File.id)
+    )
+    if file_ids != set(attached_ids):
+        raise InvalidInputError(
+            ErrorCode.ATTACHMENT_UNAVAILABLE,
+            "attachmentIds must name attachments that this user uploaded to this community",
+        )
+    await delete_files(session, is_attached, File.id.not_in(file_ids), ~File.is_hidden)
+
+
+async def delete_unused_attachments(session: AsyncSession) -> None:
+    cutoff = get_current_time() - UNUSED_ATTACHMENT_LIFETIME
+    await delete_files(session, IS_UNUSED_ATTACHMENT, File.created_at < cutoff)

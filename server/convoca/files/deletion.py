@@ -1,0 +1,33 @@
+"""Rows are deleted in the request's transaction, and their bytes by a job after it commits."""
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.adapters.file_storage import FileStorage
+from convoca.core.clock import get_current_time
+from convoca.models.files import File, StorageDeletion
+
+BATCH_SIZE = 100
+
+
+async def delete_files(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    storage_keys = await session.scalars(
+        delete(File).where(*conditions).returning(File.storage_key)
+    )
+    now = get_current_time()
+    session.add_all(StorageDeletion(storage_key=key, due_at=now) for key in storage_keys)
+
+
+async def delete_stored_bytes(session: AsyncSession, *, storage: FileStorage) -> int:
+    """Claim and run one batch of due storage deletions. Return their number."""
+    result = await session.scalars(
+        select(StorageDeletion)
+        .where(StorageDeletion.due_at <= get_current_time())
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    deletions = result.all()
+    for deletion in deletions:
+        await storage.delete(deletion.storage_key)
+        await session.delete(deletion)
+    return len(deletions)

@@ -1,0 +1,67 @@
+"""File names and directory paths are labels in the database. They never become disk paths."""
+
+import re
+import unicodedata
+from collections.abc import Collection
+from itertools import count
+from pathlib import PurePosixPath
+from urllib.parse import unquote
+
+ROOT_PATH = "/"
+MAX_DIRECTORY_DEPTH = 6
+MAX_DIRECTORY_NAME_LENGTH = 60
+# Leaves room for a copy number below the 255-byte limit of a phone's file system.
+MAX_FILE_NAME_BYTES = 240
+MAX_EXTENSION_LENGTH = 16
+# Path separators, control characters, and direction overrides that can disguise an extension.
+FORBIDDEN_CHARACTERS = re.compile(r"[/\\\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]")
+
+
+def normalize_directory_path(path: str) -> str:
+    names = [name.strip() for name in unicodedata.normalize("NFC", path).split("/") if name.strip()]
+    if len(names) > MAX_DIRECTORY_DEPTH:
+        raise ValueError(f"must have at most {MAX_DIRECTORY_DEPTH} segments")
+    for name in names:
+        if len(name) > MAX_DIRECTORY_NAME_LENGTH:
+            raise ValueError(f"a segment must have at most {MAX_DIRECTORY_NAME_LENGTH} characters")
+        if name in {".", ".."} or FORBIDDEN_CHARACTERS.search(name):
+            raise ValueError(
+                "a segment must not be '.' or '..', or hold '\\' or control characters"
+            )
+    return ROOT_PATH + "/".join(names)
+
+
+def list_path_lineage(path: str) -> list[str]:
+    """Return `path` and its ancestors, without the root."""
+    lineage = [PurePosixPath(path), *PurePosixPath(path).parents]
+    return [str(ancestor) for ancestor in lineage if str(ancestor) != ROOT_PATH]
+
+
+def split_extension(name: str) -> tuple[str, str]:
+    extension = PurePosixPath(name).suffix
+    if len(extension) > MAX_EXTENSION_LENGTH:
+        return name, ""
+    return name.removesuffix(extension), extension
+
+
+def sanitize_file_name(name: str) -> str:
+    safe_name = FORBIDDEN_CHARACTERS.sub("_", unicodedata.normalize("NFC", name))
+    stem, extension = split_extension(safe_name.strip().rstrip(". ") or "_")
+    stem_bytes = stem.encode()[: MAX_FILE_NAME_BYTES - len(extension.encode())]
+    return stem_bytes.decode(errors="ignore") + extension
+
+
+def decode_multipart_file_name(name: str) -> str:
+    """React Native percent-encodes the file name of a form part; other clients send it as is."""
+    try:
+        return unquote(name, errors="strict")
+    except UnicodeDecodeError:
+        return name
+
+
+def choose_unused_name(name: str, used_names: Collection[str]) -> str:
+    if name not in used_names:
+        return name
+    stem, extension = split_extension(name)
+    candidates = (f"{stem} ({number}){extension}" for number in count(2))
+    return next(candidate for candidate in candidates if candidate not in used_names)

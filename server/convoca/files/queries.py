@@ -1,0 +1,116 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, literal, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_membership
+from convoca.authorization.permissions import can_see_hidden_content, require_membership
+from convoca.core.errors import NotFoundError
+from convoca.core.pagination import Page, fetch_page
+from convoca.files.schemas import FileListQuery, FileMetadata
+from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.files import File, FileView
+from convoca.models.moderation import Report
+from convoca.users.schemas import summarize_user
+
+
+def can_manage_entry(actor: Actor, community_id: UUID, creator_id: UUID | None) -> bool:
+    return creator_id == actor.id or actor.has_role(community_id, Role.ORGANIZER)
+
+
+def build_file_metadata(actor: Actor, file: File) -> FileMetadata:
+    is_in_tree = file.directory_path is not None
+    return FileMetadata(
+        id=file.id,
+        community_id=file.community_id,
+        directory_path=file.directory_path,
+        name=file.name,
+        mime=file.mime,
+        size_bytes=file.size_bytes,
+        uploader=summarize_user(file.uploader),
+        created_at=file.created_at,
+        is_hidden=file.is_hidden,
+        is_own=file.uploader_id == actor.id,
+        can_manage=is_in_tree and can_manage_entry(actor, file.community_id, file.uploader_id),
+    )
+
+
+async def can_review_reported_file(session: AsyncSession, actor: Actor, file: File) -> bool:
+    community = await session.get_one(Community, file.community_id)
+    if not actor.has_inherited_role(community, Role.MODERATOR):
+        return False
+    return bool(await session.scalar(select(exists().where(Report.target_id == file.id))))
+
+
+async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
+    if file.announcement_id is None:
+        return file.uploader_id == actor.id
+    announcement = await session.get_one(Announcement, file.announcement_id)
+    return announcement.status is AnnouncementStatus.PUBLISHED or can_see_hidden_content(
+        actor, file.community_id, announcement.author_id
+    )
+
+
+async def can_read_file(session: AsyncSession, actor: Actor, file: File) -> bool:
+    if not actor.is_member(file.community_id):
+        return await can_review_reported_file(session, actor, file)
+    if file.is_hidden and not can_see_hidden_content(actor, file.community_id, file.uploader_id):
+        return False
+    return file.directory_path is not None or await can_read_attachment(session, actor, file)
+
+
+async def get_readable_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> File:
+    file = await session.get(File, file_id)
+    if file is None or not await can_read_file(session, actor, file):
+        raise NotFoundError
+    return file
+
+
+async def list_files(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, query: FileListQuery
+) -> Page[FileMetadata]:
+    require_membership(actor, community_id)
+    statement = select(File).filter_by(
+        community_id=community_id, directory_path=query.directory_path
+    )
+    if not actor.has_role(community_id, Role.MODERATOR):
+        statement = statement.where(or_(~File.is_hidden, File.uploader_id == actor.id))
+    result = await fetch_page(
+        session, statement, query, sort_keys=[File.created_at, File.id], descending=True
+    )
+    items = [build_file_metadata(actor, file) for (file,) in result.rows]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def list_unseen_files(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
+) -> list[FileMetadata]:
+    files = await session.scalars(
+        select(File)
+        .join(Membership, match_membership(actor.id, File.community_id))
+        .where(
+            File.community_id.in_(community_ids),
+            File.created_at > since,
+            File.created_at > Membership.joined_at,
+            File.directory_path.is_not(None),
+            File.uploader_id.is_distinct_from(actor.id),
+            ~File.is_hidden,
+            ~exists().where(FileView.file_id == File.id, FileView.user_id == actor.id),
+        )
+        .order_by(File.created_at.desc())
+        .limit(limit)
+    )
+    return [build_file_metadata(actor, file) for file in files]
+
+
+async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list[UUID]) -> None:
+    views = select(literal(actor.id), File.id).where(
+        File.id.in_(file_ids), File.community_id.in_(actor.community_ids)
+    )
+    await session.execute(
+        insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
+    )

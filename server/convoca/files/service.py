@@ -1,0 +1,68 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.mutes import require_not_muted
+from convoca.authorization.permissions import get_content
+from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
+from convoca.core.text import normalize_search_text
+from convoca.files.deletion import delete_files
+from convoca.files.directories import create_missing_directories, publish_file_store_change
+from convoca.files.executables import has_executable_extension
+from convoca.files.queries import build_file_metadata, can_manage_entry, get_readable_file
+from convoca.files.quota import lock_file_store
+from convoca.files.schemas import FileMetadata, FileUpdate
+from convoca.models.communities import Community
+from convoca.models.files import File
+
+
+async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) -> File:
+    file = await get_readable_file(session, actor=actor, file_id=file_id)
+    if not can_manage_entry(actor, file.community_id, file.uploader_id):
+        raise ForbiddenError(ErrorCode.FORBIDDEN, "only the uploader or an organizer may change it")
+    await lock_file_store(session, await session.get_one(Community, file.community_id))
+    return await get_content(session, actor, File, file_id, for_update=True)
+
+
+async def update_file(
+    session: AsyncSession, *, actor: Actor, file_id: UUID, request: FileUpdate
+) -> FileMetadata:
+    file = await lock_managed_file(session, actor, file_id)
+    await require_not_muted(session, actor, file.community_id)
+    if file.directory_path is None or file.is_hidden:
+        raise ConflictError(
+            ErrorCode.CONTENT_UNAVAILABLE, f"file_id={file_id} is hidden or an attachment"
+        )
+    name = request.name or file.name
+    directory_path = request.directory_path or file.directory_path
+    if has_executable_extension(name):
+        raise InvalidInputError(ErrorCode.EXECUTABLE_FILE, "name has an executable's extension")
+    existing_id = await session.scalar(
+        select(File.id).filter_by(
+            community_id=file.community_id, directory_path=directory_path, name=name
+        )
+    )
+    if existing_id not in (None, file_id):
+        raise ConflictError(ErrorCode.NAME_TAKEN, "the directory has a file with this name")
+
+    await create_missing_directories(session, actor, file.community_id, directory_path)
+    file.name = name
+    file.search_text = normalize_search_text(name)
+    file.directory_path = directory_path
+    await publish_file_store_change(session, file.community_id)
+    return build_file_metadata(actor, file)
+
+
+async def delete_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> None:
+    file = await lock_managed_file(session, actor, file_id)
+
+    await delete_files(session, File.id == file_id)
+    await publish_file_store_change(session, file.community_id)
+
+
+async def set_file_hidden(session: AsyncSession, file_id: UUID, *, is_hidden: bool) -> None:
+    file = await session.get_one(File, file_id)
+    file.is_hidden = is_hidden
+    await publish_file_store_change(session, file.community_id)
