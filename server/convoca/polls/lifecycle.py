@@ -1,0 +1,147 @@
+"""Status changes. Each takes the poll's lock exclusively; ballots take the same lock shared."""
+
+from datetime import datetime
+from random import SystemRandom
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, delete, func, insert, literal, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.permissions import get_content
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.locks import LockScope, acquire_lock
+from convoca.models.communities import Membership
+from convoca.models.notifications import NotificationKind
+from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
+from convoca.notifications.service import create_notifications
+from convoca.polls.snapshots import get_current_snapshot
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+STATUS_ERROR_CODES = {
+    PollStatus.DRAFT: ErrorCode.POLL_NOT_OPEN,
+    PollStatus.OPEN: ErrorCode.POLL_NOT_CLOSED,
+    PollStatus.CLOSED: ErrorCode.POLL_CLOSED,
+    PollStatus.CANCELLED: ErrorCode.POLL_CANCELLED,
+}
+# Ordered by id, so that concurrent requests take the locks in the same order.
+DUE_POLLS = (
+    select(Poll)
+    .where(
+        or_(
+            and_(Poll.status == PollStatus.DRAFT, Poll.opens_at <= bindparam("now")),
+            and_(Poll.status == PollStatus.OPEN, Poll.closes_at <= bindparam("now")),
+        )
+    )
+    .order_by(Poll.id)
+)
+
+
+def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
+    if poll.status in (PollStatus.CLOSED, PollStatus.CANCELLED):
+        return poll.status
+    if poll.closes_at <= instant:
+        return PollStatus.CLOSED
+    return PollStatus.OPEN if poll.opens_at <= instant else poll.status
+
+
+def require_status(poll: Poll, *allowed_statuses: PollStatus) -> None:
+    status = get_status_at(poll, get_current_time())
+    if status not in allowed_statuses:
+        raise ConflictError(STATUS_ERROR_CODES[status], f"poll_id={poll.id} has status={status}")
+
+
+async def lock_poll(session: AsyncSession, poll: Poll) -> None:
+    """Wait for the ballots in progress, block new ones, and reload `poll`."""
+    await acquire_lock(session, LockScope.POLL, poll.id)
+    await session.refresh(poll)
+
+
+async def announce_change(
+    session: AsyncSession, poll: Poll, kind: NotificationKind, *, actor_id: UUID | None
+) -> None:
+    await create_notifications(session, kind, poll.community_id, poll.id, actor_id=actor_id)
+    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id)
+
+
+async def open_poll(session: AsyncSession, poll: Poll) -> None:
+    members_at_opening = select(literal(poll.id), Membership.user_id).where(
+        Membership.community_id == poll.community_id,
+        Membership.joined_at <= poll.opens_at,
+        or_(Membership.ended_at.is_(None), Membership.ended_at > poll.opens_at),
+    )
+    await session.execute(
+        insert(EligibleVoter).from_select(["poll_id", "user_id"], members_at_opening)
+    )
+    result = await session.execute(select(func.count()).where(EligibleVoter.poll_id == poll.id))
+    poll.eligible_count = result.scalar_one()
+    poll.status = PollStatus.OPEN
+
+
+async def unlink_ballots(session: AsyncSession, poll: Poll) -> None:
+    """Rewrite the ballots in random order, with new ids and without voters or timestamps."""
+    answers = list(
+        await session.scalars(
+            delete(Ballot).where(Ballot.poll_id == poll.id).returning(Ballot.answer)
+        )
+    )
+    SystemRandom().shuffle(answers)
+    session.add_all(Ballot(poll_id=poll.id, answer=answer) for answer in answers)
+
+
+async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> None:
+    poll.status = status
+    poll.remind_at = None
+    if poll.anonymous:
+        await unlink_ballots(session, poll)
+    if status is PollStatus.CLOSED:
+        await get_current_snapshot(session, poll)
+        await announce_change(
+            session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id
+        )
+    else:
+        await announce_change(
+            session, poll, NotificationKind.POLL_CANCELLED, actor_id=poll.ended_by_id
+        )
+
+
+async def sync_poll_status(session: AsyncSession, poll: Poll) -> None:
+    """Open or close `poll` if its time has come. Requests and the scheduler both call this."""
+    if get_status_at(poll, get_current_time()) is poll.status:
+        return
+    await lock_poll(session, poll)
+    due_status = get_status_at(poll, get_current_time())
+    if due_status is poll.status:
+        return
+
+    if poll.status is PollStatus.DRAFT:
+        await open_poll(session, poll)
+    if due_status is PollStatus.CLOSED:
+        await end_poll(session, poll, PollStatus.CLOSED)
+    else:
+        await announce_change(session, poll, NotificationKind.POLL_OPENED, actor_id=poll.author_id)
+
+
+async def get_synced_poll(session: AsyncSession, actor: Actor, poll_id: UUID) -> Poll:
+    poll = await get_content(session, actor, Poll, poll_id)
+    await sync_poll_status(session, poll)
+    return poll
+
+
+async def sync_community_polls(session: AsyncSession, community_ids: list[UUID]) -> None:
+    polls = await session.scalars(
+        DUE_POLLS.where(Poll.community_id.in_(community_ids)), {"now": get_current_time()}
+    )
+    for poll in polls.all():
+        await sync_poll_status(session, poll)
+
+
+async def sync_next_due_poll(session: AsyncSession) -> bool:
+    """Open or close one poll whose time has come. Return False if there is none."""
+    poll = await session.scalar(DUE_POLLS.limit(1), {"now": get_current_time()})
+    if poll is None:
+        return False
+    await sync_poll_status(session, poll)
+    return True

@@ -1,0 +1,161 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from convoca.authorization.idempotency import IdempotentRequest
+from convoca.core.pagination import PageRequest
+from convoca.core.schemas import Instant, RequestModel, ResponseModel, SingleLine
+from convoca.models.polls import PollKind, PollStatus
+from convoca.polls.answers import Answer
+from convoca.polls.configs import (
+    KINDS_WITHOUT_OPTIONS,
+    MAX_OPTION_COUNT,
+    MIN_OPTION_COUNT,
+    MultipleChoiceConfig,
+    OptionContent,
+    PollConfig,
+    PollOption,
+)
+from convoca.polls.tally.dispatch import Tally
+from convoca.users.schemas import UserSummary
+
+
+class PollTerms(RequestModel):
+    """What voters are asked and promised. The first ballot locks all of it."""
+
+    kind: PollKind
+    question: SingleLine = Field(min_length=1, max_length=200)
+    options: list[OptionContent] = Field(default_factory=list, max_length=MAX_OPTION_COUNT)
+    config: PollConfig = Field(description="May omit its kind, or be omitted if it has no fields.")
+    quorum_percent: int | None = Field(default=None, ge=1, le=100)
+    anonymous: bool = False
+    live_results: bool = Field(description="If omitted, it is the opposite of anonymous.")
+
+    @model_validator(mode="before")
+    @classmethod
+    def apply_dependent_defaults(cls, body: object) -> object:
+        if not isinstance(body, dict):
+            return body
+        config = body.get("config") or {}
+        if isinstance(config, dict):
+            config = {"kind": body.get("kind"), **config}
+        is_named = body.get("anonymous", False) is False
+        return {"live_results": is_named, **body, "config": config}
+
+    @model_validator(mode="after")
+    def check_options(self) -> Self:
+        labels = [option.format_label().casefold() for option in self.options]
+        if self.kind in KINDS_WITHOUT_OPTIONS:
+            if labels:
+                raise ValueError(f"kind={self.kind} takes no options")
+        elif len(labels) < MIN_OPTION_COUNT:
+            raise ValueError(f"kind={self.kind} needs at least {MIN_OPTION_COUNT} options")
+        if "" in labels or len(set(labels)) < len(labels):
+            raise ValueError("options must be distinct and not empty")
+        for option in self.options:
+            if bool(option.date or option.starts_at) != (self.kind is PollKind.DATE):
+                raise ValueError("options must be slots for kind=date, and labels otherwise")
+        if isinstance(self.config, MultipleChoiceConfig) and self.config.max > len(labels):
+            raise ValueError("config.max must not exceed the number of options")
+        return self
+
+
+class PollContent(PollTerms):
+    description: str = Field(default="", max_length=5000)
+    opens_at: Instant | None = Field(default=None, description="Null opens the poll at once.")
+    closes_at: Instant
+
+
+class PollCreate(PollContent, IdempotentRequest):
+    pass
+
+
+class PollPhase(StrEnum):
+    OPEN = auto()
+    UPCOMING = auto()
+    ENDED = auto()
+
+
+class PollListQuery(PageRequest):
+    phase: PollPhase | None = None
+
+
+class CommentQuery(PageRequest):
+    option_id: str = Field(default="", max_length=36, description="For kind=feature_feedback.")
+
+
+class BallotRequest(RequestModel):
+    answer: Answer
+    poll_revision: int | None = Field(
+        default=None, description="The revision that the voter saw. A newer one refuses the ballot."
+    )
+
+
+class OutcomeRequest(RequestModel):
+    text: str = Field(min_length=1, max_length=2000)
+
+
+class OwnBallot(ResponseModel):
+    answer: Answer | None = Field(
+        description="Null before voting and after an anonymous poll ends."
+    )
+
+
+class NamedVote(ResponseModel):
+    voter: UserSummary | None
+    answer: Answer
+
+
+class PollComment(ResponseModel):
+    text: str
+    author: UserSummary | None = Field(description="Always null in an anonymous poll.")
+
+
+class PollResults(ResponseModel):
+    ballot_count: int
+    eligible_count: int
+    quorum_reached: bool | None = Field(description="Null if the poll has no quorum.")
+    tally: Tally
+
+
+class PollOutcome(ResponseModel):
+    text: str
+    author: UserSummary | None
+    published_at: datetime
+
+
+class PollBase(ResponseModel):
+    id: UUID
+    community_id: UUID
+    kind: PollKind
+    question: str
+    status: PollStatus
+    anonymous: bool
+    opens_at: datetime
+    closes_at: datetime
+    ballot_count: int
+    eligible_count: int
+    reply_count: int
+
+
+class PollSummary(PollBase):
+    has_voted: bool
+    can_vote: bool
+
+
+class PollDetail(PollSummary):
+    description: str
+    options: list[PollOption]
+    config: PollConfig
+    quorum_percent: int | None
+    live_results: bool
+    revision: int
+    thread_id: UUID
+    can_manage: bool
+    ended_early: bool
+    ended_by: UserSummary | None = None
+    outcome: PollOutcome | None = None
+    results: PollResults | None = Field(default=None, description="Null while they are hidden.")

@@ -1,0 +1,151 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.idempotency import find_earlier_creation
+from convoca.authorization.mutes import require_not_muted
+from convoca.authorization.permissions import get_content, require_role
+from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError
+from convoca.core.text import normalize_search_text
+from convoca.discussions.subject_threads import create_subject_thread, rename_thread
+from convoca.models.communities import Role
+from convoca.models.discussions import SubjectType
+from convoca.models.notifications import NotificationKind
+from convoca.models.polls import Poll, PollStatus
+from convoca.polls.lifecycle import (
+    announce_change,
+    end_poll,
+    lock_poll,
+    require_status,
+    sync_poll_status,
+)
+from convoca.polls.reminders import choose_reminder_time
+from convoca.polls.schemas import PollContent, PollCreate, PollTerms
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+
+def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
+    current_terms = PollTerms.model_validate(poll, from_attributes=True)
+    return current_terms.model_dump() == terms.model_dump(include=set(PollTerms.model_fields))
+
+
+def apply_terms(poll: Poll, terms: PollTerms) -> None:
+    poll.kind = terms.kind
+    poll.question = terms.question
+    poll.options = [
+        {"id": str(uuid4()), **option.model_dump(mode="json", exclude_none=True)}
+        for option in terms.options
+    ]
+    poll.config = terms.config.model_dump(mode="json")
+    poll.quorum_percent = terms.quorum_percent
+    poll.anonymous = terms.anonymous
+    poll.live_results = terms.live_results
+
+
+def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
+    now = get_current_time()
+    is_draft = poll.status is PollStatus.DRAFT
+    if is_draft:
+        poll.opens_at = max(now, content.opens_at or now)
+    if content.closes_at <= max(now, poll.opens_at):
+        raise InvalidInputError(
+            ErrorCode.INVALID_SCHEDULE, "closesAt must be in the future and after opensAt"
+        )
+
+    poll.closes_at = content.closes_at
+    if is_draft or poll.remind_at is not None:
+        poll.remind_at = choose_reminder_time(poll.opens_at, poll.closes_at)
+    poll.description = content.description
+    labels = [option.label for option in content.options]
+    poll.search_text = normalize_search_text(content.question, content.description, *labels)
+
+
+async def create_poll(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, request: PollCreate
+) -> None:
+    require_role(actor, community_id, Role.ORGANIZER)
+    if await find_earlier_creation(
+        session, Poll, request.id, author_id=actor.id, community_id=community_id
+    ):
+        return
+    await require_not_muted(session, actor, community_id)
+    await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+
+    poll = Poll(
+        id=request.id, community_id=community_id, author_id=actor.id, status=PollStatus.DRAFT
+    )
+    apply_terms(poll, request)
+    apply_description_and_schedule(poll, request)
+    poll.thread_id = await create_subject_thread(
+        session, SubjectType.POLL, poll.id, community_id=community_id, title=poll.question
+    )
+    session.add(poll)
+    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
+    await session.refresh(poll)
+    await sync_poll_status(session, poll)
+
+
+async def lock_managed_poll(
+    session: AsyncSession, actor: Actor, poll_id: UUID, *allowed_statuses: PollStatus
+) -> Poll:
+    poll = await get_content(session, actor, Poll, poll_id)
+    require_role(actor, poll.community_id, Role.ORGANIZER)
+    await lock_poll(session, poll)
+    await sync_poll_status(session, poll)
+    require_status(poll, *allowed_statuses)
+    return poll
+
+
+async def update_poll(
+    session: AsyncSession, *, actor: Actor, poll_id: UUID, request: PollContent
+) -> None:
+    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN)
+    await require_not_muted(session, actor, poll.community_id)
+
+    if not has_same_terms(poll, request):
+        if poll.ballot_count > 0:
+            raise ConflictError(
+                ErrorCode.POLL_LOCKED,
+                "after the first ballot, only description and closesAt can change",
+            )
+        apply_terms(poll, request)
+        poll.revision += 1
+        await rename_thread(session, poll.thread_id, poll.question)
+    apply_description_and_schedule(poll, request)
+    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)
+    await sync_poll_status(session, poll)
+
+
+async def end_poll_early(
+    session: AsyncSession, actor: Actor, poll: Poll, status: PollStatus
+) -> None:
+    poll.closes_at = get_current_time()
+    poll.ended_early = True
+    poll.ended_by_id = actor.id
+    await end_poll(session, poll, status)
+
+
+async def close_poll(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
+    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.OPEN)
+    await end_poll_early(session, actor, poll, PollStatus.CLOSED)
+
+
+async def cancel_poll(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
+    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN)
+    await end_poll_early(session, actor, poll, PollStatus.CANCELLED)
+
+
+async def publish_outcome(session: AsyncSession, *, actor: Actor, poll_id: UUID, text: str) -> None:
+    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.CLOSED)
+    await require_not_muted(session, actor, poll.community_id)
+    if text == poll.outcome_text:
+        return
+
+    poll.outcome_text = text
+    poll.outcome_author_id = actor.id
+    poll.outcome_published_at = get_current_time()
+    await announce_change(session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id)

@@ -1,0 +1,48 @@
+from collections import Counter
+from collections.abc import Iterable
+from fractions import Fraction
+from typing import Literal, Self
+
+from pydantic import Field
+
+from convoca.polls.configs import MotionConfig, PassThreshold
+from convoca.polls.tally.base import TallyBase
+
+
+class MotionTally(TallyBase):
+    kind: Literal["yes_no", "yes_no_abstain"]
+    threshold: PassThreshold
+    yes_count: int
+    no_count: int
+    abstain_count: int
+    yes_share: float | None = Field(description="yes / (yes + no). Null if that sum is 0.")
+    passed: bool | None = Field(description="Null without ballots or below quorum.")
+
+    def remove_decision(self) -> Self:
+        return self.model_copy(update={"passed": None})
+
+
+def reaches_threshold(yes_share: Fraction, threshold: PassThreshold) -> bool:
+    match threshold:
+        case PassThreshold.MAJORITY:
+            return yes_share > Fraction(1, 2)
+        case PassThreshold.TWO_THIRDS:
+            return yes_share >= Fraction(2, 3)
+        case PassThreshold.THREE_QUARTERS:
+            return yes_share >= Fraction(3, 4)
+
+
+def tally_motion(config: MotionConfig, choices: Iterable[str]) -> MotionTally:
+    counts = Counter(choices)
+    deciding_count = counts["yes"] + counts["no"]
+    yes_share = Fraction(counts["yes"], deciding_count) if deciding_count else None
+    passed = yes_share is not None and reaches_threshold(yes_share, config.threshold)
+    return MotionTally(
+        kind=config.kind,
+        threshold=config.threshold,
+        yes_count=counts["yes"],
+        no_count=counts["no"],
+        abstain_count=counts["abstain"],
+        yes_share=None if yes_share is None else float(yes_share),
+        passed=passed if counts else None,
+    )
