@@ -1,0 +1,98 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from convoca.adapters.container import Adapters
+from convoca.announcements.router import router as announcements_router
+from convoca.auth.router import router as auth_router
+from convoca.communities.router import router as communities_router
+from convoca.core.database import create_engine, create_session_factory
+from convoca.core.error_handlers import ErrorResponse, add_error_handlers
+from convoca.core.health import router as health_router
+from convoca.core.middleware import PrivacyHeadersMiddleware
+from convoca.core.settings import Settings
+from convoca.dashboard.router import router as dashboard_router
+from convoca.discussions.router import router as discussions_router
+from convoca.events.ical_router import router as ical_router
+from convoca.events.router import router as events_router
+from convoca.files.router import router as files_router
+from convoca.memberships.router import router as memberships_router
+from convoca.moderation.router import router as moderation_router
+from convoca.notifications.router import router as notifications_router
+from convoca.polls.router import router as polls_router
+from convoca.privacy.router import router as privacy_router
+from convoca.realtime.hub import Hub
+from convoca.realtime.listener import run_listener
+from convoca.realtime.router import router as realtime_router
+from convoca.realtime.router import webhooks
+from convoca.scheduler import create_scheduler
+from convoca.search.router import router as search_router
+from convoca.users.router import router as users_router
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+ROUTERS = [
+    health_router,
+    auth_router,
+    users_router,
+    communities_router,
+    memberships_router,
+    announcements_router,
+    polls_router,
+    discussions_router,
+    events_router,
+    ical_router,
+    files_router,
+    moderation_router,
+    notifications_router,
+    dashboard_router,
+    search_router,
+    privacy_router,
+    realtime_router,
+]
+
+
+@asynccontextmanager
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    state = app.state
+    scheduler = create_scheduler(state.session_factory, state.adapters)
+    scheduler.start()
+    listener = asyncio.create_task(
+        run_listener(state.settings.database_url, state.session_factory, state.hub)
+    )
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        listener.cancel()
+        await asyncio.wait([listener])
+        await state.engine.dispose()
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = FastAPI(
+        title="Convoca",
+        version="0.1.0",
+        lifespan=run_background_tasks,
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses={"default": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        webhooks=webhooks,
+        # The documentation pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    app.state.settings = settings
+    app.state.adapters = adapters
+    app.state.engine = create_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.hub = Hub()
+
+    app.add_middleware(PrivacyHeadersMiddleware)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,55 @@
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.announcements.queries import list_pending_announcements
+from convoca.authorization.actor import Actor
+from convoca.communities.queries import list_joined_subtree_ids
+from convoca.core.clock import get_current_time
+from convoca.dashboard.schemas import Dashboard, DashboardQuery
+from convoca.discussions.threads import list_unread_threads
+from convoca.events.queries import list_upcoming_events
+from convoca.files.queries import list_unseen_files
+from convoca.polls.queries import list_polls_awaiting_vote
+
+# Handling an item makes room for the next one, so nothing is lost beyond these limits.
+TASK_SECTION_LIMIT = 20
+ACTIVITY_SECTION_LIMIT = 10
+ACTIVITY_PERIOD = timedelta(days=14)
+
+
+async def get_dashboard(session: AsyncSession, *, actor: Actor, query: DashboardQuery) -> Dashboard:
+    community_ids = actor.community_ids
+    if query.community_id is not None:
+        community_ids = await list_joined_subtree_ids(session, actor, query.community_id)
+    since = get_current_time() - ACTIVITY_PERIOD
+
+    return Dashboard(
+        announcements=await list_pending_announcements(
+            session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
+        ),
+        polls=await list_polls_awaiting_vote(
+            session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
+        ),
+        events=await list_upcoming_events(
+            session,
+            actor=actor,
+            community_ids=community_ids,
+            utc_offset_minutes=query.utc_offset_minutes,
+            limit=TASK_SECTION_LIMIT,
+        ),
+        files=await list_unseen_files(
+            session,
+            actor=actor,
+            community_ids=community_ids,
+            since=since,
+            limit=ACTIVITY_SECTION_LIMIT,
+        ),
+        threads=await list_unread_threads(
+            session,
+            actor=actor,
+            community_ids=community_ids,
+            since=since,
+            limit=ACTIVITY_SECTION_LIMIT,
+        ),
+    )

@@ -1,0 +1,66 @@
+"""Production entry point: `python -m convoca.main`."""
+
+import logging
+import sys
+
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from convoca.adapters.container import Adapters
+from convoca.adapters.email import SmtpEmailSender
+from convoca.adapters.file_storage import DiskFileStorage
+from convoca.adapters.push import DisabledPushSender, GatewayPushSender, PushSender
+from convoca.application import create_app
+from convoca.core.settings import ListenSettings, ProductionSettings, SmtpSettings
+
+logger = logging.getLogger(__name__)
+
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
+
+def create_push_sender(settings: ProductionSettings) -> PushSender:
+    if settings.push_gateway_url is None:
+        logger.warning("PUSH_GATEWAY_URL is not set, so push notifications are off")
+        return DisabledPushSender()
+    return GatewayPushSender(
+        gateway_url=str(settings.push_gateway_url), ios_bundle_id=settings.push_ios_bundle_id
+    )
+
+
+def create_production_app() -> FastAPI:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    settings = ProductionSettings()
+    adapters = Adapters(
+        email_sender=SmtpEmailSender(SmtpSettings()),
+        push_sender=create_push_sender(settings),
+        file_storage=DiskFileStorage(settings.file_storage_directory),
+    )
+    return create_app(settings, adapters)
+
+
+def main() -> None:
+    try:
+        listen_settings = ListenSettings()
+        # Validated before any worker starts, because uvicorn restarts a worker that fails.
+        ProductionSettings()
+        SmtpSettings()
+    except ValidationError as error:
+        sys.exit(str(error))
+
+    uvicorn.run(
+        "convoca.main:create_production_app",
+        factory=True,
+        host=listen_settings.host,
+        port=listen_settings.port,
+        workers=listen_settings.worker_count,
+        # Request lines hold sign-in codes, invite codes and calendar tokens.
+        access_log=False,
+        log_level="warning",
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,72 @@
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_membership, match_search_words
+from convoca.authorization.permissions import get_administered_community
+from convoca.authorization.roles import get_role, get_staff_roles
+from convoca.core.pagination import Page, fetch_page
+from convoca.memberships.schemas import Member, MemberQuery
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.users import User
+
+
+async def list_sub_community_ids(
+    session: AsyncSession, actor: Actor, community: Community, user_ids: list[UUID]
+) -> defaultdict[UUID, list[UUID]]:
+    """Map each user to their communities below `community` whose names the actor may see."""
+    rows = await session.execute(
+        select(Membership.user_id, Community.id, Community.parent_id)
+        .join(Community, Community.id == Membership.community_id)
+        .where(
+            Membership.user_id.in_(user_ids),
+            Membership.ended_at.is_(None),
+            Community.id != community.id,
+            or_(Community.parent_id == community.id, Community.root_id == community.id),
+        )
+    )
+    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
+    community_ids = defaultdict(list)
+    for row in rows:
+        if is_moderator or actor.is_member(row.parent_id):
+            community_ids[row.user_id].append(row.id)
+    return community_ids
+
+
+async def list_members(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, query: MemberQuery
+) -> Page[Member]:
+    community = await get_administered_community(session, actor, community_id, Role.MEMBER)
+    staff_roles = await get_staff_roles(session, community_id)
+
+    statement = select(
+        User.id, User.display_name, Membership.joined_at, Membership.is_hidden
+    ).where(
+        match_membership(User.id, community_id),
+        match_search_words(Membership.search_name, query.query),
+    )
+    if query.staff_only:
+        statement = statement.where(Membership.user_id.in_(staff_roles))
+    if not actor.has_inherited_role(community, Role.MODERATOR):
+        statement = statement.where(or_(~Membership.is_hidden, User.id == actor.id))
+    result = await fetch_page(
+        session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
+    )
+
+    user_ids = [user_id for user_id, *_ in result.rows]
+    sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
+    items = [
+        Member(
+            user_id=user_id,
+            display_name=display_name or "",
+            role=get_role(staff_roles, user_id),
+            sub_community_ids=sub_community_ids[user_id],
+            joined_at=joined_at,
+            is_hidden=is_hidden,
+        )
+        for user_id, display_name, joined_at, is_hidden in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)

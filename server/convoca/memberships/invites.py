@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.rate_limits import (
+    JOINS_PER_USER,
+    WRONG_INVITE_CODES_PER_USER,
+    consume_attempt,
+    refund_attempt,
+)
+from convoca.communities.members import find_latest_membership, lock_memberships, start_membership
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ErrorCode, NotFoundError
+from convoca.core.text import normalize_code
+from convoca.memberships.join_requests import create_join_request, delete_join_request
+from convoca.memberships.schemas import Invite, JoinStatus
+from convoca.models.communities import Community, JoinRequest
+
+
+async def get_invited_community(session: AsyncSession, actor: Actor, code: str) -> Community:
+    # Counting before the lookup, and refunding a valid code, also limits concurrent guesses.
+    await consume_attempt(session, WRONG_INVITE_CODES_PER_USER, actor.id)
+    community = await session.scalar(
+        select(Community).where(
+            Community.invite_code == normalize_code(code),
+            Community.invite_expires_at > get_current_time(),
+        )
+    )
+    if community is None:
+        # Raising rolls the transaction back, so the failed attempt is committed first.
+        await session.commit()
+        raise NotFoundError(ErrorCode.INVALID_CODE)
+    await refund_attempt(session, WRONG_INVITE_CODES_PER_USER, actor.id)
+    return community
+
+
+async def build_invite(session: AsyncSession, community: Community, user_id: UUID) -> Invite:
+    membership = await find_latest_membership(session, community.id, user_id)
+    requires_approval = community.requires_approval or bool(membership and membership.was_removed)
+    join_request = await session.get(JoinRequest, (community.id, user_id))
+    if membership is not None and membership.ended_at is None:
+        status = JoinStatus.MEMBER
+    elif requires_approval and join_request is not None:
+        status = JoinStatus.PENDING
+    else:
+        status = JoinStatus.NOT_MEMBER
+    return Invite(
+        id=community.id,
+        name=community.name,
+        description=community.description,
+        member_count=community.member_count,
+        requires_approval=requires_approval,
+        status=status,
+    )
+
+
+async def preview_invite(session: AsyncSession, *, actor: Actor, code: str) -> Invite:
+    return await build_invite(session, await get_invited_community(session, actor, code), actor.id)
+
+
+async def accept_invite(session: AsyncSession, *, actor: Actor, code: str) -> Invite:
+    community = await get_invited_community(session, actor, code)
+    await consume_attempt(session, JOINS_PER_USER, actor.id)
+    await lock_memberships(session, community)
+    invite = await build_invite(session, community, actor.id)
+    if invite.status is not JoinStatus.NOT_MEMBER:
+        return invite
+
+    if invite.requires_approval:
+        await create_join_request(session, community, actor.id)
+    else:
+        await delete_join_request(session, community.id, actor.id)
+        await start_membership(session, community, actor.id)
+    return await build_invite(session, community, actor.id)

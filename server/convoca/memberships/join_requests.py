@@ -1,0 +1,120 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_role_holder_ids
+from convoca.authorization.permissions import get_administered_community
+from convoca.communities.members import lock_memberships, start_membership
+from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.memberships.schemas import JoinRequestResponse
+from convoca.models.communities import Community, JoinRequest, Membership, Role
+from convoca.models.notifications import NotificationKind
+from convoca.models.users import User
+from convoca.notifications.service import create_notifications
+from convoca.realtime.publisher import publish_access_change
+from convoca.users.schemas import summarize_member
+
+WAS_REMOVED = exists().where(
+    Membership.community_id == JoinRequest.community_id,
+    Membership.user_id == JoinRequest.user_id,
+    Membership.was_removed,
+)
+
+
+async def fetch_join_requests(
+    session: AsyncSession, condition: ColumnElement[bool], page: PageRequest
+) -> Page[JoinRequestResponse]:
+    statement = (
+        select(JoinRequest, User, Community.name, WAS_REMOVED)
+        .join(User, User.id == JoinRequest.user_id)
+        .join(Community, Community.id == JoinRequest.community_id)
+        .where(condition)
+    )
+    sort_keys = [JoinRequest.created_at, JoinRequest.user_id, JoinRequest.community_id]
+    result = await fetch_page(session, statement, page, sort_keys=sort_keys)
+    items = [
+        JoinRequestResponse(
+            community_id=join_request.community_id,
+            community_name=community_name,
+            user=summarize_member(user),
+            was_removed=was_removed,
+            created_at=join_request.created_at,
+        )
+        for join_request, user, community_name, was_removed in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def list_join_requests(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[JoinRequestResponse]:
+    await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    return await fetch_join_requests(session, JoinRequest.community_id == community_id, page)
+
+
+async def list_own_join_requests(
+    session: AsyncSession, *, actor: Actor, page: PageRequest
+) -> Page[JoinRequestResponse]:
+    return await fetch_join_requests(session, JoinRequest.user_id == actor.id, page)
+
+
+async def create_join_request(session: AsyncSession, community: Community, user_id: UUID) -> None:
+    session.add(JoinRequest(community_id=community.id, user_id=user_id))
+    await create_notifications(
+        session,
+        NotificationKind.JOIN_REQUESTED,
+        community.id,
+        community.id,
+        actor_id=user_id,
+        recipient_ids=select_role_holder_ids(community, Role.ORGANIZER),
+    )
+
+
+async def delete_join_request(session: AsyncSession, community_id: UUID, user_id: UUID) -> bool:
+    """Return whether there was a request to delete."""
+    deleted_user_id = await session.scalar(
+        delete(JoinRequest)
+        .filter_by(community_id=community_id, user_id=user_id)
+        .returning(JoinRequest.user_id)
+    )
+    return deleted_user_id is not None
+
+
+async def delete_all_join_requests(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(delete(JoinRequest).filter_by(user_id=user_id))
+
+
+async def claim_join_request(
+    session: AsyncSession, actor: Actor, community_id: UUID, user_id: UUID
+) -> Community:
+    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    await lock_memberships(session, community)
+    if not await delete_join_request(session, community_id, user_id):
+        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
+    return community
+
+
+async def approve_join_request(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID
+) -> None:
+    community = await claim_join_request(session, actor, community_id, user_id)
+
+    await start_membership(session, community, user_id)
+    await create_notifications(
+        session,
+        NotificationKind.JOIN_APPROVED,
+        community_id,
+        community_id,
+        actor_id=actor.id,
+        recipient_ids=[user_id],
+    )
+
+
+async def decline_join_request(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID
+) -> None:
+    await claim_join_request(session, actor, community_id, user_id)
+    await publish_access_change(session, community_id, user_id)

@@ -1,0 +1,100 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.models.moderation import ActionType, AppealStatus, ModerationAction
+from convoca.moderation.appeals import can_decide_appeal
+from convoca.moderation.queue import HAS_PENDING_APPEAL, QueueScope, load_queue_scope
+from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
+from convoca.moderation.targets import get_target_key, load_targets
+from convoca.users.schemas import summarize_user
+
+
+def build_action_response(
+    scope: QueueScope, action: ModerationAction, target: Target | None
+) -> ActionResponse:
+    def can_decide(status: AppealStatus) -> bool:
+        return scope.can_decide(action) and can_decide_appeal(
+            scope.actor, scope.communities[action.community_id], action, status
+        )
+
+    is_moderator_view = action.community_id in scope.communities
+    is_affected = action.affected_user_id == scope.actor.id
+    may_reverse = can_decide(AppealStatus.UPHELD) if action.appeal else scope.can_decide(action)
+    return ActionResponse(
+        id=action.id,
+        community_id=action.community_id,
+        action=action.action,
+        target_type=action.target_type,
+        target_id=action.target_id,
+        target=target,
+        affected_user=summarize_user(action.affected_user),
+        moderator=summarize_user(action.moderator) if is_moderator_view else None,
+        is_automatic=action.is_automatic,
+        is_own_case=action.is_own_case,
+        until=action.until,
+        created_at=action.created_at,
+        reversed_at=action.reversed_at,
+        appeal=AppealResponse.model_validate(action.appeal) if action.appeal else None,
+        can_appeal=is_affected and action.is_reversible and action.appeal is None,
+        can_reverse=action.is_reversible and may_reverse,
+        can_uphold_appeal=action.pending_appeal is not None and can_decide(AppealStatus.UPHELD),
+        can_reverse_appeal=action.pending_appeal is not None and can_decide(AppealStatus.REVERSED),
+    )
+
+
+async def fetch_actions(
+    session: AsyncSession, scope: QueueScope, page: PageRequest, *conditions: ColumnElement[bool]
+) -> Page[ActionResponse]:
+    result = await fetch_page(
+        session,
+        select(ModerationAction).where(*conditions),
+        page,
+        sort_keys=[ModerationAction.created_at, ModerationAction.id],
+        descending=True,
+    )
+    actions = [action for (action,) in result.rows]
+    targets = await load_targets(session, map(get_target_key, actions))
+    items = [
+        build_action_response(scope, action, targets.get(get_target_key(action)))
+        for action in actions
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def list_actions(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[ActionResponse]:
+    scope = await load_queue_scope(session, actor, community_id)
+    return await fetch_actions(
+        session, scope, page, ModerationAction.community_id.in_(scope.communities)
+    )
+
+
+async def list_appealed_actions(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[ActionResponse]:
+    scope = await load_queue_scope(session, actor, community_id)
+    return await fetch_actions(
+        session, scope, page, HAS_PENDING_APPEAL, scope.match_decidable(ModerationAction)
+    )
+
+
+async def list_own_actions(
+    session: AsyncSession, *, actor: Actor, query: OwnActionQuery
+) -> Page[ActionResponse]:
+    """List the hides and mutes that affect the actor."""
+    conditions = [
+        ModerationAction.affected_user_id == actor.id,
+        ModerationAction.community_id.in_(actor.community_ids),
+        ModerationAction.action.in_([ActionType.HIDE, ActionType.MUTE]),
+    ]
+    if query.ref_id is not None:
+        conditions.append(
+            or_(ModerationAction.id == query.ref_id, ModerationAction.target_id == query.ref_id)
+        )
+    empty_scope = QueueScope(actor=actor, communities={}, own_case_community_ids=set())
+    return await fetch_actions(session, empty_scope, query, *conditions)

@@ -1,0 +1,130 @@
+"""The moderators' lists. Each covers a community and all communities below it."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Nullable, and_, distinct, func, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.permissions import get_administered_community
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
+from convoca.models.users import User
+from convoca.moderation.schemas import QueueCounts, ReportedItem
+from convoca.moderation.targets import TargetKey, load_targets
+from convoca.users.schemas import summarize_user
+
+IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
+HAS_PENDING_APPEAL = ModerationAction.appeal.has(Appeal.status == AppealStatus.PENDING)
+
+
+@dataclass(frozen=True)
+class QueueScope:
+    actor: Actor
+    communities: dict[UUID, Community]
+    # The communities whose sole organizer is the actor, who may then decide their own case.
+    own_case_community_ids: set[UUID]
+
+    def match_decidable(self, model: type[Report | ModerationAction]) -> ColumnElement[bool]:
+        return and_(
+            model.community_id.in_(self.communities),
+            or_(
+                model.affected_user_id.is_distinct_from(self.actor.id),
+                model.community_id.in_(self.own_case_community_ids),
+            ),
+        )
+
+    def can_decide(self, action: ModerationAction) -> bool:
+        if action.affected_user_id == self.actor.id:
+            return action.community_id in self.own_case_community_ids
+        return action.community_id in self.communities
+
+
+async def load_queue_scope(session: AsyncSession, actor: Actor, community_id: UUID) -> QueueScope:
+    await get_administered_community(session, actor, community_id, Role.MODERATOR)
+    has_other_organizer = (
+        select(Membership.id)
+        .where(
+            Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
+            Membership.role == Role.ORGANIZER,
+            Membership.ended_at.is_(None),
+            Membership.user_id != actor.id,
+        )
+        .exists()
+    )
+    result = await session.execute(
+        select(Community, has_other_organizer).where(
+            Community.id.in_(select_subtree_ids(community_id))
+        )
+    )
+    rows = result.all()
+    return QueueScope(
+        actor=actor,
+        communities={community.id: community for community, _ in rows},
+        own_case_community_ids={community.id for community, has_other in rows if not has_other},
+    )
+
+
+async def list_reported_items(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[ReportedItem]:
+    scope = await load_queue_scope(session, actor, community_id)
+    case_columns = [Report.community_id, Report.target_type, Report.target_id]
+    cases = (
+        select(
+            *case_columns,
+            func.array_agg(Report.affected_user_id)[1].label("affected_user_id"),
+            func.array_agg(Report.reason).label("reasons"),
+            func.array_agg(Report.note).label("notes"),
+            func.min(Report.created_at).label("first_reported_at"),
+        )
+        .where(IS_OPEN_REPORT, scope.match_decidable(Report))
+        .group_by(*case_columns)
+        .subquery()
+    )
+    statement = select(
+        cases.c.community_id,
+        cases.c.target_type,
+        cases.c.target_id,
+        cases.c.reasons,
+        cases.c.notes,
+        Nullable(User),
+    ).outerjoin(User, User.id == cases.c.affected_user_id)
+    sort_keys = [cases.c.first_reported_at, cases.c.target_id, cases.c.community_id]
+    result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
+
+    targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
+    items = [
+        ReportedItem(
+            community_id=case_community_id,
+            target_type=target_type,
+            target_id=target_id,
+            target=targets.get(TargetKey(case_community_id, target_type, target_id)),
+            affected_user=summarize_user(affected_user),
+            reporter_count=len(reasons),
+            reasons=sorted(set(reasons)),
+            notes=sorted(filter(None, notes)),
+        )
+        for case_community_id, target_type, target_id, reasons, notes, affected_user in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def count_queue_items(
+    session: AsyncSession, *, actor: Actor, community_id: UUID
+) -> QueueCounts:
+    scope = await load_queue_scope(session, actor, community_id)
+    reports = select(func.count(distinct(tuple_(Report.community_id, Report.target_id)))).where(
+        IS_OPEN_REPORT, scope.match_decidable(Report)
+    )
+    appeals = (
+        select(func.count())
+        .select_from(ModerationAction)
+        .where(HAS_PENDING_APPEAL, scope.match_decidable(ModerationAction))
+    )
+    result = await session.execute(select(reports.scalar_subquery(), appeals.scalar_subquery()))
+    report_count, appeal_count = result.one()
+    return QueueCounts(report_count=report_count, appeal_count=appeal_count)

@@ -1,0 +1,109 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from convoca.core.pagination import PageRequest
+from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.models.moderation import (
+    ActionType,
+    AppealStatus,
+    ReportReason,
+    ReportStatus,
+    TargetType,
+)
+from convoca.users.schemas import UserSummary
+
+
+class TargetReference(RequestModel):
+    community_id: UUID
+    target_type: TargetType
+    target_id: UUID
+
+
+class ReportCreate(TargetReference):
+    reason: ReportReason
+    note: str = Field(default="", max_length=500)
+
+
+class ActionCreate(TargetReference):
+    action: Literal["dismiss", "hide", "mute"]
+    mute_days: Literal[1, 7, 30] = 1
+
+
+class AppealCreate(RequestModel):
+    text: str = Field(min_length=20, max_length=1000)
+
+
+class AppealDecision(RequestModel):
+    status: Literal["upheld", "reversed"] = Field(description="upheld: the action stands.")
+
+
+class OwnActionQuery(PageRequest):
+    ref_id: UUID | None = Field(default=None, description="The id of an action or of its target.")
+
+
+class Target(ResponseModel):
+    """A reported item as a moderator sees it."""
+
+    type: TargetType
+    id: UUID
+    community_id: UUID
+    author: UserSummary | None = Field(description="The author, uploader or reported user.")
+    title: str = Field(description="Title of the thread or announcement, or the file's name.")
+    body: str
+    created_at: datetime
+    is_hidden: bool
+
+
+class ReportResponse(ResponseModel):
+    id: UUID
+    status: ReportStatus
+
+
+class ReportedItem(ResponseModel):
+    """The open reports of one target. Reporters are never named."""
+
+    community_id: UUID
+    target_type: TargetType
+    target_id: UUID
+    target: Target | None = Field(description="Null if it has been deleted.")
+    affected_user: UserSummary | None
+    reporter_count: int
+    reasons: list[ReportReason]
+    notes: list[str]
+
+
+class AppealResponse(ResponseModel):
+    id: UUID
+    text: str
+    status: AppealStatus
+    created_at: datetime
+    decided_at: datetime | None
+
+
+class ActionResponse(ResponseModel):
+    id: UUID
+    community_id: UUID
+    action: ActionType
+    target_type: TargetType
+    target_id: UUID
+    target: Target | None
+    affected_user: UserSummary | None
+    moderator: UserSummary | None = Field(description="Null for a viewer who is not a moderator.")
+    is_automatic: bool
+    is_own_case: bool = Field(description="A sole organizer decided a case about themselves.")
+    until: datetime | None
+    created_at: datetime
+    reversed_at: datetime | None
+    appeal: AppealResponse | None
+    can_appeal: bool
+    can_reverse: bool
+    can_uphold_appeal: bool
+    can_reverse_appeal: bool
+
+
+class QueueCounts(ResponseModel):
+    report_count: int
+    appeal_count: int

@@ -1,0 +1,119 @@
+"""Reads and hides the four kinds of reportable item through one interface."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Select, and_, case, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.announcements.service import set_announcement_hidden
+from convoca.discussions.service import set_post_hidden
+from convoca.files.attachments import IS_UNUSED_ATTACHMENT
+from convoca.files.service import set_file_hidden
+from convoca.memberships.service import set_directory_entry_hidden
+from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.communities import Membership
+from convoca.models.discussions import Post, PostStatus, Thread
+from convoca.models.files import File
+from convoca.models.moderation import ModerationAction, TargetType
+from convoca.models.users import User
+from convoca.moderation.schemas import Target, TargetReference
+from convoca.users.schemas import summarize_user
+
+
+class TargetKey(NamedTuple):
+    community_id: UUID
+    target_type: TargetType
+    target_id: UUID
+
+
+# Columns: id, community_id, title, body, created_at, is_hidden, user.
+TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
+    TargetType.POST: select(
+        Post.id,
+        Thread.community_id,
+        case((and_(Thread.is_title_hidden, ~Post.is_root), ""), else_=Thread.title),
+        Post.body,
+        Post.created_at,
+        Post.status == PostStatus.HIDDEN,
+        User,
+    )
+    .join(Thread, Thread.id == Post.thread_id)
+    .outerjoin(Post.author)
+    .where(Post.status != PostStatus.DELETED),
+    TargetType.ANNOUNCEMENT: select(
+        Announcement.id,
+        Announcement.community_id,
+        Announcement.title,
+        Announcement.body,
+        Announcement.published_at,
+        Announcement.status == AnnouncementStatus.HIDDEN,
+        User,
+    ).outerjoin(Announcement.author),
+    TargetType.FILE: select(
+        File.id, File.community_id, File.name, literal(""), File.created_at, File.is_hidden, User
+    )
+    .outerjoin(File.uploader)
+    .where(~IS_UNUSED_ATTACHMENT),
+    TargetType.USER: select(
+        Membership.user_id,
+        Membership.community_id,
+        literal(""),
+        literal(""),
+        Membership.joined_at,
+        Membership.is_hidden,
+        User,
+    )
+    .join(User, User.id == Membership.user_id)
+    .where(Membership.ended_at.is_(None)),
+}
+
+
+def get_target_key(reference: TargetReference | ModerationAction) -> TargetKey:
+    return TargetKey(reference.community_id, reference.target_type, reference.target_id)
+
+
+async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
+    """Load the targets that still exist, with one query per target type."""
+    ids_by_type = defaultdict(set)
+    for key in keys:
+        ids_by_type[key.target_type].add(key.target_id)
+
+    targets = {}
+    for target_type, target_ids in ids_by_type.items():
+        query = TARGET_QUERIES[target_type]
+        rows = await session.execute(query.where(query.selected_columns[0].in_(target_ids)))
+        for target_id, community_id, title, body, created_at, is_hidden, user in rows:
+            targets[TargetKey(community_id, target_type, target_id)] = Target(
+                type=target_type,
+                id=target_id,
+                community_id=community_id,
+                author=summarize_user(user),
+                title=title,
+                body=body,
+                created_at=created_at,
+                is_hidden=is_hidden,
+            )
+    return targets
+
+
+async def find_target(session: AsyncSession, key: TargetKey) -> Target | None:
+    return (await load_targets(session, [key])).get(key)
+
+
+async def set_target_hidden(session: AsyncSession, key: TargetKey, *, is_hidden: bool) -> None:
+    exists = await find_target(session, key) is not None
+    match key.target_type:
+        case TargetType.POST if exists:
+            await set_post_hidden(session, key.target_id, is_hidden=is_hidden)
+        case TargetType.ANNOUNCEMENT if exists:
+            await set_announcement_hidden(session, key.target_id, is_hidden=is_hidden)
+        case TargetType.FILE if exists:
+            await set_file_hidden(session, key.target_id, is_hidden=is_hidden)
+        case TargetType.USER:
+            # Also applies to a former member, whose entry keeps its state if they rejoin.
+            await set_directory_entry_hidden(
+                session, key.community_id, key.target_id, is_hidden=is_hidden
+            )

@@ -1,0 +1,115 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.permissions import require_role
+from convoca.communities.queries import list_joined_subtree_ids
+from convoca.files.attachments import IS_UNUSED_ATTACHMENT
+from convoca.models.announcements import Announcement
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.discussions import Post, PostStatus, Thread
+from convoca.models.events import Event
+from convoca.models.files import File
+from convoca.models.polls import Ballot, Poll, PollStatus
+from convoca.models.users import User
+from convoca.polls.queries import get_poll
+from convoca.privacy.records import Sections, render_export
+
+AUTHOR_NAME = User.display_name.label("author_name")
+# Describe the exporting organizer, and would reveal that they voted in an anonymous poll.
+VIEWER_FIELDS = {"has_voted", "can_vote", "can_manage"}
+
+
+def select_community_records(community_ids: list[UUID]) -> Sections:
+    return {
+        "communities": select(
+            Community.id, Community.parent_id, Community.name, Community.description
+        ).where(Community.id.in_(community_ids)),
+        "members": select(
+            Membership.community_id, User.display_name, Membership.role, Membership.joined_at
+        )
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.community_id.in_(community_ids), Membership.ended_at.is_(None)),
+        "announcements": select(
+            Announcement.id,
+            Announcement.community_id,
+            AUTHOR_NAME,
+            Announcement.title,
+            Announcement.body,
+            Announcement.status,
+            Announcement.published_at,
+            Announcement.recipient_count,
+            Announcement.acknowledged_count,
+        )
+        .outerjoin(Announcement.author)
+        .where(Announcement.community_id.in_(community_ids)),
+        "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), Ballot.answer)
+        .join(Poll, Poll.id == Ballot.poll_id)
+        .outerjoin(User, User.id == Ballot.voter_id)
+        .where(
+            Poll.community_id.in_(community_ids), Poll.status == PollStatus.CLOSED, ~Poll.anonymous
+        ),
+        "threads": select(
+            Thread.id, Thread.community_id, Thread.title, Thread.subject_type, Thread.subject_id
+        ).where(Thread.community_id.in_(community_ids)),
+        "posts": select(
+            Post.id,
+            Post.thread_id,
+            Post.parent_id,
+            AUTHOR_NAME,
+            Post.body,
+            Post.status,
+            Post.created_at,
+        )
+        .join(Thread, Thread.id == Post.thread_id)
+        .outerjoin(Post.author)
+        .where(Thread.community_id.in_(community_ids), Post.status != PostStatus.DELETED)
+        .order_by(Post.thread_id, Post.sort_path),
+        "events": select(
+            Event.id,
+            Event.community_id,
+            Event.title,
+            Event.location,
+            Event.description,
+            Event.starts_at,
+            Event.ends_at,
+            Event.all_day,
+            Event.status,
+            Event.going_count,
+        ).where(Event.community_id.in_(community_ids)),
+        "files": select(
+            File.id,
+            File.community_id,
+            File.directory_path,
+            File.announcement_id,
+            File.name,
+            File.size_bytes,
+        ).where(File.community_id.in_(community_ids), ~IS_UNUSED_ATTACHMENT),
+    }
+
+
+async def list_poll_records(
+    session: AsyncSession, actor: Actor, community_ids: list[UUID]
+) -> list[object]:
+    poll_ids = await session.scalars(
+        select(Poll.id).where(Poll.community_id.in_(community_ids)).order_by(Poll.id)
+    )
+    records: list[object] = []
+    for poll_id in poll_ids.all():
+        poll = await get_poll(session, actor=actor, poll_id=poll_id)
+        if poll.status is not PollStatus.CLOSED:
+            poll.results = None
+        records.append(poll.model_dump(by_alias=True, exclude=VIEWER_FIELDS))
+    return records
+
+
+async def export_community_records(
+    session: AsyncSession, *, actor: Actor, community_id: UUID
+) -> bytes:
+    """Export a community, and those below it of which the organizer is a member."""
+    require_role(actor, community_id, Role.ORGANIZER)
+    community_ids = await list_joined_subtree_ids(session, actor, community_id)
+    polls = await list_poll_records(session, actor, community_ids)
+    return await render_export(session, select_community_records(community_ids), polls=polls)

@@ -1,0 +1,102 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.auth.service import revoke_all_credentials
+from convoca.authorization.filters import match_membership
+from convoca.communities.members import find_membership, lock_memberships
+from convoca.core.errors import ErrorCode, InvalidInputError
+from convoca.memberships.join_requests import delete_all_join_requests
+from convoca.memberships.service import assign_role, end_membership_with_effects, is_last_organizer
+from convoca.models.communities import Community, Membership, Role
+from convoca.models.moderation import ModerationAction, Report
+from convoca.models.users import User
+from convoca.privacy.schemas import DeletionPreview, Succession
+from convoca.users.schemas import summarize_user
+from convoca.users.service import clear_profile
+
+
+async def list_root_communities(session: AsyncSession, user_id: UUID) -> Sequence[Community]:
+    communities = await session.scalars(
+        select(Community)
+        .join(Membership, match_membership(user_id, Community.id))
+        .where(Community.parent_id.is_(None))
+        .order_by(Community.id)
+    )
+    return communities.all()
+
+
+async def find_default_successor(
+    session: AsyncSession, community_id: UUID, user_id: UUID
+) -> User | None:
+    """Return the longest-standing other moderator, or else member."""
+    return await session.scalar(
+        select(User)
+        .join(Membership, match_membership(User.id, community_id))
+        .where(User.id != user_id)
+        .order_by(Membership.role == Role.MEMBER, Membership.joined_at)
+        .limit(1)
+    )
+
+
+async def preview_deletion(session: AsyncSession, *, user: User) -> DeletionPreview:
+    successions = [
+        Succession(
+            community_id=community.id,
+            community_name=community.name,
+            default_successor=summarize_user(
+                await find_default_successor(session, community.id, user.id)
+            ),
+        )
+        for community in await list_root_communities(session, user.id)
+        if await is_last_organizer(session, community, user.id)
+    ]
+    return DeletionPreview(successions=successions)
+
+
+async def appoint_successor(
+    session: AsyncSession, community_id: UUID, user_id: UUID, chosen_id: UUID | None
+) -> None:
+    default_successor = await find_default_successor(session, community_id, user_id)
+    if default_successor is None:
+        return
+    membership = await find_membership(session, community_id, chosen_id or default_successor.id)
+    if membership is None or membership.user_id == user_id:
+        raise InvalidInputError(
+            ErrorCode.INVALID_INPUT, f"successorIds[{community_id}] must be another member"
+        )
+    await assign_role(session, membership, Role.ORGANIZER)
+
+
+async def request_deletion(
+    session: AsyncSession, *, user: User, successor_ids: dict[UUID, UUID]
+) -> None:
+    await delete_all_join_requests(session, user.id)
+    for community in await list_root_communities(session, user.id):
+        await lock_memberships(session, community)
+        if await is_last_organizer(session, community, user.id):
+            await appoint_successor(session, community.id, user.id, successor_ids.get(community.id))
+        await end_membership_with_effects(session, community, user.id)
+    await revoke_all_credentials(session, user=user)
+    await clear_profile(session, user)
+
+
+async def erase_next_user(session: AsyncSession) -> bool:
+    """Claim and delete one user who has requested it. Return False if there is none.
+
+    Every foreign key to `users` cascades or is set to NULL. `target_id` has no foreign key.
+    """
+    user_id = await session.scalar(
+        select(User.id)
+        .where(User.deletion_requested_at.is_not(None))
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if user_id is None:
+        return False
+    await session.execute(delete(Report).where(Report.target_id == user_id))
+    await session.execute(delete(ModerationAction).where(ModerationAction.target_id == user_id))
+    await session.execute(delete(User).where(User.id == user_id))
+    return True

@@ -1,0 +1,28 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from convoca.core.pagination import PageRequest
+from convoca.core.schemas import ResponseModel
+
+
+class SearchResultType(StrEnum):
+    ANNOUNCEMENT = auto()
+    POLL = auto()
+    THREAD = auto()
+    EVENT = auto()
+    FILE = auto()
+
+
+class SearchQuery(PageRequest):
+    query: str = Field(min_length=1, max_length=100)
+
+
+class SearchResult(ResponseModel):
+    type: SearchResultType
+    id: UUID
+    community_id: UUID
+    title: str
+    created_at: datetime

@@ -1,0 +1,82 @@
+from uuid import UUID
+
+from sqlalchemy import Subquery, and_, case, exists, literal, or_, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_search_words
+from convoca.communities.queries import list_joined_subtree_ids
+from convoca.core.pagination import Page, fetch_page
+from convoca.discussions.threads import IS_VISIBLE_POST
+from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.discussions import Post, SubjectType, Thread
+from convoca.models.events import Event
+from convoca.models.files import File
+from convoca.models.polls import Poll
+from convoca.search.schemas import SearchQuery, SearchResult, SearchResultType
+
+
+def select_matches(query: str) -> Subquery:
+    announcements = select(
+        literal(SearchResultType.ANNOUNCEMENT.value).label("type"),
+        Announcement.id,
+        Announcement.community_id,
+        Announcement.title,
+        Announcement.published_at.label("created_at"),
+    ).where(
+        Announcement.status == AnnouncementStatus.PUBLISHED,
+        match_search_words(Announcement.search_text, query),
+    )
+    polls = select(
+        literal(SearchResultType.POLL.value),
+        Poll.id,
+        Poll.community_id,
+        Poll.question,
+        Poll.created_at,
+    ).where(match_search_words(Poll.search_text, query))
+    events = select(
+        literal(SearchResultType.EVENT.value),
+        Event.id,
+        Event.community_id,
+        Event.title,
+        Event.created_at,
+    ).where(match_search_words(Event.search_text, query))
+    files = select(
+        literal(SearchResultType.FILE.value), File.id, File.community_id, File.name, File.created_at
+    ).where(
+        File.directory_path.is_not(None),
+        ~File.is_hidden,
+        match_search_words(File.search_text, query),
+    )
+    # The title of a poll's, event's or announcement's thread already matches through its subject.
+    title_matches = and_(
+        Thread.subject_type == SubjectType.GENERAL,
+        ~Thread.is_title_hidden,
+        match_search_words(Thread.search_text, query),
+    )
+    post_matches = exists().where(IS_VISIBLE_POST, match_search_words(Post.search_text, query))
+    threads = select(
+        literal(SearchResultType.THREAD.value),
+        Thread.id,
+        Thread.community_id,
+        case((Thread.is_title_hidden, ""), else_=Thread.title),
+        Thread.created_at,
+    ).where(or_(title_matches, post_matches))
+    return union_all(announcements, polls, events, files, threads).subquery()
+
+
+async def search_community(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, query: SearchQuery
+) -> Page[SearchResult]:
+    community_ids = await list_joined_subtree_ids(session, actor, community_id)
+
+    matches = select_matches(query.query)
+    statement = select(matches).where(matches.c.community_id.in_(community_ids))
+    result = await fetch_page(
+        session, statement, query, sort_keys=[matches.c.created_at, matches.c.id], descending=True
+    )
+    items = [
+        SearchResult.model_validate(dict(zip(matches.c.keys(), row, strict=True)))
+        for row in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
