@@ -1,0 +1,71 @@
+"""Development server: migrates and seeds its database, and records e-mails and pushes."""
+
+import argparse
+import asyncio
+import shutil
+import sys
+from contextlib import suppress
+
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+
+from convoca.adapters.container import Adapters
+from convoca.adapters.file_storage import DiskFileStorage
+from convoca.application import create_app
+from convoca.core.settings import ListenSettings
+from dev.database import (
+    DatabaseUnreachableError,
+    build_database_url,
+    create_migrated_database,
+    drop_database,
+    get_database_name,
+)
+from dev.fakes import FakeEmailSender, FakePushSender
+from dev.router import create_dev_router
+from dev.seed.scenario import seed_empty_database
+from dev.settings import SERVER_DIRECTORY, build_dev_settings
+
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+async def serve_dev_api(database_url: str, *, reset: bool, lan: bool) -> None:
+    file_directory = SERVER_DIRECTORY / ".data" / get_database_name(database_url)
+    if reset:
+        await drop_database(database_url)
+        shutil.rmtree(file_directory, ignore_errors=True)
+    await create_migrated_database(database_url)
+
+    listen_settings = ListenSettings()
+    host, port = "0.0.0.0" if lan else listen_settings.host, listen_settings.port
+    email_sender, push_sender = FakeEmailSender(), FakePushSender()
+    adapters = Adapters(email_sender, push_sender, DiskFileStorage(file_directory))
+    app = create_app(build_dev_settings(database_url, f"http://127.0.0.1:{port}"), adapters)
+    app.include_router(create_dev_router(email_sender, push_sender))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+
+    async with app.state.session_factory.begin() as session:
+        await seed_empty_database(session, adapters.file_storage)
+    await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument("--database", help="use this database on the server in DATABASE_URL")
+    parser.add_argument("--reset", action="store_true", help="drop the database and seed it again")
+    parser.add_argument("--lan", action="store_true", help="listen on all network interfaces")
+    arguments = parser.parse_args()
+    database_url = build_database_url(arguments.database)
+    try:
+        with suppress(KeyboardInterrupt):
+            asyncio.run(serve_dev_api(database_url, reset=arguments.reset, lan=arguments.lan))
+    except DatabaseUnreachableError as error:
+        sys.exit(str(error))
+
+
+if __name__ == "__main__":
+    main()

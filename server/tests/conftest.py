@@ -1,0 +1,108 @@
+from uuid import uuid4
+
+import httpx
+import hypothesis
+import pytest
+from sqlalchemy import text
+
+from convoca import scheduler
+from convoca.adapters.container import Adapters
+from convoca.adapters.file_storage import DiskFileStorage
+from convoca.application import create_app
+from convoca.models.base import Base
+from dev.database import (
+    DatabaseUnreachableError,
+    build_database_url,
+    create_migrated_database,
+    drop_database,
+)
+from dev.fakes import FakeEmailSender, FakePushSender
+from dev.settings import build_dev_settings
+from tests.support.factory import Factory
+
+hypothesis.settings.register_profile(
+    "seeded", derandomize=True, deadline=None, database=None, max_examples=50
+)
+hypothesis.settings.load_profile("seeded")
+
+DELETE_STATEMENTS = " ".join(
+    f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables)
+)
+
+
+@pytest.fixture(scope="session")
+async def settings():
+    database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
+    try:
+        await create_migrated_database(database_url)
+    except DatabaseUnreachableError as error:
+        pytest.exit(str(error), returncode=1)
+    yield build_dev_settings(database_url, public_url="https://convoca.example")
+    await drop_database(database_url)
+
+
+@pytest.fixture(scope="session")
+async def shared_app(settings, tmp_path_factory):
+    storage = DiskFileStorage(tmp_path_factory.mktemp("files"))
+    app = create_app(settings, Adapters(FakeEmailSender(), FakePushSender(), storage))
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+def adapters(tmp_path):
+    return Adapters(FakeEmailSender(), FakePushSender(), DiskFileStorage(tmp_path / "files"))
+
+
+@pytest.fixture
+async def app(shared_app, adapters):
+    """The application with an empty database and new adapters. Its scheduler does not run."""
+    shared_app.state.adapters = adapters
+    async with shared_app.state.engine.begin() as connection:
+        await connection.execute(text(f"DO $$ BEGIN {DELETE_STATEMENTS} END $$"))
+    return shared_app
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app=app)
+    async with httpx.AsyncClient(transport=transport, base_url="https://convoca.example") as client:
+        yield client
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def factory(client, session_factory, settings):
+    return Factory(client, session_factory, settings)
+
+
+@pytest.fixture
+def run_job(session_factory, adapters):
+    async def run_named_job(name):
+        await scheduler.run_job(session_factory, scheduler.define_jobs(adapters)[name])
+
+    return run_named_job
+
+
+@pytest.fixture
+async def community(factory):
+    return await factory.create_community()
+
+
+@pytest.fixture
+def organizer(community):
+    return community.organizer
+
+
+@pytest.fixture
+async def member(factory, community):
+    return await factory.create_member(community, name="María Ortiz")
+
+
+@pytest.fixture
+async def moderator(factory, community):
+    return await factory.create_member(community, name="Luc Martin", role="moderator")
