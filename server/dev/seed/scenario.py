@@ -3,15 +3,29 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.models.users import User
-
-TEST_LOGINS = {
-    "dana@example.org": "Dana Reyes",
-    "luc@example.org": "Luc Martin",
-    "maria@example.org": "María Ortiz",
-}
+from dev.seed.announcements import seed_announcements
+from dev.seed.communities import seed_communities
+from dev.seed.discussions import seed_discussions
+from dev.seed.events import seed_events
+from dev.seed.files import seed_files
+from dev.seed.moderation import seed_moderation
+from dev.seed.notifications import cancel_pending_pushes, mark_old_notifications_read
+from dev.seed.polls.service import seed_polls
+from dev.seed.users import seed_users
 
 
 async def seed_empty_database(session: AsyncSession, storage: FileStorage) -> None:
+    """Create two communities with content for every screen, unless the database has a user."""
     if await session.scalar(select(User.id).limit(1)):
         return
-    session.add_all(User(email=email, display_name=name) for email, name in TEST_LOGINS.items())
+
+    await seed_users(session)
+    await seed_communities(session)
+    await seed_files(session, storage)
+    await seed_announcements(session, storage)
+    await seed_polls(session)
+    await seed_events(session)
+    await seed_discussions(session)
+    await seed_moderation(session)
+    await mark_old_notifications_read(session)
+    await cancel_pending_pushes(session)

@@ -1,0 +1,62 @@
+from collections import Counter
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.core.clock import get_current_time
+from convoca.models.polls import Poll
+from convoca.polls.ballots import cast_ballot
+from convoca.polls.lifecycle import sync_poll_status
+from convoca.polls.reminders import send_next_poll_reminder
+from convoca.polls.schemas import BallotRequest
+from convoca.polls.service import cancel_poll, create_poll, publish_outcome
+from dev.seed.clock import backdate_clock
+from dev.seed.polls.definition import PollSeed, build_answer_fields
+from dev.seed.polls.ended_polls import CANCELLED_POLL, CLOSED_POLLS
+from dev.seed.polls.open_polls import OPEN_POLLS, UPCOMING_POLL
+
+
+async def seed_ballots(session: AsyncSession, seed: PollSeed, poll: Poll) -> None:
+    votes = list(Counter(seed.vote_counts).elements())
+    voters = seed.community.sample_members(
+        len(votes), seed=seed.question, with_test_logins=seed.have_test_logins_voted
+    )
+    for voter, vote in zip(voters, votes, strict=True):
+        answer = {"kind": seed.kind, **build_answer_fields(seed.kind, poll.option_ids, vote)}
+        request = BallotRequest.model_validate({"answer": answer})
+        await cast_ballot(session, actor=voter, poll_id=poll.id, request=request)
+
+
+async def seed_poll(session: AsyncSession, seed: PollSeed) -> Poll:
+    request = seed.build_request()
+    with backdate_clock(days=seed.age_days):
+        await create_poll(
+            session, actor=seed.community.organizer, community_id=seed.community.id, request=request
+        )
+        poll = await session.get_one(Poll, request.id)
+        await seed_ballots(session, seed, poll)
+    return poll
+
+
+async def seed_closed_poll(session: AsyncSession, seed: PollSeed) -> None:
+    poll = await seed_poll(session, seed)
+    with backdate_clock(days=(get_current_time() - seed.closes_at) / timedelta(days=1)):
+        await sync_poll_status(session, poll)
+        if seed.outcome:
+            await publish_outcome(
+                session, actor=seed.community.organizer, poll_id=poll.id, text=seed.outcome
+            )
+
+
+async def seed_polls(session: AsyncSession) -> None:
+    for seed in CLOSED_POLLS:
+        await seed_closed_poll(session, seed)
+
+    poll = await seed_poll(session, CANCELLED_POLL)
+    with backdate_clock(days=13):
+        await cancel_poll(session, actor=CANCELLED_POLL.community.organizer, poll_id=poll.id)
+
+    for seed in (*OPEN_POLLS, UPCOMING_POLL):
+        await seed_poll(session, seed)
+    with backdate_clock(hours=2.5):
+        await send_next_poll_reminder(session)
