@@ -44,12 +44,16 @@ async def get_current_snapshot(session: AsyncSession, poll: Poll) -> TallySnapsh
     return snapshot
 
 
+def reaches_quorum(poll: Poll, ballot_count: int) -> bool | None:
+    if poll.quorum_percent is None:
+        return None
+    return ballot_count > 0 and 100 * ballot_count >= poll.quorum_percent * poll.eligible_count
+
+
 async def build_results(session: AsyncSession, poll: Poll) -> PollResults:
     snapshot = await get_current_snapshot(session, poll)
     tally = TALLY_ADAPTER.validate_python(snapshot.tally)
-    quorum_reached = None
-    if poll.quorum_percent is not None:
-        quorum_reached = 100 * snapshot.ballot_count >= poll.quorum_percent * poll.eligible_count
+    quorum_reached = reaches_quorum(poll, snapshot.ballot_count)
     return PollResults(
         ballot_count=snapshot.ballot_count,
         eligible_count=poll.eligible_count,

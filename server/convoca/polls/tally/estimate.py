@@ -44,7 +44,8 @@ def build_histogram(values: Sequence[float]) -> list[HistogramBin]:
         index = int((convert_to_decimal(value) - minimum) * bin_count / span)
         bin_counts[min(index, bin_count - 1)] += count
 
-    edges = [float(minimum + span * index / bin_count) for index in range(bin_count + 1)]
+    edges = [float(minimum + span * index / bin_count) for index in range(bin_count)]
+    edges.append(max(values))
     return [
         HistogramBin(start=edges[index], end=edges[index + 1], count=count)
         for index, count in enumerate(bin_counts)

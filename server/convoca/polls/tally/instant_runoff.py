@@ -65,7 +65,7 @@ def choose_elimination(rounds: list[Round], draw_lot: DrawLot) -> tuple[str, Tie
         candidate_ids = find_weakest(candidate_ids, rounds[round_number - 1].vote_counts)
         if len(candidate_ids) == 1:
             return candidate_ids[0], TieBreak(tied_ids=tied_ids, round_number=round_number)
-    return draw_lot(candidate_ids), TieBreak(tied_ids=tied_ids, round_number=None)
+    return draw_lot(candidate_ids), TieBreak(tied_ids=candidate_ids, round_number=None)
 
 
 def tally_instant_runoff(
