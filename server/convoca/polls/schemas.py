@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Self
+from unicodedata import normalize
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -46,8 +47,14 @@ class PollTerms(RequestModel):
         return {"live_results": is_named, **body, "config": config}
 
     @model_validator(mode="after")
+    def require_matching_config(self) -> Self:
+        if self.config.kind != self.kind.value:
+            raise ValueError(f"config.kind={self.config.kind} must equal kind={self.kind}")
+        return self
+
+    @model_validator(mode="after")
     def check_options(self) -> Self:
-        labels = [option.format_label().casefold() for option in self.options]
+        labels = [normalize("NFC", option.format_label()).casefold() for option in self.options]
         if self.kind in KINDS_WITHOUT_OPTIONS:
             if labels:
                 raise ValueError(f"kind={self.kind} takes no options")

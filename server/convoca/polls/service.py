@@ -51,6 +51,10 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
     is_draft = poll.status is PollStatus.DRAFT
     if is_draft:
         poll.opens_at = max(now, content.opens_at or now)
+    elif content.opens_at and content.opens_at > now:
+        raise InvalidInputError(
+            ErrorCode.INVALID_SCHEDULE, "opensAt cannot be postponed after the poll has opened"
+        )
     if content.closes_at <= max(now, poll.opens_at):
         raise InvalidInputError(
             ErrorCode.INVALID_SCHEDULE, "closesAt must be in the future and after opensAt"
