@@ -1,6 +1,7 @@
 """The ballots of a closed poll as CSV: one row per ballot, one column per option."""
 
 import csv
+import re
 from collections.abc import Sequence
 from io import StringIO
 from uuid import UUID
@@ -9,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.models.polls import Ballot, PollStatus
+from convoca.models.polls import Ballot, Poll, PollKind, PollStatus
 from convoca.models.users import User
 from convoca.polls.answers import ANSWER_ADAPTER, Answer
 from convoca.polls.configs import PollOption
@@ -17,13 +18,15 @@ from convoca.polls.lifecycle import get_synced_poll, require_status
 
 Cell = str | int | float
 
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "＝", "＋", "－", "＠")
+# A spreadsheet that splits on semicolons or tabs, as many locales do, ignores the quotes of a
+# comma-separated cell. A formula can then also start after such a delimiter or a line break.
+FORMULA_START = re.compile(r'(?:^|(?<=[;\t\r\n]))(?=[ "]*[-=+@＝＋－＠])')
 # Makes Excel read the file as UTF-8.
 BYTE_ORDER_MARK = "\ufeff"
 
 
 def escape_formula(cell: Cell) -> Cell:
-    return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell
+    return FORMULA_START.sub("'", cell) if isinstance(cell, str) else cell
 
 
 def list_cells(answer: Answer, option_ids: list[str]) -> Sequence[Cell]:
@@ -52,22 +55,41 @@ def list_cells(answer: Answer, option_ids: list[str]) -> Sequence[Cell]:
             return [answer.text]
 
 
+def build_header(poll: Poll) -> Sequence[Cell]:
+    labels = [PollOption.model_validate(option).format_label() for option in poll.options]
+    columns = labels or ["answer"]
+    if poll.anonymous:
+        return columns
+    if poll.kind is PollKind.FEATURE_FEEDBACK:
+        return ["voter", *columns, *(f"{label} (comment)" for label in labels)]
+    return ["voter", *columns]
+
+
+def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
+    cells = list_cells(answer, poll.option_ids)
+    if poll.anonymous:
+        return cells
+    if answer.kind == "feature_feedback":
+        comments = {option_id: feedback.comment for option_id, feedback in answer.feedback.items()}
+        return [voter_name, *cells, *(comments.get(option_id, "") for option_id in poll.option_ids)]
+    return [voter_name, *cells]
+
+
 async def render_ballot_csv(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> str:
     poll = await get_synced_poll(session, actor, poll_id)
     require_status(poll, PollStatus.CLOSED)
 
-    labels = [PollOption.model_validate(option).format_label() for option in poll.options]
-    header = labels or ["answer"]
-    rows = []
-    for answer, voter_name in await session.execute(
+    ballots = await session.execute(
         select(Ballot.answer, User.display_name).outerjoin(User).where(Ballot.poll_id == poll_id)
-    ):
-        cells = list_cells(ANSWER_ADAPTER.validate_python(answer), poll.option_ids)
-        rows.append(cells if poll.anonymous else [voter_name or "", *cells])
+    )
+    rows = [
+        build_row(poll, ANSWER_ADAPTER.validate_python(answer), voter_name or "")
+        for answer, voter_name in ballots
+    ]
     rows.sort(key=lambda row: [str(cell) for cell in row])
 
     output = StringIO()
     writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    for row in [header if poll.anonymous else ["voter", *header], *rows]:
+    for row in [build_header(poll), *rows]:
         writer.writerow(map(escape_formula, row))
     return BYTE_ORDER_MARK + output.getvalue()
