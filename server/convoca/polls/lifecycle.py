@@ -48,9 +48,11 @@ def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
 
 
 def require_status(poll: Poll, *allowed_statuses: PollStatus) -> None:
-    status = get_status_at(poll, get_current_time())
-    if status not in allowed_statuses:
-        raise ConflictError(STATUS_ERROR_CODES[status], f"poll_id={poll.id} has status={status}")
+    """Check the stored status. The caller has already run `sync_poll_status` on `poll`."""
+    if poll.status not in allowed_statuses:
+        raise ConflictError(
+            STATUS_ERROR_CODES[poll.status], f"poll_id={poll.id} has status={poll.status}"
+        )
 
 
 async def lock_poll(session: AsyncSession, poll: Poll) -> None:
