@@ -52,11 +52,14 @@ async def create_thread(
 ) -> None:
     """Create a general thread. Its root post has the same id as the thread."""
     require_membership(actor, community_id)
+    earlier_thread = await find_earlier_creation(
+        session, Thread, request.id, community_id=community_id
+    )
     if await find_earlier_creation(
         session, Post, request.id, author_id=actor.id, thread_id=request.id
     ):
         return
-    if await session.get(Thread, request.id):
+    if earlier_thread is not None:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id={request.id} is already in use")
     await require_not_muted(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
@@ -159,8 +162,6 @@ async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> 
     else:
         thread.reply_count -= 1
     await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
-    if thread.title == "" and thread.reply_count == 0:
-        await session.delete(thread)
 
 
 async def set_post_hidden(session: AsyncSession, post_id: UUID, *, is_hidden: bool) -> None:

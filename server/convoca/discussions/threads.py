@@ -1,14 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
 from convoca.authorization.mutes import find_active_mute
-from convoca.authorization.permissions import get_content, require_membership
+from convoca.authorization.permissions import (
+    can_see_hidden_content,
+    get_content,
+    require_membership,
+)
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import EXCERPT_LENGTH, build_excerpt
 from convoca.discussions.schemas import ThreadBase, ThreadDetail, ThreadSummary
@@ -21,29 +25,15 @@ MAX_UNREAD_COUNT = 100
 
 LAST_READ_NUMBER = func.coalesce(ThreadReadMarker.last_post_number, 0)
 IS_VISIBLE_POST = and_(Post.thread_id == Thread.id, Post.status == PostStatus.VISIBLE)
-UNREAD_POST_IDS = (
-    select(Post.id)
-    .where(
-        IS_VISIBLE_POST,
-        Post.number > LAST_READ_NUMBER,
-        Post.author_id.is_distinct_from(Membership.user_id),
-        Post.created_at > Membership.joined_at,
-    )
-    .correlate_except(Post)
+VISIBLE_POST_IDS = select(Post.id).where(IS_VISIBLE_POST).correlate_except(Post)
+UNREAD_POST_IDS = VISIBLE_POST_IDS.where(
+    Post.number > LAST_READ_NUMBER,
+    Post.author_id.is_distinct_from(Membership.user_id),
+    Post.created_at > Membership.joined_at,
 )
 UNREAD_COUNT = (
     select(func.count())
     .select_from(UNREAD_POST_IDS.order_by(Post.number.desc()).limit(MAX_UNREAD_COUNT).subquery())
-    .scalar_subquery()
-)
-LATEST_POST = select(Post).where(IS_VISIBLE_POST).order_by(Post.number.desc()).limit(1)
-LATEST_EXCERPT = LATEST_POST.with_only_columns(
-    func.left(Post.body, EXCERPT_LENGTH)
-).scalar_subquery()
-LATEST_AUTHOR_NAME = (
-    LATEST_POST.with_only_columns(User.display_name)
-    .select_from(Post)
-    .outerjoin(User)
     .scalar_subquery()
 )
 THREADS_WITH_READ_STATE = (
@@ -56,15 +46,20 @@ THREADS_WITH_READ_STATE = (
         ),
     )
 )
-THREAD_SUMMARIES = THREADS_WITH_READ_STATE.add_columns(
-    UNREAD_COUNT, LATEST_EXCERPT, LATEST_AUTHOR_NAME
-)
 
 
-def select_summaries(
-    actor: Actor, *conditions: ColumnElement[bool]
-) -> Select[Thread, int, str | None, str | None]:
-    return THREAD_SUMMARIES.where(match_membership(actor.id, Thread.community_id), *conditions)
+def select_summaries(post_ids: Select[UUID]) -> Select[Thread, int, str | None, str | None]:
+    """Select the threads that have a post in `post_ids`, each quoting the latest such post."""
+    latest_post = post_ids.order_by(Post.number.desc()).limit(1)
+    excerpt = latest_post.with_only_columns(func.left(Post.body, EXCERPT_LENGTH))
+    author_name = latest_post.with_only_columns(User.display_name).select_from(Post).outerjoin(User)
+    return THREADS_WITH_READ_STATE.add_columns(
+        UNREAD_COUNT, excerpt.scalar_subquery(), author_name.scalar_subquery()
+    ).where(post_ids.exists())
+
+
+THREAD_SUMMARIES = select_summaries(VISIBLE_POST_IDS)
+UNREAD_THREAD_SUMMARIES = select_summaries(UNREAD_POST_IDS)
 
 
 def build_summary(
@@ -82,8 +77,8 @@ async def list_threads(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ThreadSummary]:
     require_membership(actor, community_id)
-    statement = select_summaries(
-        actor, Thread.community_id == community_id, Thread.last_post_number > 0
+    statement = THREAD_SUMMARIES.where(
+        match_membership(actor.id, Thread.community_id), Thread.community_id == community_id
     )
     result = await fetch_page(
         session, statement, page, sort_keys=[Thread.last_activity_at, Thread.id], descending=True
@@ -94,16 +89,22 @@ async def list_threads(
 async def list_unread_threads(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[ThreadSummary]:
-    statement = select_summaries(
-        actor,
+    statement = UNREAD_THREAD_SUMMARIES.where(
+        match_membership(actor.id, Thread.community_id),
         Thread.community_id.in_(community_ids),
         Thread.last_activity_at > since,
         Thread.last_activity_at > Membership.joined_at,
         Thread.last_post_number > LAST_READ_NUMBER,
-        UNREAD_POST_IDS.exists(),
     )
     rows = await session.execute(statement.order_by(Thread.last_activity_at.desc()).limit(limit))
     return [build_summary(*row) for row in rows]
+
+
+async def can_see_hidden_title(session: AsyncSession, actor: Actor, thread: Thread) -> bool:
+    root_author_id = await session.scalar(
+        select(Post.author_id).filter_by(id=thread.id, is_root=True)
+    )
+    return can_see_hidden_content(actor, thread.community_id, root_author_id)
 
 
 async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) -> ThreadDetail:
@@ -114,8 +115,11 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
             maintain_column_froms=True,
         ).where(Thread.id == thread_id, match_membership(actor.id, thread.community_id))
     )
+    base = ThreadBase.model_validate(thread)
+    if thread.is_title_hidden and await can_see_hidden_title(session, actor, thread):
+        base.title = thread.title
     return ThreadDetail(
-        **dict(ThreadBase.model_validate(thread)),
+        **dict(base),
         first_unread_post_id=first_unread_post_id,
         mute=await find_active_mute(session, actor, thread.community_id),
     )
@@ -135,4 +139,5 @@ async def mark_thread_read(
             set_={"last_post_number": func.greatest(ThreadReadMarker.last_post_number, number)},
         )
     )
-    await mark_all_read(session, actor=actor, ref_id=thread_id)
+    if number == thread.last_post_number:
+        await mark_all_read(session, actor=actor, ref_id=thread_id)
