@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from convoca.core.clock import get_current_time
 from convoca.models.base import (
     AttributedUserId,
     Base,
@@ -54,7 +55,7 @@ class AppealStatus(StrEnum):
 class Report(Base):
     __tablename__ = "reports"
     __table_args__ = (
-        UniqueConstraint("target_id", "community_id", "reporter_id"),
+        UniqueConstraint("target_id", "target_type", "community_id", "reporter_id"),
         Index(None, "community_id", "status"),
     )
 
@@ -113,7 +114,13 @@ class ModerationAction(Base):
 
     @property
     def is_reversible(self) -> bool:
+        if self.until is not None and self.until <= get_current_time():
+            return False
         return self.action in (ActionType.HIDE, ActionType.MUTE) and self.reversed_at is None
+
+    @property
+    def is_upheld(self) -> bool:
+        return self.appeal is not None and self.appeal.status is AppealStatus.UPHELD
 
     @property
     def pending_appeal(self) -> Appeal | None:

@@ -1,15 +1,14 @@
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.roles import get_role, get_staff_roles
+from convoca.authorization.filters import select_subtree_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from convoca.models.communities import Role
+from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import (
     ActionType,
     Appeal,
@@ -36,16 +35,13 @@ def record_appeal_decision(appeal: Appeal, actor: Actor, status: AppealStatus) -
     appeal.decided_at = get_current_time()
 
 
-async def list_active_hides(session: AsyncSession, case: Case) -> Sequence[ModerationAction]:
+async def list_active_actions(
+    session: AsyncSession, case: Case, action_type: ActionType
+) -> list[ModerationAction]:
     actions = await session.scalars(
-        select(ModerationAction).where(
-            ModerationAction.community_id == case.key.community_id,
-            ModerationAction.target_id == case.key.target_id,
-            ModerationAction.action == ActionType.HIDE,
-            ModerationAction.reversed_at.is_(None),
-        )
+        select(ModerationAction).filter_by(**case.key._asdict(), action=action_type)
     )
-    return actions.all()
+    return [action for action in actions if action.is_reversible]
 
 
 async def undo_action(
@@ -53,12 +49,15 @@ async def undo_action(
 ) -> None:
     """End a mute, or restore hidden content, which reverses every hide of that content."""
     if action.action is ActionType.MUTE:
-        reversed_actions: Sequence[ModerationAction] = [action]
+        reversed_actions = [action]
         await record_action(session, case, ActionType.UNMUTE, moderator_id=actor.id)
         if case.affected_user_id is not None:
             await publish_access_change(session, case.community.id, case.affected_user_id)
     else:
-        reversed_actions = await list_active_hides(session, case)
+        reversed_actions = await list_active_actions(session, case, ActionType.HIDE)
+        is_upheld = any(hide.is_upheld for hide in reversed_actions)
+        if is_upheld and not actor.has_inherited_role(case.community, Role.ORGANIZER):
+            raise ForbiddenError(ErrorCode.FORBIDDEN, "an upheld hide requires role=organizer")
         await set_target_hidden(session, case.key, is_hidden=False)
         await close_reports(session, case, ReportStatus.DISMISSED)
         await record_action(session, case, ActionType.RESTORE, moderator_id=actor.id)
@@ -74,8 +73,8 @@ async def dismiss_reports(session: AsyncSession, actor: Actor, case: Case) -> No
         raise ConflictError(ErrorCode.ALREADY_HANDLED, "the target has no open reports")
 
     await record_action(session, case, ActionType.DISMISS, moderator_id=actor.id)
-    hides = await list_active_hides(session, case)
-    if hides and all(hide.is_automatic for hide in hides):
+    hides = await list_active_actions(session, case, ActionType.HIDE)
+    if hides and all(hide.is_automatic and not hide.is_upheld for hide in hides):
         await undo_action(session, actor, case, hides[0])
         await notify_affected_user(
             session, hides[0], NotificationKind.CONTENT_RESTORED, actor_id=actor.id
@@ -86,7 +85,8 @@ async def hide_target(session: AsyncSession, actor: Actor, case: Case) -> None:
     if case.target is None:
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, "the target has been deleted")
     closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
-    if any(not hide.is_automatic for hide in await list_active_hides(session, case)):
+    hides = await list_active_actions(session, case, ActionType.HIDE)
+    if case.target.is_hidden and any(not hide.is_automatic for hide in hides):
         if closed_count == 0:
             raise ConflictError(ErrorCode.ALREADY_HANDLED, "a moderator has hidden the target")
         return
@@ -96,20 +96,40 @@ async def hide_target(session: AsyncSession, actor: Actor, case: Case) -> None:
     await notify_affected_user(session, action, NotificationKind.CONTENT_HIDDEN, actor_id=actor.id)
 
 
+async def would_mute_organizer(session: AsyncSession, community: Community, user_id: UUID) -> bool:
+    """Whether `user_id` is an organizer in `community` or below it, where a mute also applies."""
+    membership_id = await session.scalar(
+        select(Membership.id).where(
+            Membership.user_id == user_id,
+            Membership.role == Role.ORGANIZER,
+            Membership.ended_at.is_(None),
+            or_(
+                Membership.community_id.in_(community.lineage_ids),
+                Membership.community_id.in_(select_subtree_ids(community.id)),
+            ),
+        )
+    )
+    return membership_id is not None
+
+
 async def mute_author(session: AsyncSession, actor: Actor, case: Case, duration: timedelta) -> None:
     if case.affected_user_id is None:
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, "the author's account has been deleted")
-    affected_role = get_role(
-        await get_staff_roles(session, case.community.id), case.affected_user_id
-    )
-    if not actor.has_inherited_role(case.community, affected_role):
+    is_organizer = actor.has_inherited_role(case.community, Role.ORGANIZER)
+    if not is_organizer and await would_mute_organizer(
+        session, case.community, case.affected_user_id
+    ):
         raise ForbiddenError(
             ErrorCode.CANNOT_MUTE_ORGANIZER, "a moderator cannot mute an organizer"
         )
 
-    await close_reports(session, case, ReportStatus.ACTIONED)
+    closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
+    mutes = await list_active_actions(session, case, ActionType.MUTE)
+    if closed_count == 0 and any(mute.until == mute.created_at + duration for mute in mutes):
+        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"muteDays={duration.days} is in force")
+
     action = await record_action(
-        session, case, ActionType.MUTE, moderator_id=actor.id, until=get_current_time() + duration
+        session, case, ActionType.MUTE, moderator_id=actor.id, duration=duration
     )
     await notify_affected_user(session, action, NotificationKind.MEMBER_MUTED, actor_id=actor.id)
     await publish_access_change(session, case.community.id, case.affected_user_id)

@@ -1,7 +1,7 @@
 """A case is one target with its reports and actions. Its lock serializes all changes to them."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_role_holder_ids
 from convoca.authorization.permissions import get_administered_community
+from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.memberships.service import is_last_organizer
@@ -62,9 +63,10 @@ async def record_action(
     action_type: ActionType,
     *,
     moderator_id: UUID | None,
-    until: datetime | None = None,
+    duration: timedelta | None = None,
 ) -> ModerationAction:
     """Add an action to the history. `moderator_id=None` records an automatic one."""
+    now = get_current_time()
     action = ModerationAction(
         **case.key._asdict(),
         action=action_type,
@@ -72,7 +74,8 @@ async def record_action(
         affected_user_id=case.affected_user_id,
         is_automatic=moderator_id is None,
         is_own_case=moderator_id is not None and moderator_id == case.affected_user_id,
-        until=until,
+        until=now + duration if duration else None,
+        created_at=now,
     )
     session.add(action)
     await session.flush()

@@ -477,9 +477,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
         sa.UniqueConstraint(
             "target_id",
+            "target_type",
             "community_id",
             "reporter_id",
-            name=op.f("uq_reports_target_id_community_id_reporter_id"),
+            name=op.f("uq_reports_target_id_target_type_community_id_reporter_id"),
         ),
     )
     op.create_index(
