@@ -5,8 +5,12 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership, select_subtree_ids
+from convoca.authorization.permissions import get_administered_community
+from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.clock import get_current_time
+from convoca.core.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
@@ -17,6 +21,30 @@ from convoca.realtime.publisher import publish_access_change
 async def lock_memberships(session: AsyncSession, community: Community) -> None:
     """Serialize membership and role changes in the tree that contains `community`."""
     await acquire_lock(session, LockScope.MEMBERSHIPS, community.root_id)
+
+
+async def lock_managed_community(
+    session: AsyncSession, actor: Actor, community_id: UUID
+) -> Community:
+    """Load a community in which the actor is an organizer, and take `lock_memberships`."""
+    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    await lock_memberships(session, community)
+    # `actor.roles` predates the lock. Trusting it would let a demoted organizer undo the demotion.
+    if get_role(await get_staff_roles(session, community_id), actor.id) is not Role.ORGANIZER:
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={Role.ORGANIZER} has been revoked")
+    return community
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialize joining a root community with the user's deletion request.
+
+    Call it before `lock_memberships`, which is the order in which the deletion takes the locks.
+    """
+    locked_id = await session.scalar(
+        select(User.id).filter_by(id=user_id, deletion_requested_at=None).with_for_update(read=True)
+    )
+    if locked_id is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} is deleted")
 
 
 async def find_membership(

@@ -27,6 +27,7 @@ async def list_sub_community_ids(
             Community.id != community.id,
             or_(Community.parent_id == community.id, Community.root_id == community.id),
         )
+        .order_by(Community.created_at)
     )
     is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
     community_ids = defaultdict(list)

@@ -10,7 +10,12 @@ from convoca.authorization.rate_limits import (
     consume_attempt,
     refund_attempt,
 )
-from convoca.communities.members import find_latest_membership, lock_memberships, start_membership
+from convoca.communities.members import (
+    find_latest_membership,
+    lock_active_user,
+    lock_memberships,
+    start_membership,
+)
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, NotFoundError
 from convoca.core.text import normalize_code
@@ -63,6 +68,7 @@ async def preview_invite(session: AsyncSession, *, actor: Actor, code: str) -> I
 async def accept_invite(session: AsyncSession, *, actor: Actor, code: str) -> Invite:
     community = await get_invited_community(session, actor, code)
     await consume_attempt(session, JOINS_PER_USER, actor.id)
+    await lock_active_user(session, actor.id)
     await lock_memberships(session, community)
     invite = await build_invite(session, community, actor.id)
     if invite.status is not JoinStatus.NOT_MEMBER:

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_role_holder_ids
 from convoca.authorization.permissions import get_administered_community
-from convoca.communities.members import lock_memberships, start_membership
+from convoca.communities.members import lock_managed_community, start_membership
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.memberships.schemas import JoinRequestResponse
@@ -90,8 +90,7 @@ async def delete_all_join_requests(session: AsyncSession, user_id: UUID) -> None
 async def claim_join_request(
     session: AsyncSession, actor: Actor, community_id: UUID, user_id: UUID
 ) -> Community:
-    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
-    await lock_memberships(session, community)
+    community = await lock_managed_community(session, actor, community_id)
     if not await delete_join_request(session, community_id, user_id):
         raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
     return community

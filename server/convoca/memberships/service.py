@@ -11,6 +11,7 @@ from convoca.communities.members import (
     end_memberships,
     find_latest_membership,
     find_membership,
+    lock_managed_community,
     lock_memberships,
     start_membership,
 )
@@ -51,7 +52,7 @@ async def assign_role(session: AsyncSession, membership: Membership, role: Role)
 async def change_role(
     session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID, role: Role
 ) -> None:
-    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    community = await lock_managed_community(session, actor, community_id)
     membership = await lock_membership(session, community, user_id)
     if role is not Role.ORGANIZER:
         await require_successor(session, community, user_id)
@@ -84,8 +85,10 @@ async def remove_member(
 ) -> None:
     """Remove a member, or leave if `user_id` is the actor's own."""
     is_leaving = user_id == actor.id
-    required_role = Role.MEMBER if is_leaving else Role.ORGANIZER
-    community = await get_administered_community(session, actor, community_id, required_role)
+    if is_leaving:
+        community = await get_administered_community(session, actor, community_id, Role.MEMBER)
+    else:
+        community = await lock_managed_community(session, actor, community_id)
     membership = await lock_membership(session, community, user_id)
     if community.member_count > 1:
         await require_successor(session, community, user_id)
@@ -97,8 +100,7 @@ async def remove_member(
 async def add_sub_community_member(
     session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID
 ) -> None:
-    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
-    await lock_memberships(session, community)
+    community = await lock_managed_community(session, actor, community_id)
     if not community.parent_id or not await find_membership(session, community.parent_id, user_id):
         raise ConflictError(
             ErrorCode.NOT_PARENT_MEMBER, f"user_id={user_id} is not a member of the parent"
@@ -116,9 +118,7 @@ async def join_sub_community(session: AsyncSession, *, actor: Actor, community_i
     parent = await session.get_one(Community, community.parent_id)
 
     if actor.has_inherited_role(community, Role.ORGANIZER):
-        await lock_membership(
-            session, await session.get_one(Community, community.root_id), actor.id
-        )
+        await lock_managed_community(session, actor, community_id)
         await start_membership(session, parent, actor.id)
     else:
         await lock_membership(session, parent, actor.id)
