@@ -92,6 +92,7 @@ async def get_announcement(
         is_own=announcement.author_id == actor.id,
         can_manage=is_organizer,
         can_remind=is_organizer
+        and announcement.status is AnnouncementStatus.PUBLISHED
         and announcement.requires_ack
         and is_reminder_interval_over(announcement),
     )

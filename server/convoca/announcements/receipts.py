@@ -9,7 +9,7 @@ from convoca.announcements.queries import (
     is_reminder_interval_over,
 )
 from convoca.announcements.schemas import Acknowledgement, RecipientQuery
-from convoca.announcements.service import lock_managed_announcement
+from convoca.announcements.service import lock_managed_announcement, require_published
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
 from convoca.authorization.permissions import require_role
@@ -71,6 +71,7 @@ async def acknowledge_announcement(
         receipt.is_seen = True
         if receipt.is_recipient:
             announcement.acknowledged_count += 1
+        await mark_all_read(session, actor=actor, ref_id=announcement_id)
         await publish_event(
             session,
             RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
@@ -105,6 +106,7 @@ async def list_recipients(
 
 async def send_reminder(session: AsyncSession, *, actor: Actor, announcement_id: UUID) -> None:
     announcement = await lock_managed_announcement(session, actor, announcement_id)
+    require_published(announcement)
     require_acknowledgement_requested(announcement)
     if not is_reminder_interval_over(announcement):
         raise ConflictError(

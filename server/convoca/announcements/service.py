@@ -93,6 +93,13 @@ async def lock_managed_announcement(
     return announcement
 
 
+def require_published(announcement: Announcement) -> None:
+    if announcement.status is AnnouncementStatus.HIDDEN:
+        raise ConflictError(
+            ErrorCode.CONTENT_UNAVAILABLE, f"announcement_id={announcement.id} is hidden"
+        )
+
+
 async def request_acknowledgement_again(
     session: AsyncSession, actor: Actor, announcement: Announcement
 ) -> None:
@@ -116,10 +123,7 @@ async def update_announcement(
 ) -> None:
     announcement = await lock_managed_announcement(session, actor, announcement_id)
     await require_not_muted(session, actor, announcement.community_id)
-    if announcement.status is AnnouncementStatus.HIDDEN:
-        raise ConflictError(
-            ErrorCode.CONTENT_UNAVAILABLE, f"announcement_id={announcement_id} is hidden"
-        )
+    require_published(announcement)
 
     if request.requires_ack and (request.reset_acknowledgements or not announcement.requires_ack):
         await request_acknowledgement_again(session, actor, announcement)

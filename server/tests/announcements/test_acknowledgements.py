@@ -3,12 +3,6 @@ import asyncio
 import pytest
 
 
-@pytest.fixture
-async def path(factory, community, member):
-    announcement = await factory.create_announcement(community)
-    return f"/announcements/{announcement['id']}"
-
-
 async def test_author_is_a_recipient_and_starts_unacknowledged(
     client, factory, path, organizer, member
 ):
@@ -69,3 +63,33 @@ async def test_acknowledgement_is_rejected_when_none_was_requested(
 
     assert response.status_code == 409
     assert response.json()["code"] == "acknowledgement_not_required"
+
+
+async def test_repeated_acknowledgement_keeps_the_first_time(client, factory, path, member):
+    first_response = await client.put(f"{path}/acknowledgement", auth=member)
+
+    await client.put(f"{path}/acknowledgement", auth=member)
+
+    assert (await factory.get_json(path, member))["acknowledgedAt"] == first_response.json()["at"]
+
+
+async def test_former_member_stays_in_the_counts(
+    client, factory, community, path, organizer, member
+):
+    await client.put(f"{path}/acknowledgement", auth=member)
+
+    await factory.remove_member(community, member)
+
+    announcement = await factory.get_json(path, organizer)
+    assert announcement["progress"] == {"acknowledgedCount": 1, "recipientCount": 2}
+
+
+async def test_recipient_list_omits_former_and_later_members(
+    factory, community, path, organizer, member
+):
+    await factory.remove_member(community, member)
+    await factory.create_member(community)
+
+    recipients = await factory.list_items(f"{path}/recipients", organizer)
+
+    assert [recipient["displayName"] for recipient in recipients] == ["Dana Reyes"]
