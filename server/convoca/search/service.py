@@ -1,12 +1,14 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, and_, case, exists, literal, or_, select, union_all
+from sqlalchemy import Select, Subquery, and_, case, exists, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_search_words
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.core.pagination import Page, fetch_page
+from convoca.core.text import normalize_search_text
 from convoca.discussions.threads import IS_VISIBLE_POST
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.discussions import Post, SubjectType, Thread
@@ -15,9 +17,16 @@ from convoca.models.files import File
 from convoca.models.polls import Poll
 from convoca.search.schemas import SearchQuery, SearchResult, SearchResultType
 
+Matches = Select[str, UUID, UUID, str, datetime]
 
-def select_matches(query: str) -> Subquery:
-    announcements = select(
+
+def select_announcement_matches(query: str) -> Matches:
+    attachment_matches = exists().where(
+        File.announcement_id == Announcement.id,
+        ~File.is_hidden,
+        match_search_words(File.search_text, query),
+    )
+    return select(
         literal(SearchResultType.ANNOUNCEMENT.value).label("type"),
         Announcement.id,
         Announcement.community_id,
@@ -25,8 +34,24 @@ def select_matches(query: str) -> Subquery:
         Announcement.published_at.label("created_at"),
     ).where(
         Announcement.status == AnnouncementStatus.PUBLISHED,
-        match_search_words(Announcement.search_text, query),
+        or_(match_search_words(Announcement.search_text, query), attachment_matches),
     )
+
+
+def select_thread_matches(query: str) -> Matches:
+    # The title of a poll's, event's or announcement's thread already matches through its subject.
+    has_own_title = and_(Thread.subject_type == SubjectType.GENERAL, ~Thread.is_title_hidden)
+    title_and_post = case((has_own_title, Thread.search_text), else_="") + " " + Post.search_text
+    return select(
+        literal(SearchResultType.THREAD.value),
+        Thread.id,
+        Thread.community_id,
+        case((Thread.is_title_hidden, ""), else_=Thread.title),
+        Thread.created_at,
+    ).where(exists().where(IS_VISIBLE_POST, match_search_words(title_and_post, query)))
+
+
+def select_matches(query: str) -> Subquery:
     polls = select(
         literal(SearchResultType.POLL.value),
         Poll.id,
@@ -48,27 +73,17 @@ def select_matches(query: str) -> Subquery:
         ~File.is_hidden,
         match_search_words(File.search_text, query),
     )
-    # The title of a poll's, event's or announcement's thread already matches through its subject.
-    title_matches = and_(
-        Thread.subject_type == SubjectType.GENERAL,
-        ~Thread.is_title_hidden,
-        match_search_words(Thread.search_text, query),
-    )
-    post_matches = exists().where(IS_VISIBLE_POST, match_search_words(Post.search_text, query))
-    threads = select(
-        literal(SearchResultType.THREAD.value),
-        Thread.id,
-        Thread.community_id,
-        case((Thread.is_title_hidden, ""), else_=Thread.title),
-        Thread.created_at,
-    ).where(or_(title_matches, post_matches))
-    return union_all(announcements, polls, events, files, threads).subquery()
+    return union_all(
+        select_announcement_matches(query), select_thread_matches(query), polls, events, files
+    ).subquery()
 
 
 async def search_community(
     session: AsyncSession, *, actor: Actor, community_id: UUID, query: SearchQuery
 ) -> Page[SearchResult]:
     community_ids = await list_joined_subtree_ids(session, actor, community_id)
+    if not normalize_search_text(query.query):
+        return Page(items=[], next_cursor=None)
 
     matches = select_matches(query.query)
     statement = select(matches).where(matches.c.community_id.in_(community_ids))
