@@ -15,7 +15,7 @@ from convoca.models.files import File
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
 from convoca.polls.queries import get_poll
-from convoca.privacy.records import Sections, render_export
+from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
 
 AUTHOR_NAME = User.display_name.label("author_name")
 # Describe the exporting organizer, and would reveal that they voted in an anonymous poll.
@@ -45,7 +45,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         )
         .outerjoin(Announcement.author)
         .where(Announcement.community_id.in_(community_ids)),
-        "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), Ballot.answer)
+        "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), BALLOT_ANSWER)
         .join(Poll, Poll.id == Ballot.poll_id)
         .outerjoin(User, User.id == Ballot.voter_id)
         .where(

@@ -8,9 +8,12 @@ from convoca.auth.service import revoke_all_credentials
 from convoca.authorization.filters import match_membership
 from convoca.communities.members import find_membership, lock_memberships
 from convoca.core.errors import ErrorCode, InvalidInputError
+from convoca.files.attachments import IS_UNUSED_ATTACHMENT
+from convoca.files.deletion import delete_files
 from convoca.memberships.join_requests import delete_all_join_requests
 from convoca.memberships.service import assign_role, end_membership_with_effects, is_last_organizer
 from convoca.models.communities import Community, Membership, Role
+from convoca.models.files import File
 from convoca.models.moderation import ModerationAction, Report
 from convoca.models.users import User
 from convoca.privacy.schemas import DeletionPreview, Succession
@@ -73,9 +76,14 @@ async def appoint_successor(
 async def request_deletion(
     session: AsyncSession, *, user: User, successor_ids: dict[UUID, UUID]
 ) -> None:
+    # The row lock makes `lock_active_user` wait, so that no membership starts meanwhile.
+    await session.refresh(user, with_for_update={"key_share": True})
     await delete_all_join_requests(session, user.id)
     for community in await list_root_communities(session, user.id):
         await lock_memberships(session, community)
+        if await find_membership(session, community.id, user.id) is None:
+            # The membership ended while this request waited for the lock.
+            continue
         if await is_last_organizer(session, community, user.id):
             await appoint_successor(session, community.id, user.id, successor_ids.get(community.id))
         await end_membership_with_effects(session, community, user.id)
@@ -96,6 +104,7 @@ async def erase_next_user(session: AsyncSession) -> bool:
     )
     if user_id is None:
         return False
+    await delete_files(session, IS_UNUSED_ATTACHMENT, File.uploader_id == user_id)
     await session.execute(delete(Report).where(Report.target_id == user_id))
     await session.execute(delete(ModerationAction).where(ModerationAction.target_id == user_id))
     await session.execute(delete(User).where(User.id == user_id))

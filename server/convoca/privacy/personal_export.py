@@ -4,20 +4,42 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.models.announcements import Announcement, AnnouncementReceipt
-from convoca.models.communities import Community, Membership
+from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.discussions import Post
-from convoca.models.events import Rsvp
+from convoca.models.events import Event, Rsvp
 from convoca.models.files import File
 from convoca.models.moderation import Appeal, Report
 from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll
 from convoca.models.users import User
-from convoca.privacy.records import Sections, render_export
+from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, render_export
 from convoca.users.schemas import Profile
 
 
+def select_published_records(user_id: UUID) -> Sections:
+    """Select what the user has published in the communities of which they are still a member.
+
+    Any organizer can edit these records, so they would reveal later changes to a former member.
+    """
+    community_ids = select(Membership.community_id).filter_by(user_id=user_id, ended_at=None)
+    return {
+        "announcements": select(
+            Announcement.id, Announcement.title, Announcement.body, Announcement.published_at
+        ).where(Announcement.author_id == user_id, Announcement.community_id.in_(community_ids)),
+        "polls": select(Poll.id, Poll.question, Poll.description, POLL_OPTIONS).where(
+            Poll.author_id == user_id, Poll.community_id.in_(community_ids)
+        ),
+        "events": select(Event.id, Event.title, Event.location, Event.description).where(
+            Event.author_id == user_id, Event.community_id.in_(community_ids)
+        ),
+        "files": select(File.id, File.name, File.size_bytes, File.created_at).where(
+            File.uploader_id == user_id, File.community_id.in_(community_ids)
+        ),
+    }
+
+
 def select_personal_records(user_id: UUID) -> Sections:
-    """Select what the user has entered. Anonymous ballots are left out."""
+    """Select the user's memberships, answers and settings. Anonymous ballots are left out."""
     return {
         "memberships": select(
             Membership.community_id,
@@ -28,9 +50,9 @@ def select_personal_records(user_id: UUID) -> Sections:
         )
         .join(Community, Community.id == Membership.community_id)
         .where(Membership.user_id == user_id),
-        "announcements": select(
-            Announcement.id, Announcement.community_id, Announcement.published_at
-        ).filter_by(author_id=user_id),
+        "joinRequests": select(JoinRequest.community_id, JoinRequest.created_at).filter_by(
+            user_id=user_id
+        ),
         "acknowledgements": select(
             AnnouncementReceipt.announcement_id, AnnouncementReceipt.acknowledged_at
         ).where(
@@ -40,14 +62,11 @@ def select_personal_records(user_id: UUID) -> Sections:
             author_id=user_id
         ),
         "ballots": select(
-            Ballot.poll_id, Poll.question, Poll.options, Ballot.answer, Ballot.updated_at
+            Ballot.poll_id, Poll.question, POLL_OPTIONS, BALLOT_ANSWER, Ballot.updated_at
         )
         .join(Poll)
         .where(Ballot.voter_id == user_id, ~Poll.anonymous),
         "rsvps": select(Rsvp.event_id, Rsvp.answer, Rsvp.answered_at).filter_by(user_id=user_id),
-        "files": select(File.id, File.name, File.size_bytes, File.created_at).filter_by(
-            uploader_id=user_id
-        ),
         "reports": select(
             Report.target_type, Report.reason, Report.note, Report.created_at
         ).filter_by(reporter_id=user_id),
@@ -64,6 +83,5 @@ def select_personal_records(user_id: UUID) -> Sections:
 
 
 async def export_personal_data(session: AsyncSession, *, user: User) -> bytes:
-    return await render_export(
-        session, select_personal_records(user.id), profile=Profile.model_validate(user)
-    )
+    sections = {**select_personal_records(user.id), **select_published_records(user.id)}
+    return await render_export(session, sections, profile=Profile.model_validate(user))

@@ -3,16 +3,39 @@
 from collections.abc import Mapping
 from typing import Any
 
+from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Select
+from sqlalchemy import Dialect, Select, TypeDecorator, type_coerce
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.models.polls import Ballot, Poll
+from convoca.polls.answers import ANSWER_ADAPTER
+from convoca.polls.configs import PollOption
 
 EXPORT_FORMAT_VERSION = 1
 
 Sections = Mapping[str, Select[*tuple[Any, ...]]]
+
+
+class ParsedJson(TypeDecorator[object]):
+    """Reads a JSON column as its API model, so that it is exported with camelCase field names."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def __init__(self, adapter: TypeAdapter[Any]) -> None:
+        super().__init__()
+        self.adapter = adapter
+
+    def process_result_value(self, value: object, dialect: Dialect) -> object:
+        return self.adapter.validate_python(value)
+
+
+BALLOT_ANSWER = type_coerce(Ballot.answer, ParsedJson(ANSWER_ADAPTER))
+POLL_OPTIONS = type_coerce(Poll.options, ParsedJson(TypeAdapter(list[PollOption])))
 
 
 async def render_export(session: AsyncSession, sections: Sections, **other_fields: object) -> bytes:

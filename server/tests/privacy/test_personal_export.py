@@ -1,0 +1,104 @@
+import pytest
+
+
+async def test_export_is_a_json_attachment_with_the_profile(client, member):
+    response = await client.get("/me/export", auth=member)
+
+    assert response.headers["content-disposition"] == 'attachment; filename="my-data.json"'
+    assert response.json()["profile"] == {
+        "id": member.id,
+        "email": member.email,
+        "displayName": "María Ortiz",
+        "locale": "en",
+    }
+
+
+async def test_every_kind_of_own_record_is_exported(factory, activity):
+    export = await factory.get_json("/me/export", activity.account)
+
+    assert {name: len(value) for name, value in export.items() if isinstance(value, list)} == {
+        "memberships": 2,
+        "joinRequests": 1,
+        "announcements": 1,
+        "acknowledgements": 1,
+        "posts": 1,
+        "polls": 2,
+        "ballots": 1,
+        "events": 1,
+        "rsvps": 1,
+        "files": 1,
+        "reports": 1,
+        "appeals": 1,
+        "notificationPreferences": 1,
+        "quietHours": 1,
+    }
+
+
+async def test_other_members_records_are_absent(factory, organizer, activity):
+    export = await factory.get_json("/me/export", organizer)
+
+    filled_sections = [name for name, value in export.items() if isinstance(value, list) and value]
+    assert filled_sections == ["memberships"]
+
+
+async def test_named_ballot_is_exported(factory, member, create_voted_poll):
+    await create_voted_poll()
+
+    (ballot,) = (await factory.get_json("/me/export", member))["ballots"]
+
+    assert ballot["answer"] == {"kind": "open_text", "text": "Withhold the rent"}
+
+
+async def test_ballot_fields_are_named_as_in_the_api(factory, community, member):
+    poll = await factory.create_poll(community)
+    option_id = poll["options"][0]["id"]
+    await factory.cast_ballot(poll, member, optionId=option_id)
+
+    (ballot,) = (await factory.get_json("/me/export", member))["ballots"]
+
+    assert ballot["answer"] == {"kind": "single_choice", "optionId": option_id}
+    assert ballot["options"] == poll["options"]
+
+
+@pytest.mark.parametrize("final_action", [None, "close", "cancel"])
+async def test_anonymous_ballot_is_absent(factory, member, create_voted_poll, final_action):
+    poll = await create_voted_poll(final_action, anonymous=True)
+
+    export = str(await factory.get_json("/me/export", member))
+
+    assert "Withhold" not in export
+    assert poll["id"] not in export
+
+
+async def test_own_announcement_is_exported_with_its_text(factory, community, organizer):
+    await factory.create_announcement(community)
+
+    (record,) = (await factory.get_json("/me/export", organizer))["announcements"]
+
+    assert (record["title"], record["body"]) == ("Water off Tuesday", "Fill some bottles.")
+
+
+async def test_former_member_keeps_their_posts(factory, community, member):
+    await factory.create_thread(community, member, body="Привет")
+    await factory.remove_member(community, member)
+
+    export = await factory.get_json("/me/export", member)
+
+    assert [post["body"] for post in export["posts"]] == ["Привет"]
+
+
+async def test_former_member_does_not_receive_later_edits(factory, community, organizer):
+    author = await factory.create_member(community, role="organizer")
+    text = {"title": "Notice", "body": "Text"}
+    announcement = await factory.create_content(community, "announcements", text, author)
+    file = await factory.upload_file(community, author)
+    await factory.remove_member(community, author)
+    for method, path, body in [
+        ("PUT", f"/announcements/{announcement['id']}", {"title": "Strike", "body": "Strike"}),
+        ("PATCH", f"/files/{file['id']}", {"name": "Strike.pdf"}),
+    ]:
+        await factory.send_request(method, path, organizer, json=body)
+
+    export = await factory.get_json("/me/export", author)
+
+    assert "Strike" not in str(export)
