@@ -12,10 +12,15 @@ from convoca.models.events import Event, EventStatus
 ICAL_STATUSES = {EventStatus.SCHEDULED: "CONFIRMED", EventStatus.CANCELLED: "CANCELLED"}
 # RFC 5545 allows no control character in TEXT except tab and the escaped line break.
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
+TEXT_ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n"})
 
 
-def clean_text(text: str) -> str:
-    return CONTROL_CHARACTERS.sub("", "\n".join(text.splitlines()))
+class UserText(icalendar.vText):
+    r"""A TEXT value. vText itself would turn the `\N` of `C:\New` into a line break."""
+
+    def to_ical(self) -> bytes:
+        text = CONTROL_CHARACTERS.sub("", "\n".join(self.splitlines()))
+        return text.translate(TEXT_ESCAPES).encode()
 
 
 def build_component(event: Event) -> icalendar.Event:
@@ -26,11 +31,11 @@ def build_component(event: Event) -> icalendar.Event:
     component.add("dtstart", event.starts_at.date() if event.all_day else event.starts_at)
     component.add("dtend", event.ends_at.date() if event.all_day else event.ends_at)
     component.add("status", ICAL_STATUSES[event.status])
-    component.add("summary", clean_text(event.title))
+    component.add("summary", UserText(event.title))
     if event.location:
-        component.add("location", clean_text(event.location))
+        component.add("location", UserText(event.location))
     if event.description:
-        component.add("description", clean_text(event.description))
+        component.add("description", UserText(event.description))
     return component
 
 
@@ -39,7 +44,7 @@ def render_calendar(events: Iterable[Event], *, name: str | None = None) -> byte
     calendar.add("prodid", "-//Convoca//Calendar//EN")
     calendar.add("version", "2.0")
     if name is not None:
-        calendar.add("x-wr-calname", icalendar.vText(clean_text(name)))
+        calendar.add("x-wr-calname", UserText(name))
     for event in events:
         calendar.add_component(build_component(event))
     return bytes(calendar.to_ical())

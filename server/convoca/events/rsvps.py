@@ -4,12 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.permissions import get_content
+from convoca.authorization.filters import match_membership
 from convoca.core.clock import get_current_time
-from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.events.queries import LAST_TIME_ZONE_DELAY, build_summary, has_ended
 from convoca.events.schemas import EventSummary
 from convoca.events.service import require_scheduled
+from convoca.models.communities import Membership
 from convoca.models.events import Event, Rsvp, RsvpAnswer
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -25,10 +26,24 @@ def adjust_answer_count(event: Event, answer: RsvpAnswer, change: int) -> None:
             event.no_count += change
 
 
+async def lock_membership_and_event(session: AsyncSession, actor: Actor, event_id: UUID) -> Event:
+    # Without the membership lock, a concurrent removal would miss this answer and never free it.
+    # The rows are locked in the same order as in a removal: the membership, then the event.
+    event = await session.scalar(
+        select(Event)
+        .join(Membership, match_membership(actor.id, Event.community_id))
+        .where(Event.id == event_id)
+        .with_for_update(of=[Membership, Event], key_share=True)
+    )
+    if event is None:
+        raise NotFoundError
+    return event
+
+
 async def set_rsvp(
     session: AsyncSession, *, actor: Actor, event_id: UUID, answer: RsvpAnswer
 ) -> EventSummary:
-    event = await get_content(session, actor, Event, event_id, for_update=True)
+    event = await lock_membership_and_event(session, actor, event_id)
     require_scheduled(event)
     if has_ended(event):
         raise ConflictError(ErrorCode.EVENT_ENDED, f"event_id={event_id} has ended")

@@ -24,17 +24,20 @@ from convoca.realtime.schemas import RealtimeEventType
 
 # The reminder uses the first lead time that still lies in the future.
 REMINDER_LEAD_TIMES = [timedelta(days=1), timedelta(hours=1)]
+# An all-day event has no time zone. 16:00 UTC is daytime from the Americas to the Middle East.
+ALL_DAY_REMINDER_LEAD_TIMES = [timedelta(hours=8)]
 
 
-def choose_reminder_time(starts_at: datetime) -> datetime | None:
-    candidates = (starts_at - lead_time for lead_time in REMINDER_LEAD_TIMES)
+def choose_reminder_time(starts_at: datetime, *, all_day: bool) -> datetime | None:
+    lead_times = ALL_DAY_REMINDER_LEAD_TIMES if all_day else REMINDER_LEAD_TIMES
+    candidates = (starts_at - lead_time for lead_time in lead_times)
     return next((candidate for candidate in candidates if candidate > get_current_time()), None)
 
 
 def apply_content(event: Event, content: EventContent) -> None:
     starts_at, ends_at = content.get_interval()
-    if starts_at != event.starts_at:
-        event.remind_at = choose_reminder_time(starts_at)
+    if (starts_at, content.all_day) != (event.starts_at, event.all_day):
+        event.remind_at = choose_reminder_time(starts_at, all_day=content.all_day)
     event.starts_at, event.ends_at, event.all_day = starts_at, ends_at, content.all_day
     event.title = content.title
     event.location = content.location
@@ -103,7 +106,7 @@ async def update_event(
     await require_not_muted(session, actor, event.community_id)
 
     is_rescheduled = request.get_interval() != (event.starts_at, event.ends_at)
-    if is_rescheduled or request.location != event.location:
+    if is_rescheduled or request.all_day != event.all_day or request.location != event.location:
         await notify_attendees(session, event, NotificationKind.EVENT_CHANGED, actor_id=actor.id)
     apply_content(event, request)
     await rename_thread(session, event.thread_id, request.title)
