@@ -1,5 +1,8 @@
 """Rows are deleted in the request's transaction, and their bytes by a job after it commits."""
 
+import logging
+from datetime import timedelta
+
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -7,7 +10,10 @@ from convoca.adapters.file_storage import FileStorage
 from convoca.core.clock import get_current_time
 from convoca.models.files import File, StorageDeletion
 
+logger = logging.getLogger(__name__)
+
 BATCH_SIZE = 100
+RETRY_DELAY = timedelta(hours=1)
 
 
 async def delete_files(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
@@ -28,6 +34,11 @@ async def delete_stored_bytes(session: AsyncSession, *, storage: FileStorage) ->
     )
     deletions = result.all()
     for deletion in deletions:
-        await storage.delete(deletion.storage_key)
-        await session.delete(deletion)
+        try:
+            await storage.delete(deletion.storage_key)
+        except OSError as error:
+            logger.error("Deleting storage_key=%s failed: %s", deletion.storage_key, error)
+            deletion.due_at = get_current_time() + RETRY_DELAY
+        else:
+            await session.delete(deletion)
     return len(deletions)

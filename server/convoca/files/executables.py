@@ -1,3 +1,4 @@
+import io
 import re
 import zipfile
 from typing import BinaryIO
@@ -22,6 +23,8 @@ BINARY_SIGNATURES = (
 SCRIPT_START = re.compile(rb"(\xef\xbb\xbf)?\s*(#!\s*/|<\?php|@echo off)", re.IGNORECASE)
 PE_OFFSET_FIELD = slice(0x3C, 0x40)
 HEADER_SIZE = 256
+# About 40,000 entries. zipfile needs up to ten times this much memory to list them.
+MAX_ZIP_DIRECTORY_BYTES = 4 * 1024**2
 
 
 def is_windows_executable(content: BinaryIO, header: bytes) -> bool:
@@ -35,8 +38,11 @@ def is_windows_executable(content: BinaryIO, header: bytes) -> bool:
 def is_application_archive(content: BinaryIO, header: bytes) -> bool:
     if not header.startswith(b"PK"):
         return False
+    # The central directory is at the end of an archive. A larger one raises BadZipFile.
+    size_bytes = content.seek(0, io.SEEK_END)
+    content.seek(max(0, size_bytes - MAX_ZIP_DIRECTORY_BYTES))
     try:
-        with zipfile.ZipFile(content) as archive:
+        with zipfile.ZipFile(io.BytesIO(content.read())) as archive:
             entry_names = archive.namelist()
     except (zipfile.BadZipFile, NotImplementedError, ValueError):
         return False

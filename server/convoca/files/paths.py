@@ -13,12 +13,19 @@ MAX_DIRECTORY_NAME_LENGTH = 60
 # Leaves room for a copy number below the 255-byte limit of a phone's file system.
 MAX_FILE_NAME_BYTES = 240
 MAX_EXTENSION_LENGTH = 16
-# Path separators, control characters, and direction overrides that can disguise an extension.
-FORBIDDEN_CHARACTERS = re.compile(r"[/\\\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069]")
+FORBIDDEN_CHARACTERS = re.compile(r"[/\\\x00-\x1f\x7f]")
+# Invisible. Right-to-left text is often copied with them, and they can disguise an extension.
+DIRECTION_MARKS = re.compile(r"[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
+# Windows ignores these at the end of a name, so "run.bat. " would run as "run.bat".
+TRAILING_DOTS_AND_SPACES = re.compile(r"(?<![\s.])[\s.]+\Z")
+
+
+def normalize_label(label: str) -> str:
+    return unicodedata.normalize("NFC", DIRECTION_MARKS.sub("", label)).strip()
 
 
 def normalize_directory_path(path: str) -> str:
-    names = [name.strip() for name in unicodedata.normalize("NFC", path).split("/") if name.strip()]
+    names = [name for name in map(normalize_label, path.split("/")) if name]
     if len(names) > MAX_DIRECTORY_DEPTH:
         raise ValueError(f"must have at most {MAX_DIRECTORY_DEPTH} segments")
     for name in names:
@@ -45,10 +52,11 @@ def split_extension(name: str) -> tuple[str, str]:
 
 
 def sanitize_file_name(name: str) -> str:
-    safe_name = FORBIDDEN_CHARACTERS.sub("_", unicodedata.normalize("NFC", name))
-    stem, extension = split_extension(safe_name.strip().rstrip(". ") or "_")
+    safe_name = FORBIDDEN_CHARACTERS.sub("_", normalize_label(name))
+    stem, extension = split_extension(TRAILING_DOTS_AND_SPACES.sub("", safe_name))
     stem_bytes = stem.encode()[: MAX_FILE_NAME_BYTES - len(extension.encode())]
-    return stem_bytes.decode(errors="ignore") + extension
+    truncated_name = stem_bytes.decode(errors="ignore") + extension
+    return TRAILING_DOTS_AND_SPACES.sub("", truncated_name) or "_"
 
 
 def decode_multipart_file_name(name: str) -> str:

@@ -7,7 +7,6 @@ from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.communities import Community
 from convoca.models.files import File
 
-MAX_FILE_BYTES = 50 * 1024**2
 QUOTA_BYTES = 5 * 1024**3
 
 

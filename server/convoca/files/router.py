@@ -1,3 +1,4 @@
+import sys
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -11,7 +12,6 @@ from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import AppSessionFactory, DatabaseSession
 from convoca.core.pagination import Page
 from convoca.files import directories, queries, service, uploads
-from convoca.files.quota import MAX_FILE_BYTES
 from convoca.files.schemas import (
     DirectoryRequest,
     FileListQuery,
@@ -22,7 +22,6 @@ from convoca.files.schemas import (
     UploadQuery,
 )
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 FILE_FORM_SCHEMA = {
     "type": "object",
     "required": ["file"],
@@ -36,7 +35,8 @@ router = APIRouter(tags=["files"])
 @router.post(
     "/files",
     status_code=HTTPStatus.CREATED,
-    max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
+    # `limit_body_size` enforces the limit, because Starlette's refusal has no error code.
+    max_body_size=sys.maxsize,
     openapi_extra={
         "requestBody": {"content": {"multipart/form-data": {"schema": FILE_FORM_SCHEMA}}}
     },
