@@ -8,7 +8,7 @@ from convoca.authorization.actor import Actor
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.files.deletion import delete_files
-from convoca.files.queries import build_file_metadata
+from convoca.files.queries import build_file_metadata, is_hidden_from
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import Announcement
 from convoca.models.files import File
@@ -21,11 +21,9 @@ async def list_attachments(
     session: AsyncSession, actor: Actor, announcement_id: UUID
 ) -> list[FileMetadata]:
     files = await session.scalars(
-        select(File)
-        .where(File.announcement_id == announcement_id, ~File.is_hidden)
-        .order_by(File.created_at)
+        select(File).where(File.announcement_id == announcement_id).order_by(File.created_at)
     )
-    return [build_file_metadata(actor, file) for file in files]
+    return [build_file_metadata(actor, file) for file in files if not is_hidden_from(actor, file)]
 
 
 async def set_attachments(
@@ -48,7 +46,7 @@ async def set_attachments(
             ErrorCode.ATTACHMENT_UNAVAILABLE,
             "attachmentIds must name attachments that this user uploaded to this community",
         )
-    await delete_files(session, is_attached, File.id.not_in(file_ids), ~File.is_hidden)
+    await delete_files(session, is_attached, File.id.not_in(file_ids))
 
 
 async def delete_unused_attachments(session: AsyncSession) -> None:

@@ -14,12 +14,16 @@ from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File, FileView
-from convoca.models.moderation import Report
+from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.users.schemas import summarize_user
 
 
 def can_manage_entry(actor: Actor, community_id: UUID, creator_id: UUID | None) -> bool:
     return creator_id == actor.id or actor.has_role(community_id, Role.ORGANIZER)
+
+
+def is_hidden_from(actor: Actor, file: File) -> bool:
+    return file.is_hidden and not can_see_hidden_content(actor, file.community_id, file.uploader_id)
 
 
 def build_file_metadata(actor: Actor, file: File) -> FileMetadata:
@@ -43,7 +47,13 @@ async def can_review_reported_file(session: AsyncSession, actor: Actor, file: Fi
     community = await session.get_one(Community, file.community_id)
     if not actor.has_inherited_role(community, Role.MODERATOR):
         return False
-    return bool(await session.scalar(select(exists().where(Report.target_id == file.id))))
+    is_reported = exists().where(
+        Report.community_id == file.community_id,
+        Report.target_type == TargetType.FILE,
+        Report.target_id == file.id,
+        Report.status != ReportStatus.DISMISSED,
+    )
+    return file.is_hidden or bool(await session.scalar(select(is_reported)))
 
 
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
@@ -58,7 +68,7 @@ async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -
 async def can_read_file(session: AsyncSession, actor: Actor, file: File) -> bool:
     if not actor.is_member(file.community_id):
         return await can_review_reported_file(session, actor, file)
-    if file.is_hidden and not can_see_hidden_content(actor, file.community_id, file.uploader_id):
+    if is_hidden_from(actor, file):
         return False
     return file.directory_path is not None or await can_read_attachment(session, actor, file)
 

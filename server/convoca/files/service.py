@@ -57,6 +57,10 @@ async def update_file(
 
 async def delete_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> None:
     file = await lock_managed_file(session, actor, file_id)
+    if file.announcement_id is not None:
+        raise ConflictError(
+            ErrorCode.CONTENT_UNAVAILABLE, f"file_id={file_id} is attached; edit its announcement"
+        )
 
     await delete_files(session, File.id == file_id)
     await publish_file_store_change(session, file.community_id)

@@ -1,0 +1,100 @@
+import pytest
+
+
+@pytest.fixture
+async def hidden_file(factory, community, uploader, member):
+    file = await factory.upload_file(community, uploader, directoryPath="/Board")
+    await factory.moderate_target(community, "hide", "file", file["id"])
+    return file
+
+
+@pytest.fixture
+async def building(factory, community):
+    return await factory.create_sub_community(community)
+
+
+@pytest.fixture
+async def reported_building_file(factory, building):
+    file = await factory.upload_file(building)
+    await factory.create_report(building, await factory.create_member(building), "file", file["id"])
+    return file
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/metadata"])
+async def test_member_cannot_read_a_hidden_file(client, hidden_file, member, path_suffix):
+    response = await client.get(f"/files/{hidden_file['id']}{path_suffix}", auth=member)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.usefixtures("hidden_file")
+async def test_hidden_file_leaves_every_list(factory, list_file_names, get_file_store, member):
+    assert await list_file_names("/Board", viewer=member) == []
+    assert (await get_file_store())["directories"][0]["fileCount"] == 0
+    assert (await factory.get_json("/dashboard", member))["files"] == []
+    assert await factory.list_notification_kinds(member) == []
+
+
+@pytest.mark.parametrize("role", ["uploader", "moderator"])
+async def test_uploader_and_moderator_still_see_a_hidden_file(
+    client, list_file_names, hidden_file, uploader, moderator, role
+):
+    viewer = {"uploader": uploader, "moderator": moderator}[role]
+
+    response = await client.get(f"/files/{hidden_file['id']}", auth=viewer)
+
+    assert response.content == b"%PDF-1.7"
+    assert await list_file_names("/Board", viewer=viewer) == ["Minutes.pdf"]
+
+
+async def test_hidden_file_cannot_be_renamed(client, hidden_file, uploader):
+    response = await client.patch(
+        f"/files/{hidden_file['id']}", json={"name": "Agenda.pdf"}, auth=uploader
+    )
+
+    assert response.status_code == 409
+    assert response.json()["code"] == "content_unavailable"
+
+
+async def test_parent_moderator_can_download_a_reported_file(
+    client, reported_building_file, moderator
+):
+    response = await client.get(f"/files/{reported_building_file['id']}", auth=moderator)
+
+    assert response.status_code == 200
+
+
+async def test_parent_moderator_loses_access_when_the_report_is_dismissed(
+    client, factory, building, reported_building_file, moderator
+):
+    file_id = reported_building_file["id"]
+    await factory.moderate_target(building, "dismiss", "file", file_id, moderator)
+
+    response = await client.get(f"/files/{file_id}", auth=moderator)
+
+    assert response.status_code == 404
+
+
+async def test_parent_moderator_can_download_a_file_hidden_without_a_report(
+    client, factory, building, moderator
+):
+    file = await factory.upload_file(building)
+    building_moderator = await factory.create_member(building, role="moderator")
+    await factory.moderate_target(building, "hide", "file", file["id"], building_moderator)
+
+    response = await client.get(f"/files/{file['id']}", auth=moderator)
+
+    assert response.status_code == 200
+
+
+async def test_report_of_a_post_with_the_same_id_gives_no_access_to_a_file(
+    client, factory, community, building, member, moderator
+):
+    file = await factory.upload_file(building)
+    thread = await factory.create_thread(community)
+    await factory.create_post(thread["id"], member, id=file["id"])
+    await factory.create_report(community, moderator, "post", file["id"])
+
+    response = await client.get(f"/files/{file['id']}", auth=moderator)
+
+    assert response.status_code == 404
