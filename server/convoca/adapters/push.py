@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 import httpx
+from pydantic import BaseModel, ValidationError
 
 from convoca.models.notifications import DevicePlatform
 
@@ -36,6 +37,11 @@ class DisabledPushSender:
         """Discard the push. Used when PUSH_GATEWAY_URL is unset."""
 
 
+class GatewayResponse(BaseModel):
+    # gorush responds with status 200 to a failed push too, and lists each failure here.
+    logs: list[object]
+
+
 class GatewayPushSender:
     """Posts to a gateway that accepts the request format of gorush."""
 
@@ -49,7 +55,9 @@ class GatewayPushSender:
             "tokens": [token.value],
             "platform": GORUSH_PLATFORM_IDS[token.platform],
             "message": payload.message,
-            "data": payload.data,
+            "sound": "default",
+            # expo-notifications exposes "body" as content.data, and on iOS no other key.
+            "data": {"body": payload.data},
         }
         # For Android, gorush reads "topic" as an FCM topic and would broadcast to it.
         if token.platform is DevicePlatform.IOS:
@@ -58,6 +66,8 @@ class GatewayPushSender:
             response = await self.client.post(
                 self.gateway_url, json={"notifications": [notification]}
             )
-            response.raise_for_status()
-        except httpx.HTTPError as error:
+            result = GatewayResponse.model_validate_json(response.raise_for_status().content)
+        except (httpx.HTTPError, ValidationError) as error:
             raise PushDeliveryError(type(error).__name__) from None
+        if result.logs:
+            raise PushDeliveryError("the gateway reported a failed push")
