@@ -26,7 +26,7 @@ from convoca.privacy.deletion import erase_next_user
 @dataclass(frozen=True)
 class Job:
     interval_seconds: int
-    # Does one transaction's work, and returns a true value if more may be waiting.
+    # Does one batch of work, and returns a true value if more may be waiting.
     run_step: Callable[[AsyncSession], Awaitable[object]]
 
 
@@ -48,8 +48,9 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
 async def run_job(session_factory: SessionFactory, job: Job) -> None:
     has_more_work = True
     while has_more_work:
-        async with session_factory.begin() as session:
+        async with session_factory() as session:
             has_more_work = bool(await job.run_step(session))
+            await session.commit()
 
 
 async def run_scheduled_job(session_factory: SessionFactory, name: str, job: Job) -> None:

@@ -2,10 +2,12 @@ import asyncio
 import logging
 from collections import defaultdict
 from collections.abc import Collection
+from dataclasses import dataclass
 from datetime import timedelta
+from itertools import compress
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.push import PushDeliveryError, PushPayload, PushSender, PushToken
@@ -26,6 +28,13 @@ RETRY_DELAYS = [
     timedelta(minutes=10),
     timedelta(hours=1),
 ]
+
+
+@dataclass(frozen=True)
+class Push:
+    notification_id: UUID
+    payload: PushPayload
+    token: PushToken
 
 
 def build_payload(notification: Notification, language: Language) -> PushPayload:
@@ -53,22 +62,16 @@ async def list_tokens_by_user(
     return tokens
 
 
-async def send_push(
-    sender: PushSender, notification: Notification, language: Language, tokens: list[PushToken]
-) -> None:
-    try:
-        for token in tokens:
-            await sender.send(token, build_payload(notification, language))
-    except PushDeliveryError as error:
-        logger.warning("Push of notification_id=%s failed: %s", notification.id, error)
-        if notification.push_attempt_count < len(RETRY_DELAYS):
-            retry_delay = RETRY_DELAYS[notification.push_attempt_count]
-            notification.push_due_at = get_current_time() + retry_delay
-        notification.push_attempt_count += 1
+def record_attempt(notification: Notification) -> None:
+    """Schedule the retry before sending, so that it also happens if the worker is killed."""
+    if notification.push_attempt_count < len(RETRY_DELAYS):
+        retry_delay = RETRY_DELAYS[notification.push_attempt_count]
+        notification.push_due_at = get_current_time() + retry_delay
+    notification.push_attempt_count += 1
 
 
-async def dispatch_push_batch(session: AsyncSession, *, sender: PushSender) -> int:
-    """Claim and send one batch of due pushes. Return the number of claimed notifications."""
+async def claim_due_pushes(session: AsyncSession) -> tuple[int, list[Push]]:
+    """Claim one batch of due notifications. Return their number and the pushes to send."""
     now = get_current_time()
     result = await session.execute(
         select(Notification, User.locale, QuietHours, IS_VISIBLE)
@@ -82,11 +85,40 @@ async def dispatch_push_batch(session: AsyncSession, *, sender: PushSender) -> i
     rows = result.all()
     tokens = await list_tokens_by_user(session, {row.Notification.user_id for row in rows})
 
-    async with asyncio.TaskGroup() as tasks:
-        for notification, language, quiet_hours, is_visible in rows:
-            notification.push_due_at = None
-            is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
-            if is_visible and not is_quiet and notification.read_at is None:
-                user_tokens = tokens[notification.user_id]
-                tasks.create_task(send_push(sender, notification, language, user_tokens))
-    return len(rows)
+    pushes: list[Push] = []
+    for notification, language, quiet_hours, is_visible in rows:
+        notification.push_due_at = None
+        is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
+        user_tokens = tokens[notification.user_id]
+        if user_tokens and is_visible and not is_quiet and notification.read_at is None:
+            record_attempt(notification)
+            payload = build_payload(notification, language)
+            pushes += [Push(notification.id, payload, token) for token in user_tokens]
+    return len(rows), pushes
+
+
+async def send_push(sender: PushSender, push: Push) -> bool:
+    """Return whether `sender` accepted `push`."""
+    try:
+        await sender.send(push.token, push.payload)
+    except PushDeliveryError as error:
+        logger.warning("Push of notification_id=%s failed: %s", push.notification_id, error)
+        return False
+    return True
+
+
+async def dispatch_push_batch(session: AsyncSession, *, sender: PushSender) -> int:
+    """Claim and send one batch of due pushes. Return the number of claimed notifications."""
+    claimed_count, pushes = await claim_due_pushes(session)
+    if not pushes:
+        return claimed_count
+    # Releases the row locks, or marking a notification as read would wait for the gateway.
+    await session.commit()
+
+    results = await asyncio.gather(*(send_push(sender, push) for push in pushes))
+    # One accepted device cancels the retry: the token of an uninstalled app fails every time.
+    delivered_ids = {push.notification_id for push in compress(pushes, results)}
+    await session.execute(
+        update(Notification).where(Notification.id.in_(delivered_ids)).values(push_due_at=None)
+    )
+    return claimed_count

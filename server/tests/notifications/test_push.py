@@ -1,0 +1,177 @@
+import asyncio
+from dataclasses import replace
+from datetime import timedelta
+from unittest.mock import DEFAULT, AsyncMock
+
+import pytest
+
+from convoca.adapters.push import PushDeliveryError, PushPayload
+from convoca.auth.service import create_user_session
+from convoca.authorization.tokens import encode_session_token
+from convoca.core.clock import get_current_time
+
+TIMEOUT_SECONDS = 10
+
+
+@pytest.fixture
+def send_mock(adapters):
+    adapters.push_sender.send = AsyncMock(wraps=adapters.push_sender.send)
+    return adapters.push_sender.send
+
+
+@pytest.fixture
+async def second_device(session_factory, settings, member, register_device):
+    async with session_factory.begin() as session:
+        user_session = await create_user_session(session, user_id=member.id)
+    account = replace(member, token=encode_session_token(settings, user_session))
+    await register_device(account, "tablet", "android")
+
+
+@pytest.fixture
+async def blocked_dispatch(reply, send_mock, dispatch_pushes):
+    """A dispatch task that waits for a gateway which never responds."""
+    has_started = asyncio.Event()
+
+    async def wait_forever(_token, _payload):
+        has_started.set()
+        await asyncio.Future()
+
+    send_mock.side_effect = wait_forever
+    task = asyncio.create_task(dispatch_pushes())
+    await asyncio.wait_for(has_started.wait(), TIMEOUT_SECONDS)
+    send_mock.side_effect = None
+    yield task
+    task.cancel()
+    await asyncio.wait([task])
+
+
+async def test_push_holds_only_ids_and_a_generic_message(
+    factory, adapters, member, reply, dispatch_pushes
+):
+    [item] = await factory.list_items("/notifications", member)
+
+    await dispatch_pushes()
+
+    [push] = adapters.push_sender.pushes
+    expected_ids = {"id": item["id"], "refId": reply["threadId"], "postId": reply["id"]}
+    assert push.payload == PushPayload("New reply", {"kind": "reply_posted", **expected_ids})
+
+
+@pytest.mark.parametrize(
+    ("locale", "expected_message"),
+    [("en", "New announcement"), ("ar", "إعلان جديد"), ("ru", "Новое объявление")],
+)
+async def test_push_is_in_the_language_of_its_recipient(
+    factory, adapters, community, register_device, dispatch_pushes, locale, expected_message
+):
+    await register_device(await factory.create_member(community, locale=locale))
+    await factory.create_announcement(community)
+
+    await dispatch_pushes()
+
+    assert [push.payload.message for push in adapters.push_sender.pushes] == [expected_message]
+
+
+async def test_push_goes_to_every_device_of_the_user(second_device, reply, dispatch_pushes):
+    assert await dispatch_pushes() == ["phone", "tablet"]
+
+
+async def test_one_run_continues_after_a_batch_without_pushes(
+    client, factory, community, member, reply, dispatch_pushes, monkeypatch
+):
+    monkeypatch.setattr("convoca.notifications.push.BATCH_SIZE", 1)
+    await client.put("/notifications/read", auth=member)
+    await factory.create_event(community)
+    await factory.create_poll(community)
+
+    assert await dispatch_pushes() == ["phone", "phone"]
+
+
+async def test_read_notification_is_not_pushed(client, member, reply, dispatch_pushes):
+    await client.put("/notifications/read", auth=member)
+
+    assert await dispatch_pushes() == []
+
+
+async def test_deleted_content_is_not_pushed(client, organizer, reply, dispatch_pushes):
+    await client.delete(f"/posts/{reply['id']}", auth=organizer)
+
+    assert await dispatch_pushes() == []
+
+
+async def test_removal_cancels_a_queued_push(factory, community, member, reply, dispatch_pushes):
+    await factory.remove_member(community, member)
+
+    assert await dispatch_pushes() == []
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_tokens"), [(29, []), (30, ["phone"])])
+async def test_failed_push_is_retried_after_30_seconds(
+    reply, send_mock, set_dispatch_time, dispatch_pushes, elapsed_seconds, expected_tokens
+):
+    failure_time = get_current_time()
+    set_dispatch_time(failure_time)
+    send_mock.side_effect = [PushDeliveryError("ConnectError"), DEFAULT]
+    await dispatch_pushes()
+
+    set_dispatch_time(failure_time + timedelta(seconds=elapsed_seconds))
+
+    assert await dispatch_pushes() == expected_tokens
+
+
+async def test_push_is_attempted_five_times_while_the_gateway_is_down(
+    factory, member, reply, send_mock, set_dispatch_time, dispatch_pushes
+):
+    send_mock.side_effect = PushDeliveryError("ConnectError")
+
+    for day_count in range(7):
+        set_dispatch_time(get_current_time() + timedelta(days=day_count))
+        await dispatch_pushes()
+
+    assert send_mock.await_count == 5
+    assert await factory.list_notification_kinds(member) == ["reply_posted"]
+
+
+@pytest.mark.parametrize(
+    ("rejected_token", "expected_tokens"), [("phone", ["tablet"]), ("tablet", ["phone"])]
+)
+async def test_other_device_receives_one_push_when_a_token_is_rejected(
+    second_device,
+    reply,
+    send_mock,
+    set_dispatch_time,
+    dispatch_pushes,
+    rejected_token,
+    expected_tokens,
+):
+    def reject_token(token, _payload):
+        if token.value == rejected_token:
+            raise PushDeliveryError("the gateway reported a failed push")
+        return DEFAULT
+
+    send_mock.side_effect = reject_token
+    await dispatch_pushes()
+
+    set_dispatch_time(get_current_time() + timedelta(days=1))
+
+    assert await dispatch_pushes() == expected_tokens
+
+
+async def test_unresponsive_gateway_does_not_block_marking_as_read(
+    client, member, blocked_dispatch
+):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        response = await client.put("/notifications/read", auth=member)
+
+    assert response.status_code == 204
+
+
+async def test_push_is_retried_after_its_worker_stops(
+    blocked_dispatch, set_dispatch_time, dispatch_pushes
+):
+    blocked_dispatch.cancel()
+    await asyncio.wait([blocked_dispatch])
+
+    set_dispatch_time(get_current_time() + timedelta(seconds=30))
+
+    assert await dispatch_pushes() == ["phone"]

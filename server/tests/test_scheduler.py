@@ -1,0 +1,192 @@
+import asyncio
+from datetime import timedelta
+from unittest.mock import AsyncMock
+
+import pytest
+from sqlalchemy import delete, func, select, update
+
+from convoca import scheduler
+from convoca.core.clock import get_current_time
+from convoca.models.auth import RateLimitCounter, UserSession
+from convoca.models.events import Event
+from convoca.models.files import File
+from convoca.models.notifications import Notification
+from convoca.models.polls import Poll
+from convoca.models.users import User
+from tests.support.factory import format_time_from_now
+
+TIMEOUT_SECONDS = 10
+
+
+@pytest.fixture
+def run_on_two_workers(session_factory, adapters):
+    async def run_concurrently(name):
+        job = scheduler.define_jobs(adapters)[name]
+        # With two connections in the pool, neither run finishes while the other still connects.
+        async with session_factory() as first_session, session_factory() as second_session:
+            await first_session.connection()
+            await second_session.connection()
+        await asyncio.gather(*(scheduler.run_job(session_factory, job) for _ in range(2)))
+
+    return run_concurrently
+
+
+async def count_rows(factory, model):
+    return (await factory.execute_statement(select(func.count()).select_from(model))).scalar_one()
+
+
+async def test_poll_opens_once(factory, community, member, run_on_two_workers):
+    poll = await factory.create_poll(community, opensAt=format_time_from_now(days=1))
+    await factory.update_row(Poll, poll["id"], opens_at=get_current_time())
+
+    await run_on_two_workers("sync_polls")
+
+    assert await factory.list_notification_kinds(member) == ["poll_opened"]
+
+
+async def test_poll_closes_once(factory, community, member, run_on_two_workers):
+    poll = await factory.create_poll(community)
+    await factory.update_row(Poll, poll["id"], closes_at=get_current_time())
+
+    await run_on_two_workers("sync_polls")
+
+    assert await factory.list_notification_kinds(member) == ["poll_closed", "poll_opened"]
+
+
+async def test_poll_reminder_is_sent_once(factory, community, member, run_on_two_workers):
+    poll = await factory.create_poll(community)
+    await factory.update_row(Poll, poll["id"], remind_at=get_current_time())
+
+    await run_on_two_workers("send_poll_reminders")
+
+    assert await factory.list_notification_kinds(member) == ["poll_reminder", "poll_opened"]
+
+
+async def test_event_reminder_is_sent_once(factory, community, member, run_on_two_workers):
+    event = await factory.create_event(community)
+    await factory.set_rsvp(event, member)
+    await factory.update_row(Event, event["id"], remind_at=get_current_time())
+
+    await run_on_two_workers("send_event_reminders")
+
+    assert await factory.list_notification_kinds(member) == ["event_reminder", "event_created"]
+
+
+async def test_each_push_is_sent_once(
+    factory, adapters, community, member, run_on_two_workers, monkeypatch
+):
+    monkeypatch.setattr("convoca.notifications.push.BATCH_SIZE", 2)
+    device = {"token": "phone", "platform": "ios"}
+    await factory.send_request("PUT", "/me/device-token", member, json=device)
+    event_ids = [(await factory.create_event(community))["id"] for _ in range(5)]
+
+    await run_on_two_workers("dispatch_pushes")
+
+    pushed_ids = [push.payload.data["refId"] for push in adapters.push_sender.pushes]
+    assert sorted(pushed_ids) == sorted(event_ids)
+
+
+async def test_only_the_requesting_user_is_erased(factory, organizer, member, run_on_two_workers):
+    await factory.send_request("POST", "/me/deletion-request", member, json={})
+
+    await run_on_two_workers("erase_users")
+
+    result = await factory.execute_statement(select(User.email))
+    assert result.scalars().all() == [organizer.email]
+
+
+async def test_stored_bytes_are_deleted_once(
+    factory, adapters, community, organizer, run_on_two_workers
+):
+    file = await factory.upload_file(community)
+    await factory.send_request("DELETE", f"/files/{file['id']}", organizer)
+    storage = adapters.file_storage
+    storage.delete = AsyncMock(wraps=storage.delete)
+
+    await run_on_two_workers("delete_stored_bytes")
+
+    assert storage.delete.await_count == 1
+    assert list(storage.directory.iterdir()) == []
+
+
+async def test_unused_attachment_is_deleted_once(
+    factory, adapters, community, run_job, run_on_two_workers
+):
+    file = await factory.upload_file(community, isAttachment=True)
+    await factory.update_row(File, file["id"], created_at=get_current_time() - timedelta(days=60))
+    adapters.file_storage.delete = AsyncMock()
+
+    await run_on_two_workers("delete_unused_attachments")
+    await run_job("delete_stored_bytes")
+
+    assert adapters.file_storage.delete.await_count == 1
+
+
+@pytest.mark.parametrize(
+    ("job_name", "model"),
+    [("delete_expired_credentials", UserSession), ("delete_expired_counters", RateLimitCounter)],
+)
+async def test_only_expired_rows_are_deleted(
+    factory, community, run_on_two_workers, job_name, model
+):
+    await factory.execute_statement(update(model).values(expires_at=get_current_time()))
+    await factory.create_community()
+
+    await run_on_two_workers(job_name)
+
+    assert await count_rows(factory, model) == 1
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(179, 1), (181, 0)])
+async def test_notifications_are_deleted_after_180_days(
+    factory, community, member, run_on_two_workers, age_days, expected_count
+):
+    await factory.create_event(community)
+    created_at = get_current_time() - timedelta(days=age_days)
+    await factory.execute_statement(update(Notification).values(created_at=created_at))
+
+    await run_on_two_workers("delete_old_notifications")
+
+    assert await count_rows(factory, Notification) == expected_count
+
+
+async def test_failed_step_is_rolled_back(factory, session_factory, organizer):
+    async def delete_sessions_and_fail(session):
+        await session.execute(delete(UserSession))
+        raise ValueError
+
+    job = scheduler.Job(1, delete_sessions_and_fail)
+
+    await scheduler.run_scheduled_job(session_factory, "example", job)
+
+    assert await count_rows(factory, UserSession) == 1
+
+
+async def test_failure_is_logged_without_the_error_message(session_factory, caplog):
+    job = scheduler.Job(1, AsyncMock(side_effect=ValueError("member@example.org")))
+
+    await scheduler.run_scheduled_job(session_factory, "example", job)
+
+    assert "Job example failed with ValueError" in caplog.text
+    assert "member@example.org" not in caplog.text
+
+
+async def test_scheduler_runs_a_job_again_after_a_failure(session_factory, adapters, monkeypatch):
+    sessions = asyncio.Queue()
+
+    async def record_session_and_fail(session):
+        sessions.put_nowait(session)
+        raise ValueError
+
+    jobs = {"example": scheduler.Job(0.01, record_session_and_fail)}
+    monkeypatch.setattr(scheduler, "define_jobs", lambda _: jobs)
+    job_scheduler = scheduler.create_scheduler(session_factory, adapters)
+
+    job_scheduler.start()
+    try:
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            first_session, second_session = await sessions.get(), await sessions.get()
+    finally:
+        job_scheduler.shutdown()
+
+    assert first_session is not second_session
