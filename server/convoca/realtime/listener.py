@@ -32,8 +32,10 @@ async def relay_events(database_url: str, session_factory: SessionFactory, hub: 
             await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
             envelopes = [Envelope.model_validate_json(payload) for payload in payloads]
             payloads.clear()
-            async with session_factory() as session:
-                await hub.deliver_envelopes(session, envelopes)
+            if hub.subscribers:
+                async with session_factory() as session:
+                    await hub.deliver_envelopes(session, envelopes)
+                    await hub.close_revoked_sockets(session)
     finally:
         connection.terminate()
 

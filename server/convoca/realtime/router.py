@@ -1,8 +1,10 @@
 import asyncio
 from contextlib import suppress
 
+from asyncpg import PostgresError
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
 from convoca.authorization.actor import load_actor
 from convoca.authorization.tokens import decode_session_id
@@ -25,29 +27,39 @@ def exchange_socket_messages(message: AuthenticationMessage) -> None:
     """On the WebSocket `/socket`, the client sends one message and then only receives."""
 
 
-async def authenticate_socket(
-    websocket: WebSocket, settings: Settings, session_factory: SessionFactory
-) -> Subscriber:
+async def receive_token(websocket: WebSocket) -> str:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             frame = await websocket.receive()
         if frame["type"] == "websocket.disconnect":
             raise WebSocketDisconnect
-        message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
-        session_id = decode_session_id(settings, message.token)
+        return AuthenticationMessage.model_validate_json(frame.get("text") or "").token
+    except (TimeoutError, ValidationError) as error:
+        raise WebSocketException(status.WS_1002_PROTOCOL_ERROR, "expected a token") from error
+
+
+async def authenticate_socket(
+    websocket: WebSocket, settings: Settings, session_factory: SessionFactory
+) -> Subscriber:
+    token = await receive_token(websocket)
+    try:
+        session_id = decode_session_id(settings, token)
         # A request-scoped session would hold a pooled connection for the socket's lifetime.
         async with session_factory() as session:
             actor = await load_actor(session, session_id)
-    except (TimeoutError, ValidationError, UnauthenticatedError) as error:
+    except UnauthenticatedError as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthenticated") from error
+    except (OSError, PostgresError, SQLAlchemyError) as error:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database unavailable") from error
     return Subscriber(user_id=actor.id, session_id=session_id)
 
 
 async def send_messages(websocket: WebSocket, subscriber: Subscriber) -> None:
     with suppress(WebSocketDisconnect):
-        while True:
+        while not subscriber.is_revoked:
             for message in await subscriber.dequeue_messages():
                 await websocket.send_text(message)
+        await websocket.close(status.WS_1008_POLICY_VIOLATION, "unauthenticated")
 
 
 @router.websocket("/socket")

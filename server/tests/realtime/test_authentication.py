@@ -1,0 +1,111 @@
+from dataclasses import replace
+from unittest.mock import AsyncMock
+
+import pytest
+from asyncpg import CannotConnectNowError
+from sqlalchemy import update
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from convoca.core.clock import get_current_time
+from convoca.models.auth import UserSession
+
+
+async def test_token_in_the_first_message_is_answered_with_ready(open_socket, member):
+    socket = await open_socket()
+
+    await socket.send_token(member)
+
+    assert await socket.receive_message() == {"type": "ready"}
+
+
+@pytest.mark.parametrize("message", ["", "not JSON", "{}", '{"token": 1}', b"\x00"])
+async def test_malformed_first_message_closes_the_socket(open_socket, message):
+    socket = await open_socket()
+
+    await socket.connection.send(message)
+
+    assert await socket.receive_close_code() == 1002
+
+
+async def test_socket_without_a_first_message_is_closed_after_the_timeout(open_socket, monkeypatch):
+    monkeypatch.setattr("convoca.realtime.router.AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
+
+    socket = await open_socket()
+
+    assert await socket.receive_close_code() == 1002
+
+
+async def test_invalid_token_is_rejected(open_socket, member):
+    socket = await open_socket()
+
+    await socket.send_token(replace(member, token="invalid"))
+
+    assert await socket.receive_close_code() == 1008
+
+
+async def test_token_of_a_revoked_session_is_rejected(client, open_socket, member):
+    await client.post("/auth/sign-out", auth=member)
+    socket = await open_socket()
+
+    await socket.send_token(member)
+
+    assert await socket.receive_close_code() == 1008
+
+
+@pytest.mark.parametrize("path", ["/auth/sign-out", "/me/deletion-request"])
+async def test_revoking_the_session_closes_its_open_socket(factory, open_socket, member, path):
+    socket = await open_socket(member)
+
+    await factory.send_request("POST", path, member, json={})
+
+    assert await socket.receive_close_code() == 1008
+
+
+async def test_session_expiry_closes_its_open_socket(factory, open_socket, member):
+    socket = await open_socket(member)
+
+    await factory.execute_statement(update(UserSession).values(expires_at=get_current_time()))
+
+    assert await socket.receive_close_code() == 1008
+
+
+@pytest.mark.parametrize(
+    "error_class", [ConnectionRefusedError, TimeoutError, CannotConnectNowError, PoolTimeoutError]
+)
+async def test_unavailable_database_closes_the_socket_with_try_again_later(
+    open_socket, member, monkeypatch, error_class
+):
+    monkeypatch.setattr("convoca.realtime.router.load_actor", AsyncMock(side_effect=error_class))
+    socket = await open_socket()
+
+    await socket.send_token(member)
+
+    assert await socket.receive_close_code() == 1013
+
+
+async def test_second_message_closes_the_socket(open_socket, member):
+    socket = await open_socket(member)
+
+    await socket.send_token(member)
+
+    assert await socket.receive_close_code() == 1003
+
+
+async def test_eleventh_socket_of_one_user_is_rejected(open_socket, organizer, member):
+    for account in [organizer, *[member] * 10]:
+        await open_socket(account)
+    socket = await open_socket()
+
+    await socket.send_token(member)
+
+    assert await socket.receive_close_code() == 1013
+
+
+async def test_closed_socket_does_not_count_toward_the_limit(open_socket, member):
+    earlier_sockets = [await open_socket(member) for _ in range(10)]
+    await earlier_sockets[0].connection.close()
+    socket = await open_socket()
+
+    await socket.send_token(member)
+
+    assert await socket.receive_message() == {"type": "ready"}
