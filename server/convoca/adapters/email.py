@@ -4,6 +4,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from convoca.core.settings import SmtpSettings
 
@@ -31,9 +32,11 @@ class SmtpEmailSender:
 
     def build_message(self, email: Email) -> EmailMessage:
         _, sender_address = parseaddr(self.settings.from_address)
+        recipient = validate_email(email.recipient, check_deliverability=False)
         message = EmailMessage()
         message["From"] = self.settings.from_address
-        message["To"] = email.recipient
+        # The ASCII form of an internationalized domain also passes relays without SMTPUTF8.
+        message["To"] = recipient.ascii_email or recipient.normalized
         message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])

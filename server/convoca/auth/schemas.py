@@ -7,9 +7,18 @@ from convoca.core.text import normalize_code, normalize_email
 from convoca.models.users import Language
 from convoca.users.schemas import Profile
 
+
+def reject_encoded_word(email: str) -> str:
+    # The To header decodes RFC 2047 encoded words, which would select another recipient.
+    if "=?" in email:
+        raise ValueError('must not contain "=?"')
+    return email
+
+
 EmailAddress = Annotated[
     EmailStr,
     BeforeValidator(lambda value: normalize_email(value) if isinstance(value, str) else value),
+    AfterValidator(reject_encoded_word),
 ]
 
 
