@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.core.text import normalize_search_text
 from convoca.models.users import Language, User
 
 
@@ -23,6 +24,13 @@ class Profile(ResponseModel):
 class ProfileUpdate(RequestModel):
     display_name: SingleLine | None = Field(default=None, min_length=2, max_length=40)
     locale: Language | None = None
+
+    @field_validator("display_name")
+    @classmethod
+    def require_visible_character(cls, display_name: str | None) -> str | None:
+        if display_name is not None and not normalize_search_text(display_name):
+            raise ValueError("must contain a visible character")
+        return display_name
 
 
 def summarize_member(user: User) -> UserSummary:
