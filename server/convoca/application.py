@@ -11,7 +11,7 @@ from convoca.communities.router import router as communities_router
 from convoca.core.database import create_engine, create_session_factory
 from convoca.core.error_handlers import ErrorResponse, add_error_handlers
 from convoca.core.health import router as health_router
-from convoca.core.middleware import PrivacyHeadersMiddleware
+from convoca.core.middleware import BodyLimitErrorMiddleware, PrivacyHeadersMiddleware
 from convoca.core.settings import Settings
 from convoca.dashboard.router import router as dashboard_router
 from convoca.discussions.router import router as discussions_router
@@ -75,7 +75,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         title="Convoca",
         version="0.1.0",
         lifespan=run_background_tasks,
-        max_body_size=MAX_JSON_BODY_BYTES,
         responses={"default": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -91,8 +90,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.hub = Hub()
 
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(PrivacyHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        # A limit on the application itself would be enforced outside the middleware.
+        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
     return app

@@ -48,7 +48,9 @@ async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
 
 async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
     code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
-    return build_error_response(error.status_code, code, error.detail)
+    response = build_error_response(error.status_code, code, error.detail)
+    response.headers.update(error.headers or {})
+    return response
 
 
 async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:

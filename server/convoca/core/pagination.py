@@ -1,11 +1,12 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 
 from fastapi import Query
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import BindParameter, ColumnElement, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,6 +21,10 @@ MAX_PAGE_SIZE = 100
 ItemT = TypeVar("ItemT")
 ColumnTs = TypeVarTuple("ColumnTs")
 SortKey = ColumnElement[Any] | QueryableAttribute[Any]
+# A time outside these bounds overflows when the driver converts it to UTC.
+CursorTime = Annotated[
+    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
+]
 
 
 class PageRequest(RequestModel):
@@ -43,7 +48,7 @@ class RowPage(Generic[*ColumnTs]):
 
 @cache
 def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
-    return TypeAdapter(python_type)
+    return TypeAdapter(CursorTime if python_type is datetime else python_type)
 
 
 def encode_cursor(sort_values: Sequence[object]) -> str:

@@ -25,11 +25,11 @@ def normalize_search_text(*texts: str) -> str:
 
 def normalize_code(code: str) -> str:
     """Return a typed sign-in or invite code in upper case, with ASCII digits and no separators."""
-    return "".join(filter(str.isalnum, convert_digits_to_ascii(code))).upper()
+    return "".join(filter(str.isalnum, normalize_search_text(code))).upper()
 
 
 def build_excerpt(text: str) -> str:
-    return " ".join(text[:EXCERPT_LENGTH].split())
+    return " ".join(text.split())[:EXCERPT_LENGTH]
 
 
 def normalize_email(email: str) -> str:

@@ -1,0 +1,40 @@
+import pytest
+
+from convoca.core.text import build_excerpt, normalize_code, normalize_email, normalize_search_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("  María\n ORTIZ ", "maria ortiz"),
+        ("Cœur d’Or", "coeur d'or"),
+        ("Straße", "strasse"),
+        ("Пётр", "петр"),
+        ("مُحَمَّد", "محمد"),
+        ("أحـــمد", "احمد"),
+        ("فاطمة مصطفى", "فاطمه مصطفي"),
+        ("\u200fشقة ١٢", "شقه 12"),
+    ],
+)
+def test_search_text_ignores_case_marks_and_spacing(text, expected_text):
+    assert normalize_search_text(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    "code", ["abcd-2345", " ABCD 2345\n", "\u200eABCD–٢٣٤٥", "ＡＢＣＤ２３４５"]
+)
+def test_code_ignores_case_separators_and_digit_script(code):
+    assert normalize_code(code) == "ABCD2345"
+
+
+def test_email_ignores_case_direction_marks_and_digit_script():
+    assert normalize_email("\u200f Flat١٢@Example.org ") == "flat12@example.org"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_excerpt"),
+    [("One\n\ntwo", "One two"), ("x" * 201, "x" * 200), ("One" + "\n" * 200 + "two", "One two")],
+    ids=["line breaks", "long text", "long gap"],
+)
+def test_excerpt_is_one_line_of_at_most_200_characters(text, expected_excerpt):
+    assert build_excerpt(text) == expected_excerpt
