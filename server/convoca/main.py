@@ -12,7 +12,13 @@ from convoca.adapters.email import SmtpEmailSender
 from convoca.adapters.file_storage import DiskFileStorage
 from convoca.adapters.push import DisabledPushSender, GatewayPushSender, PushSender
 from convoca.application import create_app
-from convoca.core.settings import ListenSettings, ProductionSettings, SmtpSettings
+from convoca.core.logs import LOG_CONFIG
+from convoca.core.settings import (
+    EnvironmentSettings,
+    ListenSettings,
+    ProductionSettings,
+    SmtpSettings,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +35,6 @@ def create_push_sender(settings: ProductionSettings) -> PushSender:
 
 
 def create_production_app() -> FastAPI:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     settings = ProductionSettings()
     adapters = Adapters(
         email_sender=SmtpEmailSender(SmtpSettings()),
@@ -39,15 +44,30 @@ def create_production_app() -> FastAPI:
     return create_app(settings, adapters)
 
 
-def main() -> None:
+def list_settings_errors(settings_class: type[EnvironmentSettings]) -> list[str]:
+    """Return one message for each missing or invalid environment variable."""
     try:
-        listen_settings = ListenSettings()
-        # Validated before any worker starts, because uvicorn restarts a worker that fails.
-        ProductionSettings()
-        SmtpSettings()
+        settings_class()
     except ValidationError as error:
-        sys.exit(str(error))
+        prefix = settings_class.model_config["env_prefix"]
+        return [
+            f"{prefix}{str(field_error['loc'][0]).upper()}: {field_error['msg']}"
+            for field_error in error.errors()
+        ]
+    return []
 
+
+def main() -> None:
+    # Validated before any worker starts, because uvicorn restarts a worker that fails.
+    error_messages = [
+        message
+        for settings_class in (ListenSettings, ProductionSettings, SmtpSettings)
+        for message in list_settings_errors(settings_class)
+    ]
+    if error_messages:
+        sys.exit("\n".join(error_messages))
+
+    listen_settings = ListenSettings()
     uvicorn.run(
         "convoca.main:create_production_app",
         factory=True,
@@ -56,6 +76,7 @@ def main() -> None:
         workers=listen_settings.worker_count,
         # Request lines hold sign-in codes, invite codes and calendar tokens.
         access_log=False,
+        log_config=LOG_CONFIG,
         log_level="warning",
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,

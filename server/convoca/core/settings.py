@@ -1,10 +1,10 @@
 from ipaddress import ip_address
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -13,7 +13,7 @@ MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
 
 def is_loopback_host(host: str) -> bool:
     try:
-        return ip_address(host).is_loopback
+        return ip_address(host.strip("[]")).is_loopback
     except ValueError:
         return host == "localhost"
 
@@ -50,7 +50,7 @@ class Settings(DatabaseSettings):
             or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
         ):
             raise ValueError(
-                f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} random characters; "
+                f"must have at least {MIN_SECRET_KEY_LENGTH} random characters; "
                 "generate one with `openssl rand -base64 48`"
             )
         return secret_key
@@ -68,8 +68,15 @@ class ProductionSettings(Settings):
     @classmethod
     def require_https(cls, public_url: HttpUrl) -> HttpUrl:
         if public_url.scheme != "https":
-            raise ValueError("PUBLIC_URL must start with https://")
+            raise ValueError("must start with https://")
         return public_url
+
+    @field_validator("push_gateway_url")
+    @classmethod
+    def require_https_for_remote_host(cls, url: HttpUrl | None) -> HttpUrl | None:
+        if url and url.scheme != "https" and not is_loopback_host(str(url.host)):
+            raise ValueError(f"must start with https:// for remote host={url.host}")
+        return url
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -80,13 +87,15 @@ class SmtpSettings(EnvironmentSettings):
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None
-    from_address: str
+    from_address: str = Field(pattern=r"\S@\S")
 
-    @model_validator(mode="after")
-    def require_tls_for_remote_host(self) -> Self:
-        if self.security == "none" and not is_loopback_host(self.host):
-            raise ValueError(f"SMTP_SECURITY=none is not allowed for remote SMTP_HOST={self.host}")
-        return self
+    @field_validator("security")
+    @classmethod
+    def require_tls_for_remote_host(cls, security: str, info: ValidationInfo) -> str:
+        host = info.data.get("host")
+        if security == "none" and host and not is_loopback_host(host):
+            raise ValueError(f"none is not allowed for remote SMTP_HOST={host}")
+        return security
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

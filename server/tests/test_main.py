@@ -1,0 +1,115 @@
+"""Production settings and wiring. No test here starts a server or opens a connection."""
+
+import os
+from unittest.mock import Mock, patch
+
+import httpx
+import pytest
+
+from convoca.adapters.push import DisabledPushSender, GatewayPushSender
+from convoca.core.logs import LOG_CONFIG
+from convoca.main import create_production_app, main
+
+
+@pytest.fixture(autouse=True)
+def environment(monkeypatch, tmp_path):
+    variables = {
+        "DATABASE_URL": "postgresql://convoca@database.invalid/convoca",
+        "SECRET_KEY": "test-only-key-0123456789-abcdefghijklm",
+        "PUBLIC_URL": "https://convoca.example",
+        "FILE_STORAGE_DIRECTORY": str(tmp_path / "files"),
+        "SMTP_HOST": "smtp.invalid",
+        "SMTP_FROM_ADDRESS": "Convoca <convoca@example.org>",
+    }
+    # The working directory changes so that a developer's .env file is not read.
+    monkeypatch.chdir(tmp_path)
+    with patch.dict(os.environ, variables, clear=True):
+        yield os.environ
+
+
+@pytest.fixture(autouse=True)
+def run_server(monkeypatch):
+    run_mock = Mock()
+    monkeypatch.setattr("uvicorn.run", run_mock)
+    return run_mock
+
+
+@pytest.mark.parametrize("name", ["SECRET_KEY", "DATABASE_URL", "PUBLIC_URL", "SMTP_HOST"])
+def test_startup_names_a_missing_variable(environment, name):
+    del environment[name]
+
+    with pytest.raises(SystemExit, match=f"^{name}: Field required$"):
+        main()
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected_message"),
+    [
+        ("SECRET_KEY", "0123456789abcdefghij", "SECRET_KEY.* at least 32 random characters"),
+        ("SECRET_KEY", "changeme" * 8, "SECRET_KEY.* at least 32 random characters"),
+        ("PUBLIC_URL", "http://convoca.example", "PUBLIC_URL.* must start with https://"),
+        ("PUSH_GATEWAY_URL", "http://push.invalid", "PUSH_GATEWAY_URL.* must start with https://"),
+        ("SMTP_SECURITY", "none", "SMTP_SECURITY.* remote SMTP_HOST=smtp.invalid"),
+        ("SMTP_FROM_ADDRESS", "Convoca", "SMTP_FROM_ADDRESS"),
+    ],
+)
+def test_startup_is_refused_with_an_invalid_setting(environment, name, value, expected_message):
+    environment[name] = value
+
+    with pytest.raises(SystemExit, match=expected_message):
+        main()
+
+
+def test_startup_error_omits_the_rejected_secret(environment):
+    environment["SECRET_KEY"] = "hunter2"
+
+    with pytest.raises(SystemExit) as exit_info:
+        main()
+
+    assert "hunter2" not in str(exit_info.value)
+
+
+@pytest.mark.parametrize("host", ["localhost", "127.0.0.1", "::1"])
+def test_plain_smtp_is_allowed_for_a_loopback_host(environment, run_server, host):
+    environment.update(SMTP_HOST=host, SMTP_SECURITY="none")
+
+    main()
+
+    run_server.assert_called_once()
+
+
+def test_server_runs_without_an_access_log(run_server):
+    main()
+
+    assert run_server.call_args.kwargs["access_log"] is False
+
+
+def test_server_uses_the_redacting_log_configuration(run_server):
+    main()
+
+    assert run_server.call_args.kwargs["log_config"] is LOG_CONFIG
+
+
+async def test_production_app_has_no_dev_route():
+    transport = httpx.ASGITransport(app=create_production_app())
+
+    async with httpx.AsyncClient(transport=transport, base_url="https://convoca.example") as client:
+        response = await client.get("/dev/sign-in-code")
+
+    assert response.json() == {"code": "not_found", "detail": "Not Found"}
+
+
+def test_missing_push_gateway_is_logged_and_disables_push(caplog):
+    app = create_production_app()
+
+    assert isinstance(app.state.adapters.push_sender, DisabledPushSender)
+    assert caplog.messages == ["PUSH_GATEWAY_URL is not set, so push notifications are off"]
+
+
+@pytest.mark.parametrize("url", ["https://push.invalid", "http://localhost:8088", "http://[::1]"])
+def test_https_or_loopback_push_gateway_enables_push(environment, url):
+    environment["PUSH_GATEWAY_URL"] = url
+
+    app = create_production_app()
+
+    assert isinstance(app.state.adapters.push_sender, GatewayPushSender)
