@@ -25,8 +25,7 @@ from convoca.files.paths import choose_unused_name
 from convoca.files.queries import build_file_metadata
 from convoca.files.quota import lock_file_store, require_free_quota
 from convoca.files.schemas import FileMetadata, UploadQuery
-from convoca.files.upload_body import StoredUpload as StoredUpload
-from convoca.files.upload_body import store_request_body
+from convoca.files.upload_body import StoredUpload, store_request_body
 from convoca.models.communities import Role
 from convoca.models.files import File, StorageDeletion
 from convoca.models.notifications import NotificationKind

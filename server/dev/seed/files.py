@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.adapters.file_storage import FileStorage
 from convoca.files.queries import mark_files_seen
 from convoca.files.schemas import UploadQuery
-from convoca.files.uploads import StoredUpload, register_file
+from convoca.files.upload_body import StoredUpload
+from convoca.files.uploads import register_file
 from dev.seed.clock import backdate_clock, get_local_date
 from dev.seed.communities import BUILDING_A, ELM_STREET, OAK_SCHOOL, CommunitySeed
 from dev.seed.documents import DOCX_MEDIA_TYPE, build_docx, build_gradient_png, build_pdf

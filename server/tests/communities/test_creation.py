@@ -1,7 +1,7 @@
 import pytest
 
 from convoca.core.locks import LockScope
-from tests.communities.locking import send_queued_requests
+from tests.support.locking import send_queued_requests
 
 COMMUNITY_ID = "7b0e3c52-4f0a-4a55-9c6d-1f2e3d4c5b6a"
 BODY = {"id": COMMUNITY_ID, "name": "Oak Co-op"}

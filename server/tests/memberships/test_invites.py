@@ -6,7 +6,7 @@ import pytest
 
 from convoca.core.clock import get_current_time
 from convoca.models.communities import Community
-from tests.communities.locking import send_queued_requests
+from tests.support.locking import send_queued_requests
 
 
 async def test_preview_shows_the_community_without_joining(factory, community, visitor, get_roles):

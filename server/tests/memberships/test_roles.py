@@ -1,6 +1,6 @@
 import pytest
 
-from tests.communities.locking import send_queued_requests
+from tests.support.locking import send_queued_requests
 
 
 @pytest.fixture

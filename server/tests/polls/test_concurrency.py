@@ -1,31 +1,21 @@
 import asyncio
-from uuid import UUID
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
-from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.locks import LockScope
 from convoca.models.polls import Ballot
 from tests.polls.support import get_error
-
-BLOCKED_CONNECTION_COUNT = text(
-    "SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = pg_locks.database "
-    "WHERE datname = current_database() AND locktype = 'advisory' AND NOT granted"
-)
+from tests.support.locking import queue_requests
 
 
 @pytest.fixture
-def run_in_lock_order(session_factory):
+def run_in_lock_order(factory):
     """Let each request read the poll and wait for its lock, then grant the lock in that order."""
 
     async def run_requests(poll, *requests):
-        tasks = []
-        async with session_factory.begin() as session, asyncio.timeout(30):
-            await acquire_lock(session, LockScope.POLL, UUID(poll.id))
-            for request in requests:
-                tasks.append(asyncio.create_task(request))
-                while await session.scalar(BLOCKED_CONNECTION_COUNT) < len(tasks):
-                    assert not tasks[-1].done(), "the request did not wait for the poll's lock"
+        async with queue_requests(factory, LockScope.POLL, poll.id, requests) as tasks:
+            assert not any(task.done() for task in tasks), "a request did not wait for the lock"
         return await asyncio.gather(*tasks)
 
     return run_requests

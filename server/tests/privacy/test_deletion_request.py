@@ -1,7 +1,7 @@
 import pytest
 
 from dev.fakes import extract_sign_in_code
-from tests.communities.locking import send_queued_requests
+from tests.support.locking import send_queued_requests
 
 
 async def sign_in(client, adapters, email):

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from convoca.models.communities import Community
-from tests.communities.locking import send_queued_requests
+from tests.support.locking import send_queued_requests
 
 
 @pytest.fixture

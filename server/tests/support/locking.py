@@ -1,6 +1,7 @@
 """Makes concurrent requests overlap in a fixed order."""
 
 import asyncio
+from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlalchemy import text
@@ -21,12 +22,20 @@ async def wait_until_blocked_or_done(factory, tasks):
             blocked_count = (await factory.execute_statement(BLOCKED_CONNECTION_COUNT)).scalar_one()
 
 
-async def send_queued_requests(factory, resource_id, *requests, scope=LockScope.MEMBERSHIPS):
-    """Hold the lock of `resource_id` until `requests` wait in order. Return their status codes."""
+@asynccontextmanager
+async def queue_requests(factory, scope, resource_id, requests):
+    """Hold the lock of `resource_id`, and yield the tasks of `requests` once they wait in order."""
     tasks = []
     async with factory.session_factory.begin() as session:
         await acquire_lock(session, scope, UUID(resource_id))
         for request in requests:
             tasks.append(asyncio.create_task(request))
             await wait_until_blocked_or_done(factory, tasks)
-    return [response.status_code for response in await asyncio.gather(*tasks)]
+        yield tasks
+
+
+async def send_queued_requests(factory, resource_id, *requests, scope=LockScope.MEMBERSHIPS):
+    """Grant the lock of `resource_id` to `requests` in order. Return their status codes."""
+    async with queue_requests(factory, scope, resource_id, requests) as tasks:
+        responses = asyncio.gather(*tasks)
+    return [response.status_code for response in await responses]
