@@ -20,6 +20,7 @@ from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFou
 from convoca.events.feeds import revoke_feeds
 from convoca.events.rsvps import release_future_rsvps
 from convoca.files.deletion import delete_files
+from convoca.files.quota import lock_file_store
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
 from convoca.realtime.publisher import publish_access_change
@@ -76,6 +77,8 @@ async def end_membership_with_effects(
 
     await session.refresh(community)
     if community.parent_id is None and community.member_count == 0:
+        # An upload that commits after delete_files would leave its bytes in storage.
+        await lock_file_store(session, community)
         await delete_files(session, File.community_id.in_(select_subtree_ids(community.id)))
         await session.delete(community)
 

@@ -2,9 +2,11 @@ import pytest
 from sqlalchemy import select
 
 from convoca.core.clock import get_current_time
+from convoca.core.locks import LockScope
 from convoca.models.communities import Community
 from convoca.models.events import Event
 from tests.support.factory import format_time_from_now
+from tests.support.locking import send_queued_requests
 
 
 @pytest.fixture(params=["leaving", "removal"])
@@ -153,6 +155,26 @@ async def test_root_is_deleted_with_its_files_when_the_last_member_leaves(
 
     assert (await factory.execute_statement(select(Community.id))).all() == []
     assert (initial_file_count, count_stored_files(tmp_path)) == (2, 0)
+
+
+async def test_upload_racing_the_deletion_of_the_root_leaves_no_stored_bytes(
+    client, factory, community, organizer, run_job, tmp_path
+):
+    upload = client.post(
+        "/files",
+        params={"communityId": community.id},
+        files={"file": ("Minutes.pdf", b"%PDF-1.7")},
+        auth=organizer,
+    )
+    leaving = client.delete(f"/communities/{community.id}/members/{organizer.id}", auth=organizer)
+
+    status_codes = await send_queued_requests(
+        factory, community.id, upload, leaving, scope=LockScope.FILE_STORE
+    )
+    await run_job("delete_stored_bytes")
+
+    assert status_codes == [201, 204]
+    assert count_stored_files(tmp_path) == 0
 
 
 async def test_sub_community_remains_when_its_last_member_leaves(
