@@ -59,6 +59,11 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
         raise InvalidInputError(
             ErrorCode.INVALID_SCHEDULE, "closesAt must be in the future and after opensAt"
         )
+    # An earlier closesAt would be an early close that does not record who made it.
+    if not is_draft and poll.ballot_count > 0 and content.closes_at < poll.closes_at:
+        raise InvalidInputError(
+            ErrorCode.INVALID_SCHEDULE, "after the first ballot, closesAt can only move later"
+        )
 
     poll.closes_at = content.closes_at
     if is_draft or poll.remind_at is not None:

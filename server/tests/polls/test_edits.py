@@ -46,6 +46,28 @@ async def test_locked_poll_accepts_a_new_description_and_closing_time(create_pol
     assert await poll.get_json() == detail | changes
 
 
+async def test_closing_time_can_move_earlier_before_the_first_ballot(poll):
+    response = await poll.send_edit(closesAt=format_time_from_now(days=1))
+
+    assert response.status_code == 200
+
+
+async def test_closing_time_cannot_move_earlier_after_the_first_ballot(poll, member):
+    await poll.cast_ballot(member)
+
+    response = await poll.send_edit(closesAt=format_time_from_now(days=1))
+
+    assert get_error(response) == (422, "invalid_schedule")
+
+
+async def test_locked_poll_accepts_an_unchanged_closing_time(poll, member):
+    await poll.cast_ballot(member)
+
+    response = await poll.send_edit(description="Quotes are in the files.")
+
+    assert response.status_code == 200
+
+
 async def test_changing_the_kind_requires_a_matching_config(poll):
     response = await poll.send_edit(kind="ranked", config={"kind": "single_choice"})
 
