@@ -23,6 +23,7 @@ from convoca.core.settings import (
 logger = logging.getLogger(__name__)
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
+SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def create_push_sender(settings: ProductionSettings) -> PushSender:
@@ -78,6 +79,7 @@ def main() -> None:
         access_log=False,
         log_config=LOG_CONFIG,
         log_level="warning",
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
