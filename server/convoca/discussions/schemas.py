@@ -40,7 +40,7 @@ class ReadMarkerUpdate(RequestModel):
 class ThreadBase(ResponseModel):
     id: UUID
     community_id: UUID
-    title: str = Field(validation_alias="visible_title", description="Empty if hidden or deleted.")
+    title: str = Field(description="Empty if hidden or deleted.")
     subject_type: SubjectType
     subject_id: UUID | None
     reply_count: int

@@ -62,11 +62,17 @@ THREAD_SUMMARIES = select_summaries(VISIBLE_POST_IDS)
 UNREAD_THREAD_SUMMARIES = select_summaries(UNREAD_POST_IDS)
 
 
+def build_base(thread: Thread) -> ThreadBase:
+    base = ThreadBase.model_validate(thread)
+    base.title = thread.visible_title
+    return base
+
+
 def build_summary(
     thread: Thread, unread_count: int, excerpt: str | None, author_name: str | None
 ) -> ThreadSummary:
     return ThreadSummary(
-        **dict(ThreadBase.model_validate(thread)),
+        **dict(build_base(thread)),
         unread_count=unread_count,
         latest_excerpt=build_excerpt(excerpt) if excerpt else None,
         latest_author_name=author_name,
@@ -115,7 +121,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
             maintain_column_froms=True,
         ).where(Thread.id == thread_id, match_membership(actor.id, thread.community_id))
     )
-    base = ThreadBase.model_validate(thread)
+    base = build_base(thread)
     if thread.is_title_hidden and await can_see_hidden_title(session, actor, thread):
         base.title = thread.title
     return ThreadDetail(
