@@ -1,0 +1,4 @@
+module.exports = ({ config }) => ({
+  ...config,
+  android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+});

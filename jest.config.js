@@ -1,0 +1,34 @@
+process.env.TZ = 'America/New_York';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const defineProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  // The first test of a run also compiles the modules that React Native loads lazily.
+  testTimeout: 90_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,25 @@
+import { Platform } from 'react-native';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { deviceFilePicker } from './filePicker';
+import { deviceFileSharing } from './fileSharing';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { deviceLayoutDirection } from './layoutDirection';
+import { subscribeToDeviceLinks } from './links';
+import { devicePushRegistration } from './pushRegistration';
+import { openWebSocket } from './socket';
+import { secureTokenStorage } from './tokenStorage';
+import type { Adapters } from './types';
+
+export function createDeviceAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    tokenStorage: secureTokenStorage,
+    fileSharing: deviceFileSharing,
+    filePicker: deviceFilePicker,
+    push: devicePushRegistration,
+    layoutDirection: deviceLayoutDirection,
+    DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+    openSocket: openWebSocket,
+    subscribeToLinks: subscribeToDeviceLinks,
+  };
+}

@@ -1,0 +1,55 @@
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { i18n } from '../i18n';
+import type { PushRegistration } from './types';
+
+const ANDROID_CHANNEL_ID = 'default';
+
+export const devicePushRegistration: PushRegistration = {
+  async hasPermission() {
+    return (await Notifications.getPermissionsAsync()).granted;
+  },
+
+  async requestPermission() {
+    // Android 13 shows no permission prompt until a channel exists.
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+        name: i18n.t('notifications.channelName'),
+        importance: Notifications.AndroidImportance.DEFAULT,
+      });
+    }
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  async getDeviceToken() {
+    try {
+      const { data } = await Notifications.getDevicePushTokenAsync();
+      return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+    } catch {
+      // Builds without push credentials, and phones without Google services, have no token.
+      return null;
+    }
+  },
+
+  async unregisterDevice() {
+    // Unregistering fails where there is no token, which must not block signing out.
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
+
+  openSystemSettings: () => Linking.openSettings(),
+
+  subscribeToTaps(onTap) {
+    function handleResponse(response: Notifications.NotificationResponse | null) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      onTap(response.notification.request.content.data);
+    }
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,13 @@
+import type { SocketHandlers } from './types';
+
+export function openWebSocket(
+  url: string,
+  firstMessage: string,
+  handlers: SocketHandlers,
+): () => void {
+  const socket = new WebSocket(url);
+  socket.onopen = () => socket.send(firstMessage);
+  socket.onmessage = (event) => handlers.onMessage(String(event.data));
+  socket.onclose = () => handlers.onClose();
+  return () => socket.close();
+}

@@ -1,0 +1,66 @@
+import type { ComponentType } from 'react';
+import type { DeviceTokenUpdate } from '../api/schema';
+
+type Unsubscribe = () => void;
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export type SharedFile = { name: string; mimeType: string };
+
+export interface FileSharing {
+  shareText(text: string): Promise<void>;
+  shareBytes(file: SharedFile, bytes: Uint8Array): Promise<void>;
+  /** Streams `url` to disk, so that a large file never sits in memory. */
+  shareDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
+  deleteLocalFiles(): void;
+}
+
+export type PickedFile = { name: string; sizeBytes: number; buildFormData(): FormData };
+
+export interface FilePicker {
+  pickDocuments(): Promise<PickedFile[]>;
+  pickPhotos(): Promise<PickedFile[]>;
+}
+
+export interface PushRegistration {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  getDeviceToken(): Promise<DeviceTokenUpdate | null>;
+  unregisterDevice(): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  subscribeToTaps(onTap: (data: unknown) => void): Unsubscribe;
+}
+
+export interface LayoutDirection {
+  isRtl: boolean;
+  /** Reloads the app in the given direction. */
+  applyDirection(isRtl: boolean): Promise<void>;
+}
+
+export type SocketHandlers = { onMessage(data: string): void; onClose(): void };
+
+export type DateTimePickerProps = {
+  mode: 'date' | 'time' | 'datetime';
+  value: Date;
+  onConfirm(value: Date): void;
+  onDismiss(): void;
+};
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export interface Adapters {
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  fileSharing: FileSharing;
+  filePicker: FilePicker;
+  push: PushRegistration;
+  layoutDirection: LayoutDirection;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  openSocket(url: string, firstMessage: string, handlers: SocketHandlers): Unsubscribe;
+  /** Also reports the link that launched the app. */
+  subscribeToLinks(onLink: (url: string) => void): Unsubscribe;
+}

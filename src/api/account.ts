@@ -1,0 +1,45 @@
+import { baseApi } from './baseApi';
+import type {
+  CodeRequest,
+  CodeRequestResponse,
+  CodeVerification,
+  DeletionPreview,
+  DeletionRequest,
+  Health,
+  Profile,
+  ProfileUpdate,
+  SignInResponse,
+} from './schema';
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    checkHealth: build.mutation<Health, void>({ query: () => '/health' }),
+    requestCode: build.mutation<CodeRequestResponse, CodeRequest>({
+      query: (data) => ({ method: 'POST', url: '/auth/request-code', data }),
+    }),
+    verifyCode: build.mutation<SignInResponse, CodeVerification>({
+      query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
+    }),
+    revokeSession: build.mutation<void, void>({
+      query: () => ({ method: 'POST', url: '/auth/sign-out', timeout: 5000 }),
+    }),
+    updateProfile: build.mutation<Profile, ProfileUpdate>({
+      query: (data) => ({ method: 'PATCH', url: '/me', data }),
+    }),
+    previewDeletion: build.query<DeletionPreview, void>({
+      query: () => '/me/deletion-preview',
+      providesTags: ['Members'],
+    }),
+    requestDeletion: build.mutation<void, DeletionRequest>({
+      query: (data) => ({ method: 'POST', url: '/me/deletion-request', data }),
+    }),
+  }),
+});
+
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useUpdateProfileMutation,
+  usePreviewDeletionQuery,
+  useRequestDeletionMutation,
+} = accountApi;

@@ -1,0 +1,49 @@
+import { type BaseQueryFn, createApi, type TagDescription } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+import type { Adapters } from '../adapters/types';
+import type { ClientState } from '../reducers/clientState';
+import type { ApiFailure } from '../utils/errors';
+import { sendRequest } from './client';
+
+/** A plural tag covers a feature's lists. A singular tag has the id of one item. */
+export const TAG_TYPES = [
+  'Announcement',
+  'Announcements',
+  'Ballot',
+  'CalendarFeed',
+  'Communities',
+  'Dashboard',
+  'Event',
+  'Events',
+  'Files',
+  'JoinRequests',
+  'Members',
+  'Moderation',
+  'Notifications',
+  'Poll',
+  'Polls',
+  'Preferences',
+  'Thread',
+  'Threads',
+] as const;
+
+export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
+
+const baseQuery: BaseQueryFn<string | AxiosRequestConfig, unknown, ApiFailure> = (
+  request,
+  { dispatch, getState, extra },
+) =>
+  sendRequest(typeof request === 'string' ? { url: request } : request, {
+    dispatch,
+    // RTK Query types the state and the thunk argument as unknown.
+    getState: getState as () => ClientState,
+    apiUrl: (extra as Adapters).apiUrl,
+  });
+
+export const baseApi = createApi({
+  baseQuery,
+  tagTypes: TAG_TYPES,
+  refetchOnMountOrArgChange: true,
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});

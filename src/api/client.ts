@@ -1,0 +1,64 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import type { ClientState } from '../reducers/clientState';
+import {
+  selectHasNetwork,
+  selectIsServerReachable,
+  serverLost,
+  serverReached,
+} from '../reducers/connectivity';
+import { selectToken, sessionExpired } from '../reducers/session';
+import type { ApiFailure, FailureCode } from '../utils/errors';
+import type { ErrorResponse } from './schema';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Statuses that a reverse proxy can send without the API's JSON body. */
+const FAILURE_CODES_BY_STATUS: Record<number, FailureCode> = {
+  413: 'request_too_large',
+  502: 'offline',
+  503: 'offline',
+  504: 'offline',
+};
+
+export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
+
+export type RequestContext = {
+  dispatch(action: UnknownAction): unknown;
+  getState(): ClientState;
+  apiUrl: string;
+};
+
+export function buildAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function readFailureCode(error: unknown): FailureCode {
+  if (!isAxiosError<ErrorResponse | undefined>(error)) return 'internal_error';
+  if (!error.response) return 'offline';
+  const { data, status } = error.response;
+  if (data?.code === 'service_unavailable') return 'offline';
+  return data?.code ?? FAILURE_CODES_BY_STATUS[status] ?? 'internal_error';
+}
+
+/** Sends one request, and records in the store what it reveals about the server and the session. */
+export async function sendRequest<Data>(
+  config: AxiosRequestConfig,
+  { dispatch, getState, apiUrl }: RequestContext,
+): Promise<{ data: Data; error?: undefined } | { error: ApiFailure }> {
+  if (!selectHasNetwork(getState())) return { error: { failureCode: 'offline' } };
+
+  const token = selectToken(getState());
+  const headers = { ...config.headers, ...buildAuthorizationHeaders(token) };
+  try {
+    const { data } = await httpClient.request<Data>({ ...config, baseURL: apiUrl, headers });
+    if (!selectIsServerReachable(getState())) dispatch(serverReached());
+    return { data };
+  } catch (error) {
+    const failureCode = readFailureCode(error);
+    const isCurrentToken = token !== null && token === selectToken(getState());
+    if (failureCode === 'offline' && !config.signal?.aborted) dispatch(serverLost());
+    if (failureCode === 'unauthenticated' && isCurrentToken) dispatch(sessionExpired());
+    return { error: { failureCode } };
+  }
+}

@@ -1,0 +1,17 @@
+import { getUtcOffsetMinutes } from '../utils/dates';
+import { baseApi } from './baseApi';
+import type { Dashboard } from './schema';
+
+export const dashboardApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getDashboard: build.query<Dashboard, { communityId?: string }>({
+      query: ({ communityId }) => ({
+        url: '/dashboard',
+        params: { communityId, utcOffsetMinutes: getUtcOffsetMinutes() },
+      }),
+      providesTags: ['Dashboard'],
+    }),
+  }),
+});
+
+export const { useGetDashboardQuery } = dashboardApi;

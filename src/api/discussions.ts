@@ -1,0 +1,85 @@
+import { baseApi, type Tag } from './baseApi';
+import { type Cursor, CURSOR_PAGING } from './paging';
+import type {
+  PagePostResponse,
+  PageThreadSummary,
+  PostCreate,
+  PostResponse,
+  PostUpdate,
+  ReadMarkerUpdate,
+  ThreadCreate,
+  ThreadDetail,
+} from './schema';
+
+export const POST_PAGE_SIZE = 50;
+
+export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
+
+type InThread = { threadId: string };
+
+export const discussionsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listThreads: build.infiniteQuery<PageThreadSummary, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: communityId, pageParam: cursor }) => ({
+        url: `/communities/${communityId}/threads`,
+        params: { cursor },
+      }),
+      providesTags: ['Threads'],
+    }),
+    getThread: build.query<ThreadDetail, string>({
+      query: (id) => `/threads/${id}`,
+      providesTags: (_thread, _error, id) => [{ type: 'Thread', id }],
+    }),
+    listPosts: build.infiniteQuery<PagePostResponse, InThread & { fromPostId?: string }, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: { threadId, fromPostId }, pageParam: cursor }) => ({
+        url: `/threads/${threadId}/posts`,
+        params: { fromPostId, cursor, limit: POST_PAGE_SIZE },
+      }),
+      providesTags: (_page, _error, { threadId }) => [{ type: 'Thread', id: threadId }],
+    }),
+    createThread: build.mutation<ThreadDetail, ThreadCreate & { communityId: string }>({
+      query: ({ communityId, ...data }) => ({
+        method: 'POST',
+        url: `/communities/${communityId}/threads`,
+        data,
+      }),
+      invalidatesTags: ['Threads'],
+    }),
+    markThreadRead: build.mutation<void, ReadMarkerUpdate & InThread>({
+      query: ({ threadId, ...data }) => ({
+        method: 'PUT',
+        url: `/threads/${threadId}/read-marker`,
+        data,
+      }),
+      invalidatesTags: ['Threads', 'Dashboard', 'Notifications'],
+    }),
+    createPost: build.mutation<PostResponse, PostCreate & InThread>({
+      query: ({ threadId, id, body, parentId }) => ({
+        method: 'POST',
+        url: `/threads/${threadId}/posts`,
+        data: { id, body, parentId },
+      }),
+      invalidatesTags: (_result, _error, { threadId }) => getThreadTags(threadId),
+    }),
+    editPost: build.mutation<PostResponse, PostUpdate & InThread & { id: string }>({
+      query: ({ id, body }) => ({ method: 'PATCH', url: `/posts/${id}`, data: { body } }),
+      invalidatesTags: (_result, _error, { threadId }) => getThreadTags(threadId),
+    }),
+    deletePost: build.mutation<void, InThread & { id: string }>({
+      query: ({ id }) => ({ method: 'DELETE', url: `/posts/${id}` }),
+      invalidatesTags: (_result, _error, { threadId }) => getThreadTags(threadId),
+    }),
+  }),
+});
+
+export const {
+  useListThreadsInfiniteQuery,
+  useGetThreadQuery,
+  useListPostsInfiniteQuery,
+  useCreateThreadMutation,
+  useMarkThreadReadMutation,
+  useEditPostMutation,
+  useDeletePostMutation,
+} = discussionsApi;

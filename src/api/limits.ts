@@ -1,0 +1,268 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const LIMITS = {
+  "AnnouncementCreate": {
+    "title": {
+      "maxLength": 120,
+      "minLength": 1
+    },
+    "body": {
+      "maxLength": 10000,
+      "minLength": 1
+    },
+    "attachmentIds": {
+      "maxItems": 10
+    }
+  },
+  "AnnouncementUpdate": {
+    "title": {
+      "maxLength": 120,
+      "minLength": 1
+    },
+    "body": {
+      "maxLength": 10000,
+      "minLength": 1
+    },
+    "attachmentIds": {
+      "maxItems": 10
+    }
+  },
+  "AppealCreate": {
+    "text": {
+      "maxLength": 1000,
+      "minLength": 20
+    }
+  },
+  "AuthenticationMessage": {
+    "token": {
+      "maxLength": 1000
+    }
+  },
+  "BudgetConfig": {
+    "total": {
+      "maximum": 1000000,
+      "minimum": 1
+    }
+  },
+  "CodeVerification": {
+    "code": {
+      "maxLength": 40
+    }
+  },
+  "CommunityCreate": {
+    "name": {
+      "maxLength": 60,
+      "minLength": 3
+    },
+    "description": {
+      "maxLength": 1000
+    }
+  },
+  "CommunityUpdate": {
+    "name": {
+      "maxLength": 60,
+      "minLength": 3
+    },
+    "description": {
+      "maxLength": 1000
+    }
+  },
+  "DirectoryRequest": {
+    "path": {
+      "maxLength": 1000
+    }
+  },
+  "EstimateAnswer": {
+    "value": {
+      "maximum": 1000000000000,
+      "minimum": -1000000000000
+    }
+  },
+  "EstimateConfig": {
+    "unit": {
+      "maxLength": 20
+    },
+    "min": {
+      "maximum": 1000000000000,
+      "minimum": -1000000000000
+    },
+    "max": {
+      "maximum": 1000000000000,
+      "minimum": -1000000000000
+    }
+  },
+  "EventContent": {
+    "title": {
+      "maxLength": 120,
+      "minLength": 1
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "description": {
+      "maxLength": 5000
+    },
+    "capacity": {
+      "maximum": 100000,
+      "minimum": 1
+    }
+  },
+  "EventCreate": {
+    "title": {
+      "maxLength": 120,
+      "minLength": 1
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "description": {
+      "maxLength": 5000
+    },
+    "capacity": {
+      "maximum": 100000,
+      "minimum": 1
+    }
+  },
+  "Feedback": {
+    "comment": {
+      "maxLength": 500
+    }
+  },
+  "FileUpdate": {
+    "name": {
+      "maxLength": 255,
+      "minLength": 1
+    },
+    "directoryPath": {
+      "maxLength": 1000
+    }
+  },
+  "LikertAnswer": {
+    "value": {
+      "maximum": 5,
+      "minimum": 1
+    }
+  },
+  "MultipleChoiceConfig": {
+    "max": {
+      "maximum": 30,
+      "minimum": 1
+    }
+  },
+  "OpenTextAnswer": {
+    "text": {
+      "maxLength": 2000,
+      "minLength": 1
+    }
+  },
+  "OptionContent": {
+    "label": {
+      "maxLength": 120
+    }
+  },
+  "OutcomeRequest": {
+    "text": {
+      "maxLength": 2000,
+      "minLength": 1
+    }
+  },
+  "PollContent": {
+    "question": {
+      "maxLength": 200,
+      "minLength": 1
+    },
+    "options": {
+      "maxItems": 30
+    },
+    "quorumPercent": {
+      "maximum": 100,
+      "minimum": 1
+    },
+    "description": {
+      "maxLength": 5000
+    }
+  },
+  "PollCreate": {
+    "question": {
+      "maxLength": 200,
+      "minLength": 1
+    },
+    "options": {
+      "maxItems": 30
+    },
+    "quorumPercent": {
+      "maximum": 100,
+      "minimum": 1
+    },
+    "description": {
+      "maxLength": 5000
+    }
+  },
+  "PollOption": {
+    "label": {
+      "maxLength": 120
+    }
+  },
+  "PostCreate": {
+    "body": {
+      "maxLength": 5000,
+      "minLength": 1
+    }
+  },
+  "PostUpdate": {
+    "body": {
+      "maxLength": 5000,
+      "minLength": 1
+    }
+  },
+  "ProfileUpdate": {
+    "displayName": {
+      "maxLength": 40,
+      "minLength": 2
+    }
+  },
+  "RankedAnswer": {
+    "optionIds": {
+      "maxItems": 30
+    }
+  },
+  "ReadMarkerUpdate": {
+    "lastPostNumber": {
+      "minimum": 0
+    }
+  },
+  "ReportCreate": {
+    "note": {
+      "maxLength": 500
+    }
+  },
+  "SeenFiles": {
+    "fileIds": {
+      "maxItems": 100
+    }
+  },
+  "SelectionAnswer": {
+    "optionIds": {
+      "maxItems": 30
+    }
+  },
+  "SubCommunityCreate": {
+    "name": {
+      "maxLength": 60,
+      "minLength": 3
+    },
+    "description": {
+      "maxLength": 1000
+    }
+  },
+  "ThreadCreate": {
+    "title": {
+      "maxLength": 120,
+      "minLength": 1
+    },
+    "body": {
+      "maxLength": 5000,
+      "minLength": 1
+    }
+  }
+} as const;

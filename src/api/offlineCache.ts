@@ -1,0 +1,77 @@
+import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { getFailureCode } from '../utils/errors';
+import { baseApi } from './baseApi';
+
+type ApiState = ReturnType<typeof baseApi.reducer>;
+export type CachedQueries = ApiState['queries'];
+type CacheEntry = NonNullable<CachedQueries[string]>;
+
+/** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
+const MAX_STORED_CHARACTERS = 600_000;
+
+/** getOwnBallot holds the user's answers in anonymous polls, which must never reach the disk. */
+const MEMORY_ONLY_ENDPOINTS = new Set([
+  'getOwnBallot',
+  'getCalendarFeed',
+  'previewInvite',
+  'previewDeletion',
+  'searchCommunity',
+]);
+
+export const cacheLoaded = createAction<CachedQueries>('storage/cacheLoaded');
+
+export const selectCachedQueries = (state: { api: ApiState }): CachedQueries => state.api.queries;
+
+function isGone(entry: CacheEntry): boolean {
+  return ['not_found', 'forbidden'].includes(getFailureCode(entry.error));
+}
+
+function isKeptForOffline(entry: CacheEntry | undefined): entry is CacheEntry {
+  return entry?.data !== undefined && !MEMORY_ONLY_ENDPOINTS.has(entry.endpointName ?? '');
+}
+
+function dropGoneData(queries: CachedQueries): CachedQueries {
+  const entries = Object.entries(queries).map(([key, entry]) => {
+    const shouldDrop = entry?.status === QueryStatus.rejected && isGone(entry);
+    return [key, shouldDrop ? { ...entry, data: undefined } : entry];
+  });
+  return Object.fromEntries(entries);
+}
+
+/**
+ * RTK Query's reducer, adapted for offline use: data stays after its screen closes or its tag is
+ * invalidated, and goes when the server answers that the user may no longer see it.
+ */
+export function reduceApiState(state: ApiState | undefined, action: UnknownAction): ApiState {
+  if (state && baseApi.internalActions.removeQueryResult.match(action)) {
+    if (isKeptForOffline(state.queries[action.payload.queryCacheKey])) return state;
+  }
+  const nextState = baseApi.reducer(state, action);
+  if (cacheLoaded.match(action)) return { ...nextState, queries: action.payload };
+  if (isRejectedWithValue(action)) {
+    return { ...nextState, queries: dropGoneData(nextState.queries) };
+  }
+  return nextState;
+}
+
+/** Serializes the most recently fetched entries that fit in the size limit. */
+export function serializeCache(queries: CachedQueries): string {
+  const entries = Object.entries(queries)
+    .flatMap(([key, entry]) => (isKeptForOffline(entry) ? { key, entry } : []))
+    .sort(
+      (first, second) =>
+        (second.entry.fulfilledTimeStamp ?? 0) - (first.entry.fulfilledTimeStamp ?? 0),
+    );
+
+  const properties: string[] = [];
+  let characterCount = 0;
+  for (const { key, entry } of entries) {
+    const storedEntry = { ...entry, status: QueryStatus.fulfilled, error: undefined };
+    const property = `${JSON.stringify(key)}:${JSON.stringify(storedEntry)}`;
+    if (characterCount + property.length > MAX_STORED_CHARACTERS) continue;
+    characterCount += property.length;
+    properties.push(property);
+  }
+  return `{${properties.join(',')}}`;
+}

@@ -1,0 +1,107 @@
+import { baseApi, type Tag } from './baseApi';
+import { type Cursor, CURSOR_PAGING } from './paging';
+import type {
+  BallotRequest,
+  OutcomeRequest,
+  OwnBallot,
+  PageNamedVote,
+  PagePollComment,
+  PagePollSummary,
+  PollContent,
+  PollCreate,
+  PollDetail,
+  PollPhase,
+} from './schema';
+
+export const getPollTags = (id: string): Tag[] => [
+  { type: 'Poll', id },
+  { type: 'Ballot', id },
+  'Polls',
+  'Dashboard',
+];
+
+export const pollsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listPolls: build.infiniteQuery<
+      PagePollSummary,
+      { communityId: string; phase: PollPhase },
+      Cursor
+    >({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: { communityId, phase }, pageParam: cursor }) => ({
+        url: `/communities/${communityId}/polls`,
+        params: { phase, cursor },
+      }),
+      providesTags: ['Polls'],
+    }),
+    getPoll: build.query<PollDetail, string>({
+      query: (id) => `/polls/${id}`,
+      providesTags: (poll, _error, id) => [
+        { type: 'Poll', id },
+        { type: 'Thread', id: poll?.threadId },
+      ],
+    }),
+    getOwnBallot: build.query<OwnBallot, string>({
+      query: (id) => `/polls/${id}/ballot`,
+      providesTags: (_ballot, _error, id) => [{ type: 'Ballot', id }],
+      keepUnusedDataFor: 0,
+    }),
+    listNamedVotes: build.infiniteQuery<PageNamedVote, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: id, pageParam: cursor }) => ({
+        url: `/polls/${id}/votes`,
+        params: { cursor },
+      }),
+      providesTags: (_page, _error, id) => [{ type: 'Poll', id }],
+    }),
+    listPollComments: build.infiniteQuery<
+      PagePollComment,
+      { id: string; optionId?: string },
+      Cursor
+    >({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: { id, optionId }, pageParam: cursor }) => ({
+        url: `/polls/${id}/comments`,
+        params: { optionId, cursor },
+      }),
+      providesTags: (_page, _error, { id }) => [{ type: 'Poll', id }],
+    }),
+    createPoll: build.mutation<PollDetail, PollCreate & { communityId: string }>({
+      query: ({ communityId, ...data }) => ({
+        method: 'POST',
+        url: `/communities/${communityId}/polls`,
+        data,
+      }),
+      invalidatesTags: ['Polls', 'Dashboard'],
+    }),
+    updatePoll: build.mutation<PollDetail, PollContent & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}`, data }),
+      invalidatesTags: (_result, _error, { id }) => getPollTags(id),
+    }),
+    endPoll: build.mutation<PollDetail, { id: string; action: 'close' | 'cancel' }>({
+      query: ({ id, action }) => ({ method: 'POST', url: `/polls/${id}/${action}` }),
+      invalidatesTags: (_result, _error, { id }) => getPollTags(id),
+    }),
+    publishOutcome: build.mutation<PollDetail, OutcomeRequest & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/outcome`, data }),
+      invalidatesTags: (_result, _error, { id }) => [{ type: 'Poll', id }],
+    }),
+    castBallot: build.mutation<OwnBallot, BallotRequest & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
+      invalidatesTags: (_result, _error, { id }) => getPollTags(id),
+    }),
+  }),
+});
+
+export const {
+  useListPollsInfiniteQuery,
+  useGetPollQuery,
+  useGetOwnBallotQuery,
+  useListNamedVotesInfiniteQuery,
+  useListPollCommentsInfiniteQuery,
+  useCreatePollMutation,
+  useUpdatePollMutation,
+  useEndPollMutation,
+  usePublishOutcomeMutation,
+  useCastBallotMutation,
+} = pollsApi;

@@ -1,0 +1,7226 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check Health */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/request-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request Code */
+        post: operations["request_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Code */
+        post: operations["verify_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign Out */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/links/sign-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Open Sign In Link */
+        get: operations["open_sign_in_link"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Profile */
+        get: operations["get_profile"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Profile */
+        patch: operations["update_profile"];
+        trace?: never;
+    };
+    "/communities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Communities */
+        get: operations["list_communities"];
+        put?: never;
+        /** Create Community */
+        post: operations["create_community"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Community */
+        get: operations["get_community"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Community */
+        patch: operations["update_community"];
+        trace?: never;
+    };
+    "/communities/{community_id}/sub-communities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Sub Community */
+        post: operations["create_sub_community"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/invite-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Replace Invite Code */
+        post: operations["replace_invite_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/links/invite/{code}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Open Invite Link */
+        get: operations["open_invite_link"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invites/{code}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Preview Invite */
+        get: operations["preview_invite"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invites/{code}/accept": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Accept Invite */
+        post: operations["accept_invite"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/join": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Join Sub Community */
+        post: operations["join_sub_community"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Members */
+        get: operations["list_members"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/members/{user_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Add Sub Community Member */
+        put: operations["add_sub_community_member"];
+        post?: never;
+        /** Remove Member */
+        delete: operations["remove_member"];
+        options?: never;
+        head?: never;
+        /** Change Role */
+        patch: operations["change_role"];
+        trace?: never;
+    };
+    "/communities/{community_id}/join-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Join Requests */
+        get: operations["list_join_requests"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/join-requests/{user_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve Join Request */
+        post: operations["approve_join_request"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/join-requests/{user_id}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decline Join Request */
+        post: operations["decline_join_request"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/join-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Own Join Requests */
+        get: operations["list_own_join_requests"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/join-requests/{community_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Withdraw Join Request */
+        delete: operations["withdraw_join_request"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/announcements": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Announcements */
+        get: operations["list_announcements"];
+        put?: never;
+        /** Create Announcement */
+        post: operations["create_announcement"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/announcements/{announcement_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Announcement */
+        get: operations["get_announcement"];
+        /** Update Announcement */
+        put: operations["update_announcement"];
+        post?: never;
+        /** Delete Announcement */
+        delete: operations["delete_announcement"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/announcements/{announcement_id}/seen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark Announcement Seen */
+        put: operations["mark_announcement_seen"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/announcements/{announcement_id}/acknowledgement": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Acknowledge Announcement */
+        put: operations["acknowledge_announcement"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/announcements/{announcement_id}/recipients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Recipients */
+        get: operations["list_recipients"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/announcements/{announcement_id}/reminder": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send Announcement Reminder */
+        post: operations["send_announcement_reminder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/polls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Polls */
+        get: operations["list_polls"];
+        put?: never;
+        /** Create Poll */
+        post: operations["create_poll"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Poll */
+        get: operations["get_poll"];
+        /** Update Poll */
+        put: operations["update_poll"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close Poll */
+        post: operations["close_poll"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Poll */
+        post: operations["cancel_poll"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/outcome": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Publish Outcome */
+        put: operations["publish_outcome"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/ballot": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Own Ballot */
+        get: operations["get_own_ballot"];
+        /** Cast Ballot */
+        put: operations["cast_ballot"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/results": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Results */
+        get: operations["get_results"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/votes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Named Votes */
+        get: operations["list_named_votes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/comments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Poll Comments */
+        get: operations["list_poll_comments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/polls/{poll_id}/ballots.csv": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Ballots */
+        get: operations["export_ballots"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/threads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Threads */
+        get: operations["list_threads"];
+        put?: never;
+        /** Create Thread */
+        post: operations["create_thread"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{thread_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Thread */
+        get: operations["get_thread"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{thread_id}/read-marker": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark Thread Read */
+        put: operations["mark_thread_read"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/threads/{thread_id}/posts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Posts */
+        get: operations["list_posts"];
+        put?: never;
+        /** Create Post */
+        post: operations["create_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/posts/{post_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Post */
+        delete: operations["delete_post"];
+        options?: never;
+        head?: never;
+        /** Edit Post */
+        patch: operations["edit_post"];
+        trace?: never;
+    };
+    "/communities/{community_id}/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Events */
+        get: operations["list_events"];
+        put?: never;
+        /** Create Event */
+        post: operations["create_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Event */
+        get: operations["get_event"];
+        /** Update Event */
+        put: operations["update_event"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Event */
+        post: operations["cancel_event"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}/rsvp": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Rsvp */
+        put: operations["set_rsvp"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}/attendees": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Attendees */
+        get: operations["list_attendees"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{event_id}/ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Event */
+        get: operations["export_event"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Calendar */
+        get: operations["export_calendar"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/calendar-feed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Calendar Feed */
+        get: operations["get_calendar_feed"];
+        put?: never;
+        /** Create Calendar Feed */
+        post: operations["create_calendar_feed"];
+        /** Revoke Calendar Feed */
+        delete: operations["revoke_calendar_feed"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar-feeds/{token}.ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read Calendar Feed */
+        get: operations["read_calendar_feed"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload File */
+        post: operations["upload_file"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files/seen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark Files Seen */
+        put: operations["mark_files_seen"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/files/{file_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download File */
+        get: operations["download_file"];
+        put?: never;
+        post?: never;
+        /** Delete File */
+        delete: operations["delete_file"];
+        options?: never;
+        head?: never;
+        /** Update File */
+        patch: operations["update_file"];
+        trace?: never;
+    };
+    "/files/{file_id}/metadata": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get File Metadata */
+        get: operations["get_file_metadata"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/files": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Files */
+        get: operations["list_files"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/file-store": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get File Store */
+        get: operations["get_file_store"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/directories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Directory */
+        post: operations["create_directory"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/directories/{directory_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Directory */
+        delete: operations["delete_directory"];
+        options?: never;
+        head?: never;
+        /** Move Directory */
+        patch: operations["move_directory"];
+        trace?: never;
+    };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Report */
+        post: operations["create_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Reported Items */
+        get: operations["list_reported_items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/appeals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Appealed Actions */
+        get: operations["list_appealed_actions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/moderation-actions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Moderation Actions */
+        get: operations["list_moderation_actions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/moderation-counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count Queue Items */
+        get: operations["count_queue_items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/moderation-actions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Own Moderation Actions */
+        get: operations["list_own_moderation_actions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation-actions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Moderation Action */
+        post: operations["create_moderation_action"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation-actions/{action_id}/reverse": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reverse Moderation Action */
+        post: operations["reverse_moderation_action"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation-actions/{action_id}/appeal": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Appeal */
+        post: operations["create_appeal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Decide Appeal */
+        patch: operations["decide_appeal"];
+        trace?: never;
+    };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Notifications */
+        get: operations["list_notifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/unread-count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count Unread Notifications */
+        get: operations["count_unread_notifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark All Notifications Read */
+        put: operations["mark_all_notifications_read"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/{notification_id}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Mark Notification Read */
+        put: operations["mark_notification_read"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/notification-preferences": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Notification Preferences */
+        get: operations["list_notification_preferences"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/notification-preferences/{category}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Notification Preference */
+        put: operations["set_notification_preference"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/quiet-hours": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Quiet Hours */
+        get: operations["get_quiet_hours"];
+        /** Set Quiet Hours */
+        put: operations["set_quiet_hours"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/device-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Register Device Token */
+        put: operations["register_device_token"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Dashboard */
+        get: operations["get_dashboard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Community */
+        get: operations["search_community"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/deletion-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Preview Deletion */
+        get: operations["preview_deletion"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/deletion-request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request Deletion */
+        post: operations["request_deletion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Personal Data */
+        get: operations["export_personal_data"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/communities/{community_id}/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Community Records */
+        get: operations["export_community_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export interface webhooks {
+    socket: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Exchange Socket Messages
+         * @description On the WebSocket `/socket`, the client sends one message and then only receives.
+         */
+        post: operations["exchange_socket_messagessocket_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export interface components {
+    schemas: {
+        /** Acknowledgement */
+        Acknowledgement: {
+            /**
+             * Announcementid
+             * Format: uuid
+             */
+            announcementId: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+        };
+        /** AcknowledgementProgress */
+        AcknowledgementProgress: {
+            /** Acknowledgedcount */
+            acknowledgedCount: number;
+            /** Recipientcount */
+            recipientCount: number;
+        };
+        /** ActionCreate */
+        ActionCreate: {
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            targetType: components["schemas"]["TargetType"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            /**
+             * Action
+             * @enum {string}
+             */
+            action: "dismiss" | "hide" | "mute";
+            /**
+             * Mutedays
+             * @default 1
+             * @enum {integer}
+             */
+            muteDays: 1 | 7 | 30;
+        };
+        /** ActionResponse */
+        ActionResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            action: components["schemas"]["ActionType"];
+            targetType: components["schemas"]["TargetType"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            target: components["schemas"]["Target"] | null;
+            affectedUser: components["schemas"]["UserSummary"] | null;
+            /** @description Null for a viewer who is not a moderator. */
+            moderator: components["schemas"]["UserSummary"] | null;
+            /** Isautomatic */
+            isAutomatic: boolean;
+            /**
+             * Isowncase
+             * @description A sole organizer decided a case about themselves.
+             */
+            isOwnCase: boolean;
+            /** Until */
+            until: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Reversedat */
+            reversedAt: string | null;
+            appeal: components["schemas"]["AppealResponse"] | null;
+            /** Canappeal */
+            canAppeal: boolean;
+            /** Canreverse */
+            canReverse: boolean;
+            /** Canupholdappeal */
+            canUpholdAppeal: boolean;
+            /** Canreverseappeal */
+            canReverseAppeal: boolean;
+        };
+        /**
+         * ActionType
+         * @enum {string}
+         */
+        ActionType: "hide" | "mute" | "restore" | "unmute" | "dismiss";
+        /** AnnouncementCreate */
+        AnnouncementCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Requiresack
+             * @default false
+             */
+            requiresAck: boolean;
+            /** Attachmentids */
+            attachmentIds?: string[];
+        };
+        /** AnnouncementDetail */
+        AnnouncementDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Title */
+            title: string;
+            /** Excerpt */
+            excerpt: string;
+            author: components["schemas"]["UserSummary"] | null;
+            status: components["schemas"]["AnnouncementStatus"];
+            /** Requiresack */
+            requiresAck: boolean;
+            /**
+             * Publishedat
+             * Format: date-time
+             */
+            publishedAt: string;
+            /** Editedat */
+            editedAt: string | null;
+            /** Isseen */
+            isSeen: boolean;
+            /** Acknowledgedat */
+            acknowledgedAt: string | null;
+            /** @description Only for organizers. */
+            progress: components["schemas"]["AcknowledgementProgress"] | null;
+            /** Body */
+            body: string;
+            /** Attachments */
+            attachments: components["schemas"]["FileMetadata"][];
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /** Replycount */
+            replyCount: number;
+            /** Isown */
+            isOwn: boolean;
+            /** Canmanage */
+            canManage: boolean;
+            /** Canremind */
+            canRemind: boolean;
+        };
+        /**
+         * AnnouncementStatus
+         * @enum {string}
+         */
+        AnnouncementStatus: "published" | "hidden";
+        /** AnnouncementSummary */
+        AnnouncementSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Title */
+            title: string;
+            /** Excerpt */
+            excerpt: string;
+            author: components["schemas"]["UserSummary"] | null;
+            status: components["schemas"]["AnnouncementStatus"];
+            /** Requiresack */
+            requiresAck: boolean;
+            /**
+             * Publishedat
+             * Format: date-time
+             */
+            publishedAt: string;
+            /** Editedat */
+            editedAt: string | null;
+            /** Isseen */
+            isSeen: boolean;
+            /** Acknowledgedat */
+            acknowledgedAt: string | null;
+            /** @description Only for organizers. */
+            progress: components["schemas"]["AcknowledgementProgress"] | null;
+        };
+        /** AnnouncementUpdate */
+        AnnouncementUpdate: {
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Requiresack
+             * @default false
+             */
+            requiresAck: boolean;
+            /** Attachmentids */
+            attachmentIds?: string[];
+            /**
+             * Resetacknowledgements
+             * @default false
+             */
+            resetAcknowledgements: boolean;
+        };
+        /** AppealCreate */
+        AppealCreate: {
+            /** Text */
+            text: string;
+        };
+        /** AppealDecision */
+        AppealDecision: {
+            /**
+             * Status
+             * @description upheld: the action stands.
+             * @enum {string}
+             */
+            status: "upheld" | "reversed";
+        };
+        /** AppealResponse */
+        AppealResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Text */
+            text: string;
+            status: components["schemas"]["AppealStatus"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Decidedat */
+            decidedAt: string | null;
+        };
+        /**
+         * AppealStatus
+         * @enum {string}
+         */
+        AppealStatus: "pending" | "upheld" | "reversed";
+        /** AuthenticationMessage */
+        AuthenticationMessage: {
+            /** Token */
+            token: string;
+        };
+        /** BallotRequest */
+        BallotRequest: {
+            /** Answer */
+            answer: components["schemas"]["SingleChoiceAnswer"] | components["schemas"]["SelectionAnswer"] | components["schemas"]["MotionAnswer"] | components["schemas"]["RankedAnswer"] | components["schemas"]["ScoringAnswer"] | components["schemas"]["LikertAnswer"] | components["schemas"]["DateAnswer"] | components["schemas"]["BudgetAnswer"] | components["schemas"]["FeedbackAnswer"] | components["schemas"]["OpenTextAnswer"] | components["schemas"]["EstimateAnswer"];
+            /**
+             * Pollrevision
+             * @description The revision that the voter saw. A newer one refuses the ballot.
+             */
+            pollRevision?: number | null;
+        };
+        /** BudgetAnswer */
+        BudgetAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "budget";
+            /** Points */
+            points: {
+                [key: string]: number;
+            };
+        };
+        /** BudgetConfig */
+        BudgetConfig: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "budget";
+            /** Total */
+            total: number;
+        };
+        /** BudgetTally */
+        BudgetTally: {
+            /**
+             * Winnerids
+             * @description Several ids are a tie. Empty if nothing won.
+             */
+            winnerIds: string[];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "budget";
+            /** Points */
+            points: {
+                [key: string]: number;
+            };
+            /** Totalpoints */
+            totalPoints: number;
+        };
+        /** CalendarFeedResponse */
+        CalendarFeedResponse: {
+            /** Url */
+            url: string | null;
+        };
+        /** CodeRequest */
+        CodeRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** @description Language of the e-mail. Defaults to the account's language. */
+            locale?: components["schemas"]["Language"] | null;
+        };
+        /** CodeRequestResponse */
+        CodeRequestResponse: {
+            /** Expiresinseconds */
+            expiresInSeconds: number;
+        };
+        /** CodeVerification */
+        CodeVerification: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Code */
+            code: string;
+        };
+        /** CommunityCreate */
+        CommunityCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Name */
+            name: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /** @default en */
+            language: components["schemas"]["Language"];
+            /**
+             * Requiresapproval
+             * @default false
+             */
+            requiresApproval: boolean;
+        };
+        /** CommunityResponse */
+        CommunityResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Parentid */
+            parentId: string | null;
+            /**
+             * Rootid
+             * Format: uuid
+             */
+            rootId: string;
+            /** Name */
+            name: string;
+            /** Description */
+            description: string;
+            language: components["schemas"]["Language"];
+            /**
+             * Membercount
+             * @description Null if the viewer may see only the name.
+             */
+            memberCount: number | null;
+            /** Requiresapproval */
+            requiresApproval: boolean;
+            /** Isopen */
+            isOpen: boolean;
+            /** Memberscanupload */
+            membersCanUpload: boolean;
+            /** Calendarfeedenabled */
+            calendarFeedEnabled: boolean;
+            /**
+             * Invitecode
+             * @description Only for organizers of a root community.
+             */
+            inviteCode: string | null;
+            /** Inviteexpiresat */
+            inviteExpiresAt: string | null;
+            /** @description The viewer's role. Null if they are not a member. */
+            role: components["schemas"]["Role"] | null;
+            /** Canjoin */
+            canJoin: boolean;
+            /** Canpublish */
+            canPublish: boolean;
+            /** Canupload */
+            canUpload: boolean;
+            /** Canmoderate */
+            canModerate: boolean;
+            /** Canmanage */
+            canManage: boolean;
+            /** Canaddsubcommunity */
+            canAddSubCommunity: boolean;
+        };
+        /** CommunityUpdate */
+        CommunityUpdate: {
+            /** Name */
+            name?: string | null;
+            /** Description */
+            description?: string | null;
+            language?: components["schemas"]["Language"] | null;
+            /** Requiresapproval */
+            requiresApproval?: boolean | null;
+            /** Isopen */
+            isOpen?: boolean | null;
+            /** Memberscanupload */
+            membersCanUpload?: boolean | null;
+            /** Calendarfeedenabled */
+            calendarFeedEnabled?: boolean | null;
+        };
+        /** Dashboard */
+        Dashboard: {
+            /** Announcements */
+            announcements: components["schemas"]["AnnouncementSummary"][];
+            /** Polls */
+            polls: components["schemas"]["PollDetail"][];
+            /** Events */
+            events: components["schemas"]["EventSummary"][];
+            /** Files */
+            files: components["schemas"]["FileMetadata"][];
+            /** Threads */
+            threads: components["schemas"]["ThreadSummary"][];
+        };
+        /** DateAnswer */
+        DateAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "date";
+            /** Availability */
+            availability: {
+                [key: string]: "yes" | "maybe" | "no";
+            };
+        };
+        /** DateTally */
+        DateTally: {
+            /**
+             * Winnerids
+             * @description Several ids are a tie. Empty if nothing won.
+             */
+            winnerIds: string[];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "date";
+            /**
+             * Slots
+             * @description Best first: by yes, then by maybe.
+             */
+            slots: components["schemas"]["SlotAvailability"][];
+        };
+        /** DeletionPreview */
+        DeletionPreview: {
+            /** Successions */
+            successions: components["schemas"]["Succession"][];
+        };
+        /** DeletionRequest */
+        DeletionRequest: {
+            /**
+             * Successorids
+             * @description The user id of the new organizer, by community id.
+             */
+            successorIds?: {
+                [key: string]: string;
+            };
+        };
+        /**
+         * DevicePlatform
+         * @enum {string}
+         */
+        DevicePlatform: "ios" | "android";
+        /** DeviceTokenUpdate */
+        DeviceTokenUpdate: {
+            /** Token */
+            token: string;
+            platform: components["schemas"]["DevicePlatform"];
+        };
+        /** DirectoryRequest */
+        DirectoryRequest: {
+            /** Path */
+            path: string;
+        };
+        /** DirectoryResponse */
+        DirectoryResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Path */
+            path: string;
+            /** Parentpath */
+            parentPath: string;
+            /** Name */
+            name: string;
+            /**
+             * Filecount
+             * @description Includes the files of subdirectories.
+             */
+            fileCount: number;
+            /** Canmanage */
+            canManage: boolean;
+        };
+        /** EmptyConfig */
+        EmptyConfig: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "approval" | "date" | "feature_feedback" | "likert" | "open_text" | "ranked" | "scoring" | "single_choice";
+        };
+        /**
+         * ErrorCode
+         * @description Machine-readable cause of a refusal. The app translates each value.
+         * @enum {string}
+         */
+        ErrorCode: "internal_error" | "service_unavailable" | "unauthenticated" | "forbidden" | "not_found" | "invalid_input" | "request_too_large" | "rate_limited" | "id_conflict" | "invalid_code" | "last_organizer" | "role_inherited" | "nesting_too_deep" | "not_parent_member" | "approval_required" | "already_handled" | "acknowledgement_not_required" | "reminder_too_soon" | "poll_not_open" | "poll_closed" | "poll_cancelled" | "poll_not_closed" | "poll_locked" | "poll_changed" | "not_eligible" | "invalid_answer" | "invalid_schedule" | "results_hidden" | "muted" | "content_unavailable" | "own_content" | "already_reported" | "own_case" | "cannot_mute_organizer" | "already_appealed" | "event_full" | "event_cancelled" | "event_ended" | "calendar_feed_disabled" | "file_too_large" | "executable_file" | "quota_exceeded" | "storage_unavailable" | "attachment_unavailable" | "name_taken" | "directory_not_empty";
+        /** ErrorResponse */
+        ErrorResponse: {
+            code: components["schemas"]["ErrorCode"];
+            /** Detail */
+            detail: string;
+        };
+        /** EstimateAnswer */
+        EstimateAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "numeric_estimate";
+            /** Value */
+            value: number;
+        };
+        /** EstimateConfig */
+        EstimateConfig: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "numeric_estimate";
+            /**
+             * Unit
+             * @default
+             */
+            unit: string;
+            /** Min */
+            min?: number | null;
+            /** Max */
+            max?: number | null;
+        };
+        /** EstimateTally */
+        EstimateTally: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "numeric_estimate";
+            /** Median */
+            median?: number | null;
+            /** Minimum */
+            minimum?: number | null;
+            /** Maximum */
+            maximum?: number | null;
+            /** Histogram */
+            histogram: components["schemas"]["HistogramBin"][];
+        };
+        /**
+         * EventContent
+         * @description A timed event needs startsAt and endsAt. An all-day event needs startDate and endDate.
+         */
+        EventContent: {
+            /** Title */
+            title: string;
+            /**
+             * Location
+             * @default
+             */
+            location: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /** Capacity */
+            capacity?: number | null;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Startsat */
+            startsAt?: string | null;
+            /** Endsat */
+            endsAt?: string | null;
+            /** Startdate */
+            startDate?: string | null;
+            /**
+             * Enddate
+             * @description The last day, inclusive.
+             */
+            endDate?: string | null;
+        };
+        /** EventCreate */
+        EventCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Title */
+            title: string;
+            /**
+             * Location
+             * @default
+             */
+            location: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /** Capacity */
+            capacity?: number | null;
+            /**
+             * Allday
+             * @default false
+             */
+            allDay: boolean;
+            /** Startsat */
+            startsAt?: string | null;
+            /** Endsat */
+            endsAt?: string | null;
+            /** Startdate */
+            startDate?: string | null;
+            /**
+             * Enddate
+             * @description The last day, inclusive.
+             */
+            endDate?: string | null;
+        };
+        /** EventDetail */
+        EventDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Title */
+            title: string;
+            /** Location */
+            location: string;
+            status: components["schemas"]["EventStatus"];
+            /** Allday */
+            allDay: boolean;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Startdate
+             * @description Set for an all-day event, instead of startsAt.
+             */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Capacity */
+            capacity: number | null;
+            /** Goingcount */
+            goingCount: number;
+            /** Maybecount */
+            maybeCount: number;
+            /** Nocount */
+            noCount: number;
+            myAnswer: components["schemas"]["RsvpAnswer"] | null;
+            /** Description */
+            description: string;
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /** Replycount */
+            replyCount: number;
+            /** Hasended */
+            hasEnded: boolean;
+            /** Canmanage */
+            canManage: boolean;
+            /** Firstattendees */
+            firstAttendees: components["schemas"]["UserSummary"][];
+        };
+        /**
+         * EventStatus
+         * @enum {string}
+         */
+        EventStatus: "scheduled" | "cancelled";
+        /** EventSummary */
+        EventSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Title */
+            title: string;
+            /** Location */
+            location: string;
+            status: components["schemas"]["EventStatus"];
+            /** Allday */
+            allDay: boolean;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Startdate
+             * @description Set for an all-day event, instead of startsAt.
+             */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Capacity */
+            capacity: number | null;
+            /** Goingcount */
+            goingCount: number;
+            /** Maybecount */
+            maybeCount: number;
+            /** Nocount */
+            noCount: number;
+            myAnswer: components["schemas"]["RsvpAnswer"] | null;
+        };
+        /** Feedback */
+        Feedback: {
+            /**
+             * Vote
+             * @enum {string}
+             */
+            vote: "up" | "down";
+            /**
+             * Comment
+             * @default
+             */
+            comment: string;
+        };
+        /** FeedbackAnswer */
+        FeedbackAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "feature_feedback";
+            /** Feedback */
+            feedback: {
+                [key: string]: components["schemas"]["Feedback"];
+            };
+        };
+        /** FeedbackTally */
+        FeedbackTally: {
+            /**
+             * Winnerids
+             * @description Several ids are a tie. Empty if nothing won.
+             */
+            winnerIds: string[];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "feature_feedback";
+            /**
+             * Options
+             * @description Best first.
+             */
+            options: components["schemas"]["OptionFeedback"][];
+        };
+        /** FileMetadata */
+        FileMetadata: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /**
+             * Directorypath
+             * @description Null for an attachment.
+             */
+            directoryPath: string | null;
+            /** Name */
+            name: string;
+            /** Mime */
+            mime: string;
+            /** Sizebytes */
+            sizeBytes: number;
+            uploader: components["schemas"]["UserSummary"] | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Ishidden */
+            isHidden: boolean;
+            /** Isown */
+            isOwn: boolean;
+            /** Canmanage */
+            canManage: boolean;
+        };
+        /** FileStore */
+        FileStore: {
+            /** Directories */
+            directories: components["schemas"]["DirectoryResponse"][];
+            /** Usedbytes */
+            usedBytes: number;
+            /** Quotabytes */
+            quotaBytes: number;
+        };
+        /** FileUpdate */
+        FileUpdate: {
+            /** Name */
+            name?: string | null;
+            /** Directorypath */
+            directoryPath?: string | null;
+        };
+        /** HTTPValidationError */
+        HTTPValidationError: {
+            /** Detail */
+            detail?: components["schemas"]["ValidationError"][];
+        };
+        /** Health */
+        Health: {
+            /**
+             * Status
+             * @default ok
+             * @constant
+             */
+            status: "ok";
+        };
+        /**
+         * HistogramBin
+         * @description Counts the values from `start` up to `end`. Only the last bin includes `end`.
+         */
+        HistogramBin: {
+            /** Start */
+            start: number;
+            /** End */
+            end: number;
+            /** Count */
+            count: number;
+        };
+        /**
+         * Invite
+         * @description The community behind an invite code, and the viewer's relation to it.
+         */
+        Invite: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Description */
+            description: string;
+            /** Membercount */
+            memberCount: number;
+            /** Requiresapproval */
+            requiresApproval: boolean;
+            status: components["schemas"]["JoinStatus"];
+        };
+        /** JoinRequestResponse */
+        JoinRequestResponse: {
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Communityname */
+            communityName: string;
+            user: components["schemas"]["UserSummary"];
+            /** Wasremoved */
+            wasRemoved: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * JoinStatus
+         * @enum {string}
+         */
+        JoinStatus: "not_member" | "pending" | "member";
+        /**
+         * Language
+         * @enum {string}
+         */
+        Language: "en" | "es" | "ar" | "fr" | "ru";
+        /** LikertAnswer */
+        LikertAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "likert";
+            /**
+             * Value
+             * @description 5 is strongly agree.
+             */
+            value: number;
+        };
+        /** LikertTally */
+        LikertTally: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "likert";
+            /**
+             * Distribution
+             * @description From strongly disagree to strongly agree.
+             */
+            distribution: number[];
+            /** Disagreecount */
+            disagreeCount: number;
+            /** Agreecount */
+            agreeCount: number;
+        };
+        /** Member */
+        Member: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Displayname */
+            displayName: string;
+            /** @description The highest role, including roles inherited from ancestors. */
+            role: components["schemas"]["Role"];
+            /** Subcommunityids */
+            subCommunityIds: string[];
+            /**
+             * Joinedat
+             * Format: date-time
+             */
+            joinedAt: string;
+            /** Ishidden */
+            isHidden: boolean;
+            /**
+             * Roles
+             * @description `role` and the roles that it includes.
+             */
+            readonly roles: components["schemas"]["Role"][];
+        };
+        /** MotionAnswer */
+        MotionAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "yes_no" | "yes_no_abstain";
+            /**
+             * Choice
+             * @enum {string}
+             */
+            choice: "yes" | "no" | "abstain";
+        };
+        /** MotionConfig */
+        MotionConfig: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "yes_no" | "yes_no_abstain";
+            /** @default majority */
+            threshold: components["schemas"]["PassThreshold"];
+        };
+        /** MotionTally */
+        MotionTally: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "yes_no" | "yes_no_abstain";
+            threshold: components["schemas"]["PassThreshold"];
+            /** Yescount */
+            yesCount: number;
+            /** Nocount */
+            noCount: number;
+            /** Abstaincount */
+            abstainCount: number;
+            /**
+             * Yesshare
+             * @description yes / (yes + no). Null if that sum is 0.
+             */
+            yesShare: number | null;
+            /**
+             * Passed
+             * @description Null without ballots or below quorum.
+             */
+            passed: boolean | null;
+        };
+        /** MultipleChoiceConfig */
+        MultipleChoiceConfig: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "multiple_choice";
+            /** Max */
+            max: number;
+        };
+        /** Mute */
+        Mute: {
+            /**
+             * Actionid
+             * Format: uuid
+             */
+            actionId: string;
+            /**
+             * Until
+             * Format: date-time
+             */
+            until: string;
+        };
+        /** NamedVote */
+        NamedVote: {
+            voter: components["schemas"]["UserSummary"] | null;
+            /** Answer */
+            answer: components["schemas"]["SingleChoiceAnswer"] | components["schemas"]["SelectionAnswer"] | components["schemas"]["MotionAnswer"] | components["schemas"]["RankedAnswer"] | components["schemas"]["ScoringAnswer"] | components["schemas"]["LikertAnswer"] | components["schemas"]["DateAnswer"] | components["schemas"]["BudgetAnswer"] | components["schemas"]["FeedbackAnswer"] | components["schemas"]["OpenTextAnswer"] | components["schemas"]["EstimateAnswer"];
+        };
+        /**
+         * NotificationCategory
+         * @enum {string}
+         */
+        NotificationCategory: "announcements" | "polls" | "events" | "discussions" | "files" | "moderation";
+        /**
+         * NotificationChannel
+         * @enum {string}
+         */
+        NotificationChannel: "push" | "inapp" | "off";
+        /**
+         * NotificationKind
+         * @enum {string}
+         */
+        NotificationKind: "announcement_published" | "announcement_changed" | "announcement_reminder" | "poll_opened" | "poll_reminder" | "poll_closed" | "poll_cancelled" | "poll_outcome_published" | "event_created" | "event_changed" | "event_cancelled" | "event_reminder" | "reply_posted" | "file_uploaded" | "join_requested" | "join_approved" | "report_filed" | "content_auto_hidden" | "appeal_filed" | "content_hidden" | "content_restored" | "member_muted" | "member_unmuted" | "appeal_upheld" | "appeal_reversed";
+        /** NotificationResponse */
+        NotificationResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["NotificationKind"];
+            category: components["schemas"]["NotificationCategory"];
+            refType: components["schemas"]["RefType"];
+            /**
+             * Refid
+             * Format: uuid
+             */
+            refId: string;
+            /** Postid */
+            postId: string | null;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Communityname */
+            communityName: string;
+            /**
+             * Title
+             * @description Title of the target. Empty if the target has none.
+             */
+            title: string;
+            /**
+             * Authorname
+             * @description Author of the reply, for reply_posted.
+             */
+            authorName: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Readat */
+            readAt: string | null;
+        };
+        /** OpenTextAnswer */
+        OpenTextAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "open_text";
+            /** Text */
+            text: string;
+        };
+        /**
+         * OpenTextTally
+         * @description Has no counts. The answers are listed by GET /polls/{id}/comments.
+         */
+        OpenTextTally: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "open_text";
+        };
+        /**
+         * OptionContent
+         * @description A label, or in a date poll a slot: either `date`, or `startsAt` and `endsAt`.
+         */
+        OptionContent: {
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /** Date */
+            date?: string | null;
+            /** Startsat */
+            startsAt?: string | null;
+            /** Endsat */
+            endsAt?: string | null;
+        };
+        /** OptionFeedback */
+        OptionFeedback: {
+            /** Optionid */
+            optionId: string;
+            /** Upcount */
+            upCount: number;
+            /** Downcount */
+            downCount: number;
+            /** Netscore */
+            netScore: number;
+            /** Commentcount */
+            commentCount: number;
+        };
+        /** OptionScore */
+        OptionScore: {
+            /** Optionid */
+            optionId: string;
+            /** Total */
+            total: number;
+            /** Mean */
+            mean: number | null;
+            /**
+             * Distribution
+             * @description Number of ballots for each score from 0 to 5.
+             */
+            distribution: number[];
+        };
+        /** OutcomeRequest */
+        OutcomeRequest: {
+            /** Text */
+            text: string;
+        };
+        /** OwnBallot */
+        OwnBallot: {
+            /**
+             * Answer
+             * @description Null before voting and after an anonymous poll ends.
+             */
+            answer: (components["schemas"]["SingleChoiceAnswer"] | components["schemas"]["SelectionAnswer"] | components["schemas"]["MotionAnswer"] | components["schemas"]["RankedAnswer"] | components["schemas"]["ScoringAnswer"] | components["schemas"]["LikertAnswer"] | components["schemas"]["DateAnswer"] | components["schemas"]["BudgetAnswer"] | components["schemas"]["FeedbackAnswer"] | components["schemas"]["OpenTextAnswer"] | components["schemas"]["EstimateAnswer"]) | null;
+        };
+        /** Page[ActionResponse] */
+        Page_ActionResponse_: {
+            /** Items */
+            items: components["schemas"]["ActionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[AnnouncementSummary] */
+        Page_AnnouncementSummary_: {
+            /** Items */
+            items: components["schemas"]["AnnouncementSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[CommunityResponse] */
+        Page_CommunityResponse_: {
+            /** Items */
+            items: components["schemas"]["CommunityResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[EventSummary] */
+        Page_EventSummary_: {
+            /** Items */
+            items: components["schemas"]["EventSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[FileMetadata] */
+        Page_FileMetadata_: {
+            /** Items */
+            items: components["schemas"]["FileMetadata"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[JoinRequestResponse] */
+        Page_JoinRequestResponse_: {
+            /** Items */
+            items: components["schemas"]["JoinRequestResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[Member] */
+        Page_Member_: {
+            /** Items */
+            items: components["schemas"]["Member"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[NamedVote] */
+        Page_NamedVote_: {
+            /** Items */
+            items: components["schemas"]["NamedVote"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[NotificationResponse] */
+        Page_NotificationResponse_: {
+            /** Items */
+            items: components["schemas"]["NotificationResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[PollComment] */
+        Page_PollComment_: {
+            /** Items */
+            items: components["schemas"]["PollComment"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[PollSummary] */
+        Page_PollSummary_: {
+            /** Items */
+            items: components["schemas"]["PollSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[PostResponse] */
+        Page_PostResponse_: {
+            /** Items */
+            items: components["schemas"]["PostResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[PreferenceResponse] */
+        Page_PreferenceResponse_: {
+            /** Items */
+            items: components["schemas"]["PreferenceResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[ReportedItem] */
+        Page_ReportedItem_: {
+            /** Items */
+            items: components["schemas"]["ReportedItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[SearchResult] */
+        Page_SearchResult_: {
+            /** Items */
+            items: components["schemas"]["SearchResult"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[ThreadSummary] */
+        Page_ThreadSummary_: {
+            /** Items */
+            items: components["schemas"]["ThreadSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[UserSummary] */
+        Page_UserSummary_: {
+            /** Items */
+            items: components["schemas"]["UserSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /**
+         * PassThreshold
+         * @enum {string}
+         */
+        PassThreshold: "majority" | "two_thirds" | "three_quarters";
+        /** PluralityTally */
+        PluralityTally: {
+            /**
+             * Winnerids
+             * @description Several ids are a tie. Empty if nothing won.
+             */
+            winnerIds: string[];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "approval" | "multiple_choice" | "single_choice";
+            /** Votecounts */
+            voteCounts: {
+                [key: string]: number;
+            };
+        };
+        /** PollComment */
+        PollComment: {
+            /** Text */
+            text: string;
+            /** @description Always null in an anonymous poll. */
+            author: components["schemas"]["UserSummary"] | null;
+        };
+        /** PollContent */
+        PollContent: {
+            kind: components["schemas"]["PollKind"];
+            /** Question */
+            question: string;
+            /** Options */
+            options?: components["schemas"]["OptionContent"][];
+            /**
+             * Config
+             * @description May omit its kind, or be omitted if it has no fields.
+             */
+            config: components["schemas"]["EmptyConfig"] | components["schemas"]["MotionConfig"] | components["schemas"]["MultipleChoiceConfig"] | components["schemas"]["BudgetConfig"] | components["schemas"]["EstimateConfig"];
+            /** Quorumpercent */
+            quorumPercent?: number | null;
+            /**
+             * Anonymous
+             * @default false
+             */
+            anonymous: boolean;
+            /**
+             * Liveresults
+             * @description If omitted, it is the opposite of anonymous.
+             */
+            liveResults: boolean;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /**
+             * Opensat
+             * @description Null opens the poll at once.
+             */
+            opensAt?: string | null;
+            /**
+             * Closesat
+             * Format: date-time
+             */
+            closesAt: string;
+        };
+        /** PollCreate */
+        PollCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            kind: components["schemas"]["PollKind"];
+            /** Question */
+            question: string;
+            /** Options */
+            options?: components["schemas"]["OptionContent"][];
+            /**
+             * Config
+             * @description May omit its kind, or be omitted if it has no fields.
+             */
+            config: components["schemas"]["EmptyConfig"] | components["schemas"]["MotionConfig"] | components["schemas"]["MultipleChoiceConfig"] | components["schemas"]["BudgetConfig"] | components["schemas"]["EstimateConfig"];
+            /** Quorumpercent */
+            quorumPercent?: number | null;
+            /**
+             * Anonymous
+             * @default false
+             */
+            anonymous: boolean;
+            /**
+             * Liveresults
+             * @description If omitted, it is the opposite of anonymous.
+             */
+            liveResults: boolean;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /**
+             * Opensat
+             * @description Null opens the poll at once.
+             */
+            opensAt?: string | null;
+            /**
+             * Closesat
+             * Format: date-time
+             */
+            closesAt: string;
+        };
+        /** PollDetail */
+        PollDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            kind: components["schemas"]["PollKind"];
+            /** Question */
+            question: string;
+            status: components["schemas"]["PollStatus"];
+            /** Anonymous */
+            anonymous: boolean;
+            /**
+             * Opensat
+             * Format: date-time
+             */
+            opensAt: string;
+            /**
+             * Closesat
+             * Format: date-time
+             */
+            closesAt: string;
+            /** Ballotcount */
+            ballotCount: number;
+            /** Eligiblecount */
+            eligibleCount: number;
+            /** Replycount */
+            replyCount: number;
+            /** Hasvoted */
+            hasVoted: boolean;
+            /** Canvote */
+            canVote: boolean;
+            /** Description */
+            description: string;
+            /** Options */
+            options: components["schemas"]["PollOption"][];
+            /** Config */
+            config: components["schemas"]["EmptyConfig"] | components["schemas"]["MotionConfig"] | components["schemas"]["MultipleChoiceConfig"] | components["schemas"]["BudgetConfig"] | components["schemas"]["EstimateConfig"];
+            /** Quorumpercent */
+            quorumPercent: number | null;
+            /** Liveresults */
+            liveResults: boolean;
+            /** Revision */
+            revision: number;
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /** Canmanage */
+            canManage: boolean;
+            /** Endedearly */
+            endedEarly: boolean;
+            endedBy?: components["schemas"]["UserSummary"] | null;
+            outcome?: components["schemas"]["PollOutcome"] | null;
+            /** @description Null while they are hidden. */
+            results?: components["schemas"]["PollResults"] | null;
+        };
+        /**
+         * PollKind
+         * @enum {string}
+         */
+        PollKind: "single_choice" | "yes_no" | "yes_no_abstain" | "multiple_choice" | "approval" | "ranked" | "scoring" | "likert" | "date" | "budget" | "feature_feedback" | "open_text" | "numeric_estimate";
+        /** PollOption */
+        PollOption: {
+            /**
+             * Label
+             * @default
+             */
+            label: string;
+            /** Date */
+            date?: string | null;
+            /** Startsat */
+            startsAt?: string | null;
+            /** Endsat */
+            endsAt?: string | null;
+            /** Id */
+            id: string;
+        };
+        /** PollOutcome */
+        PollOutcome: {
+            /** Text */
+            text: string;
+            author: components["schemas"]["UserSummary"] | null;
+            /**
+             * Publishedat
+             * Format: date-time
+             */
+            publishedAt: string;
+        };
+        /**
+         * PollPhase
+         * @enum {string}
+         */
+        PollPhase: "open" | "upcoming" | "ended";
+        /** PollResults */
+        PollResults: {
+            /** Ballotcount */
+            ballotCount: number;
+            /** Eligiblecount */
+            eligibleCount: number;
+            /**
+             * Quorumreached
+             * @description Null if the poll has no quorum.
+             */
+            quorumReached: boolean | null;
+            /** Tally */
+            tally: components["schemas"]["PluralityTally"] | components["schemas"]["MotionTally"] | components["schemas"]["RankedTally"] | components["schemas"]["ScoringTally"] | components["schemas"]["LikertTally"] | components["schemas"]["DateTally"] | components["schemas"]["BudgetTally"] | components["schemas"]["FeedbackTally"] | components["schemas"]["OpenTextTally"] | components["schemas"]["EstimateTally"];
+        };
+        /**
+         * PollStatus
+         * @enum {string}
+         */
+        PollStatus: "draft" | "open" | "closed" | "cancelled";
+        /** PollSummary */
+        PollSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            kind: components["schemas"]["PollKind"];
+            /** Question */
+            question: string;
+            status: components["schemas"]["PollStatus"];
+            /** Anonymous */
+            anonymous: boolean;
+            /**
+             * Opensat
+             * Format: date-time
+             */
+            opensAt: string;
+            /**
+             * Closesat
+             * Format: date-time
+             */
+            closesAt: string;
+            /** Ballotcount */
+            ballotCount: number;
+            /** Eligiblecount */
+            eligibleCount: number;
+            /** Replycount */
+            replyCount: number;
+            /** Hasvoted */
+            hasVoted: boolean;
+            /** Canvote */
+            canVote: boolean;
+        };
+        /** PostCreate */
+        PostCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Body */
+            body: string;
+            /** Parentid */
+            parentId?: string | null;
+        };
+        /** PostResponse */
+        PostResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /** Parentid */
+            parentId: string | null;
+            /** Isroot */
+            isRoot: boolean;
+            /** Depth */
+            depth: number;
+            status: components["schemas"]["PostStatus"];
+            /**
+             * Body
+             * @description Null in the placeholder of a deleted or hidden post.
+             */
+            body: string | null;
+            author: components["schemas"]["UserSummary"] | null;
+            authorRole: components["schemas"]["Role"];
+            /** Isown */
+            isOwn: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Editedat */
+            editedAt: string | null;
+        };
+        /**
+         * PostStatus
+         * @enum {string}
+         */
+        PostStatus: "visible" | "hidden" | "deleted";
+        /** PostUpdate */
+        PostUpdate: {
+            /** Body */
+            body: string;
+        };
+        /** PreferenceResponse */
+        PreferenceResponse: {
+            category: components["schemas"]["NotificationCategory"];
+            channel: components["schemas"]["NotificationChannel"];
+        };
+        /** PreferenceUpdate */
+        PreferenceUpdate: {
+            channel: components["schemas"]["NotificationChannel"];
+        };
+        /** Profile */
+        Profile: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string | null;
+            locale: components["schemas"]["Language"];
+        };
+        /** ProfileUpdate */
+        ProfileUpdate: {
+            /** Displayname */
+            displayName?: string | null;
+            locale?: components["schemas"]["Language"] | null;
+        };
+        /** QueueCounts */
+        QueueCounts: {
+            /** Reportcount */
+            reportCount: number;
+            /** Appealcount */
+            appealCount: number;
+        };
+        /** QuietHoursSetting */
+        QuietHoursSetting: {
+            window: components["schemas"]["QuietWindow"] | null;
+        };
+        /** QuietWindow */
+        QuietWindow: {
+            /**
+             * Quietstart
+             * Format: time
+             */
+            quietStart: string;
+            /**
+             * Quietend
+             * Format: time
+             */
+            quietEnd: string;
+            /** Timezone */
+            timeZone: string;
+        };
+        /** RankedAnswer */
+        RankedAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "ranked";
+            /**
+             * Optionids
+             * @description Best first.
+             */
+            optionIds: string[];
+        };
+        /** RankedTally */
+        RankedTally: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "ranked";
+            /** Winnerid */
+            winnerId: string | null;
+            /** Rounds */
+            rounds: components["schemas"]["Round"][];
+        };
+        /** ReadMarkerUpdate */
+        ReadMarkerUpdate: {
+            /** Lastpostnumber */
+            lastPostNumber: number;
+        };
+        /**
+         * ReadyMessage
+         * @description Sent after authentication, and again whenever events may have been missed.
+         */
+        ReadyMessage: {
+            /**
+             * Type
+             * @default ready
+             * @constant
+             */
+            type: "ready";
+        };
+        /**
+         * RealtimeEvent
+         * @description Tells a client what to refetch. It carries ids only.
+         */
+        RealtimeEvent: {
+            type: components["schemas"]["RealtimeEventType"];
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /**
+             * Refid
+             * Format: uuid
+             */
+            refId: string;
+        };
+        /**
+         * RealtimeEventType
+         * @description refId is the thread for post events, the event for rsvp.changed, else the named resource.
+         * @enum {string}
+         */
+        RealtimeEventType: "post.created" | "post.updated" | "poll.updated" | "rsvp.changed" | "event.updated" | "announcement.updated" | "acknowledgement.created" | "poll.status_changed" | "file.updated" | "community.updated" | "notification.created" | "access.changed";
+        /**
+         * RefType
+         * @description What a notification's refId identifies.
+         * @enum {string}
+         */
+        RefType: "announcement" | "poll" | "event" | "thread" | "file" | "community" | "moderation_action";
+        /** ReportCreate */
+        ReportCreate: {
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            targetType: components["schemas"]["TargetType"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            reason: components["schemas"]["ReportReason"];
+            /**
+             * Note
+             * @default
+             */
+            note: string;
+        };
+        /**
+         * ReportReason
+         * @enum {string}
+         */
+        ReportReason: "spam" | "abuse" | "off_topic" | "private_info" | "other";
+        /** ReportResponse */
+        ReportResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            status: components["schemas"]["ReportStatus"];
+        };
+        /**
+         * ReportStatus
+         * @enum {string}
+         */
+        ReportStatus: "open" | "dismissed" | "actioned";
+        /**
+         * ReportedItem
+         * @description The open reports of one target. Reporters are never named.
+         */
+        ReportedItem: {
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            targetType: components["schemas"]["TargetType"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            /** @description Null if it has been deleted. */
+            target: components["schemas"]["Target"] | null;
+            affectedUser: components["schemas"]["UserSummary"] | null;
+            /** Reportercount */
+            reporterCount: number;
+            /** Reasons */
+            reasons: components["schemas"]["ReportReason"][];
+            /** Notes */
+            notes: string[];
+        };
+        /**
+         * Role
+         * @description Roles in ascending order. Each role has the permissions of the roles before it.
+         * @enum {string}
+         */
+        Role: "member" | "moderator" | "organizer";
+        /** RoleUpdate */
+        RoleUpdate: {
+            role: components["schemas"]["Role"];
+        };
+        /** Round */
+        Round: {
+            /**
+             * Votecounts
+             * @description Continuing options only.
+             */
+            voteCounts: {
+                [key: string]: number;
+            };
+            /**
+             * Exhaustedcount
+             * @description Ballots without a continuing option, cumulative.
+             */
+            exhaustedCount: number;
+            /** Eliminatedid */
+            eliminatedId?: string | null;
+            tieBreak?: components["schemas"]["TieBreak"] | null;
+        };
+        /**
+         * RsvpAnswer
+         * @enum {string}
+         */
+        RsvpAnswer: "going" | "maybe" | "no";
+        /** RsvpRequest */
+        RsvpRequest: {
+            answer: components["schemas"]["RsvpAnswer"];
+        };
+        /** ScoringAnswer */
+        ScoringAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "scoring";
+            /** Scores */
+            scores: {
+                [key: string]: number;
+            };
+        };
+        /** ScoringTally */
+        ScoringTally: {
+            /**
+             * Winnerids
+             * @description Several ids are a tie. Empty if nothing won.
+             */
+            winnerIds: string[];
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "scoring";
+            /**
+             * Options
+             * @description Best first.
+             */
+            options: components["schemas"]["OptionScore"][];
+        };
+        /** SearchResult */
+        SearchResult: {
+            type: components["schemas"]["SearchResultType"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Title */
+            title: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * SearchResultType
+         * @enum {string}
+         */
+        SearchResultType: "announcement" | "poll" | "thread" | "event" | "file";
+        /** SeenFiles */
+        SeenFiles: {
+            /** Fileids */
+            fileIds: string[];
+        };
+        /** SelectionAnswer */
+        SelectionAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "approval" | "multiple_choice";
+            /** Optionids */
+            optionIds: string[];
+        };
+        /** SignInResponse */
+        SignInResponse: {
+            /** Token */
+            token: string;
+            user: components["schemas"]["Profile"];
+        };
+        /** SingleChoiceAnswer */
+        SingleChoiceAnswer: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            kind: "single_choice";
+            /** Optionid */
+            optionId: string;
+        };
+        /** SlotAvailability */
+        SlotAvailability: {
+            /** Optionid */
+            optionId: string;
+            /** Yescount */
+            yesCount: number;
+            /** Maybecount */
+            maybeCount: number;
+            /** Nocount */
+            noCount: number;
+        };
+        /** SubCommunityCreate */
+        SubCommunityCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Name */
+            name: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /**
+             * Isopen
+             * @default false
+             */
+            isOpen: boolean;
+        };
+        /**
+         * SubjectType
+         * @enum {string}
+         */
+        SubjectType: "general" | "poll" | "event" | "announcement";
+        /**
+         * Succession
+         * @description A root community whose last organizer is the user.
+         */
+        Succession: {
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** Communityname */
+            communityName: string;
+            /** @description Null if the user is the last member, so that the community will be deleted. */
+            defaultSuccessor: components["schemas"]["UserSummary"] | null;
+        };
+        /**
+         * Target
+         * @description A reported item as a moderator sees it.
+         */
+        Target: {
+            type: components["schemas"]["TargetType"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /** @description The author, uploader or reported user. */
+            author: components["schemas"]["UserSummary"] | null;
+            /**
+             * Title
+             * @description Title of the thread or announcement, or the file's name.
+             */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Ishidden */
+            isHidden: boolean;
+        };
+        /**
+         * TargetType
+         * @enum {string}
+         */
+        TargetType: "post" | "announcement" | "file" | "user";
+        /** ThreadCreate */
+        ThreadCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Chosen by the client. Repeating a request with the same id creates nothing.
+             */
+            id?: string;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+        };
+        /** ThreadDetail */
+        ThreadDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /**
+             * Title
+             * @description Empty if hidden or deleted.
+             */
+            title: string;
+            subjectType: components["schemas"]["SubjectType"];
+            /** Subjectid */
+            subjectId: string | null;
+            /** Replycount */
+            replyCount: number;
+            /** Lastpostnumber */
+            lastPostNumber: number;
+            /**
+             * Lastactivityat
+             * Format: date-time
+             */
+            lastActivityAt: string;
+            /** Firstunreadpostid */
+            firstUnreadPostId: string | null;
+            /** @description The viewer's mute, which disables the composer. */
+            mute: components["schemas"]["Mute"] | null;
+        };
+        /** ThreadSummary */
+        ThreadSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Communityid
+             * Format: uuid
+             */
+            communityId: string;
+            /**
+             * Title
+             * @description Empty if hidden or deleted.
+             */
+            title: string;
+            subjectType: components["schemas"]["SubjectType"];
+            /** Subjectid */
+            subjectId: string | null;
+            /** Replycount */
+            replyCount: number;
+            /** Lastpostnumber */
+            lastPostNumber: number;
+            /**
+             * Lastactivityat
+             * Format: date-time
+             */
+            lastActivityAt: string;
+            /**
+             * Unreadcount
+             * @description At most 100.
+             */
+            unreadCount: number;
+            /** Latestexcerpt */
+            latestExcerpt: string | null;
+            /** Latestauthorname */
+            latestAuthorName: string | null;
+        };
+        /** TieBreak */
+        TieBreak: {
+            /** Tiedids */
+            tiedIds: string[];
+            /**
+             * Roundnumber
+             * @description The deciding earlier round. Null for a lot.
+             */
+            roundNumber: number | null;
+        };
+        /** UnreadCount */
+        UnreadCount: {
+            /**
+             * Count
+             * @description At most 100.
+             */
+            count: number;
+        };
+        /**
+         * UserSummary
+         * @description What other members see of a user. It never includes the e-mail address.
+         */
+        UserSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+        };
+        /** ValidationError */
+        ValidationError: {
+            /** Location */
+            loc: (string | number)[];
+            /** Message */
+            msg: string;
+            /** Error Type */
+            type: string;
+            /** Input */
+            input?: unknown;
+            /** Context */
+            ctx?: Record<string, never>;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type Acknowledgement = components['schemas']['Acknowledgement'];
+export type AcknowledgementProgress = components['schemas']['AcknowledgementProgress'];
+export type ActionCreate = components['schemas']['ActionCreate'];
+export type ActionResponse = components['schemas']['ActionResponse'];
+export type ActionType = components['schemas']['ActionType'];
+export type AnnouncementCreate = components['schemas']['AnnouncementCreate'];
+export type AnnouncementDetail = components['schemas']['AnnouncementDetail'];
+export type AnnouncementStatus = components['schemas']['AnnouncementStatus'];
+export type AnnouncementSummary = components['schemas']['AnnouncementSummary'];
+export type AnnouncementUpdate = components['schemas']['AnnouncementUpdate'];
+export type AppealCreate = components['schemas']['AppealCreate'];
+export type AppealDecision = components['schemas']['AppealDecision'];
+export type AppealResponse = components['schemas']['AppealResponse'];
+export type AppealStatus = components['schemas']['AppealStatus'];
+export type AuthenticationMessage = components['schemas']['AuthenticationMessage'];
+export type BallotRequest = components['schemas']['BallotRequest'];
+export type BudgetAnswer = components['schemas']['BudgetAnswer'];
+export type BudgetConfig = components['schemas']['BudgetConfig'];
+export type BudgetTally = components['schemas']['BudgetTally'];
+export type CalendarFeedResponse = components['schemas']['CalendarFeedResponse'];
+export type CodeRequest = components['schemas']['CodeRequest'];
+export type CodeRequestResponse = components['schemas']['CodeRequestResponse'];
+export type CodeVerification = components['schemas']['CodeVerification'];
+export type CommunityCreate = components['schemas']['CommunityCreate'];
+export type CommunityResponse = components['schemas']['CommunityResponse'];
+export type CommunityUpdate = components['schemas']['CommunityUpdate'];
+export type Dashboard = components['schemas']['Dashboard'];
+export type DateAnswer = components['schemas']['DateAnswer'];
+export type DateTally = components['schemas']['DateTally'];
+export type DeletionPreview = components['schemas']['DeletionPreview'];
+export type DeletionRequest = components['schemas']['DeletionRequest'];
+export type DevicePlatform = components['schemas']['DevicePlatform'];
+export type DeviceTokenUpdate = components['schemas']['DeviceTokenUpdate'];
+export type DirectoryRequest = components['schemas']['DirectoryRequest'];
+export type DirectoryResponse = components['schemas']['DirectoryResponse'];
+export type EmptyConfig = components['schemas']['EmptyConfig'];
+export type ErrorCode = components['schemas']['ErrorCode'];
+export type ErrorResponse = components['schemas']['ErrorResponse'];
+export type EstimateAnswer = components['schemas']['EstimateAnswer'];
+export type EstimateConfig = components['schemas']['EstimateConfig'];
+export type EstimateTally = components['schemas']['EstimateTally'];
+export type EventContent = components['schemas']['EventContent'];
+export type EventCreate = components['schemas']['EventCreate'];
+export type EventDetail = components['schemas']['EventDetail'];
+export type EventStatus = components['schemas']['EventStatus'];
+export type EventSummary = components['schemas']['EventSummary'];
+export type Feedback = components['schemas']['Feedback'];
+export type FeedbackAnswer = components['schemas']['FeedbackAnswer'];
+export type FeedbackTally = components['schemas']['FeedbackTally'];
+export type FileMetadata = components['schemas']['FileMetadata'];
+export type FileStore = components['schemas']['FileStore'];
+export type FileUpdate = components['schemas']['FileUpdate'];
+export type HttpValidationError = components['schemas']['HTTPValidationError'];
+export type Health = components['schemas']['Health'];
+export type HistogramBin = components['schemas']['HistogramBin'];
+export type Invite = components['schemas']['Invite'];
+export type JoinRequestResponse = components['schemas']['JoinRequestResponse'];
+export type JoinStatus = components['schemas']['JoinStatus'];
+export type Language = components['schemas']['Language'];
+export type LikertAnswer = components['schemas']['LikertAnswer'];
+export type LikertTally = components['schemas']['LikertTally'];
+export type Member = components['schemas']['Member'];
+export type MotionAnswer = components['schemas']['MotionAnswer'];
+export type MotionConfig = components['schemas']['MotionConfig'];
+export type MotionTally = components['schemas']['MotionTally'];
+export type MultipleChoiceConfig = components['schemas']['MultipleChoiceConfig'];
+export type Mute = components['schemas']['Mute'];
+export type NamedVote = components['schemas']['NamedVote'];
+export type NotificationCategory = components['schemas']['NotificationCategory'];
+export type NotificationChannel = components['schemas']['NotificationChannel'];
+export type NotificationKind = components['schemas']['NotificationKind'];
+export type NotificationResponse = components['schemas']['NotificationResponse'];
+export type OpenTextAnswer = components['schemas']['OpenTextAnswer'];
+export type OpenTextTally = components['schemas']['OpenTextTally'];
+export type OptionContent = components['schemas']['OptionContent'];
+export type OptionFeedback = components['schemas']['OptionFeedback'];
+export type OptionScore = components['schemas']['OptionScore'];
+export type OutcomeRequest = components['schemas']['OutcomeRequest'];
+export type OwnBallot = components['schemas']['OwnBallot'];
+export type PageActionResponse = components['schemas']['Page_ActionResponse_'];
+export type PageAnnouncementSummary = components['schemas']['Page_AnnouncementSummary_'];
+export type PageCommunityResponse = components['schemas']['Page_CommunityResponse_'];
+export type PageEventSummary = components['schemas']['Page_EventSummary_'];
+export type PageFileMetadata = components['schemas']['Page_FileMetadata_'];
+export type PageJoinRequestResponse = components['schemas']['Page_JoinRequestResponse_'];
+export type PageMember = components['schemas']['Page_Member_'];
+export type PageNamedVote = components['schemas']['Page_NamedVote_'];
+export type PageNotificationResponse = components['schemas']['Page_NotificationResponse_'];
+export type PagePollComment = components['schemas']['Page_PollComment_'];
+export type PagePollSummary = components['schemas']['Page_PollSummary_'];
+export type PagePostResponse = components['schemas']['Page_PostResponse_'];
+export type PagePreferenceResponse = components['schemas']['Page_PreferenceResponse_'];
+export type PageReportedItem = components['schemas']['Page_ReportedItem_'];
+export type PageSearchResult = components['schemas']['Page_SearchResult_'];
+export type PageThreadSummary = components['schemas']['Page_ThreadSummary_'];
+export type PageUserSummary = components['schemas']['Page_UserSummary_'];
+export type PassThreshold = components['schemas']['PassThreshold'];
+export type PluralityTally = components['schemas']['PluralityTally'];
+export type PollComment = components['schemas']['PollComment'];
+export type PollContent = components['schemas']['PollContent'];
+export type PollCreate = components['schemas']['PollCreate'];
+export type PollDetail = components['schemas']['PollDetail'];
+export type PollKind = components['schemas']['PollKind'];
+export type PollOption = components['schemas']['PollOption'];
+export type PollOutcome = components['schemas']['PollOutcome'];
+export type PollPhase = components['schemas']['PollPhase'];
+export type PollResults = components['schemas']['PollResults'];
+export type PollStatus = components['schemas']['PollStatus'];
+export type PollSummary = components['schemas']['PollSummary'];
+export type PostCreate = components['schemas']['PostCreate'];
+export type PostResponse = components['schemas']['PostResponse'];
+export type PostStatus = components['schemas']['PostStatus'];
+export type PostUpdate = components['schemas']['PostUpdate'];
+export type PreferenceResponse = components['schemas']['PreferenceResponse'];
+export type PreferenceUpdate = components['schemas']['PreferenceUpdate'];
+export type Profile = components['schemas']['Profile'];
+export type ProfileUpdate = components['schemas']['ProfileUpdate'];
+export type QueueCounts = components['schemas']['QueueCounts'];
+export type QuietHoursSetting = components['schemas']['QuietHoursSetting'];
+export type QuietWindow = components['schemas']['QuietWindow'];
+export type RankedAnswer = components['schemas']['RankedAnswer'];
+export type RankedTally = components['schemas']['RankedTally'];
+export type ReadMarkerUpdate = components['schemas']['ReadMarkerUpdate'];
+export type ReadyMessage = components['schemas']['ReadyMessage'];
+export type RealtimeEvent = components['schemas']['RealtimeEvent'];
+export type RealtimeEventType = components['schemas']['RealtimeEventType'];
+export type RefType = components['schemas']['RefType'];
+export type ReportCreate = components['schemas']['ReportCreate'];
+export type ReportReason = components['schemas']['ReportReason'];
+export type ReportResponse = components['schemas']['ReportResponse'];
+export type ReportStatus = components['schemas']['ReportStatus'];
+export type ReportedItem = components['schemas']['ReportedItem'];
+export type Role = components['schemas']['Role'];
+export type RoleUpdate = components['schemas']['RoleUpdate'];
+export type Round = components['schemas']['Round'];
+export type RsvpAnswer = components['schemas']['RsvpAnswer'];
+export type RsvpRequest = components['schemas']['RsvpRequest'];
+export type ScoringAnswer = components['schemas']['ScoringAnswer'];
+export type ScoringTally = components['schemas']['ScoringTally'];
+export type SearchResult = components['schemas']['SearchResult'];
+export type SearchResultType = components['schemas']['SearchResultType'];
+export type SeenFiles = components['schemas']['SeenFiles'];
+export type SelectionAnswer = components['schemas']['SelectionAnswer'];
+export type SignInResponse = components['schemas']['SignInResponse'];
+export type SingleChoiceAnswer = components['schemas']['SingleChoiceAnswer'];
+export type SlotAvailability = components['schemas']['SlotAvailability'];
+export type SubCommunityCreate = components['schemas']['SubCommunityCreate'];
+export type SubjectType = components['schemas']['SubjectType'];
+export type Succession = components['schemas']['Succession'];
+export type Target = components['schemas']['Target'];
+export type TargetType = components['schemas']['TargetType'];
+export type ThreadCreate = components['schemas']['ThreadCreate'];
+export type ThreadDetail = components['schemas']['ThreadDetail'];
+export type ThreadSummary = components['schemas']['ThreadSummary'];
+export type TieBreak = components['schemas']['TieBreak'];
+export type UnreadCount = components['schemas']['UnreadCount'];
+export type UserSummary = components['schemas']['UserSummary'];
+export type ValidationError = components['schemas']['ValidationError'];
+export type $defs = Record<string, never>;
+export interface operations {
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CodeRequestResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeVerification"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    open_sign_in_link: {
+        parameters: {
+            query: {
+                email: string;
+                code: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            302: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProfileUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_communities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CommunityResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_community: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CommunityCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommunityResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_community: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommunityResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_community: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CommunityUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommunityResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_sub_community: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SubCommunityCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommunityResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    replace_invite_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CommunityResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    open_invite_link: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            302: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Invite"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    accept_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Invite"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    join_sub_community: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_members: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                query?: string;
+                /** @description List only organizers and moderators. */
+                staffOnly?: boolean;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Member_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    add_sub_community_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    remove_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    change_role: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RoleUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_join_requests: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_JoinRequestResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approve_join_request: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decline_join_request: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_own_join_requests: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_JoinRequestResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    withdraw_join_request: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_announcements: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AnnouncementSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnnouncementCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AnnouncementDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AnnouncementDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnnouncementUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AnnouncementDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_announcement_seen: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    acknowledge_announcement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Acknowledgement"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_recipients: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                acknowledged?: boolean;
+            };
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UserSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    send_announcement_reminder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                announcement_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_polls: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                phase?: components["schemas"]["PollPhase"] | null;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PollSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_poll: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PollCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_poll: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_poll: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PollContent"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    close_poll: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_poll: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    publish_outcome: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OutcomeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_own_ballot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnBallot"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cast_ballot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BallotRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnBallot"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_results: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PollResults"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_named_votes: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_NamedVote_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_poll_comments: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description For kind=feature_feedback. */
+                optionId?: string;
+            };
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PollComment_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_ballots: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                poll_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_threads: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ThreadSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_thread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ThreadCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ThreadDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_thread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                thread_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ThreadDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_thread_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                thread_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadMarkerUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_posts: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Skip the posts before this one. */
+                fromPostId?: string | null;
+            };
+            header?: never;
+            path: {
+                thread_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PostResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                thread_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PostCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PostResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                post_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    edit_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                post_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PostUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PostResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_events: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description Defaults to the current time. */
+                endsAfter?: string | null;
+                startsBefore?: string | null;
+                /** @description The viewer's offset. It positions all-day events. */
+                utcOffsetMinutes?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_EventSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EventCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EventContent"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventDetail"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_rsvp: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RsvpRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventSummary"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_attendees: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                answer?: components["schemas"]["RsvpAnswer"];
+            };
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UserSummary_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_event: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                event_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_calendar: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_calendar_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CalendarFeedResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_calendar_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CalendarFeedResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    revoke_calendar_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    read_calendar_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upload_file: {
+        parameters: {
+            query: {
+                /** @description Chosen by the client. Repeating a request with the same id creates nothing. */
+                id?: string;
+                communityId: string;
+                directoryPath?: string;
+                /** @description Keep the file out of the tree, for an announcement to attach. */
+                isAttachment?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FileMetadata"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_files_seen: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SeenFiles"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                file_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                file_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                file_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FileUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FileMetadata"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_file_metadata: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                file_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FileMetadata"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_files: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                directoryPath?: string;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_FileMetadata_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_file_store: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FileStore"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_directory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DirectoryRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_directory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                directory_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    move_directory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                directory_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DirectoryRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReportCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_reported_items: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ReportedItem_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_appealed_actions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActionResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_moderation_actions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActionResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    count_queue_items: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QueueCounts"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_own_moderation_actions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description The id of an action or of its target. */
+                refId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ActionResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_moderation_action: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ActionCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reverse_moderation_action: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                action_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_appeal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                action_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppealCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AppealResponse"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decide_appeal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                action_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppealDecision"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_notifications: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_NotificationResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    count_unread_notifications: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UnreadCount"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_all_notifications_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_notification_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                notification_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_notification_preferences: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PreferenceResponse_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_notification_preference: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+                category: components["schemas"]["NotificationCategory"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PreferenceUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_quiet_hours: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuietHoursSetting"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_quiet_hours: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuietHoursSetting"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    register_device_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceTokenUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_dashboard: {
+        parameters: {
+            query?: {
+                /** @description Only this community's subtree. */
+                communityId?: string | null;
+                /** @description The viewer's offset. It positions all-day events. */
+                utcOffsetMinutes?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dashboard"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    search_community: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                query: string;
+            };
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SearchResult_"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_deletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionPreview"];
+                };
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_deletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["DeletionRequest"] | null;
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_personal_data: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_community_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                community_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Default Response */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exchange_socket_messagessocket_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AuthenticationMessage"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RealtimeEvent"] | components["schemas"]["ReadyMessage"];
+                };
+            };
+            /** @description Validation Error */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HTTPValidationError"];
+                };
+            };
+        };
+    };
+}

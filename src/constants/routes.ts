@@ -1,0 +1,81 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  ActionResponse,
+  AnnouncementDetail,
+  CommunityResponse,
+  EventContent,
+  PollDetail,
+  ReportCreate,
+} from '../api/schema';
+
+export type RootTabParams = Record<'Home' | 'Communities' | 'Inbox' | 'Settings', undefined>;
+
+export type CommunityTabName =
+  'Announcements' | 'Polls' | 'Discussions' | 'Calendar' | 'Files' | 'Members';
+
+type InCommunity = { communityId: string };
+
+export type ReportTarget = Pick<ReportCreate, 'communityId' | 'targetType' | 'targetId'>;
+
+export type RootStackParams = {
+  SignIn: undefined;
+  SignInCode: { email: string; code?: string };
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<RootTabParams> | undefined;
+
+  JoinOrCreate: { code?: string } | undefined;
+  AwaitingApproval: InCommunity & { communityName: string };
+  Community: InCommunity;
+  CommunitySettings: InCommunity;
+  SubCommunities: InCommunity;
+  SubCommunityEditor: InCommunity;
+  MemberDirectory: InCommunity;
+  AddMembers: InCommunity & { parentId: string };
+  Invite: InCommunity;
+  JoinRequests: InCommunity;
+  Search: InCommunity;
+
+  Announcement: { announcementId: string };
+  AnnouncementEditor: InCommunity & { announcement?: AnnouncementDetail };
+  Recipients: { announcementId: string; acknowledged: boolean };
+
+  Poll: { pollId: string };
+  PollEditor: InCommunity & { poll?: PollDetail };
+  PollVotes: { pollId: string };
+  PollComments: { pollId: string; optionId?: string; heading: string };
+  PollOutcome: { pollId: string; text: string };
+
+  Thread: { threadId: string; postId?: string };
+  ThreadEditor: InCommunity;
+
+  Event: { eventId: string };
+  EventEditor: InCommunity & {
+    eventId?: string;
+    /** The poll slot from which `initialContent` comes. It has a draft of its own. */
+    sourceId?: string;
+    initialContent?: Partial<EventContent>;
+  };
+  Attendees: { eventId: string };
+  CalendarFeed: InCommunity;
+
+  File: { fileId: string };
+
+  Report: ReportTarget;
+  Moderation: InCommunity & { initialSection?: 'reports' | 'appeals' };
+  Decisions: { refId: string } | undefined;
+  Appeal: { action: ActionResponse };
+
+  DisplayName: undefined;
+  NotificationSettings: undefined;
+  QuietHours: undefined;
+  Outbox: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type CommunityTabProps = { community: CommunityResponse };

@@ -1,0 +1,86 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { PickedFile } from '../adapters/types';
+import { baseApi } from '../api/baseApi';
+import type { FileMetadata } from '../api/schema';
+import { type FailureCode, getFailureCode } from '../utils/errors';
+import { useRawRequest } from './useRawRequest';
+import { useAppDispatch } from './useStore';
+
+const MAX_FILE_BYTES = 50 * 1024 ** 2;
+const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+
+export type UploadDestination = {
+  communityId: string;
+  directoryPath?: string;
+  isAttachment?: boolean;
+};
+
+export type Upload = {
+  id: string;
+  file: PickedFile;
+  destination: UploadDestination;
+  abortController: AbortController;
+  progress: number;
+  failureCode?: FailureCode;
+};
+
+export function useUploads(onUploaded?: (file: FileMetadata) => void) {
+  const sendRawRequest = useRawRequest();
+  const dispatch = useAppDispatch();
+  const [uploads, setUploads] = useState<Upload[]>([]);
+
+  function updateUpload(id: string, changes: Partial<Upload>) {
+    setUploads((current) =>
+      current.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
+    );
+  }
+
+  function removeUpload(id: string) {
+    setUploads((current) => current.filter((upload) => upload.id !== id));
+  }
+
+  async function sendUpload({ id, file, destination, abortController }: Upload) {
+    if (file.sizeBytes > MAX_FILE_BYTES) {
+      updateUpload(id, { failureCode: 'file_too_large' });
+      return;
+    }
+    updateUpload(id, { progress: 0, failureCode: undefined });
+    try {
+      const metadata = await sendRawRequest<FileMetadata>({
+        method: 'POST',
+        url: '/files',
+        params: { id, ...destination },
+        data: file.buildFormData(),
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
+        signal: abortController.signal,
+        onUploadProgress: ({ progress = 0 }) => updateUpload(id, { progress }),
+      });
+      dispatch(baseApi.util.invalidateTags(['Files']));
+      onUploaded?.(metadata);
+      removeUpload(id);
+    } catch (error) {
+      updateUpload(id, { failureCode: getFailureCode(error) });
+    }
+  }
+
+  function startUploads(files: PickedFile[], destination: UploadDestination) {
+    const newUploads = files.map((file) => ({
+      id: randomUUID(),
+      file,
+      destination,
+      abortController: new AbortController(),
+      progress: 0,
+    }));
+    setUploads((current) => [...current, ...newUploads]);
+    newUploads.forEach(sendUpload);
+  }
+
+  function cancelUpload(upload: Upload) {
+    upload.abortController.abort();
+    removeUpload(upload.id);
+  }
+
+  return { uploads, startUploads, retryUpload: sendUpload, cancelUpload };
+}

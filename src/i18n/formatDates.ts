@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+import { capitalizeFirstLetter } from '../utils/text';
+import { i18n } from './index';
+import { getDateTimeFormat } from './intl';
+
+/** An instant, or a calendar date as YYYY-MM-DD, which dayjs reads in the device's time zone. */
+type DateInput = string | number | Date;
+
+export function formatDateParts(date: DateInput, options: Intl.DateTimeFormatOptions): string {
+  return getDateTimeFormat(i18n.language, options).format(dayjs(date).toDate());
+}
+
+function getYearOption(date: DateInput): Intl.DateTimeFormatOptions {
+  return dayjs().isSame(dayjs(date), 'year') ? {} : { year: 'numeric' };
+}
+
+export function formatTime(date: DateInput): string {
+  // A no-break space keeps AM or PM on the line of its time. Rubik lacks the narrow one of Intl.
+  return formatDateParts(date, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0');
+}
+
+export function formatShortDate(date: DateInput): string {
+  return formatDateParts(date, { month: 'short', day: 'numeric', ...getYearOption(date) });
+}
+
+export function formatLongDate(date: DateInput): string {
+  const options = { weekday: 'long', month: 'long', day: 'numeric' } as const;
+  return capitalizeFirstLetter(formatDateParts(date, { ...options, ...getYearOption(date) }));
+}
+
+export function formatDateTime(date: DateInput): string {
+  return i18n.t('time.dateAndTime', { date: formatShortDate(date), time: formatTime(date) });
+}
+
+export function formatTimeRange(start: DateInput, end: DateInput): string {
+  const formatEndpoint = dayjs(start).isSame(end, 'day') ? formatTime : formatDateTime;
+  return `${formatEndpoint(start)} – ${formatEndpoint(end)}`;
+}
+
+export function formatAge(date: DateInput): string {
+  const minuteCount = dayjs().diff(date, 'minute');
+  if (minuteCount < 1) return i18n.t('time.justNow');
+  if (minuteCount < 60) return i18n.t('time.minutesAgo', { count: minuteCount });
+  const hourCount = dayjs().diff(date, 'hour');
+  if (hourCount < 24) return i18n.t('time.hoursAgo', { count: hourCount });
+  if (dayjs().subtract(1, 'day').isSame(date, 'day')) return i18n.t('time.yesterday');
+  return formatShortDate(date);
+}
+
+export function formatTimeLeft(deadline: DateInput): string {
+  const minuteCount = Math.max(1, dayjs(deadline).diff(dayjs(), 'minute'));
+  if (minuteCount < 60) return i18n.t('time.minutesLeft', { count: minuteCount });
+  return i18n.t('time.hoursLeft', { count: Math.floor(minuteCount / 60) });
+}

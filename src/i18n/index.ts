@@ -1,0 +1,43 @@
+// Hermes has no Intl.PluralRules, without which i18next picks wrong plural forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import '@formatjs/intl-pluralrules/locale-data/ru.js';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { getNumberFormat } from './intl';
+import { getDeviceLanguage } from './languages';
+import ar from './locales/ar.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ru from './locales/ru.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  resources: {
+    en: { translation: en },
+    es: { translation: es },
+    ar: { translation: ar },
+    fr: { translation: fr },
+    ru: { translation: ru },
+  },
+});
+
+i18n.services.formatter?.add('number', (value: number, language = 'en') =>
+  getNumberFormat(language, {}).format(value),
+);

@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { signedOut } from './session';
+
+/** Form values by draft key. A form reads its draft over its defaults, so fields can be added. */
+type DraftsState = Record<string, object>;
+
+const initialState: DraftsState = {};
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftSaved(state, { payload }: PayloadAction<{ key: string; values: object }>) {
+      // Copied because the store freezes its state, while react-hook-form mutates its values.
+      state[payload.key] = { ...state[payload.key], ...JSON.parse(JSON.stringify(payload.values)) };
+    },
+    draftDeleted(state, { payload: key }: PayloadAction<string>) {
+      delete state[key];
+    },
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  selectors: {
+    selectDraft: (state, key: string): object | undefined => state[key],
+    selectDraftCount: (state) => Object.keys(state).length,
+  },
+});
+
+export const { draftSaved, draftDeleted } = draftsSlice.actions;
+export const { selectDraft, selectDraftCount } = draftsSlice.selectors;

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { SagaIterator } from 'redux-saga';
+import { call, delay, fork, put, race, select, take } from 'redux-saga/effects';
+import { baseApi } from '../api/baseApi';
+import {
+  type CachedQueries,
+  cacheLoaded,
+  selectCachedQueries,
+  serializeCache,
+} from '../api/offlineCache';
+import type { Profile } from '../api/schema';
+import { i18n } from '../i18n';
+import { selectStoredState, type StoredState, storedStateLoaded } from '../reducers/clientState';
+import { selectProfile } from '../reducers/session';
+import { showErrorToast } from '../utils/feedback';
+
+export const STORED_STATE_KEY = 'convoca.state';
+export const CACHE_KEY = 'convoca.cache';
+
+/** Raise this when a response changes shape. A cache of another version is discarded. */
+const CACHE_VERSION = 1;
+const CACHE_WRITE_INTERVAL_MS = 1000;
+
+type StoredCache = { version: number; userId: string | null; queries: CachedQueries };
+
+async function readJson<Value>(key: string): Promise<Value | null> {
+  return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
+}
+
+export function* loadStorage(): SagaIterator {
+  const storedState: StoredState | null = yield call(readJson, STORED_STATE_KEY);
+  if (storedState) yield put(storedStateLoaded(storedState));
+
+  // The cache can be fetched again, so an unreadable one must not stop the app from starting.
+  const cache: StoredCache | null = yield call(() => readJson(CACHE_KEY).catch(() => null));
+  if (cache?.version === CACHE_VERSION && cache.userId === storedState?.profile?.id) {
+    yield put(cacheLoaded(cache.queries));
+  }
+}
+
+export function* writeStoredState(): SagaIterator {
+  const storedState: StoredState = yield select(selectStoredState);
+  try {
+    yield call(AsyncStorage.setItem, STORED_STATE_KEY, JSON.stringify(storedState));
+  } catch {
+    showErrorToast(i18n.t('errors.phoneStorageFull'));
+  }
+}
+
+function* writeCache(): SagaIterator {
+  const profile: Profile | null = yield select(selectProfile);
+  const queries = serializeCache(yield select(selectCachedQueries));
+  const json = `{"version":${CACHE_VERSION},"userId":${JSON.stringify(profile?.id ?? null)},"queries":${queries}}`;
+  // When the disk is full, the cache makes room for the drafts and the outbox.
+  yield call(() =>
+    AsyncStorage.setItem(CACHE_KEY, json).catch(() => AsyncStorage.removeItem(CACHE_KEY)),
+  );
+  yield race([delay(CACHE_WRITE_INTERVAL_MS), take(baseApi.util.resetApiState.type)]);
+}
+
+/** Runs `write` whenever the selected value has changed, one write at a time. */
+function* writeOnChange<State>(
+  selectValue: (state: State) => unknown,
+  write: () => SagaIterator,
+): SagaIterator {
+  let writtenValue: unknown = yield select(selectValue);
+  while (true) {
+    const value: unknown = yield select(selectValue);
+    if (value === writtenValue) {
+      yield take('*');
+    } else {
+      writtenValue = value;
+      yield call(write);
+    }
+  }
+}
+
+export function* persistChanges(): SagaIterator {
+  yield fork(() => writeOnChange(selectStoredState, writeStoredState));
+  yield fork(() => writeOnChange(selectCachedQueries, writeCache));
+}

@@ -1,0 +1,42 @@
+import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
+import { createSagaMiddleware } from 'redux-saga';
+import type { Adapters } from './adapters/types';
+import { baseApi } from './api/baseApi';
+import { reduceApiState } from './api/offlineCache';
+import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
+import { runRootSaga } from './sagas/rootSaga';
+
+const reduceSlices = combineReducers({ ...clientReducers, api: reduceApiState });
+
+export type RootState = ReturnType<typeof reduceSlices>;
+
+function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  const nextState = reduceSlices(state, action);
+  return storedStateLoaded.match(action) ? applyStoredState(nextState, action.payload) : nextState;
+}
+
+export function createStore(adapters: Adapters) {
+  const sagaMiddleware = createSagaMiddleware();
+  const store = configureStore({
+    reducer: reduceRootState,
+    devTools: __DEV__,
+    middleware: (getDefaultMiddleware) =>
+      // Both checks walk the whole cache on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: adapters },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware, sagaMiddleware),
+  });
+  sagaMiddleware.setContext({ dispatch: store.dispatch });
+
+  /** Restores the stored state and starts the background work. Returns a function that stops it. */
+  function startSagas(): () => void {
+    const task = sagaMiddleware.run(runRootSaga, adapters);
+    return () => task.cancel();
+  }
+
+  return { ...store, startSagas };
+}
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,6 @@
+export const SCREEN_MARGIN = 16;
+export const GAP = 12;
+export const TOUCH_TARGET = 48;
+export const CONTROL_HEIGHT = 52;
+export const FLOATING_BUTTON_CLEARANCE = 88;
+export const RADIUS = { card: 18, button: 16, field: 14, sheet: 24, pill: 999 };
