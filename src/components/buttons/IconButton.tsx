@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import type { ColorName } from '../../theme/colors';
+import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
+import { useColors } from '../../theme/themes';
+import { Icon } from '../graphics/Icon';
+import { Touchable } from './Touchable';
+
+type IconButtonProps = {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  color?: ColorName;
+  background?: ColorName;
+  isDisabled?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'text',
+  background,
+  isDisabled,
+}: IconButtonProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[styles.target, isDisabled && styles.disabled]}
+      onPress={onPress}
+    >
+      <View style={[styles.circle, background && { backgroundColor: colors[background] }]}>
+        <Icon name={icon} color={color} size={background ? 22 : 24} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 4 },
+  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { CommunityResponse } from '../../api/schema';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { joinDetails } from '../../i18n/joinDetails';
+import { CommunityAvatar } from '../graphics/Avatar';
+import { IconTile } from '../graphics/Tile';
+import { ListRow } from '../layout/ListRow';
+
+export function CommunityRow({ community }: { community: CommunityResponse }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, name, memberCount, role, parentId, isOpen } = community;
+  const access = isOpen ? t('communities.open') : t('communities.closed');
+  return (
+    <ListRow
+      leading={
+        parentId ? (
+          <IconTile
+            icon={role || isOpen ? 'account-multiple-outline' : 'lock-outline'}
+            tone={role ? 'primary' : 'neutral'}
+          />
+        ) : (
+          <CommunityAvatar name={name} />
+        )
+      }
+      title={name}
+      subtitle={joinDetails(
+        memberCount !== null && t('members.count', { count: memberCount }),
+        role ? t(`roles.${role}`) : access,
+      )}
+      onPress={() => navigation.navigate('Community', { communityId: id }, { pop: true })}
+    />
+  );
+}

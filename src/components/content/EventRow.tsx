@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import type { EventSummary } from '../../api/schema';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatDateParts } from '../../i18n/formatDates';
+import { joinDetails } from '../../i18n/joinDetails';
+import { isEventFull } from '../../utils/events';
+import { Badge } from '../graphics/Badge';
+import { Icon } from '../graphics/Icon';
+import { DateTile } from '../graphics/Tile';
+import { ListRow } from '../layout/ListRow';
+
+function EventBadge({ event }: { event: EventSummary }) {
+  const { t } = useTranslation();
+  if (event.status === 'cancelled') return <Badge tone="red" label={t('events.cancelled')} />;
+  if (event.myAnswer === 'going') return <Badge tone="green" label={t('events.answers.going')} />;
+  if (isEventFull(event)) return <Badge tone="amber" label={t('events.full')} />;
+  if (event.myAnswer === 'maybe') return <Badge tone="amber" label={t('events.answers.maybe')} />;
+  return <Icon name="chevron-right" color="neutral" />;
+}
+
+export function EventRow({ event }: { event: EventSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const time = event.allDay
+    ? t('events.allDay')
+    : formatDateParts(event.startsAt, { weekday: 'short', hour: 'numeric', minute: '2-digit' });
+  return (
+    <ListRow
+      leading={
+        <DateTile
+          date={event.startDate ?? event.startsAt}
+          tone={event.status === 'cancelled' ? 'neutral' : 'green'}
+        />
+      }
+      title={event.title}
+      subtitle={joinDetails(time, event.location)}
+      trailing={<EventBadge event={event} />}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+import type { UserSummary } from '../../api/schema';
+import { formatUserName } from '../../i18n/formatNames';
+import { Avatar } from '../graphics/Avatar';
+import { Column, Row } from '../layout/Flex';
+import { ListRow } from '../layout/ListRow';
+import { AppText, Caption } from '../text/AppText';
+
+type Person = Pick<UserSummary, 'displayName'> | null;
+type PersonRowProps = Omit<ComponentProps<typeof ListRow>, 'title'> & { user: Person };
+
+export function PersonRow({ user, ...rowProps }: PersonRowProps) {
+  return (
+    <ListRow
+      title={formatUserName(user)}
+      leading={<Avatar name={user?.displayName} />}
+      {...rowProps}
+    />
+  );
+}
+
+export function Byline({ user, detail }: { user: Person; detail: string }) {
+  return (
+    <Row>
+      <Avatar name={user?.displayName} />
+      <Column gap={0} fill>
+        <AppText variant="label">{formatUserName(user)}</AppText>
+        <Caption>{detail}</Caption>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,91 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useIsRtl } from '../../context/AdaptersContext';
+import { RADIUS } from '../../theme/metrics';
+import { useColors } from '../../theme/themes';
+import { convertDigitsToAscii } from '../../utils/text';
+import { AppText } from '../text/AppText';
+import { FieldFrame } from './FieldFrame';
+
+export const CODE_LENGTH = 8;
+
+type CodeInputProps = {
+  label: string;
+  kind: 'digits' | 'letters';
+  value: string;
+  error?: string;
+  onChange(code: string): void;
+};
+
+export function normalizeCode(text: string, kind: CodeInputProps['kind']): string {
+  // A pasted invitation holds the code at the end of its link.
+  const code = /\/invite\/(\w+)/.exec(text)?.[1] ?? convertDigitsToAscii(text);
+  return code
+    .toUpperCase()
+    .replace(kind === 'digits' ? /\D/g : /[^A-Z0-9]/g, '')
+    .slice(0, CODE_LENGTH);
+}
+
+/** Eight boxes drawn under one invisible input, which keeps pasting and autofill working. */
+export function CodeInput({ label, kind, value, error, onChange }: CodeInputProps) {
+  const colors = useColors();
+  const isRtl = useIsRtl();
+
+  function getBorderColor(index: number): string {
+    if (error) return colors.red;
+    return index === value.length ? colors.primary : colors.outline;
+  }
+
+  return (
+    <FieldFrame error={error}>
+      <View style={[styles.boxes, isRtl && styles.leftToRight]}>
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              styles.box,
+              { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
+            ]}
+          >
+            <AppText variant="headline" maxFontSizeMultiplier={1.2}>
+              {value[index]}
+            </AppText>
+          </View>
+        ))}
+        <TextInput
+          aria-label={label}
+          value={value}
+          autoFocus={value === ''}
+          caretHidden
+          autoCorrect={false}
+          autoCapitalize="characters"
+          autoComplete={kind === 'digits' ? 'one-time-code' : 'off'}
+          inputMode={kind === 'digits' ? 'numeric' : 'text'}
+          style={styles.input}
+          onChangeText={(text) => onChange(normalizeCode(text, kind))}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: 6 },
+  leftToRight: { flexDirection: 'row-reverse' },
+  box: {
+    flex: 1,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: RADIUS.field,
+  },
+  // iOS ignores touches on a view whose opacity is 0.01 or less.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+  },
+});

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { TextField } from './TextField';
+
+const DEBOUNCE_MS = 250;
+const MAX_QUERY_LENGTH = 100;
+
+type SearchFieldProps = { label: string; autoFocus?: boolean; onSearch(query: string): void };
+
+/** Owns its text, so that typing does not re-render the list that it filters. */
+export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps) {
+  const [text, setText] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [onSearch, text]);
+
+  return (
+    <TextField
+      isLabelHidden
+      icon="magnify"
+      label={label}
+      value={text}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      maxLength={MAX_QUERY_LENGTH}
+      returnKeyType="search"
+      onChangeText={setText}
+    />
+  );
+}

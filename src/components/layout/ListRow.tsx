@@ -1,0 +1,70 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../theme/metrics';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../graphics/Icon';
+import { AppText, Caption } from '../text/AppText';
+import { Column, Row } from './Flex';
+
+type ListRowProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  /** A control beside the row, with its own touch target. */
+  accessory?: ReactNode;
+  onPress?(): void;
+}>;
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessory,
+  onPress,
+  children,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Column gap={1} fill>
+        <AppText variant="label" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption numberOfLines={3}>{subtitle}</Caption> : null}
+        {children}
+      </Column>
+      {trailing || (onPress && !accessory && <Icon name="chevron-right" color="neutral" />)}
+    </>
+  );
+  const rowStyle = [styles.row, !accessory && styles.paddedEnd];
+
+  return (
+    <Row gap={4} style={accessory ? styles.withAccessory : null}>
+      {onPress ? (
+        <Touchable style={rowStyle} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {accessory}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 56,
+    paddingVertical: 12,
+    paddingStart: 16,
+  },
+  paddedEnd: { paddingEnd: 16 },
+  withAccessory: { paddingEnd: 8 },
+});

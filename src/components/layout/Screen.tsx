@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
+import { useColors } from '../../theme/themes';
+import { OfflineBanner } from '../states/OfflineBanner';
+
+type ScreenFrameProps = PropsWithChildren<{
+  header: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** A tab bar below the screen covers the home indicator. */
+  hasTabBar?: boolean;
+}>;
+
+export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
+  const footerColors = { backgroundColor: colors.surface, borderColor: colors.outline };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!hasTabBar}
+      style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
+    >
+      {header}
+      <OfflineBanner />
+      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      {footer ? (
+        <View style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: 8, paddingTop: GAP, paddingHorizontal: SCREEN_MARGIN, borderTopWidth: 1 },
+});

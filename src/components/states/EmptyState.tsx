@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { TonedIcon } from '../../constants/icons';
+import { Illustration } from '../graphics/Illustration';
+import { Column } from '../layout/Flex';
+import { AppText } from '../text/AppText';
+
+type EmptyStateProps = PropsWithChildren<TonedIcon & { title: string; message: string }>;
+
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  return (
+    <Column style={styles.container}>
+      <Illustration icon={icon} tone={tone} />
+      <AppText variant="headline" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="neutral" align="center">
+        {message}
+      </AppText>
+      {children}
+    </Column>
+  );
+}
+
+export function NoMatchesState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('search.emptyTitle')}
+      message={t('search.emptyMessage')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 40,
+  },
+  title: { marginTop: 8 },
+});

@@ -1,0 +1,98 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useAction } from '../../hooks/useAction';
+import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
+import { Button } from '../buttons/Button';
+import { RowGroupItem } from '../layout/Card';
+import { Column } from '../layout/Flex';
+import { QueryFallback, type QueryProgress } from './QueryFallback';
+
+export type PagedQuery = QueryProgress & {
+  currentData?: unknown;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+};
+
+type PagedListProps<Item> = {
+  query: PagedQuery;
+  items: Item[];
+  getKey(item: Item, index: number): string;
+  renderItem(item: Item, index: number): ReactElement;
+  /** `rows` joins the items into one card. `cards` and `plain` leave their look to `renderItem`. */
+  layout: 'rows' | 'cards' | 'plain';
+  empty: ReactElement | null;
+  header?: ReactNode;
+  listRef?: Ref<FlashListRef<Item>>;
+};
+
+const Separator = () => <View style={styles.separator} />;
+
+function NextPageIndicator({ query }: { query: PagedQuery }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  if (query.isFetching) {
+    return <ActivityIndicator aria-label={t('states.loading')} style={styles.indicator} />;
+  }
+  return <Button variant="text" label={t('common.loadMore')} onPress={query.fetchNextPage} />;
+}
+
+/** A virtualized list with its loading, empty and error states, refresh and loading on scroll. */
+export function PagedList<Item>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  layout,
+  empty,
+  header,
+  listRef,
+}: PagedListProps<Item>) {
+  const refresh = useAction(async () => query.refetch());
+  const fallback = <QueryFallback query={query} skeleton={layout === 'cards' ? 'cards' : 'rows'} />;
+
+  function renderListItem({ item, index }: { item: Item; index: number }) {
+    // The key stops a recycled cell from handing its open menu to another item.
+    const content = <Fragment key={getKey(item, index)}>{renderItem(item, index)}</Fragment>;
+    if (layout !== 'rows') return content;
+    return (
+      <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+        {content}
+      </RowGroupItem>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderListItem}
+      ItemSeparatorComponent={layout === 'cards' ? Separator : null}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListEmptyComponent={query.currentData ? empty : fallback}
+      ListFooterComponent={<NextPageIndicator query={query} />}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      // FlashList would otherwise scroll past an item that arrives at the top of the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={refresh.isBusy}
+      onRefresh={refresh.run}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  header: { paddingBottom: GAP },
+  separator: { height: GAP },
+  indicator: { padding: GAP },
+});

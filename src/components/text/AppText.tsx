@@ -1,0 +1,50 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useColors } from '../../theme/themes';
+import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+
+// React Native swaps left and right in a right-to-left layout.
+const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
+const HEADING_VARIANTS: TextVariant[] = ['display', 'headline'];
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: keyof typeof TEXT_ALIGNMENTS;
+  /** Takes the remaining width of a row. */
+  fill?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  fill,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = useColors();
+  const isHeading = HEADING_VARIANTS.includes(variant);
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      style={[
+        TEXT_STYLES[variant],
+        fill ? styles.fill : styles.shrink,
+        { color: colors[color], textAlign: TEXT_ALIGNMENTS[align] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+export function Caption(props: AppTextProps) {
+  return <AppText variant="caption" color="neutral" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});
