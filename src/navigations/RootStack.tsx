@@ -1,0 +1,116 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { Profile } from '../api/schema';
+import type { RootStackParams } from '../constants/routes';
+import { useSession } from '../context/SessionContext';
+import { AnnouncementEditorScreen } from '../screens/Announcements/AnnouncementEditorScreen/AnnouncementEditorScreen';
+import { AnnouncementScreen } from '../screens/Announcements/AnnouncementScreen/AnnouncementScreen';
+import { RecipientsScreen } from '../screens/Announcements/RecipientsScreen';
+import { SignInCodeScreen } from '../screens/Auth/SignInCodeScreen/SignInCodeScreen';
+import { SignInScreen } from '../screens/Auth/SignInScreen/SignInScreen';
+import { AttendeesScreen } from '../screens/Calendar/AttendeesScreen';
+import { CalendarFeedScreen } from '../screens/Calendar/CalendarFeedScreen';
+import { EventEditorScreen } from '../screens/Calendar/EventEditorScreen/EventEditorScreen';
+import { EventScreen } from '../screens/Calendar/EventScreen/EventScreen';
+import { AwaitingApprovalScreen } from '../screens/Communities/AwaitingApprovalScreen';
+import { CommunitySettingsScreen } from '../screens/Communities/CommunitySettingsScreen';
+import { JoinOrCreateScreen } from '../screens/Communities/JoinOrCreateScreen/JoinOrCreateScreen';
+import { SearchScreen } from '../screens/Communities/SearchScreen';
+import { SubCommunitiesScreen } from '../screens/Communities/SubCommunitiesScreen';
+import { SubCommunityEditorScreen } from '../screens/Communities/SubCommunityEditorScreen';
+import { ThreadEditorScreen } from '../screens/Discussions/ThreadEditorScreen';
+import { ThreadScreen } from '../screens/Discussions/ThreadScreen/ThreadScreen';
+import { FileScreen } from '../screens/Files/FileScreen';
+import { AddMembersScreen } from '../screens/Members/AddMembersScreen';
+import { InviteScreen } from '../screens/Members/InviteScreen';
+import { JoinRequestsScreen } from '../screens/Members/JoinRequestsScreen';
+import { MemberDirectoryScreen } from '../screens/Members/MemberDirectoryScreen';
+import { AppealScreen } from '../screens/Moderation/AppealScreen';
+import { DecisionsScreen } from '../screens/Moderation/DecisionsScreen';
+import { ModerationScreen } from '../screens/Moderation/ModerationScreen/ModerationScreen';
+import { ReportScreen } from '../screens/Moderation/ReportScreen';
+import { PollCommentsScreen } from '../screens/Polls/PollCommentsScreen';
+import { PollEditorScreen } from '../screens/Polls/PollEditorScreen/PollEditorScreen';
+import { PollOutcomeScreen } from '../screens/Polls/PollOutcomeScreen';
+import { PollScreen } from '../screens/Polls/PollScreen/PollScreen';
+import { PollVotesScreen } from '../screens/Polls/PollVotesScreen';
+import { DisplayNameScreen } from '../screens/Profile/DisplayNameScreen';
+import { WelcomeScreen } from '../screens/Profile/WelcomeScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen/DeleteAccountScreen';
+import { NotificationSettingsScreen } from '../screens/Settings/NotificationSettingsScreen';
+import { OutboxScreen } from '../screens/Settings/OutboxScreen';
+import { QuietHoursScreen } from '../screens/Settings/QuietHoursScreen';
+import { CommunityTabs } from './CommunityTabs';
+import { RootTabs } from './RootTabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const SIGNED_OUT_SCREENS = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+  </>
+);
+
+// Editors rise like modals but stay in the stack: a native modal would cover sheets and toasts.
+const EDITOR_SCREENS = (
+  <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+    <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
+    <Stack.Screen name="SubCommunityEditor" component={SubCommunityEditorScreen} />
+    <Stack.Screen name="AnnouncementEditor" component={AnnouncementEditorScreen} />
+    <Stack.Screen name="PollEditor" component={PollEditorScreen} />
+    <Stack.Screen name="PollOutcome" component={PollOutcomeScreen} />
+    <Stack.Screen name="ThreadEditor" component={ThreadEditorScreen} />
+    <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Appeal" component={AppealScreen} />
+    <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+    <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
+  </Stack.Group>
+);
+
+const SIGNED_IN_SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={RootTabs} />
+    <Stack.Screen name="Community" component={CommunityTabs} />
+    <Stack.Screen name="JoinOrCreate" component={JoinOrCreateScreen} />
+    <Stack.Screen name="AwaitingApproval" component={AwaitingApprovalScreen} />
+    <Stack.Screen name="SubCommunities" component={SubCommunitiesScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="MemberDirectory" component={MemberDirectoryScreen} />
+    <Stack.Screen name="AddMembers" component={AddMembersScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+    <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+    <Stack.Screen name="Recipients" component={RecipientsScreen} />
+    <Stack.Screen name="Poll" component={PollScreen} />
+    <Stack.Screen name="PollVotes" component={PollVotesScreen} />
+    <Stack.Screen name="PollComments" component={PollCommentsScreen} />
+    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Event" component={EventScreen} />
+    <Stack.Screen name="Attendees" component={AttendeesScreen} />
+    <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+    <Stack.Screen name="File" component={FileScreen} />
+    <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="Decisions" component={DecisionsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="Outbox" component={OutboxScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    {EDITOR_SCREENS}
+  </>
+);
+
+function chooseScreens(profile: Profile | null): ReactElement {
+  if (!profile) return SIGNED_OUT_SCREENS;
+  if (!profile.displayName) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
+  return SIGNED_IN_SCREENS;
+}
+
+export function RootStack() {
+  const { profile } = useSession();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {chooseScreens(profile)}
+    </Stack.Navigator>
+  );
+}

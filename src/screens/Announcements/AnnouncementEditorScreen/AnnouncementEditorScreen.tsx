@@ -1,0 +1,84 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useCreateAnnouncementMutation,
+  useUpdateAnnouncementMutation,
+} from '../../../api/announcements';
+import { EditorScreen } from '../../../components/forms/EditorScreen';
+import { FormScopeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
+import { RowGroup } from '../../../components/layout/Card';
+import type { ScreenProps } from '../../../constants/routes';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useUploads } from '../../../hooks/useUploads';
+import { ANNOUNCEMENT_SCHEMA, buildAnnouncementValues } from './announcementForm';
+import { AttachmentsField } from './AttachmentsField';
+
+export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'AnnouncementEditor'>) {
+  const { t } = useTranslation();
+  const { announcement } = route.params;
+  const [createAnnouncement] = useCreateAnnouncementMutation();
+  const [updateAnnouncement] = useUpdateAnnouncementMutation();
+
+  const form = useDraftForm({
+    draftKey: `announcement:${announcement?.id ?? route.params.communityId}`,
+    schema: ANNOUNCEMENT_SCHEMA,
+    defaultValues: buildAnnouncementValues(route.params.communityId, announcement),
+    async onSubmit({ communityId, attachments, resetAcknowledgements, ...fields }, id) {
+      const content = { ...fields, attachmentIds: attachments.map((file) => file.id) };
+      if (announcement) {
+        await updateAnnouncement({
+          id: announcement.id,
+          resetAcknowledgements,
+          ...content,
+        }).unwrap();
+        navigation.goBack();
+      } else {
+        await createAnnouncement({ id, communityId, ...content }).unwrap();
+        navigation.replace('Announcement', { announcementId: id });
+      }
+    },
+  });
+  const { control } = form;
+  const uploader = useUploads((file) =>
+    form.setValue('attachments', [...form.getValues('attachments'), file]),
+  );
+  const [requiresAck, attachments] = useWatch({ control, name: ['requiresAck', 'attachments'] });
+  const hasFiles = attachments.length + uploader.uploads.length > 0;
+
+  return (
+    <EditorScreen
+      title={announcement ? t('announcements.edit') : t('announcements.new')}
+      submitLabel={announcement ? t('common.save') : t('common.publish')}
+      isSubmitDisabled={uploader.uploads.length > 0}
+      form={form}
+    >
+      <FormTextField control={control} name="title" label={t('common.title')} />
+      <FormTextField control={control} name="body" label={t('common.message')} multiline />
+      {!announcement && (
+        <FormScopeField
+          control={control}
+          name="communityId"
+          communityId={route.params.communityId}
+          requiredRole="organizer"
+          lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
+        />
+      )}
+      <RowGroup>
+        <FormSwitch
+          control={control}
+          name="requiresAck"
+          label={t('announcements.requiresAck')}
+          hint={t('announcements.requiresAckHint')}
+        />
+        {announcement?.requiresAck && requiresAck && (
+          <FormSwitch
+            control={control}
+            name="resetAcknowledgements"
+            label={t('announcements.askAgain')}
+          />
+        )}
+      </RowGroup>
+      <AttachmentsField control={control} uploader={uploader} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useDeleteAnnouncementMutation } from '../../../api/announcements';
+import type { AnnouncementDetail } from '../../../api/schema';
+import { MenuButton } from '../../../components/overlays/ActionSheet';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { copyText } from '../../../utils/clipboard';
+
+export function AnnouncementMenu({ announcement }: { announcement: AnnouncementDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, communityId, canManage, isOwn } = announcement;
+  const [deleteAnnouncement] = useDeleteAnnouncementMutation();
+  const deletion = useConfirmedAction(
+    {
+      title: t('announcements.deleteTitle'),
+      message: t('announcements.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    },
+    async () => {
+      await deleteAnnouncement(id).unwrap();
+      navigation.goBack();
+    },
+  );
+
+  return (
+    <MenuButton
+      actions={[
+        canManage &&
+          announcement.status === 'published' && {
+            icon: 'pencil-outline',
+            label: t('common.edit'),
+            onPress: () => navigation.navigate('AnnouncementEditor', { communityId, announcement }),
+          },
+        {
+          icon: 'content-copy',
+          label: t('common.copyText'),
+          onPress: () => copyText(`${announcement.title}\n\n${announcement.body}`),
+        },
+        !isOwn && {
+          icon: 'flag-outline',
+          label: t('reports.report'),
+          onPress: () =>
+            navigation.navigate('Report', {
+              communityId,
+              targetType: 'announcement',
+              targetId: id,
+            }),
+        },
+        canManage && {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: deletion.run,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useAcknowledgeAnnouncementMutation,
+  useGetAnnouncementQuery,
+  useMarkAnnouncementSeenMutation,
+} from '../../../api/announcements';
+import type { AnnouncementDetail } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { DiscussionLink } from '../../../components/content/DiscussionLink';
+import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
+import { Byline } from '../../../components/content/PersonRow';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Notice } from '../../../components/states/Notice';
+import { FallbackScreen } from '../../../components/states/QueryFallback';
+import { UserText } from '../../../components/text/UserText';
+import type { ScreenProps } from '../../../constants/routes';
+import { useAction } from '../../../hooks/useAction';
+import { useCommunity } from '../../../hooks/useCommunities';
+import { formatAge, formatDateTime } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { playConfirmationHaptic } from '../../../utils/feedback';
+import { AcknowledgementCard } from './AcknowledgementCard';
+import { AnnouncementMenu } from './AnnouncementMenu';
+import { Attachment } from './Attachment';
+
+function AcknowledgementFooter({ announcement }: { announcement: AnnouncementDetail }) {
+  const { t } = useTranslation();
+  const [acknowledgeAnnouncement] = useAcknowledgeAnnouncementMutation();
+  const acknowledge = useAction(async () => {
+    await acknowledgeAnnouncement(announcement.id).unwrap();
+    playConfirmationHaptic();
+  });
+
+  if (announcement.acknowledgedAt) {
+    return (
+      <Notice
+        icon="check-circle"
+        tone="green"
+        message={t('announcements.confirmedAt', {
+          date: formatDateTime(announcement.acknowledgedAt),
+        })}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="check"
+      label={t('announcements.acknowledge')}
+      isBusy={acknowledge.isBusy}
+      onPress={acknowledge.run}
+    />
+  );
+}
+
+export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
+  const { t } = useTranslation();
+  const { announcementId } = route.params;
+  const query = useGetAnnouncementQuery(announcementId);
+  const announcement = query.currentData;
+  const community = useCommunity(announcement?.communityId);
+  const [markSeen] = useMarkAnnouncementSeenMutation();
+  const isUnseen = announcement?.isSeen === false;
+  const title = t('contentTypes.announcement');
+
+  useEffect(() => {
+    if (isUnseen) void markSeen(announcementId);
+  }, [announcementId, isUnseen, markSeen]);
+
+  if (!announcement) return <FallbackScreen title={title} query={query} />;
+  return (
+    <Screen
+      header={
+        <Header title={title}>
+          <AnnouncementMenu announcement={announcement} />
+        </Header>
+      }
+      footer={announcement.requiresAck && <AcknowledgementFooter announcement={announcement} />}
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        {announcement.status === 'hidden' && (
+          <HiddenContentNotice targetId={announcement.id} isOwn={announcement.isOwn} />
+        )}
+        <UserText variant="headline">{announcement.title}</UserText>
+        <Byline
+          user={announcement.author}
+          detail={joinDetails(
+            community?.name,
+            formatAge(announcement.publishedAt),
+            announcement.editedAt && t('common.edited'),
+          )}
+        />
+        <UserText variant="paragraph" hasLinks selectable>
+          {announcement.body}
+        </UserText>
+        {announcement.attachments.map((file) => (
+          <Attachment key={file.id} file={file} />
+        ))}
+        {announcement.progress && (
+          <AcknowledgementCard announcement={announcement} progress={announcement.progress} />
+        )}
+        <DiscussionLink threadId={announcement.threadId} replyCount={announcement.replyCount} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRequestCodeMutation } from '../../../api/account';
+import { Button } from '../../../components/buttons/Button';
+import { Icon } from '../../../components/graphics/Icon';
+import { TextField } from '../../../components/inputs/TextField';
+import { Column, Row } from '../../../components/layout/Flex';
+import { AppText, Caption } from '../../../components/text/AppText';
+import { useAction } from '../../../hooks/useAction';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectLanguage } from '../../../reducers/preferences';
+import { selectProfile } from '../../../reducers/session';
+import { GAP } from '../../../theme/metrics';
+import { describeSignInError } from '../describeSignInError';
+
+export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
+  const { t } = useTranslation();
+  const locale = useAppSelector(selectLanguage);
+  const previousEmail = useAppSelector(selectProfile)?.email;
+  const [email, setEmail] = useState(previousEmail ?? '');
+  const [requestCode, { error }] = useRequestCodeMutation();
+
+  const sendCode = useAction(async () => {
+    const result = await requestCode({ email: email.trim(), locale });
+    if (!result.error) onCodeSent(email.trim());
+  });
+
+  return (
+    <Column>
+      <AppText variant="headline">{t('auth.title')}</AppText>
+      <AppText color="neutral">{t('auth.subtitle')}</AppText>
+      <TextField
+        isLabelHidden
+        icon="email-outline"
+        label={t('auth.email')}
+        value={email}
+        error={error && describeSignInError(error)}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onChangeText={setEmail}
+        onSubmitEditing={() => sendCode.run()}
+      />
+      <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
+      <Row gap={6} style={styles.privacy}>
+        <Icon name="shield-lock-outline" color="neutral" size={16} />
+        <Caption>{t('auth.privacy')}</Caption>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacy: { justifyContent: 'center', marginTop: GAP },
+});

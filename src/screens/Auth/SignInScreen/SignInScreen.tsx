@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScreenProps } from '../../../constants/routes';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectSignInLink, signInLinkHandled } from '../../../reducers/links';
+import { RADIUS } from '../../../theme/metrics';
+import { useColors } from '../../../theme/themes';
+import { BrandPanel } from './BrandPanel';
+import { EmailForm } from './EmailForm';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const dispatch = useAppDispatch();
+  const signInLink = useAppSelector(selectSignInLink);
+
+  useEffect(() => {
+    if (!signInLink) return;
+    navigation.push('SignInCode', signInLink);
+    dispatch(signInLinkHandled());
+  }, [dispatch, navigation, signInLink]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.brand, paddingTop: insets.top }]}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <BrandPanel isCollapsed={isKeyboardVisible} />
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.background, paddingBottom: insets.bottom + 20 },
+          ]}
+        >
+          <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email })} />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  sheet: {
+    flexGrow: 1,
+    paddingHorizontal: 20,
+    paddingTop: 28,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+  },
+});

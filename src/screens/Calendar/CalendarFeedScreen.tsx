@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import {
+  useCreateCalendarFeedMutation,
+  useGetCalendarFeedQuery,
+  useRevokeCalendarFeedMutation,
+} from '../../api/events';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { Header } from '../../components/layout/Header';
+import { Quote } from '../../components/layout/Quote';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Notice } from '../../components/states/Notice';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import { AppText } from '../../components/text/AppText';
+import { UserText } from '../../components/text/UserText';
+import type { ScreenProps } from '../../constants/routes';
+import { useAction } from '../../hooks/useAction';
+import { useCommunity } from '../../hooks/useCommunities';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { copyText } from '../../utils/clipboard';
+
+function FeedLink({ communityId, url }: { communityId: string; url: string }) {
+  const { t } = useTranslation();
+  const [revokeFeed] = useRevokeCalendarFeedMutation();
+  const confirmLabel = t('calendarFeed.revoke');
+  const revoke = useConfirmedAction(
+    {
+      title: t('calendarFeed.revokeTitle'),
+      message: t('calendarFeed.revokeMessage'),
+      confirmLabel,
+    },
+    () => revokeFeed(communityId).unwrap(),
+  );
+
+  return (
+    <>
+      <Card>
+        <AppText>{t('calendarFeed.instructions')}</AppText>
+        <Quote>
+          <UserText variant="caption" selectable>
+            {url}
+          </UserText>
+        </Quote>
+        <Button icon="content-copy" label={t('calendarFeed.copy')} onPress={() => copyText(url)} />
+      </Card>
+      <Notice icon="key-outline" tone="amber" message={t('calendarFeed.warning')} />
+      <Button variant="danger" label={confirmLabel} onPress={revoke.run} />
+    </>
+  );
+}
+
+export function CalendarFeedScreen({ route }: ScreenProps<'CalendarFeed'>) {
+  const { t } = useTranslation();
+  const { communityId } = route.params;
+  const community = useCommunity(communityId);
+  const query = useGetCalendarFeedQuery(communityId);
+  const [createFeed] = useCreateCalendarFeedMutation();
+  const create = useAction(() => createFeed(communityId).unwrap());
+
+  function renderContent() {
+    if (!query.currentData) return <QueryFallback query={query} />;
+    if (!community?.calendarFeedEnabled) {
+      return (
+        <EmptyState
+          icon="calendar-lock"
+          tone="neutral"
+          title={t('calendarFeed.disabledTitle')}
+          message={t('calendarFeed.disabledMessage')}
+        />
+      );
+    }
+    if (query.currentData.url) {
+      return <FeedLink communityId={communityId} url={query.currentData.url} />;
+    }
+    return (
+      <EmptyState
+        icon="calendar-sync"
+        tone="green"
+        title={t('calendarFeed.emptyTitle')}
+        message={t('calendarFeed.emptyMessage')}
+      >
+        <Button label={t('calendarFeed.create')} isBusy={create.isBusy} onPress={create.run} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen header={<Header title={t('calendarFeed.title')} />}>
+      <ScrollBody>{renderContent()}</ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import dayjs from 'dayjs';
+import { useCalendars } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import type { EventSummary } from '../../../api/schema';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Tile } from '../../../components/graphics/Tile';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Flex';
+import { AppText, Caption } from '../../../components/text/AppText';
+import { formatDateParts, formatLongDate } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { formatCalendarDate } from '../../../utils/dates';
+import { occursOnDate } from '../../../utils/events';
+import { capitalizeFirstLetter } from '../../../utils/text';
+
+type DayCellProps = {
+  date?: DateData;
+  state?: string;
+  marking?: { selected?: boolean; marked?: boolean };
+  onPress?(date?: DateData): void;
+};
+
+function DayCell({ date, state, marking, onPress }: DayCellProps) {
+  const { t } = useTranslation();
+  if (!date) return null;
+  const isToday = state === 'today';
+  const unselectedColors = isToday
+    ? ({ tile: 'primaryContainer', text: 'primary' } as const)
+    : ({ tile: 'surface', text: 'text' } as const);
+  const colors = marking?.selected
+    ? ({ tile: 'primary', text: 'onAccent' } as const)
+    : unselectedColors;
+
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        formatLongDate(date.dateString),
+        marking?.marked && t('events.hasEvents'),
+      )}
+      aria-selected={marking?.selected}
+      hitSlop={5}
+      style={styles.day}
+      onPress={() => onPress?.(date)}
+    >
+      <Tile isRound size={36} background={colors.tile}>
+        <AppText
+          variant={marking?.selected ? 'label' : 'body'}
+          color={colors.text}
+          maxFontSizeMultiplier={1.4}
+        >
+          {date.day}
+        </AppText>
+      </Tile>
+      <Tile isRound size={5} background={marking?.marked ? 'green' : 'surface'} />
+    </Touchable>
+  );
+}
+
+function WeekdayHeader({ firstDay }: { firstDay: number }) {
+  return (
+    <Row gap={0} aria-hidden style={styles.weekdays}>
+      {Array.from({ length: 7 }, (_, index) => (
+        <Caption key={index} fill align="center">
+          {formatDateParts(
+            dayjs()
+              .day(firstDay + index)
+              .toDate(),
+            { weekday: 'narrow' },
+          )}
+        </Caption>
+      ))}
+    </Row>
+  );
+}
+
+type MonthGridProps = {
+  events: EventSummary[];
+  selectedDate: string;
+  onSelectDate(date: string): void;
+};
+
+export function MonthGrid({ events, selectedDate, onSelectDate }: MonthGridProps) {
+  const { t } = useTranslation();
+  // expo-localization counts weekdays from 1 for Sunday, and the calendar from 0.
+  const firstDay = (useCalendars()[0].firstWeekday ?? 2) - 1;
+  const monthStart = dayjs(selectedDate).startOf('month');
+  const dates = Array.from({ length: monthStart.daysInMonth() }, (_, index) =>
+    formatCalendarDate(monthStart.add(index, 'day')),
+  );
+  const hasEvent = (date: string) =>
+    events.some((event) => event.status === 'scheduled' && occursOnDate(event, date));
+  const markedDates = Object.fromEntries(
+    dates.map((date) => [date, { selected: date === selectedDate, marked: hasEvent(date) }]),
+  );
+  const changeMonth = (monthCount: number) =>
+    onSelectDate(formatCalendarDate(monthStart.add(monthCount, 'month')));
+
+  return (
+    <Card gap={0} style={styles.card}>
+      <Row gap={0}>
+        <IconButton
+          icon="chevron-left"
+          label={t('events.previousMonth')}
+          onPress={() => changeMonth(-1)}
+        />
+        <AppText variant="title" role="heading" fill align="center">
+          {capitalizeFirstLetter(formatDateParts(selectedDate, { month: 'long', year: 'numeric' }))}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t('events.nextMonth')}
+          onPress={() => changeMonth(1)}
+        />
+      </Row>
+      <Calendar
+        initialDate={formatCalendarDate(monthStart)}
+        firstDay={firstDay}
+        hideExtraDays
+        markedDates={markedDates}
+        customHeader={WeekdayHeader}
+        dayComponent={DayCell}
+        theme={CALENDAR_THEME}
+        onDayPress={({ dateString }) => onSelectDate(dateString)}
+      />
+    </Card>
+  );
+}
+
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+const styles = StyleSheet.create({
+  card: { padding: 4 },
+  weekdays: { paddingBottom: 4 },
+  day: { alignItems: 'center', gap: 1 },
+});

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListCommunitiesQuery } from '../../api/communities';
+import { useListOwnJoinRequestsQuery, useWithdrawJoinRequestMutation } from '../../api/memberships';
+import { Button } from '../../components/buttons/Button';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { EmptyState } from '../../components/states/EmptyState';
+import type { ScreenProps } from '../../constants/routes';
+import { useAction } from '../../hooks/useAction';
+import { useCommunity } from '../../hooks/useCommunities';
+
+export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'AwaitingApproval'>) {
+  const { t } = useTranslation();
+  const { communityId, communityName } = route.params;
+  const isApproved = useCommunity(communityId) !== undefined;
+  const communitiesQuery = useListCommunitiesQuery();
+  const query = useListOwnJoinRequestsQuery();
+  const [withdrawRequest] = useWithdrawJoinRequestMutation();
+  const isSettled = query.isSuccess && !query.isFetching && !communitiesQuery.isFetching;
+  const isDeclined =
+    isSettled && !query.data.items.some((request) => request.communityId === communityId);
+
+  useEffect(() => {
+    if (isApproved) navigation.replace('Community', { communityId });
+  }, [communityId, isApproved, navigation]);
+
+  const withdraw = useAction(async () => {
+    await withdrawRequest(communityId).unwrap();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen header={<Header title={communityName} />}>
+      <ScrollBody onRefresh={() => Promise.all([communitiesQuery.refetch(), query.refetch()])}>
+        {isDeclined ? (
+          <EmptyState
+            icon="close"
+            tone="neutral"
+            title={t('join.declinedTitle')}
+            message={t('join.declinedMessage')}
+          />
+        ) : (
+          <EmptyState
+            icon="clock-outline"
+            tone="amber"
+            title={t('join.awaitingTitle')}
+            message={t('join.awaitingMessage')}
+          >
+            <Button
+              variant="text"
+              label={t('join.withdraw')}
+              isBusy={withdraw.isBusy}
+              onPress={withdraw.run}
+            />
+          </EmptyState>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

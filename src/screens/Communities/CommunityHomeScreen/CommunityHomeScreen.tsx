@@ -1,0 +1,70 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { CommunityAvatar } from '../../../components/graphics/Avatar';
+import { ChipRow } from '../../../components/inputs/ChipRow';
+import { Column, Row } from '../../../components/layout/Flex';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { AppText, Caption } from '../../../components/text/AppText';
+import type { CommunityTabProps } from '../../../constants/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCommunityTree } from '../../../hooks/useCommunities';
+import { CommunityMenu } from './CommunityMenu';
+import { NonMemberPanel } from './NonMemberPanel';
+
+type CommunityHomeScreenProps = PropsWithChildren<
+  CommunityTabProps & { onSelectCommunity(communityId: string): void }
+>;
+
+/** The header and sub-community chips around a community's tabs, which arrive as `children`. */
+export function CommunityHomeScreen({
+  community,
+  onSelectCommunity,
+  children,
+}: CommunityHomeScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isMember = community.role !== null;
+  const chips = useCommunityTree(community.id).map(({ id, name, parentId }) => ({
+    value: id,
+    label: parentId ? name : t('communities.everyone'),
+  }));
+
+  const header = (
+    <>
+      <Header>
+        <Row fill gap={10}>
+          <CommunityAvatar name={community.name} size={38} />
+          <Column gap={0} fill>
+            <AppText variant="title" role="heading" numberOfLines={1}>
+              {community.name}
+            </AppText>
+            {community.memberCount !== null && (
+              <Caption numberOfLines={1}>
+                {t('members.count', { count: community.memberCount })}
+              </Caption>
+            )}
+          </Column>
+        </Row>
+        {isMember && (
+          <IconButton
+            icon="magnify"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search', { communityId: community.id })}
+          />
+        )}
+        <CommunityMenu community={community} />
+      </Header>
+      {chips.length > 1 && (
+        <ChipRow choices={chips} value={community.id} onChange={onSelectCommunity} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen hasTabBar={isMember} header={header}>
+      {isMember ? children : <NonMemberPanel community={community} />}
+    </Screen>
+  );
+}

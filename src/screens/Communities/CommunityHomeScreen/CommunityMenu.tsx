@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { useRemoveMemberMutation } from '../../../api/memberships';
+import { useGetQueueCountsQuery } from '../../../api/moderation';
+import type { CommunityResponse } from '../../../api/schema';
+import { MenuButton } from '../../../components/overlays/ActionSheet';
+import type { CommunityTabProps } from '../../../constants/routes';
+import { useSession } from '../../../context/SessionContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+
+function useLeaveCommunity({ id, name, parentId, memberCount }: CommunityResponse) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { profile } = useSession();
+  const [removeMember] = useRemoveMemberMutation();
+  const isLastMember = parentId === null && memberCount === 1;
+
+  return useConfirmedAction(
+    {
+      title: t('communities.leaveTitle', { name }),
+      message: isLastMember ? t('communities.leaveLastMessage') : t('communities.leaveMessage'),
+      confirmLabel: isLastMember ? t('communities.leaveAndDelete') : t('communities.leave'),
+    },
+    async () => {
+      if (!profile) return;
+      await removeMember({ communityId: id, userId: profile.id }).unwrap();
+      navigation.popTo('Tabs');
+    },
+  );
+}
+
+export function CommunityMenu({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const leave = useLeaveCommunity(community);
+  const { currentData: counts } = useGetQueueCountsQuery(community.id, {
+    skip: !community.canModerate,
+  });
+  const params = { communityId: community.id };
+  const managesRoot = community.canManage && community.parentId === null;
+  const isMember = community.role !== null;
+
+  return (
+    <MenuButton
+      actions={[
+        managesRoot && {
+          icon: 'account-plus-outline',
+          label: t('invites.title'),
+          onPress: () => navigation.navigate('Invite', params),
+        },
+        managesRoot && {
+          icon: 'account-clock-outline',
+          label: t('joinRequests.title'),
+          onPress: () => navigation.navigate('JoinRequests', params),
+        },
+        community.canModerate &&
+          !isMember && {
+            icon: 'account-multiple-outline',
+            label: t('tabs.members'),
+            onPress: () => navigation.navigate('MemberDirectory', params),
+          },
+        {
+          icon: 'file-tree-outline',
+          label: t('communities.subCommunities'),
+          onPress: () => navigation.navigate('SubCommunities', params),
+        },
+        community.canModerate && {
+          icon: 'shield-outline',
+          label: t('moderation.title'),
+          count: counts && counts.reportCount + counts.appealCount,
+          onPress: () => navigation.navigate('Moderation', params),
+        },
+        community.canManage && {
+          icon: 'cog-outline',
+          label: t('communities.settings'),
+          onPress: () => navigation.navigate('CommunitySettings', params),
+        },
+        isMember && {
+          icon: 'logout',
+          label: t('communities.leave'),
+          isDestructive: true,
+          onPress: leave.run,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../../api/memberships';
+import type { Invite } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { CODE_LENGTH, CodeInput, normalizeCode } from '../../../components/inputs/CodeInput';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { AppText } from '../../../components/text/AppText';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { i18n } from '../../../i18n';
+import { describeFailure, getFailureCode } from '../../../utils/errors';
+import { InvitePreview } from './InvitePreview';
+
+type JoinFormProps = { heading: ReactNode; initialCode?: string };
+
+function getJoinLabel(invite: Invite | undefined): string {
+  if (!invite) return i18n.t('join.submit');
+  if (invite.status === 'member') return i18n.t('join.openNamed', { name: invite.name });
+  if (invite.status === 'pending') return i18n.t('join.seeRequest');
+  return invite.requiresApproval
+    ? i18n.t('join.ask')
+    : i18n.t('join.joinNamed', { name: invite.name });
+}
+
+export function JoinForm({ heading, initialCode = '' }: JoinFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [code, setCode] = useState(normalizeCode(initialCode, 'letters'));
+  const isComplete = code.length === CODE_LENGTH;
+  const {
+    currentData: invite,
+    error,
+    isFetching,
+    refetch,
+  } = usePreviewInviteQuery(code, { skip: !isComplete });
+  const [acceptInvite] = useAcceptInviteMutation();
+  const failureCode = isComplete && error && !isFetching ? getFailureCode(error) : undefined;
+
+  useEffect(() => {
+    if (invite) Keyboard.dismiss();
+  }, [invite]);
+
+  const join = useAction(async () => {
+    const { id: communityId, name, status } = await acceptInvite(code).unwrap();
+    if (status === 'pending') {
+      navigation.replace('AwaitingApproval', { communityId, communityName: name });
+    } else {
+      navigation.replace('Community', { communityId });
+    }
+  });
+
+  return (
+    <Screen
+      header={<Header />}
+      footer={
+        <Button
+          label={getJoinLabel(invite)}
+          isDisabled={!invite}
+          isBusy={join.isBusy}
+          onPress={join.run}
+        />
+      }
+    >
+      <ScrollBody>
+        {heading}
+        <AppText color="neutral">{t('join.instructions')}</AppText>
+        <CodeInput
+          kind="letters"
+          label={t('invites.code')}
+          value={code}
+          error={failureCode && describeFailure(failureCode)}
+          onChange={setCode}
+        />
+        {failureCode && failureCode !== 'invalid_code' && (
+          <Button variant="text" label={t('common.retry')} onPress={refetch} />
+        )}
+        {invite ? (
+          <InvitePreview invite={invite} />
+        ) : (
+          isFetching && <ActivityIndicator aria-label={t('states.loading')} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

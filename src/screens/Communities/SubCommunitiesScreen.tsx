@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useListCommunitiesQuery } from '../../api/communities';
+import { Button } from '../../components/buttons/Button';
+import { CommunityLoader } from '../../components/content/CommunityLoader';
+import { CommunityRow } from '../../components/content/CommunityRow';
+import { RowGroup } from '../../components/layout/Card';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { EmptyState } from '../../components/states/EmptyState';
+import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommunityTree } from '../../hooks/useCommunities';
+
+function SubCommunityList({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { refetch } = useListCommunitiesQuery();
+  const tree = useCommunityTree(community.id);
+  const parent = [community, ...tree].find(({ canAddSubCommunity }) => canAddSubCommunity);
+  const subCommunities = tree.slice(1);
+
+  return (
+    <Screen
+      header={<Header title={t('communities.subCommunities')} />}
+      footer={
+        parent && (
+          <Button
+            icon="plus"
+            label={t('communities.newSubCommunity')}
+            onPress={() => navigation.navigate('SubCommunityEditor', { communityId: parent.id })}
+          />
+        )
+      }
+    >
+      <ScrollBody onRefresh={refetch}>
+        <RowGroup>
+          {subCommunities.map((subCommunity) => (
+            <View
+              key={subCommunity.id}
+              style={subCommunity.parentId !== subCommunity.rootId && styles.nested}
+            >
+              <CommunityRow community={subCommunity} />
+            </View>
+          ))}
+        </RowGroup>
+        {subCommunities.length === 0 && (
+          <EmptyState
+            icon="file-tree"
+            tone="primary"
+            title={t('communities.noSubCommunitiesTitle')}
+            message={t('communities.noSubCommunitiesMessage')}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function SubCommunitiesScreen({ route }: ScreenProps<'SubCommunities'>) {
+  return (
+    <CommunityLoader communityId={route.params.communityId}>
+      {(community) => <SubCommunityList community={community} />}
+    </CommunityLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  nested: { paddingStart: 28 },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateSubCommunityMutation } from '../../api/communities';
+import { EditorScreen } from '../../components/forms/EditorScreen';
+import { SelectField } from '../../components/inputs/SelectField';
+import type { ScreenProps } from '../../constants/routes';
+import { useCommunityTree } from '../../hooks/useCommunities';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { CommunityFields } from './CommunityFields';
+import { COMMUNITY_SCHEMA, NEW_COMMUNITY_VALUES } from './communityForm';
+
+export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'SubCommunityEditor'>) {
+  const { t } = useTranslation();
+  const { communityId } = route.params;
+  const [parentId, setParentId] = useState(communityId);
+  const parentChoices = useCommunityTree(communityId)
+    .filter(({ canAddSubCommunity }) => canAddSubCommunity)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const [createSubCommunity] = useCreateSubCommunityMutation();
+  const form = useDraftForm({
+    draftKey: `subCommunity:${communityId}`,
+    schema: COMMUNITY_SCHEMA,
+    defaultValues: NEW_COMMUNITY_VALUES,
+    async onSubmit({ name, description, isOpen }, id) {
+      await createSubCommunity({ id, parentId, name, description, isOpen }).unwrap();
+      navigation.replace('AddMembers', { communityId: id, parentId });
+    },
+  });
+
+  return (
+    <EditorScreen
+      title={t('communities.newSubCommunity')}
+      submitLabel={t('common.create')}
+      form={form}
+    >
+      <SelectField
+        icon="file-tree-outline"
+        label={t('communities.parent')}
+        choices={parentChoices}
+        value={parentId}
+        onChange={setParentId}
+      />
+      <CommunityFields control={form.control} isRoot={false} />
+    </EditorScreen>
+  );
+}

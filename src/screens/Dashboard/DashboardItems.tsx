@@ -1,0 +1,120 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  AnnouncementSummary,
+  FileMetadata,
+  PollSummary,
+  ThreadSummary,
+} from '../../api/schema';
+import { ButtonFace } from '../../components/buttons/Button';
+import { Badge } from '../../components/graphics/Badge';
+import { IconTile } from '../../components/graphics/Tile';
+import { Card } from '../../components/layout/Card';
+import { SpreadRow } from '../../components/layout/Flex';
+import { ListRow } from '../../components/layout/ListRow';
+import { Caption } from '../../components/text/AppText';
+import { UserText } from '../../components/text/UserText';
+import { FEATURE_ICONS, POLL_KIND_ICONS, type TonedIcon } from '../../constants/icons';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommunity } from '../../hooks/useCommunities';
+import { formatAge, formatTimeLeft } from '../../i18n/formatDates';
+import { formatThreadTitle } from '../../i18n/formatNames';
+import { joinDetails } from '../../i18n/joinDetails';
+import { isWithinNextDay } from '../../utils/dates';
+
+type DashboardRowProps = TonedIcon &
+  Pick<ComponentProps<typeof ListRow>, 'title' | 'trailing' | 'onPress'> & {
+    communityId: string;
+    detail: string;
+  };
+
+function DashboardRow({ icon, tone, communityId, detail, ...rowProps }: DashboardRowProps) {
+  const community = useCommunity(communityId);
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      subtitle={joinDetails(community?.name, detail)}
+      {...rowProps}
+    />
+  );
+}
+
+export function PinnedAnnouncementCard({ announcement }: { announcement: AnnouncementSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const community = useCommunity(announcement.communityId);
+  return (
+    <Card
+      gap={8}
+      onPress={() => navigation.navigate('Announcement', { announcementId: announcement.id })}
+    >
+      <SpreadRow>
+        <Badge {...FEATURE_ICONS.announcements} label={t('announcements.pleaseConfirm')} />
+        <Caption>{joinDetails(community?.name, formatAge(announcement.publishedAt))}</Caption>
+      </SpreadRow>
+      <UserText variant="title">{announcement.title}</UserText>
+      <UserText color="neutral" numberOfLines={2}>
+        {announcement.excerpt}
+      </UserText>
+      <ButtonFace isCompact variant="tonal" label={t('announcements.readAndConfirm')} />
+    </Card>
+  );
+}
+
+export function NewAnnouncementRow({ announcement }: { announcement: AnnouncementSummary }) {
+  const navigation = useAppNavigation();
+  return (
+    <DashboardRow
+      {...FEATURE_ICONS.announcements}
+      communityId={announcement.communityId}
+      title={announcement.title}
+      detail={formatAge(announcement.publishedAt)}
+      onPress={() => navigation.navigate('Announcement', { announcementId: announcement.id })}
+    />
+  );
+}
+
+export function PendingPollRow({ poll }: { poll: PollSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <DashboardRow
+      icon={POLL_KIND_ICONS[poll.kind]}
+      tone="primary"
+      communityId={poll.communityId}
+      title={poll.question}
+      detail={t(`pollKinds.${poll.kind}.name`)}
+      trailing={
+        isWithinNextDay(poll.closesAt) && <Badge tone="red" label={formatTimeLeft(poll.closesAt)} />
+      }
+      onPress={() => navigation.navigate('Poll', { pollId: poll.id })}
+    />
+  );
+}
+
+export function NewFileRow({ file }: { file: FileMetadata }) {
+  const navigation = useAppNavigation();
+  return (
+    <DashboardRow
+      {...FEATURE_ICONS.files}
+      communityId={file.communityId}
+      title={file.name}
+      detail={formatAge(file.createdAt)}
+      onPress={() => navigation.navigate('File', { fileId: file.id })}
+    />
+  );
+}
+
+export function NewRepliesRow({ thread }: { thread: ThreadSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <DashboardRow
+      {...FEATURE_ICONS.discussions}
+      communityId={thread.communityId}
+      title={formatThreadTitle(thread.title)}
+      detail={t('discussions.newCount', { count: thread.unreadCount })}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetDashboardQuery } from '../../api/dashboard';
+import { Touchable } from '../../components/buttons/Touchable';
+import { CommunityRow } from '../../components/content/CommunityRow';
+import { Avatar } from '../../components/graphics/Avatar';
+import { RowGroup } from '../../components/layout/Card';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import { useSession } from '../../context/SessionContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommunity } from '../../hooks/useCommunities';
+import { getFailureCode } from '../../utils/errors';
+import { CommunitySwitcher } from './CommunitySwitcher';
+import { DashboardEmptyState } from './DashboardEmptyState';
+import { DashboardSections } from './DashboardSections';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { profile } = useSession();
+  const [selectedId, setSelectedId] = useState<string>();
+  const community = useCommunity(selectedId);
+  const query = useGetDashboardQuery({ communityId: community?.id });
+
+  function renderContent() {
+    const dashboard = query.currentData;
+    const hasItems = dashboard && Object.values(dashboard).some((items) => items.length > 0);
+    if (hasItems) return <DashboardSections dashboard={dashboard} />;
+    // After a failed refresh, an empty cached dashboard does not prove that nothing is new.
+    const isUnverified = query.error && getFailureCode(query.error) !== 'offline';
+    if (!dashboard || isUnverified) return <QueryFallback query={query} skeleton="cards" />;
+    return <DashboardEmptyState selectedCommunity={community} />;
+  }
+
+  const header = (
+    <TabHeader>
+      <CommunitySwitcher community={community} onChange={setSelectedId} />
+      <Touchable
+        aria-label={t('profile.title')}
+        hitSlop={5}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+      >
+        <Avatar name={profile?.displayName} size={38} />
+      </Touchable>
+    </TabHeader>
+  );
+
+  return (
+    <Screen hasTabBar header={header}>
+      <ScrollBody onRefresh={query.refetch}>
+        {community && (
+          <RowGroup>
+            <CommunityRow community={community} />
+          </RowGroup>
+        )}
+        {renderContent()}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCreateThreadMutation } from '../../api/discussions';
+import { LIMITS } from '../../api/limits';
+import { EditorScreen } from '../../components/forms/EditorScreen';
+import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
+import type { ScreenProps } from '../../constants/routes';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { buildTextSchema } from '../../utils/validation';
+
+const SCHEMA = z.object({
+  communityId: z.string(),
+  title: buildTextSchema(LIMITS.ThreadCreate.title),
+  body: buildTextSchema(LIMITS.ThreadCreate.body),
+});
+
+export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEditor'>) {
+  const { t } = useTranslation();
+  const { communityId } = route.params;
+  const [createThread] = useCreateThreadMutation();
+  const form = useDraftForm({
+    draftKey: `thread:${communityId}`,
+    schema: SCHEMA,
+    defaultValues: { communityId, title: '', body: '' },
+    async onSubmit(values, id) {
+      await createThread({ id, ...values }).unwrap();
+      navigation.replace('Thread', { threadId: id });
+    },
+  });
+
+  return (
+    <EditorScreen title={t('discussions.new')} submitLabel={t('discussions.start')} form={form}>
+      <FormTextField control={form.control} name="title" label={t('common.title')} />
+      <FormTextField control={form.control} name="body" label={t('common.message')} multiline />
+      <FormScopeField
+        control={form.control}
+        name="communityId"
+        communityId={communityId}
+        requiredRole="member"
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { useListThreadsInfiniteQuery } from '../../api/discussions';
+import { flattenPages } from '../../api/paging';
+import type { ThreadSummary } from '../../api/schema';
+import { FloatingButton } from '../../components/buttons/FloatingButton';
+import { Badge } from '../../components/graphics/Badge';
+import { IconTile } from '../../components/graphics/Tile';
+import { ListRow } from '../../components/layout/ListRow';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { Caption } from '../../components/text/AppText';
+import type { CommunityTabProps } from '../../constants/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatAge } from '../../i18n/formatDates';
+import { formatThreadTitle } from '../../i18n/formatNames';
+import { joinDetails } from '../../i18n/joinDetails';
+import { SUBJECT_ICONS } from './subjectIcons';
+
+function ThreadRow({ thread }: { thread: ThreadSummary }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { unreadCount, latestExcerpt } = thread;
+  return (
+    <ListRow
+      leading={<IconTile {...SUBJECT_ICONS[thread.subjectType]} />}
+      title={formatThreadTitle(thread.title)}
+      trailing={
+        unreadCount > 0 && <Badge label={t('discussions.newCount', { count: unreadCount })} />
+      }
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+    >
+      {latestExcerpt !== null && (
+        <Caption numberOfLines={1}>{joinDetails(thread.latestAuthorName, latestExcerpt)}</Caption>
+      )}
+      <Caption>
+        {joinDetails(
+          t('discussions.replyCount', { count: thread.replyCount }),
+          formatAge(thread.lastActivityAt),
+        )}
+      </Caption>
+    </ListRow>
+  );
+}
+
+export function ThreadListScreen({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useListThreadsInfiniteQuery(community.id);
+  return (
+    <>
+      <PagedList
+        layout="rows"
+        query={query}
+        items={flattenPages(query.currentData)}
+        getKey={(thread) => thread.id}
+        renderItem={(thread) => <ThreadRow thread={thread} />}
+        empty={
+          <EmptyState
+            icon="forum"
+            tone="blue"
+            title={t('discussions.emptyTitle')}
+            message={t('discussions.emptyMessage')}
+          />
+        }
+      />
+      <FloatingButton
+        label={t('discussions.new')}
+        onPress={() => navigation.navigate('ThreadEditor', { communityId: community.id })}
+      />
+    </>
+  );
+}

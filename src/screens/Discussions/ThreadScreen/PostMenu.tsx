@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { useDeletePostMutation } from '../../../api/discussions';
+import { useCreateActionMutation } from '../../../api/moderation';
+import { Avatar } from '../../../components/graphics/Avatar';
+import { Row } from '../../../components/layout/Flex';
+import { Quote } from '../../../components/layout/Quote';
+import { ActionSheet, type MenuActions } from '../../../components/overlays/ActionSheet';
+import { UserText } from '../../../components/text/UserText';
+import type { ReportTarget } from '../../../constants/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCommunity } from '../../../hooks/useCommunities';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { copyText } from '../../../utils/clipboard';
+import { useComposerActions } from './composerDrafts';
+import type { PostViewProps } from './PostView';
+
+export function PostMenu({ thread, post, onClose }: PostViewProps & { onClose(): void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const community = useCommunity(thread.communityId);
+  const { startReply, startEdit } = useComposerActions(thread.id);
+  const [deletePost] = useDeletePostMutation();
+  const [createAction] = useCreateActionMutation();
+  const target: ReportTarget = {
+    communityId: thread.communityId,
+    targetType: 'post',
+    targetId: post.id,
+  };
+  const body = post.body ?? '';
+  const isVisible = post.status === 'visible';
+
+  const deletion = useConfirmedAction(
+    {
+      title: t('discussions.deleteTitle'),
+      message: t('discussions.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    },
+    () => deletePost({ id: post.id, threadId: thread.id }).unwrap(),
+  );
+  const hide = useConfirmedAction(
+    {
+      title: t('moderation.hideTitle'),
+      message: t('moderation.hideMessage'),
+      confirmLabel: t('moderation.hide'),
+    },
+    () => createAction({ ...target, action: 'hide' }).unwrap(),
+  );
+
+  const actions: MenuActions = [
+    !thread.mute && {
+      icon: 'reply-outline',
+      label: t('discussions.reply'),
+      onPress: () => startReply(post),
+    },
+    post.isOwn &&
+      isVisible &&
+      !thread.mute && {
+        icon: 'pencil-outline',
+        label: t('common.edit'),
+        onPress: () => startEdit(post),
+      },
+    { icon: 'content-copy', label: t('common.copyText'), onPress: () => copyText(body) },
+    !post.isOwn && {
+      icon: 'flag-outline',
+      label: t('reports.report'),
+      onPress: () => navigation.navigate('Report', target),
+    },
+    !post.isOwn &&
+      isVisible &&
+      community?.canModerate === true && {
+        icon: 'eye-off-outline',
+        label: t('moderation.hide'),
+        isDestructive: true,
+        onPress: hide.run,
+      },
+    post.isOwn && {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: deletion.run,
+    },
+  ];
+
+  return (
+    <ActionSheet actions={actions} onClose={onClose}>
+      <Quote>
+        <Row>
+          <Avatar name={post.author?.displayName} size={32} />
+          <UserText fill numberOfLines={2}>
+            {body}
+          </UserText>
+        </Row>
+      </Quote>
+    </ActionSheet>
+  );
+}

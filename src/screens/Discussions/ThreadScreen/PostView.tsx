@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { PostResponse, PostStatus, ThreadDetail } from '../../../api/schema';
+import { TextLink } from '../../../components/buttons/TextLink';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
+import { RoleBadge } from '../../../components/graphics/Badge';
+import { Icon } from '../../../components/graphics/Icon';
+import { Row } from '../../../components/layout/Flex';
+import { Notice } from '../../../components/states/Notice';
+import { Caption } from '../../../components/text/AppText';
+import { formatAge } from '../../../i18n/formatDates';
+import { formatUserName } from '../../../i18n/formatNames';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { useComposerActions } from './composerDrafts';
+import { MessageLayout } from './MessageLayout';
+import { PostMenu } from './PostMenu';
+
+export type PostViewProps = { thread: ThreadDetail; post: PostResponse };
+
+function Placeholder({ status }: { status: PostStatus }) {
+  const { t } = useTranslation();
+  const isHidden = status === 'hidden';
+  return (
+    <View style={styles.placeholder}>
+      <Notice
+        tone="neutral"
+        icon={isHidden ? 'eye-off-outline' : 'trash-can-outline'}
+        message={isHidden ? t('discussions.hiddenPost') : t('discussions.deletedPost')}
+      />
+    </View>
+  );
+}
+
+export function PostView({ thread, post }: PostViewProps) {
+  const { t } = useTranslation();
+  const { startReply } = useComposerActions(thread.id);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const longPress = useMemo(
+    () =>
+      Gesture.LongPress()
+        .runOnJS(true)
+        .onStart(() => setIsMenuOpen(true)),
+    [],
+  );
+  if (post.body === null) return <Placeholder status={post.status} />;
+
+  const details = (
+    <>
+      <RoleBadge role={post.authorRole} />
+      <Caption>
+        {joinDetails(formatAge(post.createdAt), post.editedAt && t('common.edited'))}
+      </Caption>
+    </>
+  );
+
+  return (
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      <View collapsable={false}>
+        <MessageLayout
+          avatarName={post.author?.displayName}
+          name={post.isOwn ? t('common.you') : formatUserName(post.author)}
+          details={details}
+          body={post.body}
+        >
+          {post.status === 'hidden' && (
+            <HiddenContentNotice targetId={post.id} isOwn={post.isOwn} />
+          )}
+          <Row gap={20}>
+            {!thread.mute && (
+              <TextLink
+                color="neutral"
+                label={t('discussions.reply')}
+                onPress={() => startReply(post)}
+              />
+            )}
+            <Touchable
+              aria-label={t('discussions.messageOptions')}
+              hitSlop={14}
+              onPress={() => setIsMenuOpen(true)}
+            >
+              <Icon name="dots-horizontal" color="neutral" size={20} />
+            </Touchable>
+          </Row>
+        </MessageLayout>
+        {isMenuOpen && (
+          <PostMenu thread={thread} post={post} onClose={() => setIsMenuOpen(false)} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingVertical: 6 },
+});

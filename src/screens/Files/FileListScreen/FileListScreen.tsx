@@ -1,0 +1,156 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '../../../adapters/types';
+import { useGetFileStoreQuery, useListFilesInfiniteQuery } from '../../../api/files';
+import { flattenPages } from '../../../api/paging';
+import type { FileMetadata } from '../../../api/schema';
+import { FloatingButton } from '../../../components/buttons/FloatingButton';
+import { FileTile } from '../../../components/content/FileTile';
+import { UploadRow } from '../../../components/content/UploadRow';
+import { RowGroup } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/layout/ListRow';
+import { ActionSheet, type MenuActions } from '../../../components/overlays/ActionSheet';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { PagedList } from '../../../components/states/PagedList';
+import type { CommunityTabProps } from '../../../constants/routes';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useUploads } from '../../../hooks/useUploads';
+import { formatShortDate } from '../../../i18n/formatDates';
+import { formatUserName } from '../../../i18n/formatNames';
+import { formatFileSize } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { selectIsOnline } from '../../../reducers/connectivity';
+import { showErrorToast } from '../../../utils/feedback';
+import { FileMenu } from '../FileMenu';
+import { ROOT_PATH } from '../paths';
+import { DirectoryHeading } from './DirectoryHeading';
+import { DirectoryRow } from './DirectoryRow';
+
+function FileRow({ file }: { file: FileMetadata }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<FileTile name={file.name} />}
+      title={file.name}
+      subtitle={joinDetails(
+        file.isHidden && t('moderation.hidden'),
+        formatFileSize(file.sizeBytes),
+        formatUserName(file.uploader),
+        formatShortDate(file.createdAt),
+      )}
+      accessory={<FileMenu file={file} />}
+      onPress={() => navigation.navigate('File', { fileId: file.id })}
+    />
+  );
+}
+
+function UploadButton({ onPicked }: { onPicked(files: PickedFile[]): void }) {
+  const { t } = useTranslation();
+  const { filePicker } = useAdapters();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const pick = useAction(async (pickFiles: () => Promise<PickedFile[]>) =>
+    onPicked(await pickFiles()),
+  );
+  const actions: MenuActions = [
+    {
+      icon: 'file-document-outline',
+      label: t('files.chooseFiles'),
+      onPress: () => pick.run(filePicker.pickDocuments),
+    },
+    {
+      icon: 'image-outline',
+      label: t('files.choosePhotos'),
+      onPress: () => pick.run(filePicker.pickPhotos),
+    },
+  ];
+
+  return (
+    <>
+      <FloatingButton
+        label={t('files.upload')}
+        onPress={() => (isOnline ? setIsChoosingSource(true) : showErrorToast(t('errors.offline')))}
+      />
+      {isChoosingSource && (
+        <ActionSheet actions={actions} onClose={() => setIsChoosingSource(false)} />
+      )}
+    </>
+  );
+}
+
+export function FileListScreen({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const [requestedPath, setRequestedPath] = useState(ROOT_PATH);
+  const storeQuery = useGetFileStoreQuery(community.id);
+  const directories = storeQuery.currentData?.directories ?? [];
+  // Falls back to the root when someone else moves or deletes the open directory.
+  const directory = directories.find(({ path }) => path === requestedPath);
+  const location = { communityId: community.id, directoryPath: directory?.path ?? ROOT_PATH };
+  const children = directories.filter(({ parentPath }) => parentPath === location.directoryPath);
+  const query = useListFilesInfiniteQuery(location);
+  const { uploads, startUploads, retryUpload, cancelUpload } = useUploads();
+  const openParent = directory && (() => setRequestedPath(directory.parentPath));
+  useHardwareBack(useIsFocused() ? openParent : undefined);
+
+  const header = (
+    <>
+      <DirectoryHeading
+        community={community}
+        store={storeQuery.currentData}
+        directory={directory}
+        onOpenParent={openParent}
+      />
+      <RowGroup>
+        {uploads.map((upload) => (
+          <UploadRow
+            key={upload.id}
+            upload={upload}
+            onRetry={retryUpload}
+            onCancel={cancelUpload}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        {children.map((child) => (
+          <DirectoryRow
+            key={child.id}
+            communityId={community.id}
+            directory={child}
+            onOpen={() => setRequestedPath(child.path)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+  const emptyMessage = community.canUpload ? t('files.emptyUploader') : t('files.emptyMember');
+
+  return (
+    <>
+      <PagedList
+        layout="rows"
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), storeQuery.refetch()]) }}
+        items={flattenPages(query.currentData)}
+        getKey={(file) => file.id}
+        renderItem={(file) => <FileRow file={file} />}
+        header={header}
+        empty={
+          children.length + uploads.length > 0 ? null : (
+            <EmptyState
+              icon="folder"
+              tone="plum"
+              title={t('files.emptyTitle')}
+              message={emptyMessage}
+            />
+          )
+        }
+      />
+      {community.canUpload && <UploadButton onPicked={(files) => startUploads(files, location)} />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteFileMutation, useUpdateFileMutation } from '../../api/files';
+import type { FileMetadata } from '../../api/schema';
+import { MenuButton } from '../../components/overlays/ActionSheet';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFileDownload } from '../../hooks/useDownloads';
+import { MoveSheet } from './MoveSheet';
+import { NameSheet } from './NameSheet';
+import { ROOT_PATH } from './paths';
+
+export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?(): void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'move'>();
+  const [updateFile] = useUpdateFileMutation();
+  const [deleteFile] = useDeleteFileMutation();
+  const { id, name, communityId, canManage } = file;
+  const download = useFileDownload(id);
+  const isEditable = canManage && !file.isHidden;
+  const closeSheet = () => setOpenSheet(undefined);
+
+  const deletion = useConfirmedAction(
+    {
+      title: t('files.deleteTitle', { name }),
+      message: t('files.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    },
+    async () => {
+      await deleteFile(id).unwrap();
+      onDeleted?.();
+    },
+  );
+
+  return (
+    <>
+      <MenuButton
+        icon="dots-vertical"
+        title={name}
+        actions={[
+          { icon: 'tray-arrow-down', label: t('files.download'), onPress: download.run },
+          isEditable && {
+            icon: 'pencil-outline',
+            label: t('files.rename'),
+            onPress: () => setOpenSheet('rename'),
+          },
+          isEditable && {
+            icon: 'folder-move-outline',
+            label: t('files.move'),
+            onPress: () => setOpenSheet('move'),
+          },
+          !file.isOwn && {
+            icon: 'flag-outline',
+            label: t('reports.report'),
+            onPress: () =>
+              navigation.navigate('Report', { communityId, targetType: 'file', targetId: id }),
+          },
+          canManage && {
+            icon: 'trash-can-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: deletion.run,
+          },
+        ]}
+      />
+      {openSheet === 'rename' && (
+        <NameSheet
+          kind="file"
+          title={t('files.rename')}
+          initialName={name}
+          onSubmit={(newName) => updateFile({ id, name: newName }).unwrap()}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'move' && (
+        <MoveSheet
+          communityId={communityId}
+          currentPath={file.directoryPath ?? ROOT_PATH}
+          onMove={(directoryPath) => updateFile({ id, directoryPath }).unwrap()}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

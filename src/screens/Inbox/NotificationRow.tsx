@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useMarkNotificationReadMutation } from '../../api/notifications';
+import type { NotificationResponse } from '../../api/schema';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Icon } from '../../components/graphics/Icon';
+import { IconTile } from '../../components/graphics/Tile';
+import { ListRow } from '../../components/layout/ListRow';
+import { FEATURE_ICONS } from '../../constants/icons';
+import { useAction } from '../../hooks/useAction';
+import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { formatAge } from '../../i18n/formatDates';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useColors } from '../../theme/themes';
+
+function SwipeAction() {
+  const colors = useColors();
+  return (
+    <View style={[styles.action, { backgroundColor: colors.primary }]}>
+      <Icon name="check" color="onAccent" />
+    </View>
+  );
+}
+
+export function NotificationRow({ notification }: { notification: NotificationResponse }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const openNotification = useOpenNotification();
+  const [markNotificationRead] = useMarkNotificationReadMutation();
+  const { id, kind, title, authorName, communityName, createdAt } = notification;
+  const isUnread = notification.readAt === null;
+  const summary = authorName
+    ? t('notifications.replyFrom', { name: authorName })
+    : t(`notifications.kinds.${kind}`);
+
+  const markRead = useAction(() => {
+    swipeableRef.current?.close();
+    return markNotificationRead(id).unwrap();
+  });
+
+  const row = (
+    <ListRow
+      leading={<IconTile {...FEATURE_ICONS[notification.category]} />}
+      title={title || summary}
+      subtitle={joinDetails(title && summary, communityName, formatAge(createdAt))}
+      accessory={
+        isUnread && (
+          <IconButton
+            icon="circle-medium"
+            color="primary"
+            label={t('notifications.markRead')}
+            onPress={markRead.run}
+          />
+        )
+      }
+      onPress={() => openNotification(notification)}
+    />
+  );
+
+  if (!isUnread) return row;
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      renderRightActions={() => <SwipeAction />}
+      onSwipeableOpen={() => markRead.run()}
+    >
+      {row}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: 80, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useReplaceInviteCodeMutation } from '../../api/communities';
+import { Button } from '../../components/buttons/Button';
+import { CommunityLoader } from '../../components/content/CommunityLoader';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Flex';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Notice } from '../../components/states/Notice';
+import { AppText, Caption } from '../../components/text/AppText';
+import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { LIGHT_COLORS } from '../../theme/colors';
+import { RADIUS } from '../../theme/metrics';
+import { copyText } from '../../utils/clipboard';
+import { useInvitation } from './useInvitation';
+
+function Invitation({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const { code, groupedCode, link, validity, isExpired, share } = useInvitation(community);
+  const [replaceInviteCode] = useReplaceInviteCodeMutation();
+  const replace = useConfirmedAction(
+    {
+      title: t('invites.replaceTitle'),
+      message: t('invites.replaceMessage'),
+      confirmLabel: t('invites.replace'),
+    },
+    () => replaceInviteCode(community.id).unwrap(),
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('invites.title')} />}
+      footer={
+        <Button
+          icon="share-variant-outline"
+          label={t('invites.share')}
+          isDisabled={isExpired}
+          onPress={share.run}
+        />
+      }
+    >
+      <ScrollBody>
+        <Card style={styles.card}>
+          <AppText variant="title" align="center">
+            {community.name}
+          </AppText>
+          <View
+            accessible
+            role="img"
+            aria-label={t('invites.qrCode')}
+            style={[styles.qrCode, isExpired && styles.expired]}
+          >
+            <QRCode
+              value={link}
+              size={184}
+              color={LIGHT_COLORS.brand}
+              backgroundColor={LIGHT_COLORS.surface}
+            />
+          </View>
+          <AppText variant="display" color="primary" align="center" style={styles.code}>
+            {groupedCode}
+          </AppText>
+          <Caption color={isExpired ? 'red' : 'neutral'} align="center">
+            {validity}
+          </Caption>
+        </Card>
+        <Row wrap gap={8}>
+          <Button
+            fill
+            variant="tonal"
+            icon="content-copy"
+            label={t('invites.copy')}
+            isDisabled={isExpired}
+            onPress={() => copyText(code)}
+          />
+          <Button
+            fill
+            variant="tonal"
+            icon="refresh"
+            label={t('invites.newCode')}
+            onPress={replace.run}
+          />
+        </Row>
+        {community.requiresApproval ? (
+          <Notice icon="shield-check-outline" tone="blue" message={t('join.approvalNeeded')} />
+        ) : (
+          <Notice
+            icon="lock-open-variant-outline"
+            tone="amber"
+            message={t('invites.anyoneCanJoin')}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function InviteScreen({ route }: ScreenProps<'Invite'>) {
+  return (
+    <CommunityLoader communityId={route.params.communityId}>
+      {(community) => <Invitation community={community} />}
+    </CommunityLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: 24 },
+  // Scanners need dark modules on a light ground, also in dark mode.
+  qrCode: { padding: 16, borderRadius: RADIUS.card, backgroundColor: LIGHT_COLORS.surface },
+  expired: { opacity: 0.2 },
+  code: { letterSpacing: 3, writingDirection: 'ltr' },
+});

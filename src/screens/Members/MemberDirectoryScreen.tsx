@@ -1,0 +1,18 @@
+import { CommunityLoader } from '../../components/content/CommunityLoader';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../../constants/routes';
+import { MemberListScreen } from './MemberListScreen/MemberListScreen';
+
+/** The member list for an ancestor's moderator or organizer who has not joined the community. */
+export function MemberDirectoryScreen({ route }: ScreenProps<'MemberDirectory'>) {
+  return (
+    <CommunityLoader communityId={route.params.communityId}>
+      {(community) => (
+        <Screen header={<Header title={community.name} />}>
+          <MemberListScreen community={community} />
+        </Screen>
+      )}
+    </CommunityLoader>
+  );
+}

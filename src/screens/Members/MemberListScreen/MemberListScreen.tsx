@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useListJoinRequestsInfiniteQuery,
+  useListMembersInfiniteQuery,
+} from '../../../api/memberships';
+import { flattenPages } from '../../../api/paging';
+import type { Member } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { IconTile } from '../../../components/graphics/Tile';
+import { SearchField } from '../../../components/inputs/SearchField';
+import { RowGroup } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/layout/ListRow';
+import { NoMatchesState } from '../../../components/states/EmptyState';
+import { PagedList } from '../../../components/states/PagedList';
+import { SectionTitle } from '../../../components/text/SectionTitle';
+import type { CommunityTabProps } from '../../../constants/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { formatNumber } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { InviteCodeCard } from './InviteCodeCard';
+import { MemberRow } from './MemberRow';
+
+const MAX_STAFF_COUNT = 100;
+
+function JoinRequestsLink({ communityId }: { communityId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requests = flattenPages(useListJoinRequestsInfiniteQuery(communityId).currentData);
+  if (requests.length === 0) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="account-clock-outline" tone="amber" />}
+        title={t('joinRequests.title')}
+        subtitle={joinDetails(...requests.slice(0, 3).map(({ user }) => user.displayName))}
+        onPress={() => navigation.navigate('JoinRequests', { communityId })}
+      />
+    </RowGroup>
+  );
+}
+
+function OrganizerTools({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id: communityId, parentId } = community;
+  if (parentId) {
+    return (
+      <Button
+        variant="tonal"
+        icon="account-plus-outline"
+        label={t('members.add')}
+        onPress={() => navigation.navigate('AddMembers', { communityId, parentId })}
+      />
+    );
+  }
+  return (
+    <>
+      <InviteCodeCard community={community} />
+      <JoinRequestsLink communityId={communityId} />
+    </>
+  );
+}
+
+export function MemberListScreen({ community }: CommunityTabProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useListMembersInfiniteQuery({ communityId: community.id, query: searchText });
+  const staffQuery = useListMembersInfiniteQuery({
+    communityId: community.id,
+    staffOnly: true,
+    limit: MAX_STAFF_COUNT,
+  });
+  const staff = flattenPages(staffQuery.currentData).sort(
+    (first, second) => second.roles.length - first.roles.length,
+  );
+  const members = flattenPages(query.currentData).filter(
+    (member) => searchText || !staff.some(({ userId }) => userId === member.userId),
+  );
+  const renderMember = (member: Member) => (
+    <MemberRow key={member.userId} community={community} member={member} />
+  );
+
+  const overview = (
+    <>
+      {community.canManage && <OrganizerTools community={community} />}
+      {staff.length > 0 && <SectionTitle title={t('members.staff')} />}
+      <RowGroup>{staff.map(renderMember)}</RowGroup>
+      {members.length > 0 && (
+        <SectionTitle
+          title={t('tabs.members')}
+          detail={formatNumber((community.memberCount ?? 0) - staff.length)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      layout="rows"
+      query={query}
+      items={members}
+      getKey={(member) => member.userId}
+      renderItem={renderMember}
+      empty={searchText ? <NoMatchesState /> : null}
+      header={
+        <>
+          <SearchField label={t('members.search')} onSearch={setSearchText} />
+          {!searchText && overview}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../../api/schema';
+import { Avatar } from '../../../components/graphics/Avatar';
+import { RoleBadge } from '../../../components/graphics/Badge';
+import { ListRow } from '../../../components/layout/ListRow';
+import type { CommunityTabProps } from '../../../constants/routes';
+import { useSession } from '../../../context/SessionContext';
+import { useCommunities } from '../../../hooks/useCommunities';
+import { formatUserName } from '../../../i18n/formatNames';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { type MemberSheetName, MemberSheets } from './MemberSheets';
+
+export function MemberRow({ community, member }: CommunityTabProps & { member: Member }) {
+  const { t } = useTranslation();
+  const { profile } = useSession();
+  const [openSheet, setOpenSheet] = useState<MemberSheetName>();
+  const subCommunityNames = useCommunities()
+    .filter(({ id }) => member.subCommunityIds.includes(id))
+    .map(({ name }) => name);
+  const name = formatUserName(member);
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={member.displayName} />}
+        title={member.userId === profile?.id ? t('members.you', { name }) : name}
+        subtitle={joinDetails(member.isHidden && t('moderation.hidden'), ...subCommunityNames)}
+        trailing={member.role !== 'member' && <RoleBadge role={member.role} />}
+        onPress={() => setOpenSheet('details')}
+      />
+      {openSheet && (
+        <MemberSheets
+          community={community}
+          member={member}
+          subCommunityNames={subCommunityNames}
+          sheet={openSheet}
+          onChangeSheet={setOpenSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { useDecideAppealMutation, useReverseActionMutation } from '../../api/moderation';
+import type { ActionResponse, ActionType, AppealDecision, AppealStatus } from '../../api/schema';
+import { Button } from '../../components/buttons/Button';
+import { Badge } from '../../components/graphics/Badge';
+import { Card } from '../../components/layout/Card';
+import { Row, SpreadRow } from '../../components/layout/Flex';
+import { Notice } from '../../components/states/Notice';
+import { Caption } from '../../components/text/AppText';
+import { UserText } from '../../components/text/UserText';
+import type { TonedIcon } from '../../constants/icons';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatAge, formatDateTime, formatShortDate } from '../../i18n/formatDates';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { Tone } from '../../theme/colors';
+import { TargetQuote } from './TargetQuote';
+
+const ACTION_ICONS: Record<ActionType, TonedIcon> = {
+  hide: { icon: 'eye-off-outline', tone: 'red' },
+  mute: { icon: 'volume-off', tone: 'red' },
+  restore: { icon: 'eye-outline', tone: 'green' },
+  unmute: { icon: 'volume-high', tone: 'green' },
+  dismiss: { icon: 'flag-off-outline', tone: 'neutral' },
+};
+const APPEAL_TONES: Record<AppealStatus, Tone> = {
+  pending: 'amber',
+  upheld: 'red',
+  reversed: 'green',
+};
+
+function ActionButtons({ action }: { action: ActionResponse }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [decideAppeal] = useDecideAppealMutation();
+  const [reverseAction] = useReverseActionMutation();
+  const decide = useAction((status: AppealDecision['status']) =>
+    decideAppeal({ actionId: action.id, status }).unwrap(),
+  );
+  const reverse = useAction(() => reverseAction(action.id).unwrap());
+  const reverseLabel = action.action === 'mute' ? t('moderation.unmute') : t('moderation.restore');
+
+  if (action.canReverseAppeal) {
+    return (
+      <Row wrap gap={8}>
+        {action.canUpholdAppeal && (
+          <Button
+            fill
+            isCompact
+            variant="tonal"
+            label={t('appeals.uphold')}
+            onPress={() => decide.run('upheld')}
+          />
+        )}
+        <Button fill isCompact label={reverseLabel} onPress={() => decide.run('reversed')} />
+      </Row>
+    );
+  }
+  if (action.canReverse) {
+    return (
+      <Button
+        isCompact
+        variant="tonal"
+        label={reverseLabel}
+        isBusy={reverse.isBusy}
+        onPress={reverse.run}
+      />
+    );
+  }
+  if (action.canAppeal) {
+    return (
+      <Button
+        isCompact
+        label={t('appeals.appeal')}
+        onPress={() => navigation.navigate('Appeal', { action })}
+      />
+    );
+  }
+  return null;
+}
+
+export function ActionSummary({ action }: { action: ActionResponse }) {
+  const { t } = useTranslation();
+  const details = joinDetails(
+    action.isAutomatic ? t('moderation.automatic') : action.moderator?.displayName,
+    action.until && t('moderation.until', { date: formatDateTime(action.until) }),
+    action.reversedAt && t('moderation.reversedAt', { date: formatShortDate(action.reversedAt) }),
+  );
+  return (
+    <>
+      <SpreadRow>
+        <Badge {...ACTION_ICONS[action.action]} label={t(`moderation.actions.${action.action}`)} />
+        <Caption>{formatAge(action.createdAt)}</Caption>
+      </SpreadRow>
+      <TargetQuote {...action} />
+      {details !== '' && <Caption>{details}</Caption>}
+      {action.isOwnCase && (
+        <Notice icon="alert-outline" tone="amber" message={t('moderation.ownCase')} />
+      )}
+    </>
+  );
+}
+
+export function ActionCard({ action }: { action: ActionResponse }) {
+  const { t } = useTranslation();
+  const { appeal } = action;
+  return (
+    <Card>
+      <ActionSummary action={action} />
+      {appeal && (
+        <Notice
+          icon="scale-balance"
+          tone={APPEAL_TONES[appeal.status]}
+          message={t(`appeals.statuses.${appeal.status}`)}
+        />
+      )}
+      {appeal && <UserText>{appeal.text}</UserText>}
+      <ActionButtons action={action} />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PollSummary } from '../../api/schema';
+import { Badge } from '../../components/graphics/Badge';
+import { Row, SpreadRow } from '../../components/layout/Flex';
+import { Caption } from '../../components/text/AppText';
+import { POLL_KIND_ICONS } from '../../constants/icons';
+import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/formatDates';
+import { isWithinNextDay } from '../../utils/dates';
+
+function Deadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
+  const { t } = useTranslation();
+  const formatDate = hasTime ? formatDateTime : formatShortDate;
+  const closesLabel = t('polls.closes', { date: formatDate(poll.closesAt) });
+
+  switch (poll.status) {
+    case 'draft':
+      return <Caption>{t('polls.opens', { date: formatDate(poll.opensAt) })}</Caption>;
+    case 'cancelled':
+      return <Badge tone="red" label={t('polls.cancelled')} />;
+    case 'closed':
+      return <Caption>{t('polls.closedAt', { date: formatDate(poll.closesAt) })}</Caption>;
+    case 'open':
+      if (!isWithinNextDay(poll.closesAt)) return <Caption>{closesLabel}</Caption>;
+      return (
+        <Badge
+          tone="red"
+          icon="clock-outline"
+          label={hasTime ? closesLabel : formatTimeLeft(poll.closesAt)}
+        />
+      );
+  }
+}
+
+export function PollBadges({ poll, hasTime }: ComponentProps<typeof Deadline>) {
+  const { t } = useTranslation();
+  return (
+    <SpreadRow>
+      <Row wrap gap={6}>
+        <Badge icon={POLL_KIND_ICONS[poll.kind]} label={t(`pollKinds.${poll.kind}.name`)} />
+        {poll.anonymous && <Badge tone="blue" icon="incognito" label={t('polls.anonymous')} />}
+      </Row>
+      <Deadline poll={poll} hasTime={hasTime} />
+    </SpreadRow>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { LIMITS } from '../../api/limits';
+import { usePublishOutcomeMutation } from '../../api/polls';
+import { EditorScreen } from '../../components/forms/EditorScreen';
+import { FormTextField } from '../../components/forms/FormFields';
+import type { ScreenProps } from '../../constants/routes';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { buildTextSchema } from '../../utils/validation';
+
+const SCHEMA = z.object({ text: buildTextSchema(LIMITS.OutcomeRequest.text) });
+
+export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcome'>) {
+  const { t } = useTranslation();
+  const { pollId, text } = route.params;
+  const [publishOutcome] = usePublishOutcomeMutation();
+  const form = useDraftForm({
+    draftKey: `outcome:${pollId}`,
+    schema: SCHEMA,
+    defaultValues: { text },
+    async onSubmit(values) {
+      await publishOutcome({ id: pollId, ...values }).unwrap();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <EditorScreen title={t('results.outcome')} submitLabel={t('common.publish')} form={form}>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('common.message')}
+        hint={t('results.outcomeHint')}
+        multiline
+        autoFocus
+      />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { useCastBallotMutation } from '../../../api/polls';
+import type { PollDetail } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { Row } from '../../../components/layout/Flex';
+import { Notice } from '../../../components/states/Notice';
+import { AppText, Caption } from '../../../components/text/AppText';
+import { useAction } from '../../../hooks/useAction';
+import { showSuccessToast } from '../../../utils/feedback';
+import { BALLOT_COMPONENTS } from '../ballots/ballotComponents';
+import type { Answer } from '../ballots/ballotDraft';
+import { buildAnswer } from '../ballots/buildAnswer';
+import { PollLayout } from './PollLayout';
+import { TurnoutCard } from './TurnoutCard';
+import { useBallotDraft } from './useBallotDraft';
+
+type BallotViewProps = {
+  poll: PollDetail;
+  ownAnswer: Answer | null;
+  onSubmitted(): Promise<void>;
+  onCancel(): void;
+};
+
+function PrivacyNotice({ poll }: { poll: PollDetail }) {
+  const { t } = useTranslation();
+  if (!poll.anonymous) {
+    return <Notice icon="eye-outline" tone="blue" message={t('ballots.namedNotice')} />;
+  }
+  if (poll.liveResults) {
+    return <Notice icon="incognito" tone="amber" message={t('ballots.anonymousLiveNotice')} />;
+  }
+  return <Notice icon="incognito" tone="blue" message={t('ballots.anonymousNotice')} />;
+}
+
+export function BallotView({ poll, ownAnswer, onSubmitted, onCancel }: BallotViewProps) {
+  const { t } = useTranslation();
+  const draft = useBallotDraft(poll, ownAnswer);
+  const [castBallot] = useCastBallotMutation();
+  const { answer, problem } = buildAnswer(poll, draft.values);
+  const Ballot = BALLOT_COMPONENTS[poll.kind];
+
+  const submit = useAction(async () => {
+    if (!answer) return;
+    await castBallot({ id: poll.id, answer, pollRevision: poll.revision }).unwrap();
+    showSuccessToast(t('ballots.recorded'));
+    await onSubmitted();
+    draft.clear();
+  });
+
+  const footer = (
+    <>
+      {problem ? (
+        <AppText variant="captionStrong" color="amber" align="center">
+          {problem}
+        </AppText>
+      ) : (
+        <Caption align="center">{t('ballots.canChange')}</Caption>
+      )}
+      <Row gap={8}>
+        {poll.hasVoted && <Button variant="tonal" label={t('common.cancel')} onPress={onCancel} />}
+        <Button
+          fill
+          label={t('ballots.submit')}
+          isDisabled={!answer}
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <PollLayout poll={poll} title={t('contentTypes.poll')} footer={footer}>
+      <Ballot poll={poll} draft={draft.values} onChange={draft.update} />
+      <PrivacyNotice poll={poll} />
+      {poll.quorumPercent !== null && <TurnoutCard poll={poll} />}
+    </PollLayout>
+  );
+}

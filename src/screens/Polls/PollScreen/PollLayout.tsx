@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { PollDetail } from '../../../api/schema';
+import { DiscussionLink } from '../../../components/content/DiscussionLink';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { UserText } from '../../../components/text/UserText';
+import { PollBadges } from '../PollBadges';
+import { PollMenu } from './PollMenu';
+
+type PollLayoutProps = PropsWithChildren<{
+  poll: PollDetail;
+  title: string;
+  footer?: ReactNode;
+  onRefresh?(): unknown;
+}>;
+
+export function PollLayout({ poll, title, footer, onRefresh, children }: PollLayoutProps) {
+  return (
+    <Screen
+      header={
+        <Header title={title}>
+          <PollMenu poll={poll} />
+        </Header>
+      }
+      footer={footer}
+    >
+      <ScrollBody onRefresh={onRefresh}>
+        <PollBadges poll={poll} hasTime />
+        <UserText variant="headline">{poll.question}</UserText>
+        {poll.description !== '' && <UserText hasLinks>{poll.description}</UserText>}
+        {children}
+        <DiscussionLink threadId={poll.threadId} replyCount={poll.replyCount} />
+      </ScrollBody>
+    </Screen>
+  );
+}

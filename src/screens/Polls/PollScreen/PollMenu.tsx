@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { useEndPollMutation } from '../../../api/polls';
+import type { PollDetail, PollResults } from '../../../api/schema';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { MenuButton } from '../../../components/overlays/ActionSheet';
+import { useAdapters } from '../../../context/AdaptersContext';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { buildResultSummary } from '../results/buildResultSummary';
+
+export function PollMenu({ poll }: { poll: PollDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { fileSharing } = useAdapters();
+  const [endPoll] = useEndPollMutation();
+  const { id, status, results, canManage } = poll;
+  const isEditable = canManage && (status === 'draft' || status === 'open');
+
+  const share = useAction((finalResults: PollResults) =>
+    fileSharing.shareText(buildResultSummary(poll, finalResults)),
+  );
+  const close = useConfirmedAction(
+    {
+      title: t('polls.closeTitle'),
+      message: t('polls.closeMessage'),
+      confirmLabel: t('polls.close'),
+    },
+    () => endPoll({ id, action: 'close' }).unwrap(),
+  );
+  const cancel = useConfirmedAction(
+    {
+      title: t('polls.cancelTitle'),
+      message: t('polls.cancelMessage'),
+      confirmLabel: t('polls.cancel'),
+    },
+    () => endPoll({ id, action: 'cancel' }).unwrap(),
+  );
+
+  if (status === 'closed' && results) {
+    return (
+      <IconButton
+        icon="share-variant-outline"
+        label={t('results.share')}
+        onPress={() => share.run(results)}
+      />
+    );
+  }
+  return (
+    <MenuButton
+      actions={[
+        isEditable && {
+          icon: 'pencil-outline',
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('PollEditor', { communityId: poll.communityId, poll }),
+        },
+        canManage &&
+          status === 'open' && {
+            icon: 'flag-checkered',
+            label: t('polls.close'),
+            onPress: close.run,
+          },
+        isEditable && {
+          icon: 'cancel',
+          label: t('polls.cancel'),
+          isDestructive: true,
+          onPress: cancel.run,
+        },
+      ]}
+    />
+  );
+}

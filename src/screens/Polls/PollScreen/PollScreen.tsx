@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetOwnBallotQuery, useGetPollQuery } from '../../../api/polls';
+import { FallbackScreen } from '../../../components/states/QueryFallback';
+import type { ScreenProps } from '../../../constants/routes';
+import { BallotView } from './BallotView';
+import { StatusView } from './StatusView';
+
+export function PollScreen({ route }: ScreenProps<'Poll'>) {
+  const { t } = useTranslation();
+  const { pollId } = route.params;
+  const [isChangingVote, setIsChangingVote] = useState(false);
+  const query = useGetPollQuery(pollId);
+  const poll = query.currentData;
+  const ballotQuery = useGetOwnBallotQuery(pollId, { skip: !poll?.hasVoted });
+  const ownAnswer = ballotQuery.currentData?.answer ?? null;
+
+  async function showCastVote() {
+    await query.refetch();
+    setIsChangingVote(false);
+  }
+
+  if (!poll) return <FallbackScreen title={t('contentTypes.poll')} query={query} />;
+  if (poll.canVote && (!poll.hasVoted || isChangingVote)) {
+    return (
+      <BallotView
+        key={poll.revision}
+        poll={poll}
+        ownAnswer={ownAnswer}
+        onSubmitted={showCastVote}
+        onCancel={() => setIsChangingVote(false)}
+      />
+    );
+  }
+  return (
+    <StatusView
+      poll={poll}
+      ownAnswer={ownAnswer}
+      onRefresh={query.refetch}
+      onChangeVote={() => setIsChangingVote(true)}
+    />
+  );
+}

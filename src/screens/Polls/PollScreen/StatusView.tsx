@@ -1,0 +1,103 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PollDetail } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { Card, RowGroup } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/layout/ListRow';
+import { Notice } from '../../../components/states/Notice';
+import { AppText, Caption } from '../../../components/text/AppText';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { formatDateTime } from '../../../i18n/formatDates';
+import { formatUserName } from '../../../i18n/formatNames';
+import { draftDeleted } from '../../../reducers/drafts';
+import type { Answer } from '../ballots/ballotDraft';
+import { formatAnswer } from '../ballots/formatAnswer';
+import { formatOption } from '../pollOptions';
+import { ResultView } from '../results/ResultView';
+import { CountLinks } from './CountLinks';
+import { OutcomeCard } from './OutcomeCard';
+import { PollLayout } from './PollLayout';
+import { TurnoutCard } from './TurnoutCard';
+import { getBallotDraftKey } from './useBallotDraft';
+
+type StatusViewProps = {
+  poll: PollDetail;
+  ownAnswer: Answer | null;
+  onRefresh(): unknown;
+  onChangeVote(): void;
+};
+
+function StatusNotice({ poll }: { poll: PollDetail }) {
+  const { t } = useTranslation();
+  const ending = { name: formatUserName(poll.endedBy), date: formatDateTime(poll.closesAt) };
+
+  switch (poll.status) {
+    case 'draft':
+      return <Notice icon="clock-outline" tone="amber" message={t('polls.upcomingNotice')} />;
+    case 'cancelled':
+      return <Notice icon="cancel" tone="red" message={t('polls.cancelledBy', ending)} />;
+    case 'closed':
+      return (
+        poll.endedEarly && (
+          <Notice icon="flag-checkered" tone="neutral" message={t('polls.closedEarlyBy', ending)} />
+        )
+      );
+    case 'open':
+      if (!poll.canVote) {
+        return (
+          <Notice icon="information-outline" tone="amber" message={t('errors.not_eligible')} />
+        );
+      }
+      return (
+        <Notice
+          icon="check-circle"
+          tone="green"
+          message={poll.results ? t('polls.votedLive') : t('polls.votedHidden')}
+        />
+      );
+  }
+}
+
+/** Every state of a poll in which the viewer is not filling in a ballot. */
+export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusViewProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { results } = poll;
+  const draftKey = getBallotDraftKey(poll);
+
+  useEffect(() => {
+    dispatch(draftDeleted(draftKey));
+  }, [dispatch, draftKey]);
+
+  return (
+    <PollLayout
+      poll={poll}
+      title={results ? t('results.title') : t('contentTypes.poll')}
+      onRefresh={onRefresh}
+      footer={
+        poll.canVote && (
+          <Button variant="tonal" label={t('ballots.change')} onPress={onChangeVote} />
+        )
+      }
+    >
+      <StatusNotice poll={poll} />
+      {results && <ResultView poll={poll} results={results} ownAnswer={ownAnswer} />}
+      {!results && !poll.hasVoted && (
+        <RowGroup>
+          {poll.options.map((option) => (
+            <ListRow key={option.id} title={formatOption(option)} />
+          ))}
+        </RowGroup>
+      )}
+      {poll.eligibleCount > 0 && <TurnoutCard poll={poll} />}
+      {poll.status === 'closed' && <OutcomeCard poll={poll} />}
+      {ownAnswer && (
+        <Card gap={2}>
+          <Caption>{t('ballots.yourVote')}</Caption>
+          <AppText>{formatAnswer(poll, ownAnswer)}</AppText>
+        </Card>
+      )}
+      <CountLinks poll={poll} />
+    </PollLayout>
+  );
+}

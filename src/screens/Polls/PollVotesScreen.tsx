@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { flattenPages } from '../../api/paging';
+import { useGetPollQuery, useListNamedVotesInfiniteQuery } from '../../api/polls';
+import { PersonRow } from '../../components/content/PersonRow';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { PagedList } from '../../components/states/PagedList';
+import { FallbackScreen } from '../../components/states/QueryFallback';
+import { Caption } from '../../components/text/AppText';
+import { UserText } from '../../components/text/UserText';
+import type { ScreenProps } from '../../constants/routes';
+import { formatAnswer } from './ballots/formatAnswer';
+import { NoVotesState } from './results/NoVotesState';
+
+export function PollVotesScreen({ route }: ScreenProps<'PollVotes'>) {
+  const { t } = useTranslation();
+  const pollQuery = useGetPollQuery(route.params.pollId);
+  const query = useListNamedVotesInfiniteQuery(route.params.pollId);
+  const poll = pollQuery.currentData;
+
+  if (!poll) return <FallbackScreen title={t('results.votes')} query={pollQuery} skeleton="rows" />;
+  return (
+    <Screen header={<Header title={t('results.votes')} />}>
+      <PagedList
+        layout="rows"
+        query={query}
+        items={flattenPages(query.currentData)}
+        getKey={(_vote, index) => String(index)}
+        renderItem={({ voter, answer }) => (
+          <PersonRow user={voter}>
+            <Caption>{formatAnswer(poll, answer)}</Caption>
+          </PersonRow>
+        )}
+        header={<UserText variant="title">{poll.question}</UserText>}
+        empty={<NoVotesState />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { useColors } from '../../../theme/themes';
+
+export type BallotSliderProps = {
+  label: string;
+  minimum: number;
+  maximum: number;
+  /** Undefined until the voter has touched the slider. */
+  value: number | undefined;
+  onChange(value: number): void;
+};
+
+export function BallotSlider({ label, minimum, maximum, value, onChange }: BallotSliderProps) {
+  const colors = useColors();
+  return (
+    <Slider
+      accessibilityLabel={label}
+      tapToSeek
+      step={1}
+      minimumValue={minimum}
+      maximumValue={maximum}
+      value={value ?? minimum}
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={value === undefined ? colors.neutral : colors.primary}
+      style={styles.slider}
+      onValueChange={onChange}
+      // Releasing the thumb where it already rests changes no value, but is still an answer.
+      onSlidingComplete={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: 40 },
+});

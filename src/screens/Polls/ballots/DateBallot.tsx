@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/layout/Card';
+import { Row, SpreadRow } from '../../../components/layout/Flex';
+import { AppText } from '../../../components/text/AppText';
+import type { TonedIcon } from '../../../constants/icons';
+import { OptionPanel } from '../OptionPanel';
+import { formatOption } from '../pollOptions';
+import { SlotLabel } from '../SlotLabel';
+import type { Availability, BallotProps } from './ballotDraft';
+import { IconChoice } from './IconChoice';
+
+const AVAILABILITY_CHOICES: (TonedIcon & { choice: Availability })[] = [
+  { choice: 'yes', icon: 'check', tone: 'green' },
+  { choice: 'maybe', icon: 'help', tone: 'amber' },
+  { choice: 'no', icon: 'close', tone: 'red' },
+];
+
+export function DateBallot({ poll, draft: { availability }, onChange }: BallotProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText color="neutral">{t('ballots.dateInstructions')}</AppText>
+      <RowGroup>
+        {poll.options.map((option) => (
+          <OptionPanel key={option.id}>
+            <SpreadRow>
+              <SlotLabel option={option} />
+              <Row gap={5} role="radiogroup">
+                {AVAILABILITY_CHOICES.map(({ choice, ...icon }) => (
+                  <IconChoice
+                    key={choice}
+                    {...icon}
+                    label={`${formatOption(option)}: ${t(`ballots.choices.${choice}`)}`}
+                    isChecked={availability[option.id] === choice}
+                    onPress={() =>
+                      onChange({ availability: { ...availability, [option.id]: choice } })
+                    }
+                  />
+                ))}
+              </Row>
+            </SpreadRow>
+          </OptionPanel>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

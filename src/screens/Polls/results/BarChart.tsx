@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/graphics/Badge';
+import { ProgressBar } from '../../../components/graphics/ProgressBar';
+import { Card } from '../../../components/layout/Card';
+import { Column, Row, SpreadRow } from '../../../components/layout/Flex';
+import { AppText } from '../../../components/text/AppText';
+import type { ResultRow } from './resultRows';
+
+type LabeledBarProps = { row: ResultRow; isWinner: boolean; isOwn?: boolean; markerShare?: number };
+
+export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProps) {
+  const { t } = useTranslation();
+  return (
+    <Column gap={6}>
+      <SpreadRow>
+        <Row wrap gap={6}>
+          <AppText variant={isWinner ? 'label' : 'body'}>{row.label}</AppText>
+          {isOwn && <Badge tone="green" icon="check" label={t('common.you')} />}
+        </Row>
+        <AppText
+          variant={isWinner ? 'captionStrong' : 'caption'}
+          color={isWinner ? 'text' : 'neutral'}
+        >
+          {row.valueText}
+        </AppText>
+      </SpreadRow>
+      <ProgressBar
+        share={row.share}
+        color={isWinner ? 'primary' : 'neutral'}
+        markerShare={markerShare}
+      />
+    </Column>
+  );
+}
+
+type BarChartProps = {
+  rows: ResultRow[];
+  winnerIds: (string | null)[];
+  ownIds?: string[];
+  markerShare?: number;
+};
+
+export function BarChart({ rows, winnerIds, ownIds, markerShare }: BarChartProps) {
+  return (
+    <Card gap={14}>
+      {rows.map((row) => (
+        <LabeledBar
+          key={row.id}
+          row={row}
+          isWinner={winnerIds.includes(row.id)}
+          isOwn={ownIds?.includes(row.id)}
+          markerShare={markerShare}
+        />
+      ))}
+    </Card>
+  );
+}

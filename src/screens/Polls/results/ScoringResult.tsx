@@ -1,0 +1,27 @@
+import type { ScoringTally } from '../../../api/schema';
+import { RowGroup } from '../../../components/layout/Card';
+import { OptionPanel } from '../OptionPanel';
+import { LabeledBar } from './BarChart';
+import { ColumnChart } from './ColumnChart';
+import type { ChartProps } from './ResultView';
+
+export function ScoringResult({ tally, rows }: ChartProps<ScoringTally>) {
+  return (
+    <RowGroup>
+      {rows.map((row, index) => (
+        <OptionPanel key={row.id}>
+          <LabeledBar row={row} isWinner={tally.winnerIds.includes(row.id)} />
+          <ColumnChart
+            height={24}
+            columns={
+              tally.options[index]?.distribution.map((count, score) => ({
+                label: String(score),
+                count,
+              })) ?? []
+            }
+          />
+        </OptionPanel>
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { Rect } from 'react-native-svg';
+import { ChartCanvas, formatSvgPercent } from '../../../components/graphics/ChartCanvas';
+import { useColors } from '../../../theme/themes';
+import { type Segment, stackSegments } from './segments';
+
+type StackedBarProps = PropsWithChildren<{ segments: Segment[]; offset?: number; height?: number }>;
+
+export function StackedBar({ segments, offset, height = 10, children }: StackedBarProps) {
+  const colors = useColors();
+  return (
+    <ChartCanvas height={height}>
+      {stackSegments(segments, offset).map(({ start, share, color, opacity }, index) => (
+        <Rect
+          key={index}
+          x={formatSvgPercent(start)}
+          width={formatSvgPercent(share)}
+          height={height}
+          rx={5}
+          fill={colors[color]}
+          fillOpacity={opacity}
+          stroke={colors.surface}
+          strokeWidth={2}
+        />
+      ))}
+      {children}
+    </ChartCanvas>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../components/graphics/Icon';
+import { Tile } from '../../../components/graphics/Tile';
+import { Column, Row } from '../../../components/layout/Flex';
+import { AppText } from '../../../components/text/AppText';
+import type { IconName } from '../../../constants/icons';
+import type { ColorName } from '../../../theme/colors';
+import { RADIUS } from '../../../theme/metrics';
+import { useColors } from '../../../theme/themes';
+import type { Verdict } from './describeVerdict';
+
+type VerdictLook = {
+  icon: IconName;
+  card: ColorName;
+  tile: ColorName;
+  title: ColorName;
+  detail: ColorName;
+};
+
+const BRAND_LOOK = {
+  card: 'brand',
+  tile: 'highlight',
+  title: 'onBrand',
+  detail: 'onBrandSecondary',
+} as const;
+
+const VERDICT_LOOKS: Record<Verdict['style'], VerdictLook> = {
+  winner: { icon: 'trophy', ...BRAND_LOOK },
+  summary: { icon: 'chart-bar', ...BRAND_LOOK },
+  passed: {
+    icon: 'check-bold',
+    card: 'greenContainer',
+    tile: 'green',
+    title: 'green',
+    detail: 'green',
+  },
+  failed: { icon: 'close-thick', card: 'redContainer', tile: 'red', title: 'red', detail: 'red' },
+  undecided: {
+    icon: 'scale-balance',
+    card: 'amberContainer',
+    tile: 'amber',
+    title: 'amber',
+    detail: 'amber',
+  },
+};
+
+export function VerdictCard({ verdict }: { verdict: Verdict }) {
+  const colors = useColors();
+  const look = VERDICT_LOOKS[verdict.style];
+  return (
+    <Row gap={14} style={[styles.card, { backgroundColor: colors[look.card] }]}>
+      <Tile size={44} background={look.tile}>
+        <Icon name={look.icon} color={look.card} size={24} />
+      </Tile>
+      <Column gap={0} fill>
+        <AppText variant="headline" color={look.title}>
+          {verdict.title}
+        </AppText>
+        <AppText color={look.detail}>{verdict.detail}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 16, borderRadius: RADIUS.card },
+});

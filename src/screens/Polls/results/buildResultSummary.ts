@@ -1,0 +1,26 @@
+import type { PollDetail, PollResults } from '../../../api/schema';
+import { i18n } from '../../../i18n';
+import { formatDateParts } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { describeVerdict } from './describeVerdict';
+import { listResultRows } from './resultRows';
+
+/** The result as plain text, to paste into minutes or a message. */
+export function buildResultSummary(poll: PollDetail, results: PollResults): string {
+  const verdict = describeVerdict(poll, results);
+  const rows = results.ballotCount > 0 ? listResultRows(poll, results) : [];
+  const paragraphs = [
+    poll.question,
+    joinDetails(verdict.title, verdict.detail),
+    rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
+    joinDetails(
+      i18n.t('polls.turnout', results),
+      results.quorumReached && i18n.t('results.quorumReached'),
+      i18n.t(`pollKinds.${poll.kind}.method`),
+      i18n.t('polls.closedAt', {
+        date: formatDateParts(poll.closesAt, { year: 'numeric', month: 'long', day: 'numeric' }),
+      }),
+    ),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}

@@ -1,0 +1,12 @@
+import type { ColorName } from '../../../theme/colors';
+import { sumNumbers } from '../../../utils/numbers';
+
+export type Segment = { share: number; color: ColorName; opacity?: number };
+
+/** Adds to each segment the share at which it starts. */
+export function stackSegments(segments: Segment[], offset = 0) {
+  return segments.map((segment, index) => ({
+    ...segment,
+    start: offset + sumNumbers(segments.slice(0, index).map(({ share }) => share)),
+  }));
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { EditorScreen } from '../../components/forms/EditorScreen';
+import type { ScreenProps } from '../../constants/routes';
+import { DisplayNameField } from './DisplayNameField';
+import { useDisplayNameForm } from './useDisplayNameForm';
+
+export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>) {
+  const { t } = useTranslation();
+  const form = useDisplayNameForm(navigation.goBack);
+  return (
+    <EditorScreen title={t('profile.editName')} submitLabel={t('common.save')} form={form}>
+      <DisplayNameField form={form} />
+    </EditorScreen>
+  );
+}
