@@ -8,6 +8,7 @@ from contextlib import suppress
 
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from convoca.adapters.container import Adapters
 from convoca.adapters.file_storage import DiskFileStorage
@@ -28,7 +29,9 @@ from dev.settings import SERVER_DIRECTORY, build_dev_settings
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
-async def serve_dev_api(database_url: str, *, reset: bool, lan: bool) -> None:
+async def serve_dev_api(
+    database_url: str, *, reset: bool, lan: bool, preview_directory: str | None
+) -> None:
     file_directory = SERVER_DIRECTORY / ".data" / get_database_name(database_url)
     if reset:
         await drop_database(database_url)
@@ -47,6 +50,8 @@ async def serve_dev_api(database_url: str, *, reset: bool, lan: bool) -> None:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    if preview_directory is not None:
+        app.mount("/", StaticFiles(directory=preview_directory, html=True))
 
     async with app.state.session_factory.begin() as session:
         await seed_empty_database(session, adapters.file_storage)
@@ -58,11 +63,19 @@ def main() -> None:
     parser.add_argument("--database", help="use this database on the server in DATABASE_URL")
     parser.add_argument("--reset", action="store_true", help="drop the database and seed it again")
     parser.add_argument("--lan", action="store_true", help="listen on all network interfaces")
+    parser.add_argument("--preview", help="serve the exported browser preview in this directory")
     arguments = parser.parse_args()
     database_url = build_database_url(arguments.database)
     try:
         with suppress(KeyboardInterrupt):
-            asyncio.run(serve_dev_api(database_url, reset=arguments.reset, lan=arguments.lan))
+            asyncio.run(
+                serve_dev_api(
+                    database_url,
+                    reset=arguments.reset,
+                    lan=arguments.lan,
+                    preview_directory=arguments.preview,
+                )
+            )
     except DatabaseUnreachableError as error:
         sys.exit(str(error))
 

@@ -1,15 +1,14 @@
-from fastapi import APIRouter
-from sqlalchemy import select
+from urllib.parse import urlencode
 
-from convoca.auth.schemas import CodeRequest, SignInResponse
-from convoca.auth.service import create_user_session
-from convoca.authorization.tokens import encode_session_token
+from fastapi import APIRouter
+from sqlalchemy import delete
+
+from convoca.auth.schemas import CodeRequest
+from convoca.auth.service import issue_code
+from convoca.authorization.rate_limits import CODES_PER_EMAIL
 from convoca.core.database import DatabaseSession
-from convoca.core.errors import NotFoundError
-from convoca.core.settings import AppSettings
 from convoca.core.text import normalize_email
-from convoca.models.users import User
-from convoca.users.schemas import Profile
+from convoca.models.auth import RateLimitCounter
 from dev.fakes import FakeEmailSender, FakePushSender, RecordedPush, extract_sign_in_code
 
 
@@ -24,17 +23,15 @@ def create_dev_router(email_sender: FakeEmailSender, push_sender: FakePushSender
                 return {"code": extract_sign_in_code(sent_email)}
         return {"code": None}
 
-    @router.post("/sign-in")
-    async def sign_in_without_code(
-        session: DatabaseSession, settings: AppSettings, request: CodeRequest
-    ) -> SignInResponse:
-        user = await session.scalar(select(User).where(User.email == request.email))
-        if user is None:
-            raise NotFoundError
-        user_session = await create_user_session(session, user_id=user.id)
-        return SignInResponse(
-            token=encode_session_token(settings, user_session), user=Profile.model_validate(user)
+    @router.post("/sign-in-link")
+    async def create_sign_in_link(session: DatabaseSession, request: CodeRequest) -> dict[str, str]:
+        """Issue a real code without its rate limit, so that a test login always works."""
+        await session.execute(
+            delete(RateLimitCounter).filter_by(key_hash=CODES_PER_EMAIL.hash_key(request.email))
         )
+        issued_code = await issue_code(session, request=request, ip_address=request.email)
+        query = urlencode({"email": request.email, "code": issued_code.code})
+        return {"code": issued_code.code, "link": f"convoca://sign-in?{query}"}
 
     @router.get("/pushes")
     async def list_pushes() -> list[RecordedPush]:

@@ -1,0 +1,11 @@
+const { name, slug, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
+};

@@ -1,0 +1,88 @@
+import { createFilePicker } from '../../src/adapters/filePicker';
+import { openWebSocket } from '../../src/adapters/socket';
+import type { Adapters, FileSharing, PushRegistration } from '../../src/adapters/types';
+import { copyText } from '../../src/utils/clipboard';
+import { getDevApiUrl } from '../apiUrl';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+const TOKEN_KEY = 'dev.token';
+const DIRECTION_KEY = 'dev.direction';
+
+function saveBlob(name: string, blob: Blob): void {
+  const anchor = document.createElement('a');
+  anchor.href = URL.createObjectURL(blob);
+  anchor.download = name;
+  anchor.click();
+}
+
+/** Downloads files and copies text, where a phone opens its share sheet. */
+const browserFileSharing: FileSharing = {
+  shareText: copyText,
+  shareBytes: async ({ name, mimeType }, bytes) =>
+    saveBlob(name, new Blob([bytes.slice()], { type: mimeType })),
+  shareDownload: async ({ name }, url, headers) =>
+    saveBlob(name, await (await fetch(url, { headers })).blob()),
+  deleteLocalFiles: () => {},
+};
+
+const browserFilePicker = createFilePicker(async ({ uri, name }) => {
+  const blob = await (await fetch(uri)).blob();
+  return {
+    name,
+    sizeBytes: blob.size,
+    buildFormData() {
+      const formData = new FormData();
+      // React Native percent-encodes the file name in the same way.
+      formData.append('file', blob, encodeURIComponent(name));
+      return formData;
+    },
+  };
+});
+
+const browserPushRegistration: PushRegistration = {
+  hasPermission: async () => true,
+  requestPermission: async () => true,
+  getDeviceToken: async () => ({ token: `preview-${location.host}`, platform: 'android' }),
+  unregisterDevice: async () => {},
+  openSystemSettings: async () => {},
+  subscribeToTaps: () => () => {},
+};
+
+/** Opening the preview with `?link=convoca://…` stands in for opening that link on a phone. */
+function subscribeToQueryLink(onLink: (url: string) => void): () => void {
+  const link = new URLSearchParams(location.search).get('link');
+  if (link) {
+    history.replaceState(null, '', location.pathname);
+    onLink(link);
+  }
+  return () => {};
+}
+
+export function getPreviewDirection(): 'rtl' | 'ltr' {
+  return localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr';
+}
+
+export function createBrowserAdapters(): Adapters {
+  return {
+    // The exported preview is served by the development API itself.
+    apiUrl: __DEV__ ? getDevApiUrl() : location.origin,
+    tokenStorage: {
+      readToken: async () => localStorage.getItem(TOKEN_KEY),
+      writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    fileSharing: browserFileSharing,
+    filePicker: browserFilePicker,
+    push: browserPushRegistration,
+    layoutDirection: {
+      isRtl: getPreviewDirection() === 'rtl',
+      async applyDirection(isRtl) {
+        localStorage.setItem(DIRECTION_KEY, isRtl ? 'rtl' : 'ltr');
+        location.reload();
+      },
+    },
+    DateTimePicker: BrowserDateTimePicker,
+    openSocket: openWebSocket,
+    subscribeToLinks: subscribeToQueryLink,
+  };
+}

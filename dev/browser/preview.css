@@ -1,0 +1,49 @@
+/* Makes the browser behave like a phone where the two differ. */
+
+:root {
+  color-scheme: light dark;
+}
+* {
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* A multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* React Native swaps left and right text alignment in a right-to-left layout. */
+[dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+  text-align: right !important;
+}
+[dir='rtl'] [style*='text-align: right']:not(input, textarea) {
+  text-align: left !important;
+}
+
+.date-time-input {
+  padding: 12px;
+  border: 1px solid gray;
+  border-radius: 14px;
+  font: 17px Rubik_400Regular;
+}
+
+@media (min-width: 600px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    background: light-dark(#dedcea, #05040c);
+  }
+  #root {
+    flex: none !important;
+    width: 390px;
+    max-height: 844px;
+    overflow: hidden;
+    border-radius: 28px;
+  }
+}

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevRoot } from './DevRoot';
+
+registerRootComponent(DevRoot);
