@@ -1,0 +1,27 @@
+import type { AnnouncementDetail } from '../../src/api/schema';
+import { DANA } from './common';
+
+export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): AnnouncementDetail {
+  return {
+    id: 'water',
+    communityId: 'elm',
+    threadId: 'water-thread',
+    title: 'Water off Tuesday',
+    body: 'Fill some bottles.',
+    excerpt: 'Fill some bottles.',
+    author: DANA,
+    status: 'published',
+    requiresAck: true,
+    publishedAt: '2027-01-08T13:00:00Z',
+    editedAt: null,
+    isSeen: true,
+    acknowledgedAt: null,
+    progress: null,
+    attachments: [],
+    replyCount: 0,
+    isOwn: false,
+    canManage: false,
+    canRemind: false,
+    ...overrides,
+  };
+}

@@ -1,0 +1,24 @@
+import type { SocketHandlers } from '../../src/adapters/types';
+import type { SocketMessage } from '../../src/sagas/socketEvents';
+
+type Connection = { url: string; firstMessage: string; handlers: SocketHandlers; isOpen: boolean };
+
+/** Records each connection that the app opens, and emits scripted events on the open one. */
+export function createFakeSocket() {
+  const connections: Connection[] = [];
+  const findOpenConnection = () => connections.find(({ isOpen }) => isOpen);
+
+  return {
+    connections,
+    open(url: string, firstMessage: string, handlers: SocketHandlers) {
+      const connection = { url, firstMessage, handlers, isOpen: true };
+      connections.push(connection);
+      return () => {
+        connection.isOpen = false;
+      };
+    },
+    emitMessage: (message: SocketMessage) =>
+      findOpenConnection()?.handlers.onMessage(JSON.stringify(message)),
+    dropConnection: () => findOpenConnection()?.handlers.onClose(),
+  };
+}

@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppProviders } from '../../src/components/AppProviders';
+import type { RootStackParams } from '../../src/constants/routes';
+import { RootStack } from '../../src/navigations/RootStack';
+import type { StoredState } from '../../src/reducers/clientState';
+import { STORED_STATE_KEY } from '../../src/sagas/persistence';
+import { createStore } from '../../src/store';
+import { buildStoredState } from '../builders/common';
+import { createFakeAdapters } from './fakeAdapters';
+import { setNetworkConnected } from './fakeNetwork';
+import './fakeServer';
+
+type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+type Route = { name: keyof RootStackParams; params?: object };
+
+let stopSagas = () => {};
+
+afterEach(() => {
+  stopSagas();
+  setNetworkConnected(true);
+  jest.clearAllTimers();
+});
+
+/** Runs pending requests, renders and timers. */
+export async function advanceTime(milliseconds = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Starts the app on what AsyncStorage and `adapters` hold. A second call acts as a restart. */
+export async function startApp(adapters: FakeAdapters = createFakeAdapters(), routes?: Route[]) {
+  stopSagas();
+  const store = createStore(adapters);
+  stopSagas = store.startSagas();
+  await advanceTime(0);
+
+  const navigation = createNavigationContainerRef<RootStackParams>();
+  render(
+    <AppProviders adapters={adapters} store={store}>
+      <NavigationContainer ref={navigation} initialState={routes && { routes }}>
+        <RootStack />
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await advanceTime();
+  return { adapters, store, navigation };
+}
+
+/** Starts the app signed in as María Ortiz, with the named screen open above the root tabs. */
+export async function renderScreen<Name extends keyof RootStackParams>(
+  name: Name,
+  params?: RootStackParams[Name],
+  {
+    adapters = createFakeAdapters({ token: 'token-1' }),
+    ...storedState
+  }: Partial<StoredState> & { adapters?: FakeAdapters } = {},
+) {
+  await AsyncStorage.setItem(STORED_STATE_KEY, JSON.stringify(buildStoredState(storedState)));
+  return startApp(
+    adapters,
+    name === 'Tabs' ? [{ name, params }] : [{ name: 'Tabs' }, { name, params }],
+  );
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function setSwitch(label: string, value: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  await advanceTime();
+}
+
+export async function setOnline(isOnline: boolean) {
+  act(() => setNetworkConnected(isOnline));
+  await advanceTime();
+}

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fakeNetwork'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true] }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),
+  useCalendars: () => [{ firstWeekday: 1, timeZone: 'America/New_York' }],
+}));
+
+configure({ asyncUtilTimeout: 3000 });
+
+let consoleMessages: string[] = [];
+
+beforeEach(async () => {
+  // Friday, 10:00 in New York.
+  jest.useFakeTimers({ now: new Date('2027-01-08T15:00:00Z') });
+  await AsyncStorage.clear();
+  consoleMessages = [];
+  for (const level of ['warn', 'error'] as const) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});
