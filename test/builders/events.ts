@@ -1,0 +1,41 @@
+import type { EventDetail } from '../../src/api/schema';
+
+/** Tuesday 12 January, 19:00 to 20:30 in New York. */
+export function buildEvent(overrides: Partial<EventDetail> = {}): EventDetail {
+  return {
+    id: 'meeting',
+    communityId: 'elm',
+    threadId: 'meeting-thread',
+    title: 'General meeting',
+    location: 'Laundry room',
+    description: '',
+    status: 'scheduled',
+    allDay: false,
+    startsAt: '2027-01-13T00:00:00Z',
+    endsAt: '2027-01-13T01:30:00Z',
+    startDate: null,
+    endDate: null,
+    capacity: null,
+    goingCount: 0,
+    maybeCount: 0,
+    noCount: 0,
+    myAnswer: null,
+    firstAttendees: [],
+    replyCount: 0,
+    hasEnded: false,
+    canManage: false,
+    ...overrides,
+  };
+}
+
+/** Its instants are UTC midnights, so in New York `startsAt` falls on the day before. */
+export function buildAllDayEvent(overrides: Partial<EventDetail> = {}): EventDetail {
+  return buildEvent({
+    allDay: true,
+    startDate: '2027-03-10',
+    endDate: '2027-03-10',
+    startsAt: '2027-03-10T00:00:00Z',
+    endsAt: '2027-03-11T00:00:00Z',
+    ...overrides,
+  });
+}
