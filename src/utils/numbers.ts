@@ -8,14 +8,20 @@ export type ParsedNumber =
 const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_NUMBER = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED_NUMBER = /^-?[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
-const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
+/** Groups thousands only before exactly three digits: `12'5` and `2 5` are not 125 and 25. */
+const THOUSANDS_SEPARATOR = /(\d)(?:\s+|['’٬])(?=\d{3}(?!\d))/g;
+/** The exponent is for `formatDecimalInput`, because `String(0.0000001)` is `1e-7`. */
+const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)(e-\d+)?$/;
 
 function cleanNumberText(text: string): string {
   return convertDigitsToAscii(text)
-    .replace(/[\s'’٬\u200e\u200f\u061c]/g, '')
-    .replace(/^\+/, '')
-    .replace(/^[−–]/, '-')
-    .replace(/،/g, ',');
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .trim()
+    .replace(/^\+\s*/, '')
+    .replace(/^[-−–]\s*/, '-')
+    .replace(/،/g, ',')
+    .replace(/\s*([.,٫])\s*/g, '$1')
+    .replace(THOUSANDS_SEPARATOR, '$1');
 }
 
 function removeGroupSeparators(text: string): string {

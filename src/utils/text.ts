@@ -1,6 +1,9 @@
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
-const FIRST_LETTER = /[A-Za-zÀ-ɏͰ-ԯ]|([\u0590-\u08ff])/;
-const LINK = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?'")\]،؛؟»])/i;
+const LETTER = /\p{L}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
+const RTL_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+/** A link keeps balanced parentheses, and leaves the closing punctuation to its sentence. */
+const LINK = /(https?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))+(?<![.,;:!?'"\]،؛؟»“”’…]))/i;
 
 export function convertDigitsToAscii(text: string): string {
   // Both Arabic digit blocks start at a multiple of 16.
@@ -12,14 +15,12 @@ export function capitalizeFirstLetter(text: string): string {
 }
 
 export function isRtlText(text: string): boolean {
-  return FIRST_LETTER.exec(text)?.[1] !== undefined;
+  return RTL_CHARACTER.test(LETTER.exec(text)?.[0] ?? '');
 }
 
 export function getInitials(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word][0] ?? '');
+  const letters = name.split(/\s+/).flatMap((word) => LETTER_OR_DIGIT.exec(word)?.[0] ?? []);
+  if (letters.length === 0) return [...name.trim()][0] ?? '';
   // Two Arabic letters would join into a word.
   return letters
     .slice(0, isRtlText(name) ? 1 : 2)

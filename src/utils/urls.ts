@@ -2,8 +2,8 @@ export type AppLink =
   { type: 'signIn'; email: string; code: string } | { type: 'join'; code: string };
 
 export function requireHttpsUrl(url: string | undefined): string {
-  if (!url?.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_API_URL must start with https://, but it is ${url}`);
+  if (!url || !/^https:\/\/[^\s/]/.test(url)) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// and a host, but it is ${url}`);
   }
   return url.replace(/\/+$/, '');
 }
