@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import { capitalizeFirstLetter } from '../utils/text';
+import { formatIntlDate } from './intl';
 import { i18n } from './index';
-import { getDateTimeFormat } from './intl';
 
 /** An instant, or a calendar date as YYYY-MM-DD, which dayjs reads in the device's time zone. */
 type DateInput = string | number | Date;
 
 export function formatDateParts(date: DateInput, options: Intl.DateTimeFormatOptions): string {
-  return getDateTimeFormat(i18n.language, options).format(dayjs(date).toDate());
+  return formatIntlDate(i18n.language, dayjs(date).toDate(), options);
 }
 
 function getYearOption(date: DateInput): Intl.DateTimeFormatOptions {
@@ -15,7 +15,7 @@ function getYearOption(date: DateInput): Intl.DateTimeFormatOptions {
 }
 
 export function formatTime(date: DateInput): string {
-  // A no-break space keeps AM or PM on the line of its time. Rubik lacks the narrow one of Intl.
+  // A no-break space keeps AM or PM on the line of its time.
   return formatDateParts(date, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0');
 }
 

@@ -1,14 +1,23 @@
+import { formatIntlNumber } from './intl';
 import { i18n } from './index';
-import { getNumberFormat } from './intl';
 
 const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'] as const;
 
+/** Hermes rounds a half to even on iOS and up on Android, so 1 of 8 would be 12% or 13%. */
+function roundHalfUp(value: number, fractionDigitCount: number): number {
+  const scale = 10 ** fractionDigitCount;
+  const scaledValue = Math.round(value * scale);
+  return Number.isSafeInteger(scaledValue) ? scaledValue / scale : value;
+}
+
 export function formatNumber(value: number, maximumFractionDigits = 6): string {
-  return getNumberFormat(i18n.language, { maximumFractionDigits }).format(value);
+  const roundedValue = roundHalfUp(value, maximumFractionDigits);
+  return formatIntlNumber(i18n.language, roundedValue, { maximumFractionDigits });
 }
 
 export function formatPercent(share: number, maximumFractionDigits = 0): string {
-  return getNumberFormat(i18n.language, { style: 'percent', maximumFractionDigits }).format(share);
+  const roundedShare = roundHalfUp(share, maximumFractionDigits + 2);
+  return formatIntlNumber(i18n.language, roundedShare, { style: 'percent', maximumFractionDigits });
 }
 
 export function formatFileSize(sizeBytes: number): string {

@@ -8,7 +8,7 @@ import '@formatjs/intl-pluralrules/locale-data/ru.js';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { getNumberFormat } from './intl';
+import { formatIntlNumber } from './intl';
 import { getDeviceLanguage } from './languages';
 import ar from './locales/ar.json';
 import en from './locales/en.json';
@@ -39,5 +39,5 @@ void i18n.use(initReactI18next).init({
 });
 
 i18n.services.formatter?.add('number', (value: number, language = 'en') =>
-  getNumberFormat(language, {}).format(value),
+  formatIntlNumber(language, value, {}),
 );

@@ -1,10 +1,13 @@
 import { getLocales } from 'expo-localization';
+import { convertDigitsToAscii } from '../utils/text';
 
-/** Keeps the device's region if its language matches. Digits are Latin and dates Gregorian. */
+/** Hermes does not reliably apply `-u-ca-gregory`, so these regions stay out of the locale tag. */
+const NON_GREGORIAN_REGIONS = ['AF', 'IR', 'SA', 'TH'];
+
+/** Keeps the device's region if its language matches. */
 function getLocaleTag(language: string): string {
-  const deviceLocale = getLocales().find(({ languageCode }) => languageCode === language);
-  const region = deviceLocale?.regionCode ? `-${deviceLocale.regionCode}` : '';
-  return `${language}${region}-u-ca-gregory-nu-latn`;
+  const region = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
+  return region && !NON_GREGORIAN_REGIONS.includes(region) ? `${language}-${region}` : language;
 }
 
 /** Constructing an Intl formatter takes milliseconds on Hermes, so each is built once. */
@@ -20,10 +23,35 @@ function cacheFormatters<Options, Formatter>(
   };
 }
 
-export const getNumberFormat = cacheFormatters(
+const getNumberFormat = cacheFormatters(
   (localeTag, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
 );
 
-export const getDateTimeFormat = cacheFormatters(
+const getDateTimeFormat = cacheFormatters(
   (localeTag, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(localeTag, options),
 );
+
+/** Hermes on iOS ignores `-u-nu-latn` and `numberingSystem`, and Rubik has no glyph for U+202F. */
+function normalizeIntlOutput(text: string): string {
+  return convertDigitsToAscii(text)
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',')
+    .replace(/٪/g, '%')
+    .replace(/\u202f/g, '\u00a0');
+}
+
+export function formatIntlNumber(
+  language: string,
+  value: number,
+  options: Intl.NumberFormatOptions,
+): string {
+  return normalizeIntlOutput(getNumberFormat(language, options).format(value));
+}
+
+export function formatIntlDate(
+  language: string,
+  date: Date,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  return normalizeIntlOutput(getDateTimeFormat(language, options).format(date));
+}
