@@ -30,7 +30,7 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 async def serve_dev_api(
-    database_url: str, *, reset: bool, lan: bool, preview_directory: str | None
+    database_url: str, *, reset: bool, lan: bool, quiet: bool, preview_directory: str | None
 ) -> None:
     file_directory = SERVER_DIRECTORY / ".data" / get_database_name(database_url)
     if reset:
@@ -55,7 +55,9 @@ async def serve_dev_api(
 
     async with app.state.session_factory.begin() as session:
         await seed_empty_database(session, adapters.file_storage)
-    await uvicorn.Server(uvicorn.Config(app, host=host, port=port, access_log=False)).serve()
+    log_level = "warning" if quiet else "info"
+    config = uvicorn.Config(app, host=host, port=port, log_level=log_level, access_log=False)
+    await uvicorn.Server(config).serve()
 
 
 def main() -> None:
@@ -63,6 +65,7 @@ def main() -> None:
     parser.add_argument("--database", help="use this database on the server in DATABASE_URL")
     parser.add_argument("--reset", action="store_true", help="drop the database and seed it again")
     parser.add_argument("--lan", action="store_true", help="listen on all network interfaces")
+    parser.add_argument("--quiet", action="store_true", help="log only warnings and errors")
     parser.add_argument("--preview", help="serve the exported browser preview in this directory")
     arguments = parser.parse_args()
     database_url = build_database_url(arguments.database)
@@ -73,6 +76,7 @@ def main() -> None:
                     database_url,
                     reset=arguments.reset,
                     lan=arguments.lan,
+                    quiet=arguments.quiet,
                     preview_directory=arguments.preview,
                 )
             )
