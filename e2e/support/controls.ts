@@ -24,6 +24,10 @@ export function getField(scope: Scope, name: Matcher): Locator {
   return scope.getByRole('textbox', { name, exact: true });
 }
 
+export function getHeading(scope: Scope, name: Matcher): Locator {
+  return scope.getByRole('heading', { name, exact: true });
+}
+
 export function getTab(scope: Scope, name: Matcher): Locator {
   return scope.getByRole('tab', { name, exact: true });
 }

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type {
+  ActionCreate,
   AnnouncementCreate,
   AnnouncementDetail,
   BallotRequest,
@@ -11,6 +12,7 @@ import type {
   PollDetail,
   PostCreate,
   PostResponse,
+  ReportCreate,
   RsvpAnswer,
   ThreadCreate,
   ThreadDetail,
@@ -85,4 +87,17 @@ export function createEvent(author: User, community: Entity, overrides: Partial<
 
 export async function sendRsvp(user: User, event: Entity, answer: RsvpAnswer) {
   await user.api.put(`/events/${event.id}/rsvp`, { answer });
+}
+
+/** The root post of a general thread has the thread's id. */
+export function buildRootPostTarget(thread: ThreadDetail) {
+  return { communityId: thread.communityId, targetType: 'post', targetId: thread.id } as const;
+}
+
+export async function createReport(reporter: User, report: Omit<ReportCreate, 'note'>) {
+  await reporter.api.post('/reports', report);
+}
+
+export async function createModerationAction(moderator: User, action: ActionCreate) {
+  await moderator.api.post('/moderation-actions', action);
 }

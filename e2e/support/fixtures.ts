@@ -1,4 +1,10 @@
-import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import {
+  test as base,
+  type Browser,
+  type BrowserContext,
+  expect,
+  type Page,
+} from '@playwright/test';
 import type { CommunityResponse } from '../../src/api/schema';
 import { acceptInvite, createCommunity } from './factories';
 import { createUser, type User } from './users';
@@ -13,27 +19,31 @@ type Fixtures = {
   addMember(displayName: string): Promise<User>;
   /** A page with its own storage and network state, for a second user. */
   secondPage: Page;
+  thirdPage: Page;
 };
 
-function collectPageErrors(context: BrowserContext): Error[] {
+async function failOnPageErrors(context: BrowserContext, runTest: () => Promise<void>) {
   const errors: Error[] = [];
   context.on('weberror', (webError) => errors.push(webError.error()));
-  return errors;
+  await runTest();
+  expect.soft(errors, 'uncaught page errors').toEqual([]);
+}
+
+async function provideIsolatedPage(
+  { browser }: { browser: Browser },
+  provide: (page: Page) => Promise<void>,
+) {
+  const context = await browser.newContext();
+  await failOnPageErrors(context, async () => provide(await context.newPage()));
+  await context.close();
 }
 
 export const test = base.extend<Fixtures>({
   async context({ context }, provide) {
-    const errors = collectPageErrors(context);
-    await provide(context);
-    expect(errors, 'uncaught errors in page').toEqual([]);
+    await failOnPageErrors(context, () => provide(context));
   },
-  async secondPage({ browser }, provide) {
-    const context = await browser.newContext();
-    const errors = collectPageErrors(context);
-    await provide(await context.newPage());
-    await context.close();
-    expect(errors, 'uncaught errors in secondPage').toEqual([]);
-  },
+  secondPage: provideIsolatedPage,
+  thirdPage: provideIsolatedPage,
   async organizer({ request }, provide) {
     await provide(await createUser(request, 'Olga Ortiz'));
   },

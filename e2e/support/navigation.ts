@@ -31,3 +31,15 @@ export async function openCommunityTab(page: Page, tab: CommunityTab, name = 'El
 export async function openItem(page: Page, title: string) {
   await page.getByRole('button').filter({ hasText: title }).click();
 }
+
+/** Signs in and opens the item `title` of Elm St Tenants. */
+export async function openItemAs(
+  page: Page,
+  user: { email: string },
+  tab: CommunityTab,
+  title: string,
+) {
+  await signIn(page, user);
+  await openCommunityTab(page, tab);
+  await openItem(page, title);
+}
