@@ -88,6 +88,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.hub = Hub()
 
     app.add_middleware(BodyLimitErrorMiddleware)

@@ -1,5 +1,6 @@
 """Production entry point: `python -m convoca.main`."""
 
+import gc
 import logging
 import sys
 
@@ -24,6 +25,8 @@ logger = logging.getLogger(__name__)
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# uvicorn replaces a worker that does not answer in time, also one that is still starting.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 30
 
 
 def create_push_sender(settings: ProductionSettings) -> PushSender:
@@ -42,7 +45,10 @@ def create_production_app() -> FastAPI:
         push_sender=create_push_sender(settings),
         file_storage=DiskFileStorage(settings.file_storage_directory),
     )
-    return create_app(settings, adapters)
+    app = create_app(settings, adapters)
+    # Otherwise each full garbage collection stalls all requests to scan the start-up objects.
+    gc.freeze()
+    return app
 
 
 def list_settings_errors(settings_class: type[EnvironmentSettings]) -> list[str]:
@@ -80,6 +86,7 @@ def main() -> None:
         log_config=LOG_CONFIG,
         log_level="warning",
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

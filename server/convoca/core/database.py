@@ -1,8 +1,11 @@
+import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -12,6 +15,8 @@ from sqlalchemy.ext.asyncio import (
 
 from convoca.core.settings import DatabaseSettings
 
+QUEUE_TIMEOUT_SECONDS = 30
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -19,7 +24,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     # asyncpg parses the URL itself, so libpq parameters such as sslmode work unchanged.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": settings.database_url},
+        # JIT compilation takes longer than any of these queries runs.
+        connect_args={"dsn": settings.database_url, "server_settings": {"jit": "off"}},
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
@@ -38,8 +44,26 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
-async def begin_transaction(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
-    async with session_factory() as session:
+@asynccontextmanager
+async def acquire_transaction_slot(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+    """Admit requests in order of arrival. The pool lets a new request overtake waiting ones."""
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise PoolTimeoutError from error
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    state = connection.app.state
+    async with (
+        acquire_transaction_slot(state.transaction_semaphore),
+        state.session_factory() as session,
+    ):
         yield session
         await session.commit()
 
