@@ -1,8 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Nullable, Select, and_, case, or_, select
+from sqlalchemy import Nullable, and_, bindparam, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
 
 from convoca.announcements.schemas import (
     AcknowledgementProgress,
@@ -10,6 +11,7 @@ from convoca.announcements.schemas import (
     AnnouncementSummary,
 )
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_any_id
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
@@ -26,21 +28,33 @@ from convoca.users.schemas import summarize_user
 
 REMINDER_INTERVAL = timedelta(days=1)
 IS_PUBLISHED = Announcement.status == AnnouncementStatus.PUBLISHED
+IS_PENDING = case(
+    (Announcement.requires_ack, AnnouncementReceipt.acknowledged_at.is_(None)),
+    else_=~AnnouncementReceipt.is_seen,
+)
+ANNOUNCEMENTS_WITH_RECEIPT = (
+    select(Announcement, Nullable(AnnouncementReceipt))
+    .options(defer(Announcement.reply_count))
+    .outerjoin(
+        AnnouncementReceipt,
+        and_(
+            AnnouncementReceipt.announcement_id == Announcement.id,
+            AnnouncementReceipt.user_id == bindparam("actor_id"),
+        ),
+    )
+)
+PENDING_ANNOUNCEMENTS = (
+    ANNOUNCEMENTS_WITH_RECEIPT.where(
+        match_any_id(Announcement.community_id, "community_ids"), IS_PUBLISHED, IS_PENDING
+    )
+    .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
+    .limit(bindparam("limit"))
+)
 
 
 def is_reminder_interval_over(announcement: Announcement) -> bool:
     reminded_at = announcement.reminded_at
     return reminded_at is None or reminded_at + REMINDER_INTERVAL <= get_current_time()
-
-
-def select_with_receipts(actor: Actor) -> Select[Announcement, AnnouncementReceipt | None]:
-    return select(Announcement, Nullable(AnnouncementReceipt)).outerjoin(
-        AnnouncementReceipt,
-        and_(
-            AnnouncementReceipt.announcement_id == Announcement.id,
-            AnnouncementReceipt.user_id == actor.id,
-        ),
-    )
 
 
 def build_summary(
@@ -84,7 +98,7 @@ async def get_announcement(
     receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
     is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
     return AnnouncementDetail(
-        **dict(build_summary(actor, announcement, receipt)),
+        **vars(build_summary(actor, announcement, receipt)),
         body=announcement.body,
         attachments=await list_attachments(session, actor, announcement_id),
         thread_id=announcement.thread_id,
@@ -102,12 +116,12 @@ async def list_announcements(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[AnnouncementSummary]:
     require_membership(actor, community_id)
-    statement = select_with_receipts(actor).where(Announcement.community_id == community_id)
+    statement = ANNOUNCEMENTS_WITH_RECEIPT.where(Announcement.community_id == community_id)
     if not actor.has_role(community_id, Role.MODERATOR):
         statement = statement.where(or_(IS_PUBLISHED, Announcement.author_id == actor.id))
     result = await fetch_page(
         session,
-        statement,
+        statement.params(actor_id=actor.id),
         page,
         sort_keys=[Announcement.published_at, Announcement.id],
         descending=True,
@@ -120,14 +134,6 @@ async def list_pending_announcements(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[AnnouncementSummary]:
     """List the unacknowledged announcements, then the unseen ones that need no acknowledgement."""
-    is_pending = case(
-        (Announcement.requires_ack, AnnouncementReceipt.acknowledged_at.is_(None)),
-        else_=~AnnouncementReceipt.is_seen,
-    )
-    rows = await session.execute(
-        select_with_receipts(actor)
-        .where(Announcement.community_id.in_(community_ids), IS_PUBLISHED, is_pending)
-        .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
-        .limit(limit)
-    )
+    parameters = {"actor_id": actor.id, "community_ids": community_ids, "limit": limit}
+    rows = await session.execute(PENDING_ANNOUNCEMENTS, parameters)
     return [build_summary(actor, *row) for row in rows]

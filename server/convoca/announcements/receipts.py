@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, bindparam, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.queries import (
@@ -25,6 +26,23 @@ from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 from convoca.users.schemas import UserSummary, summarize_member
+
+# Returns no row if the user has already acknowledged.
+SAVE_ACKNOWLEDGEMENT = (
+    insert(AnnouncementReceipt)
+    .values(
+        announcement_id=bindparam("acknowledged_id"),
+        user_id=bindparam("actor_id"),
+        is_seen=True,
+        acknowledged_at=bindparam("now"),
+    )
+    .on_conflict_do_update(
+        index_elements=[AnnouncementReceipt.announcement_id, AnnouncementReceipt.user_id],
+        set_={"is_seen": True, "acknowledged_at": bindparam("now")},
+        where=AnnouncementReceipt.acknowledged_at.is_(None),
+    )
+    .returning(AnnouncementReceipt.is_recipient)
+)
 
 
 def require_acknowledgement_requested(announcement: Announcement) -> None:
@@ -60,27 +78,27 @@ async def acknowledge_announcement(
     announcement = await get_visible_announcement(session, actor, announcement_id, for_update=True)
     require_acknowledgement_requested(announcement)
 
-    receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
-    if receipt is None:
-        receipt = AnnouncementReceipt(
-            announcement_id=announcement_id, user_id=actor.id, is_recipient=False
-        )
-        session.add(receipt)
-    if receipt.acknowledged_at is None:
-        receipt.acknowledged_at = get_current_time()
-        receipt.is_seen = True
-        if receipt.is_recipient:
-            announcement.acknowledged_count += 1
-        await mark_all_read(session, actor=actor, ref_id=announcement_id)
-        await publish_event(
-            session,
-            RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
-            announcement.community_id,
-            announcement_id,
-        )
-    return Acknowledgement(
-        announcement_id=announcement_id, user_id=actor.id, at=receipt.acknowledged_at
+    now = get_current_time()
+    is_recipient = await session.scalar(
+        SAVE_ACKNOWLEDGEMENT, {"acknowledged_id": announcement_id, "actor_id": actor.id, "now": now}
     )
+    if is_recipient is None:
+        receipt = await session.get_one(AnnouncementReceipt, (announcement_id, actor.id))
+        assert receipt.acknowledged_at is not None
+        return Acknowledgement(
+            announcement_id=announcement_id, user_id=actor.id, at=receipt.acknowledged_at
+        )
+
+    if is_recipient:
+        announcement.acknowledged_count += 1
+    await mark_all_read(session, actor=actor, ref_id=announcement_id)
+    await publish_event(
+        session,
+        RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
+        announcement.community_id,
+        announcement_id,
+    )
+    return Acknowledgement(announcement_id=announcement_id, user_id=actor.id, at=now)
 
 
 async def list_recipients(

@@ -2,12 +2,29 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    or_,
+    select,
+    true,
+)
 
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 
 IdExpression = UUID | SQLColumnExpression[UUID]
+
+
+def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Match a bound list of ids. Unlike IN, the SQL is the same for lists of any length."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def match_membership(user_id: IdExpression, community_id: IdExpression) -> ColumnElement[bool]:
@@ -45,7 +62,7 @@ def select_role_holder_ids(community: Community, role: Role) -> Select[UUID]:
     )
 
 
-def select_subtree_ids(community_id: UUID) -> Select[UUID]:
+def select_subtree_ids(community_id: IdExpression) -> Select[UUID]:
     """Select `community_id` and the ids of all communities below it."""
     return (
         select(Community.id)

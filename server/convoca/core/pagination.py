@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import BindParameter, ColumnElement, Select, literal, tuple_
+from sqlalchemy import BindParameter, ColumnElement, Integer, Select, bindparam, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -17,6 +17,8 @@ from convoca.core.schemas import UNSTORABLE_CHARACTER, RequestModel, ResponseMod
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
+# Rendered into the SQL, because a cached plan for `LIMIT $1` is chosen for a tenth of all rows.
+LITERAL_LIMIT = bindparam("limit", type_=Integer, literal_execute=True)
 
 ItemT = TypeVar("ItemT")
 ColumnTs = TypeVarTuple("ColumnTs")
@@ -70,6 +72,23 @@ def decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> list[BindParamet
         raise InvalidInputError(ErrorCode.INVALID_INPUT, "query.cursor: malformed") from error
 
 
+def limit_to_page(
+    statement: Select[*ColumnTs],
+    page: PageRequest,
+    sort_keys: Sequence[SortKey],
+    *,
+    descending: bool,
+) -> Select[*ColumnTs]:
+    """Restrict `statement` to `page` and one more row, which shows that a next page exists."""
+    if page.cursor is not None:
+        row_key = tuple_(*sort_keys)
+        cursor_key = tuple_(*decode_cursor(page.cursor, sort_keys))
+        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+
+    ordering = [key.desc() if descending else key.asc() for key in sort_keys]
+    return statement.order_by(*ordering).limit(page.limit + 1)
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*ColumnTs],
@@ -79,15 +98,8 @@ async def fetch_page(
     descending: bool = False,
 ) -> RowPage[*ColumnTs]:
     """Return one keyset page of `statement`. `sort_keys` must be non-null and jointly unique."""
-    if page.cursor is not None:
-        row_key = tuple_(*sort_keys)
-        cursor_key = tuple_(*decode_cursor(page.cursor, sort_keys))
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
-
-    ordering = [key.desc() if descending else key.asc() for key in sort_keys]
-    result = await session.execute(
-        statement.add_columns(*sort_keys).order_by(*ordering).limit(page.limit + 1)
-    )
+    statement = limit_to_page(statement, page, sort_keys, descending=descending)
+    result = await session.execute(statement.add_columns(*sort_keys))
     rows: Sequence[Any] = result.all()
 
     key_count = len(sort_keys)

@@ -1,19 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, and_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership
+from convoca.authorization.filters import match_any_id, match_membership
 from convoca.authorization.mutes import find_active_mute
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
     require_membership,
 )
-from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.core.pagination import LITERAL_LIMIT, Page, PageRequest, fetch_page
 from convoca.core.text import EXCERPT_LENGTH, build_excerpt
 from convoca.discussions.schemas import ThreadBase, ThreadDetail, ThreadSummary
 from convoca.models.communities import Membership
@@ -33,7 +33,7 @@ UNREAD_POST_IDS = VISIBLE_POST_IDS.where(
 )
 UNREAD_COUNT = (
     select(func.count())
-    .select_from(UNREAD_POST_IDS.order_by(Post.number.desc()).limit(MAX_UNREAD_COUNT).subquery())
+    .select_from(UNREAD_POST_IDS.limit(MAX_UNREAD_COUNT).subquery())
     .scalar_subquery()
 )
 THREADS_WITH_READ_STATE = (
@@ -50,16 +50,31 @@ THREADS_WITH_READ_STATE = (
 
 def select_summaries(post_ids: Select[UUID]) -> Select[Thread, int, str | None, str | None]:
     """Select the threads that have a post in `post_ids`, each quoting the latest such post."""
-    latest_post = post_ids.order_by(Post.number.desc()).limit(1)
-    excerpt = latest_post.with_only_columns(func.left(Post.body, EXCERPT_LENGTH))
-    author_name = latest_post.with_only_columns(User.display_name).select_from(Post).outerjoin(User)
-    return THREADS_WITH_READ_STATE.add_columns(
-        UNREAD_COUNT, excerpt.scalar_subquery(), author_name.scalar_subquery()
-    ).where(post_ids.exists())
+    latest_post = (
+        post_ids.with_only_columns(Post.body, Post.author_id)
+        .order_by(Post.number.desc())
+        .limit(1)
+        .lateral()
+    )
+    author_name = select(User.display_name).where(User.id == latest_post.c.author_id)
+    return THREADS_WITH_READ_STATE.join(latest_post, true()).add_columns(
+        UNREAD_COUNT, func.left(latest_post.c.body, EXCERPT_LENGTH), author_name.scalar_subquery()
+    )
 
 
 THREAD_SUMMARIES = select_summaries(VISIBLE_POST_IDS)
-UNREAD_THREAD_SUMMARIES = select_summaries(UNREAD_POST_IDS)
+UNREAD_THREAD_SUMMARIES = (
+    select_summaries(UNREAD_POST_IDS)
+    .where(
+        match_membership(bindparam("actor_id"), Thread.community_id),
+        match_any_id(Thread.community_id, "community_ids"),
+        Thread.last_activity_at > bindparam("since"),
+        Thread.last_activity_at > Membership.joined_at,
+        Thread.last_post_number > LAST_READ_NUMBER,
+    )
+    .order_by(Thread.last_activity_at.desc())
+    .limit(LITERAL_LIMIT)
+)
 
 
 def build_base(thread: Thread) -> ThreadBase:
@@ -72,7 +87,7 @@ def build_summary(
     thread: Thread, unread_count: int, excerpt: str | None, author_name: str | None
 ) -> ThreadSummary:
     return ThreadSummary(
-        **dict(build_base(thread)),
+        **vars(build_base(thread)),
         unread_count=unread_count,
         latest_excerpt=build_excerpt(excerpt) if excerpt else None,
         latest_author_name=author_name,
@@ -95,14 +110,13 @@ async def list_threads(
 async def list_unread_threads(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[ThreadSummary]:
-    statement = UNREAD_THREAD_SUMMARIES.where(
-        match_membership(actor.id, Thread.community_id),
-        Thread.community_id.in_(community_ids),
-        Thread.last_activity_at > since,
-        Thread.last_activity_at > Membership.joined_at,
-        Thread.last_post_number > LAST_READ_NUMBER,
-    )
-    rows = await session.execute(statement.order_by(Thread.last_activity_at.desc()).limit(limit))
+    parameters = {
+        "actor_id": actor.id,
+        "community_ids": community_ids,
+        "since": since,
+        "limit": limit,
+    }
+    rows = await session.execute(UNREAD_THREAD_SUMMARIES, parameters)
     return [build_summary(*row) for row in rows]
 
 
@@ -125,7 +139,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
     if thread.is_title_hidden and await can_see_hidden_title(session, actor, thread):
         base.title = thread.title
     return ThreadDetail(
-        **dict(base),
+        **vars(base),
         first_unread_post_id=first_unread_post_id,
         mute=await find_active_mute(session, actor, thread.community_id),
     )

@@ -1,10 +1,12 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, select
+from sqlalchemy import Interval, and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_any_id
 from convoca.authorization.permissions import get_content, require_membership
 from convoca.core.clock import get_current_time
 from convoca.core.pagination import Page, fetch_page
@@ -25,6 +27,27 @@ LAST_TIME_ZONE_DELAY = timedelta(hours=12)
 UPCOMING_PERIOD = timedelta(days=7)
 ATTENDEE_PREVIEW_COUNT = 3
 
+# All-day events store dates as UTC, so they are compared with the viewer's wall-clock time.
+ALL_DAY_OFFSET = case((Event.all_day, bindparam("utc_offset", type_=Interval)), else_=timedelta())
+START = bindparam("start", type_=Event.starts_at.type)
+STARTS_BEFORE_END = Event.starts_at < bindparam("end", type_=Event.ends_at.type) + ALL_DAY_OFFSET
+EVENTS_ENDING_AFTER_START = (
+    select(Event, Rsvp.answer)
+    .options(defer(Event.description), defer(Event.reply_count))
+    .outerjoin(Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.user_id == bindparam("actor_id")))
+    # The second condition implies the first, but only the first can use an index.
+    .where(Event.ends_at > START - timedelta(days=1), Event.ends_at > START + ALL_DAY_OFFSET)
+)
+UPCOMING_EVENTS = (
+    EVENTS_ENDING_AFTER_START.where(
+        match_any_id(Event.community_id, "community_ids"),
+        Event.status == EventStatus.SCHEDULED,
+        STARTS_BEFORE_END,
+    )
+    .order_by(Event.starts_at)
+    .limit(bindparam("limit"))
+)
+
 
 def has_ended(event: Event) -> bool:
     delay = LAST_TIME_ZONE_DELAY if event.all_day else timedelta()
@@ -32,37 +55,20 @@ def has_ended(event: Event) -> bool:
 
 
 def build_summary(event: Event, my_answer: RsvpAnswer | None) -> EventSummary:
-    return EventSummary(**dict(EventBase.model_validate(event)), my_answer=my_answer)
-
-
-def select_overlapping_events(
-    actor: Actor, *, start: datetime, end: datetime | None, utc_offset_minutes: int
-) -> Select[Event, RsvpAnswer]:
-    # All-day events store dates as UTC, so they are compared with the viewer's wall-clock time.
-    offset = timedelta(minutes=utc_offset_minutes)
-    statement = (
-        select(Event, Rsvp.answer)
-        .outerjoin(Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.user_id == actor.id))
-        .where(
-            Event.ends_at > min(start, start + offset),
-            Event.ends_at > case((Event.all_day, start + offset), else_=start),
-        )
-    )
-    if end is None:
-        return statement
-    return statement.where(Event.starts_at < case((Event.all_day, end + offset), else_=end))
+    return EventSummary(**vars(EventBase.model_validate(event)), my_answer=my_answer)
 
 
 async def list_events(
     session: AsyncSession, *, actor: Actor, community_id: UUID, query: EventListQuery
 ) -> Page[EventSummary]:
     require_membership(actor, community_id)
-    statement = select_overlapping_events(
-        actor,
+    statement = EVENTS_ENDING_AFTER_START.where(Event.community_id == community_id).params(
+        actor_id=actor.id,
         start=query.ends_after or get_current_time(),
-        end=query.starts_before,
-        utc_offset_minutes=query.utc_offset_minutes,
-    ).where(Event.community_id == community_id)
+        utc_offset=timedelta(minutes=query.utc_offset_minutes),
+    )
+    if query.starts_before is not None:
+        statement = statement.where(STARTS_BEFORE_END).params(end=query.starts_before)
     result = await fetch_page(session, statement, query, sort_keys=[Event.starts_at, Event.id])
     return Page(items=[build_summary(*row) for row in result.rows], next_cursor=result.next_cursor)
 
@@ -76,14 +82,15 @@ async def list_upcoming_events(
     limit: int,
 ) -> list[EventSummary]:
     now = get_current_time()
-    rows = await session.execute(
-        select_overlapping_events(
-            actor, start=now, end=now + UPCOMING_PERIOD, utc_offset_minutes=utc_offset_minutes
-        )
-        .where(Event.community_id.in_(community_ids), Event.status == EventStatus.SCHEDULED)
-        .order_by(Event.starts_at)
-        .limit(limit)
-    )
+    parameters = {
+        "actor_id": actor.id,
+        "community_ids": community_ids,
+        "start": now,
+        "end": now + UPCOMING_PERIOD,
+        "utc_offset": timedelta(minutes=utc_offset_minutes),
+        "limit": limit,
+    }
+    rows = await session.execute(UPCOMING_EVENTS, parameters)
     return [build_summary(*row) for row in rows]
 
 
@@ -113,7 +120,7 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         session, actor=actor, event_id=event_id, query=AttendeeQuery(limit=ATTENDEE_PREVIEW_COUNT)
     )
     return EventDetail(
-        **dict(build_summary(event, rsvp.answer if rsvp else None)),
+        **vars(build_summary(event, rsvp.answer if rsvp else None)),
         description=event.description,
         thread_id=event.thread_id,
         reply_count=event.reply_count,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -15,6 +15,15 @@ from convoca.models.events import Event, Rsvp, RsvpAnswer
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
+# Without the membership lock, a concurrent removal would miss this answer and never free it.
+# The rows are locked in the same order as in a removal: the membership, then the event.
+LOCK_MEMBERSHIP_AND_EVENT = (
+    select(Event)
+    .join(Membership, match_membership(bindparam("actor_id"), Event.community_id))
+    .where(Event.id == bindparam("event_id"))
+    .with_for_update(of=[Membership, Event], key_share=True)
+)
+
 
 def adjust_answer_count(event: Event, answer: RsvpAnswer, change: int) -> None:
     match answer:
@@ -26,24 +35,13 @@ def adjust_answer_count(event: Event, answer: RsvpAnswer, change: int) -> None:
             event.no_count += change
 
 
-async def lock_membership_and_event(session: AsyncSession, actor: Actor, event_id: UUID) -> Event:
-    # Without the membership lock, a concurrent removal would miss this answer and never free it.
-    # The rows are locked in the same order as in a removal: the membership, then the event.
-    event = await session.scalar(
-        select(Event)
-        .join(Membership, match_membership(actor.id, Event.community_id))
-        .where(Event.id == event_id)
-        .with_for_update(of=[Membership, Event], key_share=True)
-    )
-    if event is None:
-        raise NotFoundError
-    return event
-
-
 async def set_rsvp(
     session: AsyncSession, *, actor: Actor, event_id: UUID, answer: RsvpAnswer
 ) -> EventSummary:
-    event = await lock_membership_and_event(session, actor, event_id)
+    parameters = {"actor_id": actor.id, "event_id": event_id}
+    event = await session.scalar(LOCK_MEMBERSHIP_AND_EVENT, parameters)
+    if event is None:
+        raise NotFoundError
     require_scheduled(event)
     if has_ended(event):
         raise ConflictError(ErrorCode.EVENT_ENDED, f"event_id={event_id} has ended")

@@ -1,21 +1,37 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, literal, or_, select
+from sqlalchemy import bindparam, exists, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership
+from convoca.authorization.filters import match_any_id, match_membership
 from convoca.authorization.permissions import can_see_hidden_content, require_membership
 from convoca.core.errors import NotFoundError
-from convoca.core.pagination import Page, fetch_page
+from convoca.core.pagination import LITERAL_LIMIT, Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File, FileView
 from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.users.schemas import summarize_user
+
+UNSEEN_FILES = (
+    select(File)
+    .join(Membership, match_membership(bindparam("actor_id"), File.community_id))
+    .where(
+        match_any_id(File.community_id, "community_ids"),
+        File.created_at > bindparam("since"),
+        File.created_at > Membership.joined_at,
+        File.directory_path.is_not(None),
+        File.uploader_id.is_distinct_from(bindparam("actor_id")),
+        ~File.is_hidden,
+        ~exists().where(FileView.file_id == File.id, FileView.user_id == bindparam("actor_id")),
+    )
+    .order_by(File.created_at.desc())
+    .limit(LITERAL_LIMIT)
+)
 
 
 def can_manage_entry(actor: Actor, community_id: UUID, creator_id: UUID | None) -> bool:
@@ -99,21 +115,13 @@ async def list_files(
 async def list_unseen_files(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[FileMetadata]:
-    files = await session.scalars(
-        select(File)
-        .join(Membership, match_membership(actor.id, File.community_id))
-        .where(
-            File.community_id.in_(community_ids),
-            File.created_at > since,
-            File.created_at > Membership.joined_at,
-            File.directory_path.is_not(None),
-            File.uploader_id.is_distinct_from(actor.id),
-            ~File.is_hidden,
-            ~exists().where(FileView.file_id == File.id, FileView.user_id == actor.id),
-        )
-        .order_by(File.created_at.desc())
-        .limit(limit)
-    )
+    parameters = {
+        "actor_id": actor.id,
+        "community_ids": community_ids,
+        "since": since,
+        "limit": limit,
+    }
+    files = await session.scalars(UNSEEN_FILES, parameters)
     return [build_file_metadata(actor, file) for file in files]
 
 

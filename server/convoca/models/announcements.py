@@ -44,7 +44,7 @@ class AnnouncementReceipt(Base):
     announcement_id: Mapped[UUID] = mapped_column(
         ForeignKey("announcements.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     # False for a user who joined after publication and is therefore not counted.
     is_recipient: Mapped[bool] = mapped_column(default=False)
     is_seen: Mapped[bool] = mapped_column(default=False)

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -23,7 +24,7 @@ class Role(StrEnum):
     MODERATOR = auto()
     ORGANIZER = auto()
 
-    @property
+    @cached_property
     def rank(self) -> int:
         return list(Role).index(self)
 
@@ -91,6 +92,7 @@ class JoinRequest(Base):
     """A pending request to join a root community. Deciding it deletes the row."""
 
     __tablename__ = "join_requests"
+    __table_args__ = (Index(None, "community_id", "created_at", "user_id"),)
 
     community_id: Mapped[CommunityId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)

@@ -31,7 +31,11 @@ class PostStatus(StrEnum):
 
 class Thread(Base):
     __tablename__ = "threads"
-    __table_args__ = (Index(None, "community_id", "last_activity_at", "id"),)
+    __table_args__ = (
+        Index(None, "community_id", "last_activity_at", "id"),
+        Index(None, "last_activity_at"),
+        Index(None, "created_at", "id"),
+    )
 
     id: Mapped[PrimaryKey]
     community_id: Mapped[CommunityId]
@@ -77,6 +81,12 @@ class Post(Base):
     __table_args__ = (
         UniqueConstraint("thread_id", "number"),
         Index(None, "thread_id", "sort_path"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[PrimaryKey]

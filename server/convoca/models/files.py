@@ -21,6 +21,7 @@ class File(Base):
         UniqueConstraint("community_id", "directory_path", "name"),
         Index(None, "community_id", "directory_path", "created_at", "id"),
         Index(None, "community_id", "created_at"),
+        Index(None, "created_at"),
     )
 
     id: Mapped[PrimaryKey]

@@ -57,6 +57,7 @@ class Report(Base):
     __table_args__ = (
         UniqueConstraint("target_id", "target_type", "community_id", "reporter_id"),
         Index(None, "community_id", "status"),
+        Index(None, "status", "created_at", "id"),
     )
 
     id: Mapped[PrimaryKey]
@@ -89,7 +90,10 @@ class Appeal(Base):
 
 class ModerationAction(Base):
     __tablename__ = "moderation_actions"
-    __table_args__ = (Index(None, "community_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "community_id", "created_at", "id"),
+        Index(None, "created_at", "id"),
+    )
 
     id: Mapped[PrimaryKey]
     community_id: Mapped[CommunityId]

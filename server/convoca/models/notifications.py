@@ -59,7 +59,7 @@ class NotificationKind(StrEnum):
 class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "created_at"),
+        Index(None, "user_id", "created_at", "ref_id"),
         Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
     )
 

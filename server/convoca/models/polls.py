@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,6 +16,9 @@ from convoca.models.base import (
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
+
+# Text answers are sorted by this prefix, which keeps index entries and cursors short.
+SORT_PREFIX_LENGTH = 100
 
 
 class PollKind(StrEnum):
@@ -111,6 +114,12 @@ class Ballot(Base):
     __table_args__ = (
         UniqueConstraint("poll_id", "voter_id"),
         Index(None, "poll_id", "cast_at", "id"),
+        Index(
+            "ix_ballots_poll_id_text_prefix",
+            "poll_id",
+            text(f"\"left\"(answer ->> 'text', {SORT_PREFIX_LENGTH})"),
+            postgresql_where=text("answer ->> 'text' IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -1,16 +1,24 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
 
 from convoca.authorization.actor import Actor
 from convoca.core.pagination import Page, PageRequest, fetch_page
-from convoca.models.moderation import ActionType, AppealStatus, ModerationAction
+from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction
 from convoca.moderation.appeals import can_decide_appeal
-from convoca.moderation.queue import HAS_PENDING_APPEAL, QueueScope, load_queue_scope
+from convoca.moderation.queue import QueueScope, load_queue_scope
 from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
 from convoca.moderation.targets import get_target_key, load_targets
 from convoca.users.schemas import summarize_user
+
+APPEALED_ACTIONS = (
+    select(ModerationAction)
+    .join(ModerationAction.appeal)
+    .options(contains_eager(ModerationAction.appeal))
+    .where(Appeal.status == AppealStatus.PENDING)
+)
 
 
 def build_action_response(
@@ -23,6 +31,7 @@ def build_action_response(
 
     is_moderator_view = action.community_id in scope.communities
     is_affected = action.affected_user_id == scope.actor.id
+    has_pending_appeal = action.pending_appeal is not None
     may_reverse = can_decide(AppealStatus.UPHELD) if action.appeal else scope.can_decide(action)
     return ActionResponse(
         id=action.id,
@@ -41,17 +50,17 @@ def build_action_response(
         appeal=AppealResponse.model_validate(action.appeal) if action.appeal else None,
         can_appeal=is_affected and action.is_reversible and action.appeal is None,
         can_reverse=action.is_reversible and may_reverse,
-        can_uphold_appeal=action.pending_appeal is not None and can_decide(AppealStatus.UPHELD),
-        can_reverse_appeal=action.pending_appeal is not None and can_decide(AppealStatus.REVERSED),
+        can_uphold_appeal=has_pending_appeal and may_reverse,
+        can_reverse_appeal=has_pending_appeal and can_decide(AppealStatus.REVERSED),
     )
 
 
 async def fetch_actions(
-    session: AsyncSession, scope: QueueScope, page: PageRequest, *conditions: ColumnElement[bool]
+    session: AsyncSession, scope: QueueScope, page: PageRequest, statement: Select[ModerationAction]
 ) -> Page[ActionResponse]:
     result = await fetch_page(
         session,
-        select(ModerationAction).where(*conditions),
+        statement,
         page,
         sort_keys=[ModerationAction.created_at, ModerationAction.id],
         descending=True,
@@ -69,18 +78,16 @@ async def list_actions(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ActionResponse]:
     scope = await load_queue_scope(session, actor, community_id)
-    return await fetch_actions(
-        session, scope, page, ModerationAction.community_id.in_(scope.communities)
-    )
+    statement = select(ModerationAction).where(ModerationAction.community_id.in_(scope.communities))
+    return await fetch_actions(session, scope, page, statement)
 
 
 async def list_appealed_actions(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ActionResponse]:
     scope = await load_queue_scope(session, actor, community_id)
-    return await fetch_actions(
-        session, scope, page, HAS_PENDING_APPEAL, scope.match_decidable(ModerationAction)
-    )
+    statement = APPEALED_ACTIONS.where(scope.match_decidable(ModerationAction))
+    return await fetch_actions(session, scope, page, statement)
 
 
 async def list_own_actions(
@@ -97,4 +104,6 @@ async def list_own_actions(
             or_(ModerationAction.id == query.ref_id, ModerationAction.target_id == query.ref_id)
         )
     empty_scope = QueueScope(actor=actor, communities={}, own_case_community_ids=set())
-    return await fetch_actions(session, empty_scope, query, *conditions)
+    return await fetch_actions(
+        session, empty_scope, query, select(ModerationAction).where(*conditions)
+    )

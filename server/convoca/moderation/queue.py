@@ -3,8 +3,19 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Nullable, and_, distinct, func, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Nullable,
+    and_,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_subtree_ids
@@ -19,6 +30,47 @@ from convoca.users.schemas import summarize_user
 
 IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
 HAS_PENDING_APPEAL = ModerationAction.appeal.has(Appeal.status == AppealStatus.PENDING)
+
+# A count, because for EXISTS the planner expects an early match and scans all memberships.
+OTHER_ORGANIZER_COUNT = (
+    select(func.count())
+    .select_from(Membership)
+    .where(
+        Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
+        Membership.role == Role.ORGANIZER,
+        Membership.ended_at.is_(None),
+        Membership.user_id != bindparam("actor_id"),
+    )
+    .scalar_subquery()
+)
+SUBTREE_COMMUNITIES = select(Community, OTHER_ORGANIZER_COUNT > 0).where(
+    Community.id.in_(select_subtree_ids(bindparam("community_id")))
+)
+
+CASE_REPORT = aliased(Report)
+IS_OPEN_IN_SAME_CASE = and_(
+    CASE_REPORT.community_id == Report.community_id,
+    CASE_REPORT.target_type == Report.target_type,
+    CASE_REPORT.target_id == Report.target_id,
+    CASE_REPORT.status == ReportStatus.OPEN,
+)
+HAS_EARLIER_OPEN_REPORT = exists().where(
+    IS_OPEN_IN_SAME_CASE,
+    tuple_(CASE_REPORT.created_at, CASE_REPORT.id) < tuple_(Report.created_at, Report.id),
+)
+# A case is listed through its first open report, so that a page does not aggregate every case.
+OPEN_CASES = (
+    select(
+        Report.community_id,
+        Report.target_type,
+        Report.target_id,
+        select(func.array_agg(CASE_REPORT.reason)).where(IS_OPEN_IN_SAME_CASE).scalar_subquery(),
+        select(func.array_agg(CASE_REPORT.note)).where(IS_OPEN_IN_SAME_CASE).scalar_subquery(),
+        Nullable(User),
+    )
+    .outerjoin(User, User.id == Report.affected_user_id)
+    .where(IS_OPEN_REPORT, ~HAS_EARLIER_OPEN_REPORT)
+)
 
 
 @dataclass(frozen=True)
@@ -45,20 +97,8 @@ class QueueScope:
 
 async def load_queue_scope(session: AsyncSession, actor: Actor, community_id: UUID) -> QueueScope:
     await get_administered_community(session, actor, community_id, Role.MODERATOR)
-    has_other_organizer = (
-        select(Membership.id)
-        .where(
-            Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
-            Membership.role == Role.ORGANIZER,
-            Membership.ended_at.is_(None),
-            Membership.user_id != actor.id,
-        )
-        .exists()
-    )
     result = await session.execute(
-        select(Community, has_other_organizer).where(
-            Community.id.in_(select_subtree_ids(community_id))
-        )
+        SUBTREE_COMMUNITIES, {"community_id": community_id, "actor_id": actor.id}
     )
     rows = result.all()
     return QueueScope(
@@ -72,28 +112,8 @@ async def list_reported_items(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ReportedItem]:
     scope = await load_queue_scope(session, actor, community_id)
-    case_columns = [Report.community_id, Report.target_type, Report.target_id]
-    cases = (
-        select(
-            *case_columns,
-            func.array_agg(Report.affected_user_id)[1].label("affected_user_id"),
-            func.array_agg(Report.reason).label("reasons"),
-            func.array_agg(Report.note).label("notes"),
-            func.min(Report.created_at).label("first_reported_at"),
-        )
-        .where(IS_OPEN_REPORT, scope.match_decidable(Report))
-        .group_by(*case_columns)
-        .subquery()
-    )
-    statement = select(
-        cases.c.community_id,
-        cases.c.target_type,
-        cases.c.target_id,
-        cases.c.reasons,
-        cases.c.notes,
-        Nullable(User),
-    ).outerjoin(User, User.id == cases.c.affected_user_id)
-    sort_keys = [cases.c.first_reported_at, cases.c.target_id, cases.c.community_id]
+    statement = OPEN_CASES.where(scope.match_decidable(Report))
+    sort_keys = [Report.created_at, Report.id]
     result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
 
     targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
@@ -117,9 +137,12 @@ async def count_queue_items(
     session: AsyncSession, *, actor: Actor, community_id: UUID
 ) -> QueueCounts:
     scope = await load_queue_scope(session, actor, community_id)
-    reports = select(func.count(distinct(tuple_(Report.community_id, Report.target_id)))).where(
-        IS_OPEN_REPORT, scope.match_decidable(Report)
+    cases = (
+        select(Report.community_id, Report.target_id)
+        .where(IS_OPEN_REPORT, scope.match_decidable(Report))
+        .distinct()
     )
+    reports = select(func.count()).select_from(cases.subquery())
     appeals = (
         select(func.count())
         .select_from(ModerationAction)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -22,6 +22,13 @@ RETENTION_PERIOD = timedelta(days=180)
 REPLY_AUTHOR_NAME = (
     select(User.display_name).join(Post).where(Post.id == Notification.post_id).scalar_subquery()
 )
+MARK_ALL_READ = (
+    update(Notification)
+    .where(Notification.user_id == bindparam("actor_id"), Notification.read_at.is_(None))
+    .values(read_at=bindparam("now"))
+    .execution_options(synchronize_session=False)
+)
+MARK_TARGET_READ = MARK_ALL_READ.where(Notification.ref_id == bindparam("target_id"))
 
 
 async def list_notifications(
@@ -78,14 +85,11 @@ async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUI
 
 async def mark_all_read(session: AsyncSession, *, actor: Actor, ref_id: UUID | None = None) -> None:
     """Mark the actor's notifications as read: all of them, or those about `ref_id`."""
-    statement = (
-        update(Notification)
-        .where(Notification.user_id == actor.id, Notification.read_at.is_(None))
-        .values(read_at=get_current_time())
-    )
-    if ref_id is not None:
-        statement = statement.where(Notification.ref_id == ref_id)
-    await session.execute(statement)
+    parameters = {"actor_id": actor.id, "now": get_current_time()}
+    if ref_id is None:
+        await session.execute(MARK_ALL_READ, parameters)
+    else:
+        await session.execute(MARK_TARGET_READ, parameters | {"target_id": ref_id})
 
 
 async def delete_old_notifications(session: AsyncSession) -> None:

@@ -17,6 +17,9 @@ from convoca.polls.schemas import BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
+OWN_ANSWER = select(Ballot.answer).filter_by(
+    poll_id=bindparam("poll_id"), voter_id=bindparam("actor_id")
+)
 NEW_BALLOT = insert(Ballot).values(
     id=bindparam("ballot_id"),
     poll_id=bindparam("voted_poll_id"),
@@ -98,7 +101,5 @@ async def cast_ballot(
 
 async def get_own_ballot(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> OwnBallot:
     await get_synced_poll(session, actor, poll_id)
-    answer = await session.scalar(
-        select(Ballot.answer).filter_by(poll_id=poll_id, voter_id=actor.id)
-    )
+    answer = await session.scalar(OWN_ANSWER, {"poll_id": poll_id, "actor_id": actor.id})
     return OwnBallot(answer=ANSWER_ADAPTER.validate_python(answer) if answer else None)

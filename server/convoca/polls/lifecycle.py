@@ -8,6 +8,7 @@ from sqlalchemy import and_, bindparam, delete, func, insert, literal, or_, sele
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_any_id
 from convoca.authorization.permissions import get_content
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
@@ -16,7 +17,7 @@ from convoca.models.communities import Membership
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.notifications.service import create_notifications
-from convoca.polls.snapshots import get_current_snapshot
+from convoca.polls.snapshots import refresh_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -37,6 +38,7 @@ DUE_POLLS = (
     )
     .order_by(Poll.id)
 )
+DUE_COMMUNITY_POLLS = DUE_POLLS.where(match_any_id(Poll.community_id, "community_ids"))
 
 
 def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
@@ -99,7 +101,7 @@ async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> Non
     if poll.anonymous:
         await unlink_ballots(session, poll)
     if status is PollStatus.CLOSED:
-        await get_current_snapshot(session, poll)
+        await refresh_snapshot(session, poll)
         await announce_change(
             session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id
         )
@@ -134,7 +136,7 @@ async def get_synced_poll(session: AsyncSession, actor: Actor, poll_id: UUID) ->
 
 async def sync_community_polls(session: AsyncSession, community_ids: list[UUID]) -> None:
     polls = await session.scalars(
-        DUE_POLLS.where(Poll.community_id.in_(community_ids)), {"now": get_current_time()}
+        DUE_COMMUNITY_POLLS, {"community_ids": community_ids, "now": get_current_time()}
     )
     for poll in polls.all():
         await sync_poll_status(session, poll)

@@ -4,6 +4,7 @@ from sqlalchemy import Nullable, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_any_id
 from convoca.authorization.permissions import require_membership
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
@@ -34,6 +35,15 @@ POLLS_WITH_PARTICIPATION = select(Poll, Nullable(EligibleVoter.has_voted)).outer
     and_(EligibleVoter.poll_id == Poll.id, EligibleVoter.user_id == bindparam("actor_id")),
 )
 POLL_WITH_PARTICIPATION = POLLS_WITH_PARTICIPATION.where(Poll.id == bindparam("poll_id"))
+POLLS_AWAITING_VOTE = (
+    POLLS_WITH_PARTICIPATION.where(
+        match_any_id(Poll.community_id, "community_ids"),
+        Poll.status == PollStatus.OPEN,
+        ~EligibleVoter.has_voted,
+    )
+    .order_by(Poll.opens_at.desc())
+    .limit(bindparam("limit"))
+)
 
 
 def can_see_results(poll: Poll, has_voted: bool | None) -> bool:
@@ -44,7 +54,7 @@ def can_see_results(poll: Poll, has_voted: bool | None) -> bool:
 
 def build_summary(poll: Poll, has_voted: bool | None) -> PollSummary:
     return PollSummary(
-        **dict(PollBase.model_validate(poll)),
+        **vars(PollBase.model_validate(poll)),
         has_voted=bool(has_voted),
         can_vote=poll.status is PollStatus.OPEN and has_voted is not None,
     )
@@ -52,7 +62,7 @@ def build_summary(poll: Poll, has_voted: bool | None) -> PollSummary:
 
 def build_detail(actor: Actor, poll: Poll, has_voted: bool | None) -> PollDetail:
     return PollDetail(
-        **dict(build_summary(poll, has_voted)),
+        **vars(build_summary(poll, has_voted)),
         description=poll.description,
         options=[PollOption.model_validate(option) for option in poll.options],
         config=CONFIG_ADAPTER.validate_python(poll.config),
@@ -129,14 +139,6 @@ async def list_polls_awaiting_vote(
 ) -> list[PollDetail]:
     """Return details rather than summaries, so that the app can open these polls offline."""
     await sync_community_polls(session, community_ids)
-    rows = await session.execute(
-        POLLS_WITH_PARTICIPATION.where(
-            Poll.community_id.in_(community_ids),
-            Poll.status == PollStatus.OPEN,
-            ~EligibleVoter.has_voted,
-        )
-        .order_by(Poll.opens_at.desc())
-        .limit(limit),
-        {"actor_id": actor.id},
-    )
+    parameters = {"actor_id": actor.id, "community_ids": community_ids, "limit": limit}
+    rows = await session.execute(POLLS_AWAITING_VOTE, parameters)
     return [build_detail(actor, *row) for row in rows]

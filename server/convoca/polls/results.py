@@ -6,16 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, PageRequest, fetch_page
-from convoca.models.polls import Ballot, Poll, PollKind
+from convoca.models.polls import SORT_PREFIX_LENGTH, Ballot, Poll, PollKind
 from convoca.models.users import User
 from convoca.polls.answers import ANSWER_ADAPTER
 from convoca.polls.queries import can_see_results, get_poll_with_participation
 from convoca.polls.schemas import CommentQuery, NamedVote, PollComment, PollResults
 from convoca.polls.snapshots import build_results
 from convoca.users.schemas import summarize_user
-
-# Keeps the cursor, which holds the sort key, short.
-SORT_PREFIX_LENGTH = 100
 
 
 async def get_poll_with_visible_results(session: AsyncSession, actor: Actor, poll_id: UUID) -> Poll:

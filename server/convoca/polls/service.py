@@ -1,4 +1,5 @@
-from uuid import UUID, uuid4
+from secrets import token_urlsafe
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,6 +28,9 @@ from convoca.polls.schemas import PollContent, PollCreate, PollTerms
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
+# Every ballot repeats the option ids, so their length sets the cost of a recount.
+OPTION_ID_BYTES = 6
+
 
 def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
     current_terms = PollTerms.model_validate(poll, from_attributes=True)
@@ -37,7 +41,7 @@ def apply_terms(poll: Poll, terms: PollTerms) -> None:
     poll.kind = terms.kind
     poll.question = terms.question
     poll.options = [
-        {"id": str(uuid4()), **option.model_dump(mode="json", exclude_none=True)}
+        {"id": token_urlsafe(OPTION_ID_BYTES), **option.model_dump(mode="json", exclude_none=True)}
         for option in terms.options
     ]
     poll.config = terms.config.model_dump(mode="json")

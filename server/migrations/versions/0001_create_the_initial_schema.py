@@ -187,6 +187,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("community_id", "user_id", name=op.f("pk_join_requests")),
     )
+    op.create_index(
+        op.f("ix_join_requests_community_id_created_at_user_id"),
+        "join_requests",
+        ["community_id", "created_at", "user_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_join_requests_user_id"), "join_requests", ["user_id"], unique=False)
     op.create_table(
         "memberships",
@@ -305,6 +311,12 @@ def upgrade() -> None:
         ["community_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "notification_preferences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -411,9 +423,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("push_due_at IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_created_at"),
+        op.f("ix_notifications_user_id_created_at_ref_id"),
         "notifications",
-        ["user_id", "created_at"],
+        ["user_id", "created_at", "ref_id"],
         unique=False,
     )
     op.create_table(
@@ -486,6 +498,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_reports_community_id_status"), "reports", ["community_id", "status"], unique=False
     )
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -524,6 +542,10 @@ def upgrade() -> None:
         "threads",
         ["community_id", "last_activity_at", "id"],
         unique=False,
+    )
+    op.create_index(op.f("ix_threads_created_at_id"), "threads", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_last_activity_at"), "threads", ["last_activity_at"], unique=False
     )
     op.create_table(
         "announcements",
@@ -787,6 +809,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
     op.create_index(op.f("ix_posts_parent_id"), "posts", ["parent_id"], unique=False)
     op.create_index(
+        op.f("ix_posts_search_text"),
+        "posts",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_posts_thread_id_sort_path"), "posts", ["thread_id", "sort_path"], unique=False
     )
     op.create_table(
@@ -834,6 +864,9 @@ def upgrade() -> None:
             "announcement_id", "user_id", name=op.f("pk_announcement_receipts")
         ),
     )
+    op.create_index(
+        op.f("ix_announcement_receipts_user_id"), "announcement_receipts", ["user_id"], unique=False
+    )
     op.create_table(
         "ballots",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -853,6 +886,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ballots_poll_id_cast_at_id"), "ballots", ["poll_id", "cast_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_ballots_poll_id_text_prefix",
+        "ballots",
+        ["poll_id", sa.literal_column("\"left\"(answer ->> 'text', 100)")],
+        unique=False,
+        postgresql_where=sa.text("answer ->> 'text' IS NOT NULL"),
     )
     op.create_table(
         "eligible_voters",
@@ -918,6 +958,7 @@ def upgrade() -> None:
         ["community_id", "directory_path", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_files_created_at"), "files", ["created_at"], unique=False)
     op.create_table(
         "rsvps",
         sa.Column("event_id", sa.Uuid(), nullable=False),

@@ -50,6 +50,22 @@ async def test_concurrent_voters_reading_live_results_are_all_counted(
     assert detail["results"]["tally"]["voteCounts"] == {"A": 12, "B": 0, "C": 0}
 
 
+async def test_each_concurrent_voter_sees_their_own_ballot_counted(factory, community, create_poll):
+    voters = await factory.create_members(community, 12)
+    poll = await create_poll(options=[{"label": f"Option {index}"} for index in range(12)])
+
+    async def vote_and_count_own_option(voter, option):
+        await poll.cast_ballot(voter, optionId=option["id"])
+        results = await factory.get_json(f"{poll.path}/results", voter)
+        return results["tally"]["voteCounts"][option["id"]]
+
+    vote_counts = await asyncio.gather(
+        *map(vote_and_count_own_option, voters, poll.body["options"])
+    )
+
+    assert vote_counts == [1] * 12
+
+
 @pytest.mark.parametrize("anonymous", [False, True])
 async def test_ballots_racing_a_close_are_each_counted_or_refused(
     factory, community, create_poll, run_in_lock_order, anonymous

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from functools import partial
 from typing import Annotated, Any, Literal
 
-from pydantic import Field, TypeAdapter
+from pydantic import Field
 
 from convoca.polls.configs import PollConfig
 from convoca.polls.tally.base import TallyBase
@@ -36,7 +36,6 @@ Tally = Annotated[
     | EstimateTally,
     Field(discriminator="kind"),
 ]
-TALLY_ADAPTER: TypeAdapter[Tally] = TypeAdapter(Tally)
 
 
 def tally_answers(

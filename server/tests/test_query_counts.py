@@ -1,0 +1,143 @@
+from dataclasses import replace
+from itertools import permutations
+
+import pytest
+from sqlalchemy import event
+
+from convoca.models.communities import Community
+
+ITEM_COUNT = 3
+QUERY_PARAMETERS_BY_LIST_PATH = {
+    "/announcements/{announcement_id}/recipients": {},
+    "/communities/{community_id}/announcements": {},
+    "/communities/{community_id}/appeals": {},
+    "/communities/{community_id}/events": {},
+    "/communities/{community_id}/files": {},
+    "/communities/{community_id}/join-requests": {},
+    "/communities/{community_id}/members": {},
+    "/communities/{community_id}/moderation-actions": {},
+    "/communities/{community_id}/polls": {},
+    "/communities/{community_id}/reports": {},
+    "/communities/{community_id}/search": {"query": "repair"},
+    "/communities/{community_id}/threads": {},
+    "/events/{event_id}/attendees": {},
+    "/me/join-requests": {},
+    "/me/moderation-actions": {},
+    "/notifications": {},
+    "/polls/{poll_id}/comments": {},
+    "/polls/{poll_id}/votes": {},
+    "/threads/{thread_id}/posts": {},
+}
+
+
+@pytest.fixture
+def get_with_query_count(app, factory, organizer):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    async def send_request(path, **params):
+        statements.clear()
+        return await factory.get_json(path, organizer, **params), len(statements)
+
+    event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    yield send_request
+    event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+async def create_author_with_content(factory, community):
+    """Each item has its own author, so that loading authors one by one would add queries."""
+    author = await factory.create_member(community, role="organizer")
+    authored_community = replace(community, organizer=author)
+    await factory.create_announcement(authored_community)
+    await factory.create_poll(authored_community)
+    await factory.create_event(authored_community)
+    await factory.create_thread(authored_community)
+    await factory.upload_file(authored_community)
+    return author
+
+
+async def create_moderation_cases(factory, community, thread_id, author):
+    reported_post = await factory.create_post(thread_id, author)
+    await factory.create_report(community, community.organizer, "post", reported_post["id"])
+    for poster, moderator in permutations([author, community.organizer]):
+        post = await factory.create_post(thread_id, poster)
+        await factory.moderate_target(community, "hide", "post", post["id"], moderator)
+    [action] = await factory.list_items("/me/moderation-actions", author)
+    path = f"/moderation-actions/{action['id']}/appeal"
+    await factory.send_request(
+        "POST", path, author, json={"text": "This post was about our building."}
+    )
+
+
+async def create_join_requests(factory, community):
+    applicant = await factory.create_account()
+    await factory.add_member(community, applicant)
+    other_community = await factory.create_community(applicant, requiresApproval=True)
+    await factory.add_member(other_community, community.organizer)
+
+
+@pytest.fixture
+async def path_ids(factory, community):
+    """Give each of the organizer's lists at least ITEM_COUNT items."""
+    authors = [await create_author_with_content(factory, community) for _ in range(ITEM_COUNT)]
+    announcement = await factory.create_announcement(community)
+    meeting = await factory.create_event(community)
+    poll = await factory.create_poll(community, "open_text", labels=())
+    await factory.cast_ballot(poll, community.organizer, text="The roof")
+    for author in authors:
+        await factory.set_rsvp(meeting, author)
+        await factory.cast_ballot(poll, author, text="The boiler")
+        await create_moderation_cases(factory, community, poll["threadId"], author)
+    await factory.update_row(Community, community.id, requires_approval=True)
+    for _ in range(ITEM_COUNT):
+        await create_join_requests(factory, community)
+    return {
+        "announcement_id": announcement["id"],
+        "community_id": community.id,
+        "event_id": meeting["id"],
+        "poll_id": poll["id"],
+        "thread_id": poll["threadId"],
+    }
+
+
+def test_every_paginated_route_is_listed(shared_app):
+    paginated_paths = {
+        path
+        for path, operations in shared_app.openapi()["paths"].items()
+        for parameter in operations.get("get", {}).get("parameters", [])
+        if parameter["name"] == "limit"
+    }
+
+    assert paginated_paths == set(QUERY_PARAMETERS_BY_LIST_PATH)
+
+
+@pytest.mark.parametrize("path_template", QUERY_PARAMETERS_BY_LIST_PATH)
+async def test_query_count_does_not_grow_with_page_size(
+    get_with_query_count, path_ids, path_template
+):
+    path, params = path_template.format(**path_ids), QUERY_PARAMETERS_BY_LIST_PATH[path_template]
+    _, expected_query_count = await get_with_query_count(path, limit=1, **params)
+
+    page, query_count = await get_with_query_count(path, limit=ITEM_COUNT, **params)
+
+    assert (len(page["items"]), query_count) == (ITEM_COUNT, expected_query_count)
+
+
+@pytest.mark.parametrize(
+    "path_template", ["/dashboard", "/communities", "/communities/{}/file-store"]
+)
+async def test_query_count_of_an_unpaginated_list_does_not_grow_with_its_content(
+    factory, community, get_with_query_count, path_template
+):
+    path = path_template.format(community.id)
+    await create_author_with_content(factory, community)
+    initial_body, expected_query_count = await get_with_query_count(path)
+    await create_author_with_content(factory, await factory.create_sub_community(community))
+    await factory.upload_file(community, directoryPath="/Minutes/Board")
+
+    body, query_count = await get_with_query_count(path)
+
+    assert body != initial_body
+    assert query_count == expected_query_count
