@@ -1,31 +1,170 @@
 import { screen } from '@testing-library/react-native';
+import type { AnnouncementDetail } from '../../../src/api/schema';
 import { buildAnnouncement } from '../../builders/announcements';
-import { buildPage, DANA } from '../../builders/common';
+import { buildPage, DANA, MARIA } from '../../builders/common';
+import { buildFile } from '../../builders/files';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen } from '../../support/renderApp';
+import { scrollToRow } from '../../support/listLayout';
+import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
 
-it('sends the acknowledgement when the member confirms', async () => {
-  server.onGet('/announcements/water').reply(200, buildAnnouncement());
-  server.onPut('/announcements/water/acknowledgement').reply(200, {});
-  await renderScreen('Announcement', { announcementId: 'water' });
+const PROGRESS = { acknowledgedCount: 1, recipientCount: 2 };
 
-  await pressControl('I have read this');
+function renderAnnouncement(overrides: Partial<AnnouncementDetail> = {}) {
+  server.onGet('/announcements/water').reply(200, buildAnnouncement(overrides));
+  return renderScreen('Announcement', { announcementId: 'water' });
+}
 
-  expect(listRequestBodies('put', '/announcements/water/acknowledgement')).toHaveLength(1);
+describe('as a member', () => {
+  beforeEach(() => {
+    server.onPut('/announcements/water/acknowledgement').reply(200, {});
+  });
+
+  it('sends the acknowledgement when the member confirms', async () => {
+    await renderAnnouncement();
+
+    await pressControl('I have read this');
+
+    expect(listRequestBodies('put', '/announcements/water/acknowledgement')).toHaveLength(1);
+  });
+
+  it('keeps the button busy until the acknowledged announcement has loaded', async () => {
+    await renderAnnouncement();
+    server.onGet('/announcements/water').reply(() => new Promise(() => {}));
+
+    await pressControl('I have read this');
+
+    expect(screen.getByRole('button', { name: 'I have read this' })).toBeBusy();
+  });
+
+  it('replaces the button with the time of the acknowledgement', async () => {
+    await renderAnnouncement({ acknowledgedAt: '2027-01-08T14:30:00Z' });
+
+    expect(screen.getByText('You confirmed this on Jan 8, 9:30 AM')).toBeOnTheScreen();
+    expect(screen.queryByText('I have read this')).not.toBeOnTheScreen();
+  });
+
+  it('offers no button when no acknowledgement is required', async () => {
+    await renderAnnouncement({ requiresAck: false });
+
+    expect(screen.getByText('Fill some bottles.')).toBeOnTheScreen();
+    expect(screen.queryByText('I have read this')).not.toBeOnTheScreen();
+  });
+
+  it('marks an unseen announcement as seen once', async () => {
+    server.onPut('/announcements/water/seen').reply(204, '');
+
+    await renderAnnouncement({ isSeen: false });
+    await advanceTime();
+
+    expect(listRequestBodies('put', '/announcements/water/seen')).toHaveLength(1);
+  });
+
+  it('marks an edited announcement', async () => {
+    await renderAnnouncement({ editedAt: '2027-01-08T14:00:00Z' });
+
+    expect(screen.getByText('Elm St Tenants · 2 h ago · edited')).toBeOnTheScreen();
+  });
+
+  it('says that a deleted announcement is no longer available', async () => {
+    server.onGet('/announcements/water').reply(404, { code: 'not_found' });
+
+    await renderScreen('Announcement', { announcementId: 'water' });
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  });
+
+  it('opens an attachment in the share sheet', async () => {
+    server.onGet('/files/bylaws/metadata').reply(200, buildFile());
+    const { adapters } = await renderAnnouncement({ attachments: [buildFile()] });
+
+    await pressControl(/Bylaws\.pdf/);
+
+    expect(adapters.fileSharing.shareDownload).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers Report, but neither Edit nor Delete', async () => {
+    await renderAnnouncement();
+
+    await pressControl('More options');
+
+    expect(screen.getByText('Report')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
+  });
 });
 
-it('says that a deleted announcement is no longer available', async () => {
-  server.onGet('/announcements/water').reply(404, { code: 'not_found' });
+describe('as an organizer', () => {
+  beforeEach(() => {
+    server
+      .onGet('/announcements/water/recipients')
+      .reply(({ params }) => [200, buildPage([params.acknowledged ? MARIA : DANA])]);
+  });
 
-  await renderScreen('Announcement', { announcementId: 'water' });
+  it('shows the acknowledgement count', async () => {
+    await renderAnnouncement({ progress: PROGRESS });
 
-  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(screen.getByText('1/2 acknowledged')).toBeOnTheScreen();
+  });
+
+  it('lists who has acknowledged', async () => {
+    await renderAnnouncement({ progress: PROGRESS });
+
+    await pressControl('Read · 1', 'radio');
+
+    expect(await screen.findByText('María Ortiz')).toBeOnTheScreen();
+  });
+
+  it('reminds those who have not acknowledged', async () => {
+    server.onPost('/announcements/water/reminder').reply(204, '');
+    await renderAnnouncement({ progress: PROGRESS, canRemind: true });
+
+    await pressControl('Remind 1 person');
+
+    expect(listRequestBodies('post', '/announcements/water/reminder')).toHaveLength(1);
+  });
+
+  it('leads the author of a hidden announcement to the decision', async () => {
+    const { navigation } = await renderAnnouncement({ status: 'hidden', isOwn: true });
+
+    await pressControl('See the decision or appeal');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Decisions',
+      params: { refId: 'water' },
+    });
+  });
+
+  it('closes the announcement after a confirmed deletion', async () => {
+    server.onDelete('/announcements/water').reply(204, '');
+    const { navigation } = await renderAnnouncement({ canManage: true });
+    await pressControl('More options');
+    await pressControl('Delete');
+
+    await pressControl('Delete');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Home');
+  });
 });
 
-it('lists the members who have not acknowledged', async () => {
-  server.onGet('/announcements/water/recipients').reply(200, buildPage([DANA]));
+describe('with 300 recipients', () => {
+  beforeEach(async () => {
+    const recipients = Array.from({ length: 300 }, (_, index) => ({
+      id: `tenant-${index}`,
+      displayName: `Tenant ${index}`,
+    }));
+    server.onGet('/announcements/water/recipients').reply(200, buildPage(recipients));
+    await renderAnnouncement({ progress: { acknowledgedCount: 0, recipientCount: 300 } });
+  });
 
-  await renderScreen('Recipients', { announcementId: 'water', acknowledged: false });
+  it('previews three names', async () => {
+    expect(await screen.findAllByText(/^Tenant \d+$/)).toHaveLength(3);
+  });
 
-  expect(await screen.findByText('Dana Reyes')).toBeOnTheScreen();
+  it('reaches the last name in the full list', async () => {
+    await pressControl('See all');
+
+    await scrollToRow(screen.getByText('Tenant 0'), 295);
+
+    expect(screen.getByText('Tenant 299')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Tenant \d+$/).length).toBeLessThan(30);
+  });
 });

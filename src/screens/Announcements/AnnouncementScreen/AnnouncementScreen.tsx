@@ -26,9 +26,11 @@ import { AcknowledgementCard } from './AcknowledgementCard';
 import { AnnouncementMenu } from './AnnouncementMenu';
 import { Attachment } from './Attachment';
 
-function AcknowledgementFooter({ announcement }: { announcement: AnnouncementDetail }) {
+type AcknowledgementFooterProps = { announcement: AnnouncementDetail; isFetching: boolean };
+
+function AcknowledgementFooter({ announcement, isFetching }: AcknowledgementFooterProps) {
   const { t } = useTranslation();
-  const [acknowledgeAnnouncement] = useAcknowledgeAnnouncementMutation();
+  const [acknowledgeAnnouncement, { isSuccess }] = useAcknowledgeAnnouncementMutation();
   const acknowledge = useAction(async () => {
     await acknowledgeAnnouncement(announcement.id).unwrap();
     playConfirmationHaptic();
@@ -49,7 +51,7 @@ function AcknowledgementFooter({ announcement }: { announcement: AnnouncementDet
     <Button
       icon="check"
       label={t('announcements.acknowledge')}
-      isBusy={acknowledge.isBusy}
+      isBusy={acknowledge.isBusy || (isSuccess && isFetching)}
       onPress={acknowledge.run}
     />
   );
@@ -77,7 +79,11 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
           <AnnouncementMenu announcement={announcement} />
         </Header>
       }
-      footer={announcement.requiresAck && <AcknowledgementFooter announcement={announcement} />}
+      footer={
+        announcement.requiresAck && (
+          <AcknowledgementFooter announcement={announcement} isFetching={query.isFetching} />
+        )
+      }
     >
       <ScrollBody onRefresh={query.refetch}>
         {announcement.status === 'hidden' && (

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { buildAnnouncement } from '../../builders/announcements';
+import { buildManagedCommunity, buildPage } from '../../builders/common';
+import { buildFile, buildPickedFile } from '../../builders/files';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, setSwitch, typeText } from '../../support/renderApp';
+
+const CREATE_URL = '/communities/elm/announcements';
+
+beforeEach(() => {
+  server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+  server.onPost(CREATE_URL).reply(201, buildAnnouncement());
+  server.onPost('/files').reply(201, buildFile());
+});
+
+async function renderFilledEditor() {
+  const app = await renderScreen('AnnouncementEditor', { communityId: 'elm' });
+  app.adapters.filePicker.pickDocuments.mockResolvedValue([buildPickedFile()]);
+  await typeText('Title', ' Water off Tuesday ');
+  await typeText('Message', 'Fill some bottles.');
+  return app;
+}
+
+it('publishes an announcement and opens it', async () => {
+  const { navigation } = await renderFilledEditor();
+
+  await pressControl('Publish');
+
+  expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
+    {
+      title: 'Water off Tuesday',
+      body: 'Fill some bottles.',
+      requiresAck: true,
+      attachmentIds: [],
+    },
+  ]);
+  expect(navigation.getCurrentRoute()?.name).toBe('Announcement');
+});
+
+it('rejects a blank title', async () => {
+  await renderFilledEditor();
+  await typeText('Title', '  ');
+
+  await pressControl('Publish');
+
+  expect(screen.getByText('Please fill this in')).toBeOnTheScreen();
+  expect(listRequestBodies('post', CREATE_URL)).toEqual([]);
+});
+
+it('keeps the text when the server refuses', async () => {
+  server.onPost(CREATE_URL).reply(403, { code: 'muted' });
+  await renderFilledEditor();
+
+  await pressControl('Publish');
+
+  expect(screen.getByText("You are muted and can't post for now.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Fill some bottles.');
+});
+
+it('publishes with an uploaded attachment', async () => {
+  await renderFilledEditor();
+  await pressControl('Attach a file');
+
+  await pressControl('Publish');
+
+  expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ attachmentIds: ['bylaws'] }]);
+});
+
+it('omits a removed attachment', async () => {
+  await renderFilledEditor();
+  await pressControl('Attach a file');
+  await pressControl('Remove Bylaws.pdf');
+
+  await pressControl('Publish');
+
+  expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ attachmentIds: [] }]);
+});
+
+it('disables Publish while an attachment uploads', async () => {
+  server.onPost('/files').reply(() => new Promise(() => {}));
+  await renderFilledEditor();
+
+  await pressControl('Attach a file');
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+it('requests acknowledgement again with an edit', async () => {
+  server.onPut('/announcements/water').reply(200, buildAnnouncement());
+  await renderScreen('AnnouncementEditor', {
+    communityId: 'elm',
+    announcement: buildAnnouncement(),
+  });
+  await setSwitch('Ask everyone to confirm again', true);
+
+  await pressControl('Save');
+
+  expect(listRequestBodies('put', '/announcements/water')).toMatchObject([
+    { title: 'Water off Tuesday', resetAcknowledgements: true },
+  ]);
+});

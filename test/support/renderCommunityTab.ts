@@ -1,0 +1,11 @@
+import type { CommunityTabName } from '../../src/constants/routes';
+import { buildCommunity, buildPage } from '../builders/common';
+import { server } from './fakeServer';
+import { pressControl, renderScreen } from './renderApp';
+
+export async function renderCommunityTab(tabName: CommunityTabName, community = buildCommunity()) {
+  server.onGet('/communities').reply(200, buildPage([community]));
+  const app = await renderScreen('Community', { communityId: community.id });
+  await pressControl(tabName, 'tab');
+  return app;
+}
