@@ -21,8 +21,6 @@ import { itemQueued } from '../../../reducers/outbox';
 import { findLengthError } from '../../../utils/validation';
 import { useComposerDrafts } from './composerDrafts';
 
-type ComposerProps = { thread: ThreadDetail; onQueued(postId: string): void };
-
 function ComposerMode({
   icon,
   label,
@@ -58,7 +56,7 @@ function MuteNotice({ mute }: { mute: Mute }) {
   );
 }
 
-export function Composer({ thread, onQueued }: ComposerProps) {
+export function Composer({ thread }: { thread: ThreadDetail }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
@@ -78,19 +76,17 @@ export function Composer({ thread, onQueued }: ComposerProps) {
     if (editedPostId) {
       await editPost({ id: editedPostId, threadId: thread.id, body }).unwrap();
     } else {
-      const id = randomUUID();
       // The root post of a general thread has the thread's id.
       const rootPostId = thread.subjectType === 'general' ? thread.id : null;
       dispatch(
         itemQueued({
           kind: 'post',
-          id,
+          id: randomUUID(),
           threadId: thread.id,
           parentId: parent?.id ?? rootPostId,
           body: body.trim(),
         }),
       );
-      onQueued(id);
     }
     activeDraft.clear();
   });

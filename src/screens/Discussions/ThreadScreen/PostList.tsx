@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListPostsInfiniteQuery } from '../../../api/discussions';
-import { flattenPages } from '../../../api/paging';
+import { useMarkThreadReadMutation } from '../../../api/discussions';
 import type { ThreadDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { IconTile } from '../../../components/graphics/Tile';
@@ -11,18 +11,16 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
 import { useOpenContent } from '../../../hooks/useOpenContent';
-import { useAppSelector } from '../../../hooks/useStore';
 import { formatThreadTitle } from '../../../i18n/formatNames';
-import { type QueuedPost, selectOutbox } from '../../../reducers/outbox';
 import { SUBJECT_ICONS } from '../subjectIcons';
-import { mergeQueuedPosts, type ThreadItem } from './threadItems';
+import { type ThreadItem } from './threadItems';
 import { ThreadItemView } from './ThreadItemView';
+import { useThreadItems } from './useThreadItems';
 
-type PostListProps = {
-  thread: ThreadDetail;
-  focusedPostId?: string;
-  onFocusPost(postId: string | undefined): void;
-};
+/** About as many posts as fit on one screen. */
+const FIRST_SCREEN_POST_COUNT = 4;
+
+type PostListProps = { thread: ThreadDetail; initialPostId?: string };
 
 function SubjectLink({ thread }: { thread: ThreadDetail }) {
   const { t } = useTranslation();
@@ -41,43 +39,41 @@ function SubjectLink({ thread }: { thread: ThreadDetail }) {
   );
 }
 
-export function PostList({ thread, focusedPostId, onFocusPost }: PostListProps) {
+function useReadMarker({ id: threadId, lastPostNumber }: ThreadDetail, hasLoadedPosts: boolean) {
+  const [markRead] = useMarkThreadReadMutation();
+  const isReading = useIsFocused() && hasLoadedPosts;
+  useEffect(() => {
+    if (isReading) void markRead({ threadId, lastPostNumber });
+  }, [isReading, lastPostNumber, markRead, threadId]);
+}
+
+export function PostList({ thread, initialPostId }: PostListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const [fromPostId, setFromPostId] = useState<string>();
-  const query = useListPostsInfiniteQuery({ threadId: thread.id, fromPostId });
-  const queuedPosts = useAppSelector(selectOutbox).filter(
-    (item): item is QueuedPost => item.kind === 'post' && item.threadId === thread.id,
+  const { query, items, focusedItem, hasEarlierPosts, focusPost, showFromStart } = useThreadItems(
+    thread.id,
+    initialPostId,
   );
-  const items = mergeQueuedPosts(flattenPages(query.currentData), queuedPosts);
-  const focusedIndex = items.findIndex(({ id }) => id === focusedPostId);
+  useReadMarker(thread, query.isSuccess);
   const { firstUnreadPostId } = thread;
-  const hasUnloadedUnread =
+  const canJumpToUnread =
     firstUnreadPostId !== null &&
-    query.hasNextPage &&
-    !items.some(({ id }) => id === firstUnreadPostId);
+    firstUnreadPostId !== focusedItem?.id &&
+    items.length > FIRST_SCREEN_POST_COUNT &&
+    !items.slice(0, FIRST_SCREEN_POST_COUNT).some(({ id }) => id === firstUnreadPostId);
 
-  // A post beyond the loaded pages is reached by restarting the list at that post.
-  const isFocusedPostMissing = focusedIndex === -1 && query.isSuccess && !query.isFetching;
-  if (focusedPostId && isFocusedPostMissing && fromPostId !== focusedPostId) {
-    setFromPostId(focusedPostId);
-  }
-
+  const scrollToFocusedItem = useEffectEvent(() => {
+    if (focusedItem) listRef.current?.scrollToItem({ item: focusedItem, viewPosition: 0.5 });
+  });
+  // The index is no dependency, so that a post arriving above does not scroll the list again.
   useEffect(() => {
-    if (focusedIndex >= 0) {
-      void listRef.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5 });
-    }
-  }, [focusedIndex]);
-
-  function showFromStart() {
-    onFocusPost(undefined);
-    setFromPostId(undefined);
-  }
+    scrollToFocusedItem();
+  }, [focusedItem?.queued?.id, focusedItem?.post?.id]);
 
   const header = (
     <>
       <SubjectLink thread={thread} />
-      {fromPostId !== undefined && (
+      {hasEarlierPosts && (
         <Button
           isCompact
           variant="tonal"
@@ -86,13 +82,13 @@ export function PostList({ thread, focusedPostId, onFocusPost }: PostListProps) 
           onPress={showFromStart}
         />
       )}
-      {hasUnloadedUnread && (
+      {canJumpToUnread && (
         <Button
           isCompact
           variant="tonal"
           icon="arrow-down"
           label={t('discussions.jumpToNew')}
-          onPress={() => onFocusPost(firstUnreadPostId)}
+          onPress={() => focusPost(firstUnreadPostId)}
         />
       )}
     </>

@@ -41,9 +41,10 @@ export function PostView({ thread, post }: PostViewProps) {
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
+        .withTestId(`post-${post.id}`)
         .runOnJS(true)
         .onStart(() => setIsMenuOpen(true)),
-    [],
+    [post.id],
   );
   if (post.body === null) return <Placeholder status={post.status} />;
 

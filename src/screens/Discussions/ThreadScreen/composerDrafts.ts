@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import type { PostResponse } from '../../../api/schema';
+import { useConfirm } from '../../../context/ConfirmContext';
 import { useDraft } from '../../../hooks/useDraft';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppStore } from '../../../hooks/useStore';
 import { formatUserName } from '../../../i18n/formatNames';
-import { draftSaved } from '../../../reducers/drafts';
+import { draftDeleted, draftSaved, selectDraft } from '../../../reducers/drafts';
 
 type ReplyDraft = { body: string; parent: { id: string; authorName: string } | null };
 /** Separate from the reply, so that editing a post does not replace an unsent reply. */
@@ -23,15 +25,28 @@ export function useComposerDrafts(threadId: string) {
 
 /** Writes the drafts without subscribing to them, so that typing does not re-render the posts. */
 export function useComposerActions(threadId: string) {
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation();
+  const { dispatch, getState } = useAppStore();
+  const confirm = useConfirm();
+  const editKey = getEditKey(threadId);
+
+  /** An open edit occupies the composer, so the user must agree to discard it first. */
+  async function openDraft(key: string, values: Partial<ReplyDraft> | EditDraft) {
+    if (selectDraft(getState(), editKey)) {
+      const isConfirmed = await confirm({
+        title: t('drafts.discardTitle'),
+        message: t('drafts.discardMessage'),
+        confirmLabel: t('drafts.discard'),
+      });
+      if (!isConfirmed) return;
+      dispatch(draftDeleted(editKey));
+    }
+    dispatch(draftSaved({ key, values }));
+  }
+
   return {
-    startReply({ id, author }: PostResponse) {
-      const values: Partial<ReplyDraft> = { parent: { id, authorName: formatUserName(author) } };
-      dispatch(draftSaved({ key: getReplyKey(threadId), values }));
-    },
-    startEdit({ id, body }: PostResponse) {
-      const values: EditDraft = { postId: id, body: body ?? '' };
-      dispatch(draftSaved({ key: getEditKey(threadId), values }));
-    },
+    startReply: ({ id, author }: PostResponse) =>
+      openDraft(getReplyKey(threadId), { parent: { id, authorName: formatUserName(author) } }),
+    startEdit: ({ id, body }: PostResponse) => openDraft(editKey, { postId: id, body: body ?? '' }),
   };
 }

@@ -7,8 +7,15 @@ export type ThreadItem = { id: string; depth: number } & (
   { post: PostResponse; queued?: undefined } | { post?: undefined; queued: QueuedPost }
 );
 
-/** Places each queued reply where the server will put it: after its parent's other replies. */
-export function mergeQueuedPosts(posts: PostResponse[], queuedPosts: QueuedPost[]): ThreadItem[] {
+/**
+ * Inserts each queued reply where the server will: after its parent's other replies. While those
+ * continue on the next page, it precedes them, because each loaded page would push it out of view.
+ */
+export function mergeQueuedPosts(
+  posts: PostResponse[],
+  queuedPosts: QueuedPost[],
+  hasNextPage: boolean,
+): ThreadItem[] {
   const items: ThreadItem[] = posts.map((post) => ({ id: post.id, depth: post.depth, post }));
 
   for (const queued of queuedPosts) {
@@ -16,7 +23,11 @@ export function mergeQueuedPosts(posts: PostResponse[], queuedPosts: QueuedPost[
     const parentIndex = items.findIndex(({ id }) => id === queued.parentId);
     const parent = items[parentIndex];
     const depth = parent ? Math.min(parent.depth + 1, MAX_DEPTH) : 0;
-    const nextIndex = items.findIndex((item, index) => index > parentIndex && item.depth < depth);
+    const findIndexAfterParent = (predicate: (item: ThreadItem) => boolean) =>
+      items.findIndex((item, index) => index > parentIndex && predicate(item));
+    const endIndex = findIndexAfterParent((item) => item.depth < depth);
+    const nextIndex =
+      endIndex === -1 && hasNextPage ? findIndexAfterParent((item) => !item.queued) : endIndex;
     items.splice(nextIndex === -1 ? items.length : nextIndex, 0, { id: queued.id, depth, queued });
   }
   return items;

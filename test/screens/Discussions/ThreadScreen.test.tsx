@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+import * as threadItemViewModule from '../../../src/screens/Discussions/ThreadScreen/ThreadItemView';
+import { buildPost, buildThread } from '../../builders/discussions';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { advanceTime, pressControl, setOnline, typeText } from '../../support/renderApp';
+import {
+  getComposer,
+  MUTED_THREAD,
+  POSTS_URL,
+  renderThread,
+  sendReply,
+  serveThread,
+} from './renderThread';
+
+beforeEach(() => serveThread([buildPost()]));
+
+describe('reading', () => {
+  it.each([
+    ['deleted', 'This message was deleted'],
+    ['hidden', 'Hidden by moderation'],
+  ] as const)(
+    'shows a placeholder for a %s post and keeps its reply',
+    async (status, placeholder) => {
+      serveThread([
+        buildPost({ id: 'parent', status, body: null, author: null }),
+        buildPost({ parentId: 'parent', depth: 2 }),
+      ]);
+
+      await renderThread();
+
+      expect(screen.getByText(placeholder)).toBeOnTheScreen();
+      expect(screen.getByText('Mine is cold too.')).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    [
+      'the author of a hidden post',
+      buildPost({ status: 'hidden', isOwn: true }),
+      buildThread(),
+      'reply',
+    ],
+    ['a muted member', buildPost(), MUTED_THREAD, 'action'],
+  ])('leads %s to the decision', async (_viewer, post, thread, refId) => {
+    serveThread([post], thread);
+    const { navigation } = await renderThread();
+
+    await pressControl('See the decision or appeal');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Decisions', params: { refId } });
+  });
+
+  it('marks the thread as read', async () => {
+    await renderThread();
+    await advanceTime();
+
+    expect(listRequestBodies('put', '/threads/boiler/read-marker')).toEqual([
+      { lastPostNumber: 2 },
+    ]);
+  });
+
+  it('leaves the thread unread when its posts fail to load', async () => {
+    server.onGet(POSTS_URL).reply(500);
+
+    await renderThread();
+
+    expect(await screen.findByText("This didn't load")).toBeOnTheScreen();
+    expect(listRequestBodies('put', '/threads/boiler/read-marker')).toEqual([]);
+  });
+});
+
+describe('the composer', () => {
+  it('shows a sent reply once and empties the field', async () => {
+    await renderThread();
+
+    await sendReply('I called the landlord.');
+
+    expect(screen.getAllByText('I called the landlord.')).toHaveLength(1);
+    expect(getComposer()).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['blank', '  '],
+    ['over 5,000 characters', 'a'.repeat(5001)],
+  ])('disables Send when the text is %s', async (_description, text) => {
+    await renderThread();
+
+    await typeText('Write a reply', text);
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('shows a reply written offline as pending', async () => {
+    await renderThread();
+    await setOnline(false);
+
+    await sendReply('I called the landlord.');
+
+    expect(screen.getByText("Sends when you're back online")).toBeOnTheScreen();
+  });
+
+  it('keeps the text of a refused reply and gives the reason', async () => {
+    server.onPost(POSTS_URL).reply(403, { code: 'muted' });
+    await renderThread();
+
+    await sendReply('I called the landlord.');
+
+    expect(screen.getByText('I called the landlord.')).toBeOnTheScreen();
+    expect(screen.getByText("Not sent: You are muted and can't post for now.")).toBeOnTheScreen();
+  });
+
+  it('is disabled for a muted member and shows when the mute ends', async () => {
+    serveThread([], MUTED_THREAD);
+
+    await renderThread();
+
+    expect(getComposer()).toBeDisabled();
+    expect(screen.getByText('You are muted until Jan 15, 3:00 PM')).toBeOnTheScreen();
+  });
+
+  it('does not re-render the posts during typing', async () => {
+    const renderItem = jest.spyOn(threadItemViewModule, 'ThreadItemView');
+    await renderThread();
+    await advanceTime();
+    const renderCount = renderItem.mock.calls.length;
+
+    await typeText('Write a reply', 'I called');
+
+    expect(renderCount).toBeGreaterThan(0);
+    expect(renderItem).toHaveBeenCalledTimes(renderCount);
+  });
+});
