@@ -32,7 +32,8 @@ const APPEAL_TONES: Record<AppealStatus, Tone> = {
 function ActionButtons({ action }: { action: ActionResponse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [decideAppeal] = useDecideAppealMutation();
+  const [decideAppeal, { isLoading, originalArgs }] = useDecideAppealMutation();
+  const pendingStatus = isLoading && originalArgs?.status;
   const [reverseAction] = useReverseActionMutation();
   const decide = useAction((status: AppealDecision['status']) =>
     decideAppeal({ actionId: action.id, status }).unwrap(),
@@ -49,10 +50,17 @@ function ActionButtons({ action }: { action: ActionResponse }) {
             isCompact
             variant="tonal"
             label={t('appeals.uphold')}
+            isBusy={pendingStatus === 'upheld'}
             onPress={() => decide.run('upheld')}
           />
         )}
-        <Button fill isCompact label={reverseLabel} onPress={() => decide.run('reversed')} />
+        <Button
+          fill
+          isCompact
+          label={reverseLabel}
+          isBusy={pendingStatus === 'reversed'}
+          onPress={() => decide.run('reversed')}
+        />
       </Row>
     );
   }

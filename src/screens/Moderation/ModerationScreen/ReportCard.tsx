@@ -15,7 +15,8 @@ import { TargetQuote } from '../TargetQuote';
 
 export function ReportCard({ item }: { item: ReportedItem }) {
   const { t } = useTranslation();
-  const [createAction] = useCreateActionMutation();
+  const [createAction, { isLoading, originalArgs }] = useCreateActionMutation();
+  const pendingAction = isLoading && originalArgs?.action;
   const [isMuting, setIsMuting] = useState(false);
   const { communityId, targetType, targetId } = item;
   const target = { communityId, targetType, targetId };
@@ -49,6 +50,7 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           isCompact
           variant="tonal"
           label={t('moderation.dismiss')}
+          isBusy={pendingAction === 'dismiss'}
           onPress={() => decide.run('dismiss')}
         />
         {item.affectedUser && (
@@ -61,7 +63,13 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           />
         )}
         {item.target && (
-          <Button fill isCompact label={t('moderation.hide')} onPress={() => decide.run('hide')} />
+          <Button
+            fill
+            isCompact
+            label={t('moderation.hide')}
+            isBusy={pendingAction === 'hide'}
+            onPress={() => decide.run('hide')}
+          />
         )}
       </Row>
       {isMuting && (

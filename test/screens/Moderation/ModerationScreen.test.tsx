@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+import type { ActionResponse, ReportedItem } from '../../../src/api/schema';
+import { buildPage } from '../../builders/common';
+import { buildAction, buildAppeal, buildReportedItem } from '../../builders/moderation';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, setSwitch } from '../../support/renderApp';
+
+const REPORTS_URL = '/communities/elm/reports';
+const ACTIONS_URL = '/moderation-actions';
+const APPEAL_URL = '/moderation-actions/action/appeal';
+
+describe('reports', () => {
+  function renderReports(overrides: Partial<ReportedItem> = {}) {
+    server.onGet(REPORTS_URL).reply(200, buildPage([buildReportedItem(overrides)]));
+    server.onPost(ACTIONS_URL).reply(204, '');
+    return renderScreen('Moderation', { communityId: 'elm' });
+  }
+
+  it('shows the content, the reason and the reporter count', async () => {
+    await renderReports();
+
+    expect(screen.getByText('Buy cheap heaters here.')).toBeOnTheScreen();
+    expect(screen.getByText('Spam')).toBeOnTheScreen();
+    expect(screen.getByText('2 reports')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Dismiss', 'dismiss'],
+    ['Hide', 'hide'],
+  ])('sends the decision "%s"', async (label, action) => {
+    await renderReports();
+
+    await pressControl(label);
+
+    expect(listRequestBodies('post', ACTIONS_URL)).toEqual([
+      { communityId: 'elm', targetType: 'post', targetId: 'reply', action },
+    ]);
+  });
+
+  it('marks only the pressed decision as busy', async () => {
+    await renderReports();
+    server.onPost(ACTIONS_URL).reply(() => new Promise(() => {}));
+
+    await pressControl('Hide');
+
+    expect(screen.getByRole('button', { name: 'Hide' })).toBeBusy();
+    expect(screen.getByRole('button', { name: 'Dismiss' })).not.toBeBusy();
+  });
+
+  it.each([
+    ['1 day', 1],
+    ['7 days', 7],
+    ['30 days', 30],
+  ])('mutes the author for %s and hides the content', async (label, muteDays) => {
+    await renderReports();
+    await pressControl('Mute…');
+    await pressControl(label, 'radio');
+
+    await pressControl('Mute member');
+
+    expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject([
+      { action: 'mute', muteDays },
+      { action: 'hide' },
+    ]);
+  });
+
+  it('mutes without hiding when the moderator switches that off', async () => {
+    await renderReports();
+    await pressControl('Mute…');
+    await setSwitch('Also hide the content', false);
+
+    await pressControl('Mute member');
+
+    expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject([{ action: 'mute' }]);
+  });
+
+  it('says that a report is already handled and removes it', async () => {
+    await renderReports();
+    server.onPost(ACTIONS_URL).reply(409, { code: 'already_handled' });
+    server.onGet(REPORTS_URL).reply(200, buildPage([]));
+
+    await pressControl('Dismiss');
+
+    expect(screen.getByText('Someone has already handled this.')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+  });
+
+  it('offers only Dismiss when the content and its author are deleted', async () => {
+    await renderReports({ target: null, affectedUser: null });
+
+    expect(screen.getByText('Dismiss')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Hide|Mute…)$/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('appeals', () => {
+  function renderAppeals({ canUpholdAppeal }: { canUpholdAppeal: boolean }) {
+    const action = buildAction({ appeal: buildAppeal(), canReverseAppeal: true, canUpholdAppeal });
+    server.onGet('/communities/elm/appeals').reply(200, buildPage([action]));
+    return renderScreen('Moderation', { communityId: 'elm', initialSection: 'appeals' });
+  }
+
+  it.each([
+    ['Keep the decision', 'upheld'],
+    ['Restore', 'reversed'],
+  ])('sends "%s" as status=%s', async (label, status) => {
+    server.onPatch(APPEAL_URL).reply(204, '');
+    await renderAppeals({ canUpholdAppeal: true });
+
+    await pressControl(label);
+
+    expect(listRequestBodies('patch', APPEAL_URL)).toEqual([{ status }]);
+  });
+
+  it('lets a first-level moderator reverse but not uphold', async () => {
+    await renderAppeals({ canUpholdAppeal: false });
+
+    expect(screen.getByText('Restore')).toBeOnTheScreen();
+    expect(screen.queryByText('Keep the decision')).not.toBeOnTheScreen();
+  });
+});
+
+describe('history', () => {
+  async function renderHistory(overrides: Partial<ActionResponse>) {
+    server
+      .onGet('/communities/elm/moderation-actions')
+      .reply(200, buildPage([buildAction(overrides)]));
+    await renderScreen('Moderation', { communityId: 'elm' });
+    await pressControl('History', 'radio');
+  }
+
+  it.each([
+    ['Automatic, after three reports', { isAutomatic: true }],
+    ['The only organizer decided this case about themselves.', { isOwnCase: true }],
+    ['Omar Haddad · Undone Jan 8', { reversedAt: '2027-01-08T14:30:00Z' }],
+  ])('shows "%s" for %j', async (text, overrides) => {
+    await renderHistory(overrides);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('ends a mute early', async () => {
+    server.onPost('/moderation-actions/action/reverse').reply(204, '');
+    await renderHistory({ action: 'mute', until: '2027-01-15T20:00:00Z', canReverse: true });
+
+    await pressControl('End the mute');
+
+    expect(listRequestBodies('post', '/moderation-actions/action/reverse')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import type { ActionResponse } from '../../../src/api/schema';
+import { buildPage } from '../../builders/common';
+import { buildAction, buildAppeal } from '../../builders/moderation';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, typeText } from '../../support/renderApp';
+
+const APPEAL_URL = '/moderation-actions/action/appeal';
+
+describe('ReportScreen', () => {
+  beforeEach(() =>
+    renderScreen('Report', { communityId: 'elm', targetType: 'post', targetId: 'reply' }),
+  );
+
+  it('disables sending until a reason is chosen', () => {
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+  });
+
+  it('sends the reason and the note', async () => {
+    server.onPost('/reports').reply(201, {});
+    await pressControl('Private info', 'radio');
+    await typeText('Note for the moderators (optional)', 'It shows my address.');
+
+    await pressControl('Send report');
+
+    expect(listRequestBodies('post', '/reports')).toEqual([
+      {
+        communityId: 'elm',
+        targetType: 'post',
+        targetId: 'reply',
+        reason: 'private_info',
+        note: 'It shows my address.',
+      },
+    ]);
+  });
+
+  it('says that the target was reported before', async () => {
+    server.onPost('/reports').reply(409, { code: 'already_reported' });
+    await pressControl('Spam', 'radio');
+
+    await pressControl('Send report');
+
+    expect(screen.getByText('You have already reported this.')).toBeOnTheScreen();
+  });
+});
+
+function renderDecisions(overrides: Partial<ActionResponse>) {
+  server.onGet('/me/moderation-actions').reply(200, buildPage([buildAction(overrides)]));
+  return renderScreen('Decisions');
+}
+
+describe('DecisionsScreen', () => {
+  it.each([
+    ['pending', 'Appeal waiting for a decision'],
+    ['upheld', 'Appeal declined. The decision stands.'],
+    ['reversed', 'Appeal accepted. The decision was undone.'],
+  ] as const)('describes an appeal with status=%s', async (status, text) => {
+    await renderDecisions({ appeal: buildAppeal({ status }) });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+});
+
+describe('AppealScreen', () => {
+  async function sendAppeal(text: string) {
+    server.onPost(APPEAL_URL).reply(201, buildAppeal());
+    await renderDecisions({ canAppeal: true });
+    await pressControl('Appeal this decision');
+    await typeText('Why should it be undone?', text);
+    await pressControl('Send appeal');
+  }
+
+  it('sends the appeal and returns to the decisions', async () => {
+    await sendAppeal('It was a tip, not an advert.');
+
+    expect(listRequestBodies('post', APPEAL_URL)).toEqual([
+      { text: 'It was a tip, not an advert.' },
+    ]);
+    expect(screen.getByText('Decisions and appeals')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [19, 'Use at least 20 characters'],
+    [1001, 'Too long by 1 character'],
+  ])('rejects a text of %i characters', async (length, message) => {
+    await sendAppeal('a'.repeat(length));
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(listRequestBodies('post', APPEAL_URL)).toEqual([]);
+  });
+});
