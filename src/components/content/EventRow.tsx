@@ -1,7 +1,9 @@
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '../../api/schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDateParts } from '../../i18n/formatDates';
+import { formatEventTime } from '../../i18n/formatEvents';
 import { joinDetails } from '../../i18n/joinDetails';
 import { isEventFull } from '../../utils/events';
 import { Badge } from '../graphics/Badge';
@@ -19,10 +21,10 @@ function EventBadge({ event }: { event: EventSummary }) {
 }
 
 export function EventRow({ event }: { event: EventSummary }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const time = event.allDay
-    ? t('events.allDay')
+  const lastsFullDay = event.allDay || dayjs(event.endsAt).diff(event.startsAt, 'day') > 0;
+  const time = lastsFullDay
+    ? formatEventTime(event)
     : formatDateParts(event.startsAt, { weekday: 'short', hour: 'numeric', minute: '2-digit' });
   return (
     <ListRow

@@ -51,7 +51,7 @@ function FeedLink({ communityId, url }: { communityId: string; url: string }) {
   );
 }
 
-export function CalendarFeedScreen({ route }: ScreenProps<'CalendarFeed'>) {
+export function CalendarFeedScreen({ route, navigation }: ScreenProps<'CalendarFeed'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
   const community = useCommunity(communityId);
@@ -68,7 +68,14 @@ export function CalendarFeedScreen({ route }: ScreenProps<'CalendarFeed'>) {
           tone="neutral"
           title={t('calendarFeed.disabledTitle')}
           message={t('calendarFeed.disabledMessage')}
-        />
+        >
+          {community?.canManage && (
+            <Button
+              label={t('communities.settings')}
+              onPress={() => navigation.navigate('CommunitySettings', { communityId })}
+            />
+          )}
+        </EmptyState>
       );
     }
     if (query.currentData.url) {

@@ -24,12 +24,15 @@ import { occursOnDate } from '../../../utils/events';
 import { MonthGrid } from './MonthGrid';
 
 type CalendarViewProps = CommunityTabProps & { viewSwitch: ReactNode };
+type MonthViewProps = CalendarViewProps & {
+  selectedDate: string;
+  onSelectDate(date: string): void;
+};
 
 const MONTH_PAGE_SIZE = 100;
 
-function MonthView({ community, viewSwitch }: CalendarViewProps) {
+function MonthView({ community, viewSwitch, selectedDate, onSelectDate }: MonthViewProps) {
   const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(() => formatCalendarDate(dayjs()));
   const monthStart = dayjs(selectedDate).startOf('month');
   const query = useListEventsInfiniteQuery({
     communityId: community.id,
@@ -53,7 +56,7 @@ function MonthView({ community, viewSwitch }: CalendarViewProps) {
   return (
     <ScrollBody hasFloatingButton onRefresh={query.refetch}>
       {viewSwitch}
-      <MonthGrid events={events} selectedDate={selectedDate} onSelectDate={setSelectedDate} />
+      <MonthGrid events={events} selectedDate={selectedDate} onSelectDate={onSelectDate} />
       <SectionTitle title={formatLongDate(selectedDate)} />
       {!query.currentData && <QueryFallback query={query} skeleton="rows" />}
       {query.currentData && dayEvents.length === 0 && (
@@ -103,7 +106,16 @@ export function CalendarScreen({ community }: CommunityTabProps) {
   const navigation = useAppNavigation();
   const [view, setView] = useState('month');
   const exportAll = useExport(`/communities/${community.id}/ics`, community.name, 'ics');
-  const SelectedView = view === 'month' ? MonthView : ListView;
+  const today = formatCalendarDate(dayjs());
+  const [selectedDate, setSelectedDate] = useState(today);
+
+  function openEditor() {
+    const startDate = view === 'month' && selectedDate > today ? selectedDate : undefined;
+    navigation.navigate('EventEditor', {
+      communityId: community.id,
+      initialContent: { startDate },
+    });
+  }
 
   const viewSwitch = (
     <Row gap={4}>
@@ -134,13 +146,17 @@ export function CalendarScreen({ community }: CommunityTabProps) {
 
   return (
     <>
-      <SelectedView community={community} viewSwitch={viewSwitch} />
-      {community.canPublish && (
-        <FloatingButton
-          label={t('events.new')}
-          onPress={() => navigation.navigate('EventEditor', { communityId: community.id })}
+      {view === 'month' ? (
+        <MonthView
+          community={community}
+          viewSwitch={viewSwitch}
+          selectedDate={selectedDate}
+          onSelectDate={setSelectedDate}
         />
+      ) : (
+        <ListView community={community} viewSwitch={viewSwitch} />
       )}
+      {community.canPublish && <FloatingButton label={t('events.new')} onPress={openEditor} />}
     </>
   );
 }

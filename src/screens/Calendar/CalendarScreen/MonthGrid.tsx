@@ -95,8 +95,12 @@ export function MonthGrid({ events, selectedDate, onSelectDate }: MonthGridProps
   const markedDates = Object.fromEntries(
     dates.map((date) => [date, { selected: date === selectedDate, marked: hasEvent(date) }]),
   );
-  const changeMonth = (monthCount: number) =>
-    onSelectDate(formatCalendarDate(monthStart.add(monthCount, 'month')));
+
+  function changeMonth(monthCount: number) {
+    const newMonthStart = monthStart.add(monthCount, 'month');
+    const today = dayjs();
+    onSelectDate(formatCalendarDate(today.isSame(newMonthStart, 'month') ? today : newMonthStart));
+  }
 
   return (
     <Card gap={0} style={styles.card}>

@@ -14,16 +14,15 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { Notice } from '../../../components/states/Notice';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
-import { AppText, Caption } from '../../../components/text/AppText';
+import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
-import { i18n } from '../../../i18n';
-import { formatLongDate, formatShortDate, formatTimeRange } from '../../../i18n/formatDates';
-import { joinDetails } from '../../../i18n/joinDetails';
+import { formatLongDate } from '../../../i18n/formatDates';
+import { formatEventTime } from '../../../i18n/formatEvents';
 import { copyText } from '../../../utils/clipboard';
 import { RsvpSection } from './RsvpSection';
 
@@ -90,14 +89,6 @@ function ExportButtons({ event }: { event: EventDetail }) {
   );
 }
 
-function describeTime({ startDate, endDate, startsAt, endsAt }: EventDetail): string {
-  if (!startDate || !endDate) return formatTimeRange(startsAt, endsAt);
-  return joinDetails(
-    i18n.t('events.allDay'),
-    startDate !== endDate && `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`,
-  );
-}
-
 export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useGetEventQuery(route.params.eventId);
@@ -121,7 +112,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
         <Row>
           <DateTile date={start} tone={isCancelled ? 'neutral' : 'green'} />
           <Column gap={0} fill>
-            <AppText variant="headline">{event.title}</AppText>
+            <UserText variant="headline">{event.title}</UserText>
             <Caption>{community?.name}</Caption>
           </Column>
         </Row>
@@ -135,7 +126,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           <ListRow
             leading={<IconTile icon="clock-outline" tone="green" />}
             title={formatLongDate(start)}
-            subtitle={describeTime(event)}
+            subtitle={formatEventTime(event)}
           />
           {event.location !== '' && (
             <ListRow

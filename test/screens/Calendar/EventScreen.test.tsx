@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { buildPage, DANA } from '../../builders/common';
+import { buildAllDayEvent, buildEvent } from '../../builders/events';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, setOnline } from '../../support/renderApp';
+
+const RSVP_URL = '/events/meeting/rsvp';
+
+function renderEvent(event = buildEvent()) {
+  server.onGet('/events/meeting').reply(200, event);
+  return renderScreen('Event', { eventId: 'meeting' });
+}
+
+const getAnswer = (name: string) => screen.getByRole('radio', { name });
+
+it.each([
+  ['a timed event', buildEvent(), 'Tuesday, January 12', '7:00 PM – 8:30 PM'],
+  ['an all-day event', buildAllDayEvent(), 'Wednesday, March 10', 'All day'],
+  [
+    'an all-day event of several days',
+    buildAllDayEvent({ endDate: '2027-03-12' }),
+    'Wednesday, March 10',
+    'All day · Mar 10 – Mar 12',
+  ],
+  [
+    'a timed event of several days',
+    buildEvent({ endsAt: '2027-01-14T17:00:00Z' }),
+    'Tuesday, January 12',
+    'Jan 12, 7:00 PM – Jan 14, 12:00 PM',
+  ],
+])('shows the date and time of %s in New York', async (_description, event, date, time) => {
+  await renderEvent(event);
+
+  expect(screen.getByText(date)).toBeOnTheScreen();
+  expect(screen.getByText(time)).toBeOnTheScreen();
+});
+
+it.each([
+  ['This event has ended.', buildEvent({ hasEnded: true })],
+  ['This event was cancelled.', buildEvent({ status: 'cancelled' })],
+])('disables the answers and says "%s"', async (notice, event) => {
+  await renderEvent(event);
+
+  expect(screen.getByText(notice)).toBeOnTheScreen();
+  expect(getAnswer('Going')).toBeDisabled();
+});
+
+it.each([
+  [7, '3 spots left'],
+  [10, 'Full'],
+  [12, 'Full'],
+])('describes %i going at a capacity of 10 as "%s"', async (goingCount, text) => {
+  await renderEvent(buildEvent({ capacity: 10, goingCount }));
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('shows the new count after an answer', async () => {
+  await renderEvent();
+  const answeredEvent = buildEvent({ myAnswer: 'going', goingCount: 1 });
+  server.onPut(RSVP_URL).reply(200, answeredEvent);
+  server.onGet('/events/meeting').reply(200, answeredEvent);
+
+  await pressControl('Going', 'radio');
+
+  expect(listRequestBodies('put', RSVP_URL)).toEqual([{ answer: 'going' }]);
+  expect(screen.getByText('1 going')).toBeOnTheScreen();
+});
+
+it('keeps the earlier answer when the event is full', async () => {
+  server.onPut(RSVP_URL).reply(409, { code: 'event_full' });
+  await renderEvent(buildEvent({ capacity: 1, goingCount: 1, myAnswer: 'maybe' }));
+
+  await pressControl('Going', 'radio');
+
+  expect(screen.getByText('Event is full')).toBeOnTheScreen();
+  expect(getAnswer('Maybe')).toBeChecked();
+});
+
+it('lets a member who is going withdraw from a full event', async () => {
+  server.onPut(RSVP_URL).reply(200, buildEvent());
+  await renderEvent(buildEvent({ capacity: 1, goingCount: 1, myAnswer: 'going' }));
+
+  await pressControl('Not going', 'radio');
+
+  expect(listRequestBodies('put', RSVP_URL)).toEqual([{ answer: 'no' }]);
+});
+
+it('shows an answer given offline as pending and does not count it', async () => {
+  await renderEvent();
+  await setOnline(false);
+
+  await pressControl('Going', 'radio');
+
+  expect(screen.getByText("Sends when you're back online")).toBeOnTheScreen();
+  expect(screen.getByText('0 going')).toBeOnTheScreen();
+});
+
+it('lists the attendees by answer', async () => {
+  server
+    .onGet('/events/meeting/attendees')
+    .reply(({ params }) => [200, buildPage(params.answer === 'maybe' ? [DANA] : [])]);
+  await renderEvent();
+  await pressControl('0 going');
+
+  await pressControl('Maybe', 'radio');
+
+  expect(screen.getByText('Dana Reyes')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Add to my calendar', '/events/meeting/ics', 'General meeting.ics'],
+  ['Export all', '/communities/elm/ics', 'Elm St Tenants.ics'],
+])('opens the share sheet for "%s"', async (label, url, name) => {
+  const bytes = new Uint8Array([66, 69, 71]);
+  server.onGet(url).reply(200, bytes.buffer);
+  const { adapters } = await renderEvent();
+
+  await pressControl(label);
+
+  expect(adapters.fileSharing.shareBytes).toHaveBeenCalledWith(
+    { name, mimeType: 'text/calendar' },
+    bytes,
+  );
+});
+
+it('lets an organizer cancel the event after confirming', async () => {
+  server.onPost('/events/meeting/cancel').reply(200, buildEvent({ status: 'cancelled' }));
+  await renderEvent(buildEvent({ canManage: true }));
+  await pressControl('More options');
+  await pressControl('Cancel event');
+
+  await pressControl('Cancel event');
+
+  expect(listRequestBodies('post', '/events/meeting/cancel')).toHaveLength(1);
+});
