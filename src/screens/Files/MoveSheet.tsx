@@ -22,7 +22,9 @@ export function MoveSheet({
 }: MoveSheetProps) {
   const { t } = useTranslation();
   const directories = useGetFileStoreQuery(communityId).currentData?.directories ?? [];
-  const move = useAction(onMove);
+  const move = useAction(async (path: string) => {
+    if (path !== currentPath) await onMove(path);
+  });
   const choices = directories
     .filter(({ path }) => !excludedPath || !`${path}/`.startsWith(`${excludedPath}/`))
     .map(({ path }) => ({ value: path, label: path.slice(1).replaceAll('/', ' / ') }));

@@ -33,7 +33,7 @@ export function NameSheet({ title, kind, initialName = '', onSubmit, onClose }: 
   const [name, setName] = useState(initialName);
   const error = findNameError(name, kind);
   const save = useAction(async () => {
-    await onSubmit(name.trim());
+    if (name.trim() !== initialName) await onSubmit(name.trim());
     onClose();
   });
 
@@ -45,7 +45,9 @@ export function NameSheet({ title, kind, initialName = '', onSubmit, onClose }: 
         label={t('common.name')}
         defaultValue={initialName}
         error={name ? error : undefined}
+        returnKeyType="done"
         onChangeText={setName}
+        onSubmitEditing={() => error === undefined && save.run()}
       />
       <Button
         label={t('common.save')}

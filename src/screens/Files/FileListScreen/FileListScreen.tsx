@@ -13,6 +13,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { ActionSheet, type MenuActions } from '../../../components/overlays/ActionSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
+import { QueryFallback } from '../../../components/states/QueryFallback';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
@@ -116,6 +117,9 @@ export function FileListScreen({ community }: CommunityTabProps) {
           />
         ))}
       </RowGroup>
+      {query.currentData && !storeQuery.currentData && (
+        <QueryFallback query={storeQuery} skeleton="rows" />
+      )}
       <RowGroup>
         {children.map((child) => (
           <DirectoryRow
@@ -140,7 +144,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
         renderItem={(file) => <FileRow file={file} />}
         header={header}
         empty={
-          children.length + uploads.length > 0 ? null : (
+          !storeQuery.currentData || children.length + uploads.length > 0 ? null : (
             <EmptyState
               icon="folder"
               tone="plum"
