@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useCreateEventMutation, useUpdateEventMutation } from '../../../api/events';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
