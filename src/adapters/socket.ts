@@ -8,6 +8,6 @@ export function openWebSocket(
   const socket = new WebSocket(url);
   socket.onopen = () => socket.send(firstMessage);
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
-  socket.onclose = () => handlers.onClose();
+  socket.onclose = (event) => handlers.onClose(event.code);
   return () => socket.close();
 }

@@ -42,7 +42,7 @@ export interface LayoutDirection {
   applyDirection(isRtl: boolean): Promise<void>;
 }
 
-export type SocketHandlers = { onMessage(data: string): void; onClose(): void };
+export type SocketHandlers = { onMessage(data: string): void; onClose(code: number): void };
 
 export type DateTimePickerProps = {
   mode: 'date' | 'time' | 'datetime';

@@ -22,6 +22,8 @@ export const connectivitySlice = createSlice({
 });
 
 export const appForegrounded = createAction('connectivity/appForegrounded');
+/** Follows `serverReached` at a limited rate. Retries wait for this action. */
+export const connectionRestored = createAction('connectivity/connectionRestored');
 export const { networkChanged, serverReached, serverLost } = connectivitySlice.actions;
 export const { selectHasNetwork, selectIsServerReachable, selectIsOnline } =
   connectivitySlice.selectors;

@@ -6,6 +6,7 @@ import { communitiesApi, selectCommunitiesResult } from '../api/communities';
 import { dashboardApi } from '../api/dashboard';
 import { pollsApi } from '../api/polls';
 import type { CommunityResponse, Dashboard } from '../api/schema';
+import { waitForMutations } from './effects';
 
 const communitiesLoaded = communitiesApi.endpoints.listCommunities.matchFulfilled;
 
@@ -20,7 +21,10 @@ function* purgeOnLostMembership(): SagaIterator {
     const previousIds: string[] = yield call(listJoinedCommunityIds);
     yield take(communitiesLoaded);
     const currentIds: string[] = yield call(listJoinedCommunityIds);
-    if (previousIds.some((id) => !currentIds.includes(id))) yield put(baseApi.util.resetApiState());
+    if (previousIds.some((id) => !currentIds.includes(id))) {
+      yield call(waitForMutations);
+      yield put(baseApi.util.resetApiState());
+    }
   }
 }
 

@@ -4,7 +4,7 @@ import type { Adapters } from '../adapters/types';
 import { accountApi } from '../api/account';
 import type { Language, Profile } from '../api/schema';
 import { i18n } from '../i18n';
-import { networkChanged, serverReached } from '../reducers/connectivity';
+import { networkChanged, connectionRestored } from '../reducers/connectivity';
 import { languageChosen, selectLanguage } from '../reducers/preferences';
 import { profileUpdated, selectProfile } from '../reducers/session';
 import { runThunk } from './effects';
@@ -15,11 +15,9 @@ export function* applyLanguage({ layoutDirection }: Adapters): SagaIterator {
   yield call(() => i18n.changeLanguage(language));
 
   const isRtl = i18n.dir(language) === 'rtl';
-  if (isRtl !== layoutDirection.isRtl) {
-    // Changing the direction reloads the app, so the language and the drafts are written first.
-    yield call(writeStoredState);
-    yield call(layoutDirection.applyDirection, isRtl);
-  }
+  if (isRtl === layoutDirection.isRtl) return;
+  // Changing the direction reloads the app, which would lose an unwritten language or draft.
+  if (yield call(writeStoredState)) yield call(layoutDirection.applyDirection, isRtl);
 }
 
 /** The server writes e-mails and pushes in the account's language. */
@@ -36,7 +34,7 @@ export function* syncProfile(): SagaIterator {
     yield put(profileUpdated(payload));
   });
   yield takeLatest(
-    [languageChosen.type, serverReached.type, networkChanged.type],
+    [languageChosen.type, connectionRestored.type, networkChanged.type],
     sendLanguageToServer,
   );
   yield call(sendLanguageToServer);

@@ -12,7 +12,7 @@ import {
   type OutboxItem,
   selectNextPendingItem,
 } from '../reducers/outbox';
-import { describeFailure, type FailureCode, getFailureCode } from '../utils/errors';
+import { describeFailure, type FailureCode, isApiFailure } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
 import { runThunk, waitBeforeRetry } from './effects';
 
@@ -34,8 +34,9 @@ function* deliverItem(item: OutboxItem): SagaIterator<boolean> {
     return true;
   }
 
-  const failureCode = getFailureCode(error);
-  if (TRANSIENT_FAILURE_CODES.includes(failureCode)) return false;
+  // A cache purge aborts the request, with an error that has no failure code.
+  if (!isApiFailure(error) || TRANSIENT_FAILURE_CODES.includes(error.failureCode)) return false;
+  const { failureCode } = error;
   yield put(itemRefused({ id: item.id, failureCode }));
   showErrorToast(describeFailure(failureCode));
   return true;

@@ -13,6 +13,7 @@ import { i18n } from '../i18n';
 import { selectStoredState, type StoredState, storedStateLoaded } from '../reducers/clientState';
 import { selectProfile } from '../reducers/session';
 import { showErrorToast } from '../utils/feedback';
+import { runIsolated } from './effects';
 
 export const STORED_STATE_KEY = 'convoca.state';
 export const CACHE_KEY = 'convoca.cache';
@@ -31,19 +32,21 @@ export function* loadStorage(): SagaIterator {
   const storedState: StoredState | null = yield call(readJson, STORED_STATE_KEY);
   if (storedState) yield put(storedStateLoaded(storedState));
 
-  // The cache can be fetched again, so an unreadable one must not stop the app from starting.
-  const cache: StoredCache | null = yield call(() => readJson(CACHE_KEY).catch(() => null));
+  const cache: StoredCache | null = yield call(readJson, CACHE_KEY);
   if (cache?.version === CACHE_VERSION && cache.userId === storedState?.profile?.id) {
     yield put(cacheLoaded(cache.queries));
   }
 }
 
-export function* writeStoredState(): SagaIterator {
+/** Returns whether the write succeeded. */
+export function* writeStoredState(): SagaIterator<boolean> {
   const storedState: StoredState = yield select(selectStoredState);
   try {
     yield call(AsyncStorage.setItem, STORED_STATE_KEY, JSON.stringify(storedState));
+    return true;
   } catch {
     showErrorToast(i18n.t('errors.phoneStorageFull'));
+    return false;
   }
 }
 
@@ -52,7 +55,7 @@ function* writeCache(): SagaIterator {
   const queries = serializeCache(yield select(selectCachedQueries));
   const json = `{"version":${CACHE_VERSION},"userId":${JSON.stringify(profile?.id ?? null)},"queries":${queries}}`;
   // When the disk is full, the cache makes room for the drafts and the outbox.
-  yield call(() =>
+  yield call(runIsolated, () =>
     AsyncStorage.setItem(CACHE_KEY, json).catch(() => AsyncStorage.removeItem(CACHE_KEY)),
   );
   yield race([delay(CACHE_WRITE_INTERVAL_MS), take(baseApi.util.resetApiState.type)]);

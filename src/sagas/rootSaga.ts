@@ -1,5 +1,5 @@
-import type { SagaIterator } from 'redux-saga';
-import { call, fork, put, race, select, take, takeLatest } from 'redux-saga/effects';
+import type { SagaIterator, Task } from 'redux-saga';
+import { call, cancel, delay, fork, put, select, take, takeLatest } from 'redux-saga/effects';
 import type { Adapters } from '../adapters/types';
 import { baseApi } from '../api/baseApi';
 import { languageChosen } from '../reducers/preferences';
@@ -13,6 +13,7 @@ import {
 import { maintainCache } from './cache';
 import { watchConnectivity } from './connectivity';
 import { dispatchDeviceEvents } from './deviceEvents';
+import { runIsolated } from './effects';
 import { applyLanguage, syncProfile } from './language';
 import { deliverOutbox } from './outbox';
 import { loadStorage, persistChanges } from './persistence';
@@ -20,32 +21,43 @@ import { registerForPush } from './push';
 import { maintainSocket } from './socket';
 
 function* runSignedInTasks(adapters: Adapters): SagaIterator {
-  yield fork(syncProfile);
-  yield fork(maintainCache);
-  yield fork(maintainSocket, adapters);
-  yield fork(registerForPush, adapters);
-  yield fork(deliverOutbox);
+  yield fork(runIsolated, syncProfile);
+  yield fork(runIsolated, maintainCache);
+  yield fork(runIsolated, () => maintainSocket(adapters));
+  yield fork(runIsolated, () => registerForPush(adapters));
+  yield fork(runIsolated, deliverOutbox);
+}
+
+function* runUntilSessionEnds(adapters: Adapters): SagaIterator {
+  const tasks: Task = yield fork(runSignedInTasks, adapters);
+  yield take([signedOut.type, sessionExpired.type]);
+  yield cancel(tasks);
+  // Lets the request that received the 401 report it, before the cache reset aborts that request.
+  yield delay(0);
 }
 
 function* clearSessionData({ tokenStorage, fileSharing, push }: Adapters): SagaIterator {
   yield put(baseApi.util.resetApiState());
-  yield fork(push.unregisterDevice);
-  yield call(tokenStorage.deleteToken);
-  yield call(fileSharing.deleteLocalFiles);
+  yield fork(runIsolated, tokenStorage.deleteToken);
+  yield fork(runIsolated, fileSharing.deleteLocalFiles);
+  yield fork(runIsolated, push.unregisterDevice);
 }
 
 export function* runRootSaga(adapters: Adapters): SagaIterator {
-  yield call(loadStorage);
-  yield call(applyLanguage, adapters);
-  yield fork(persistChanges);
-  yield fork(watchConnectivity);
-  yield fork(dispatchDeviceEvents, adapters);
-  yield takeLatest(languageChosen.type, applyLanguage, adapters);
-  yield put(sessionRestored(yield call(adapters.tokenStorage.readToken)));
+  const applyCurrentLanguage = () => runIsolated(() => applyLanguage(adapters));
+
+  yield call(runIsolated, loadStorage);
+  yield call(applyCurrentLanguage);
+  yield fork(runIsolated, persistChanges);
+  yield fork(runIsolated, watchConnectivity);
+  yield fork(runIsolated, () => dispatchDeviceEvents(adapters));
+  yield takeLatest(languageChosen.type, applyCurrentLanguage);
+  yield put(sessionRestored((yield call(runIsolated, adapters.tokenStorage.readToken)) ?? null));
 
   while (true) {
-    if (!(yield select(selectToken))) yield take(signedIn.type);
-    yield race([call(runSignedInTasks, adapters), take([signedOut.type, sessionExpired.type])]);
-    yield call(clearSessionData, adapters);
+    if (yield select(selectToken)) yield call(runUntilSessionEnds, adapters);
+    // This also runs on a start without a token, when the previous user's data can still be stored.
+    yield fork(clearSessionData, adapters);
+    yield take(signedIn.type);
   }
 }

@@ -1,26 +1,28 @@
 import { buffers, channel, eventChannel, type SagaIterator } from 'redux-saga';
-import { call, fork, race, select, take } from 'redux-saga/effects';
+import { call, fork, put, race, select, take } from 'redux-saga/effects';
 import type { Adapters } from '../adapters/types';
 import type { AuthenticationMessage } from '../api/schema';
-import { appForegrounded, networkChanged, serverReached } from '../reducers/connectivity';
-import { selectToken } from '../reducers/session';
-import { waitBeforeRetry } from './effects';
+import { appForegrounded, networkChanged, connectionRestored } from '../reducers/connectivity';
+import { selectToken, sessionExpired } from '../reducers/session';
+import { waitBeforeRetry, waitForMutations } from './effects';
 import { refetchForMessages, type SocketMessage } from './socketEvents';
 
-/** Keeps one socket open, and returns when it closes. */
+const SESSION_REVOKED_CLOSE_CODE = 1008;
+
+/** Keeps one socket open, and returns its close code. */
 function* holdConnection(
   { apiUrl, openSocket }: Adapters,
   onMessage: (message: SocketMessage) => void,
-): SagaIterator {
+): SagaIterator<number> {
   const authentication: AuthenticationMessage = { token: yield select(selectToken) };
-  const closures = eventChannel<true>((emit) =>
+  const closures = eventChannel<number>((emit) =>
     openSocket(`${apiUrl.replace(/^http/, 'ws')}/socket`, JSON.stringify(authentication), {
       onMessage: (data) => onMessage(JSON.parse(data)),
-      onClose: () => emit(true),
+      onClose: emit,
     }),
   );
   try {
-    yield take(closures);
+    return yield take(closures);
   } finally {
     closures.close();
   }
@@ -37,11 +39,17 @@ export function* maintainSocket(adapters: Adapters): SagaIterator {
   }
 
   while (true) {
-    const { isPossiblyDead } = yield race({
-      isClosed: call(holdConnection, adapters, handleMessage),
+    const { closeCode, isPossiblyDead } = yield race({
+      closeCode: call(holdConnection, adapters, handleMessage),
       // After these, a socket can be dead without ever reporting it.
-      isPossiblyDead: take([appForegrounded.type, networkChanged.type, serverReached.type]),
+      isPossiblyDead: take([appForegrounded.type, networkChanged.type, connectionRestored.type]),
     });
+    if (closeCode === SESSION_REVOKED_CLOSE_CODE) {
+      // The revocation can come from this device's own request to sign out or delete the account.
+      yield call(waitForMutations);
+      yield put(sessionExpired());
+      return;
+    }
     if (!isPossiblyDead) {
       yield call(waitBeforeRetry, attemptIndex);
       attemptIndex += 1;

@@ -42,8 +42,8 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
       pickPhotos: jest.fn(async (): Promise<PickedFile[]> => []),
     },
     push: {
-      hasPermission: jest.fn(async () => true),
-      requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async (): Promise<boolean> => true),
+      requestPermission: jest.fn(async (): Promise<boolean> => true),
       getDeviceToken: jest.fn(async (): Promise<DeviceTokenUpdate | null> => null),
       unregisterDevice: jest.fn(),
       openSystemSettings: jest.fn(),

@@ -21,3 +21,9 @@ export function listRequestBodies(
     .filter((request) => request.url === url)
     .map((request) => JSON.parse(request.data ?? 'null'));
 }
+
+/** Returns a handler for `reply` that responds after a delay. */
+export function replyAfter(milliseconds: number, response: [number, object?]) {
+  return () =>
+    new Promise<typeof response>((resolve) => setTimeout(() => resolve(response), milliseconds));
+}

@@ -1,6 +1,8 @@
 import type { SocketHandlers } from '../../src/adapters/types';
 import type { SocketMessage } from '../../src/sagas/socketEvents';
 
+const ABNORMAL_CLOSE_CODE = 1006;
+
 type Connection = { url: string; firstMessage: string; handlers: SocketHandlers; isOpen: boolean };
 
 /** Records each connection that the app opens, and emits scripted events on the open one. */
@@ -19,6 +21,6 @@ export function createFakeSocket() {
     },
     emitMessage: (message: SocketMessage) =>
       findOpenConnection()?.handlers.onMessage(JSON.stringify(message)),
-    dropConnection: () => findOpenConnection()?.handlers.onClose(),
+    dropConnection: (code = ABNORMAL_CLOSE_CODE) => findOpenConnection()?.handlers.onClose(code),
   };
 }

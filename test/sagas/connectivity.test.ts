@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { buildAnnouncement } from '../builders/announcements';
+import { foregroundApp } from '../support/device';
+import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
+import { advanceTime, renderScreen, setOnline } from '../support/renderApp';
+
+const OFFLINE_BANNER = "You're offline. Showing what was saved.";
+
+it('shows the offline banner without a network', async () => {
+  await renderScreen('Tabs');
+
+  await setOnline(false);
+
+  expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+it('refetches open screens on foreground', async () => {
+  await renderScreen('Tabs');
+
+  await foregroundApp();
+
+  expect(listRequestBodies('get', '/dashboard')).toHaveLength(2);
+});
+
+describe('with the server down', () => {
+  beforeEach(async () => {
+    server.reset();
+    server.onAny().networkError();
+    await renderScreen('Announcement', { announcementId: 'water' });
+  });
+
+  it('shows the offline banner', () => {
+    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  });
+
+  it('probes the server with back-off', async () => {
+    await advanceTime(60_000);
+
+    expect(listRequestBodies('get', '/health').length).toBeLessThanOrEqual(7);
+  });
+
+  it('loads the open screen once a probe succeeds', async () => {
+    server.reset();
+    server.onGet('/health').reply(200, {});
+    server.onGet('/announcements/water').reply(200, buildAnnouncement());
+
+    await advanceTime(1100);
+
+    expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  });
+});
+
+it('refetches at most once per 10 seconds when one route fails and another succeeds', async () => {
+  server.onGet('/dashboard').reply(replyAfter(100, [503]));
+  server.onGet('/notifications/unread-count').reply(replyAfter(200, [200, { count: 0 }]));
+  await renderScreen('Tabs');
+
+  await advanceTime(25_000);
+
+  expect(listRequestBodies('get', '/dashboard')).toHaveLength(4);
+});

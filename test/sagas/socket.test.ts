@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+import type { RealtimeEventType } from '../../src/api/schema';
+import { buildAnnouncement } from '../builders/announcements';
+import { buildPage } from '../builders/common';
+import { buildRootPost, buildThread } from '../builders/discussions';
+import { buildEvent } from '../builders/events';
+import { buildPoll } from '../builders/polls';
+import { foregroundApp } from '../support/device';
+import { listRequestBodies, server } from '../support/fakeServer';
+import { advanceTime, renderScreen } from '../support/renderApp';
+
+const countRequests = (url: string) => listRequestBodies('get', url).length;
+const buildEventMessage = (type: RealtimeEventType, refId: string) => ({
+  type,
+  refId,
+  communityId: 'elm',
+});
+
+beforeEach(() => {
+  server.onGet('/announcements/water').reply(200, buildAnnouncement());
+  server.onGet('/events/meeting').reply(200, buildEvent());
+  server.onGet('/polls/repairs').reply(200, buildPoll());
+  server.onGet('/threads/boiler').reply(200, buildThread());
+  server.onGet('/threads/boiler/posts').reply(200, buildPage([buildRootPost()]));
+});
+
+describe('connection', () => {
+  it('sends the token in the first message and not in the URL', async () => {
+    const { adapters } = await renderScreen('Tabs');
+
+    expect(adapters.socket.connections).toMatchObject([
+      { url: 'wss://convoca.example/socket', firstMessage: '{"token":"token-1"}' },
+    ]);
+  });
+
+  it.each([
+    { failureCount: 0, minimumDelay: 500 },
+    { failureCount: 2, minimumDelay: 2000 },
+    { failureCount: 7, minimumDelay: 15_000 },
+  ])(
+    'reconnects after one to two times $minimumDelay ms following $failureCount failures',
+    async ({ failureCount, minimumDelay }) => {
+      const { socket } = (await renderScreen('Tabs')).adapters;
+      for (let index = 0; index < failureCount; index += 1) {
+        socket.dropConnection();
+        await advanceTime(30_000);
+      }
+
+      socket.dropConnection();
+      await advanceTime(minimumDelay - 1);
+      const isOpenEarly = socket.connections.at(-1)?.isOpen;
+      await advanceTime(minimumDelay + 1);
+
+      expect([isOpenEarly, socket.connections.at(-1)?.isOpen]).toEqual([false, true]);
+    },
+  );
+
+  it('resets the back-off once the server is ready', async () => {
+    const { socket } = (await renderScreen('Tabs')).adapters;
+    socket.dropConnection();
+    await advanceTime(1000);
+
+    socket.emitMessage({ type: 'ready' });
+    socket.dropConnection();
+    await advanceTime(1000);
+
+    expect(socket.connections).toHaveLength(3);
+  });
+
+  it('replaces the connection on foreground', async () => {
+    const { adapters } = await renderScreen('Tabs');
+
+    await foregroundApp();
+
+    expect(adapters.socket.connections).toMatchObject([{ isOpen: false }, { isOpen: true }]);
+  });
+
+  it('signs the user out on close code 1008, without reconnecting', async () => {
+    const { adapters } = await renderScreen('Tabs');
+
+    act(() => adapters.socket.dropConnection(1008));
+    await advanceTime(2000);
+
+    expect(screen.getByText('Sign in with your e-mail')).toBeOnTheScreen();
+    expect(adapters.socket.connections).toMatchObject([{ isOpen: false }]);
+  });
+});
+
+describe('messages', () => {
+  it('refetches open screens on ready', async () => {
+    const { adapters } = await renderScreen('Tabs');
+
+    adapters.socket.emitMessage({ type: 'ready' });
+    await advanceTime(600);
+
+    expect(countRequests('/dashboard')).toBe(2);
+  });
+
+  it.each([
+    ['post.created', '/threads/boiler/posts', 'boiler', 'Thread', { threadId: 'boiler' }],
+    ['poll.updated', '/polls/repairs', 'repairs', 'Poll', { pollId: 'repairs' }],
+    ['rsvp.changed', '/events/meeting', 'meeting', 'Event', { eventId: 'meeting' }],
+    ['announcement.updated', '/dashboard', 'water', 'Tabs', undefined],
+    ['notification.created', '/notifications/unread-count', 'water', 'Tabs', undefined],
+    ['access.changed', '/communities', 'elm', 'Tabs', undefined],
+  ] as const)('on %s refetches %s', async (type, url, refId, screenName, params) => {
+    const { adapters } = await renderScreen(screenName, params);
+    server.resetHistory();
+
+    adapters.socket.emitMessage(buildEventMessage(type, refId));
+    await advanceTime(5100);
+
+    expect(countRequests(url)).toBe(1);
+  });
+
+  it('fetches nothing for a vote in a poll that is not on screen', async () => {
+    const { adapters } = await renderScreen('Poll', { pollId: 'repairs' });
+    server.resetHistory();
+
+    adapters.socket.emitMessage(buildEventMessage('poll.updated', 'budget'));
+    await advanceTime(5100);
+
+    expect(server.history.get).toHaveLength(0);
+  });
+
+  it('refetches once per 5 seconds during 15 seconds of votes', async () => {
+    const { adapters } = await renderScreen('Poll', { pollId: 'repairs' });
+    server.resetHistory();
+    // Sets the jitter to 2.5 seconds, so the refetches are at 2.5, 7.5, 12.5 and 17.5 seconds.
+    jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+
+    for (let index = 0; index < 150; index += 1) {
+      adapters.socket.emitMessage(buildEventMessage('poll.updated', 'repairs'));
+      await advanceTime(100);
+    }
+    await advanceTime(30_000);
+
+    expect(countRequests('/polls/repairs')).toBe(4);
+  });
+});
