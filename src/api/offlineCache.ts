@@ -19,6 +19,9 @@ const MEMORY_ONLY_ENDPOINTS = new Set([
   'searchCommunity',
 ]);
 
+/** Every other screen opens through these, so the size limit excludes them last. */
+const ENTRY_ENDPOINTS = new Set(['listCommunities', 'getDashboard']);
+
 export const cacheLoaded = createAction<CachedQueries>('storage/cacheLoaded');
 
 export const selectCachedQueries = (state: { api: ApiState }): CachedQueries => state.api.queries;
@@ -55,14 +58,15 @@ export function reduceApiState(state: ApiState | undefined, action: UnknownActio
   return nextState;
 }
 
+function getPriority({ endpointName = '', fulfilledTimeStamp = 0 }: CacheEntry): number {
+  return ENTRY_ENDPOINTS.has(endpointName) ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+}
+
 /** Serializes the most recently fetched entries that fit in the size limit. */
 export function serializeCache(queries: CachedQueries): string {
   const entries = Object.entries(queries)
     .flatMap(([key, entry]) => (isKeptForOffline(entry) ? { key, entry } : []))
-    .sort(
-      (first, second) =>
-        (second.entry.fulfilledTimeStamp ?? 0) - (first.entry.fulfilledTimeStamp ?? 0),
-    );
+    .sort((first, second) => getPriority(second.entry) - getPriority(first.entry));
 
   const properties: string[] = [];
   let characterCount = 0;

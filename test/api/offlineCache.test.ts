@@ -1,0 +1,49 @@
+import { communitiesApi } from '../../src/api/communities';
+import { selectCachedQueries, serializeCache } from '../../src/api/offlineCache';
+import { pollsApi } from '../../src/api/polls';
+import { type AppStore, createStore } from '../../src/store';
+import { buildCommunity, buildPage } from '../builders/common';
+import { buildPoll } from '../builders/polls';
+import { createFakeAdapters } from '../support/fakeAdapters';
+import { server } from '../support/fakeServer';
+
+let store: AppStore;
+
+const listStoredKeys = () =>
+  Object.keys(JSON.parse(serializeCache(selectCachedQueries(store.getState()))));
+
+async function fetchLargePolls(...ids: string[]) {
+  server.onGet(/\/polls\//).reply(200, buildPoll({ description: 'x'.repeat(290_000) }));
+  for (const id of ids) {
+    jest.advanceTimersByTime(1);
+    await store.dispatch(pollsApi.endpoints.getPoll.initiate(id));
+  }
+}
+
+beforeEach(() => {
+  store = createStore(createFakeAdapters());
+});
+
+it('excludes the oldest entries above the size limit', async () => {
+  await fetchLargePolls('first', 'second', 'third');
+
+  expect(listStoredKeys()).toEqual(['getPoll("third")', 'getPoll("second")']);
+});
+
+it('keeps the community list in preference to newer entries', async () => {
+  const community = buildCommunity({ description: 'x'.repeat(30_000) });
+  server.onGet('/communities').reply(200, buildPage([community]));
+  await store.dispatch(communitiesApi.endpoints.listCommunities.initiate());
+
+  await fetchLargePolls('first', 'second');
+
+  expect(listStoredKeys()).toEqual(['listCommunities(undefined)', 'getPoll("second")']);
+});
+
+it("never stores the user's ballot", async () => {
+  server.onGet('/polls/repairs/ballot').reply(200, { answer: { kind: 'open_text', text: 'Yes' } });
+
+  await store.dispatch(pollsApi.endpoints.getOwnBallot.initiate('repairs')).unwrap();
+
+  expect(listStoredKeys()).toEqual([]);
+});
