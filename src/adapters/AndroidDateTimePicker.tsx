@@ -9,6 +9,7 @@ function openDialog(mode: 'date' | 'time', value: Date): Promise<Date | null> {
       value,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

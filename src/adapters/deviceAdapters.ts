@@ -5,12 +5,13 @@ import { deviceFileSharing } from './fileSharing';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { deviceLayoutDirection } from './layoutDirection';
 import { subscribeToDeviceLinks } from './links';
-import { devicePushRegistration } from './pushRegistration';
+import { devicePushRegistration, enableForegroundPushes } from './pushRegistration';
 import { openWebSocket } from './socket';
 import { secureTokenStorage } from './tokenStorage';
 import type { Adapters } from './types';
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
+  enableForegroundPushes();
   return {
     apiUrl,
     tokenStorage: secureTokenStorage,

@@ -17,9 +17,11 @@ const JPEG_QUALITY = 0.9;
 
 /** Encodes the pixels again, which drops the location and all other metadata. */
 async function removeMetadata(photo: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
-  const image = await ImageManipulator.manipulate(photo.uri).renderAsync();
+  const context = ImageManipulator.manipulate(photo.uri);
+  const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
+  context.release();
   const baseName = (photo.fileName ?? 'photo').replace(/\.\w+$/, '');
   return { uri, name: `${baseName}.jpg`, type: 'image/jpeg' };
 }

@@ -17,7 +17,8 @@ const CACHE_DIRECTORY_NAMES = [
 function createDestination(name: string): File {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, name);
+  // `File` leaves [, ], | and ^ in a name unencoded, and java.net.URI rejects them.
+  return new File(`${directory.uri}/${encodeURIComponent(name)}`);
 }
 
 export const deviceFileSharing: FileSharing = {

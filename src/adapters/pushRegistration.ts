@@ -6,6 +6,27 @@ import type { PushRegistration } from './types';
 
 const ANDROID_CHANNEL_ID = 'default';
 
+/** Creates the channel, or renames it in the current language. */
+async function upsertAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('notifications.channelName'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** Without a handler, a push that arrives while the app is open is discarded. */
+export function enableForegroundPushes(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+}
+
 export const devicePushRegistration: PushRegistration = {
   async hasPermission() {
     return (await Notifications.getPermissionsAsync()).granted;
@@ -13,16 +34,12 @@ export const devicePushRegistration: PushRegistration = {
 
   async requestPermission() {
     // Android 13 shows no permission prompt until a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: i18n.t('notifications.channelName'),
-        importance: Notifications.AndroidImportance.DEFAULT,
-      });
-    }
+    await upsertAndroidChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
   async getDeviceToken() {
+    await upsertAndroidChannel();
     try {
       const { data } = await Notifications.getDevicePushTokenAsync();
       return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
