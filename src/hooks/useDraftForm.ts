@@ -17,6 +17,9 @@ type DraftFormOptions<Values extends FieldValues> = {
   onSubmit(values: Values, requestId: string): Promise<unknown>;
 };
 
+/** The form's values, stored with the `requestId` under which they are submitted. */
+type FormDraft = { requestId?: string };
+
 export type DraftControls = { submit: AsyncAction; isRestored: boolean; discardDraft(): void };
 
 /** A form whose values survive Back, a refusal and a restart, until `onSubmit` succeeds. */
@@ -28,12 +31,16 @@ export function useDraftForm<Values extends FieldValues>({
 }: DraftFormOptions<Values>): UseFormReturn<Values, unknown, Values> & DraftControls {
   const { t } = useTranslation();
   const store = useAppStore();
-  const [restoredDraft, setRestoredDraft] = useState(() => selectDraft(store.getState(), draftKey));
+  const [restoredDraft, setRestoredDraft] = useState<FormDraft | undefined>(() =>
+    selectDraft(store.getState(), draftKey),
+  );
+  const { requestId: restoredRequestId, ...restoredValues } = restoredDraft ?? {};
+  const [defaultJson] = useState(() => JSON.stringify(defaultValues));
   const form = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
-    defaultValues: { ...defaultValues, ...restoredDraft },
+    defaultValues: { ...defaultValues, ...restoredValues },
   });
-  const requestId = useRef<string>(null);
+  const requestId = useRef(restoredRequestId);
 
   useEffect(() => {
     let savedJson = JSON.stringify(form.getValues());
@@ -42,11 +49,12 @@ export function useDraftForm<Values extends FieldValues>({
       callback({ values }) {
         if (JSON.stringify(values) === savedJson) return;
         savedJson = JSON.stringify(values);
-        requestId.current = null;
-        store.dispatch(draftSaved({ key: draftKey, values }));
+        requestId.current = randomUUID();
+        const draft = { key: draftKey, values: { ...values, requestId: requestId.current } };
+        store.dispatch(savedJson === defaultJson ? draftDeleted(draftKey) : draftSaved(draft));
       },
     });
-  }, [draftKey, form, store]);
+  }, [defaultJson, draftKey, form, store]);
 
   async function submitValues(values: Values) {
     requestId.current ??= randomUUID();
