@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../adapters/types';
 import { baseApi } from '../api/baseApi';
 import type { FileMetadata } from '../api/schema';
-import { type FailureCode, getFailureCode } from '../utils/errors';
+import { selectToken } from '../reducers/session';
+import { describeError, type FailureCode, getFailureCode } from '../utils/errors';
+import { showErrorToast } from '../utils/feedback';
 import { useRawRequest } from './useRawRequest';
-import { useAppDispatch } from './useStore';
+import { useAppStore } from './useStore';
 
 const MAX_FILE_BYTES = 50 * 1024 ** 2;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
@@ -27,8 +29,16 @@ export type Upload = {
 
 export function useUploads(onUploaded?: (file: FileMetadata) => void) {
   const sendRawRequest = useRawRequest();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const [uploads, setUploads] = useState<Upload[]>([]);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function updateUpload(id: string, changes: Partial<Upload>) {
     setUploads((current) =>
@@ -46,6 +56,7 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
       return;
     }
     updateUpload(id, { progress: 0, failureCode: undefined });
+    const token = selectToken(getState());
     try {
       const metadata = await sendRawRequest<FileMetadata>({
         method: 'POST',
@@ -62,6 +73,10 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
       removeUpload(id);
     } catch (error) {
       updateUpload(id, { failureCode: getFailureCode(error) });
+      // An upload outlives its screen, which then has no row that could show the failure.
+      if (!isMounted.current && token === selectToken(getState())) {
+        showErrorToast(`${file.name}\n${describeError(error)}`);
+      }
     }
   }
 

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button } from '../../src/components/buttons/Button';
+import { useUploads } from '../../src/hooks/useUploads';
+import { replyAfter, server } from '../support/fakeServer';
+import { advanceTime, pressControl } from '../support/renderApp';
+import { renderWithProviders } from '../support/renderWithProviders';
+
+const FILE = { name: 'Minutes.pdf', sizeBytes: 1, buildFormData: () => new FormData() };
+
+function UploadScreen({ onClose }: { onClose(): void }) {
+  const { startUploads } = useUploads();
+  return (
+    <>
+      <Button label="Upload" onPress={() => startUploads([FILE], { communityId: 'elm' })} />
+      <Button label="Close" onPress={onClose} />
+    </>
+  );
+}
+
+function ClosableUploadScreen() {
+  const [isOpen, setIsOpen] = useState(true);
+  return isOpen && <UploadScreen onClose={() => setIsOpen(false)} />;
+}
+
+it('shows a toast when an upload fails after its screen has closed', async () => {
+  server.onPost('/files').reply(replyAfter(1000, [502]));
+  renderWithProviders(<ClosableUploadScreen />);
+  await pressControl('Upload');
+
+  await pressControl('Close');
+  await advanceTime(1000);
+
+  expect(screen.getByText("Minutes.pdf You're offline")).toBeOnTheScreen();
+});
