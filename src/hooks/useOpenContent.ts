@@ -1,22 +1,22 @@
 import type { SearchResultType } from '../api/schema';
-import { useAppNavigation } from './useAppNavigation';
+import { usePushScreen } from './usePushScreen';
 
 /** Returns a function that opens the detail screen of any kind of content. */
 export function useOpenContent() {
-  const navigation = useAppNavigation();
+  const pushScreen = usePushScreen();
 
   return function openContent(type: SearchResultType, id: string): void {
     switch (type) {
       case 'announcement':
-        return navigation.push('Announcement', { announcementId: id });
+        return pushScreen('Announcement', { announcementId: id });
       case 'poll':
-        return navigation.push('Poll', { pollId: id });
+        return pushScreen('Poll', { pollId: id });
       case 'thread':
-        return navigation.push('Thread', { threadId: id });
+        return pushScreen('Thread', { threadId: id });
       case 'event':
-        return navigation.push('Event', { eventId: id });
+        return pushScreen('Event', { eventId: id });
       case 'file':
-        return navigation.push('File', { fileId: id });
+        return pushScreen('File', { fileId: id });
     }
   };
 }

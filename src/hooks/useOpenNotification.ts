@@ -1,6 +1,6 @@
 import { useMarkNotificationReadMutation } from '../api/notifications';
-import { useAppNavigation } from './useAppNavigation';
 import { useOpenContent } from './useOpenContent';
+import { usePushScreen } from './usePushScreen';
 
 export type NotificationTarget = {
   id: string;
@@ -11,7 +11,7 @@ export type NotificationTarget = {
 
 /** Returns a function that opens the subject of an inbox alert or a tapped push. */
 export function useOpenNotification() {
-  const navigation = useAppNavigation();
+  const pushScreen = usePushScreen();
   const openContent = useOpenContent();
   const [markRead] = useMarkNotificationReadMutation();
 
@@ -22,20 +22,20 @@ export function useOpenNotification() {
 
     switch (kind) {
       case 'reply_posted':
-        return navigation.push('Thread', { threadId: refId, postId: postId ?? undefined });
+        return pushScreen('Thread', { threadId: refId, postId: postId ?? undefined });
       case 'file_uploaded':
         return openContent('file', refId);
       case 'join_requested':
-        return navigation.push('JoinRequests', { communityId: refId });
+        return pushScreen('JoinRequests', { communityId: refId });
       case 'join_approved':
-        return navigation.push('Community', { communityId: refId });
+        return pushScreen('Community', { communityId: refId });
       case 'report_filed':
       case 'content_auto_hidden':
-        return navigation.push('Moderation', { communityId: refId });
+        return pushScreen('Moderation', { communityId: refId });
       case 'appeal_filed':
-        return navigation.push('Moderation', { communityId: refId, initialSection: 'appeals' });
+        return pushScreen('Moderation', { communityId: refId, initialSection: 'appeals' });
       default:
-        return navigation.push('Decisions', { refId });
+        return pushScreen('Decisions', { refId });
     }
   }
 
