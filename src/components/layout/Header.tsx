@@ -17,12 +17,18 @@ type HeaderProps = PropsWithChildren<{
 export function Header({ title, isEditor, onBack, children }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+
+  function closeScreen() {
+    // A second tap during the transition would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <Row gap={0} style={styles.header}>
       <IconButton
         icon={isEditor ? 'close' : 'arrow-left'}
         label={t(isEditor ? 'common.close' : 'common.back')}
-        onPress={onBack ?? navigation.goBack}
+        onPress={onBack ?? closeScreen}
       />
       {title !== undefined && (
         <AppText variant="title" role="heading" fill numberOfLines={2}>

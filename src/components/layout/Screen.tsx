@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
@@ -18,6 +19,7 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.outline };
 
@@ -29,9 +31,14 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
     >
       {header}
       <OfflineBanner />
-      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      </View>
       {footer ? (
-        <View style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}>
+        <View
+          style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
+        >
           {footer}
         </View>
       ) : null}

@@ -1,14 +1,24 @@
-import type { PropsWithChildren } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren, useContext } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { useAction } from '../../hooks/useAction';
 import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
+
+/** The space below the caret for the rest of its field and an error message. */
+const CARET_CLEARANCE = 48;
 
 type ScrollBodyProps = PropsWithChildren<{ hasFloatingButton?: boolean; onRefresh?(): unknown }>;
 
 export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBodyProps) {
   const refresh = useAction(async () => onRefresh?.());
+  const footerHeight = useContext(FooterHeightContext);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + CARET_CLEARANCE}
+      // Screen already ends above the keyboard, so the content needs no inset for it.
+      extraKeyboardSpace={-keyboardHeight}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
       keyboardShouldPersistTaps="handled"
       refreshControl={
@@ -16,7 +26,7 @@ export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBod
       }
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

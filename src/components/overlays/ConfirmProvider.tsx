@@ -1,6 +1,7 @@
-import { type PropsWithChildren, useCallback, useState } from 'react';
+import { type PropsWithChildren, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Confirmation, ConfirmContext } from '../../context/ConfirmContext';
+import { useSession } from '../../context/SessionContext';
 import { Button } from '../buttons/Button';
 import { AppText } from '../text/AppText';
 import { BottomSheet } from './BottomSheet';
@@ -9,6 +10,7 @@ type OpenConfirmation = Confirmation & { resolve(isConfirmed: boolean): void };
 
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
+  const userId = useSession().profile?.id;
   const [current, setCurrent] = useState<OpenConfirmation | null>(null);
   const confirm = useCallback(
     (confirmation: Confirmation) =>
@@ -20,6 +22,10 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     current?.resolve(isConfirmed);
     setCurrent(null);
   }
+
+  // A confirmation can name private content, so it closes when its session ends.
+  const cancelConfirmation = useEffectEvent(() => closeWithAnswer(false));
+  useEffect(() => () => cancelConfirmation(), [userId]);
 
   return (
     <ConfirmContext value={confirm}>

@@ -8,10 +8,9 @@ import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metri
 import { Button } from '../buttons/Button';
 import { RowGroupItem } from '../layout/Card';
 import { Column } from '../layout/Flex';
-import { QueryFallback, type QueryProgress } from './QueryFallback';
+import { isEmptinessConfirmed, QueryFallback, type QueryProgress } from './QueryFallback';
 
 export type PagedQuery = QueryProgress & {
-  currentData?: unknown;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 };
@@ -53,6 +52,11 @@ export function PagedList<Item>({
   const refresh = useAction(async () => query.refetch());
   const fallback = <QueryFallback query={query} skeleton={layout === 'cards' ? 'cards' : 'rows'} />;
 
+  function loadNextPage() {
+    // FlashList reports the end after each render, so a failed page is retried only by its button.
+    if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage();
+  }
+
   function renderListItem({ item, index }: { item: Item; index: number }) {
     // The key stops a recycled cell from handing its open menu to another item.
     const content = <Fragment key={getKey(item, index)}>{renderItem(item, index)}</Fragment>;
@@ -72,7 +76,7 @@ export function PagedList<Item>({
       renderItem={renderListItem}
       ItemSeparatorComponent={layout === 'cards' ? Separator : null}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListEmptyComponent={query.currentData ? empty : fallback}
+      ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
       ListFooterComponent={<NextPageIndicator query={query} />}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
@@ -80,7 +84,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
     />
   );

@@ -5,7 +5,17 @@ import { ScrollBody } from '../layout/ScrollBody';
 import { ErrorState } from './ErrorState';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
-export type QueryProgress = { error?: unknown; isFetching: boolean; refetch(): unknown };
+export type QueryProgress = {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+};
+
+/** After a failed refresh, empty cached data does not prove that there is nothing to show. */
+export function isEmptinessConfirmed({ currentData, error }: QueryProgress): boolean {
+  return currentData !== undefined && (!error || getFailureCode(error) === 'offline');
+}
 
 type QueryFallbackProps = { query: QueryProgress; skeleton?: SkeletonShape };
 

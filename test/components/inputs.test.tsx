@@ -1,0 +1,50 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { normalizeCode } from '../../src/components/inputs/CodeInput';
+import { DateTimeField } from '../../src/components/inputs/DateTimeField';
+import { SearchField } from '../../src/components/inputs/SearchField';
+import { SwitchRow } from '../../src/components/inputs/SwitchRow';
+import { renderWithProviders } from '../support/renderWithProviders';
+
+it.each([
+  ['٠٤٥٦١٢٩٨', 'digits', '04561298'],
+  ['0456 1298', 'digits', '04561298'],
+  [' k7mq-4xpd ', 'letters', 'K7MQ4XPD'],
+  ['Join us: https://convoca.example/invite/K7MQ4XPD', 'letters', 'K7MQ4XPD'],
+] as const)('normalizeCode reads "%s" of kind %s as %s', (text, kind, expectedCode) => {
+  expect(normalizeCode(text, kind)).toBe(expectedCode);
+});
+
+it.each([
+  ['date', '2027-03-10'],
+  ['datetime', '2027-03-11T04:30:00.000Z'],
+] as const)('DateTimeField in mode %s reports 23:30:45 local time as %s', (mode, expected) => {
+  const onChange = jest.fn();
+  renderWithProviders(
+    <DateTimeField label="Start" mode={mode} value="2027-01-08" onChange={onChange} />,
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: /^Start/ }));
+  fireEvent.changeText(screen.getByLabelText('Date or time'), '2027-03-10T23:30:45');
+
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+it('SearchField searches once for the trimmed text after typing stops', () => {
+  const onSearch = jest.fn();
+  renderWithProviders(<SearchField label="Search" onSearch={onSearch} />);
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'Da');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'Dana ');
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(onSearch.mock.calls).toEqual([['Dana']]);
+});
+
+it('SwitchRow toggles on a tap on its label', () => {
+  const onChange = jest.fn();
+  renderWithProviders(<SwitchRow label="All day" value={false} onChange={onChange} />);
+
+  fireEvent.press(screen.getByText('All day'));
+
+  expect(onChange).toHaveBeenCalledWith(true);
+});

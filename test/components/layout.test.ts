@@ -1,0 +1,29 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { advanceTime, renderScreen } from '../support/renderApp';
+
+it('closes one screen on a double tap on Back', async () => {
+  const { navigation } = await renderScreen('Outbox');
+  act(() => navigation.navigate('NotificationSettings'));
+  await advanceTime();
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  act(() => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+  await advanceTime();
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Outbox');
+});
+
+it('adds the footer height to the offset at which a focused field is kept', async () => {
+  await renderScreen('ThreadEditor', { communityId: 'elm' });
+
+  fireEvent(screen.getByRole('button', { name: 'Start discussion' }), 'layout', {
+    nativeEvent: { layout: { height: 120 } },
+  });
+
+  const scrollView = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1);
+  expect(scrollView?.props.bottomOffset).toBe(168);
+});
