@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCodeMutation } from '../../../api/account';
@@ -6,7 +7,8 @@ import { Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLanguage } from '../../../reducers/preferences';
-import { showSuccessToast } from '../../../utils/feedback';
+import { showErrorToast, showSuccessToast } from '../../../utils/feedback';
+import { describeSignInError } from '../describeSignInError';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -14,21 +16,25 @@ export function ResendButton({ email, onResent }: { email: string; onResent(): v
   const { t } = useTranslation();
   const locale = useAppSelector(selectLanguage);
   const [requestCode] = useRequestCodeMutation();
-  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  // Derived from the clock, because timers are suspended while the user is in the mail app.
+  const secondsLeft = RESEND_DELAY_SECONDS - dayjs(now).diff(sentAt, 'second');
 
   useEffect(() => {
-    const timer = setInterval(() => setSecondsLeft((seconds) => Math.max(0, seconds - 1)), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
 
   const resend = useAction(async () => {
-    await requestCode({ email, locale }).unwrap();
-    setSecondsLeft(RESEND_DELAY_SECONDS);
+    const { error } = await requestCode({ email, locale });
+    if (error) return showErrorToast(describeSignInError(error));
+    setSentAt(Date.now());
     showSuccessToast(t('auth.codeResent'));
     onResent();
   });
 
-  if (secondsLeft === 0) {
+  if (secondsLeft <= 0) {
     return (
       <Button variant="text" label={t('auth.resend')} isBusy={resend.isBusy} onPress={resend.run} />
     );

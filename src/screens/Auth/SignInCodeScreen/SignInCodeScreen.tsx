@@ -11,6 +11,7 @@ import { AppText } from '../../../components/text/AppText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+import { getFailureCode } from '../../../utils/errors';
 import { describeSignInError } from '../describeSignInError';
 import { ResendButton } from './ResendButton';
 
@@ -19,13 +20,20 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;
   const { signIn } = useSession();
   const [code, setCode] = useState(route.params.code ?? '');
-  const [verifyCode, { error }] = useVerifyCodeMutation();
+  const [verifyCode, { error, reset: clearError }] = useVerifyCodeMutation();
   const isComplete = code.length === CODE_LENGTH;
 
   const verify = useAction(async () => {
-    const { data } = await verifyCode({ email, code });
-    if (data) await signIn(data);
+    const result = await verifyCode({ email, code });
+    if (result.data) await signIn(result.data);
+    // A full input ignores typing and pasting, so a rejected code is cleared.
+    else if (getFailureCode(result.error) === 'invalid_code') setCode('');
   });
+
+  function changeCode(newCode: string) {
+    if (error) clearError();
+    setCode(newCode);
+  }
 
   const verifyAutomatically = useEffectEvent(verify.run);
   useEffect(() => {
@@ -54,10 +62,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
           kind="digits"
           label={t('auth.code')}
           value={code}
-          error={error && isComplete ? describeSignInError(error) : undefined}
-          onChange={setCode}
+          error={error && describeSignInError(error)}
+          onChange={changeCode}
         />
-        <ResendButton email={email} onResent={() => setCode('')} />
+        <ResendButton email={email} onResent={() => changeCode('')} />
       </ScrollBody>
     </Screen>
   );

@@ -12,9 +12,10 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectLanguage } from '../../../reducers/preferences';
 import { selectProfile } from '../../../reducers/session';
 import { GAP } from '../../../theme/metrics';
+import { getFailureCode } from '../../../utils/errors';
 import { describeSignInError } from '../describeSignInError';
 
-export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
+export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const { t } = useTranslation();
   const locale = useAppSelector(selectLanguage);
   const previousEmail = useAppSelector(selectProfile)?.email;
@@ -23,7 +24,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
 
   const sendCode = useAction(async () => {
     const result = await requestCode({ email: email.trim(), locale });
-    if (!result.error) onCodeSent(email.trim());
+    if (!result.error) onContinue(email.trim());
   });
 
   return (
@@ -45,6 +46,10 @@ export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
         onSubmitEditing={() => sendCode.run()}
       />
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
+      {/* The latest code stays valid while new ones are refused. */}
+      {getFailureCode(error) === 'rate_limited' && (
+        <Button variant="text" label={t('auth.code')} onPress={() => onContinue(email.trim())} />
+      )}
       <Row gap={6} style={styles.privacy}>
         <Icon name="shield-lock-outline" color="neutral" size={16} />
         <Caption>{t('auth.privacy')}</Caption>

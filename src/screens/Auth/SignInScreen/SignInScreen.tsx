@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             { backgroundColor: colors.background, paddingBottom: insets.bottom + 20 },
           ]}
         >
-          <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email })} />
+          <EmailForm onContinue={(email) => navigation.navigate('SignInCode', { email })} />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
