@@ -49,6 +49,7 @@ export const communitiesApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/search`,
         params: { query, cursor },
       }),
+      providesTags: ['Announcements', 'Polls', 'Threads', 'Events', 'Files'],
     }),
   }),
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListCommunitiesQuery } from '../../api/communities';
@@ -14,17 +15,21 @@ import { useCommunity } from '../../hooks/useCommunities';
 export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'AwaitingApproval'>) {
   const { t } = useTranslation();
   const { communityId, communityName } = route.params;
+  const isFocused = useIsFocused();
   const isApproved = useCommunity(communityId) !== undefined;
   const communitiesQuery = useListCommunitiesQuery();
   const query = useListOwnJoinRequestsQuery();
   const [withdrawRequest] = useWithdrawJoinRequestMutation();
-  const isSettled = query.isSuccess && !query.isFetching && !communitiesQuery.isFetching;
+  const isSettled = [query, communitiesQuery].every(
+    ({ isSuccess, isFetching }) => isSuccess && !isFetching,
+  );
   const isDeclined =
-    isSettled && !query.data.items.some((request) => request.communityId === communityId);
+    isSettled && !query.data?.items.some((request) => request.communityId === communityId);
 
   useEffect(() => {
-    if (isApproved) navigation.replace('Community', { communityId });
-  }, [communityId, isApproved, navigation]);
+    // replace() acts on the focused route, which a link or a push may have opened above this one.
+    if (isApproved && isFocused) navigation.replace('Community', { communityId });
+  }, [communityId, isApproved, isFocused, navigation]);
 
   const withdraw = useAction(async () => {
     await withdrawRequest(communityId).unwrap();
@@ -40,7 +45,13 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
             tone="neutral"
             title={t('join.declinedTitle')}
             message={t('join.declinedMessage')}
-          />
+          >
+            <Button
+              variant="tonal"
+              label={t('communities.joinOrCreate')}
+              onPress={() => navigation.popTo('JoinOrCreate')}
+            />
+          </EmptyState>
         ) : (
           <EmptyState
             icon="clock-outline"

@@ -1,4 +1,4 @@
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Language } from '../../api/schema';
 import { LANGUAGE_CHOICES } from '../../components/content/LanguageSheet';
@@ -7,10 +7,9 @@ import { SelectField } from '../../components/inputs/SelectField';
 import { RowGroup } from '../../components/layout/Card';
 import type { CommunityValues } from './communityForm';
 
-type CommunityFieldsProps = { control: Control<CommunityValues>; isRoot: boolean };
-
-export function CommunityFields({ control, isRoot }: CommunityFieldsProps) {
+export function CommunityFields({ control }: { control: Control<CommunityValues> }) {
   const { t } = useTranslation();
+  const isRoot = useWatch({ control, name: 'parentId' }) === null;
   const { value: language, onChange: setLanguage } = useController({
     control,
     name: 'language',

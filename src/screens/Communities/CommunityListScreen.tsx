@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useListCommunitiesQuery } from '../../api/communities';
+import { useListOwnJoinRequestsQuery } from '../../api/memberships';
 import { Button } from '../../components/buttons/Button';
 import { CommunityRow } from '../../components/content/CommunityRow';
 import { NoCommunityState } from '../../components/content/NoCommunityState';
@@ -27,6 +28,7 @@ export function CommunityListScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListCommunitiesQuery();
+  const requestsQuery = useListOwnJoinRequestsQuery();
   const roots = useRootCommunities();
 
   function renderContent() {
@@ -50,7 +52,9 @@ export function CommunityListScreen() {
 
   return (
     <Screen hasTabBar header={<TabHeader title={t('tabs.communities')} />}>
-      <ScrollBody onRefresh={query.refetch}>{renderContent()}</ScrollBody>
+      <ScrollBody onRefresh={() => Promise.all([query.refetch(), requestsQuery.refetch()])}>
+        {renderContent()}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateCommunityMutation } from '../../api/communities';
 import { Button } from '../../components/buttons/Button';
@@ -11,19 +12,24 @@ import { useExport } from '../../hooks/useDownloads';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../utils/feedback';
 import { CommunityFields } from './CommunityFields';
-import { COMMUNITY_SCHEMA } from './communityForm';
+import { COMMUNITY_SCHEMA, pickChangedValues, pickFormValues } from './communityForm';
 
 function CommunitySettingsForm({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [updateCommunity] = useUpdateCommunityMutation();
   const exportRecords = useExport(`/communities/${community.id}/export`, community.name, 'json');
+  const [initialValues] = useState(() => pickFormValues(community));
   const form = useDraftForm({
     draftKey: `community:${community.id}`,
     schema: COMMUNITY_SCHEMA,
-    defaultValues: community,
+    defaultValues: initialValues,
     async onSubmit(values) {
-      await updateCommunity({ id: community.id, ...values }).unwrap();
+      // Sending an untouched field would revert another organizer's change to it.
+      await updateCommunity({
+        id: community.id,
+        ...pickChangedValues(values, initialValues),
+      }).unwrap();
       showSuccessToast(t('common.saved'));
       navigation.goBack();
     },
@@ -31,7 +37,7 @@ function CommunitySettingsForm({ community }: CommunityTabProps) {
 
   return (
     <EditorScreen title={t('communities.settings')} submitLabel={t('common.save')} form={form}>
-      <CommunityFields control={form.control} isRoot={community.parentId === null} />
+      <CommunityFields control={form.control} />
       <RowGroup>
         <FormSwitch
           control={form.control}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateSubCommunityMutation } from '../../api/communities';
 import { EditorScreen } from '../../components/forms/EditorScreen';
@@ -12,7 +12,6 @@ import { COMMUNITY_SCHEMA, NEW_COMMUNITY_VALUES } from './communityForm';
 export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'SubCommunityEditor'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
-  const [parentId, setParentId] = useState(communityId);
   const parentChoices = useCommunityTree(communityId)
     .filter(({ canAddSubCommunity }) => canAddSubCommunity)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -20,12 +19,17 @@ export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'Sub
   const form = useDraftForm({
     draftKey: `subCommunity:${communityId}`,
     schema: COMMUNITY_SCHEMA,
-    defaultValues: NEW_COMMUNITY_VALUES,
-    async onSubmit({ name, description, isOpen }, id) {
+    defaultValues: { ...NEW_COMMUNITY_VALUES, parentId: communityId },
+    async onSubmit({ name, description, isOpen, ...values }, id) {
+      const parentId = values.parentId ?? communityId;
       await createSubCommunity({ id, parentId, name, description, isOpen }).unwrap();
       navigation.replace('AddMembers', { communityId: id, parentId });
     },
   });
+  const { value: selectedParentId, onChange: selectParent } = useController({
+    control: form.control,
+    name: 'parentId',
+  }).field;
 
   return (
     <EditorScreen
@@ -37,10 +41,10 @@ export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'Sub
         icon="file-tree-outline"
         label={t('communities.parent')}
         choices={parentChoices}
-        value={parentId}
-        onChange={setParentId}
+        value={selectedParentId}
+        onChange={selectParent}
       />
-      <CommunityFields control={form.control} isRoot={false} />
+      <CommunityFields control={form.control} />
     </EditorScreen>
   );
 }

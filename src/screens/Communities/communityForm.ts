@@ -4,6 +4,7 @@ import { LANGUAGES } from '../../i18n/languages';
 import { buildTextSchema } from '../../utils/validation';
 
 export const COMMUNITY_SCHEMA = z.object({
+  parentId: z.string().nullable(),
   name: buildTextSchema(LIMITS.CommunityCreate.name),
   description: buildTextSchema(LIMITS.CommunityCreate.description),
   language: z.enum(LANGUAGES),
@@ -16,6 +17,7 @@ export const COMMUNITY_SCHEMA = z.object({
 export type CommunityValues = z.infer<typeof COMMUNITY_SCHEMA>;
 
 export const NEW_COMMUNITY_VALUES: CommunityValues = {
+  parentId: null,
   name: '',
   description: '',
   language: 'en',
@@ -24,3 +26,21 @@ export const NEW_COMMUNITY_VALUES: CommunityValues = {
   membersCanUpload: false,
   calendarFeedEnabled: false,
 };
+
+const FIELD_NAMES = COMMUNITY_SCHEMA.keyof().options;
+
+/** Omits the other properties of a community, so that a draft never stores its invite code. */
+export function pickFormValues(
+  values: CommunityValues,
+  fieldNames = FIELD_NAMES,
+): Partial<CommunityValues> {
+  return Object.fromEntries(fieldNames.map((name) => [name, values[name]]));
+}
+
+export function pickChangedValues(
+  values: CommunityValues,
+  initialValues: Partial<CommunityValues>,
+): Partial<CommunityValues> {
+  const changedNames = FIELD_NAMES.filter((name) => values[name] !== initialValues[name]);
+  return pickFormValues(values, changedNames);
+}

@@ -7,6 +7,7 @@ import type { CommunityTabProps } from '../../../constants/routes';
 import { useSession } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { getFailureCode } from '../../../utils/errors';
 
 function useLeaveCommunity({ id, name, parentId, memberCount }: CommunityResponse) {
   const { t } = useTranslation();
@@ -23,8 +24,14 @@ function useLeaveCommunity({ id, name, parentId, memberCount }: CommunityRespons
     },
     async () => {
       if (!profile) return;
-      await removeMember({ communityId: id, userId: profile.id }).unwrap();
-      navigation.popTo('Tabs');
+      const { error } = await removeMember({ communityId: id, userId: profile.id });
+      if (getFailureCode(error) === 'last_organizer') {
+        navigation.navigate('MemberDirectory', { communityId: id });
+      }
+      if (error) throw error;
+
+      if (parentId) navigation.popTo('Community', { communityId: parentId });
+      else navigation.popTo('Tabs');
     },
   );
 }

@@ -44,7 +44,7 @@ export function CreateCommunityForm({ heading }: { heading: ReactNode }) {
       <ScrollBody>
         {heading}
         <DraftNotice form={form} />
-        <CommunityFields isRoot control={form.control} />
+        <CommunityFields control={form.control} />
       </ScrollBody>
     </Screen>
   );

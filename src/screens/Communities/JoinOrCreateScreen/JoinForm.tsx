@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../../api/memberships';
 import type { Invite } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
-import { CODE_LENGTH, CodeInput, normalizeCode } from '../../../components/inputs/CodeInput';
+import { PendingRequestList } from '../../../components/content/PendingRequestList';
+import { CODE_LENGTH, CodeInput } from '../../../components/inputs/CodeInput';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -16,7 +17,7 @@ import { i18n } from '../../../i18n';
 import { describeFailure, getFailureCode } from '../../../utils/errors';
 import { InvitePreview } from './InvitePreview';
 
-type JoinFormProps = { heading: ReactNode; initialCode?: string };
+type JoinFormProps = { heading: ReactNode; code: string; onChangeCode(code: string): void };
 
 function getJoinLabel(invite: Invite | undefined): string {
   if (!invite) return i18n.t('join.submit');
@@ -27,10 +28,9 @@ function getJoinLabel(invite: Invite | undefined): string {
     : i18n.t('join.joinNamed', { name: invite.name });
 }
 
-export function JoinForm({ heading, initialCode = '' }: JoinFormProps) {
+export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [code, setCode] = useState(normalizeCode(initialCode, 'letters'));
   const isComplete = code.length === CODE_LENGTH;
   const {
     currentData: invite,
@@ -46,7 +46,9 @@ export function JoinForm({ heading, initialCode = '' }: JoinFormProps) {
   }, [invite]);
 
   const join = useAction(async () => {
-    const { id: communityId, name, status } = await acceptInvite(code).unwrap();
+    if (!invite) return;
+    const { id: communityId, name } = invite;
+    const { status } = invite.status === 'not_member' ? await acceptInvite(code).unwrap() : invite;
     if (status === 'pending') {
       navigation.replace('AwaitingApproval', { communityId, communityName: name });
     } else {
@@ -74,7 +76,7 @@ export function JoinForm({ heading, initialCode = '' }: JoinFormProps) {
           label={t('invites.code')}
           value={code}
           error={failureCode && describeFailure(failureCode)}
-          onChange={setCode}
+          onChange={onChangeCode}
         />
         {failureCode && failureCode !== 'invalid_code' && (
           <Button variant="text" label={t('common.retry')} onPress={refetch} />
@@ -84,6 +86,7 @@ export function JoinForm({ heading, initialCode = '' }: JoinFormProps) {
         ) : (
           isFetching && <ActivityIndicator aria-label={t('states.loading')} />
         )}
+        {code === '' && <PendingRequestList />}
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { normalizeCode } from '../../../components/inputs/CodeInput';
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { AppText } from '../../../components/text/AppText';
 import type { ScreenProps } from '../../../constants/routes';
@@ -9,6 +10,7 @@ import { JoinForm } from './JoinForm';
 export function JoinOrCreateScreen({ route }: ScreenProps<'JoinOrCreate'>) {
   const { t } = useTranslation();
   const [mode, setMode] = useState('join');
+  const [code, setCode] = useState(normalizeCode(route.params?.code ?? '', 'letters'));
 
   const heading = (
     <>
@@ -25,7 +27,7 @@ export function JoinOrCreateScreen({ route }: ScreenProps<'JoinOrCreate'>) {
   );
 
   return mode === 'join' ? (
-    <JoinForm heading={heading} initialCode={route.params?.code} />
+    <JoinForm heading={heading} code={code} onChangeCode={setCode} />
   ) : (
     <CreateCommunityForm heading={heading} />
   );
