@@ -5,7 +5,7 @@ import type { Invite, PageJoinRequestResponse, PageMember, RoleUpdate } from './
 type MemberKey = { communityId: string; userId: string };
 type MemberFilter = { communityId: string; query?: string; staffOnly?: boolean; limit?: number };
 
-const MEMBERSHIP_TAGS: Tag[] = ['Communities', 'Members', 'JoinRequests', 'Dashboard'];
+export const MEMBERSHIP_TAGS: Tag[] = ['Communities', 'Members', 'JoinRequests', 'Dashboard'];
 
 const getMemberUrl = ({ communityId, userId }: MemberKey) =>
   `/communities/${communityId}/members/${userId}`;

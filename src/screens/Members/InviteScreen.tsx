@@ -12,6 +12,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/states/Notice';
 import { AppText, Caption } from '../../components/text/AppText';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
+import { useAction } from '../../hooks/useAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
@@ -22,25 +23,31 @@ function Invitation({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const { code, groupedCode, link, validity, isExpired, share } = useInvitation(community);
   const [replaceInviteCode] = useReplaceInviteCodeMutation();
+  const requestNewCode = () => replaceInviteCode(community.id).unwrap();
+  const renew = useAction(requestNewCode);
   const replace = useConfirmedAction(
     {
       title: t('invites.replaceTitle'),
       message: t('invites.replaceMessage'),
       confirmLabel: t('invites.replace'),
     },
-    () => replaceInviteCode(community.id).unwrap(),
+    requestNewCode,
   );
 
   return (
     <Screen
       header={<Header title={t('invites.title')} />}
       footer={
-        <Button
-          icon="share-variant-outline"
-          label={t('invites.share')}
-          isDisabled={isExpired}
-          onPress={share.run}
-        />
+        isExpired ? (
+          <Button
+            icon="refresh"
+            label={t('invites.newCode')}
+            isBusy={renew.isBusy}
+            onPress={renew.run}
+          />
+        ) : (
+          <Button icon="share-variant-outline" label={t('invites.share')} onPress={share.run} />
+        )
       }
     >
       <ScrollBody>
@@ -68,23 +75,24 @@ function Invitation({ community }: CommunityTabProps) {
             {validity}
           </Caption>
         </Card>
-        <Row wrap gap={8}>
-          <Button
-            fill
-            variant="tonal"
-            icon="content-copy"
-            label={t('invites.copy')}
-            isDisabled={isExpired}
-            onPress={() => copyText(code)}
-          />
-          <Button
-            fill
-            variant="tonal"
-            icon="refresh"
-            label={t('invites.newCode')}
-            onPress={replace.run}
-          />
-        </Row>
+        {!isExpired && (
+          <Row wrap gap={8}>
+            <Button
+              fill
+              variant="tonal"
+              icon="content-copy"
+              label={t('invites.copy')}
+              onPress={() => copyText(code)}
+            />
+            <Button
+              fill
+              variant="tonal"
+              icon="refresh"
+              label={t('invites.newCode')}
+              onPress={replace.run}
+            />
+          </Row>
+        )}
         {community.requiresApproval ? (
           <Notice icon="shield-check-outline" tone="blue" message={t('join.approvalNeeded')} />
         ) : (

@@ -20,7 +20,8 @@ import { formatAge } from '../../i18n/formatDates';
 
 function JoinRequestCard({ request }: { request: JoinRequestResponse }) {
   const { t } = useTranslation();
-  const [decideJoinRequest] = useDecideJoinRequestMutation();
+  const [decideJoinRequest, { isLoading, originalArgs }] = useDecideJoinRequestMutation();
+  const pendingDecision = isLoading ? originalArgs?.decision : undefined;
   const decide = useAction((decision: 'approve' | 'decline') =>
     decideJoinRequest({
       communityId: request.communityId,
@@ -41,12 +42,14 @@ function JoinRequestCard({ request }: { request: JoinRequestResponse }) {
           isCompact
           variant="tonal"
           label={t('joinRequests.decline')}
+          isBusy={pendingDecision === 'decline'}
           onPress={() => decide.run('decline')}
         />
         <Button
           fill
           isCompact
           label={t('joinRequests.approve')}
+          isBusy={pendingDecision === 'approve'}
           onPress={() => decide.run('approve')}
         />
       </Row>

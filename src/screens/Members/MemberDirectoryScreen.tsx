@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../constants/routes';
 import { MemberListScreen } from './MemberListScreen/MemberListScreen';
 
-/** The member list for an ancestor's moderator or organizer who has not joined the community. */
+/** The member list outside the tabs, which an ancestor's staff cannot open without joining. */
 export function MemberDirectoryScreen({ route }: ScreenProps<'MemberDirectory'>) {
   return (
     <CommunityLoader communityId={route.params.communityId}>

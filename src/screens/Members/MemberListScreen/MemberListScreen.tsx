@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { baseApi } from '../../../api/baseApi';
 import {
+  MEMBERSHIP_TAGS,
   useListJoinRequestsInfiniteQuery,
   useListMembersInfiniteQuery,
 } from '../../../api/memberships';
@@ -16,6 +18,7 @@ import { PagedList } from '../../../components/states/PagedList';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -64,6 +67,7 @@ function OrganizerTools({ community }: CommunityTabProps) {
 
 export function MemberListScreen({ community }: CommunityTabProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [searchText, setSearchText] = useState('');
   const query = useListMembersInfiniteQuery({ communityId: community.id, query: searchText });
   const staffQuery = useListMembersInfiniteQuery({
@@ -80,6 +84,13 @@ export function MemberListScreen({ community }: CommunityTabProps) {
   const renderMember = (member: Member) => (
     <MemberRow key={member.userId} community={community} member={member} />
   );
+
+  /** The staff, the join requests and the member count come from separate queries. */
+  function refetchAll() {
+    const request = query.refetch();
+    dispatch(baseApi.util.invalidateTags(MEMBERSHIP_TAGS));
+    return request;
+  }
 
   const overview = (
     <>
@@ -98,7 +109,7 @@ export function MemberListScreen({ community }: CommunityTabProps) {
   return (
     <PagedList
       layout="rows"
-      query={query}
+      query={{ ...query, refetch: refetchAll }}
       items={members}
       getKey={(member) => member.userId}
       renderItem={renderMember}

@@ -58,6 +58,7 @@ export function MemberSheets({
     );
   }
 
+  const canMute = member.role === 'organizer' ? community.canManage : community.canModerate;
   const actions: MenuActions = [
     community.canManage && {
       icon: 'shield-account-outline',
@@ -65,7 +66,7 @@ export function MemberSheets({
       onPress: () => onChangeSheet('role'),
     },
     !isSelf &&
-      community.canModerate && {
+      canMute && {
         icon: 'volume-off',
         label: t('moderation.mute'),
         onPress: () => onChangeSheet('mute'),
