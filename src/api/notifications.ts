@@ -38,6 +38,15 @@ export const notificationsApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/notification-preferences/${category}`,
         data: { channel },
       }),
+      onQueryStarted({ communityId, category, channel }, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          notificationsApi.util.updateQueryData('listPreferences', communityId, ({ items }) => {
+            const preference = items.find((item) => item.category === category);
+            if (preference) preference.channel = channel;
+          }),
+        );
+        queryFulfilled.catch(patch.undo);
+      },
       invalidatesTags: ['Preferences'],
     }),
     getQuietHours: build.query<QuietHoursSetting, void>({

@@ -28,7 +28,8 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const query = useListNotificationsInfiniteQuery();
   const notifications = flattenPages(query.currentData);
-  const unreadCount = useGetUnreadCountQuery().currentData?.count ?? 0;
+  const countQuery = useGetUnreadCountQuery();
+  const unreadCount = countQuery.currentData?.count ?? 0;
   const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
   const markAllRead = useAction(() => markAllNotificationsRead().unwrap());
 
@@ -62,7 +63,7 @@ export function InboxScreen() {
     <Screen hasTabBar header={header}>
       <PagedList
         layout="plain"
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), countQuery.refetch()]) }}
         items={notifications}
         getKey={(notification) => notification.id}
         renderItem={renderNotification}

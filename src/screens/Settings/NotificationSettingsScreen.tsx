@@ -1,3 +1,4 @@
+import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ import { AppText } from '../../components/text/AppText';
 import { FEATURE_ICONS } from '../../constants/icons';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
-import { useRootCommunities } from '../../hooks/useCommunities';
+import { useCommunity, useRootCommunities } from '../../hooks/useCommunities';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { describeQuietHours } from './quietHours';
 
@@ -81,7 +82,8 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
   const { t } = useTranslation();
   const roots = useRootCommunities();
   const [selectedId, setSelectedId] = useState<string>();
-  const communityId = selectedId ?? roots[0]?.id;
+  const communityId = (useCommunity(selectedId) ?? roots[0])?.id;
+  const [{ timeZone }] = useCalendars();
   const { currentData: quietHours } = useGetQuietHoursQuery();
 
   return (
@@ -92,7 +94,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
           <ListRow
             leading={<IconTile icon="weather-night" tone="primary" />}
             title={t('quietHours.title')}
-            subtitle={quietHours && describeQuietHours(quietHours)}
+            subtitle={quietHours && describeQuietHours(quietHours, timeZone)}
             onPress={() => navigation.navigate('QuietHours')}
           />
         </RowGroup>

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useCalendars } from 'expo-localization';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +13,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { i18n } from '../../i18n';
 import { addFieldError } from '../../utils/validation';
-import { convertTimeToInstant } from './quietHours';
+import { convertInstantToTime, convertTimeToInstant } from './quietHours';
 
 const SCHEMA = z
   .object({ isEnabled: z.boolean(), start: z.string(), end: z.string() })
-  .superRefine(({ isEnabled, start, end }, context) =>
-    addFieldError(context, ['end'], isEnabled && start === end && i18n.t('quietHours.sameTime')),
-  );
+  .superRefine(({ isEnabled, start, end }, context) => {
+    const isSameTime = convertInstantToTime(start) === convertInstantToTime(end);
+    addFieldError(context, ['end'], isEnabled && isSameTime && i18n.t('quietHours.sameTime'));
+  });
 
 function QuietHoursForm({ quietWindow }: { quietWindow: QuietWindow | null }) {
   const { t } = useTranslation();
@@ -37,8 +37,8 @@ function QuietHoursForm({ quietWindow }: { quietWindow: QuietWindow | null }) {
     },
     async onSubmit({ isEnabled, start, end }) {
       const newWindow = {
-        quietStart: dayjs(start).format('HH:mm'),
-        quietEnd: dayjs(end).format('HH:mm'),
+        quietStart: convertInstantToTime(start),
+        quietEnd: convertInstantToTime(end),
         timeZone,
       };
       await setQuietHours({ window: isEnabled ? newWindow : null }).unwrap();

@@ -97,7 +97,13 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>
-        <Button variant="tonal" icon="logout" label={t('settings.signOut')} onPress={signOut.run} />
+        <Button
+          variant="tonal"
+          icon="logout"
+          label={t('settings.signOut')}
+          isBusy={signOut.isBusy}
+          onPress={signOut.run}
+        />
       </ScrollBody>
       {isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}
     </Screen>

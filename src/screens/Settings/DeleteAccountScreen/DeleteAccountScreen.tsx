@@ -44,9 +44,13 @@ export function DeleteAccountScreen() {
   const [requestDeletion] = useRequestDeletionMutation();
   const [successors, setSuccessors] = useState<Record<string, UserSummary>>({});
   const confirmLabel = t('deletion.submit');
+  const lastMemberWarnings = (query.currentData?.successions ?? [])
+    .filter(({ defaultSuccessor }) => defaultSuccessor === null)
+    .map(({ communityName }) => t('deletion.lastMember', { name: communityName }));
+  const message = [t('deletion.confirmMessage'), ...lastMemberWarnings].join('\n\n');
 
   const deletion = useConfirmedAction(
-    { title: t('deletion.confirmTitle'), message: t('deletion.confirmMessage'), confirmLabel },
+    { title: t('deletion.confirmTitle'), message, confirmLabel },
     async () => {
       const successorIds = Object.fromEntries(
         Object.entries(successors).map(([communityId, user]) => [communityId, user.id]),
@@ -63,7 +67,14 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       header={<Header title={t('deletion.title')} />}
-      footer={<Button variant="danger" label={confirmLabel} onPress={deletion.run} />}
+      footer={
+        <Button
+          variant="danger"
+          label={confirmLabel}
+          isBusy={deletion.isBusy}
+          onPress={deletion.run}
+        />
+      }
     >
       <ScrollBody onRefresh={query.refetch}>
         <ConsequenceCard
