@@ -1,23 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { UserSummary } from '../../../src/api/schema';
 import type { StoredState } from '../../../src/reducers/clientState';
 import { buildPage, DANA } from '../../builders/common';
 import { buildQueuedPost } from '../../builders/discussions';
 import { buildMember } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
+import { pressSheetButton } from '../../support/openSheet';
+import { pressControl, renderScreen } from '../../support/renderApp';
 
 const REFUSED_POST = buildQueuedPost({ failureCode: 'muted' });
 
 const renderSettings = (storedState?: Partial<StoredState>) =>
   renderScreen('Tabs', { screen: 'Settings' }, storedState);
 
-/** The confirmation sheet repeats the label of the button that opened it, and renders after it. */
 async function pressAndConfirm(name: string) {
   await pressControl(name);
-  const confirmButton = screen.getAllByRole('button', { name }).at(-1);
-  if (confirmButton) fireEvent.press(confirmButton);
-  await advanceTime();
+  await pressSheetButton(name);
 }
 
 it('switches to a right-to-left layout for Arabic', async () => {
