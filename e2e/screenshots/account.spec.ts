@@ -1,0 +1,86 @@
+import { generateEmail } from '../support/users';
+import { captureScreens } from './captureScreens';
+
+captureScreens(
+  'onboarding',
+  async ({
+    page,
+    t,
+    pressControl,
+    pressExactButton,
+    fillField,
+    captureScreen,
+    goBack,
+    openCommunity,
+    openTab,
+  }) => {
+    const email = generateEmail().slice(24);
+    await page.goto('/');
+    await fillField(t('auth.email'), email);
+    await captureScreen('account-sign-in');
+    await pressControl(t('auth.sendCode'));
+    await fillField(t('auth.code'), '00000000');
+    await page.getByText(t('errors.invalid_code')).waitFor();
+    await captureScreen('account-wrong-code');
+    const { code } = await (
+      await page.request.get('/dev/sign-in-code', { params: { email } })
+    ).json();
+    await fillField(t('auth.code'), code);
+    await fillField(t('profile.displayName'), 'Noor Haddad');
+    await captureScreen('account-name');
+    await pressControl(t('common.continue'));
+
+    await fillField(t('invites.code'), 'R3WH9TCN');
+    await captureScreen('account-join');
+    await pressControl(t('join.ask'));
+    await captureScreen('account-awaiting-approval');
+    await pressControl(t('join.withdraw'));
+    await captureScreen('empty-no-community');
+    await pressControl(t('communities.joinOrCreate'));
+    await pressControl(t('common.create'), 'radio');
+    await fillField(t('common.name'), 'Pine Co-op');
+    await captureScreen('account-create');
+    await pressExactButton(t('communities.create'));
+    await page.getByText(t('dashboard.emptyTitle')).waitFor();
+    await captureScreen('empty-dashboard');
+
+    await openCommunity('announcements', 'Pine Co-op');
+    for (const tab of ['announcements', 'polls', 'discussions', 'files', 'members'] as const) {
+      await openTab(tab);
+      await captureScreen(`empty-${tab}`);
+    }
+    await goBack();
+    await openTab('inbox');
+    await captureScreen('empty-inbox');
+  },
+);
+
+captureScreens(
+  'root tabs',
+  async ({ t, signIn, pressControl, captureScreen, goBack, closeOverlay, openTab }) => {
+    await signIn('dana');
+    await captureScreen('home-dashboard');
+    await pressControl(t('dashboard.allCommunities'));
+    await captureScreen('home-switcher');
+    await closeOverlay();
+    for (const tab of ['communities', 'inbox', 'settings'] as const) {
+      await openTab(tab);
+      await captureScreen(`home-${tab}`);
+    }
+    await pressControl(t('settings.notifications'));
+    await captureScreen('settings-notifications');
+    await pressControl(t('quietHours.title'));
+    await pressControl(t('quietHours.enable'), 'switch');
+    await captureScreen('settings-quiet-hours');
+    await closeOverlay();
+    await goBack();
+    await pressControl(t('deletion.title'));
+    await captureScreen('settings-deletion');
+    await goBack();
+    await pressControl(t('settings.language'));
+    await captureScreen('settings-language');
+    await closeOverlay();
+    await pressControl(t('settings.signOut'));
+    await captureScreen('settings-sign-out');
+  },
+);

@@ -1,0 +1,109 @@
+import { expect, type Page, test } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+import ar from '../../src/i18n/locales/ar.json';
+import en from '../../src/i18n/locales/en.json';
+import ru from '../../src/i18n/locales/ru.json';
+import { getTab } from '../support/controls';
+import { openSignInLink } from '../support/navigation';
+
+const VARIANTS = {
+  light: { locale: 'en-US' },
+  dark: { locale: 'en-US', colorScheme: 'dark' },
+  arabic: { locale: 'ar-EG' },
+  'russian-320': { locale: 'ru-RU', viewport: { width: 320, height: 844 } },
+} as const;
+
+const i18n = createInstance(
+  {
+    initAsync: false,
+    interpolation: { escapeValue: false },
+    resources: { en: { translation: en }, ar: { translation: ar }, ru: { translation: ru } },
+  },
+  () => {},
+);
+
+function createDriver(page: Page, t: TFunction, variantName: string) {
+  /** Clicks the first control whose name contains `name`, inside the open sheet if there is one. */
+  async function pressControl(
+    name: string,
+    role: 'button' | 'radio' | 'switch' | 'checkbox' = 'button',
+  ) {
+    const sheet = page.getByRole('dialog');
+    const scope = (await sheet.isVisible()) ? sheet : page;
+    await scope.getByRole(role, { name }).first().click();
+  }
+
+  async function pressExactButton(name: string) {
+    await page
+      .getByRole('button', { name, exact: true })
+      .last()
+      .click({ position: { x: 20, y: 20 } });
+  }
+
+  return {
+    page,
+    t,
+    pressControl,
+    pressExactButton,
+    goBack: () => pressExactButton(t('common.back')),
+    closeOverlay: () => pressExactButton(t('common.close')),
+    openTab: (name: keyof typeof en.tabs) => getTab(page, t(`tabs.${name}`)).click(),
+    fillField: (name: string, text: string) =>
+      page.getByRole('textbox', { name, exact: true }).fill(text),
+
+    async signIn(userName: string) {
+      // Another worker can replace the seeded user's code before this page has used it.
+      await expect(async () => {
+        await openSignInLink(page, { email: `${userName}@example.org` });
+        await page.getByRole('tablist').waitFor({ timeout: 10_000 });
+      }).toPass();
+    },
+
+    async openCommunity(tab: keyof typeof en.tabs, name = 'Elm St Tenants') {
+      await getTab(page, t('tabs.communities')).click();
+      await pressControl(name);
+      await getTab(page, t(`tabs.${tab}`)).click();
+    },
+
+    async selectMenuAction(name: string) {
+      await pressExactButton(t('common.moreOptions'));
+      await page.getByRole('dialog').getByRole('button', { name }).first().click();
+    },
+
+    /** Merges `changes` into the responses for `url`, to show a state that the seed lacks. */
+    async patchResponse(url: RegExp, changes: object) {
+      await page.route(url, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+      });
+    },
+
+    async captureScreen(name: string, { isLoading = false } = {}) {
+      if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
+      // Lets secondary requests and list measurement finish.
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+    },
+  };
+}
+
+/** Registers `visitScreens` once for each language, color scheme and width. */
+export function captureScreens(
+  title: string,
+  visitScreens: (driver: ReturnType<typeof createDriver>) => Promise<void>,
+) {
+  for (const [variantName, options] of Object.entries(VARIANTS)) {
+    test.describe(variantName, () => {
+      test.use({
+        ...options,
+        actionTimeout: 15_000,
+        timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      });
+      test(title, async ({ page }) => {
+        test.slow();
+        await visitScreens(createDriver(page, i18n.getFixedT(options.locale), variantName));
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+      });
+    });
+  }
+}

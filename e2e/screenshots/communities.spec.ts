@@ -1,0 +1,97 @@
+import { captureScreens } from './captureScreens';
+
+captureScreens(
+  'members',
+  async ({
+    t,
+    signIn,
+    openCommunity,
+    pressControl,
+    pressExactButton,
+    fillField,
+    selectMenuAction,
+    captureScreen,
+    goBack,
+    closeOverlay,
+  }) => {
+    await signIn('dana');
+    await openCommunity('members');
+    await captureScreen('members-list');
+    await pressControl('Luc Martin');
+    await captureScreen('members-sheet');
+    await pressControl(t('members.changeRole'));
+    await captureScreen('members-role');
+    await closeOverlay();
+    await selectMenuAction(t('invites.title'));
+    await captureScreen('members-invite');
+    await goBack();
+    await selectMenuAction(t('communities.settings'));
+    await captureScreen('community-settings');
+    await closeOverlay();
+    await pressExactButton(t('common.moreOptions'));
+    await captureScreen('community-menu');
+    await pressControl(t('communities.subCommunities'));
+    await captureScreen('community-sub-communities');
+    await pressControl(t('communities.newSubCommunity'));
+    await captureScreen('community-sub-community-editor');
+    await closeOverlay();
+    await goBack();
+    await pressExactButton(t('search.title'));
+    await fillField(t('search.title'), 'landlord');
+    await captureScreen('community-search');
+    await goBack();
+    await pressControl('Repairs team', 'radio');
+    await pressControl(t('members.add'));
+    await captureScreen('members-add');
+    await goBack();
+    await goBack();
+    await openCommunity('members', 'Oak School Parents');
+    await pressControl(t('joinRequests.title'));
+    await captureScreen('members-join-requests');
+  },
+);
+
+captureScreens(
+  'moderation',
+  async ({
+    t,
+    signIn,
+    openCommunity,
+    pressControl,
+    selectMenuAction,
+    captureScreen,
+    closeOverlay,
+  }) => {
+    await signIn('dana');
+    await openCommunity('announcements');
+    await selectMenuAction(t('moderation.title'));
+    await captureScreen('moderation-reports');
+    await pressControl(t('moderation.mute'));
+    await captureScreen('moderation-mute');
+    await closeOverlay();
+    for (const section of ['appeals', 'history'] as const) {
+      await pressControl(t(`moderation.${section}.title`), 'radio');
+      await captureScreen(`moderation-${section}`);
+    }
+  },
+);
+
+captureScreens(
+  'muted member',
+  async ({ t, signIn, openCommunity, pressControl, pressExactButton, captureScreen }) => {
+    await signIn('tom');
+    await openCommunity('discussions');
+    await pressControl('Repairs team', 'radio');
+    await captureScreen('community-not-a-member');
+    await pressControl(t('communities.everyone'), 'radio');
+    await pressExactButton(t('common.back'));
+    await openCommunity('discussions');
+    await pressControl('Noise after midnight');
+    await captureScreen('moderation-muted-thread');
+    await pressExactButton(t('appeals.seeDecision'));
+    await captureScreen('moderation-decision');
+    await pressControl(t('appeals.appeal'));
+    await pressControl(t('appeals.send'));
+    await captureScreen('moderation-appeal-editor');
+  },
+);
