@@ -1,6 +1,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from decimal import Decimal
+from math import ceil, floor
 from statistics import median_high, median_low
 from typing import Literal
 
@@ -31,24 +32,27 @@ def convert_to_decimal(value: float) -> Decimal:
     return Decimal(str(value))
 
 
+def choose_bin_width(span: Decimal) -> Decimal:
+    """Return the smallest of 1, 2 and 5 times a power of ten that is at least a fifth of `span`."""
+    # Aligning the edges to multiples of the width can add one bin.
+    min_width = span / (MAX_BIN_COUNT - 1)
+    widths = (Decimal(factor).scaleb(min_width.adjusted()) for factor in (1, 2, 5, 10))
+    return next(width for width in widths if width >= min_width)
+
+
 def build_histogram(values: Sequence[float]) -> list[HistogramBin]:
-    value_counts = Counter(values)
-    if len(value_counts) == 1:
+    minimum, maximum = convert_to_decimal(min(values)), convert_to_decimal(max(values))
+    if minimum == maximum:
         return [HistogramBin(start=values[0], end=values[0], count=len(values))]
 
-    bin_count = min(MAX_BIN_COUNT, len(value_counts))
-    minimum = convert_to_decimal(min(values))
-    span = convert_to_decimal(max(values)) - minimum
-    bin_counts = [0] * bin_count
-    for value, count in value_counts.items():
-        index = int((convert_to_decimal(value) - minimum) * bin_count / span)
-        bin_counts[min(index, bin_count - 1)] += count
-
-    edges = [float(minimum + span * index / bin_count) for index in range(bin_count)]
-    edges.append(max(values))
+    width = choose_bin_width(maximum - minimum)
+    indexes = range(floor(minimum / width), ceil(maximum / width))
+    counts = Counter(min(floor(convert_to_decimal(value) / width), indexes[-1]) for value in values)
     return [
-        HistogramBin(start=edges[index], end=edges[index + 1], count=count)
-        for index, count in enumerate(bin_counts)
+        HistogramBin(
+            start=float(index * width), end=float((index + 1) * width), count=counts[index]
+        )
+        for index in indexes
     ]
 
 

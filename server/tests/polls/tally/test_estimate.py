@@ -28,7 +28,11 @@ def test_value_on_a_bin_edge_belongs_to_the_upper_bin():
     ]
 
 
-def test_histogram_has_at_most_six_bins():
-    histogram = tally_estimates(list(range(13))).histogram
+def test_bin_edges_are_round_numbers():
+    histogram = tally_estimates([3, 21, 22, 57]).histogram
 
-    assert [item.count for item in histogram] == [2, 2, 2, 2, 2, 3]
+    assert [(item.start, item.end, item.count) for item in histogram] == [
+        (0, 20, 1),
+        (20, 40, 2),
+        (40, 60, 1),
+    ]

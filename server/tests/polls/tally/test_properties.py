@@ -98,8 +98,9 @@ def test_runoff_eliminates_a_weakest_option_until_one_has_a_majority(rankings):
 
 
 @given(st.lists(ESTIMATE, min_size=1))
-def test_histogram_covers_every_estimate(values):
+def test_histogram_covers_every_estimate_with_at_most_six_bins(values):
     histogram = tally_estimates(values).histogram
 
     assert sum(item.count for item in histogram) == len(values)
-    assert (histogram[0].start, histogram[-1].end) == (min(values), max(values))
+    assert histogram[0].start <= min(values) <= max(values) <= histogram[-1].end
+    assert len(histogram) <= 6
