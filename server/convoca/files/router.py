@@ -1,4 +1,3 @@
-import sys
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -21,6 +20,7 @@ from convoca.files.schemas import (
     SeenFiles,
     UploadQuery,
 )
+from convoca.files.upload_body import MAX_BODY_BYTES
 
 FILE_FORM_SCHEMA = {
     "type": "object",
@@ -35,8 +35,7 @@ router = APIRouter(tags=["files"])
 @router.post(
     "/files",
     status_code=HTTPStatus.CREATED,
-    # `limit_body_size` enforces the limit, because Starlette's refusal has no error code.
-    max_body_size=sys.maxsize,
+    max_body_size=MAX_BODY_BYTES,
     openapi_extra={
         "requestBody": {"content": {"multipart/form-data": {"schema": FILE_FORM_SCHEMA}}}
     },

@@ -6,11 +6,11 @@ import mimetypes
 import re
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
+from http import HTTPStatus
 
 from fastapi import Request
 from starlette.datastructures import UploadFile
 from starlette.exceptions import HTTPException
-from starlette.types import Message
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.core.errors import (
@@ -25,7 +25,8 @@ from convoca.files.paths import decode_multipart_file_name, sanitize_file_name
 logger = logging.getLogger(__name__)
 
 MAX_FILE_BYTES = 50 * 1024**2
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# Leaves room for the multipart boundaries and headers.
+MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 CHUNK_BYTES = 256 * 1024
 DEFAULT_MEDIA_TYPE = "application/octet-stream"
 MEDIA_TYPE = re.compile(r"[\w.+-]{1,30}/[\w.+-]{1,100}", re.ASCII)
@@ -45,28 +46,6 @@ def choose_media_type(name: str, declared_type: str) -> str:
     return mimetypes.guess_type(name)[0] or DEFAULT_MEDIA_TYPE
 
 
-def require_allowed_size(size_bytes: int) -> None:
-    if size_bytes > MAX_FILE_BYTES:
-        raise PayloadTooLargeError(
-            ErrorCode.FILE_TOO_LARGE, f"the file exceeds max_file_bytes={MAX_FILE_BYTES}"
-        )
-
-
-def limit_body_size(request: Request) -> Request:
-    """Return a copy of `request` that stops reading once the body holds too large a file."""
-    require_allowed_size(int(request.headers.get("content-length", 0)) - MULTIPART_OVERHEAD_BYTES)
-    received_bytes = 0
-
-    async def receive_message() -> Message:
-        nonlocal received_bytes
-        message = await request.receive()
-        received_bytes += len(message.get("body", b""))
-        require_allowed_size(received_bytes - MULTIPART_OVERHEAD_BYTES)
-        return message
-
-    return Request(request.scope, receive_message)
-
-
 async def read_chunks(upload: UploadFile) -> AsyncIterator[bytes]:
     await upload.seek(0)
     while chunk := await upload.read(CHUNK_BYTES):
@@ -76,7 +55,10 @@ async def read_chunks(upload: UploadFile) -> AsyncIterator[bytes]:
 async def store_upload(upload: UploadFile, storage: FileStorage, storage_key: str) -> StoredUpload:
     name = sanitize_file_name(decode_multipart_file_name(upload.filename or ""))
     size_bytes = upload.size or 0
-    require_allowed_size(size_bytes)
+    if size_bytes > MAX_FILE_BYTES:
+        raise PayloadTooLargeError(
+            ErrorCode.FILE_TOO_LARGE, f"size_bytes={size_bytes} exceeds {MAX_FILE_BYTES}"
+        )
     if has_executable_extension(name) or await asyncio.to_thread(
         has_executable_content, upload.file
     ):
@@ -91,7 +73,7 @@ async def store_request_body(
     request: Request, storage: FileStorage, storage_key: str
 ) -> StoredUpload:
     try:
-        async with limit_body_size(request).form(max_files=1, max_fields=0) as form:
+        async with request.form(max_files=1, max_fields=0) as form:
             upload = form.get("file")
             if not isinstance(upload, UploadFile):
                 raise InvalidInputError(
@@ -99,6 +81,8 @@ async def store_request_body(
                 )
             return await store_upload(upload, storage, storage_key)
     except HTTPException as error:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            raise
         raise InvalidInputError(ErrorCode.INVALID_INPUT, f"body: {error.detail}") from error
     except OSError as error:
         logger.error("Storing an upload failed: %s", error)
