@@ -11,8 +11,6 @@ from convoca.models.base import Base
 def run_migrations(connection: Connection) -> None:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
-        # Autogenerate does not track extensions. A database's owner may create this one.
-        context.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
         context.run_migrations()
 
 
