@@ -1,5 +1,6 @@
 """Builds small files that a viewer can open."""
 
+import math
 import struct
 import zlib
 from io import BytesIO
@@ -63,9 +64,21 @@ def build_png_chunk(chunk_type: bytes, data: bytes) -> bytes:
     return len(data).to_bytes(4) + chunk_type + data + zlib.crc32(chunk_type + data).to_bytes(4)
 
 
-def build_gradient_png(width: int, height: int) -> bytes:
-    """Return an 8-bit grayscale PNG. Each row starts with the filter type 0."""
-    header = struct.pack(">IIB4x", width, height, 8)
-    rows = b"".join(b"\x00" + bytes([255 * row // height]) * width for row in range(height))
+def get_stain_color(x: float, y: float) -> bytes:
+    """Return the RGB color of a water-stained ceiling. `x` and `y` run from -1 to 1."""
+    angle = math.atan2(y, x)
+    radius = math.hypot(x, y) * (1.5 + 0.15 * math.sin(3 * angle) + 0.08 * math.cos(7 * angle + 1))
+    darkness = 0.3 * (1 - radius) + 0.25 + 0.3 * (3 * radius % 1) ** 6 if radius < 1 else 0
+    return bytes(round(236 - 8 * y - darkness * depth) for depth in (75, 125, 200))
+
+
+def build_stain_png(width: int, height: int) -> bytes:
+    """Return an 8-bit RGB PNG. Each row starts with the filter type 0."""
+    header = struct.pack(">IIBB3x", width, height, 8, 2)
+    rows = bytearray()
+    for row in range(height):
+        rows.append(0)
+        for column in range(width):
+            rows += get_stain_color(2 * column / width - 1, 2 * row / height - 1)
     chunks = [(b"IHDR", header), (b"IDAT", zlib.compress(rows)), (b"IEND", b"")]
     return PNG_SIGNATURE + b"".join(build_png_chunk(*chunk) for chunk in chunks)

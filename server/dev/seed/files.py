@@ -13,7 +13,7 @@ from convoca.files.upload_body import StoredUpload
 from convoca.files.uploads import register_file
 from dev.seed.clock import backdate_clock, get_local_date
 from dev.seed.communities import BUILDING_A, ELM_STREET, OAK_SCHOOL, CommunitySeed
-from dev.seed.documents import DOCX_MEDIA_TYPE, build_docx, build_gradient_png, build_pdf
+from dev.seed.documents import DOCX_MEDIA_TYPE, build_docx, build_pdf, build_stain_png
 from dev.seed.ids import derive_id
 from dev.seed.users import AMAL, DANA, GRACE, IRINA, VICTOR
 
@@ -51,7 +51,7 @@ SEEN_FILES = [
     FileSeed("/Forms/Repair request.pdf", build_pdf("Repair request\nUnit:\nProblem:"), 80),
     FileSeed("/Forms/طلب إصلاح.docx", build_docx("طلب إصلاح\nرقم الشقة:"), 78, AMAL),
     FileSeed("/Forms/Заявка на ремонт.docx", build_docx("Заявка на ремонт\nКвартира:"), 77, IRINA),
-    FileSeed("/Roof damage.png", build_gradient_png(640, 480), 10, IRINA),
+    FileSeed("/Roof damage.png", build_stain_png(480, 360), 10, IRINA),
     FileSeed("/Heating log.csv", b"Day,Unit,Degrees F\n1,3B,54\n2,3B,52\n3,3B,51\n", 7, AMAL),
     FileSeed(
         "/Letter to landlord.docx",
