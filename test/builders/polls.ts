@@ -1,4 +1,4 @@
-import type { PollDetail, PollOption, PollResults } from '../../src/api/schema';
+import type { PollDetail, PollKind, PollOption, PollResults } from '../../src/api/schema';
 
 /** Each option's id is its label in lower case. */
 export function buildPollOptions(...labels: string[]): PollOption[] {
@@ -44,4 +44,58 @@ export function buildResults(
   quorumReached: boolean | null = null,
 ): PollResults {
   return { tally, ballotCount, eligibleCount: 48, quorumReached };
+}
+
+/** An all-day slot, and one from 19:00 to 20:30 in New York. */
+export const DATE_SLOTS: PollOption[] = [
+  { id: 'wednesday', label: '', date: '2027-03-10' },
+  { id: 'thursday', label: '', startsAt: '2027-03-12T00:00:00Z', endsAt: '2027-03-12T01:30:00Z' },
+];
+
+function buildKindTerms(kind: PollKind): Partial<PollDetail> {
+  switch (kind) {
+    case 'yes_no':
+    case 'yes_no_abstain':
+      return { config: { kind, threshold: 'majority' }, options: [] };
+    case 'multiple_choice':
+      return { config: { kind, max: 2 } };
+    case 'budget':
+      return { config: { kind, total: 100 } };
+    case 'numeric_estimate':
+      return { config: { kind, unit: 'EUR', min: 0, max: 5000 }, options: [] };
+    case 'date':
+      return { config: { kind }, options: DATE_SLOTS };
+    case 'likert':
+    case 'open_text':
+      return { config: { kind }, options: [] };
+    default:
+      return { config: { kind } };
+  }
+}
+
+/** An open poll with a config and options that are valid for `kind`. */
+export function buildPollOfKind(kind: PollKind, overrides: Partial<PollDetail> = {}): PollDetail {
+  return buildPoll({ ...buildKindTerms(kind), ...overrides });
+}
+
+export function buildClosedPoll(
+  results: PollResults,
+  overrides: Partial<PollDetail> = {},
+): PollDetail {
+  return buildPollOfKind(results.tally.kind, {
+    status: 'closed',
+    closesAt: '2027-01-08T14:00:00Z',
+    canVote: false,
+    ballotCount: results.ballotCount,
+    results,
+    ...overrides,
+  });
+}
+
+/** Boiler wins a single-choice poll with 6 of 10 votes. */
+export function buildPluralityResults(): PollResults {
+  return buildResults(
+    { kind: 'single_choice', winnerIds: ['boiler'], voteCounts: { roof: 3, boiler: 6, lift: 1 } },
+    10,
+  );
 }

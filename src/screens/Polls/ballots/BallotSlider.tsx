@@ -2,6 +2,9 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../../../theme/themes';
 
+/** Slider allocates an array with one item per step on every render. */
+const MAX_STEP_COUNT = 100;
+
 export type BallotSliderProps = {
   label: string;
   minimum: number;
@@ -17,7 +20,7 @@ export function BallotSlider({ label, minimum, maximum, value, onChange }: Ballo
     <Slider
       accessibilityLabel={label}
       tapToSeek
-      step={1}
+      step={Math.ceil((maximum - minimum) / MAX_STEP_COUNT)}
       minimumValue={minimum}
       maximumValue={maximum}
       value={value ?? minimum}

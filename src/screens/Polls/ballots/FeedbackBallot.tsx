@@ -51,6 +51,7 @@ function FeedbackOption({ label, entry, onChange }: FeedbackOptionProps) {
         <TextField
           isLabelHidden
           label={t('ballots.comment')}
+          aria-label={`${label}: ${t('ballots.comment')}`}
           value={comment}
           error={findLengthError(comment, LIMITS.Feedback.comment)}
           onChangeText={(text) => onChange({ ...entry, comment: text })}

@@ -1,9 +1,8 @@
 import { LIMITS } from '../../../api/limits';
 import type { EstimateConfig, PollDetail } from '../../../api/schema';
 import { i18n } from '../../../i18n';
-import { formatNumber } from '../../../i18n/formatNumbers';
-import { parseDecimal } from '../../../utils/numbers';
 import { findLengthError } from '../../../utils/validation';
+import { parseEstimate } from '../parseEstimate';
 import { type Answer, type BallotDraft, readPoints, sumPoints } from './ballotDraft';
 
 /** Has no answer while the draft is incomplete. `problem` says why, unless that is obvious. */
@@ -26,19 +25,11 @@ function buildBudgetAnswer(poll: PollDetail, total: number, draft: BallotDraft):
 }
 
 function buildEstimateAnswer(config: EstimateConfig, text: string): AnswerResult {
-  if (!text.trim()) return {};
-  const { value, error } = parseDecimal(text);
-  if (error) return { problem: i18n.t(`validation.${error}`) };
-
-  const minimum = config.min ?? LIMITS.EstimateAnswer.value.minimum;
-  const maximum = config.max ?? LIMITS.EstimateAnswer.value.maximum;
-  if (value < minimum) {
-    return { problem: i18n.t('ballots.atLeast', { value: formatNumber(minimum) }) };
-  }
-  if (value > maximum) {
-    return { problem: i18n.t('ballots.atMost', { value: formatNumber(maximum) }) };
-  }
-  return { answer: { kind: 'numeric_estimate', value } };
+  const { value, problem } = parseEstimate(text, {
+    minimum: config.min ?? LIMITS.EstimateAnswer.value.minimum,
+    maximum: config.max ?? LIMITS.EstimateAnswer.value.maximum,
+  });
+  return value === undefined ? { problem } : { answer: { kind: 'numeric_estimate', value } };
 }
 
 function buildFeedbackAnswer(feedback: BallotDraft['feedback']): AnswerResult {
