@@ -89,6 +89,14 @@ export const pollsApi = baseApi.injectEndpoints({
     castBallot: build.mutation<OwnBallot, BallotRequest & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
       invalidatesTags: (_result, _error, { id }) => getPollTags(id),
+      // A slow or failed refetch must not leave the previous vote, or none, on the screen.
+      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (!response) return;
+        const { updateQueryData } = pollsApi.util;
+        dispatch(updateQueryData('getOwnBallot', id, () => response.data));
+        dispatch(updateQueryData('getPoll', id, (poll) => ({ ...poll, hasVoted: true })));
+      },
     }),
   }),
 });

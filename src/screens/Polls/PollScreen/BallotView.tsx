@@ -17,8 +17,7 @@ import { useBallotDraft } from './useBallotDraft';
 type BallotViewProps = {
   poll: PollDetail;
   ownAnswer: Answer | null;
-  onSubmitted(): Promise<void>;
-  onCancel(): void;
+  onClose(): void;
 };
 
 function PrivacyNotice({ poll }: { poll: PollDetail }) {
@@ -32,20 +31,34 @@ function PrivacyNotice({ poll }: { poll: PollDetail }) {
   return <Notice icon="incognito" tone="blue" message={t('ballots.anonymousNotice')} />;
 }
 
-export function BallotView({ poll, ownAnswer, onSubmitted, onCancel }: BallotViewProps) {
+export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
   const { t } = useTranslation();
   const draft = useBallotDraft(poll, ownAnswer);
   const [castBallot] = useCastBallotMutation();
   const { answer, problem } = buildAnswer(poll, draft.values);
   const Ballot = BALLOT_COMPONENTS[poll.kind];
 
+  function closeBallot() {
+    draft.clear();
+    onClose();
+  }
+
   const submit = useAction(async () => {
     if (!answer) return;
     await castBallot({ id: poll.id, answer, pollRevision: poll.revision }).unwrap();
     showSuccessToast(t('ballots.recorded'));
-    await onSubmitted();
-    draft.clear();
+    closeBallot();
   });
+
+  if (draft.isOutdated) {
+    return (
+      <PollLayout poll={poll} title={t('contentTypes.poll')}>
+        <Notice icon="pencil-outline" tone="amber" message={t('errors.poll_changed')} />
+        <PrivacyNotice poll={poll} />
+        <Button label={t('common.continue')} onPress={draft.acceptRevision} />
+      </PollLayout>
+    );
+  }
 
   const footer = (
     <>
@@ -57,7 +70,9 @@ export function BallotView({ poll, ownAnswer, onSubmitted, onCancel }: BallotVie
         <Caption align="center">{t('ballots.canChange')}</Caption>
       )}
       <Row gap={8}>
-        {poll.hasVoted && <Button variant="tonal" label={t('common.cancel')} onPress={onCancel} />}
+        {poll.hasVoted && (
+          <Button variant="tonal" label={t('common.cancel')} onPress={closeBallot} />
+        )}
         <Button
           fill
           label={t('ballots.submit')}

@@ -5,6 +5,7 @@ import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { BallotView } from './BallotView';
 import { StatusView } from './StatusView';
+import { useBallotDraftCleanup } from './useBallotDraft';
 
 export function PollScreen({ route }: ScreenProps<'Poll'>) {
   const { t } = useTranslation();
@@ -14,22 +15,15 @@ export function PollScreen({ route }: ScreenProps<'Poll'>) {
   const poll = query.currentData;
   const ballotQuery = useGetOwnBallotQuery(pollId, { skip: !poll?.hasVoted });
   const ownAnswer = ballotQuery.currentData?.answer ?? null;
-
-  async function showCastVote() {
-    await query.refetch();
-    setIsChangingVote(false);
-  }
+  useBallotDraftCleanup(poll);
 
   if (!poll) return <FallbackScreen title={t('contentTypes.poll')} query={query} />;
   if (poll.canVote && (!poll.hasVoted || isChangingVote)) {
+    if (isChangingVote && !ballotQuery.currentData) {
+      return <FallbackScreen title={t('contentTypes.poll')} query={ballotQuery} />;
+    }
     return (
-      <BallotView
-        key={poll.revision}
-        poll={poll}
-        ownAnswer={ownAnswer}
-        onSubmitted={showCastVote}
-        onCancel={() => setIsChangingVote(false)}
-      />
+      <BallotView poll={poll} ownAnswer={ownAnswer} onClose={() => setIsChangingVote(false)} />
     );
   }
   return (

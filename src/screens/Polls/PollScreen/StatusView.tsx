@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
@@ -6,10 +5,8 @@ import { Card, RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
-import { useAppDispatch } from '../../../hooks/useStore';
 import { formatDateTime } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
-import { draftDeleted } from '../../../reducers/drafts';
 import type { Answer } from '../ballots/ballotDraft';
 import { formatAnswer } from '../ballots/formatAnswer';
 import { formatOption } from '../pollOptions';
@@ -18,7 +15,6 @@ import { CountLinks } from './CountLinks';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { TurnoutCard } from './TurnoutCard';
-import { getBallotDraftKey } from './useBallotDraft';
 
 type StatusViewProps = {
   poll: PollDetail;
@@ -37,10 +33,13 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
     case 'cancelled':
       return <Notice icon="cancel" tone="red" message={t('polls.cancelledBy', ending)} />;
     case 'closed':
+      if (poll.hasVoted && !poll.endedEarly) return null;
       return (
-        poll.endedEarly && (
-          <Notice icon="flag-checkered" tone="neutral" message={t('polls.closedEarlyBy', ending)} />
-        )
+        <Notice
+          icon="flag-checkered"
+          tone="neutral"
+          message={poll.endedEarly ? t('polls.closedEarlyBy', ending) : t('errors.poll_closed')}
+        />
       );
     case 'open':
       if (!poll.canVote) {
@@ -52,7 +51,7 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
         <Notice
           icon="check-circle"
           tone="green"
-          message={poll.results ? t('polls.votedLive') : t('polls.votedHidden')}
+          message={poll.liveResults ? t('polls.votedLive') : t('polls.votedHidden')}
         />
       );
   }
@@ -61,13 +60,7 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
 /** Every state of a poll in which the viewer is not filling in a ballot. */
 export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusViewProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { results } = poll;
-  const draftKey = getBallotDraftKey(poll);
-
-  useEffect(() => {
-    dispatch(draftDeleted(draftKey));
-  }, [dispatch, draftKey]);
 
   return (
     <PollLayout

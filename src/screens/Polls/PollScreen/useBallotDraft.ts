@@ -1,21 +1,40 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PollDetail } from '../../../api/schema';
 import { useDraft } from '../../../hooks/useDraft';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { draftDeleted } from '../../../reducers/drafts';
 import { type Answer, type BallotDraft, convertToDraft } from '../ballots/ballotDraft';
 
-export const getBallotDraftKey = (poll: PollDetail) => `ballot:${poll.id}:${poll.revision}`;
+const getDraftKey = (pollId: string) => `ballot:${pollId}`;
 
 /** The draft of an anonymous ballot stays in component state, and so never reaches the disk. */
 export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
-  const initialDraft = convertToDraft(ownAnswer);
-  const storedDraft = useDraft(getBallotDraftKey(poll), initialDraft);
-  const [changes, setChanges] = useState<Partial<BallotDraft>>({});
-  if (!poll.anonymous) return storedDraft;
+  const initialDraft = { revision: poll.revision, values: convertToDraft(ownAnswer) };
+  const storedDraft = useDraft(getDraftKey(poll.id), initialDraft);
+  const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
+  const draft = editedDraft ?? storedDraft.values;
+  const isOutdated = draft.revision !== poll.revision;
+  // Each revision has new option ids, so only the text still applies.
+  const values = isOutdated ? { ...initialDraft.values, text: draft.values.text } : draft.values;
 
-  return {
-    values: { ...initialDraft, ...changes },
-    update: (newChanges: Partial<BallotDraft>) =>
-      setChanges((current) => ({ ...current, ...newChanges })),
-    clear: () => setChanges({}),
-  };
+  function update(changes: Partial<BallotDraft>) {
+    const newDraft = { revision: poll.revision, values: { ...values, ...changes } };
+    setEditedDraft(newDraft);
+    if (!poll.anonymous) storedDraft.update(newDraft);
+  }
+
+  function clear() {
+    setEditedDraft(undefined);
+    storedDraft.clear();
+  }
+
+  return { values, isOutdated, update, clear, acceptRevision: () => update({}) };
+}
+
+/** Deletes the stored draft once the poll has become anonymous or stopped accepting the vote. */
+export function useBallotDraftCleanup(poll: PollDetail | undefined) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (poll && (poll.anonymous || !poll.canVote)) dispatch(draftDeleted(getDraftKey(poll.id)));
+  }, [dispatch, poll]);
 }
