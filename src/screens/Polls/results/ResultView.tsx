@@ -2,7 +2,6 @@ import type { PollDetail, PollResults } from '../../../api/schema';
 import { type Answer, convertToDraft } from '../ballots/ballotDraft';
 import { BarChart } from './BarChart';
 import { DateResult } from './DateResult';
-import { describeVerdict } from './describeVerdict';
 import { EstimateResult } from './EstimateResult';
 import { FeedbackResult } from './FeedbackResult';
 import { LikertResult } from './LikertResult';
@@ -12,6 +11,7 @@ import { RankedResult } from './RankedResult';
 import { listResultRows, type ResultRow } from './resultRows';
 import { ScoringResult } from './ScoringResult';
 import { VerdictCard } from './VerdictCard';
+import { listVerdicts } from './verdicts';
 
 export type ChartProps<Tally> = { poll: PollDetail; tally: Tally; rows: ResultRow[] };
 
@@ -55,12 +55,15 @@ function ResultChart({ poll, results, ownAnswer }: ResultViewProps) {
 
 export function ResultView(props: ResultViewProps) {
   const { poll, results } = props;
-  const verdict = describeVerdict(poll, results);
   // While voting continues, the counts are shown but nothing is declared.
-  const showsVerdict = poll.status === 'closed' || verdict.style === 'summary';
+  const verdicts = listVerdicts(poll, results).filter(
+    ({ style }) => poll.status === 'closed' || style === 'summary',
+  );
   return (
     <>
-      {showsVerdict && <VerdictCard verdict={verdict} />}
+      {verdicts.map((verdict) => (
+        <VerdictCard key={verdict.style} verdict={verdict} />
+      ))}
       {results.ballotCount > 0 && <ResultChart {...props} />}
     </>
   );

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { formatNumber } from '../../../i18n/formatNumbers';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { listContestedRounds } from './resultRows';
 
 const VISIBLE_ROUND_COUNT = 3;
 
@@ -82,9 +83,10 @@ export function RoundsTable({
 }) {
   const { t } = useTranslation();
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const lastStartIndex = Math.max(0, rounds.length - VISIBLE_ROUND_COUNT);
+  const contestedRounds = listContestedRounds(rounds);
+  const lastStartIndex = Math.max(0, contestedRounds.length - VISIBLE_ROUND_COUNT);
   const startIndex = Math.max(0, Math.min(requestedIndex, lastStartIndex));
-  const visibleRounds = rounds.slice(startIndex, startIndex + VISIBLE_ROUND_COUNT);
+  const visibleRounds = contestedRounds.slice(startIndex, startIndex + VISIBLE_ROUND_COUNT);
 
   return (
     <View role="table" aria-label={t('results.rounds')} style={styles.table}>
@@ -97,7 +99,7 @@ export function RoundsTable({
             onPress={() => setRequestedIndex(startIndex - VISIBLE_ROUND_COUNT)}
           />
           <Caption fill align="center">
-            {t('results.roundCount', { count: rounds.length })}
+            {t('results.roundCount', { count: contestedRounds.length })}
           </Caption>
           <IconButton
             icon="chevron-right"

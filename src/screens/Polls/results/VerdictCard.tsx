@@ -7,7 +7,7 @@ import type { IconName } from '../../../constants/icons';
 import type { ColorName } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
-import type { Verdict } from './describeVerdict';
+import type { Verdict } from './verdicts';
 
 type VerdictLook = {
   icon: IconName;

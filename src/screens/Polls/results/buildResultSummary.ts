@@ -2,16 +2,15 @@ import type { PollDetail, PollResults } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { formatDateParts } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { describeVerdict } from './describeVerdict';
 import { listResultRows } from './resultRows';
+import { listVerdicts } from './verdicts';
 
 /** The result as plain text, to paste into minutes or a message. */
 export function buildResultSummary(poll: PollDetail, results: PollResults): string {
-  const verdict = describeVerdict(poll, results);
   const rows = results.ballotCount > 0 ? listResultRows(poll, results) : [];
   const paragraphs = [
     poll.question,
-    joinDetails(verdict.title, verdict.detail),
+    ...listVerdicts(poll, results).map(({ title, detail }) => joinDetails(title, detail)),
     rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
     joinDetails(
       i18n.t('polls.turnout', results),

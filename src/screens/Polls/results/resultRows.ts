@@ -16,14 +16,13 @@ import { getLikertLabel, getOptionLabel, MAX_SCORE } from '../pollOptions';
 /** One line of a result, for both the charts and the shared summary. */
 export type ResultRow = { id: string; label: string; valueText: string; share: number };
 
-/** The last round, or the one before it if the last two options tied and one was left alone. */
+/** Omits the round that follows a tie of the last two options, in which the winner is alone. */
+export function listContestedRounds(rounds: Round[]): Round[] {
+  return rounds.filter((round) => Object.keys(round.voteCounts).length > 1);
+}
+
 export function getDecidingRound(rounds: Round[]): Round {
-  return (
-    rounds.findLast((round) => Object.keys(round.voteCounts).length > 1) ?? {
-      voteCounts: {},
-      exhaustedCount: 0,
-    }
-  );
+  return listContestedRounds(rounds).at(-1) ?? { voteCounts: {}, exhaustedCount: 0 };
 }
 
 function formatVotes(count: number, total: number): string {

@@ -38,23 +38,8 @@ function describeRankedWin({ rounds }: RankedTally): string {
   return i18n.t('results.rankedWin', { round: rounds.length, votes, count: sumNumbers(counts) });
 }
 
-export function describeVerdict(poll: PollDetail, results: PollResults): Verdict {
+function describeTally(poll: PollDetail, results: PollResults): Verdict {
   const { tally, ballotCount } = results;
-  if (ballotCount === 0) {
-    return {
-      style: 'undecided',
-      title: i18n.t('results.noVotes'),
-      detail: i18n.t('results.noVotesMessage'),
-    };
-  }
-  if (results.quorumReached === false) {
-    return {
-      style: 'undecided',
-      title: i18n.t('results.noQuorum'),
-      detail: i18n.t('results.noQuorumDetail'),
-    };
-  }
-
   switch (tally.kind) {
     case 'yes_no':
     case 'yes_no_abstain':
@@ -97,4 +82,26 @@ export function describeVerdict(poll: PollDetail, results: PollResults): Verdict
     default:
       return describeWinners(poll, results, tally.winnerIds);
   }
+}
+
+/** Below quorum, "No quorum" replaces a decision but only precedes a summary such as the median. */
+export function listVerdicts(poll: PollDetail, results: PollResults): Verdict[] {
+  if (results.ballotCount === 0) {
+    return [
+      {
+        style: 'undecided',
+        title: i18n.t('results.noVotes'),
+        detail: i18n.t('results.noVotesMessage'),
+      },
+    ];
+  }
+  const verdict = describeTally(poll, results);
+  if (results.quorumReached !== false) return [verdict];
+
+  const noQuorumVerdict: Verdict = {
+    style: 'undecided',
+    title: i18n.t('results.noQuorum'),
+    detail: i18n.t('results.noQuorumDetail'),
+  };
+  return verdict.style === 'summary' ? [noQuorumVerdict, verdict] : [noQuorumVerdict];
 }
