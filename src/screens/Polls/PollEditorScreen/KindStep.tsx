@@ -7,7 +7,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { POLL_KIND_ICONS } from '../../../constants/icons';
-import type { PollStepProps } from './PollEditorScreen';
+import type { PollStepProps } from './SteppedForm';
 
 const KIND_GROUPS = [
   { name: 'decide', kinds: ['yes_no', 'yes_no_abstain', 'single_choice', 'ranked'] },

@@ -6,9 +6,9 @@ import { Row } from '../../../components/layout/Flex';
 import { POLL_KIND_ICONS } from '../../../constants/icons';
 import { SIGNED_DECIMAL_KEYBOARD } from '../../../constants/keyboards';
 import { OptionFields } from './OptionFields';
-import type { PollStepProps } from './PollEditorScreen';
 import { hasOptionLabels } from './pollValues';
 import { SlotFields } from './SlotFields';
+import type { PollStepProps } from './SteppedForm';
 
 export function QuestionStep({ form: { control } }: PollStepProps) {
   const { t } = useTranslation();

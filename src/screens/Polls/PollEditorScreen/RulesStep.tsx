@@ -11,7 +11,7 @@ import { SelectField } from '../../../components/inputs/SelectField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
-import type { PollStepProps } from './PollEditorScreen';
+import type { PollStepProps } from './SteppedForm';
 
 const THRESHOLDS: PassThreshold[] = ['majority', 'two_thirds', 'three_quarters'];
 

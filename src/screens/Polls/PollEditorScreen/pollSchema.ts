@@ -4,6 +4,7 @@ import { LIMITS } from '../../../api/limits';
 import { i18n } from '../../../i18n';
 import { parseDecimal } from '../../../utils/numbers';
 import { addFieldError, findLengthError, findWholeNumberError } from '../../../utils/validation';
+import { parseEstimate } from '../parseEstimate';
 import { formatOption } from '../pollOptions';
 import { buildOptions } from './buildPollContent';
 import type { PollValues } from './pollValues';
@@ -11,7 +12,7 @@ import type { PollValues } from './pollValues';
 function checkOptions(values: PollValues, context: z.RefinementCtx): void {
   const options = buildOptions(values);
   const labels = options.map((option) =>
-    formatOption(option).trim().replace(/\s+/g, ' ').toLowerCase(),
+    formatOption(option).normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase(),
   );
 
   options.forEach((option, index) => {
@@ -30,22 +31,18 @@ function checkOptions(values: PollValues, context: z.RefinementCtx): void {
   });
 }
 
+function findBoundError(text: string): string | undefined {
+  return parseEstimate(text, LIMITS.EstimateAnswer.value).problem;
+}
+
 function checkEstimateRange(
   { unit, minimum, maximum }: PollValues,
   context: z.RefinementCtx,
 ): void {
   const [lower, upper] = [parseDecimal(minimum), parseDecimal(maximum)];
   addFieldError(context, ['unit'], findLengthError(unit, LIMITS.EstimateConfig.unit));
-  addFieldError(
-    context,
-    ['minimum'],
-    minimum.trim() && lower.error && i18n.t(`validation.${lower.error}`),
-  );
-  addFieldError(
-    context,
-    ['maximum'],
-    maximum.trim() && upper.error && i18n.t(`validation.${upper.error}`),
-  );
+  addFieldError(context, ['minimum'], findBoundError(minimum));
+  addFieldError(context, ['maximum'], findBoundError(maximum));
   if (!lower.error && !upper.error && lower.value >= upper.value) {
     addFieldError(context, ['maximum'], i18n.t('pollEditor.rangeOrder'));
   }

@@ -1,0 +1,106 @@
+import { type ComponentType, useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PollDetail } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
+import { DraftNotice } from '../../../components/forms/EditorScreen';
+import { Row } from '../../../components/layout/Flex';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Caption } from '../../../components/text/AppText';
+import { type DraftControls } from '../../../hooks/useDraftForm';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { GAP } from '../../../theme/metrics';
+import { KindStep } from './KindStep';
+import { type PollValues } from './pollValues';
+import { QuestionStep } from './QuestionStep';
+import { RulesStep } from './RulesStep';
+
+export type PollStepProps = { form: UseFormReturn<PollValues> & DraftControls; poll?: PollDetail };
+
+const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof PollValues)[] }[] = [
+  { Fields: KindStep, validatedNames: ['kind'] },
+  {
+    Fields: QuestionStep,
+    validatedNames: [
+      'question',
+      'description',
+      'options',
+      'slots',
+      'maxChoices',
+      'budgetTotal',
+      'unit',
+      'minimum',
+      'maximum',
+    ],
+  },
+  { Fields: RulesStep, validatedNames: [] },
+];
+
+export function SteppedForm({ form, poll }: PollStepProps) {
+  const { t } = useTranslation();
+  const { getFieldState, subscribe, trigger } = form;
+  const [stepIndex, setStepIndex] = useState(poll ? 1 : 0);
+  const step = STEPS[stepIndex];
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useHardwareBack(showPreviousStep);
+
+  // react-hook-form revalidates on change only after a submit, and Next is not one.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback() {
+          const invalidNames = step?.validatedNames.filter((name) => getFieldState(name).invalid);
+          if (invalidNames?.length) void trigger(invalidNames);
+        },
+      }),
+    [getFieldState, step, subscribe, trigger],
+  );
+
+  async function showNextStep() {
+    if (await trigger(step?.validatedNames, { shouldFocus: true })) {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  const header = (
+    <Header isEditor title={poll ? t('polls.edit') : t('polls.new')}>
+      <Caption style={styles.progress}>
+        {t('pollEditor.step', { step: stepIndex + 1, total: STEPS.length })}
+      </Caption>
+    </Header>
+  );
+  const footer = (
+    <Row gap={8}>
+      {showPreviousStep && (
+        <Button variant="tonal" label={t('common.back')} onPress={showPreviousStep} />
+      )}
+      {stepIndex < STEPS.length - 1 ? (
+        <Button fill label={t('common.next')} onPress={showNextStep} />
+      ) : (
+        <Button
+          fill
+          label={poll ? t('common.save') : t('common.publish')}
+          isBusy={form.submit.isBusy}
+          onPress={form.submit.run}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollBody key={stepIndex}>
+        {stepIndex < STEPS.length - 1 && <DraftNotice form={form} />}
+        {step && <step.Fields form={form} poll={poll} />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginEnd: GAP },
+});
