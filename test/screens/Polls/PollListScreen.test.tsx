@@ -3,20 +3,19 @@ import type { PollDetail, PollPhase } from '../../../src/api/schema';
 import { buildCommunity, buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildPoll } from '../../builders/polls';
 import { server } from '../../support/fakeServer';
-import { pressControl, renderScreen } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
+import { renderCommunityTab } from '../../support/renderCommunityTab';
 import { getSubmitButton, mockPollRoutes } from './renderPoll';
 
 async function renderPollList(
   pollsByPhase: Partial<Record<PollPhase, PollDetail[]>>,
   community = buildCommunity(),
 ) {
-  server.onGet('/communities').reply(200, buildPage([community]));
   server.onGet('/communities/elm/polls').reply(({ params }) => {
     const phase: PollPhase = params.phase;
     return [200, buildPage(pollsByPhase[phase] ?? [])];
   });
-  await renderScreen('Community', { communityId: 'elm' });
-  await pressControl('Polls', 'tab');
+  await renderCommunityTab('Polls', community);
 }
 
 it.each<[string, Partial<PollDetail>]>([

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { OwnBallot, PollDetail } from '../../../src/api/schema';
+import { restartApp } from '../../support/device';
 import type { createFakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { advanceTime, pressControl, renderScreen, startApp } from '../../support/renderApp';
+import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
 
 type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -23,8 +24,7 @@ export function renderPoll(poll: PollDetail, ownAnswer: OwnBallot['answer'] = nu
 }
 
 export function restartOnPoll(adapters: FakeAdapters) {
-  screen.unmount();
-  return startApp(adapters, [{ name: 'Tabs' }, { name: 'Poll', params: { pollId: 'repairs' } }]);
+  return restartApp(adapters, [{ name: 'Tabs' }, { name: 'Poll', params: { pollId: 'repairs' } }]);
 }
 
 /** Replaces the served poll, emits the socket event and waits for the refetch. */

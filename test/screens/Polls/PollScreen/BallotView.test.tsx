@@ -7,6 +7,7 @@ import {
   buildPollOfKind,
   buildPollOptions,
 } from '../../../builders/polls';
+import { dumpStorage } from '../../../support/device';
 import { listRequestBodies, server } from '../../../support/fakeServer';
 import {
   advanceTime,
@@ -24,10 +25,6 @@ import {
 } from '../renderPoll';
 
 const ROOF_ANSWER = { kind: 'single_choice', optionId: 'roof' } as const;
-
-async function readStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
 
 it.each([
   [{ anonymous: false }, /^Members will see your name/],
@@ -226,7 +223,7 @@ describe('storage', () => {
 
     await submitBallot();
 
-    expect(await readStorage()).not.toContain('The stairs');
+    expect(await dumpStorage()).not.toContain('The stairs');
   });
 
   it.each([{ anonymous: true, revision: 2 }, { status: 'cancelled', canVote: false } as const])(
@@ -237,7 +234,7 @@ describe('storage', () => {
 
       await emitPollChange(adapters, buildPollOfKind('open_text', changes));
 
-      expect(await readStorage()).not.toContain('Withhold the rent');
+      expect(await dumpStorage()).not.toContain('Withhold the rent');
     },
   );
 
