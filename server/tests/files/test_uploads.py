@@ -28,12 +28,15 @@ async def test_file_of_exactly_50_mb_is_accepted(post_file):
     assert response.json()["sizeBytes"] == 52_428_800
 
 
-@pytest.mark.parametrize("size_bytes", [50 * MEBIBYTE + 1, 60 * MEBIBYTE])
-async def test_file_over_50_mb_is_rejected(post_file, read_stored_files, size_bytes):
+@pytest.mark.parametrize(
+    ("size_bytes", "code"),
+    [(50 * MEBIBYTE + 1, "file_too_large"), (60 * MEBIBYTE, "request_too_large")],
+)
+async def test_file_over_50_mb_is_rejected(post_file, read_stored_files, size_bytes, code):
     response = await post_file(content=bytes(size_bytes))
 
     assert response.status_code == 413
-    assert response.json()["code"] == "file_too_large"
+    assert response.json()["code"] == code
     assert read_stored_files() == []
 
 
