@@ -2,6 +2,7 @@ import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { getFailureCode } from '../utils/errors';
 import { baseApi } from './baseApi';
+import type { PollDetail } from './schema';
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
 export type CachedQueries = ApiState['queries'];
@@ -10,9 +11,10 @@ type CacheEntry = NonNullable<CachedQueries[string]>;
 /** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
 const MAX_STORED_CHARACTERS = 600_000;
 
-/** getOwnBallot holds the user's answers in anonymous polls, which must never reach the disk. */
+/** The first two can hold the user's answers in anonymous polls, which never reach the disk. */
 const MEMORY_ONLY_ENDPOINTS = new Set([
   'getOwnBallot',
+  'listPollComments',
   'getCalendarFeed',
   'previewInvite',
   'previewDeletion',
@@ -26,7 +28,7 @@ export const cacheLoaded = createAction<CachedQueries>('storage/cacheLoaded');
 
 export const selectCachedQueries = (state: { api: ApiState }): CachedQueries => state.api.queries;
 
-function isGone(entry: CacheEntry): boolean {
+function isInaccessible(entry: CacheEntry): boolean {
   return ['not_found', 'forbidden'].includes(getFailureCode(entry.error));
 }
 
@@ -34,9 +36,9 @@ function isKeptForOffline(entry: CacheEntry | undefined): entry is CacheEntry {
   return entry?.data !== undefined && !MEMORY_ONLY_ENDPOINTS.has(entry.endpointName ?? '');
 }
 
-function dropGoneData(queries: CachedQueries): CachedQueries {
+function evictInaccessibleData(queries: CachedQueries): CachedQueries {
   const entries = Object.entries(queries).map(([key, entry]) => {
-    const shouldDrop = entry?.status === QueryStatus.rejected && isGone(entry);
+    const shouldDrop = entry?.status === QueryStatus.rejected && isInaccessible(entry);
     return [key, shouldDrop ? { ...entry, data: undefined } : entry];
   });
   return Object.fromEntries(entries);
@@ -53,13 +55,20 @@ export function reduceApiState(state: ApiState | undefined, action: UnknownActio
   const nextState = baseApi.reducer(state, action);
   if (cacheLoaded.match(action)) return { ...nextState, queries: action.payload };
   if (isRejectedWithValue(action)) {
-    return { ...nextState, queries: dropGoneData(nextState.queries) };
+    return { ...nextState, queries: evictInaccessibleData(nextState.queries) };
   }
   return nextState;
 }
 
 function getPriority({ endpointName = '', fulfilledTimeStamp = 0 }: CacheEntry): number {
   return ENTRY_ENDPOINTS.has(endpointName) ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+}
+
+/** A live tally that was fetched just after an early ballot would reveal that ballot. */
+function getStorableData({ endpointName, data }: CacheEntry): unknown {
+  if (endpointName !== 'getPoll') return data;
+  const poll = data as PollDetail;
+  return poll.anonymous && poll.status === 'open' ? { ...poll, results: null } : poll;
 }
 
 /** Serializes the most recently fetched entries that fit in the size limit. */
@@ -71,7 +80,8 @@ export function serializeCache(queries: CachedQueries): string {
   const properties: string[] = [];
   let characterCount = 0;
   for (const { key, entry } of entries) {
-    const storedEntry = { ...entry, status: QueryStatus.fulfilled, error: undefined };
+    const data = getStorableData(entry);
+    const storedEntry = { ...entry, data, status: QueryStatus.fulfilled, error: undefined };
     const property = `${JSON.stringify(key)}:${JSON.stringify(storedEntry)}`;
     if (characterCount + property.length > MAX_STORED_CHARACTERS) continue;
     characterCount += property.length;
