@@ -1,4 +1,7 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { buffers, type EventChannel, eventChannel, type SagaIterator } from 'redux-saga';
@@ -10,6 +13,8 @@ import { parseAppLink } from '../utils/urls';
 
 function createDeviceEventChannel(adapters: Adapters): EventChannel<UnknownAction> {
   return eventChannel<UnknownAction>((emit) => {
+    // On iOS, NetInfo would otherwise request a Google URL every minute.
+    configureNetInfo({ reachabilityShouldRun: () => false });
     const unsubscribeFromNetwork = addNetworkListener(({ isConnected }) =>
       emit(networkChanged(isConnected !== false)),
     );

@@ -10,6 +10,8 @@ export function addEventListener(listener: NetworkListener) {
   return () => listeners.delete(listener);
 }
 
+export const configure = jest.fn();
+
 export function setNetworkConnected(value: boolean) {
   isConnected = value;
   listeners.forEach((listener) => listener({ isConnected }));
