@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from hashlib import sha256
 from typing import Literal, Self
 
@@ -8,8 +8,8 @@ from convoca.core.schemas import ResponseModel
 from convoca.polls.tally.base import TallyBase
 
 DrawLot = Callable[[list[str]], str]
-# For each continuing option, its ballots as iterators over their remaining preferences.
-BallotsByOption = dict[str, list[Iterator[str]]]
+# For each continuing option, the rankings that currently count for it.
+BallotsByOption = dict[str, list[Sequence[str]]]
 
 
 class TieBreak(ResponseModel):
@@ -40,7 +40,7 @@ def draw_seeded_lot(seed: str, tied_ids: list[str]) -> str:
     return candidate_ids[int.from_bytes(digest) % len(candidate_ids)]
 
 
-def transfer_ballots(ballots: Iterable[Iterator[str]], ballots_by_option: BallotsByOption) -> None:
+def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: BallotsByOption) -> None:
     for preferences in ballots:
         for option_id in preferences:
             if option_id in ballots_by_option:
@@ -72,7 +72,7 @@ def tally_instant_runoff(
     option_ids: Sequence[str], rankings: Sequence[Sequence[str]], draw_lot: DrawLot
 ) -> RankedTally:
     ballots_by_option: BallotsByOption = {option_id: [] for option_id in option_ids}
-    transfer_ballots(map(iter, rankings), ballots_by_option)
+    transfer_ballots(rankings, ballots_by_option)
 
     rounds: list[Round] = []
     while True:
