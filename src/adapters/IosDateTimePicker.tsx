@@ -1,6 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getLocaleTag } from '../i18n/intl';
 import { PickerDialog } from './PickerDialog';
 import type { DateTimePickerProps } from './types';
 
@@ -12,7 +13,7 @@ export function IosDateTimePicker({ mode, value, onConfirm, onDismiss }: DateTim
       <NativeDateTimePicker
         display="spinner"
         mode={mode}
-        locale={i18n.language}
+        locale={getLocaleTag(i18n.language)}
         value={selectedValue}
         onValueChange={(_event, date) => setSelectedValue(date)}
       />

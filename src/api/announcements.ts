@@ -16,7 +16,7 @@ export const getAnnouncementTags = (id: string): Tag[] => [
   'Notifications',
 ];
 
-const announcementsApi = baseApi.injectEndpoints({
+export const announcementsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listAnnouncements: build.infiniteQuery<PageAnnouncementSummary, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -21,6 +21,7 @@ export const TAG_TYPES = [
   'Moderation',
   'Notifications',
   'Poll',
+  'PollCounts',
   'Polls',
   'Preferences',
   'Thread',

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 import type { ClientState } from '../reducers/clientState';
 import {
   selectHasNetwork,
@@ -33,10 +33,18 @@ export function buildAuthorizationHeaders(token: string | null): Record<string, 
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+/** A download's `responseType` also applies to its JSON error. */
+function readErrorBody({ data, headers }: AxiosResponse): ErrorResponse | undefined {
+  const isEncodedJson =
+    data instanceof ArrayBuffer && headers['content-type'] === 'application/json';
+  return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 function readFailureCode(error: unknown): FailureCode {
-  if (!isAxiosError<ErrorResponse | undefined>(error)) return 'internal_error';
+  if (!isAxiosError(error)) return 'internal_error';
   if (!error.response) return 'offline';
-  const { data, status } = error.response;
+  const { status } = error.response;
+  const data = readErrorBody(error.response);
   if (data?.code === 'service_unavailable') return 'offline';
   return data?.code ?? FAILURE_CODES_BY_STATUS[status] ?? 'internal_error';
 }

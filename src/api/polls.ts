@@ -20,6 +20,11 @@ export const getPollTags = (id: string): Tag[] => [
   'Dashboard',
 ];
 
+const getResultTags = (id: string): Tag[] => [
+  { type: 'Poll', id },
+  { type: 'PollCounts', id },
+];
+
 export const pollsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPolls: build.infiniteQuery<
@@ -39,6 +44,8 @@ export const pollsApi = baseApi.injectEndpoints({
       providesTags: (poll, _error, id) => [
         { type: 'Poll', id },
         { type: 'Thread', id: poll?.threadId },
+        // The ballot shows no counts, so other members' votes need no refetch there.
+        poll?.canVote && !poll.hasVoted ? null : { type: 'PollCounts', id },
       ],
     }),
     getOwnBallot: build.query<OwnBallot, string>({
@@ -52,7 +59,7 @@ export const pollsApi = baseApi.injectEndpoints({
         url: `/polls/${id}/votes`,
         params: { cursor },
       }),
-      providesTags: (_page, _error, id) => [{ type: 'Poll', id }],
+      providesTags: (_page, _error, id) => getResultTags(id),
     }),
     listPollComments: build.infiniteQuery<
       PagePollComment,
@@ -64,7 +71,7 @@ export const pollsApi = baseApi.injectEndpoints({
         url: `/polls/${id}/comments`,
         params: { optionId, cursor },
       }),
-      providesTags: (_page, _error, { id }) => [{ type: 'Poll', id }],
+      providesTags: (_page, _error, { id }) => getResultTags(id),
     }),
     createPoll: build.mutation<PollDetail, PollCreate & { communityId: string }>({
       query: ({ communityId, ...data }) => ({
@@ -88,7 +95,9 @@ export const pollsApi = baseApi.injectEndpoints({
     }),
     castBallot: build.mutation<OwnBallot, BallotRequest & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
-      invalidatesTags: (_result, _error, { id }) => getPollTags(id),
+      // After a success, removeVotedPoll updates the dashboard.
+      invalidatesTags: (_result, error, { id }) =>
+        getPollTags(id).filter((tag) => error || tag !== 'Dashboard'),
       // A slow or failed refetch must not leave the previous vote, or none, on the screen.
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);

@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Adapters } from '../adapters/types';
@@ -13,6 +13,7 @@ import { i18n } from '../i18n';
 import type { AppStore } from '../store';
 import { DARK_THEME, LIGHT_THEME } from '../theme/themes';
 import { ConfirmProvider } from './overlays/ConfirmProvider';
+import { SheetHost } from './overlays/SheetHost';
 import { ToastHost } from './overlays/ToastHost';
 
 type AppProvidersProps = PropsWithChildren<{ adapters: Adapters; store: AppStore }>;
@@ -28,9 +29,9 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps) {
               <StoreProvider store={store}>
                 <SessionProvider>
                   <PaperProvider theme={theme}>
-                    <Portal.Host>
+                    <SheetHost>
                       <ConfirmProvider>{children}</ConfirmProvider>
-                    </Portal.Host>
+                    </SheetHost>
                     <ToastHost />
                   </PaperProvider>
                 </SessionProvider>

@@ -5,7 +5,7 @@ import { convertDigitsToAscii } from '../utils/text';
 const NON_GREGORIAN_REGIONS = ['AF', 'IR', 'SA', 'TH'];
 
 /** Keeps the device's region if its language matches. */
-function getLocaleTag(language: string): string {
+export function getLocaleTag(language: string): string {
   const region = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
   return region && !NON_GREGORIAN_REGIONS.includes(region) ? `${language}-${region}` : language;
 }

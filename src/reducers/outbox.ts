@@ -18,7 +18,6 @@ export type QueuedPost = QueuedItemBase & {
 export type QueuedRsvp = QueuedItemBase & {
   kind: 'rsvp';
   eventId: string;
-  eventTitle: string;
   answer: RsvpAnswer;
 };
 export type OutboxItem = QueuedPost | QueuedRsvp;
@@ -47,6 +46,8 @@ export const outboxSlice = createSlice({
     },
     itemRemoved: (state, { payload: itemId }: PayloadAction<string>) =>
       state.filter(({ id }) => id !== itemId),
+    refusedRsvpDismissed: (state, { payload: eventId }: PayloadAction<string>) =>
+      state.filter((item) => !(isRsvpForEvent(item, eventId) && item.failureCode)),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
@@ -57,5 +58,6 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { itemQueued, itemRefused, itemRetried, itemRemoved } = outboxSlice.actions;
+export const { itemQueued, itemRefused, itemRetried, itemRemoved, refusedRsvpDismissed } =
+  outboxSlice.actions;
 export const { selectOutbox, selectNextPendingItem, selectQueuedRsvp } = outboxSlice.selectors;

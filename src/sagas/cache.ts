@@ -1,14 +1,18 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { SagaIterator } from 'redux-saga';
 import { call, put, select, take, takeEvery } from 'redux-saga/effects';
+import { announcementsApi } from '../api/announcements';
 import { baseApi } from '../api/baseApi';
 import { communitiesApi, selectCommunitiesResult } from '../api/communities';
 import { dashboardApi } from '../api/dashboard';
+import { eventsApi } from '../api/events';
+import { LIMITS } from '../api/limits';
 import { pollsApi } from '../api/polls';
 import type { CommunityResponse, Dashboard } from '../api/schema';
-import { waitForMutations } from './effects';
+import { runThunk, waitForMutations } from './effects';
 
 const communitiesLoaded = communitiesApi.endpoints.listCommunities.matchFulfilled;
+const dashboardLoaded = dashboardApi.endpoints.getDashboard.matchFulfilled;
 
 function* listJoinedCommunityIds(): SagaIterator<string[]> {
   const { data = [] }: { data?: CommunityResponse[] } = yield select(selectCommunitiesResult);
@@ -40,7 +44,37 @@ function* cacheDashboardPolls({ payload }: PayloadAction<Dashboard>): SagaIterat
   yield put(pollsApi.util.upsertQueryEntries(entries));
 }
 
+/** Fetches each event and pinned announcement of the dashboard once, for use offline. */
+function* prefetchDashboardDetails({ payload }: PayloadAction<Dashboard>): SagaIterator {
+  for (const { id } of payload.events) {
+    yield call(runThunk, eventsApi.util.prefetch('getEvent', id));
+  }
+  for (const { id } of payload.announcements.filter(({ requiresAck }) => requiresAck)) {
+    yield call(runThunk, announcementsApi.util.prefetch('getAnnouncement', id));
+  }
+}
+
+/** Spares the server a dashboard request for each ballot while a whole hall votes. */
+function* removeVotedPoll(pollId: string): SagaIterator {
+  const { endpoints, util } = dashboardApi;
+  for (const filter of yield select(util.selectCachedArgsForQuery, 'getDashboard')) {
+    const { data }: { data?: Dashboard } = yield select(endpoints.getDashboard.select(filter));
+    if (!data) continue;
+    const polls = data.polls.filter(({ id }) => id !== pollId);
+    yield call(
+      runThunk,
+      util.updateQueryData('getDashboard', filter, () => ({ ...data, polls })),
+    );
+    const isTruncated = data.polls.length === LIMITS.Dashboard.polls.maxItems;
+    if (isTruncated) yield put(util.invalidateTags(['Dashboard']));
+  }
+}
+
 export function* maintainCache(): SagaIterator {
-  yield takeEvery(dashboardApi.endpoints.getDashboard.matchFulfilled, cacheDashboardPolls);
+  yield takeEvery(dashboardLoaded, cacheDashboardPolls);
+  yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
+  yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta }) =>
+    removeVotedPoll(meta.arg.originalArgs.id),
+  );
   yield call(purgeOnLostMembership);
 }

@@ -1,15 +1,31 @@
+import type { PayloadAction } from '@reduxjs/toolkit';
 import type { SagaIterator, Task } from 'redux-saga';
-import { call, cancel, delay, fork, put, select, take, takeLatest } from 'redux-saga/effects';
+import {
+  call,
+  cancel,
+  delay,
+  fork,
+  put,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
 import type { Adapters } from '../adapters/types';
 import { baseApi } from '../api/baseApi';
+import { i18n } from '../i18n';
+import { linkOpened } from '../reducers/links';
 import { languageChosen } from '../reducers/preferences';
 import {
+  selectProfile,
   selectToken,
   sessionExpired,
   sessionRestored,
   signedIn,
   signedOut,
 } from '../reducers/session';
+import { showErrorToast } from '../utils/feedback';
+import type { AppLink } from '../utils/urls';
 import { maintainCache } from './cache';
 import { watchConnectivity } from './connectivity';
 import { dispatchDeviceEvents } from './deviceEvents';
@@ -20,12 +36,20 @@ import { loadStorage, persistChanges } from './persistence';
 import { registerForPush } from './push';
 import { maintainSocket } from './socket';
 
+function* explainIgnoredSignInLink({ payload: link }: PayloadAction<AppLink>): SagaIterator {
+  const profile: ReturnType<typeof selectProfile> = yield select(selectProfile);
+  if (link.type !== 'join' && link.email !== profile?.email) {
+    showErrorToast(i18n.t('auth.alreadySignedIn'));
+  }
+}
+
 function* runSignedInTasks(adapters: Adapters): SagaIterator {
   yield fork(runIsolated, syncProfile);
   yield fork(runIsolated, maintainCache);
   yield fork(runIsolated, () => maintainSocket(adapters));
   yield fork(runIsolated, () => registerForPush(adapters));
   yield fork(runIsolated, deliverOutbox);
+  yield takeEvery(linkOpened.match, explainIgnoredSignInLink);
 }
 
 function* runUntilSessionEnds(adapters: Adapters): SagaIterator {

@@ -10,7 +10,7 @@ import { refetchForMessages, type SocketMessage } from './socketEvents';
 const SESSION_REVOKED_CLOSE_CODE = 1008;
 
 /** Keeps one socket open, and returns its close code. */
-function* holdConnection(
+function* waitForSocketClose(
   { apiUrl, openSocket }: Adapters,
   onMessage: (message: SocketMessage) => void,
 ): SagaIterator<number> {
@@ -39,10 +39,10 @@ export function* maintainSocket(adapters: Adapters): SagaIterator {
   }
 
   while (true) {
-    const { closeCode, isPossiblyDead } = yield race({
-      closeCode: call(holdConnection, adapters, handleMessage),
+    const { closeCode, reconnectAction } = yield race({
+      closeCode: call(waitForSocketClose, adapters, handleMessage),
       // After these, a socket can be dead without ever reporting it.
-      isPossiblyDead: take([appForegrounded.type, networkChanged.type, connectionRestored.type]),
+      reconnectAction: take([appForegrounded.type, networkChanged.type, connectionRestored.type]),
     });
     if (closeCode === SESSION_REVOKED_CLOSE_CODE) {
       // The revocation can come from this device's own request to sign out or delete the account.
@@ -50,7 +50,7 @@ export function* maintainSocket(adapters: Adapters): SagaIterator {
       yield put(sessionExpired());
       return;
     }
-    if (!isPossiblyDead) {
+    if (!reconnectAction) {
       yield call(waitBeforeRetry, attemptIndex);
       attemptIndex += 1;
     }

@@ -26,7 +26,7 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'post.updated':
       return [...getThreadTags(message.refId), 'Dashboard', 'Notifications', 'Moderation'];
     case 'poll.updated':
-      return [{ type: 'Poll', id: message.refId }];
+      return [{ type: 'PollCounts', id: message.refId }];
     case 'poll.status_changed':
       return getPollTags(message.refId);
     case 'rsvp.changed':

@@ -70,3 +70,12 @@ it('keeps a new session when a request of the previous session receives 401', as
 
   expect(store.getState().session.token).toBe('token-2');
 });
+
+it('reads the error code of a failed download', async () => {
+  const body = Uint8Array.from(Buffer.from('{"code":"forbidden"}')).buffer;
+  server.onGet('/me').reply(403, body, { 'content-type': 'application/json' });
+
+  const result = await requestProfile({ responseType: 'arraybuffer' });
+
+  expect(result).toEqual({ error: { failureCode: 'forbidden' } });
+});

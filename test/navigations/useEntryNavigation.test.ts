@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPage, MARIA } from '../builders/common';
 import { restartApp } from '../support/device';
+import { createFakeAdapters } from '../support/fakeAdapters';
 import { listRequestBodies, server } from '../support/fakeServer';
 import { advanceTime, renderScreen, startApp } from '../support/renderApp';
 
@@ -101,6 +102,18 @@ describe('tapped pushes', () => {
     expect(getTopRoute(app)).toMatchObject({ name, params });
   });
 
+  it('opens the item of a push that launched the app', async () => {
+    const adapters = createFakeAdapters({ token: 'token-1' });
+    adapters.push.subscribeToTaps = (onTap) => {
+      onTap({ id: 'alert', kind: 'poll_opened', refId: 'repairs' });
+      return jest.fn();
+    };
+
+    const app = await renderScreen('Tabs', undefined, { adapters });
+
+    expect(getTopRoute(app)).toMatchObject({ name: 'Poll', params: { pollId: 'repairs' } });
+  });
+
   it('marks the alert read', async () => {
     const app = await renderScreen('Tabs');
 
@@ -127,4 +140,20 @@ describe('tapped pushes', () => {
 
     expect(getTopRoute(app)?.name).toBe('Tabs');
   });
+});
+
+it('explains why the sign-in link of another address is ignored', async () => {
+  const app = await renderScreen('Tabs');
+
+  await openLink(app, 'convoca://sign-in?email=sam%40example.org&code=12345678');
+
+  expect(screen.getByText(/^You're already signed in/)).toBeOnTheScreen();
+});
+
+it('tells a signed-out user that their invitation is waiting', async () => {
+  const app = await startApp();
+
+  await openLink(app, INVITE_LINK);
+
+  expect(screen.getByText('Sign in to accept your invitation.')).toBeOnTheScreen();
 });

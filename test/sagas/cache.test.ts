@@ -4,6 +4,7 @@ import { CACHE_KEY } from '../../src/sagas/persistence';
 import { buildAnnouncement } from '../builders/announcements';
 import { buildCommunity, buildDashboard, buildPage } from '../builders/common';
 import { buildQueuedPost } from '../builders/discussions';
+import { buildEvent } from '../builders/events';
 import { buildPoll } from '../builders/polls';
 import { dumpStorage, foregroundApp, restartApp } from '../support/device';
 import { replyAfter, server } from '../support/fakeServer';
@@ -133,5 +134,60 @@ describe('after a lost membership', () => {
     await loseMembership();
 
     expect(store.getState().outbox).toEqual([]);
+  });
+});
+
+it('opens a dashboard event offline without an earlier visit', async () => {
+  server.onGet('/dashboard').reply(200, buildDashboard({ events: [buildEvent()] }));
+  server.onGet('/events/meeting').reply(200, buildEvent());
+  await renderScreen('Tabs');
+  await setOnline(false);
+
+  await pressControl(/General meeting/);
+
+  expect(screen.getByRole('radio', { name: /^Going/ })).toBeOnTheScreen();
+});
+
+it('opens a pinned announcement offline without an earlier visit', async () => {
+  const announcement = buildAnnouncement({ body: 'Fill some bottles tonight.' });
+  server.onGet('/dashboard').reply(200, buildDashboard({ announcements: [announcement] }));
+  server.onGet('/announcements/water').reply(200, announcement);
+  await renderScreen('Tabs');
+  await setOnline(false);
+
+  await pressControl(/Water off Tuesday/);
+
+  expect(screen.getByText('Fill some bottles tonight.')).toBeOnTheScreen();
+});
+
+describe('after a vote', () => {
+  async function voteFromDashboard(otherPollCount: number) {
+    const otherPolls = Array.from({ length: otherPollCount }, (_, index) =>
+      buildPoll({ id: `other-${index}`, question: `Question ${index}` }),
+    );
+    server.onGet('/dashboard').reply(200, buildDashboard({ polls: [buildPoll(), ...otherPolls] }));
+    server.onGet('/polls/repairs').reply(200, buildPoll());
+    server.onPut('/polls/repairs/ballot').reply(200, { answer: null });
+    await renderScreen('Poll', { pollId: 'repairs' });
+    server.resetHistory();
+    await pressControl('Roof', 'radio');
+    await pressControl('Submit vote');
+    await pressControl('Back');
+  }
+
+  it('removes the poll from the dashboard', async () => {
+    await voteFromDashboard(1);
+
+    expect(screen.getByText('Question 0')).toBeOnTheScreen();
+    expect(screen.queryByText('What should we repair first?')).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [18, 0],
+    [19, 1],
+  ])('with %d other polls refetches the dashboard %d times', async (pollCount, requestCount) => {
+    await voteFromDashboard(pollCount);
+
+    expect(server.history.get.filter(({ url }) => url === '/dashboard')).toHaveLength(requestCount);
   });
 });

@@ -14,7 +14,7 @@ const SECOND_POST = buildQueuedPost({ id: 'second' });
 const listSentIds = () => listRequestBodies('post', POSTS_URL).map(({ id }) => id);
 
 function buildRsvp(answer: RsvpAnswer): QueuedRsvp {
-  return { kind: 'rsvp', id: answer, eventId: 'meeting', eventTitle: 'General meeting', answer };
+  return { kind: 'rsvp', id: answer, eventId: 'meeting', answer };
 }
 
 it('sends posts in order when the network returns', async () => {

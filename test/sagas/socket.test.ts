@@ -19,7 +19,7 @@ const buildEventMessage = (type: RealtimeEventType, refId: string) => ({
 beforeEach(() => {
   server.onGet('/announcements/water').reply(200, buildAnnouncement());
   server.onGet('/events/meeting').reply(200, buildEvent());
-  server.onGet('/polls/repairs').reply(200, buildPoll());
+  server.onGet('/polls/repairs').reply(200, buildPoll({ hasVoted: true }));
   server.onGet('/threads/boiler').reply(200, buildThread());
   server.onGet('/threads/boiler/posts').reply(200, buildPage([buildRootPost()]));
 });
@@ -118,6 +118,17 @@ describe('messages', () => {
     server.resetHistory();
 
     adapters.socket.emitMessage(buildEventMessage('poll.updated', 'budget'));
+    await advanceTime(5100);
+
+    expect(server.history.get).toHaveLength(0);
+  });
+
+  it("fetches nothing for others' votes while the ballot is being filled in", async () => {
+    server.onGet('/polls/repairs').reply(200, buildPoll({ hasVoted: false }));
+    const { adapters } = await renderScreen('Poll', { pollId: 'repairs' });
+    server.resetHistory();
+
+    adapters.socket.emitMessage(buildEventMessage('poll.updated', 'repairs'));
     await advanceTime(5100);
 
     expect(server.history.get).toHaveLength(0);

@@ -6,15 +6,17 @@ from convoca.announcements.queries import list_pending_announcements
 from convoca.authorization.actor import Actor
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.core.clock import get_current_time
-from convoca.dashboard.schemas import Dashboard, DashboardQuery
+from convoca.dashboard.schemas import (
+    ACTIVITY_SECTION_LIMIT,
+    TASK_SECTION_LIMIT,
+    Dashboard,
+    DashboardQuery,
+)
 from convoca.discussions.threads import list_unread_threads
 from convoca.events.queries import list_upcoming_events
 from convoca.files.queries import list_unseen_files
 from convoca.polls.queries import list_polls_awaiting_vote
 
-# Handling an item makes room for the next one, so nothing is lost beyond these limits.
-TASK_SECTION_LIMIT = 20
-ACTIVITY_SECTION_LIMIT = 10
 ACTIVITY_PERIOD = timedelta(days=14)
 
 

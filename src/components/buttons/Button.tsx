@@ -24,7 +24,7 @@ type ButtonFaceProps = {
   isBusy?: boolean;
 };
 
-/** The look of a button, for the call to action inside a card that is pressable as a whole. */
+/** The appearance of a button, for the call to action inside a card that is pressable as a whole. */
 export function ButtonFace({
   label,
   variant = 'filled',

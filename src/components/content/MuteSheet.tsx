@@ -33,9 +33,11 @@ export function MuteSheet({ target, user, canHideContent = false, onClose }: Mut
   }));
 
   const mute = useAction(async () => {
+    // Either action closes the report, so a failure in between must not leave the content visible.
+    if (hidesContent) await createAction({ ...target, action: 'hide' }).unwrap();
+    setHidesContent(false);
     await createAction({ ...target, action: 'mute', muteDays }).unwrap();
     onClose();
-    if (hidesContent) await createAction({ ...target, action: 'hide' }).unwrap();
     showSuccessToast(t('moderation.actions.mute'));
   });
 

@@ -1,17 +1,26 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../text/AppText';
 import type { ChoiceProps } from './ChoiceList';
 
+const NEIGHBOR_PREVIEW_WIDTH = 120;
+
 export function ChipRow<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
+  const scrollRef = useRef<ScrollView>(null);
   const selectedColors = { backgroundColor: colors.text, borderColor: colors.text };
   const defaultColors = { backgroundColor: colors.surface, borderColor: colors.outline };
 
+  function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: layout.x - NEIGHBOR_PREVIEW_WIDTH, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
@@ -26,6 +35,7 @@ export function ChipRow<Value>({ choices, value, onChange }: ChoiceProps<Value>)
             aria-checked={isSelected}
             hitSlop={{ top: 6, bottom: 6 }}
             style={[styles.chip, isSelected ? selectedColors : defaultColors]}
+            onLayout={isSelected ? scrollToChip : undefined}
             onPress={() => onChange(choice.value)}
           >
             <AppText variant="control" color={isSelected ? 'background' : 'text'}>

@@ -25,14 +25,24 @@ export function SelectableCard({
 }: SelectableCardProps) {
   const colors = useColors();
   const cardColors = isChecked
-    ? { borderColor: colors[tone], backgroundColor: colors[`${tone}Container`] }
+    ? {
+        borderColor: colors[tone],
+        outlineColor: colors[tone],
+        backgroundColor: colors[`${tone}Container`],
+      }
     : { borderColor: colors.outline, backgroundColor: colors.surface };
   return (
     <Touchable
       role={role}
       aria-checked={isChecked}
       disabled={isDisabled}
-      style={[styles.card, cardColors, isDisabled && !isChecked && styles.disabled, style]}
+      style={[
+        styles.card,
+        cardColors,
+        isChecked && styles.checked,
+        isDisabled && !isChecked && styles.disabled,
+        style,
+      ]}
       onPress={onPress}
     >
       {children}
@@ -41,6 +51,7 @@ export function SelectableCard({
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 56, padding: 12, borderWidth: 1.5, borderRadius: RADIUS.button },
+  card: { minHeight: 56, padding: 12, borderWidth: 1, borderRadius: RADIUS.button },
+  checked: { outlineWidth: 1, outlineStyle: 'solid' },
   disabled: { opacity: 0.55 },
 });

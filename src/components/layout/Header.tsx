@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { closeScreen } from '../../utils/navigation';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
 import { Row } from './Flex';
@@ -18,17 +19,12 @@ export function Header({ title, isEditor, onBack, children }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  function closeScreen() {
-    // A second tap during the transition would also close the screen below.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <Row gap={0} style={styles.header}>
       <IconButton
         icon={isEditor ? 'close' : 'arrow-left'}
         label={t(isEditor ? 'common.close' : 'common.back')}
-        onPress={onBack ?? closeScreen}
+        onPress={onBack ?? (() => closeScreen(navigation))}
       />
       {title !== undefined && (
         <AppText variant="title" role="heading" fill numberOfLines={2}>

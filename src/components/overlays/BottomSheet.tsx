@@ -1,10 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OpenSheetContext } from '../../context/OpenSheetContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { GAP, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
@@ -19,7 +20,13 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const changeOpenCount = use(OpenSheetContext);
   useHardwareBack(onClose);
+
+  useEffect(() => {
+    changeOpenCount(1);
+    return () => changeOpenCount(-1);
+  }, [changeOpenCount]);
 
   return (
     <Portal>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { IconName } from '../../constants/icons';
@@ -8,7 +9,8 @@ import { Icon } from '../graphics/Icon';
 import { Row } from '../layout/Flex';
 import { AppText } from '../text/AppText';
 
-const FOOTER_CLEARANCE = 112;
+/** Clears a footer, or a tab bar with a floating button above it. */
+const FOOTER_CLEARANCE = 144;
 
 function ToastMessage({ icon, message }: { icon: IconName; message?: string }) {
   const colors = useColors();
@@ -31,12 +33,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
-      keyboardOffset={FOOTER_CLEARANCE}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + FOOTER_CLEARANCE}
+      avoidKeyboard={false}
     />
   );
 }

@@ -20,7 +20,7 @@ type PagedListProps<Item> = {
   items: Item[];
   getKey(item: Item, index: number): string;
   renderItem(item: Item, index: number): ReactElement;
-  /** `rows` joins the items into one card. `cards` and `plain` leave their look to `renderItem`. */
+  /** `rows` joins the items into one card. `cards` and `plain` leave their styling to `renderItem`. */
   layout: 'rows' | 'cards' | 'plain';
   empty: ReactElement | null;
   header?: ReactNode;
@@ -80,6 +80,7 @@ export function PagedList<Item>({
       ListFooterComponent={<NextPageIndicator query={query} />}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}
       // FlashList would otherwise scroll past an item that arrives at the top of the list.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refresh.isBusy}
@@ -92,6 +93,7 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,

@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useCommunity } from '../../hooks/useCommunities';
+import { closeScreen } from '../../utils/navigation';
 
 export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'AwaitingApproval'>) {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
 
   const withdraw = useAction(async () => {
     await withdrawRequest(communityId).unwrap();
-    navigation.goBack();
+    closeScreen(navigation);
   });
 
   return (

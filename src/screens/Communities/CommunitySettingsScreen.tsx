@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExport } from '../../hooks/useDownloads';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../utils/feedback';
+import { closeScreen } from '../../utils/navigation';
 import { CommunityFields } from './CommunityFields';
 import { COMMUNITY_SCHEMA, pickChangedValues, pickFormValues } from './communityForm';
 
@@ -31,7 +32,7 @@ function CommunitySettingsForm({ community }: CommunityTabProps) {
         ...pickChangedValues(values, initialValues),
       }).unwrap();
       showSuccessToast(t('common.saved'));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
 

@@ -6,6 +6,7 @@ import { SelectField } from '../../components/inputs/SelectField';
 import type { ScreenProps } from '../../constants/routes';
 import { useCommunityTree } from '../../hooks/useCommunities';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { replaceScreen } from '../../utils/navigation';
 import { CommunityFields } from './CommunityFields';
 import { COMMUNITY_SCHEMA, NEW_COMMUNITY_VALUES } from './communityForm';
 
@@ -23,7 +24,7 @@ export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'Sub
     async onSubmit({ name, description, isOpen, ...values }, id) {
       const parentId = values.parentId ?? communityId;
       await createSubCommunity({ id, parentId, name, description, isOpen }).unwrap();
-      navigation.replace('AddMembers', { communityId: id, parentId });
+      replaceScreen(navigation, 'AddMembers', { communityId: id, parentId });
     },
   });
   const { value: selectedParentId, onChange: selectParent } = useController({

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useListCommunitiesQuery } from '../../api/communities';
 import type { CommunityResponse } from '../../api/schema';
 import { Button } from '../../components/buttons/Button';
+import { CommunityRow } from '../../components/content/CommunityRow';
 import { NoCommunityState } from '../../components/content/NoCommunityState';
+import { RowGroup } from '../../components/layout/Card';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -21,23 +23,34 @@ export function DashboardEmptyState({
     ({ canManage }) => canManage,
   );
 
-  if (!query.currentData) return <QueryFallback query={query} skeleton="cards" />;
+  if (!query.currentData || (communities.length === 0 && query.isFetching)) {
+    return <QueryFallback query={query} skeleton="cards" />;
+  }
   if (communities.length === 0) return <NoCommunityState />;
   return (
-    <EmptyState
-      icon="check-bold"
-      tone="green"
-      title={t('dashboard.emptyTitle')}
-      message={t('dashboard.emptyMessage')}
-    >
-      {managedCommunity && (
-        <Button
-          variant="tonal"
-          icon="account-plus-outline"
-          label={t('invites.title')}
-          onPress={() => navigation.navigate('Invite', { communityId: managedCommunity.id })}
-        />
+    <>
+      {!selectedCommunity && (
+        <RowGroup>
+          {communities.map((community) => (
+            <CommunityRow key={community.id} community={community} />
+          ))}
+        </RowGroup>
       )}
-    </EmptyState>
+      <EmptyState
+        icon="check-bold"
+        tone="green"
+        title={t('dashboard.emptyTitle')}
+        message={t('dashboard.emptyMessage')}
+      >
+        {managedCommunity && (
+          <Button
+            variant="tonal"
+            icon="account-plus-outline"
+            label={t('invites.title')}
+            onPress={() => navigation.navigate('Invite', { communityId: managedCommunity.id })}
+          />
+        )}
+      </EmptyState>
+    </>
   );
 }

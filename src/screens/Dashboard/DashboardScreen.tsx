@@ -8,11 +8,10 @@ import { RowGroup } from '../../components/layout/Card';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { QueryFallback } from '../../components/states/QueryFallback';
+import { isEmptinessConfirmed, QueryFallback } from '../../components/states/QueryFallback';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
-import { getFailureCode } from '../../utils/errors';
 import { CommunitySwitcher } from './CommunitySwitcher';
 import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardSections } from './DashboardSections';
@@ -29,9 +28,7 @@ export function DashboardScreen() {
     const dashboard = query.currentData;
     const hasItems = dashboard && Object.values(dashboard).some((items) => items.length > 0);
     if (hasItems) return <DashboardSections dashboard={dashboard} />;
-    // After a failed refresh, an empty cached dashboard does not prove that nothing is new.
-    const isUnverified = query.error && getFailureCode(query.error) !== 'offline';
-    if (!dashboard || isUnverified) return <QueryFallback query={query} skeleton="cards" />;
+    if (!isEmptinessConfirmed(query)) return <QueryFallback query={query} skeleton="cards" />;
     return <DashboardEmptyState selectedCommunity={community} />;
   }
 

@@ -6,6 +6,7 @@ import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { replaceScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 
 const SCHEMA = z.object({
@@ -24,7 +25,7 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
     defaultValues: { communityId, title: '', body: '' },
     async onSubmit(values, id) {
       await createThread({ id, ...values }).unwrap();
-      navigation.replace('Thread', { threadId: id });
+      replaceScreen(navigation, 'Thread', { threadId: id });
     },
   });
 

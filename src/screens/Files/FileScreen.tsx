@@ -20,6 +20,7 @@ import { useCommunity } from '../../hooks/useCommunities';
 import { useFileDownload } from '../../hooks/useDownloads';
 import { formatDateTime } from '../../i18n/formatDates';
 import { formatFileSize } from '../../i18n/formatNumbers';
+import { closeScreen } from '../../utils/navigation';
 import { FileMenu } from './FileMenu';
 
 export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
@@ -40,7 +41,7 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
     <Screen
       header={
         <Header title={t('contentTypes.file')}>
-          <FileMenu file={file} onDeleted={navigation.goBack} />
+          <FileMenu file={file} onDeleted={() => closeScreen(navigation)} />
         </Header>
       }
       footer={

@@ -3,17 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useMarkNotificationReadMutation } from '../../api/notifications';
-import type { NotificationResponse } from '../../api/schema';
+import type { NotificationKind, NotificationResponse } from '../../api/schema';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Icon } from '../../components/graphics/Icon';
 import { IconTile } from '../../components/graphics/Tile';
 import { ListRow } from '../../components/layout/ListRow';
-import { FEATURE_ICONS } from '../../constants/icons';
+import { Caption } from '../../components/text/AppText';
+import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
 import { useAction } from '../../hooks/useAction';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { formatAge } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useColors } from '../../theme/themes';
+
+/** The kinds that their category's icon would misrepresent. */
+const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
+  join_requested: { icon: 'account-clock-outline', tone: 'primary' },
+  join_approved: { icon: 'account-check-outline', tone: 'green' },
+  poll_closed: { icon: 'poll', tone: 'primary' },
+  event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
+  content_restored: { icon: 'shield-check-outline', tone: 'green' },
+  member_unmuted: { icon: 'shield-check-outline', tone: 'green' },
+  appeal_reversed: { icon: 'shield-check-outline', tone: 'green' },
+};
 
 function SwipeAction() {
   const colors = useColors();
@@ -43,9 +55,9 @@ export function NotificationRow({ notification }: { notification: NotificationRe
 
   const row = (
     <ListRow
-      leading={<IconTile {...FEATURE_ICONS[notification.category]} />}
+      leading={<IconTile {...(KIND_ICONS[kind] ?? FEATURE_ICONS[notification.category])} />}
       title={title || summary}
-      subtitle={joinDetails(title && summary, communityName, formatAge(createdAt))}
+      subtitle={joinDetails(title && summary, formatAge(createdAt))}
       accessory={
         isUnread && (
           <IconButton
@@ -57,7 +69,9 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         )
       }
       onPress={() => openNotification(notification)}
-    />
+    >
+      <Caption numberOfLines={1}>{communityName}</Caption>
+    </ListRow>
   );
 
   if (!isUnread) return row;

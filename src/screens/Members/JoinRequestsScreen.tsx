@@ -16,6 +16,7 @@ import { Notice } from '../../components/states/Notice';
 import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatAge } from '../../i18n/formatDates';
 
 function JoinRequestCard({ request }: { request: JoinRequestResponse }) {
@@ -28,6 +29,14 @@ function JoinRequestCard({ request }: { request: JoinRequestResponse }) {
       userId: request.user.id,
       decision,
     }).unwrap(),
+  );
+  const decline = useConfirmedAction(
+    {
+      title: t('joinRequests.declineTitle'),
+      message: t('joinRequests.declineMessage'),
+      confirmLabel: t('joinRequests.decline'),
+    },
+    () => decide.run('decline'),
   );
 
   return (
@@ -43,7 +52,7 @@ function JoinRequestCard({ request }: { request: JoinRequestResponse }) {
           variant="tonal"
           label={t('joinRequests.decline')}
           isBusy={pendingDecision === 'decline'}
-          onPress={() => decide.run('decline')}
+          onPress={decline.run}
         />
         <Button
           fill

@@ -7,6 +7,7 @@ import { FormTextField } from '../../components/forms/FormFields';
 import { Card } from '../../components/layout/Card';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 import { ActionSummary } from './ActionCard';
 
@@ -22,7 +23,7 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
     defaultValues: { text: '' },
     async onSubmit({ text }) {
       await createAppeal({ actionId: action.id, text }).unwrap();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
 

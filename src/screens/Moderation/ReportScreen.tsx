@@ -12,6 +12,7 @@ import { AppText } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../utils/feedback';
+import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 
 const REASONS = [
@@ -36,7 +37,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
     async onSubmit(values) {
       await createReport({ ...route.params, ...values }).unwrap();
       showSuccessToast(t('reports.sent'));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   const { value: reason, onChange: setReason } = useController({

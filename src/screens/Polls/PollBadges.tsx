@@ -1,14 +1,13 @@
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PollSummary } from '../../api/schema';
 import { Badge } from '../../components/graphics/Badge';
-import { Row, SpreadRow } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
 import { Caption } from '../../components/text/AppText';
 import { POLL_KIND_ICONS } from '../../constants/icons';
 import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/formatDates';
 import { isWithinNextDay } from '../../utils/dates';
 
-function Deadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
+export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
   const { t } = useTranslation();
   const formatDate = hasTime ? formatDateTime : formatShortDate;
   const closesLabel = t('polls.closes', { date: formatDate(poll.closesAt) });
@@ -32,15 +31,12 @@ function Deadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
   }
 }
 
-export function PollBadges({ poll, hasTime }: ComponentProps<typeof Deadline>) {
+export function PollBadges({ poll }: { poll: PollSummary }) {
   const { t } = useTranslation();
   return (
-    <SpreadRow>
-      <Row wrap gap={6}>
-        <Badge icon={POLL_KIND_ICONS[poll.kind]} label={t(`pollKinds.${poll.kind}.name`)} />
-        {poll.anonymous && <Badge tone="blue" icon="incognito" label={t('polls.anonymous')} />}
-      </Row>
-      <Deadline poll={poll} hasTime={hasTime} />
-    </SpreadRow>
+    <Row wrap gap={6}>
+      <Badge icon={POLL_KIND_ICONS[poll.kind]} label={t(`pollKinds.${poll.kind}.name`)} />
+      {poll.anonymous && <Badge tone="blue" icon="incognito" label={t('polls.anonymous')} />}
+    </Row>
   );
 }

@@ -9,7 +9,7 @@ import { Badge } from '../../components/graphics/Badge';
 import { ProgressBar } from '../../components/graphics/ProgressBar';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Card } from '../../components/layout/Card';
-import { Row } from '../../components/layout/Flex';
+import { Row, SpreadRow } from '../../components/layout/Flex';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { Caption } from '../../components/text/AppText';
@@ -18,7 +18,7 @@ import type { CommunityTabProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
-import { PollBadges } from './PollBadges';
+import { PollBadges, PollDeadline } from './PollBadges';
 
 const PHASES: PollPhase[] = ['open', 'upcoming', 'ended'];
 
@@ -33,7 +33,10 @@ function PollCard({ poll }: { poll: PollSummary }) {
 
   return (
     <Card onPress={() => navigation.navigate('Poll', { pollId: poll.id })}>
-      <PollBadges poll={poll} />
+      <SpreadRow>
+        <PollBadges poll={poll} />
+        <PollDeadline poll={poll} />
+      </SpreadRow>
       <UserText variant="title">{poll.question}</UserText>
       {hasTurnout && (
         <ProgressBar

@@ -6,6 +6,7 @@ import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 
 const SCHEMA = z.object({ text: buildTextSchema(LIMITS.OutcomeRequest.text) });
@@ -20,7 +21,7 @@ export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcom
     defaultValues: { text },
     async onSubmit(values) {
       await publishOutcome({ id: pollId, ...values }).unwrap();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import type { ScreenProps } from '../../constants/routes';
+import { closeScreen } from '../../utils/navigation';
 import { DisplayNameField } from './DisplayNameField';
 import { useDisplayNameForm } from './useDisplayNameForm';
 
 export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>) {
   const { t } = useTranslation();
-  const form = useDisplayNameForm(navigation.goBack);
+  const form = useDisplayNameForm(() => closeScreen(navigation));
   return (
     <EditorScreen title={t('profile.editName')} submitLabel={t('common.save')} form={form}>
       <DisplayNameField form={form} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { eventsApi } from '../../api/events';
 import { OutboxStatus } from '../../components/content/OutboxStatus';
 import { Card } from '../../components/layout/Card';
 import { Header } from '../../components/layout/Header';
@@ -10,6 +11,13 @@ import { UserText } from '../../components/text/UserText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOutbox } from '../../reducers/outbox';
 
+/** Read from the cache, so that the title is purged together with a lost membership. */
+function EventTitle({ eventId }: { eventId: string }) {
+  const { t } = useTranslation();
+  const { currentData: event } = eventsApi.endpoints.getEvent.useQueryState(eventId);
+  return event?.title ?? t('contentTypes.event');
+}
+
 export function OutboxScreen() {
   const { t } = useTranslation();
   const items = useAppSelector(selectOutbox);
@@ -18,7 +26,13 @@ export function OutboxScreen() {
       <ScrollBody>
         {items.map((item) => (
           <Card key={item.id} gap={2}>
-            <Caption>{item.kind === 'post' ? t('contentTypes.post') : item.eventTitle}</Caption>
+            <Caption>
+              {item.kind === 'post' ? (
+                t('contentTypes.post')
+              ) : (
+                <EventTitle eventId={item.eventId} />
+              )}
+            </Caption>
             <UserText>
               {item.kind === 'post' ? item.body : t(`events.answers.${item.answer}`)}
             </UserText>

@@ -12,6 +12,7 @@ import { Caption } from '../../components/text/AppText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { i18n } from '../../i18n';
+import { closeScreen } from '../../utils/navigation';
 import { addFieldError } from '../../utils/validation';
 import { convertInstantToTime, convertTimeToInstant } from './quietHours';
 
@@ -42,7 +43,7 @@ function QuietHoursForm({ quietWindow }: { quietWindow: QuietWindow | null }) {
         timeZone,
       };
       await setQuietHours({ window: isEnabled ? newWindow : null }).unwrap();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
   const { control } = form;

@@ -66,7 +66,7 @@ describe('the e-mail step', () => {
     server.onPost('/auth/request-code').reply(429, { code: 'rate_limited' });
     await requestCode();
 
-    await pressControl('Sign-in code');
+    await pressControl('I already have a code');
     await typeText('Sign-in code', '04561298');
 
     expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();

@@ -77,6 +77,16 @@ it('keeps the earlier answer when the event is full', async () => {
   expect(getAnswer('Maybe')).toBeChecked();
 });
 
+it('drops a refused answer from the outbox when the screen closes', async () => {
+  server.onPut(RSVP_URL).reply(409, { code: 'event_full' });
+  const { store } = await renderEvent(buildEvent({ capacity: 1, goingCount: 1 }));
+  await pressControl('Going', 'radio');
+
+  await pressControl('Back');
+
+  expect(store.getState().outbox).toEqual([]);
+});
+
 it('lets a member who is going withdraw from a full event', async () => {
   server.onPut(RSVP_URL).reply(200, buildEvent());
   await renderEvent(buildEvent({ capacity: 1, goingCount: 1, myAnswer: 'going' }));

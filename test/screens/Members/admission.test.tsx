@@ -73,16 +73,23 @@ describe('a join request', () => {
     expect(await screen.findByText('An organizer removed this person before.')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['Approve', `${REQUESTS_URL}/lena/approve`],
-    ['Decline', `${REQUESTS_URL}/lena/decline`],
-  ])('leaves the queue after %s', async (label, url) => {
-    server.onPost(url).reply(204, '');
+  it('leaves the queue after Approve', async () => {
+    server.onPost(`${REQUESTS_URL}/lena/approve`).reply(204, '');
 
-    await pressControl(label);
+    await pressControl('Approve');
 
-    expect(listRequestBodies('post', url)).toHaveLength(1);
+    expect(listRequestBodies('post', `${REQUESTS_URL}/lena/approve`)).toHaveLength(1);
     expect(screen.getByText('Nobody is waiting')).toBeOnTheScreen();
+  });
+
+  it('is declined only after a confirmation', async () => {
+    server.onPost(`${REQUESTS_URL}/lena/decline`).reply(204, '');
+    await pressControl('Decline');
+    expect(server.history.post).toHaveLength(0);
+
+    await pressControl('Decline');
+
+    expect(listRequestBodies('post', `${REQUESTS_URL}/lena/decline`)).toHaveLength(1);
   });
 
   it('shows which decision is being sent', async () => {

@@ -59,8 +59,8 @@ describe('reports', () => {
     await pressControl('Mute member');
 
     expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject([
-      { action: 'mute', muteDays },
       { action: 'hide' },
+      { action: 'mute', muteDays },
     ]);
   });
 

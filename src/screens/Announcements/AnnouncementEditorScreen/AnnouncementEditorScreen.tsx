@@ -10,6 +10,7 @@ import { RowGroup } from '../../../components/layout/Card';
 import type { ScreenProps } from '../../../constants/routes';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useUploads } from '../../../hooks/useUploads';
+import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { ANNOUNCEMENT_SCHEMA, buildAnnouncementValues } from './announcementForm';
 import { AttachmentsField } from './AttachmentsField';
 
@@ -31,10 +32,10 @@ export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'Ann
           resetAcknowledgements,
           ...content,
         }).unwrap();
-        navigation.goBack();
+        closeScreen(navigation);
       } else {
         await createAnnouncement({ id, communityId, ...content }).unwrap();
-        navigation.replace('Announcement', { announcementId: id });
+        replaceScreen(navigation, 'Announcement', { announcementId: id });
       }
     },
   });

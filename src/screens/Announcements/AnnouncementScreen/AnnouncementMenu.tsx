@@ -5,6 +5,7 @@ import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { copyText } from '../../../utils/clipboard';
+import { closeScreen } from '../../../utils/navigation';
 
 export function AnnouncementMenu({ announcement }: { announcement: AnnouncementDetail }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
     },
     async () => {
       await deleteAnnouncement(id).unwrap();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   );
 

@@ -6,9 +6,11 @@ import { Button } from '../../../components/buttons/Button';
 import { Icon } from '../../../components/graphics/Icon';
 import { TextField } from '../../../components/inputs/TextField';
 import { Column, Row } from '../../../components/layout/Flex';
+import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectInviteCode } from '../../../reducers/links';
 import { selectLanguage } from '../../../reducers/preferences';
 import { selectProfile } from '../../../reducers/session';
 import { GAP } from '../../../theme/metrics';
@@ -19,6 +21,7 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const { t } = useTranslation();
   const locale = useAppSelector(selectLanguage);
   const previousEmail = useAppSelector(selectProfile)?.email;
+  const hasInvite = useAppSelector(selectInviteCode) !== null;
   const [email, setEmail] = useState(previousEmail ?? '');
   const [requestCode, { error }] = useRequestCodeMutation();
 
@@ -31,6 +34,9 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
     <Column>
       <AppText variant="headline">{t('auth.title')}</AppText>
       <AppText color="neutral">{t('auth.subtitle')}</AppText>
+      {hasInvite && (
+        <Notice icon="account-plus-outline" tone="blue" message={t('auth.inviteWaiting')} />
+      )}
       <TextField
         isLabelHidden
         icon="email-outline"
@@ -48,7 +54,11 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
       {/* The latest code stays valid while new ones are refused. */}
       {getFailureCode(error) === 'rate_limited' && (
-        <Button variant="text" label={t('auth.code')} onPress={() => onContinue(email.trim())} />
+        <Button
+          variant="text"
+          label={t('auth.haveCode')}
+          onPress={() => onContinue(email.trim())}
+        />
       )}
       <Row gap={6} style={styles.privacy}>
         <Icon name="shield-lock-outline" color="neutral" size={16} />

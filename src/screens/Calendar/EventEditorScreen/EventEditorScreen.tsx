@@ -4,6 +4,7 @@ import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../../components/forms/FormFields';
 import type { ScreenProps } from '../../../constants/routes';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { buildEventValues, EVENT_SCHEMA } from './eventForm';
 import { ScheduleFields } from './ScheduleFields';
@@ -22,10 +23,10 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
       const content = { ...values, capacity: parseWholeNumber(values.capacity).value ?? null };
       if (eventId) {
         await updateEvent({ id: eventId, ...content }).unwrap();
-        navigation.goBack();
+        closeScreen(navigation);
       } else {
         await createEvent({ id, ...content }).unwrap();
-        navigation.replace('Event', { eventId: id });
+        replaceScreen(navigation, 'Event', { eventId: id });
       }
     },
   });

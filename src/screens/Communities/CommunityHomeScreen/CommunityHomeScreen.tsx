@@ -10,6 +10,7 @@ import { AppText, Caption } from '../../../components/text/AppText';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunityTree } from '../../../hooks/useCommunities';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { CommunityMenu } from './CommunityMenu';
 import { NonMemberPanel } from './NonMemberPanel';
 
@@ -25,6 +26,7 @@ export function CommunityHomeScreen({
 }: CommunityHomeScreenProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const isMember = community.role !== null;
   const chips = useCommunityTree(community.id).map(({ id, name, parentId }) => ({
     value: id,
@@ -35,7 +37,7 @@ export function CommunityHomeScreen({
     <>
       <Header>
         <Row fill gap={10}>
-          <CommunityAvatar name={community.name} size={38} />
+          {!isNarrow && <CommunityAvatar name={community.name} size={38} />}
           <Column gap={0} fill>
             <AppText variant="title" role="heading" numberOfLines={1}>
               {community.name}

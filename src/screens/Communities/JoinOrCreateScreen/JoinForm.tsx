@@ -15,6 +15,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { i18n } from '../../../i18n';
 import { describeFailure, getFailureCode } from '../../../utils/errors';
+import { replaceScreen } from '../../../utils/navigation';
 import { InvitePreview } from './InvitePreview';
 
 type JoinFormProps = { heading: ReactNode; code: string; onChangeCode(code: string): void };
@@ -50,9 +51,9 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
     const { id: communityId, name } = invite;
     const { status } = invite.status === 'not_member' ? await acceptInvite(code).unwrap() : invite;
     if (status === 'pending') {
-      navigation.replace('AwaitingApproval', { communityId, communityName: name });
+      replaceScreen(navigation, 'AwaitingApproval', { communityId, communityName: name });
     } else {
-      navigation.replace('Community', { communityId });
+      replaceScreen(navigation, 'Community', { communityId });
     }
   });
 

@@ -24,7 +24,7 @@ function Placeholder({ status }: { status: PostStatus }) {
   const { t } = useTranslation();
   const isHidden = status === 'hidden';
   return (
-    <View style={styles.placeholder}>
+    <View style={styles.notice}>
       <Notice
         tone="neutral"
         icon={isHidden ? 'eye-off-outline' : 'trash-can-outline'}
@@ -67,7 +67,9 @@ export function PostView({ thread, post }: PostViewProps) {
           body={post.body}
         >
           {post.status === 'hidden' && (
-            <HiddenContentNotice targetId={post.id} isOwn={post.isOwn} />
+            <View style={styles.notice}>
+              <HiddenContentNotice targetId={post.id} isOwn={post.isOwn} />
+            </View>
           )}
           <Row gap={20}>
             {!thread.mute && (
@@ -95,5 +97,5 @@ export function PostView({ thread, post }: PostViewProps) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { paddingVertical: 6 },
+  notice: { paddingVertical: 6 },
 });

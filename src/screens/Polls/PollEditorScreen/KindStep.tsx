@@ -1,12 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/graphics/Icon';
 import { SelectableCard } from '../../../components/inputs/SelectableCard';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { POLL_KIND_ICONS } from '../../../constants/icons';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { PollStepProps } from './SteppedForm';
 
 const KIND_GROUPS = [
@@ -15,13 +16,10 @@ const KIND_GROUPS = [
   { name: 'ask', kinds: ['date', 'likert', 'feature_feedback', 'numeric_estimate', 'open_text'] },
 ] as const;
 
-const MIN_TWO_COLUMN_WIDTH = 350;
-
 export function KindStep({ form }: PollStepProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const { value, onChange } = useController({ control: form.control, name: 'kind' }).field;
-  const cellWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '50%' : '100%';
+  const cellWidth = useIsNarrow() ? '100%' : '50%';
 
   return KIND_GROUPS.map(({ name, kinds }) => (
     <Column key={name} gap={8}>

@@ -10,6 +10,7 @@ import { Notice } from '../../../components/states/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { i18n } from '../../../i18n';
+import { closeScreen } from '../../../utils/navigation';
 import { buildTextSchema } from '../../../utils/validation';
 
 type LockedEditorProps = { poll: PollDetail; draftKey: string };
@@ -43,7 +44,7 @@ export function LockedEditor({ poll, draftKey }: LockedEditorProps) {
     defaultValues: { description: poll.description, closesAt: poll.closesAt },
     async onSubmit(values) {
       await updatePoll({ id: poll.id, ...getLockedTerms(poll), ...values }).unwrap();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
 

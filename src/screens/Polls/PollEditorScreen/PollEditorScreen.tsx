@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useCreatePollMutation, useUpdatePollMutation } from '../../../api/polls';
 import type { ScreenProps } from '../../../constants/routes';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildPollContent } from './buildPollContent';
 import { LockedEditor } from './LockedEditor';
 import { POLL_SCHEMA } from './pollSchema';
@@ -23,10 +24,10 @@ function UnlockedEditor({ route, navigation, draftKey }: UnlockedEditorProps) {
       const content = buildPollContent(values);
       if (poll) {
         await updatePoll({ id: poll.id, ...content }).unwrap();
-        navigation.goBack();
+        closeScreen(navigation);
       } else {
         await createPoll({ id, communityId: values.communityId, ...content }).unwrap();
-        navigation.replace('Poll', { pollId: id });
+        replaceScreen(navigation, 'Poll', { pollId: id });
       }
     },
   });

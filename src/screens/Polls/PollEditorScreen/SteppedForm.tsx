@@ -42,7 +42,7 @@ const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof Poll
 export function SteppedForm({ form, poll }: PollStepProps) {
   const { t } = useTranslation();
   const { getFieldState, subscribe, trigger } = form;
-  const [stepIndex, setStepIndex] = useState(poll ? 1 : 0);
+  const [stepIndex, setStepIndex] = useState(form.getValues('question') ? 1 : 0);
   const step = STEPS[stepIndex];
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   useHardwareBack(showPreviousStep);

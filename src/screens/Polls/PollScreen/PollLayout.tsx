@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { PollDetail } from '../../../api/schema';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
+import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { UserText } from '../../../components/text/UserText';
-import { PollBadges } from '../PollBadges';
+import { PollBadges, PollDeadline } from '../PollBadges';
 import { PollMenu } from './PollMenu';
 
 type PollLayoutProps = PropsWithChildren<{
@@ -26,8 +27,13 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
       footer={footer}
     >
       <ScrollBody onRefresh={onRefresh}>
-        <PollBadges poll={poll} hasTime />
-        <UserText variant="headline">{poll.question}</UserText>
+        <Column gap={8}>
+          <PollBadges poll={poll} />
+          <UserText variant="headline">{poll.question}</UserText>
+          <Row>
+            <PollDeadline poll={poll} hasTime />
+          </Row>
+        </Column>
         {poll.description !== '' && <UserText hasLinks>{poll.description}</UserText>}
         {children}
         <DiscussionLink threadId={poll.threadId} replyCount={poll.replyCount} />

@@ -61,6 +61,8 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
 export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusViewProps) {
   const { t } = useTranslation();
   const { results } = poll;
+  // Results are often shown to a neighbor, so a secret ballot appears only under Change my vote.
+  const shownAnswer = poll.anonymous ? null : ownAnswer;
 
   return (
     <PollLayout
@@ -74,7 +76,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       }
     >
       <StatusNotice poll={poll} />
-      {results && <ResultView poll={poll} results={results} ownAnswer={ownAnswer} />}
+      {results && <ResultView poll={poll} results={results} ownAnswer={shownAnswer} />}
       {!results && !poll.hasVoted && (
         <RowGroup>
           {poll.options.map((option) => (
@@ -84,10 +86,10 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       )}
       {poll.eligibleCount > 0 && <TurnoutCard poll={poll} />}
       {poll.status === 'closed' && <OutcomeCard poll={poll} />}
-      {ownAnswer && (
+      {shownAnswer && (
         <Card gap={2}>
           <Caption>{t('ballots.yourVote')}</Caption>
-          <AppText>{formatAnswer(poll, ownAnswer)}</AppText>
+          <AppText>{formatAnswer(poll, shownAnswer)}</AppText>
         </Card>
       )}
       <CountLinks poll={poll} />

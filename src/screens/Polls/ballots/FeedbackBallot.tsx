@@ -32,7 +32,7 @@ function FeedbackOption({ label, entry, onChange }: FeedbackOptionProps) {
   }
 
   return (
-    <OptionPanel>
+    <OptionPanel gap={10}>
       <Row gap={6}>
         <AppText variant="label" fill>
           {label}

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     paddingEnd: 4,
   },
   arrow: { marginHorizontal: -4 },
-  handle: { width: 44, height: TOUCH_TARGET, justifyContent: 'center', paddingStart: 8 },
+  handle: { width: 44, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import type { ChartProps } from './ResultView';
 import type { Segment } from './segments';
 import { StackedBar } from './StackedBar';
 
-const LEVEL_LOOKS: Omit<Segment, 'share'>[] = [
+const LEVEL_STYLES: Omit<Segment, 'share'>[] = [
   { color: 'red' },
   { color: 'red', opacity: 0.55 },
   { color: 'neutral', opacity: 0.4 },
@@ -22,7 +22,7 @@ export function LikertResult({ tally, rows }: ChartProps<LikertTally>) {
   const entries = rows.map((row, index) => ({
     ...row,
     color: 'neutral' as const,
-    ...LEVEL_LOOKS[index],
+    ...LEVEL_STYLES[index],
   }));
   const ballotCount = sumNumbers(tally.distribution);
   const neutralCount = ballotCount - tally.agreeCount - tally.disagreeCount;

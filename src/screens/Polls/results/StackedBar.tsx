@@ -10,6 +10,7 @@ export function StackedBar({ segments, offset, height = 10, children }: StackedB
   const colors = useColors();
   return (
     <ChartCanvas height={height}>
+      <Rect y={1} width="100%" height={height - 2} rx={5} fill={colors.neutralContainer} />
       {stackSegments(segments, offset).map(({ start, share, color, opacity }, index) => (
         <Rect
           key={index}

@@ -9,7 +9,7 @@ import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 import type { Verdict } from './verdicts';
 
-type VerdictLook = {
+type VerdictAppearance = {
   icon: IconName;
   card: ColorName;
   tile: ColorName;
@@ -17,16 +17,16 @@ type VerdictLook = {
   detail: ColorName;
 };
 
-const BRAND_LOOK = {
+const BRAND_COLORS = {
   card: 'brand',
   tile: 'highlight',
   title: 'onBrand',
   detail: 'onBrandSecondary',
 } as const;
 
-const VERDICT_LOOKS: Record<Verdict['style'], VerdictLook> = {
-  winner: { icon: 'trophy', ...BRAND_LOOK },
-  summary: { icon: 'chart-bar', ...BRAND_LOOK },
+const VERDICT_APPEARANCES: Record<Verdict['style'], VerdictAppearance> = {
+  winner: { icon: 'trophy', ...BRAND_COLORS },
+  summary: { icon: 'chart-bar', ...BRAND_COLORS },
   passed: {
     icon: 'check-bold',
     card: 'greenContainer',
@@ -46,17 +46,17 @@ const VERDICT_LOOKS: Record<Verdict['style'], VerdictLook> = {
 
 export function VerdictCard({ verdict }: { verdict: Verdict }) {
   const colors = useColors();
-  const look = VERDICT_LOOKS[verdict.style];
+  const appearance = VERDICT_APPEARANCES[verdict.style];
   return (
-    <Row gap={14} style={[styles.card, { backgroundColor: colors[look.card] }]}>
-      <Tile size={44} background={look.tile}>
-        <Icon name={look.icon} color={look.card} size={24} />
+    <Row gap={14} style={[styles.card, { backgroundColor: colors[appearance.card] }]}>
+      <Tile size={44} background={appearance.tile}>
+        <Icon name={appearance.icon} color={appearance.card} size={24} />
       </Tile>
       <Column gap={0} fill>
-        <AppText variant="headline" color={look.title}>
+        <AppText variant="headline" color={appearance.title}>
           {verdict.title}
         </AppText>
-        <AppText color={look.detail}>{verdict.detail}</AppText>
+        <AppText color={appearance.detail}>{verdict.detail}</AppText>
       </Column>
     </Row>
   );

@@ -235,7 +235,6 @@ describe('draft', () => {
 
     screen.unmount();
     await startApp(adapters, [EDITOR_ROUTE]);
-    await pressControl('Next');
 
     expect(await publishWithDefaultRules()).toMatchObject({
       kind: 'ranked',

@@ -112,8 +112,17 @@ describe('changing a vote', () => {
     expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked();
   });
 
-  it.each([false, true])('replaces the cast answer when anonymous is %s', async (anonymous) => {
-    await renderPoll(buildPoll({ hasVoted: true, anonymous }), ROOF_ANSWER);
+  it('shows an anonymous answer only on the ballot', async () => {
+    await renderPoll(buildPoll({ hasVoted: true, anonymous: true }), ROOF_ANSWER);
+    expect(screen.queryByText('Roof')).not.toBeOnTheScreen();
+
+    await pressControl('Change my vote');
+
+    expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked();
+  });
+
+  it('replaces the cast answer', async () => {
+    await renderPoll(buildPoll({ hasVoted: true }), ROOF_ANSWER);
     await pressControl('Change my vote');
     await pressControl('Lift', 'radio');
 
