@@ -67,6 +67,9 @@ captureScreens(
       await openTab(tab);
       await captureScreen(`home-${tab}`);
     }
+    await pressControl('dana@example.org');
+    await captureScreen('settings-name');
+    await closeOverlay();
     await pressControl(t('settings.notifications'));
     await captureScreen('settings-notifications');
     await pressControl(t('quietHours.title'));

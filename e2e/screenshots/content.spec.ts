@@ -65,6 +65,11 @@ captureScreens(
     })) {
       await pressControl(title);
       await captureScreen(`calendar-event-${name}`);
+      if (name === 'full') {
+        await pressControl(t('events.full'));
+        await captureScreen('calendar-attendees');
+        await goBack();
+      }
       await goBack();
     }
     await patchResponse(/\/events\/[\w-]+$/, { status: 'cancelled' });

@@ -49,6 +49,17 @@ captureScreens(
       await captureScreen(`result-${name}`);
       await goBack();
     }
+
+    await fillField(t('search.title'), CLOSED_POLLS.feedback);
+    await pressControl(CLOSED_POLLS.feedback);
+    await pressControl(t('results.commentCount', { count: 1 }));
+    await captureScreen('result-comments');
+    await goBack();
+    await pressControl(t('results.votes'));
+    await captureScreen('result-votes');
+    await goBack();
+    await pressControl(t('results.addOutcome'));
+    await captureScreen('result-outcome-editor');
   },
 );
 

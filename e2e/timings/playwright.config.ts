@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  workers: 1,
+  projects: [{ name: 'timings', testDir: '.' }],
+  webServer: {
+    ...baseConfig.webServer,
+    command: `.venv/bin/python -m benchmarks.preview ${process.env.DATASET_SCALE ?? 10}`,
+    cwd: '../../server',
+    timeout: 600_000,
+  },
+});

@@ -1,0 +1,114 @@
+import { type Locator, type Page, test } from '@playwright/test';
+import type {
+  Dashboard,
+  PageCommunityResponse,
+  PageMember,
+  PagePostResponse,
+  PageThreadSummary,
+} from '../../src/api/schema';
+import { getButton, getTab, pressButton } from '../support/controls';
+import { createPoll } from '../support/factories';
+import { openCommunityTab, signIn } from '../support/navigation';
+import { authenticateUser } from '../support/users';
+import { countMountedRows, stallApi, timeClick, timeRestart } from './measurements';
+
+const ORGANIZER_EMAIL = 'member0@example.org';
+/** Belongs to all ten communities of the dataset. */
+const MEMBER_EMAIL = 'member9@example.org';
+const COMMUNITY_NAME = 'Tenants';
+const SCROLLED_SCREEN_COUNT = 60;
+
+const printFigures = (figures: object) => process.stdout.write(`${JSON.stringify(figures)}\n`);
+const getItem = (page: Page, text: string) => page.getByRole('button').filter({ hasText: text });
+
+async function signInMember(page: Page) {
+  const { api } = await authenticateUser(page.request, MEMBER_EMAIL);
+  const { items } = await api.get<PageCommunityResponse>('/communities');
+  await signIn(page, { email: MEMBER_EMAIL });
+  return { api, communityId: items[0]?.rootId ?? '' };
+}
+
+/** Times the first visit, runs `measureMore`, then times a visit from the cache after a restart. */
+async function timeScreen(
+  page: Page,
+  text: string,
+  findControl: () => Promise<Locator>,
+  measureMore: () => Promise<object>,
+) {
+  const firstVisitMs = await timeClick(await findControl(), text);
+  const otherFigures = await measureMore();
+  await stallApi(page);
+  await page.goto('/');
+  const cachedMs = await timeClick(await findControl(), text);
+  printFigures({ firstVisitMs, cachedMs, ...otherFigures });
+}
+
+test('dashboard', async ({ page }) => {
+  const { api } = await signInMember(page);
+  const { polls } = await api.get<Dashboard>('/dashboard');
+  await stallApi(page);
+  printFigures({ cachedStartMs: await timeRestart(page, polls[0]?.question ?? '') });
+});
+
+test('member directory', async ({ page }) => {
+  const { api, communityId } = await signInMember(page);
+  const { items } = await api.get<PageMember>(`/communities/${communityId}/members`);
+  await timeScreen(
+    page,
+    items[0]?.displayName ?? '',
+    async () => {
+      await openCommunityTab(page, 'Calendar', COMMUNITY_NAME);
+      return getTab(page, 'Members');
+    },
+    async () => ({
+      mountedRowCount: await countMountedRows(
+        page,
+        getItem(page, 'Building'),
+        SCROLLED_SCREEN_COUNT,
+      ),
+    }),
+  );
+});
+
+test('thread of 2,000 posts', async ({ page }) => {
+  const { api, communityId } = await signInMember(page);
+  const threads = await api.get<PageThreadSummary>(`/communities/${communityId}/threads`);
+  const thread = threads.items.find(({ replyCount }) => replyCount > 1_900);
+  const posts = await api.get<PagePostResponse>(`/threads/${thread?.id}/posts`);
+  const rows = getButton(page, 'Reply');
+  await timeScreen(
+    page,
+    posts.items[0]?.body ?? '',
+    async () => {
+      await openCommunityTab(page, 'Discussions', COMMUNITY_NAME);
+      return getItem(page, thread?.title ?? '');
+    },
+    async () => ({ mountedRowCount: await countMountedRows(page, rows, SCROLLED_SCREEN_COUNT) }),
+  );
+});
+
+test('ranked ballot of 30 options', async ({ page }) => {
+  const { communityId } = await signInMember(page);
+  const labels = Array.from({ length: 30 }, (_, index) => `Candidate ${index + 10}`);
+  await createPoll(
+    await authenticateUser(page.request, ORGANIZER_EMAIL),
+    { id: communityId },
+    {
+      question: 'Who should chair?',
+      config: { kind: 'ranked' },
+      options: labels.map((label) => ({ label })),
+    },
+  );
+  await timeScreen(
+    page,
+    'Candidate 39',
+    async () => {
+      await openCommunityTab(page, 'Polls', COMMUNITY_NAME);
+      return getItem(page, 'Who should chair?');
+    },
+    async () => {
+      for (const label of labels.slice(0, -1)) await pressButton(page, label);
+      return { lastRankMs: await timeClick(getButton(page, 'Candidate 39'), '30\nCandidate 39') };
+    },
+  );
+});
