@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -13,7 +13,20 @@ from convoca.authorization.permissions import (
 from convoca.communities.schemas import CommunityResponse
 from convoca.core.pagination import Page
 from convoca.core.text import normalize_search_text
-from convoca.models.communities import Community, Role
+from convoca.models.communities import Community, Membership, Role
+
+MEMBERSHIP_HISTORY = (
+    select(Membership.community_id, Membership.was_removed)
+    .where(Membership.user_id == bindparam("user_id"))
+    .order_by(Membership.joined_at)
+)
+
+
+async def list_removal_community_ids(session: AsyncSession, user_id: UUID) -> set[UUID]:
+    """List the communities in which the user's latest membership ended with a removal."""
+    rows = await session.execute(MEMBERSHIP_HISTORY, {"user_id": user_id})
+    latest_rows = {row.community_id: row for row in rows}
+    return {row.community_id for row in latest_rows.values() if row.was_removed}
 
 
 def can_upload(actor: Actor, community: Community) -> bool:
@@ -21,10 +34,12 @@ def can_upload(actor: Actor, community: Community) -> bool:
     return actor.has_role(community.id, required_role)
 
 
-def can_join(actor: Actor, community: Community) -> bool:
+def can_join(actor: Actor, community: Community, *, was_removed: bool = False) -> bool:
     if community.parent_id is None or actor.is_member(community.id):
         return False
-    is_open_to_actor = community.is_open and actor.is_member(community.parent_id)
+    is_open_to_actor = (
+        community.is_open and actor.is_member(community.parent_id) and not was_removed
+    )
     return is_open_to_actor or actor.has_inherited_role(community, Role.ORGANIZER)
 
 
@@ -32,7 +47,9 @@ def can_have_sub_communities(community: Community) -> bool:
     return community.parent_id in (None, community.root_id)
 
 
-def build_community_response(actor: Actor, community: Community) -> CommunityResponse:
+def build_community_response(
+    actor: Actor, community: Community, *, was_removed: bool = False
+) -> CommunityResponse:
     is_organizer = actor.has_inherited_role(community, Role.ORGANIZER)
     is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
     can_see_details = actor.is_member(community.id) or community.is_open or is_moderator
@@ -51,7 +68,7 @@ def build_community_response(actor: Actor, community: Community) -> CommunityRes
         invite_code=community.invite_code if is_organizer else None,
         invite_expires_at=community.invite_expires_at if is_organizer else None,
         role=actor.roles.get(community.id),
-        can_join=can_join(actor, community),
+        can_join=can_join(actor, community, was_removed=was_removed),
         can_publish=actor.has_role(community.id, Role.ORGANIZER),
         can_upload=can_upload(actor, community),
         can_moderate=is_moderator,
@@ -63,7 +80,11 @@ def build_community_response(actor: Actor, community: Community) -> CommunityRes
 async def get_community(
     session: AsyncSession, *, actor: Actor, community_id: UUID
 ) -> CommunityResponse:
-    return build_community_response(actor, await get_listed_community(session, actor, community_id))
+    community = await get_listed_community(session, actor, community_id)
+    removal_community_ids = await list_removal_community_ids(session, actor.id)
+    return build_community_response(
+        actor, community, was_removed=community_id in removal_community_ids
+    )
 
 
 async def list_communities(session: AsyncSession, *, actor: Actor) -> Page[CommunityResponse]:
@@ -71,8 +92,11 @@ async def list_communities(session: AsyncSession, *, actor: Actor) -> Page[Commu
     communities = await session.scalars(
         select(Community).where(Community.root_id.in_(actor.community_ids))
     )
+    removal_community_ids = await list_removal_community_ids(session, actor.id)
     items = [
-        build_community_response(actor, community)
+        build_community_response(
+            actor, community, was_removed=community.id in removal_community_ids
+        )
         for community in communities
         if can_see_community_name(actor, community)
     ]

@@ -9,13 +9,12 @@ from convoca.authorization.permissions import get_administered_community, get_li
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.communities.members import (
     end_memberships,
-    find_latest_membership,
     find_membership,
     lock_managed_community,
     lock_memberships,
     start_membership,
 )
-from convoca.communities.queries import can_join
+from convoca.communities.queries import can_join, list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.events.feeds import revoke_feeds
 from convoca.events.rsvps import release_future_rsvps
@@ -125,8 +124,7 @@ async def join_sub_community(session: AsyncSession, *, actor: Actor, community_i
         await start_membership(session, parent, actor.id)
     else:
         await lock_membership(session, parent, actor.id)
-        earlier_membership = await find_latest_membership(session, community_id, actor.id)
-        if earlier_membership is not None and earlier_membership.was_removed:
+        if community_id in await list_removal_community_ids(session, actor.id):
             raise ConflictError(
                 ErrorCode.APPROVAL_REQUIRED, "an organizer must add a removed member"
             )

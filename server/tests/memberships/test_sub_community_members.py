@@ -90,6 +90,32 @@ async def test_removed_member_cannot_rejoin_an_open_sub_community(
     assert (response.status_code, response.json()["code"]) == (409, "approval_required")
 
 
+@pytest.mark.parametrize(("role", "expected_can_join"), [("member", False), ("organizer", True)])
+async def test_only_an_ancestors_organizer_is_offered_to_rejoin_after_removal(
+    factory, community, open_child, join_community, role, expected_can_join
+):
+    account = await factory.create_member(community, role=role)
+    await join_community(open_child, account)
+
+    await factory.remove_member(open_child, account)
+
+    detail = await factory.get_json(f"/communities/{open_child.id}", account)
+    _, list_item = await factory.list_items("/communities", account)
+    assert (detail["canJoin"], list_item["canJoin"]) == (expected_can_join, expected_can_join)
+
+
+async def test_removal_no_longer_applies_after_an_organizer_added_the_member_again(
+    factory, open_child, member, join_community, leave_community
+):
+    await join_community(open_child, member)
+    await factory.remove_member(open_child, member)
+    await factory.add_member(open_child, member)
+
+    await leave_community(open_child, member)
+
+    assert (await factory.get_json(f"/communities/{open_child.id}", member))["canJoin"] is True
+
+
 async def test_organizer_adds_a_removed_member_again(factory, child, member, get_roles):
     await factory.add_member(child, member)
     await factory.remove_member(child, member)
