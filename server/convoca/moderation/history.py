@@ -6,7 +6,7 @@ from sqlalchemy.orm import contains_eager
 
 from convoca.authorization.actor import Actor
 from convoca.core.pagination import Page, PageRequest, fetch_page
-from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction
+from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction, TargetType
 from convoca.moderation.appeals import can_decide_appeal
 from convoca.moderation.queue import QueueScope, load_queue_scope
 from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
@@ -19,6 +19,13 @@ APPEALED_ACTIONS = (
     .options(contains_eager(ModerationAction.appeal))
     .where(Appeal.status == AppealStatus.PENDING)
 )
+
+
+def can_see_target(actor: Actor, action: ModerationAction) -> bool:
+    """A moderator outside the community reads its content only while a decision is possible."""
+    if actor.is_member(action.community_id) or action.target_type is TargetType.USER:
+        return True
+    return action.is_reversible or action.pending_appeal is not None
 
 
 def build_action_response(
@@ -39,7 +46,7 @@ def build_action_response(
         action=action.action,
         target_type=action.target_type,
         target_id=action.target_id,
-        target=target,
+        target=target if can_see_target(scope.actor, action) else None,
         affected_user=summarize_user(action.affected_user),
         moderator=summarize_user(action.moderator) if is_moderator_view else None,
         is_automatic=action.is_automatic,

@@ -1,3 +1,9 @@
+import pytest
+
+from convoca.core.clock import get_current_time
+from convoca.models.moderation import ModerationAction
+
+
 async def test_reports_of_one_target_form_one_item(moderation, post_target, reader, moderator):
     await moderation.send_report(reader, post_target, reason="private_info", note="A phone number")
     await moderation.send_report(moderator, post_target, reason="abuse")
@@ -84,6 +90,49 @@ async def test_history_lists_actions_newest_first_with_their_moderators(
         ("restore", "Dana Reyes"),
         ("hide", "Luc Martin"),
     ]
+
+
+@pytest.mark.parametrize(("has_joined", "expected_body"), [(False, None), (True, "Strike in May.")])
+async def test_history_quotes_a_dismissed_target_only_to_members_of_its_community(
+    moderation, factory, building, organizer, member, moderator, has_joined, expected_body
+):
+    if has_joined:
+        await factory.add_member(building, moderator)
+    post_id = (await factory.create_thread(building, member))["id"]
+    await factory.create_report(building, organizer, "post", post_id)
+    await factory.moderate_target(building, "dismiss", "post", post_id)
+    await factory.send_request(
+        "PATCH", f"/posts/{post_id}", member, json={"body": "Strike in May."}
+    )
+
+    (action,) = await moderation.list_history(moderator)
+
+    assert (action["target"] and action["target"]["body"]) == expected_body
+
+
+async def test_history_quotes_a_hidden_target_to_the_moderator_of_the_parent(
+    moderation, factory, building, member, moderator
+):
+    post_id = (await factory.create_thread(building, member))["id"]
+    await factory.moderate_target(building, "hide", "post", post_id)
+
+    (action,) = await moderation.list_history(moderator)
+
+    assert action["target"]["body"] == "What should we ask for?"
+
+
+async def test_appeal_of_an_expired_mute_quotes_its_target_to_the_moderator_of_the_parent(
+    moderation, factory, building, member, moderator
+):
+    post_id = (await factory.create_thread(building, member))["id"]
+    await factory.moderate_target(building, "mute", "post", post_id)
+    (mute,) = await moderation.list_history()
+    await moderation.send_appeal(member, mute["id"])
+    await factory.update_row(ModerationAction, mute["id"], until=get_current_time())
+
+    (action,) = await moderation.list_items("appeals", moderator)
+
+    assert action["target"]["body"] == "What should we ask for?"
 
 
 async def test_own_actions_omit_the_moderator(moderation, factory, post_target, member, moderator):
