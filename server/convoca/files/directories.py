@@ -2,7 +2,17 @@ from collections import Counter
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, func, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    delete,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,7 +27,7 @@ from convoca.files.paths import MAX_DIRECTORY_DEPTH, list_path_lineage
 from convoca.files.queries import can_manage_entry
 from convoca.files.quota import QUOTA_BYTES, get_used_bytes, lock_file_store
 from convoca.files.schemas import DirectoryResponse, FileStore
-from convoca.models.communities import Community
+from convoca.models.communities import Community, Role
 from convoca.models.files import Directory, File
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -25,6 +35,24 @@ from convoca.realtime.schemas import RealtimeEventType
 
 def match_subtree(column: SQLColumnExpression[str | None], path: str) -> ColumnElement[bool]:
     return or_(column == path, column.startswith(f"{path}/", autoescape=True))
+
+
+def match_restricted_files(actor: Actor, community_id: UUID) -> ColumnElement[bool]:
+    """Match the files that the actor may not move."""
+    if actor.has_role(community_id, Role.ORGANIZER):
+        return false()
+    return File.uploader_id.is_distinct_from(actor.id)
+
+
+async def has_files(
+    session: AsyncSession, directory: Directory, *conditions: ColumnElement[bool]
+) -> bool:
+    file_exists = exists().where(
+        File.community_id == directory.community_id,
+        match_subtree(File.directory_path, directory.path),
+        *conditions,
+    )
+    return bool(await session.scalar(select(file_exists)))
 
 
 async def publish_file_store_change(session: AsyncSession, community_id: UUID) -> None:
@@ -36,13 +64,20 @@ async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: U
     community = await session.get_one(Community, community_id)
 
     file_counts: Counter[str] = Counter()
-    for path, file_count in await session.execute(
-        select(File.directory_path, func.count())
-        .filter_by(community_id=community_id, is_hidden=False)
+    restricted_paths: set[str] = set()
+    for path, file_count, is_restricted in await session.execute(
+        select(
+            File.directory_path,
+            func.count().filter(~File.is_hidden),
+            func.bool_or(match_restricted_files(actor, community_id)),
+        )
+        .filter_by(community_id=community_id)
         .group_by(File.directory_path)
     ):
         if path is not None:
             file_counts.update(dict.fromkeys(list_path_lineage(path), file_count))
+            if is_restricted:
+                restricted_paths.update(list_path_lineage(path))
 
     directories = [
         DirectoryResponse(
@@ -51,7 +86,8 @@ async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: U
             parent_path=str(PurePosixPath(directory.path).parent),
             name=PurePosixPath(directory.path).name,
             file_count=file_counts[directory.path],
-            can_manage=can_manage_entry(actor, community_id, directory.created_by),
+            can_manage=can_manage_entry(actor, community_id, directory.created_by)
+            and directory.path not in restricted_paths,
         )
         for directory in await session.scalars(
             select(Directory).filter_by(community_id=community_id)
@@ -117,6 +153,10 @@ async def move_directory(
 ) -> None:
     directory = await lock_managed_directory(session, actor, directory_id)
     community_id, old_path = directory.community_id, directory.path
+    if await has_files(session, directory, match_restricted_files(actor, community_id)):
+        raise ForbiddenError(
+            ErrorCode.FORBIDDEN, "moving the files of another uploader requires role=organizer"
+        )
     await require_not_muted(session, actor, community_id)
     if path == old_path:
         return
@@ -148,10 +188,7 @@ async def move_directory(
 async def delete_directory(session: AsyncSession, *, actor: Actor, directory_id: UUID) -> None:
     directory = await lock_managed_directory(session, actor, directory_id)
     community_id = directory.community_id
-    has_files = exists().where(
-        File.community_id == community_id, match_subtree(File.directory_path, directory.path)
-    )
-    if await session.scalar(select(has_files)):
+    if await has_files(session, directory):
         raise ConflictError(ErrorCode.DIRECTORY_NOT_EMPTY, f"directory_id={directory_id} has files")
 
     await session.execute(

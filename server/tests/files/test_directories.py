@@ -146,6 +146,40 @@ async def test_member_renames_only_their_own_directory(
     assert response.status_code == expected_status
 
 
+async def test_member_moves_their_directory_with_their_own_files(
+    factory, community, move_directory, uploader
+):
+    await factory.upload_file(community, uploader, directoryPath="/Photos/2027")
+
+    response = await move_directory("/Photos", "/Archive", uploader)
+
+    assert response.status_code == 204
+
+
+async def test_member_cannot_move_the_files_of_others_through_their_directory(
+    create_directory, post_file, move_directory, uploader
+):
+    await create_directory("/Photos", uploader)
+    await post_file(directoryPath="/Photos/2027")
+
+    response = await move_directory("/Photos", "/Archive", uploader)
+
+    assert response.status_code == 403
+
+
+async def test_directory_with_the_files_of_others_is_not_listed_as_manageable(
+    factory, community, post_file, uploader
+):
+    await factory.upload_file(community, uploader, directoryPath="/Photos/2026")
+    await factory.upload_file(community, uploader, directoryPath="/Photos/2027")
+    await post_file(directoryPath="/Photos/2027")
+
+    store = await factory.get_json(f"/communities/{community.id}/file-store", uploader)
+
+    manageable_paths = [entry["path"] for entry in store["directories"] if entry["canManage"]]
+    assert manageable_paths == ["/Photos/2026"]
+
+
 async def test_deletion_includes_empty_subdirectories(
     create_directory, delete_directory, get_directories
 ):
