@@ -1,8 +1,9 @@
 import unicodedata
 
-# Letters that NFKD does not decompose but that users type interchangeably.
+# Characters that NFKD does not decompose but that users type interchangeably.
 SEARCH_EQUIVALENTS = str.maketrans(
-    {"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "ة": "ه", "ى": "ي", "ـ": "", "’": "'"}
+    {"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d", "ı": "i", "’": "'", "‘": "'"}
+    | {"ة": "ه", "ى": "ي", "ـ": ""}
 )
 IGNORED_SEARCH_CATEGORIES = {"Mn", "Cf"}
 EXCERPT_LENGTH = 200
