@@ -14,7 +14,7 @@ from convoca.memberships.join_requests import delete_all_join_requests
 from convoca.memberships.service import assign_role, end_membership_with_effects, is_last_organizer
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
-from convoca.models.moderation import ModerationAction, Report
+from convoca.models.moderation import ModerationAction, Report, TargetType
 from convoca.models.users import User
 from convoca.privacy.schemas import DeletionPreview, Succession
 from convoca.users.schemas import summarize_user
@@ -105,7 +105,8 @@ async def erase_next_user(session: AsyncSession) -> bool:
     if user_id is None:
         return False
     await delete_files(session, IS_UNUSED_ATTACHMENT, File.uploader_id == user_id)
-    await session.execute(delete(Report).where(Report.target_id == user_id))
-    await session.execute(delete(ModerationAction).where(ModerationAction.target_id == user_id))
+    target = {"target_type": TargetType.USER, "target_id": user_id}
+    await session.execute(delete(Report).filter_by(**target))
+    await session.execute(delete(ModerationAction).filter_by(**target))
     await session.execute(delete(User).where(User.id == user_id))
     return True

@@ -101,6 +101,20 @@ async def test_content_remains_without_attribution(
     assert (post["body"], post["author"]) == ("What should we ask for?", None)
 
 
+async def test_case_of_a_post_with_the_id_of_the_user_remains(
+    factory, community, organizer, member, moderator, erase_account
+):
+    await factory.create_thread(community, moderator, id=member.id)
+    await factory.moderate_target(community, "mute", "post", member.id)
+    await factory.create_report(community, organizer, "post", member.id)
+
+    await erase_account(member)
+
+    path = f"/communities/{community.id}"
+    assert len(await factory.list_items(f"{path}/moderation-actions", organizer)) == 1
+    assert len(await factory.list_items(f"{path}/reports", organizer)) == 1
+
+
 async def test_every_route_still_answers(client, organizer, activity, erase_account):
     await erase_account(activity.account)
 
