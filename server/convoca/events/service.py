@@ -1,10 +1,12 @@
+from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_member_ids
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_role
@@ -13,6 +15,7 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.text import normalize_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
+from convoca.events.queries import has_ended
 from convoca.events.schemas import EventContent, EventCreate
 from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
@@ -99,6 +102,19 @@ async def create_event(
     await session.refresh(event)
 
 
+async def release_former_member_rsvps(session: AsyncSession, event: Event) -> None:
+    await session.execute(
+        delete(Rsvp).where(
+            Rsvp.event_id == event.id, Rsvp.user_id.not_in(select_member_ids(event.community_id))
+        )
+    )
+    # Recounted, because the erasure of an account deletes its rows without changing the counts.
+    counts = Counter(await session.scalars(select(Rsvp.answer).filter_by(event_id=event.id)))
+    event.going_count = counts[RsvpAnswer.GOING]
+    event.maybe_count = counts[RsvpAnswer.MAYBE]
+    event.no_count = counts[RsvpAnswer.NO]
+
+
 async def update_event(
     session: AsyncSession, *, actor: Actor, event_id: UUID, request: EventContent
 ) -> None:
@@ -108,7 +124,10 @@ async def update_event(
     is_rescheduled = request.get_interval() != (event.starts_at, event.ends_at)
     if is_rescheduled or request.all_day != event.all_day or request.location != event.location:
         await notify_attendees(session, event, NotificationKind.EVENT_CHANGED, actor_id=actor.id)
+    had_ended = has_ended(event)
     apply_content(event, request)
+    if had_ended and not has_ended(event):
+        await release_former_member_rsvps(session, event)
     await rename_thread(session, event.thread_id, request.title)
     await record_revision(session, event)
 
