@@ -73,6 +73,22 @@ async def test_no_membership_starts_during_a_deletion_request(
     assert status_codes == [204, 401]
 
 
+async def test_rename_during_a_deletion_request_does_not_restore_the_name(
+    client, factory, community, organizer, member, request_deletion
+):
+    await factory.create_thread(community, member)
+
+    status_codes = await send_queued_requests(
+        factory,
+        community.id,
+        request_deletion(member),
+        client.patch("/me", json={"displayName": "María O."}, auth=member),
+    )
+
+    (thread,) = await factory.list_items(f"/communities/{community.id}/threads", organizer)
+    assert (status_codes, thread["latestAuthorName"]) == ([204, 401], None)
+
+
 async def test_concurrent_retry_succeeds(factory, community, organizer, request_deletion):
     requests = [request_deletion(organizer), request_deletion(organizer)]
 
