@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.models.announcements import Announcement, AnnouncementReceipt
@@ -43,7 +43,8 @@ def select_personal_records(user_id: UUID) -> Sections:
     return {
         "memberships": select(
             Membership.community_id,
-            Community.name,
+            # A former member must not learn of a later rename.
+            case((Membership.ended_at.is_(None), Community.name), else_="").label("name"),
             Membership.role,
             Membership.joined_at,
             Membership.ended_at,

@@ -96,6 +96,7 @@ async def test_former_member_does_not_receive_later_edits(factory, community, or
     for method, path, body in [
         ("PUT", f"/announcements/{announcement['id']}", {"title": "Strike", "body": "Strike"}),
         ("PATCH", f"/files/{file['id']}", {"name": "Strike.pdf"}),
+        ("PATCH", f"/communities/{community.id}", {"name": "Strike committee"}),
     ]:
         await factory.send_request(method, path, organizer, json=body)
 
