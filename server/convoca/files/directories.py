@@ -164,13 +164,13 @@ async def move_directory(
         raise InvalidInputError(ErrorCode.INVALID_INPUT, "path must not be inside the directory")
     await require_unused_path(session, community_id, path)
 
-    for moved in await session.scalars(
+    for moved_directory in await session.scalars(
         select(Directory).where(
             Directory.community_id == community_id, match_subtree(Directory.path, old_path)
         )
     ):
-        moved.path = path + moved.path.removeprefix(old_path)
-        if moved.path.count("/") > MAX_DIRECTORY_DEPTH:
+        moved_directory.path = path + moved_directory.path.removeprefix(old_path)
+        if moved_directory.path.count("/") > MAX_DIRECTORY_DEPTH:
             raise ConflictError(
                 ErrorCode.NESTING_TOO_DEEP, f"directories nest at most {MAX_DIRECTORY_DEPTH} deep"
             )

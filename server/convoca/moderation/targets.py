@@ -104,13 +104,13 @@ async def find_target(session: AsyncSession, key: TargetKey) -> Target | None:
 
 
 async def set_target_hidden(session: AsyncSession, key: TargetKey, *, is_hidden: bool) -> None:
-    exists = await find_target(session, key) is not None
+    target_exists = await find_target(session, key) is not None
     match key.target_type:
-        case TargetType.POST if exists:
+        case TargetType.POST if target_exists:
             await set_post_hidden(session, key.target_id, is_hidden=is_hidden)
-        case TargetType.ANNOUNCEMENT if exists:
+        case TargetType.ANNOUNCEMENT if target_exists:
             await set_announcement_hidden(session, key.target_id, is_hidden=is_hidden)
-        case TargetType.FILE if exists:
+        case TargetType.FILE if target_exists:
             await set_file_hidden(session, key.target_id, is_hidden=is_hidden)
         case TargetType.USER:
             # Also applies to a former member, whose entry keeps its state if they rejoin.
