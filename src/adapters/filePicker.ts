@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { FilePicker, PickedFile } from './types';
 
-export type LocalFile = { uri: string; name: string; type: string };
+type LocalFile = { uri: string; name: string; type: string };
 
 declare global {
   interface FormData {

@@ -9,7 +9,7 @@ export interface TokenStorage {
   deleteToken(): Promise<void>;
 }
 
-export type SharedFile = { name: string; mimeType: string };
+type SharedFile = { name: string; mimeType: string };
 
 export interface FileSharing {
   shareText(text: string): Promise<void>;

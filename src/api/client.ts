@@ -23,7 +23,7 @@ const FAILURE_CODES_BY_STATUS: Record<number, FailureCode> = {
 
 export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
-export type RequestContext = {
+type RequestContext = {
   dispatch(action: UnknownAction): unknown;
   getState(): ClientState;
   apiUrl: string;

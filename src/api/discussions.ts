@@ -1,6 +1,7 @@
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
+  Mute,
   PagePostResponse,
   PageThreadSummary,
   PostCreate,
@@ -11,7 +12,7 @@ import type {
   ThreadDetail,
 } from './schema';
 
-export const POST_PAGE_SIZE = 50;
+const POST_PAGE_SIZE = 50;
 
 export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
 
@@ -26,6 +27,10 @@ export const discussionsApi = baseApi.injectEndpoints({
         params: { cursor },
       }),
       providesTags: ['Threads'],
+    }),
+    getOwnMute: build.query<Mute | null, string>({
+      query: (communityId) => `/communities/${communityId}/mute`,
+      providesTags: ['Moderation'],
     }),
     getThread: build.query<ThreadDetail, string>({
       query: (id) => `/threads/${id}`,
@@ -76,6 +81,7 @@ export const discussionsApi = baseApi.injectEndpoints({
 
 export const {
   useListThreadsInfiniteQuery,
+  useGetOwnMuteQuery,
   useGetThreadQuery,
   useListPostsInfiniteQuery,
   useCreateThreadMutation,

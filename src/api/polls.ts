@@ -25,6 +25,10 @@ const getResultTags = (id: string): Tag[] => [
   { type: 'PollCounts', id },
 ];
 
+/** A ballot shows the turnout only against a quorum, so other votes seldom need a refetch there. */
+const showsCounts = (poll: PollDetail) =>
+  poll.hasVoted || !poll.canVote || poll.quorumPercent !== null;
+
 export const pollsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPolls: build.infiniteQuery<
@@ -44,8 +48,7 @@ export const pollsApi = baseApi.injectEndpoints({
       providesTags: (poll, _error, id) => [
         { type: 'Poll', id },
         { type: 'Thread', id: poll?.threadId },
-        // The ballot shows no counts, so other members' votes need no refetch there.
-        poll?.canVote && !poll.hasVoted ? null : { type: 'PollCounts', id },
+        poll && showsCounts(poll) ? { type: 'PollCounts', id } : null,
       ],
     }),
     getOwnBallot: build.query<OwnBallot, string>({

@@ -2,7 +2,7 @@ import { useMarkNotificationReadMutation } from '../api/notifications';
 import { useOpenContent } from './useOpenContent';
 import { usePushScreen } from './usePushScreen';
 
-export type NotificationTarget = {
+type NotificationTarget = {
   id: string;
   kind: string;
   refId: string;

@@ -12,7 +12,7 @@ import { useAppStore } from './useStore';
 const MAX_FILE_BYTES = 50 * 1024 ** 2;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 
-export type UploadDestination = {
+type UploadDestination = {
   communityId: string;
   directoryPath?: string;
   isAttachment?: boolean;

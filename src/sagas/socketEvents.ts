@@ -9,7 +9,7 @@ import type { ReadyMessage, RealtimeEvent } from '../api/schema';
 
 export type SocketMessage = RealtimeEvent | ReadyMessage;
 
-export const REFETCH_INTERVAL_MS = 5000;
+const REFETCH_INTERVAL_MS = 5000;
 
 /** A whole room causes these at once, so each client refetches at a random point of the interval. */
 const COUNTER_EVENT_TYPES: SocketMessage['type'][] = [

@@ -9,7 +9,7 @@ import {
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { FONTS } from './typography';
 
-export type AppTheme = MD3Theme & { palette: Colors };
+type AppTheme = MD3Theme & { palette: Colors };
 
 function buildPaperTheme(baseTheme: MD3Theme, palette: Colors): AppTheme {
   return {

@@ -1,6 +1,6 @@
 import { convertDigitsToAscii } from './text';
 
-export type ParsedNumber =
+type ParsedNumber =
   | { value: number; error?: undefined }
   | { value?: undefined; error: 'notANumber' | 'ambiguousNumber' | 'notAWholeNumber' };
 

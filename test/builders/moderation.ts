@@ -1,7 +1,7 @@
 import type { ActionResponse, AppealResponse, ReportedItem, Target } from '../../src/api/schema';
 import { DANA } from './common';
 
-export function buildTarget(overrides: Partial<Target> = {}): Target {
+function buildTarget(overrides: Partial<Target> = {}): Target {
   return {
     type: 'post',
     id: 'reply',

@@ -47,7 +47,7 @@ export function buildResults(
 }
 
 /** An all-day slot, and one from 19:00 to 20:30 in New York. */
-export const DATE_SLOTS: PollOption[] = [
+const DATE_SLOTS: PollOption[] = [
   { id: 'wednesday', label: '', date: '2027-03-10' },
   { id: 'thursday', label: '', startsAt: '2027-03-12T00:00:00Z', endsAt: '2027-03-12T01:30:00Z' },
 ];

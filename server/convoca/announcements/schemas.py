@@ -1,11 +1,12 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import AnnouncementStatus
 from convoca.users.schemas import UserSummary
@@ -15,7 +16,7 @@ class AnnouncementContent(RequestModel):
     title: SingleLine = Field(min_length=1, max_length=120)
     body: str = Field(min_length=1, max_length=10000)
     requires_ack: bool = False
-    attachment_ids: set[UUID] = Field(default_factory=set, max_length=10)
+    attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
 
 
 class AnnouncementCreate(AnnouncementContent, IdempotentRequest):
@@ -23,6 +24,10 @@ class AnnouncementCreate(AnnouncementContent, IdempotentRequest):
 
 
 class AnnouncementUpdate(AnnouncementContent):
+    """An attachment that neither list names is kept: another organizer may have just added it."""
+
+    edit_id: UUID = Field(default_factory=uuid4, description="A retry with this id has no effect.")
+    removed_attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
     reset_acknowledgements: bool = False
 
 

@@ -15,7 +15,7 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.text import normalize_search_text
 from convoca.discussions import subject_threads
-from convoca.files.attachments import set_attachments
+from convoca.files.attachments import add_attachments, list_attachment_ids
 from convoca.files.deletion import delete_files
 from convoca.models.announcements import Announcement, AnnouncementReceipt, AnnouncementStatus
 from convoca.models.communities import Membership, Role
@@ -72,7 +72,7 @@ async def create_announcement(
         search_text=normalize_search_text(request.title, request.body),
     )
     session.add(announcement)
-    await set_attachments(session, actor, announcement, request.attachment_ids)
+    await add_attachments(session, actor, announcement, request.attachment_ids)
     await record_recipients(session, announcement)
     await create_notifications(
         session,
@@ -118,21 +118,37 @@ async def request_acknowledgement_again(
     )
 
 
+async def apply_edit(
+    session: AsyncSession, actor: Actor, announcement: Announcement, request: AnnouncementUpdate
+) -> None:
+    attached_ids = await list_attachment_ids(session, announcement.id)
+    added_ids = request.attachment_ids - attached_ids
+    removed_ids = request.removed_attachment_ids & attached_ids
+    has_new_text = (request.title, request.body) != (announcement.title, announcement.body)
+    if has_new_text or added_ids or removed_ids:
+        announcement.edited_at = get_current_time()
+
+    announcement.last_edit_id = request.edit_id
+    announcement.title = request.title
+    announcement.body = request.body
+    announcement.search_text = normalize_search_text(request.title, request.body)
+    announcement.requires_ack = request.requires_ack
+    await delete_files(session, File.id.in_(removed_ids))
+    await add_attachments(session, actor, announcement, added_ids)
+
+
 async def update_announcement(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID, request: AnnouncementUpdate
 ) -> None:
     announcement = await lock_managed_announcement(session, actor, announcement_id)
     await require_not_muted(session, actor, announcement.community_id)
     require_published(announcement)
+    if request.edit_id == announcement.last_edit_id:
+        return
 
     if request.requires_ack and (request.reset_acknowledgements or not announcement.requires_ack):
         await request_acknowledgement_again(session, actor, announcement)
-    announcement.title = request.title
-    announcement.body = request.body
-    announcement.search_text = normalize_search_text(request.title, request.body)
-    announcement.requires_ack = request.requires_ack
-    announcement.edited_at = get_current_time()
-    await set_attachments(session, actor, announcement, request.attachment_ids)
+    await apply_edit(session, actor, announcement, request)
     await subject_threads.rename_thread(session, announcement.thread_id, request.title)
     await publish_announcement_change(session, announcement)
 

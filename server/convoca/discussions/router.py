@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from convoca.authorization.actor import CurrentActor
+from convoca.authorization.mutes import Mute
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.discussions import post_queries, service, threads
@@ -35,6 +36,13 @@ async def create_thread(
 ) -> ThreadDetail:
     await service.create_thread(session, actor=actor, community_id=community_id, request=request)
     return await threads.get_thread(session, actor=actor, thread_id=request.id)
+
+
+@router.get("/communities/{community_id}/mute")
+async def get_own_mute(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> Mute | None:
+    return await threads.get_own_mute(session, actor=actor, community_id=community_id)
 
 
 @router.get("/threads/{thread_id}")

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_any_id, match_membership
-from convoca.authorization.mutes import find_active_mute
+from convoca.authorization.mutes import Mute, find_active_mute
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
@@ -125,6 +125,11 @@ async def can_see_hidden_title(session: AsyncSession, actor: Actor, thread: Thre
         select(Post.author_id).filter_by(id=thread.id, is_root=True)
     )
     return can_see_hidden_content(actor, thread.community_id, root_author_id)
+
+
+async def get_own_mute(session: AsyncSession, *, actor: Actor, community_id: UUID) -> Mute | None:
+    require_membership(actor, community_id)
+    return await find_active_mute(session, actor, community_id)
 
 
 async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) -> ThreadDetail:

@@ -14,6 +14,7 @@ from convoca.models.announcements import Announcement
 from convoca.models.files import File
 
 UNUSED_ATTACHMENT_LIFETIME = timedelta(days=30)
+MAX_ATTACHMENT_COUNT = 10
 IS_UNUSED_ATTACHMENT = and_(File.directory_path.is_(None), File.announcement_id.is_(None))
 
 
@@ -26,10 +27,14 @@ async def list_attachments(
     return [build_file_metadata(actor, file) for file in files if not is_hidden_from(actor, file)]
 
 
-async def set_attachments(
+async def list_attachment_ids(session: AsyncSession, announcement_id: UUID) -> set[UUID]:
+    return set(await session.scalars(select(File.id).filter_by(announcement_id=announcement_id)))
+
+
+async def add_attachments(
     session: AsyncSession, actor: Actor, announcement: Announcement, file_ids: set[UUID]
 ) -> None:
-    """Attach the actor's uploads in `file_ids`, and delete the attachments that it omits."""
+    """Attach the actor's uploads in `file_ids`. An id that is already attached has no effect."""
     is_attached = File.announcement_id == announcement.id
     attached_ids = await session.scalars(
         update(File)
@@ -46,7 +51,10 @@ async def set_attachments(
             ErrorCode.ATTACHMENT_UNAVAILABLE,
             "attachmentIds must name attachments that this user uploaded to this community",
         )
-    await delete_files(session, is_attached, File.id.not_in(file_ids))
+    if len(await list_attachment_ids(session, announcement.id)) > MAX_ATTACHMENT_COUNT:
+        raise InvalidInputError(
+            ErrorCode.INVALID_INPUT, f"the limit is {MAX_ATTACHMENT_COUNT} attachments in total"
+        )
 
 
 async def delete_unused_attachments(session: AsyncSession) -> None:

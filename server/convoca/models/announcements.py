@@ -31,6 +31,7 @@ class Announcement(ThreadSubject, Base):
     acknowledged_count: Mapped[int] = mapped_column(default=0)
     published_at: Mapped[CreationTime]
     edited_at: Mapped[datetime | None]
+    last_edit_id: Mapped[UUID | None]
     reminded_at: Mapped[datetime | None]
 
     author: Mapped[User | None] = relationship(lazy="joined")

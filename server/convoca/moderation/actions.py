@@ -55,9 +55,15 @@ async def undo_action(
             await publish_access_change(session, case.community.id, case.affected_user_id)
     else:
         reversed_actions = await list_active_actions(session, case, ActionType.HIDE)
-        is_upheld = any(hide.is_upheld for hide in reversed_actions)
-        if is_upheld and not actor.has_inherited_role(case.community, Role.ORGANIZER):
-            raise ForbiddenError(ErrorCode.FORBIDDEN, "an upheld hide requires role=organizer")
+        requires_organizer = any(
+            hide.is_upheld or (hide.pending_appeal is not None and hide.moderator_id == actor.id)
+            for hide in reversed_actions
+        )
+        if requires_organizer and not actor.has_inherited_role(case.community, Role.ORGANIZER):
+            raise ForbiddenError(
+                ErrorCode.FORBIDDEN,
+                "an upheld hide, or one's own under appeal, needs role=organizer",
+            )
         await set_target_hidden(session, case.key, is_hidden=False)
         await close_reports(session, case, ReportStatus.DISMISSED)
         await record_action(session, case, ActionType.RESTORE, moderator_id=actor.id)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 EDIT = {"title": "Water off Friday", "body": "From 9 to 12.", "requiresAck": True}
@@ -9,6 +11,43 @@ async def test_edit_replaces_the_text_and_is_marked(client, factory, path, organ
     body = await factory.get_json(path, member)
     assert (body["title"], body["body"]) == ("Water off Friday", "From 9 to 12.")
     assert body["editedAt"] is not None
+
+
+async def test_edit_without_a_change_is_not_marked(factory, announcement, path, organizer):
+    body = {"title": announcement["title"], "body": announcement["body"]}
+
+    detail = await factory.send_request("PUT", path, organizer, json=body)
+
+    assert detail["editedAt"] is None
+
+
+async def test_edit_keeps_an_attachment_that_it_does_not_name(factory, community, path, organizer):
+    file = await factory.upload_file(community, organizer, isAttachment=True)
+    await factory.send_request("PUT", path, organizer, json=EDIT | {"attachmentIds": [file["id"]]})
+
+    detail = await factory.send_request("PUT", path, organizer, json=EDIT)
+
+    assert len(detail["attachments"]) == 1
+
+
+async def test_edit_cannot_add_an_eleventh_attachment(client, factory, community, path, organizer):
+    files = [await factory.upload_file(community, organizer, isAttachment=True) for _ in range(11)]
+    *first_ids, last_id = [file["id"] for file in files]
+    await factory.send_request("PUT", path, organizer, json=EDIT | {"attachmentIds": first_ids})
+
+    response = await client.put(path, json=EDIT | {"attachmentIds": [last_id]}, auth=organizer)
+
+    assert response.status_code == 422
+
+
+async def test_retried_edit_keeps_later_acknowledgements(factory, path, organizer, member):
+    body = EDIT | {"editId": str(uuid4()), "resetAcknowledgements": True}
+    await factory.send_request("PUT", path, organizer, json=body)
+    await factory.send_request("PUT", f"{path}/acknowledgement", member)
+
+    detail = await factory.send_request("PUT", path, organizer, json=body)
+
+    assert detail["progress"]["acknowledgedCount"] == 1
 
 
 async def test_edit_renames_the_discussion(client, factory, announcement, path, organizer):
@@ -64,7 +103,9 @@ async def test_edit_replaces_the_attachments(client, factory, community, path, o
     await client.put(path, json=EDIT | {"attachmentIds": [old_file["id"]]}, auth=organizer)
 
     response = await client.put(
-        path, json=EDIT | {"attachmentIds": [new_file["id"]]}, auth=organizer
+        path,
+        json=EDIT | {"attachmentIds": [new_file["id"]], "removedAttachmentIds": [old_file["id"]]},
+        auth=organizer,
     )
 
     assert [file["name"] for file in response.json()["attachments"]] == ["New.pdf"]

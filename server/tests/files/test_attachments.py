@@ -116,12 +116,11 @@ async def test_edit_by_another_organizer_keeps_the_attachment(
     assert await list_attachment_names(factory, announcement, member) == ["Notice.pdf"]
 
 
-@pytest.mark.parametrize(
-    ("method", "body"), [("PUT", CONTENT | {"attachmentIds": []}), ("DELETE", None)]
-)
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
 async def test_attachment_is_deleted_when_its_announcement_no_longer_holds_it(
-    factory, run_job, read_stored_files, announcement, organizer, method, body
+    factory, run_job, read_stored_files, announcement, attachment, organizer, method
 ):
+    body = CONTENT | {"removedAttachmentIds": [attachment["id"]]}
     await factory.send_request(method, f"/announcements/{announcement['id']}", organizer, json=body)
 
     await run_job("delete_stored_bytes")

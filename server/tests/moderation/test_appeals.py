@@ -171,3 +171,13 @@ async def test_organizer_can_reverse_an_upheld_hide(
     await moderation.send_reversal(organizer, upheld_automatic_hide_id)
 
     assert (await get_post())["status"] == "visible"
+
+
+async def test_acting_moderator_cannot_decide_an_appeal_through_the_automatic_hide(
+    moderation, post_target, member, moderator
+):
+    automatic_id = await moderation.create_automatic_hide(post_target)
+    action_id = await moderation.create_action(moderator, "hide", post_target)
+    await moderation.send_appeal(member, action_id)
+
+    assert (await moderation.send_reversal(moderator, automatic_id)).status_code == 403

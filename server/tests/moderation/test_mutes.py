@@ -46,6 +46,16 @@ async def test_other_durations_are_rejected(moderation, member, moderator, days)
     assert response.status_code == 422
 
 
+async def test_muted_member_reads_their_mute(factory, community, mute_id, member):
+    mute = await factory.get_json(f"/communities/{community.id}/mute", member)
+
+    assert mute["actionId"] == mute_id
+
+
+async def test_expired_mute_reads_as_null(factory, community, expired_mute_id, member):
+    assert await factory.get_json(f"/communities/{community.id}/mute", member) is None
+
+
 async def test_mute_blocks_new_threads(community, mute_id, send_thread):
     assert_muted(await send_thread(community))
 

@@ -9,7 +9,9 @@ import { ListRow } from '../layout/ListRow';
 export function CommunityRow({ community }: { community: CommunityResponse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, name, memberCount, role, parentId, isOpen } = community;
+  const { id, name, memberCount, role, parentId } = community;
+  // A removed member cannot rejoin an open sub-community.
+  const isOpen = community.isOpen && community.canJoin;
   const access = isOpen ? t('communities.open') : t('communities.closed');
   return (
     <ListRow

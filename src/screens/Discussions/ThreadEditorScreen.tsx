@@ -1,6 +1,7 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useCreateThreadMutation } from '../../api/discussions';
+import { useCreateThreadMutation, useGetOwnMuteQuery } from '../../api/discussions';
 import { LIMITS } from '../../api/limits';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
@@ -8,6 +9,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { replaceScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
+import { MuteNotice } from './MuteNotice';
 
 const SCHEMA = z.object({
   communityId: z.string(),
@@ -29,8 +31,17 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
     },
   });
 
+  const scopeId = useWatch({ control: form.control, name: 'communityId' });
+  const { currentData: mute } = useGetOwnMuteQuery(scopeId);
+
   return (
-    <EditorScreen title={t('discussions.new')} submitLabel={t('discussions.start')} form={form}>
+    <EditorScreen
+      title={t('discussions.new')}
+      submitLabel={t('discussions.start')}
+      isSubmitDisabled={Boolean(mute)}
+      form={form}
+    >
+      {mute && <MuteNotice mute={mute} />}
       <FormTextField control={form.control} name="title" label={t('common.title')} />
       <FormTextField control={form.control} name="body" label={t('common.message')} multiline />
       <FormScopeField

@@ -57,7 +57,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
     <ListRow
       leading={<IconTile {...(KIND_ICONS[kind] ?? FEATURE_ICONS[notification.category])} />}
       title={title || summary}
-      subtitle={joinDetails(title && summary, formatAge(createdAt))}
+      subtitle={title && summary}
       accessory={
         isUnread && (
           <IconButton
@@ -70,7 +70,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       }
       onPress={() => openNotification(notification)}
     >
-      <Caption numberOfLines={1}>{communityName}</Caption>
+      <Caption>{joinDetails(communityName, formatAge(createdAt))}</Caption>
     </ListRow>
   );
 

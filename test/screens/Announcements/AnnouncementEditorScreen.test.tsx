@@ -99,3 +99,17 @@ it('requests acknowledgement again with an edit', async () => {
     { title: 'Water off Tuesday', resetAcknowledgements: true },
   ]);
 });
+
+it('sends only the attachment that an edit removed', async () => {
+  const attachments = [buildFile(), buildFile({ id: 'lease', name: 'Lease.pdf' })];
+  const announcement = buildAnnouncement({ attachments });
+  server.onPut('/announcements/water').reply(200, announcement);
+  await renderScreen('AnnouncementEditor', { communityId: 'elm', announcement });
+  await pressControl('Remove Lease.pdf');
+
+  await pressControl('Save');
+
+  expect(listRequestBodies('put', '/announcements/water')).toMatchObject([
+    { attachmentIds: [], removedAttachmentIds: ['lease'] },
+  ]);
+});

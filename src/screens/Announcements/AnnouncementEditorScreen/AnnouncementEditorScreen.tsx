@@ -14,6 +14,9 @@ import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { ANNOUNCEMENT_SCHEMA, buildAnnouncementValues } from './announcementForm';
 import { AttachmentsField } from './AttachmentsField';
 
+const excludeIds = (ids: string[], excludedIds: string[]) =>
+  ids.filter((id) => !excludedIds.includes(id));
+
 export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'AnnouncementEditor'>) {
   const { t } = useTranslation();
   const { announcement } = route.params;
@@ -24,17 +27,22 @@ export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'Ann
     draftKey: `announcement:${announcement?.id ?? route.params.communityId}`,
     schema: ANNOUNCEMENT_SCHEMA,
     defaultValues: buildAnnouncementValues(route.params.communityId, announcement),
-    async onSubmit({ communityId, attachments, resetAcknowledgements, ...fields }, id) {
-      const content = { ...fields, attachmentIds: attachments.map((file) => file.id) };
+    async onSubmit(values, id) {
+      const { communityId, attachments, initialAttachmentIds, resetAcknowledgements, ...content } =
+        values;
+      const attachmentIds = attachments.map((file) => file.id);
       if (announcement) {
         await updateAnnouncement({
           id: announcement.id,
+          editId: id,
+          attachmentIds: excludeIds(attachmentIds, initialAttachmentIds),
+          removedAttachmentIds: excludeIds(initialAttachmentIds, attachmentIds),
           resetAcknowledgements,
           ...content,
         }).unwrap();
         closeScreen(navigation);
       } else {
-        await createAnnouncement({ id, communityId, ...content }).unwrap();
+        await createAnnouncement({ id, communityId, attachmentIds, ...content }).unwrap();
         replaceScreen(navigation, 'Announcement', { announcementId: id });
       }
     },

@@ -10,6 +10,8 @@ export const ANNOUNCEMENT_SCHEMA = z.object({
   requiresAck: z.boolean(),
   resetAcknowledgements: z.boolean(),
   attachments: z.array(z.object({ id: z.string(), name: z.string(), sizeBytes: z.number() })),
+  /** The attachments when editing began. Only changes to these are sent. */
+  initialAttachmentIds: z.array(z.string()),
 });
 
 export type AnnouncementValues = z.infer<typeof ANNOUNCEMENT_SCHEMA>;
@@ -19,5 +21,14 @@ export function buildAnnouncementValues(
   announcement?: AnnouncementDetail,
 ): AnnouncementValues {
   const { title = '', body = '', requiresAck = true, attachments = [] } = announcement ?? {};
-  return { communityId, title, body, requiresAck, attachments, resetAcknowledgements: false };
+  const initialAttachmentIds = attachments.map(({ id }) => id);
+  return {
+    communityId,
+    title,
+    body,
+    requiresAck,
+    attachments,
+    initialAttachmentIds,
+    resetAcknowledgements: false,
+  };
 }

@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useEditPostMutation } from '../../../api/discussions';
 import { LIMITS } from '../../../api/limits';
-import type { Mute, ThreadDetail } from '../../../api/schema';
+import type { ThreadDetail } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextLink } from '../../../components/buttons/TextLink';
 import { Icon } from '../../../components/graphics/Icon';
 import { TextField } from '../../../components/inputs/TextField';
 import { Column, Row } from '../../../components/layout/Flex';
-import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
 import type { IconName } from '../../../constants/icons';
 import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { formatDateTime } from '../../../i18n/formatDates';
 import { itemQueued } from '../../../reducers/outbox';
 import { findLengthError } from '../../../utils/validation';
+import { MuteNotice } from '../MuteNotice';
 import { useComposerDrafts } from './composerDrafts';
 
 function ComposerMode({
@@ -39,20 +37,6 @@ function ComposerMode({
       </Caption>
       <TextLink label={t('common.cancel')} onPress={onCancel} />
     </Row>
-  );
-}
-
-function MuteNotice({ mute }: { mute: Mute }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Notice
-      icon="volume-off"
-      tone="amber"
-      message={t('discussions.mutedUntil', { date: formatDateTime(mute.until) })}
-      actionLabel={t('appeals.seeDecision')}
-      onAction={() => navigation.navigate('Decisions', { refId: mute.actionId })}
-    />
   );
 }
 

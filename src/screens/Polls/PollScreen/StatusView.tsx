@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { PollDetail } from '../../../api/schema';
+import type { PollDetail, PollKind } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { Card, RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -15,6 +15,8 @@ import { CountLinks } from './CountLinks';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { TurnoutCard } from './TurnoutCard';
+
+const SELECTION_KINDS: PollKind[] = ['single_choice', 'multiple_choice', 'approval'];
 
 type StatusViewProps = {
   poll: PollDetail;
@@ -63,6 +65,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
   const { results } = poll;
   // Results are often shown to a neighbor, so a secret ballot appears only under Change my vote.
   const shownAnswer = poll.anonymous ? null : ownAnswer;
+  const isAnswerInChart = results !== null && SELECTION_KINDS.includes(poll.kind);
 
   return (
     <PollLayout
@@ -86,7 +89,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       )}
       {poll.eligibleCount > 0 && <TurnoutCard poll={poll} />}
       {poll.status === 'closed' && <OutcomeCard poll={poll} />}
-      {shownAnswer && (
+      {shownAnswer && !isAnswerInChart && (
         <Card gap={2}>
           <Caption>{t('ballots.yourVote')}</Caption>
           <AppText>{formatAnswer(poll, shownAnswer)}</AppText>

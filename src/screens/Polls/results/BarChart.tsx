@@ -15,7 +15,7 @@ export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProp
       <SpreadRow>
         <Row wrap gap={6}>
           <AppText variant={isWinner ? 'label' : 'body'}>{row.label}</AppText>
-          {isOwn && <Badge tone="green" icon="check" label={t('common.you')} />}
+          {isOwn && <Badge tone="green" label={t('ballots.yourVote')} />}
         </Row>
         <AppText
           variant={isWinner ? 'captionStrong' : 'caption'}

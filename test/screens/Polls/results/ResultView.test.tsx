@@ -60,12 +60,12 @@ it("sorts the bars by count and marks the viewer's choice", async () => {
 
   await renderPoll(poll, { kind: 'single_choice', optionId: 'roof' });
 
-  await screen.findByText('You');
-  const [, ...barTexts] = screen.getAllByText(/^(Roof|Boiler|Lift|You)$/);
+  await screen.findByText('Your vote');
+  const [, ...barTexts] = screen.getAllByText(/^(Roof|Boiler|Lift|Your vote)$/);
   expect(barTexts.slice(0, 4).flatMap(({ children }) => children)).toEqual([
     'Boiler',
     'Roof',
-    'You',
+    'Your vote',
     'Lift',
   ]);
 });
