@@ -2,6 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import ar from '../../src/i18n/locales/ar.json';
 import en from '../../src/i18n/locales/en.json';
+import es from '../../src/i18n/locales/es.json';
+import fr from '../../src/i18n/locales/fr.json';
 import ru from '../../src/i18n/locales/ru.json';
 import { getTab } from '../support/controls';
 import { openSignInLink } from '../support/navigation';
@@ -10,6 +12,8 @@ const VARIANTS = {
   light: { locale: 'en-US' },
   dark: { locale: 'en-US', colorScheme: 'dark' },
   arabic: { locale: 'ar-EG' },
+  spanish: { locale: 'es-MX' },
+  french: { locale: 'fr-FR' },
   'russian-320': { locale: 'ru-RU', viewport: { width: 320, height: 844 } },
 } as const;
 
@@ -17,7 +21,13 @@ const i18n = createInstance(
   {
     initAsync: false,
     interpolation: { escapeValue: false },
-    resources: { en: { translation: en }, ar: { translation: ar }, ru: { translation: ru } },
+    resources: {
+      en: { translation: en },
+      ar: { translation: ar },
+      es: { translation: es },
+      fr: { translation: fr },
+      ru: { translation: ru },
+    },
   },
   () => {},
 );

@@ -84,3 +84,28 @@ test('acceptance 6: a changed vote counts once', async ({ page, organizer, commu
   await expect(getText(page, 'Mia Moreau')).toHaveCount(1);
   await expect(getText(page, /Lighting|Garden/)).toHaveText(['Garden']);
 });
+
+test('a dragged option changes the ranking', async ({ page, organizer, community }) => {
+  const poll = await createPoll(organizer, community, {
+    config: { kind: 'ranked' },
+    options: [{ label: 'Roof' }, { label: 'Boiler' }],
+  });
+  await openItemAs(page, organizer, 'Polls', poll.question);
+  await pressButton(page, 'Roof');
+  await pressButton(page, 'Boiler');
+  const hoverHandle = async (label: string, steps: number) => {
+    // The handle has no role, and follows the last arrow of its row.
+    const arrow = await getButton(page, `Move ${label} down`).boundingBox();
+    if (arrow) await page.mouse.move(arrow.x + 66, arrow.y + 24, { steps });
+  };
+
+  await getButton(page, 'Move Boiler up').hover();
+  await hoverHandle('Boiler', 1);
+  await page.mouse.down();
+  // A drag starts after a press of 200 ms.
+  await page.waitForTimeout(1000);
+  await hoverHandle('Roof', 20);
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Move Boiler up')).toBeDisabled();
+});

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { capitalizeFirstLetter } from '../utils/text';
-import { i18n } from './index';
 import { formatIntlDate } from './intl';
+import { i18n } from './index';
 
 /** An instant, or a calendar date as YYYY-MM-DD, which dayjs reads in the device's time zone. */
 type DateInput = string | number | Date;

@@ -1,7 +1,7 @@
 import type { EventSummary } from '../api/schema';
 import { formatShortDate, formatTimeRange } from './formatDates';
-import { i18n } from './index';
 import { joinDetails } from './joinDetails';
+import { i18n } from './index';
 
 export function formatEventTime({ startDate, endDate, startsAt, endsAt }: EventSummary): string {
   if (!startDate || !endDate) return formatTimeRange(startsAt, endsAt);

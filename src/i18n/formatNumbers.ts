@@ -1,5 +1,5 @@
-import { i18n } from './index';
 import { formatIntlNumber } from './intl';
+import { i18n } from './index';
 
 const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'] as const;
 

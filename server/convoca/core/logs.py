@@ -40,5 +40,7 @@ LOG_CONFIG = {
         }
     },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    # APScheduler warns when a job outlasts its interval, which is normal after a publication.
+    "loggers": {"apscheduler.scheduler": {"level": "ERROR"}},
     "root": {"handlers": ["stderr"]},
 }

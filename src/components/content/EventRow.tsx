@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '../../api/schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -7,20 +8,19 @@ import { formatEventTime } from '../../i18n/formatEvents';
 import { joinDetails } from '../../i18n/joinDetails';
 import { isEventFull } from '../../utils/events';
 import { Badge } from '../graphics/Badge';
-import { Icon } from '../graphics/Icon';
 import { DateTile } from '../graphics/Tile';
 import { ListRow } from '../layout/ListRow';
 
-function EventBadge({ event }: { event: EventSummary }) {
-  const { t } = useTranslation();
+function renderBadge(event: EventSummary, t: TFunction) {
   if (event.status === 'cancelled') return <Badge tone="red" label={t('events.cancelled')} />;
   if (event.myAnswer === 'going') return <Badge tone="green" label={t('events.answers.going')} />;
   if (isEventFull(event)) return <Badge tone="amber" label={t('events.full')} />;
   if (event.myAnswer === 'maybe') return <Badge tone="amber" label={t('events.answers.maybe')} />;
-  return <Icon name="chevron-right" color="neutral" />;
+  return null;
 }
 
 export function EventRow({ event }: { event: EventSummary }) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const lastsFullDay = event.allDay || dayjs(event.endsAt).diff(event.startsAt, 'day') > 0;
   const time = lastsFullDay
@@ -36,7 +36,7 @@ export function EventRow({ event }: { event: EventSummary }) {
       }
       title={event.title}
       subtitle={joinDetails(time, event.location)}
-      trailing={<EventBadge event={event} />}
+      badge={renderBadge(event, t)}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { GAP } from '../../theme/metrics';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
@@ -10,6 +11,8 @@ type ListRowProps = PropsWithChildren<{
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** Replaces the chevron, or goes below the text where the row is narrow. */
+  badge?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   /** A control beside the row, with its own touch target. */
@@ -21,11 +24,14 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  badge,
   trailing,
   accessory,
   onPress,
   children,
 }: ListRowProps) {
+  const isNarrow = useIsNarrow();
+  const chevron = onPress && !accessory && <Icon name="chevron-right" color="neutral" />;
   const content = (
     <>
       {leading}
@@ -35,8 +41,9 @@ export function ListRow({
         </AppText>
         {subtitle ? <Caption numberOfLines={3}>{subtitle}</Caption> : null}
         {children}
+        {isNarrow && badge && <Row style={styles.badge}>{badge}</Row>}
       </Column>
-      {trailing || (onPress && !accessory && <Icon name="chevron-right" color="neutral" />)}
+      {(!isNarrow && badge) || trailing || chevron}
     </>
   );
   const rowStyle = [styles.row, !accessory && styles.paddedEnd];
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingStart: 16,
   },
+  badge: { marginTop: 4 },
   paddedEnd: { paddingEnd: 16 },
   withAccessory: { paddingEnd: 8 },
 });

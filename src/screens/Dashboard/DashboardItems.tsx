@@ -23,7 +23,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { isWithinNextDay } from '../../utils/dates';
 
 type DashboardRowProps = TonedIcon &
-  Pick<ComponentProps<typeof ListRow>, 'title' | 'trailing' | 'onPress'> & {
+  Pick<ComponentProps<typeof ListRow>, 'title' | 'badge' | 'onPress'> & {
     communityId: string;
     detail: string;
   };
@@ -84,7 +84,7 @@ export function PendingPollRow({ poll }: { poll: PollSummary }) {
       communityId={poll.communityId}
       title={poll.question}
       detail={t(`pollKinds.${poll.kind}.name`)}
-      trailing={
+      badge={
         isWithinNextDay(poll.closesAt) && <Badge tone="red" label={formatTimeLeft(poll.closesAt)} />
       }
       onPress={() => navigation.navigate('Poll', { pollId: poll.id })}

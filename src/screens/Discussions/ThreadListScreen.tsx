@@ -24,9 +24,7 @@ function ThreadRow({ thread }: { thread: ThreadSummary }) {
     <ListRow
       leading={<IconTile {...SUBJECT_ICONS[thread.subjectType]} />}
       title={formatThreadTitle(thread.title)}
-      trailing={
-        unreadCount > 0 && <Badge label={t('discussions.newCount', { count: unreadCount })} />
-      }
+      badge={unreadCount > 0 && <Badge label={t('discussions.newCount', { count: unreadCount })} />}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       {latestExcerpt !== null && (

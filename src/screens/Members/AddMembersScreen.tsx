@@ -25,7 +25,7 @@ function CandidateRow({ communityId, member }: { communityId: string; member: Me
     return (
       <PersonRow
         user={member}
-        trailing={<Badge tone="green" icon="check" label={t('roles.member')} />}
+        badge={<Badge tone="green" icon="check" label={t('roles.member')} />}
       />
     );
   }
