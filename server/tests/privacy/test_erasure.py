@@ -10,7 +10,12 @@ from convoca.models.users import User
 TABLES = Base.metadata.sorted_tables
 # Columns without a foreign key. A new one belongs in one of these sets.
 COLUMNS_CLEARED_BY_THE_JOB = {"moderation_actions.target_id", "reports.target_id"}
-COLUMNS_WITHOUT_USER_IDS = {"notifications.post_id", "notifications.ref_id", "threads.subject_id"}
+COLUMNS_WITHOUT_USER_IDS = {
+    "announcements.last_edit_id",
+    "notifications.post_id",
+    "notifications.ref_id",
+    "threads.subject_id",
+}
 
 
 @pytest.fixture
