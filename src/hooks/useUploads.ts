@@ -22,6 +22,7 @@ export type Upload = {
   id: string;
   file: PickedFile;
   destination: UploadDestination;
+  sessionToken: string | null;
   abortController: AbortController;
   progress: number;
   failureCode?: FailureCode;
@@ -32,6 +33,7 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
   const { dispatch, getState } = useAppStore();
   const [uploads, setUploads] = useState<Upload[]>([]);
   const isMounted = useRef(false);
+  const lastUpload = useRef(Promise.resolve());
 
   useEffect(() => {
     isMounted.current = true;
@@ -50,13 +52,13 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
     setUploads((current) => current.filter((upload) => upload.id !== id));
   }
 
-  async function sendUpload({ id, file, destination, abortController }: Upload) {
-    if (file.sizeBytes > MAX_FILE_BYTES) {
-      updateUpload(id, { failureCode: 'file_too_large' });
-      return;
-    }
-    updateUpload(id, { progress: 0, failureCode: undefined });
-    const token = selectToken(getState());
+  function isActive({ abortController, sessionToken }: Upload): boolean {
+    return !abortController.signal.aborted && sessionToken === selectToken(getState());
+  }
+
+  async function sendUpload(upload: Upload) {
+    if (!isActive(upload)) return;
+    const { id, file, destination, abortController } = upload;
     try {
       const metadata = await sendRawRequest<FileMetadata>({
         method: 'POST',
@@ -74,10 +76,20 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
     } catch (error) {
       updateUpload(id, { failureCode: getFailureCode(error) });
       // An upload outlives its screen, which then has no row that could show the failure.
-      if (!isMounted.current && token === selectToken(getState())) {
+      if (!isMounted.current && isActive(upload)) {
         showErrorToast(`${file.name}\n${describeError(error)}`);
       }
     }
+  }
+
+  /** Sends one file at a time, because Android allows the app only five requests to a host. */
+  function enqueueUpload(upload: Upload) {
+    if (upload.file.sizeBytes > MAX_FILE_BYTES) {
+      updateUpload(upload.id, { failureCode: 'file_too_large' });
+      return;
+    }
+    updateUpload(upload.id, { progress: 0, failureCode: undefined });
+    lastUpload.current = lastUpload.current.then(() => sendUpload(upload));
   }
 
   function startUploads(files: PickedFile[], destination: UploadDestination) {
@@ -85,11 +97,12 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
       id: randomUUID(),
       file,
       destination,
+      sessionToken: selectToken(getState()),
       abortController: new AbortController(),
       progress: 0,
     }));
     setUploads((current) => [...current, ...newUploads]);
-    newUploads.forEach(sendUpload);
+    newUploads.forEach(enqueueUpload);
   }
 
   function cancelUpload(upload: Upload) {
@@ -97,5 +110,5 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
     removeUpload(upload.id);
   }
 
-  return { uploads, startUploads, retryUpload: sendUpload, cancelUpload };
+  return { uploads, startUploads, retryUpload: enqueueUpload, cancelUpload };
 }

@@ -14,13 +14,22 @@ function getYearOption(date: DateInput): Intl.DateTimeFormatOptions {
   return dayjs().isSame(dayjs(date), 'year') ? {} : { year: 'numeric' };
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00a0');
+}
+
 export function formatTime(date: DateInput): string {
-  // A no-break space keeps AM or PM on the line of its time.
-  return formatDateParts(date, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0');
+  return preventLineBreaks(formatDateParts(date, { hour: 'numeric', minute: '2-digit' }));
+}
+
+/** Omits the minutes of a full hour before AM or PM. */
+function formatShortTime(date: DateInput): string {
+  return formatTime(date).replace(/:00(?=\s)/, '');
 }
 
 export function formatShortDate(date: DateInput): string {
-  return formatDateParts(date, { month: 'short', day: 'numeric', ...getYearOption(date) });
+  const options = { month: 'short', day: 'numeric' } as const;
+  return preventLineBreaks(formatDateParts(date, { ...options, ...getYearOption(date) }));
 }
 
 export function formatLongDate(date: DateInput): string {
@@ -33,7 +42,7 @@ export function formatDateTime(date: DateInput): string {
 }
 
 export function formatTimeRange(start: DateInput, end: DateInput): string {
-  const formatEndpoint = dayjs(start).isSame(end, 'day') ? formatTime : formatDateTime;
+  const formatEndpoint = dayjs(start).isSame(end, 'day') ? formatShortTime : formatDateTime;
   return `${formatEndpoint(start)} – ${formatEndpoint(end)}`;
 }
 

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { convertDigitsToAscii } from '../utils/text';
 
 /** Hermes does not reliably apply `-u-ca-gregory`, so these regions stay out of the locale tag. */
@@ -27,9 +27,13 @@ const getNumberFormat = cacheFormatters(
   (localeTag, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
 );
 
-const getDateTimeFormat = cacheFormatters(
-  (localeTag, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(localeTag, options),
-);
+const getDateTimeFormat = cacheFormatters((localeTag, options: Intl.DateTimeFormatOptions) => {
+  const uses24HourClock = options.hour && getCalendars()[0].uses24hourClock;
+  return new Intl.DateTimeFormat(
+    localeTag,
+    uses24HourClock ? { ...options, hourCycle: 'h23' } : options,
+  );
+});
 
 /** Hermes on iOS ignores `-u-nu-latn` and `numberingSystem`, and Rubik has no glyph for U+202F. */
 function normalizeIntlOutput(text: string): string {

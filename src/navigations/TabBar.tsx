@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/graphics/Icon';
 import { AppText } from '../components/text/AppText';
@@ -12,6 +12,8 @@ import { useColors } from '../theme/themes';
 
 export type TabItem = { label: string; icon: IconName; activeIcon: IconName; badgeCount?: number };
 
+/** VoiceOver announces no role for `tab`. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const MAX_BADGE_COUNT = 99;
 const MAX_LABEL_SCALE = 1.3;
 
@@ -41,7 +43,7 @@ function TabButton({ item, isActive, hasLabel, onPress }: TabButtonProps) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       accessibilityHint={unreadHint}

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { normalizeCode } from '../../src/components/inputs/CodeInput';
+import { AccessibilityInfo } from 'react-native';
+import { CodeInput, normalizeCode } from '../../src/components/inputs/CodeInput';
 import { DateTimeField } from '../../src/components/inputs/DateTimeField';
+import { FieldError } from '../../src/components/inputs/FieldFrame';
 import { SearchField } from '../../src/components/inputs/SearchField';
 import { SwitchRow } from '../../src/components/inputs/SwitchRow';
 import { renderWithProviders } from '../support/renderWithProviders';
@@ -9,9 +11,30 @@ it.each([
   ['٠٤٥٦١٢٩٨', 'digits', '04561298'],
   ['0456 1298', 'digits', '04561298'],
   [' k7mq-4xpd ', 'letters', 'K7MQ4XPD'],
+  ['к7мq 4хрd', 'letters', 'K7MQ4XPD'],
   ['Join us: https://convoca.example/invite/K7MQ4XPD', 'letters', 'K7MQ4XPD'],
 ] as const)('normalizeCode reads "%s" of kind %s as %s', (text, kind, expectedCode) => {
   expect(normalizeCode(text, kind)).toBe(expectedCode);
+});
+
+it.each([
+  ['a second code replaces the first', 'AAAA2222k7mq 4xpd', 'K7MQ4XPD'],
+  ['a ninth character is ignored', 'AAAA2222K', 'AAAA2222'],
+])('in a full CodeInput, %s', (_name, text, expectedCode) => {
+  const onChange = jest.fn();
+  renderWithProviders(
+    <CodeInput label="Code" kind="letters" value="AAAA2222" onChange={onChange} />,
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Code'), text);
+
+  expect(onChange).toHaveBeenCalledWith(expectedCode);
+});
+
+it('FieldError announces its message to screen readers', () => {
+  renderWithProviders(<FieldError message="Code not valid" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Code not valid');
 });
 
 it.each([

@@ -31,11 +31,18 @@ it('starts in English when no device language is supported', () => {
 });
 
 it.each([
-  ['en-US', 'Mar 10, 7:00\u00a0PM'],
-  ['en-GB', '10 Mar, 19:00'],
-  ['en', 'Mar 10, 7:00\u00a0PM'],
+  ['en-US', 'Mar\u00a010, 7:00\u00a0PM'],
+  ['en-GB', '10\u00a0Mar, 19:00'],
+  ['en', 'Mar\u00a010, 7:00\u00a0PM'],
 ])('formats a date and time for the region of %s', (localeTag, expected) => {
   expect(loadModules(localeTag).formatDateTime('2027-03-10T19:00')).toBe(expected);
+});
+
+it('follows the 24-hour setting of the device', () => {
+  const { formatTime } = loadModules('en-US');
+  jest.requireMock('expo-localization').getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+
+  expect(formatTime('2027-03-10T19:00')).toBe('19:00');
 });
 
 it('ignores the device region when the app has another language', async () => {
@@ -47,11 +54,11 @@ it('ignores the device region when the app has another language', async () => {
 });
 
 it.each(['ar-EG', 'ar-SA'])('formats a Gregorian date with Latin digits on %s', (localeTag) => {
-  expect(loadModules(localeTag).formatShortDate('2026-03-10')).toBe('10 مارس 2026');
+  expect(loadModules(localeTag).formatShortDate('2026-03-10')).toBe('10\u00a0مارس\u00a02026');
 });
 
 it.each(['en-AF', 'en-IR', 'en-TH'])('keeps the Gregorian calendar on %s', (localeTag) => {
-  expect(loadModules(localeTag).formatShortDate('2026-03-10')).toBe('Mar 10, 2026');
+  expect(loadModules(localeTag).formatShortDate('2026-03-10')).toBe('Mar\u00a010,\u00a02026');
 });
 
 it('formats a number with Latin digits and separators on ar-EG', () => {

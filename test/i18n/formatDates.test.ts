@@ -12,11 +12,11 @@ afterEach(() => i18n.changeLanguage('en'));
 
 describe('formatDateTime', () => {
   it.each([
-    ['en', 'Jan 14, 7:00\u00a0PM'],
-    ['es', '14 ene, 19:00'],
-    ['ar', '14 يناير، 7:00\u00a0م'],
-    ['fr', '14 janv., 19:00'],
-    ['ru', '14 янв., 19:00'],
+    ['en', 'Jan\u00a014, 7:00\u00a0PM'],
+    ['es', '14\u00a0ene, 19:00'],
+    ['ar', '14\u00a0يناير، 7:00\u00a0م'],
+    ['fr', '14\u00a0janv., 19:00'],
+    ['ru', '14\u00a0янв., 19:00'],
   ])('formats an instant in the device time zone in %s', async (language, expected) => {
     await i18n.changeLanguage(language);
 
@@ -40,24 +40,30 @@ describe('formatLongDate', () => {
 
 describe('formatShortDate', () => {
   it('omits the current year', () => {
-    expect(formatShortDate('2027-12-31')).toBe('Dec 31');
+    expect(formatShortDate('2027-12-31')).toBe('Dec\u00a031');
   });
 
   it('includes the year when the local date is in another year', () => {
-    expect(formatShortDate('2027-01-01T03:00:00Z')).toBe('Dec 31, 2026');
+    expect(formatShortDate('2027-01-01T03:00:00Z')).toBe('Dec\u00a031,\u00a02026');
   });
 });
 
 describe('formatTimeRange', () => {
   it('omits the date of a range within one local day', () => {
     expect(formatTimeRange('2027-01-14T23:00:00Z', '2027-01-15T01:30:00Z')).toBe(
-      '6:00\u00a0PM – 8:30\u00a0PM',
+      '6\u00a0PM – 8:30\u00a0PM',
     );
+  });
+
+  it('keeps the minutes of a full hour on a 24-hour clock', async () => {
+    await i18n.changeLanguage('fr');
+
+    expect(formatTimeRange('2027-01-14T23:00:00Z', '2027-01-15T01:30:00Z')).toBe('18:00 – 20:30');
   });
 
   it('includes both dates of a range that crosses local midnight', () => {
     expect(formatTimeRange('2027-01-15T03:00:00Z', '2027-01-15T06:00:00Z')).toBe(
-      'Jan 14, 10:00\u00a0PM – Jan 15, 1:00\u00a0AM',
+      'Jan\u00a014, 10:00\u00a0PM – Jan\u00a015, 1:00\u00a0AM',
     );
   });
 });
@@ -70,7 +76,7 @@ describe('formatAge at 2027-01-08T15:00:00Z', () => {
     ['2027-01-08T14:00:00Z', '1 h ago'],
     ['2027-01-07T15:00:01Z', '23 h ago'],
     ['2027-01-07T15:00:00Z', 'Yesterday'],
-    ['2027-01-07T04:59:00Z', 'Jan 6'],
+    ['2027-01-07T04:59:00Z', 'Jan\u00a06'],
   ])('formats %s as "%s"', (instant, expected) => {
     expect(formatAge(instant)).toBe(expected);
   });

@@ -4,12 +4,13 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/navigations/TabBar';
 import { server } from '../support/fakeServer';
 import { pressControl, renderScreen } from '../support/renderApp';
 
 const LABELS = ['Home', 'Communities', 'Inbox', 'Settings'];
 
-const getTab = (name: string) => screen.getByRole('tab', { name });
+const getTab = (name: string) => screen.getByRole(TAB_ROLE, { name });
 const listVisibleLabels = () => LABELS.filter((label) => within(getTab(label)).queryByText(label));
 const buildLayoutEvent = (width: number) => ({ nativeEvent: { layout: { width } } });
 
@@ -34,7 +35,7 @@ it('shows only the label of the active tab when they do not fit', async () => {
   await renderScreen('Tabs');
   emitLayout({ labelsWidth: 321, barWidth: 320 });
 
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
 
   expect(listVisibleLabels()).toEqual(['Settings']);
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { accountApi } from '../../src/api/account';
 import type { Profile } from '../../src/api/schema';
+import { TAB_ROLE } from '../../src/navigations/TabBar';
 import { draftSaved } from '../../src/reducers/drafts';
 import { CACHE_KEY, STORED_STATE_KEY } from '../../src/sagas/persistence';
 import { buildAnnouncement } from '../builders/announcements';
@@ -28,7 +29,7 @@ async function signInAs(user: Profile) {
 }
 
 async function signOut() {
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   await pressControl('Sign out');
   await pressSheetButton('Sign out');
 }

@@ -17,6 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true] }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
   useCalendars: () => [{ firstWeekday: 1, timeZone: 'America/New_York' }],
 }));
 

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { LATIN_KEYBOARD } from '../../constants/keyboards';
 import { useIsRtl } from '../../context/AdaptersContext';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
@@ -7,6 +8,8 @@ import { AppText } from '../text/AppText';
 import { FieldFrame } from './FieldFrame';
 
 export const CODE_LENGTH = 8;
+const CYRILLIC_HOMOGLYPHS = 'АСЕНКМРТХУ';
+const LATIN_HOMOGLYPHS = 'ACEHKMPTXY';
 
 type CodeInputProps = {
   label: string;
@@ -21,6 +24,7 @@ export function normalizeCode(text: string, kind: CodeInputProps['kind']): strin
   const code = /\/invite\/(\w+)/.exec(text)?.[1] ?? convertDigitsToAscii(text);
   return code
     .toUpperCase()
+    .replace(/[А-Я]/g, (letter) => LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)] ?? '')
     .replace(kind === 'digits' ? /\D/g : /[^A-Z0-9]/g, '')
     .slice(0, CODE_LENGTH);
 }
@@ -35,6 +39,13 @@ export function CodeInput({ label, kind, value, error, onChange }: CodeInputProp
     return index === value.length ? colors.primary : colors.outline;
   }
 
+  function changeText(text: string) {
+    // The caret is invisible, so a second code is pasted after the first instead of over it.
+    const appendedCode = normalizeCode(text.slice(value.length), kind);
+    const isReplaced = text.startsWith(value) && appendedCode.length === CODE_LENGTH;
+    onChange(isReplaced ? appendedCode : normalizeCode(text, kind));
+  }
+
   return (
     <FieldFrame error={error}>
       <View style={[styles.boxes, isRtl && styles.leftToRight]}>
@@ -44,6 +55,7 @@ export function CodeInput({ label, kind, value, error, onChange }: CodeInputProp
             aria-hidden
             style={[
               styles.box,
+              index === CODE_LENGTH / 2 && (isRtl ? styles.gapAtEnd : styles.gapAtStart),
               { backgroundColor: colors.surface, borderColor: getBorderColor(index) },
             ]}
           >
@@ -56,13 +68,12 @@ export function CodeInput({ label, kind, value, error, onChange }: CodeInputProp
           aria-label={label}
           value={value}
           autoFocus={value === ''}
-          caretHidden
           autoCorrect={false}
           autoCapitalize="characters"
           autoComplete={kind === 'digits' ? 'one-time-code' : 'off'}
-          inputMode={kind === 'digits' ? 'numeric' : 'text'}
+          keyboardType={kind === 'digits' ? 'number-pad' : LATIN_KEYBOARD}
           style={styles.input}
-          onChangeText={(text) => onChange(normalizeCode(text, kind))}
+          onChangeText={changeText}
         />
       </View>
     </FieldFrame>
@@ -80,6 +91,8 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.field,
   },
+  gapAtStart: { marginStart: 8 },
+  gapAtEnd: { marginEnd: 8 },
   // iOS ignores touches on a view whose opacity is 0.01 or less.
   input: {
     position: 'absolute',

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Column } from '../layout/Flex';
@@ -7,22 +7,24 @@ import { AppText, Caption } from '../text/AppText';
 
 export type FieldLabels = { label?: string; hint?: string; error?: string };
 
+type FieldBoxState = { error?: string; isFocused?: boolean; isDisabled?: boolean };
+
 export function useFieldBoxStyle({
   error,
   isFocused,
-}: {
-  error?: string;
-  isFocused?: boolean;
-}): StyleProp<ViewStyle> {
+  isDisabled,
+}: FieldBoxState): StyleProp<ViewStyle> {
   const colors = useColors();
   const validColor = isFocused ? colors.primary : colors.outline;
-  return [
-    styles.box,
-    { backgroundColor: colors.surface, borderColor: error ? colors.red : validColor },
-  ];
+  const backgroundColor = isDisabled ? colors.neutralContainer : colors.surface;
+  return [styles.box, { backgroundColor, borderColor: error ? colors.red : validColor }];
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return message ? (
     <Caption role="alert" color="red">
       {message}

@@ -17,12 +17,19 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         <AppText variant="label">{label}</AppText>
         {hint !== undefined && <Caption>{hint}</Caption>}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      {/* The native switch does not read aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        style={styles.switch}
+        onValueChange={onChange}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16 },
+  switch: { alignSelf: 'center' },
   text: { flex: 1, justifyContent: 'center', minHeight: 56, paddingVertical: 12 },
 });

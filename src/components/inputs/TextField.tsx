@@ -31,7 +31,11 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const boxStyle = useFieldBoxStyle({ error, isFocused });
+  const boxStyle = useFieldBoxStyle({
+    error,
+    isFocused,
+    isDisabled: inputProps.editable === false,
+  });
   // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
   const textAlign = useIsRtl() ? 'right' : undefined;
 

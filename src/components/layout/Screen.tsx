@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
@@ -18,15 +18,15 @@ type ScreenFrameProps = PropsWithChildren<{
 export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={!hasTabBar}
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
     >
       {header}

@@ -1,7 +1,12 @@
 import { type PropsWithChildren, useContext } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { ScrollRefContext } from '../../context/ScrollRefContext';
 import { useAction } from '../../hooks/useAction';
 import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
 
@@ -13,19 +18,18 @@ type ScrollBodyProps = PropsWithChildren<{ hasFloatingButton?: boolean; onRefres
 export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBodyProps) {
   const refresh = useAction(async () => onRefresh?.());
   const footerHeight = useContext(FooterHeightContext);
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={footerHeight + CARET_CLEARANCE}
-      // Screen already ends above the keyboard, so the content needs no inset for it.
-      extraKeyboardSpace={-keyboardHeight}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} />
       }
     >
-      {children}
+      <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
     </KeyboardAwareScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, use, useEffect } from 'react';
+import { type PropsWithChildren, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,7 +20,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const changeOpenCount = use(OpenSheetContext);
+  const changeOpenCount = useContext(OpenSheetContext);
   useHardwareBack(onClose);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { CommunityResponse, SearchResult } from '../../../src/api/schema';
+import { TAB_ROLE } from '../../../src/navigations/TabBar';
 import { buildCommunity, buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildJoinRequest, buildMember, buildSubCommunity } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
@@ -59,7 +60,7 @@ describe('a sub-community', () => {
   it('opens on the current tab', async () => {
     server.onGet('/communities/building-a/members').reply(200, buildPage([buildMember()]));
     await renderCommunity(buildCommunity(), buildSubCommunity());
-    await pressControl('Members', 'tab');
+    await pressControl('Members', TAB_ROLE);
 
     await pressControl('Building A', 'radio');
 
@@ -83,7 +84,7 @@ describe('a sub-community', () => {
 
     await pressControl('Join Building A');
 
-    expect(screen.getByRole('tab', { name: 'Polls' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Polls' })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../../src/navigations/TabBar';
 import { buildCommunity, buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildInvite, buildJoinRequest } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
@@ -41,7 +42,7 @@ describe('joining', () => {
 
     await pressControl('Join Elm St Tenants');
 
-    expect(screen.getByRole('tab', { name: 'Announcements' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Announcements' })).toBeOnTheScreen();
   });
 
   it.each([
@@ -91,7 +92,7 @@ describe('joining', () => {
 
     await pressControl('Open Elm St Tenants');
 
-    expect(await screen.findByRole('tab', { name: 'Announcements' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Announcements' })).toBeOnTheScreen();
     expect(listRequestBodies('post', ACCEPT_URL)).toEqual([]);
   });
 
@@ -122,7 +123,7 @@ describe('a pending request', () => {
 
     await pullToRefresh();
 
-    expect(screen.getByRole('tab', { name: 'Announcements' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Announcements' })).toBeOnTheScreen();
   });
 
   it('does not replace a screen opened above it once approved', async () => {

@@ -26,7 +26,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const verify = useAction(async () => {
     const result = await verifyCode({ email, code });
     if (result.data) await signIn(result.data);
-    // A full input ignores typing and pasting, so a rejected code is cleared.
+    // A full input ignores typing, so a rejected code is cleared.
     else if (getFailureCode(result.error) === 'invalid_code') setCode('');
   });
 

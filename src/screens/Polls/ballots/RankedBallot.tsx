@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -6,6 +7,7 @@ import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
+import { ScrollRefContext } from '../../../context/ScrollRefContext';
 import { GAP } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 import { getOptionLabel } from '../pollOptions';
@@ -15,6 +17,7 @@ import { RankedOption } from './RankedOption';
 export function RankedBallot({ poll, draft: { optionIds }, onChange }: BallotProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const scrollRef = useContext(ScrollRefContext);
   const unrankedOptions = poll.options.filter(({ id }) => !optionIds.includes(id));
   const omitOption = (optionId: string) => optionIds.filter((id) => id !== optionId);
 
@@ -51,6 +54,7 @@ export function RankedBallot({ poll, draft: { optionIds }, onChange }: BallotPro
             activeItemScale={1.02}
             itemEntering={null}
             itemExiting={null}
+            scrollableRef={scrollRef}
             data={optionIds}
             renderItem={renderRankedOption}
             onDragEnd={({ data }) => onChange({ optionIds: data })}
