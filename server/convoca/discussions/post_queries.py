@@ -7,8 +7,8 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import can_see_hidden_content, get_content
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.errors import NotFoundError
-from convoca.core.pagination import Page, fetch_page
-from convoca.discussions.schemas import PostListQuery, PostResponse
+from convoca.core.pagination import fetch_page
+from convoca.discussions.schemas import EarlierPage, PostListQuery, PostPage, PostResponse
 from convoca.models.communities import Role
 from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.users.schemas import summarize_user
@@ -47,15 +47,31 @@ async def get_post_in_thread(session: AsyncSession, thread_id: UUID, post_id: UU
     return post
 
 
+async def find_earlier_page(
+    session: AsyncSession, first_post: Post, limit: int
+) -> EarlierPage | None:
+    result = await session.scalars(
+        select(Post.id)
+        .where(Post.thread_id == first_post.thread_id, Post.sort_path < first_post.sort_path)
+        .order_by(Post.sort_path.desc())
+        .limit(limit)
+    )
+    post_ids = result.all()
+    return EarlierPage(from_post_id=post_ids[-1], limit=len(post_ids)) if post_ids else None
+
+
 async def list_posts(
     session: AsyncSession, *, actor: Actor, thread_id: UUID, query: PostListQuery
-) -> Page[PostResponse]:
+) -> PostPage:
     thread = await get_content(session, actor, Thread, thread_id)
 
     statement = select(Post).where(Post.thread_id == thread_id)
+    earlier_page = None
     if query.from_post_id is not None:
         first_post = await get_post_in_thread(session, thread_id, query.from_post_id)
         statement = statement.where(Post.sort_path >= first_post.sort_path)
+        if query.cursor is None:
+            earlier_page = await find_earlier_page(session, first_post, query.limit)
     result = await fetch_page(session, statement, query, sort_keys=[Post.sort_path])
 
     staff_roles = await get_staff_roles(session, thread.community_id)
@@ -63,4 +79,4 @@ async def list_posts(
         build_post_response(actor, thread, post, get_role(staff_roles, post.author_id))
         for (post,) in result.rows
     ]
-    return Page(items=items, next_cursor=result.next_cursor)
+    return PostPage(items=items, next_cursor=result.next_cursor, earlier_page=earlier_page)

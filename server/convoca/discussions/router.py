@@ -12,6 +12,7 @@ from convoca.discussions import post_queries, service, threads
 from convoca.discussions.schemas import (
     PostCreate,
     PostListQuery,
+    PostPage,
     PostResponse,
     PostUpdate,
     ReadMarkerUpdate,
@@ -67,7 +68,7 @@ async def list_posts(
     actor: CurrentActor,
     thread_id: UUID,
     query: Annotated[PostListQuery, Query()],
-) -> Page[PostResponse]:
+) -> PostPage:
     return await post_queries.list_posts(session, actor=actor, thread_id=thread_id, query=query)
 
 

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.mutes import Mute
-from convoca.core.pagination import PageRequest
+from convoca.core.pagination import Page, PageRequest
 from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
 from convoca.models.communities import Role
 from convoca.models.discussions import PostStatus, SubjectType
@@ -72,3 +72,16 @@ class PostResponse(ResponseModel):
     is_own: bool
     created_at: datetime
     edited_at: datetime | None
+
+
+class EarlierPage(ResponseModel):
+    """The query parameters of the page that ends directly before another page."""
+
+    from_post_id: UUID
+    limit: int
+
+
+class PostPage(Page[PostResponse]):
+    earlier_page: EarlierPage | None = Field(
+        description="Null at the start of the thread, with a cursor, and without fromPostId."
+    )

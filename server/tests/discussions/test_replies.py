@@ -74,6 +74,51 @@ async def test_pages_start_at_from_post_id(factory, posts_path, post_ids, member
     assert (list_bodies(first), list_bodies(second)) == (["A1", "A1x"], ["A2", "B"])
 
 
+@pytest.mark.parametrize(
+    ("limit", "expected_bodies"),
+    [(2, ["A1", "A1x"]), (30, ["What should we ask for?", "A", "A1", "A1x"])],
+)
+async def test_earlier_page_ends_directly_before_from_post_id(
+    factory, posts_path, post_ids, member, limit, expected_bodies
+):
+    page = await factory.get_json(posts_path, member, fromPostId=post_ids["A2"], limit=limit)
+
+    earlier_page = await factory.get_json(posts_path, member, **page["earlierPage"])
+
+    assert list_bodies(earlier_page) == expected_bodies
+
+
+async def test_earlier_page_counts_only_the_posts_of_its_thread(
+    factory, community, thread_id, posts_path, post_ids, member
+):
+    await factory.create_thread(community)
+
+    page = await factory.get_json(posts_path, member, fromPostId=post_ids["A"])
+
+    assert page["earlierPage"] == {"fromPostId": thread_id, "limit": 1}
+
+
+async def test_first_post_has_no_earlier_page(factory, thread_id, posts_path, post_ids, member):
+    page = await factory.get_json(posts_path, member, fromPostId=thread_id)
+
+    assert page["earlierPage"] is None
+
+
+async def test_request_without_from_post_id_has_no_earlier_page(factory, posts_path, member):
+    page = await factory.get_json(posts_path, member)
+
+    assert page["earlierPage"] is None
+
+
+async def test_request_with_a_cursor_has_no_earlier_page(factory, posts_path, post_ids, member):
+    query = {"fromPostId": post_ids["A1"], "limit": 2}
+    first = await factory.get_json(posts_path, member, **query)
+
+    second = await factory.get_json(posts_path, member, **query, cursor=first["nextCursor"])
+
+    assert second["earlierPage"] is None
+
+
 async def test_concurrent_replies_are_all_kept(factory, community, thread_id, posts_path, member):
     authors = await factory.create_members(community, 5)
 
