@@ -16,6 +16,7 @@ from convoca.core.logs import log_error_without_message
 from convoca.events.service import send_next_event_reminder
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
+from convoca.moderation.reported_texts import erase_texts_of_deleted_targets
 from convoca.notifications.inbox import delete_old_notifications
 from convoca.notifications.push import dispatch_push_batch
 from convoca.polls.lifecycle import sync_next_due_poll
@@ -37,6 +38,7 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
         "send_event_reminders": Job(60, send_next_event_reminder),
         "dispatch_pushes": Job(3, partial(dispatch_push_batch, sender=adapters.push_sender)),
         "erase_users": Job(600, erase_next_user),
+        "erase_reported_texts": Job(60, erase_texts_of_deleted_targets),
         "delete_unused_attachments": Job(3600, delete_unused_attachments),
         "delete_stored_bytes": Job(15, partial(delete_stored_bytes, storage=adapters.file_storage)),
         "delete_expired_credentials": Job(600, delete_expired_credentials),

@@ -42,12 +42,12 @@ async def connect_to_server() -> AsyncIterator[asyncpg.Connection]:
         await connection.close()
 
 
-def upgrade_schema(connection: Connection) -> None:
+def upgrade_schema(connection: Connection, revision: str) -> None:
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"connection": connection})
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
 
 
-async def create_migrated_database(database_url: str) -> None:
+async def create_migrated_database(database_url: str, revision: str = "head") -> None:
     name = get_database_name(database_url)
     async with connect_to_server() as server:
         if not await server.fetchval("SELECT true FROM pg_database WHERE datname = $1", name):
@@ -55,7 +55,7 @@ async def create_migrated_database(database_url: str) -> None:
 
     engine = create_engine(DatabaseSettings(database_url=database_url))
     async with engine.begin() as connection:
-        await connection.run_sync(upgrade_schema)
+        await connection.run_sync(upgrade_schema, revision)
     await engine.dispose()
 
 

@@ -1,7 +1,62 @@
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from sqlalchemy import select, text
 
+from convoca.core.database import create_engine
+from convoca.core.settings import DatabaseSettings
 from convoca.models.base import Base
+from convoca.models.moderation import Report
+from dev.database import build_database_url, create_migrated_database, drop_database, upgrade_schema
+
+REPORT_AT_REVISION_0001 = {
+    "id": UUID(int=1),
+    "community_id": UUID(int=2),
+    "target_type": "post",
+    "target_id": UUID(int=3),
+    "affected_user_id": UUID(int=4),
+    "reporter_id": UUID(int=5),
+    "reason": "private_info",
+    "note": "A phone number",
+    "status": "open",
+    "created_at": datetime(2027, 1, 4, 18, 30, tzinfo=UTC),
+}
+INSERTS_AT_REVISION_0001 = [
+    """
+    INSERT INTO users (id, locale, created_at)
+    VALUES (:affected_user_id, 'en', now()), (:reporter_id, 'es', now())
+    """,
+    """
+    INSERT INTO communities (
+        id, root_id, name, description, language, member_count, members_can_upload,
+        calendar_feed_enabled, requires_approval, is_open, created_at
+    )
+    VALUES (:community_id, :community_id, 'Elm St', '', 'en', 2, false, false, false, false, now())
+    """,
+    """
+    INSERT INTO reports (
+        id, community_id, target_type, target_id, affected_user_id, reporter_id, reason, note,
+        status, created_at
+    )
+    VALUES (
+        :id, :community_id, :target_type, :target_id, :affected_user_id, :reporter_id, :reason,
+        :note, :status, :created_at
+    )
+    """,
+]
+
+
+@pytest.fixture
+async def engine_at_revision_0001():
+    database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
+    await create_migrated_database(database_url, revision="0001")
+    engine = create_engine(DatabaseSettings(database_url=database_url))
+    yield engine
+    await engine.dispose()
+    await drop_database(database_url)
 
 
 def list_schema_differences(connection):
@@ -11,3 +66,15 @@ def list_schema_differences(connection):
 async def test_migrations_produce_the_schema_of_the_models(app):
     async with app.state.engine.connect() as connection:
         assert await connection.run_sync(list_schema_differences) == []
+
+
+async def test_report_stored_at_revision_0001_keeps_its_values(engine_at_revision_0001):
+    async with engine_at_revision_0001.begin() as connection:
+        for statement in INSERTS_AT_REVISION_0001:
+            await connection.execute(text(statement), REPORT_AT_REVISION_0001)
+
+    async with engine_at_revision_0001.begin() as connection:
+        await connection.run_sync(upgrade_schema, "head")
+        report = (await connection.execute(select(Report))).mappings().one()
+
+    assert report == {**REPORT_AT_REVISION_0001, "reported_title": None, "reported_body": None}

@@ -69,6 +69,9 @@ class Report(Base):
     reporter_id: Mapped[AttributedUserId]
     reason: Mapped[ReportReason]
     note: Mapped[str] = mapped_column(default="")
+    # The target's text at the time of the report. NULL where no copy is kept.
+    reported_title: Mapped[str | None]
+    reported_body: Mapped[str | None]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
     created_at: Mapped[CreationTime]
 

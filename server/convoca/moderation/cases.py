@@ -17,6 +17,7 @@ from convoca.memberships.service import is_last_organizer
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import ActionType, ModerationAction, Report, ReportStatus
 from convoca.models.notifications import NotificationKind
+from convoca.moderation.reported_texts import erase_reported_texts
 from convoca.moderation.schemas import Target
 from convoca.moderation.targets import TargetKey, find_target
 from convoca.notifications.service import create_notifications
@@ -83,13 +84,16 @@ async def record_action(
 
 
 async def close_reports(session: AsyncSession, case: Case, status: ReportStatus) -> int:
-    report_ids = await session.scalars(
+    result = await session.scalars(
         update(Report)
         .filter_by(**case.key._asdict(), status=ReportStatus.OPEN)
         .values(status=status)
         .returning(Report.id)
     )
-    return len(report_ids.all())
+    report_ids = result.all()
+    if status is ReportStatus.DISMISSED:
+        await erase_reported_texts(session, Report.id.in_(report_ids))
+    return len(report_ids)
 
 
 async def notify_moderators(

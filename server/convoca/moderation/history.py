@@ -9,8 +9,9 @@ from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction, TargetType
 from convoca.moderation.appeals import can_decide_appeal
 from convoca.moderation.queue import QueueScope, load_queue_scope
+from convoca.moderation.reported_texts import load_targets_with_reported_texts
 from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
-from convoca.moderation.targets import get_target_key, load_targets
+from convoca.moderation.targets import get_target_key
 from convoca.users.schemas import summarize_user
 
 APPEALED_ACTIONS = (
@@ -73,7 +74,7 @@ async def fetch_actions(
         descending=True,
     )
     actions = [action for (action,) in result.rows]
-    targets = await load_targets(session, map(get_target_key, actions))
+    targets = await load_targets_with_reported_texts(session, map(get_target_key, actions))
     items = [
         build_action_response(scope, action, targets.get(get_target_key(action)))
         for action in actions

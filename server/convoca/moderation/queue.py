@@ -24,8 +24,9 @@ from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
 from convoca.models.users import User
+from convoca.moderation.reported_texts import load_targets_with_reported_texts
 from convoca.moderation.schemas import QueueCounts, ReportedItem
-from convoca.moderation.targets import TargetKey, load_targets
+from convoca.moderation.targets import TargetKey
 from convoca.users.schemas import summarize_user
 
 IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
@@ -116,7 +117,8 @@ async def list_reported_items(
     sort_keys = [Report.created_at, Report.id]
     result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
 
-    targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
+    keys = [TargetKey(*row[:3]) for row in result.rows]
+    targets = await load_targets_with_reported_texts(session, keys, IS_OPEN_REPORT)
     items = [
         ReportedItem(
             community_id=case_community_id,

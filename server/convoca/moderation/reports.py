@@ -15,6 +15,7 @@ from convoca.moderation.cases import (
     notify_moderators,
     record_action,
 )
+from convoca.moderation.reported_texts import copy_reported_text
 from convoca.moderation.schemas import ReportCreate
 from convoca.moderation.targets import get_target_key, set_target_hidden
 
@@ -44,6 +45,7 @@ async def create_report(session: AsyncSession, *, actor: Actor, request: ReportC
     report = Report(
         **request.model_dump(), reporter_id=actor.id, affected_user_id=case.affected_user_id
     )
+    copy_reported_text(report, case.target)
     session.add(report)
     open_count = 1 + sum(report.status is ReportStatus.OPEN for report in earlier_reports)
     if open_count >= AUTO_HIDE_REPORT_COUNT and not case.target.is_hidden:

@@ -44,6 +44,11 @@ class OwnActionQuery(PageRequest):
     ref_id: UUID | None = Field(default=None, description="The id of an action or of its target.")
 
 
+class ReportedText(ResponseModel):
+    title: str
+    body: str
+
+
 class Target(ResponseModel):
     """A reported item as a moderator sees it."""
 
@@ -55,6 +60,9 @@ class Target(ResponseModel):
     body: str
     created_at: datetime
     is_hidden: bool
+    reported_text: ReportedText | None = Field(
+        description="The earliest reported text that differs from the current one."
+    )
 
 
 class ReportResponse(ResponseModel):

@@ -5,7 +5,18 @@ from collections.abc import Iterable
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, literal, select
+from sqlalchemy import (
+    ARRAY,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.service import set_announcement_hidden
@@ -75,6 +86,19 @@ def get_target_key(reference: TargetReference | ModerationAction) -> TargetKey:
     return TargetKey(reference.community_id, reference.target_type, reference.target_id)
 
 
+def select_targets(
+    target_type: TargetType, target_id: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
+    query = TARGET_QUERIES[target_type]
+    return query.where(query.selected_columns[0] == target_id)
+
+
+TARGETS_BY_IDS = {
+    target_type: select_targets(target_type, any_(bindparam("target_ids", type_=ARRAY(Uuid))))
+    for target_type in TargetType
+}
+
+
 async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
     """Load the targets that still exist, with one query per target type."""
     ids_by_type = defaultdict(set)
@@ -83,8 +107,7 @@ async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict
 
     targets = {}
     for target_type, target_ids in ids_by_type.items():
-        query = TARGET_QUERIES[target_type]
-        rows = await session.execute(query.where(query.selected_columns[0].in_(target_ids)))
+        rows = await session.execute(TARGETS_BY_IDS[target_type], {"target_ids": list(target_ids)})
         for target_id, community_id, title, body, created_at, is_hidden, user in rows:
             targets[TargetKey(community_id, target_type, target_id)] = Target(
                 type=target_type,
@@ -95,6 +118,7 @@ async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict
                 body=body,
                 created_at=created_at,
                 is_hidden=is_hidden,
+                reported_text=None,
             )
     return targets
 

@@ -6,6 +6,7 @@ from sqlalchemy import Uuid, select
 from convoca.models.base import Base
 from convoca.models.files import File
 from convoca.models.users import User
+from tests.support.database import find_tables_containing
 
 TABLES = Base.metadata.sorted_tables
 # Columns without a foreign key. A new one belongs in one of these sets.
@@ -25,15 +26,6 @@ def erase_account(request_deletion, run_job):
         await run_job("erase_users")
 
     return request_and_run_erasure
-
-
-async def find_tables_containing(factory, texts):
-    table_names = set()
-    for table in TABLES:
-        contents = str([tuple(row) for row in await factory.execute_statement(select(table))])
-        if any(text in contents.lower() for text in texts):
-            table_names.add(table.name)
-    return table_names
 
 
 def list_user_foreign_keys():
@@ -64,7 +56,7 @@ def test_every_reference_without_a_foreign_key_is_accounted_for():
 async def test_activity_fixture_fills_every_table_that_refers_to_users(factory, activity):
     referring_tables = {key.parent.table.name for key in list_user_foreign_keys()}
 
-    filled_tables = await find_tables_containing(factory, [activity.account.id])
+    filled_tables = await find_tables_containing(factory, activity.account.id)
 
     assert referring_tables - filled_tables == set()
 
@@ -75,7 +67,7 @@ async def test_no_table_holds_the_address_the_name_or_the_id(factory, activity, 
     await erase_account(account)
 
     identifiers = [account.email, "zuleika", "quist", account.id]
-    assert await find_tables_containing(factory, identifiers) == set()
+    assert await find_tables_containing(factory, *identifiers) == set()
 
 
 async def test_concurrent_jobs_erase_only_the_users_who_asked(
