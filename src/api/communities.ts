@@ -58,6 +58,7 @@ export const selectCommunitiesResult = communitiesApi.endpoints.listCommunities.
 
 export const {
   useListCommunitiesQuery,
+  useLazyListCommunitiesQuery,
   useCreateCommunityMutation,
   useCreateSubCommunityMutation,
   useUpdateCommunityMutation,

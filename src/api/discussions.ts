@@ -1,10 +1,11 @@
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
+  EarlierPage,
   Mute,
-  PagePostResponse,
   PageThreadSummary,
   PostCreate,
+  PostPage,
   PostResponse,
   PostUpdate,
   ReadMarkerUpdate,
@@ -17,6 +18,7 @@ const POST_PAGE_SIZE = 50;
 export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
 
 type InThread = { threadId: string };
+type PostPageParams = { cursor?: string } | EarlierPage;
 
 export const discussionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -36,19 +38,23 @@ export const discussionsApi = baseApi.injectEndpoints({
       query: (id) => `/threads/${id}`,
       providesTags: (_thread, _error, id) => [{ type: 'Thread', id }],
     }),
-    listPosts: build.infiniteQuery<PagePostResponse, InThread & { fromPostId?: string }, Cursor>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg: { threadId, fromPostId }, pageParam: cursor }) => ({
+    listPosts: build.infiniteQuery<PostPage, InThread & { fromPostId?: string }, PostPageParams>({
+      infiniteQueryOptions: {
+        initialPageParam: {},
+        getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
+        getPreviousPageParam: ({ earlierPage }) => earlierPage,
+      },
+      query: ({ queryArg: { threadId, fromPostId }, pageParam }) => ({
         url: `/threads/${threadId}/posts`,
-        params: { fromPostId, cursor, limit: POST_PAGE_SIZE },
+        params: { fromPostId, limit: POST_PAGE_SIZE, ...pageParam },
       }),
       providesTags: (_page, _error, { threadId }) => [{ type: 'Thread', id: threadId }],
     }),
     createThread: build.mutation<ThreadDetail, ThreadCreate & { communityId: string }>({
-      query: ({ communityId, ...data }) => ({
+      query: ({ communityId, id, title, body }) => ({
         method: 'POST',
         url: `/communities/${communityId}/threads`,
-        data,
+        data: { id, title, body },
       }),
       invalidatesTags: ['Threads'],
     }),

@@ -28,6 +28,12 @@ export const cacheLoaded = createAction<CachedQueries>('storage/cacheLoaded');
 
 export const selectCachedQueries = (state: { api: ApiState }): CachedQueries => state.api.queries;
 
+/** Returns 0 if nothing has been fetched. */
+export function selectLastFetchTime(state: { api: ApiState }): number {
+  const entries = Object.values(selectCachedQueries(state));
+  return Math.max(0, ...entries.map((entry) => entry?.fulfilledTimeStamp ?? 0));
+}
+
 function isInaccessible(entry: CacheEntry): boolean {
   return ['not_found', 'forbidden'].includes(getFailureCode(entry.error));
 }

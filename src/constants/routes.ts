@@ -43,7 +43,7 @@ export type RootStackParams = {
   Poll: { pollId: string };
   PollEditor: InCommunity & { poll?: PollDetail };
   PollVotes: { pollId: string };
-  PollComments: { pollId: string; optionId?: string; heading: string };
+  PollComments: { pollId: string; optionId?: string; heading: string; isAnonymous: boolean };
   PollOutcome: { pollId: string; text: string };
 
   Thread: { threadId: string; postId?: string };

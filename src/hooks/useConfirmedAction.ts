@@ -7,7 +7,9 @@ export function useConfirmedAction(
   perform: () => unknown,
 ): AsyncAction {
   const confirm = useConfirm();
-  return useAction(async () => {
-    if (await confirm(confirmation)) await perform();
+  const action = useAction(async () => perform());
+  const { run } = useAction(async () => {
+    if (await confirm(confirmation)) await action.run();
   });
+  return { run, isBusy: action.isBusy };
 }

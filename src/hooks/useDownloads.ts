@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { buildAuthorizationHeaders } from '../api/client';
+import { useMarkFilesSeenMutation } from '../api/files';
 import type { FileMetadata } from '../api/schema';
 import { useAdapters } from '../context/AdaptersContext';
 import { selectToken } from '../reducers/session';
@@ -49,10 +50,12 @@ export function useFileDownload(fileId: string) {
   const sendRawRequest = useRawRequest();
   const { fileSharing } = useAdapters();
   const { uri, headers } = useFileSource(fileId);
+  const [markSeen] = useMarkFilesSeenMutation();
 
   return useAction(async () => {
     // The native download reports no cause, so this request detects being offline or a deletion.
     const { name, mime } = await sendRawRequest<FileMetadata>({ url: `/files/${fileId}/metadata` });
+    void markSeen({ fileIds: [fileId] });
     await fileSharing.shareDownload({ name, mimeType: mime }, uri, headers);
   });
 }

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './session';
+import { signedIn, signedOut } from './session';
 
 /** Form values by draft key. A form reads its draft over its defaults, so fields can be added. */
 type DraftsState = Record<string, object>;
+
+export const SIGN_IN_DRAFT_KEY = 'signIn';
 
 const initialState: DraftsState = {};
 
@@ -18,7 +20,12 @@ export const draftsSlice = createSlice({
       delete state[key];
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(signedIn, (state) => {
+        delete state[SIGN_IN_DRAFT_KEY];
+      }),
   selectors: {
     selectDraft: (state, key: string): object | undefined => state[key],
     selectDraftCount: (state) => Object.keys(state).length,

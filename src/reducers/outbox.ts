@@ -15,12 +15,18 @@ export type QueuedPost = QueuedItemBase & {
   parentId: string | null;
   body: string;
 };
+export type QueuedThread = QueuedItemBase & {
+  kind: 'thread';
+  communityId: string;
+  title: string;
+  body: string;
+};
 export type QueuedRsvp = QueuedItemBase & {
   kind: 'rsvp';
   eventId: string;
   answer: RsvpAnswer;
 };
-export type OutboxItem = QueuedPost | QueuedRsvp;
+export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 
 const initialState: OutboxItem[] = [];
 

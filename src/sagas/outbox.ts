@@ -19,9 +19,14 @@ import { runThunk, waitBeforeRetry } from './effects';
 const TRANSIENT_FAILURE_CODES: FailureCode[] = ['offline', 'rate_limited', 'unauthenticated'];
 
 function createDeliveryThunk(item: OutboxItem) {
-  return item.kind === 'post'
-    ? discussionsApi.endpoints.createPost.initiate(item, { track: false })
-    : eventsApi.endpoints.setRsvp.initiate(item, { track: false });
+  switch (item.kind) {
+    case 'post':
+      return discussionsApi.endpoints.createPost.initiate(item, { track: false });
+    case 'thread':
+      return discussionsApi.endpoints.createThread.initiate(item, { track: false });
+    case 'rsvp':
+      return eventsApi.endpoints.setRsvp.initiate(item, { track: false });
+  }
 }
 
 /** Sends one item. Returns false if it must be sent again later. */

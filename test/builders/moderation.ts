@@ -1,7 +1,7 @@
 import type { ActionResponse, AppealResponse, ReportedItem, Target } from '../../src/api/schema';
 import { DANA } from './common';
 
-function buildTarget(overrides: Partial<Target> = {}): Target {
+export function buildTarget(overrides: Partial<Target> = {}): Target {
   return {
     type: 'post',
     id: 'reply',
@@ -11,6 +11,7 @@ function buildTarget(overrides: Partial<Target> = {}): Target {
     body: 'Buy cheap heaters here.',
     createdAt: '2027-01-08T12:00:00Z',
     isHidden: false,
+    reportedText: null,
     ...overrides,
   };
 }

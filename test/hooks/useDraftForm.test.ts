@@ -84,9 +84,9 @@ it('ignores a second tap while the request runs', async () => {
   expect(listRequestBodies('post', THREADS_URL)).toHaveLength(1);
 });
 
-describe('after a lost response', () => {
+describe('after a server error', () => {
   beforeEach(async () => {
-    server.onPost(THREADS_URL).timeout();
+    server.onPost(THREADS_URL).reply(500, { code: 'internal_error' });
     await submitForm();
   });
 

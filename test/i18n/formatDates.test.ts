@@ -86,10 +86,10 @@ describe('formatAge at 2027-01-08T15:00:00Z', () => {
   });
 
   it.each([
-    ['es', 'Hace 2\u00a0h'],
+    ['es', 'Hace\u00a02\u00a0h'],
     ['ar', 'قبل ساعتين'],
-    ['fr', 'Il y a 2\u00a0h'],
-    ['ru', '2\u00a0ч назад'],
+    ['fr', 'Il\u00a0y\u00a0a\u00a02\u00a0h'],
+    ['ru', '2\u00a0ч\u00a0назад'],
   ])('formats an age of two hours in %s', async (language, expected) => {
     await i18n.changeLanguage(language);
 

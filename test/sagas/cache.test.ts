@@ -87,7 +87,7 @@ it.each([
 });
 
 it.each([
-  ['of another version', '"version":1', '"version":0'],
+  ['of another version', '"version":2', '"version":1'],
   ['of another user', '"userId":"maria"', '"userId":"dana"'],
 ])('ignores a cache %s', async (_description, property, replacement) => {
   const { adapters } = await renderScreen('Announcement', PARAMS);

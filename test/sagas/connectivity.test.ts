@@ -4,7 +4,7 @@ import { foregroundApp } from '../support/device';
 import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
 import { advanceTime, renderScreen, setOnline } from '../support/renderApp';
 
-const OFFLINE_BANNER = "You're offline. Showing what was saved.";
+const OFFLINE_BANNER = "You're offline. Showing what was saved by 10:00 AM.";
 
 it('shows the offline banner without a network', async () => {
   await renderScreen('Tabs');
@@ -29,8 +29,8 @@ describe('with the server down', () => {
     await renderScreen('Announcement', { announcementId: 'water' });
   });
 
-  it('shows the offline banner', () => {
-    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  it('shows the offline banner, without a time when nothing was saved', () => {
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
   it('probes the server with back-off', async () => {
@@ -47,7 +47,7 @@ describe('with the server down', () => {
     await advanceTime(1100);
 
     expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
-    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+    expect(screen.queryByText(/^You're offline/)).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -20,6 +21,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
   useCalendars: () => [{ firstWeekday: 1, timeZone: 'America/New_York' }],
 }));
+
+// Reanimated needs the view tag of a scroll view, which the mock lacks.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 configure({ asyncUtilTimeout: 3000 });
 

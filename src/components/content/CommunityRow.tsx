@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { CommunityResponse } from '../../api/schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -6,7 +7,9 @@ import { CommunityAvatar } from '../graphics/Avatar';
 import { IconTile } from '../graphics/Tile';
 import { ListRow } from '../layout/ListRow';
 
-export function CommunityRow({ community }: { community: CommunityResponse }) {
+type CommunityRowProps = { community: CommunityResponse; isIndented?: boolean };
+
+export function CommunityRow({ community, isIndented }: CommunityRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, name, memberCount, role, parentId } = community;
@@ -14,23 +17,29 @@ export function CommunityRow({ community }: { community: CommunityResponse }) {
   const isOpen = community.isOpen && community.canJoin;
   const access = isOpen ? t('communities.open') : t('communities.closed');
   return (
-    <ListRow
-      leading={
-        parentId ? (
-          <IconTile
-            icon={role || isOpen ? 'account-multiple-outline' : 'lock-outline'}
-            tone={role ? 'primary' : 'neutral'}
-          />
-        ) : (
-          <CommunityAvatar name={name} />
-        )
-      }
-      title={name}
-      subtitle={joinDetails(
-        memberCount !== null && t('members.count', { count: memberCount }),
-        role ? t(`roles.${role}`) : access,
-      )}
-      onPress={() => navigation.navigate('Community', { communityId: id }, { pop: true })}
-    />
+    <View style={isIndented && styles.indented}>
+      <ListRow
+        leading={
+          parentId ? (
+            <IconTile
+              icon={role || isOpen ? 'account-multiple-outline' : 'lock-outline'}
+              tone={role ? 'primary' : 'neutral'}
+            />
+          ) : (
+            <CommunityAvatar name={name} />
+          )
+        }
+        title={name}
+        subtitle={joinDetails(
+          memberCount !== null && t('members.count', { count: memberCount }),
+          role ? t(`roles.${role}`) : access,
+        )}
+        onPress={() => navigation.navigate('Community', { communityId: id }, { pop: true })}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  indented: { paddingStart: 24 },
+});

@@ -41,13 +41,13 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
       </Caption>
       <Row wrap gap={0} style={styles.actions}>
         <TextLink label={t('common.retry')} onPress={() => dispatch(itemRetried(item.id))} />
-        {item.kind === 'post' && (
+        {item.kind !== 'rsvp' && (
           <TextLink label={t('common.copyText')} onPress={() => copyText(item.body)} />
         )}
         <TextLink
           color="red"
           label={t('outbox.discard')}
-          onPress={item.kind === 'post' ? discardPost.run : removeItem}
+          onPress={item.kind === 'rsvp' ? removeItem : discardPost.run}
         />
       </Row>
     </Column>

@@ -1,14 +1,37 @@
-import { useRef } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../graphics/Icon';
 import { AppText } from '../text/AppText';
 import type { ChoiceProps } from './ChoiceList';
 
-const NEIGHBOR_PREVIEW_WIDTH = 120;
+const NEIGHBOR_PREVIEW_WIDTH = 80;
+const HIT_SLOP = { top: 6, bottom: 6 };
 
-export function ChipRow<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
+export function AddChip({ label, onPress }: { label: string; onPress(): void }) {
+  const colors = useColors();
+  return (
+    <Touchable
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, styles.addChip, { borderColor: colors.neutral }]}
+      onPress={onPress}
+    >
+      <Icon name="plus" color="neutral" size={18} />
+      <AppText variant="control" color="neutral">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function ChipRow<Value>({
+  choices,
+  value,
+  onChange,
+  children,
+}: PropsWithChildren<ChoiceProps<Value>>) {
   const colors = useColors();
   const scrollRef = useRef<ScrollView>(null);
   const selectedColors = { backgroundColor: colors.text, borderColor: colors.text };
@@ -33,7 +56,7 @@ export function ChipRow<Value>({ choices, value, onChange }: ChoiceProps<Value>)
             key={String(choice.value)}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{ top: 6, bottom: 6 }}
+            hitSlop={HIT_SLOP}
             style={[styles.chip, isSelected ? selectedColors : defaultColors]}
             onLayout={isSelected ? scrollToChip : undefined}
             onPress={() => onChange(choice.value)}
@@ -44,6 +67,7 @@ export function ChipRow<Value>({ choices, value, onChange }: ChoiceProps<Value>)
           </Touchable>
         );
       })}
+      {children}
     </ScrollView>
   );
 }
@@ -58,10 +82,12 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
   },
   chip: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     minHeight: 36,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  addChip: { gap: 4, paddingStart: 10, borderStyle: 'dashed' },
 });

@@ -31,7 +31,10 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isNarrow = useIsNarrow();
-  const chevron = onPress && !accessory && <Icon name="chevron-right" color="neutral" />;
+  const needsFullWidth = isNarrow && Boolean(subtitle ?? children);
+  const chevron = onPress && !accessory && !needsFullWidth && (
+    <Icon name="chevron-right" color="neutral" />
+  );
   const content = (
     <>
       {leading}

@@ -15,7 +15,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
       <AppText variant="headline" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="neutral" align="center">
+      <AppText color="neutral" align="center" style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 40,
   },
   title: { marginTop: 8 },
+  message: { marginBottom: 8 },
 });

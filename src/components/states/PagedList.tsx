@@ -24,6 +24,8 @@ type PagedListProps<Item> = {
   layout: 'rows' | 'cards' | 'plain';
   empty: ReactElement | null;
   header?: ReactNode;
+  /** Leaves items that arrive above the visible ones out of view. */
+  keepsScrollPosition?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
 };
 
@@ -47,6 +49,7 @@ export function PagedList<Item>({
   layout,
   empty,
   header,
+  keepsScrollPosition,
   listRef,
 }: PagedListProps<Item>) {
   const refresh = useAction(async () => query.refetch());
@@ -81,8 +84,7 @@ export function PagedList<Item>({
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}
-      // FlashList would otherwise scroll past an item that arrives at the top of the list.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
       onEndReached={loadNextPage}

@@ -9,8 +9,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import type { ScreenProps } from '../../constants/routes';
-import { useAction } from '../../hooks/useAction';
 import { useCommunity } from '../../hooks/useCommunities';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { closeScreen } from '../../utils/navigation';
 
 export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'AwaitingApproval'>) {
@@ -32,10 +32,17 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
     if (isApproved && isFocused) navigation.replace('Community', { communityId });
   }, [communityId, isApproved, isFocused, navigation]);
 
-  const withdraw = useAction(async () => {
-    await withdrawRequest(communityId).unwrap();
-    closeScreen(navigation);
-  });
+  const withdraw = useConfirmedAction(
+    {
+      title: t('join.withdrawTitle'),
+      message: t('join.withdrawMessage'),
+      confirmLabel: t('join.withdraw'),
+    },
+    async () => {
+      await withdrawRequest(communityId).unwrap();
+      closeScreen(navigation);
+    },
+  );
 
   return (
     <Screen header={<Header title={communityName} />}>

@@ -18,7 +18,11 @@ function JoinedTree({ rootId }: { rootId: string }) {
   return (
     <RowGroup>
       {joinedCommunities.map((community) => (
-        <CommunityRow key={community.id} community={community} />
+        <CommunityRow
+          key={community.id}
+          community={community}
+          isIndented={community.parentId !== null}
+        />
       ))}
     </RowGroup>
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useListCommunitiesQuery } from '../../api/communities';
 import { Button } from '../../components/buttons/Button';
 import { CommunityLoader } from '../../components/content/CommunityLoader';
@@ -37,12 +36,11 @@ function SubCommunityList({ community }: CommunityTabProps) {
       <ScrollBody onRefresh={refetch}>
         <RowGroup>
           {subCommunities.map((subCommunity) => (
-            <View
+            <CommunityRow
               key={subCommunity.id}
-              style={subCommunity.parentId !== subCommunity.rootId && styles.nested}
-            >
-              <CommunityRow community={subCommunity} />
-            </View>
+              community={subCommunity}
+              isIndented={subCommunity.parentId !== subCommunity.rootId}
+            />
           ))}
         </RowGroup>
         {subCommunities.length === 0 && (
@@ -65,7 +63,3 @@ export function SubCommunitiesScreen({ route }: ScreenProps<'SubCommunities'>) {
     </CommunityLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  nested: { paddingStart: 28 },
-});

@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreateThreadMutation, useGetOwnMuteQuery } from '../../api/discussions';
 import { LIMITS } from '../../api/limits';
+import { MuteNotice } from '../../components/content/MuteNotice';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { replaceScreen } from '../../utils/navigation';
+import { useAppDispatch } from '../../hooks/useStore';
+import { itemQueued } from '../../reducers/outbox';
+import { getFailureCode } from '../../utils/errors';
+import { showSuccessToast } from '../../utils/feedback';
+import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
-import { MuteNotice } from './MuteNotice';
 
 const SCHEMA = z.object({
   communityId: z.string(),
@@ -20,14 +24,20 @@ const SCHEMA = z.object({
 export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEditor'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
+  const dispatch = useAppDispatch();
   const [createThread] = useCreateThreadMutation();
   const form = useDraftForm({
     draftKey: `thread:${communityId}`,
     schema: SCHEMA,
     defaultValues: { communityId, title: '', body: '' },
     async onSubmit(values, id) {
-      await createThread({ id, ...values }).unwrap();
-      replaceScreen(navigation, 'Thread', { threadId: id });
+      const { error } = await createThread({ id, ...values });
+      if (!error) return replaceScreen(navigation, 'Thread', { threadId: id });
+      if (getFailureCode(error) !== 'offline') throw error;
+
+      dispatch(itemQueued({ kind: 'thread', id, ...values }));
+      showSuccessToast(t('outbox.waiting'));
+      closeScreen(navigation);
     },
   });
 

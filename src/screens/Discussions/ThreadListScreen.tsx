@@ -3,6 +3,7 @@ import { useListThreadsInfiniteQuery } from '../../api/discussions';
 import { flattenPages } from '../../api/paging';
 import type { ThreadSummary } from '../../api/schema';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
+import { OutboxCard } from '../../components/content/OutboxCard';
 import { Badge } from '../../components/graphics/Badge';
 import { IconTile } from '../../components/graphics/Tile';
 import { ListRow } from '../../components/layout/ListRow';
@@ -11,9 +12,11 @@ import { PagedList } from '../../components/states/PagedList';
 import { Caption } from '../../components/text/AppText';
 import type { CommunityTabProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useStore';
 import { formatAge } from '../../i18n/formatDates';
 import { formatThreadTitle } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectOutbox } from '../../reducers/outbox';
 import { SUBJECT_ICONS } from './subjectIcons';
 
 function ThreadRow({ thread }: { thread: ThreadSummary }) {
@@ -28,7 +31,9 @@ function ThreadRow({ thread }: { thread: ThreadSummary }) {
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       {latestExcerpt !== null && (
-        <Caption numberOfLines={1}>{joinDetails(thread.latestAuthorName, latestExcerpt)}</Caption>
+        <Caption numberOfLines={1}>
+          {joinDetails(thread.latestAuthorName ?? t('members.deleted'), latestExcerpt)}
+        </Caption>
       )}
       <Caption>
         {joinDetails(
@@ -44,6 +49,18 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListThreadsInfiniteQuery(community.id);
+  const queuedCards = useAppSelector(selectOutbox)
+    .filter((item) => item.kind === 'thread' && item.communityId === community.id)
+    .map((item) => <OutboxCard key={item.id} item={item} />);
+  const emptyState = (
+    <EmptyState
+      icon="forum"
+      tone="blue"
+      title={t('discussions.emptyTitle')}
+      message={t('discussions.emptyMessage')}
+    />
+  );
+
   return (
     <>
       <PagedList
@@ -52,14 +69,8 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
         items={flattenPages(query.currentData)}
         getKey={(thread) => thread.id}
         renderItem={(thread) => <ThreadRow thread={thread} />}
-        empty={
-          <EmptyState
-            icon="forum"
-            tone="blue"
-            title={t('discussions.emptyTitle')}
-            message={t('discussions.emptyMessage')}
-          />
-        }
+        header={queuedCards.length > 0 && queuedCards}
+        empty={queuedCards.length > 0 ? null : emptyState}
       />
       <FloatingButton
         label={t('discussions.new')}

@@ -6,11 +6,12 @@ import type { FileMetadata } from '../../api/schema';
 import { Tile } from '../../components/graphics/Tile';
 import { MenuButton } from '../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommunity } from '../../hooks/useCommunities';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFileDownload } from '../../hooks/useDownloads';
 import { MoveSheet } from './MoveSheet';
 import { NameSheet } from './NameSheet';
-import { ROOT_PATH } from './paths';
+import { preserveExtension, ROOT_PATH } from './paths';
 
 export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?(): void }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
   const [deleteFile] = useDeleteFileMutation();
   const { id, name, communityId, canManage } = file;
   const download = useFileDownload(id);
+  const isMember = Boolean(useCommunity(communityId)?.role);
   const isEditable = canManage && !file.isHidden;
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -59,12 +61,13 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
             label: t('files.move'),
             onPress: () => setOpenSheet('move'),
           },
-          !file.isOwn && {
-            icon: 'flag-outline',
-            label: t('reports.report'),
-            onPress: () =>
-              navigation.navigate('Report', { communityId, targetType: 'file', targetId: id }),
-          },
+          isMember &&
+            !file.isOwn && {
+              icon: 'flag-outline',
+              label: t('reports.report'),
+              onPress: () =>
+                navigation.navigate('Report', { communityId, targetType: 'file', targetId: id }),
+            },
           canManage && {
             icon: 'trash-can-outline',
             label: t('common.delete'),
@@ -78,7 +81,9 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
           kind="file"
           title={t('files.rename')}
           initialName={name}
-          onSubmit={(newName) => updateFile({ id, name: newName }).unwrap()}
+          onSubmit={(newName) =>
+            updateFile({ id, name: preserveExtension(name, newName) }).unwrap()
+          }
           onClose={closeSheet}
         />
       )}

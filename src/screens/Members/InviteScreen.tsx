@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { baseApi } from '../../api/baseApi';
 import { useReplaceInviteCodeMutation } from '../../api/communities';
 import { Button } from '../../components/buttons/Button';
 import { CommunityLoader } from '../../components/content/CommunityLoader';
@@ -14,9 +16,11 @@ import { AppText, Caption } from '../../components/text/AppText';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useAppDispatch } from '../../hooks/useStore';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { copyText } from '../../utils/clipboard';
+import { JoinRequestsLink } from './JoinRequestsLink';
 import { useInvitation } from './useInvitation';
 
 function Invitation({ community }: CommunityTabProps) {
@@ -93,6 +97,7 @@ function Invitation({ community }: CommunityTabProps) {
             />
           </Row>
         )}
+        <JoinRequestsLink communityId={community.id} />
         {community.requiresApproval ? (
           <Notice icon="shield-check-outline" tone="blue" message={t('join.approvalNeeded')} />
         ) : (
@@ -108,6 +113,16 @@ function Invitation({ community }: CommunityTabProps) {
 }
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>) {
+  const dispatch = useAppDispatch();
+
+  // No socket event reports the members who join while the code is shown.
+  useEffect(
+    () => () => {
+      dispatch(baseApi.util.invalidateTags(['Communities', 'Members']));
+    },
+    [dispatch],
+  );
+
   return (
     <CommunityLoader communityId={route.params.communityId}>
       {(community) => <Invitation community={community} />}

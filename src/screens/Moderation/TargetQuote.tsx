@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { ReportedItem } from '../../api/schema';
-import { TextLink } from '../../components/buttons/TextLink';
+import type { ReportedItem, ReportedText, Target, TargetType } from '../../api/schema';
+import { FileTile } from '../../components/content/FileTile';
 import { Byline } from '../../components/content/PersonRow';
+import { RowGroup } from '../../components/layout/Card';
+import { ListRow } from '../../components/layout/ListRow';
 import { Quote } from '../../components/layout/Quote';
 import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
@@ -15,9 +17,30 @@ type TargetQuoteProps = Pick<
   'target' | 'targetType' | 'affectedUser' | 'communityId'
 >;
 
+function TargetText({ type, title, body }: ReportedText & { type: TargetType }) {
+  return (
+    <>
+      {title !== '' && type !== 'post' && <UserText variant="label">{title}</UserText>}
+      {body !== '' && <UserText>{body}</UserText>}
+    </>
+  );
+}
+
+function FileLink({ target: { id, title } }: { target: Target }) {
+  const navigation = useAppNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<FileTile name={title} />}
+        title={title}
+        onPress={() => navigation.navigate('File', { fileId: id })}
+      />
+    </RowGroup>
+  );
+}
+
 export function TargetQuote({ target, targetType, affectedUser, communityId }: TargetQuoteProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const community = useCommunity(communityId);
   const threadTitle = targetType === 'post' && target?.title;
   const detail = joinDetails(
@@ -26,18 +49,22 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
     targetType !== 'user' && target && formatAge(target.createdAt),
   );
 
+  function renderContent() {
+    if (!target) return <Caption>{t('errors.not_found')}</Caption>;
+    return targetType === 'file' ? <FileLink target={target} /> : <TargetText {...target} />;
+  }
+
   return (
     <Quote>
       <Byline user={affectedUser} detail={detail} />
-      {!target && <Caption>{t('errors.not_found')}</Caption>}
-      {target?.title && !threadTitle ? <UserText variant="label">{target.title}</UserText> : null}
-      {target?.body ? <UserText>{target.body}</UserText> : null}
-      {target?.type === 'file' && (
-        <TextLink
-          label={t('moderation.openFile')}
-          onPress={() => navigation.navigate('File', { fileId: target.id })}
-        />
+      {target?.reportedText && (
+        <>
+          <Caption color="red">{t('moderation.asReported')}</Caption>
+          <TargetText type={targetType} {...target.reportedText} />
+          <Caption>{t('moderation.afterEditing')}</Caption>
+        </>
       )}
+      {renderContent()}
     </Quote>
   );
 }

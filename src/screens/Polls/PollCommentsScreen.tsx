@@ -11,7 +11,7 @@ import { NoVotesState } from './results/NoVotesState';
 
 export function PollCommentsScreen({ route }: ScreenProps<'PollComments'>) {
   const { t } = useTranslation();
-  const { pollId, optionId, heading } = route.params;
+  const { pollId, optionId, heading, isAnonymous } = route.params;
   const query = useListPollCommentsInfiniteQuery({ id: pollId, optionId });
 
   return (
@@ -21,7 +21,7 @@ export function PollCommentsScreen({ route }: ScreenProps<'PollComments'>) {
         query={query}
         items={flattenPages(query.currentData)}
         getKey={(_comment, index) => String(index)}
-        renderItem={(comment) => <CommentCard comment={comment} />}
+        renderItem={(comment) => <CommentCard comment={comment} isAnonymous={isAnonymous} />}
         header={<UserText variant="title">{heading}</UserText>}
         empty={<NoVotesState />}
       />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
-import { usePublishOutcomeMutation } from '../../api/polls';
+import { useGetPollQuery, usePublishOutcomeMutation } from '../../api/polls';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
+import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { closeScreen } from '../../utils/navigation';
@@ -14,6 +15,7 @@ const SCHEMA = z.object({ text: buildTextSchema(LIMITS.OutcomeRequest.text) });
 export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcome'>) {
   const { t } = useTranslation();
   const { pollId, text } = route.params;
+  const { currentData: poll } = useGetPollQuery(pollId);
   const [publishOutcome] = usePublishOutcomeMutation();
   const form = useDraftForm({
     draftKey: `outcome:${pollId}`,
@@ -27,6 +29,7 @@ export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcom
 
   return (
     <EditorScreen title={t('results.outcome')} submitLabel={t('common.publish')} form={form}>
+      {poll && <UserText variant="headline">{poll.question}</UserText>}
       <FormTextField
         control={form.control}
         name="text"

@@ -23,5 +23,5 @@ export function SlotLabel({ option }: { option: OptionContent }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

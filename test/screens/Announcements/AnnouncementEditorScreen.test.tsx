@@ -76,6 +76,29 @@ it('omits a removed attachment', async () => {
   expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ attachmentIds: [] }]);
 });
 
+it('deletes a removed attachment that was never published', async () => {
+  await renderFilledEditor();
+  await pressControl('Attach a file');
+
+  await pressControl('Remove Bylaws.pdf');
+
+  expect(listRequestBodies('delete', '/files/bylaws')).toHaveLength(1);
+});
+
+it.each([
+  ['Close anyway', 'Home'],
+  ['Not now', 'AnnouncementEditor'],
+])('asks before closing during an upload, and "%s" leads to %s', async (answer, routeName) => {
+  server.onPost('/files').reply(() => new Promise(() => {}));
+  const { navigation } = await renderFilledEditor();
+  await pressControl('Attach a file');
+  await pressControl('Close');
+
+  await pressControl(answer);
+
+  expect(navigation.getCurrentRoute()?.name).toBe(routeName);
+});
+
 it('disables Publish while an attachment uploads', async () => {
   server.onPost('/files').reply(() => new Promise(() => {}));
   await renderFilledEditor();

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPage, MARIA } from '../../builders/common';
 import { buildInvite } from '../../builders/members';
+import { restartApp } from '../../support/device';
+import { createFakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { advanceTime, pressControl, startApp, typeText } from '../../support/renderApp';
 
@@ -40,6 +42,14 @@ describe('the e-mail step', () => {
     await pressControl('Enviar código');
 
     expect(listRequestBodies('post', '/auth/request-code')).toMatchObject([{ locale: 'es' }]);
+  });
+
+  it('keeps the typed address through a reload', async () => {
+    await typeText('E-mail address', 'maria@example.org');
+
+    await restartApp(createFakeAdapters());
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('maria@example.org');
   });
 
   it('keeps the address and asks for a retry after a timeout', async () => {

@@ -14,7 +14,7 @@ function renderEvent(event = buildEvent()) {
 const getAnswer = (name: string) => screen.getByRole('radio', { name });
 
 it.each([
-  ['a timed event', buildEvent(), 'Tuesday, January 12', '7:00 PM – 8:30 PM'],
+  ['a timed event', buildEvent(), 'Tuesday, January 12', '7 PM – 8:30 PM'],
   ['an all-day event', buildAllDayEvent(), 'Wednesday, March 10', 'All day'],
   [
     'an all-day event of several days',

@@ -57,6 +57,14 @@ it.each([
 });
 
 describe('a sub-community', () => {
+  it('is created from the chips by an organizer', async () => {
+    const { navigation } = await renderCommunity(buildManagedCommunity());
+
+    await pressControl('New sub-community');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('SubCommunityEditor');
+  });
+
   it('opens on the current tab', async () => {
     server.onGet('/communities/building-a/members').reply(200, buildPage([buildMember()]));
     await renderCommunity(buildCommunity(), buildSubCommunity());
@@ -126,6 +134,15 @@ describe('leaving', () => {
 
     expect(screen.getByText(/all its files will be deleted for good/)).toBeOnTheScreen();
     expect(listRequestBodies('delete', MEMBERSHIP_URL)).toEqual([]);
+  });
+
+  it('warns a member whose only fellow member has left since the community loaded', async () => {
+    await renderCommunity(buildManagedCommunity({ memberCount: 2 }));
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity({ memberCount: 1 })]));
+
+    await openLeaveConfirmation();
+
+    expect(screen.getByText(/all its files will be deleted for good/)).toBeOnTheScreen();
   });
 
   it('takes the last organizer to the members to name a successor', async () => {

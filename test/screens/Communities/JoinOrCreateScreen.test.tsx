@@ -3,6 +3,7 @@ import { TAB_ROLE } from '../../../src/navigations/TabBar';
 import { buildCommunity, buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildInvite, buildJoinRequest } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressSheetButton } from '../../support/openSheet';
 import { pullToRefresh } from '../../support/pullToRefresh';
 import {
   pressControl,
@@ -161,6 +162,7 @@ describe('a pending request', () => {
     await openPendingRequest();
 
     await pressControl('Withdraw request');
+    await pressSheetButton('Withdraw request');
 
     expect(listRequestBodies('delete', '/me/join-requests/elm')).toHaveLength(1);
     expect(screen.queryByText('Waiting for approval')).not.toBeOnTheScreen();

@@ -50,6 +50,17 @@ describe('in a thread of 2,000 posts', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 2750 });
   });
 
+  it('shows the replies directly before a post opened by an alert', async () => {
+    await renderThread('post-1500');
+
+    await pressControl('Show earlier replies');
+    await advanceTime(1000);
+    await scrollToRow(screen.getByText('Show earlier replies'), 47);
+
+    expect(screen.getByText('Post 1499')).toBeOnTheScreen();
+    expect(screen.getByText('Post 1500')).toBeOnTheScreen();
+  });
+
   it('returns to the root post from a post opened by an alert', async () => {
     await renderThread('post-1500');
 

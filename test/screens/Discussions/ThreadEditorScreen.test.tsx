@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { server } from '../../support/fakeServer';
-import { renderScreen } from '../../support/renderApp';
+import { buildPage } from '../../builders/common';
+import { buildThread } from '../../builders/discussions';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, setOnline, typeText } from '../../support/renderApp';
+import { renderCommunityTab } from '../../support/renderCommunityTab';
 
 it('tells a muted member when they can start a discussion again', async () => {
   const mute = { actionId: 'mute', until: '2027-01-15T23:00:00Z' };
@@ -10,4 +13,41 @@ it('tells a muted member when they can start a discussion again', async () => {
 
   expect(screen.getByText('You are muted until Jan 15, 6:00 PM')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start discussion' })).toBeDisabled();
+});
+
+describe('a discussion started offline', () => {
+  const THREADS_URL = '/communities/elm/threads';
+
+  beforeEach(async () => {
+    server.onGet(THREADS_URL).reply(200, buildPage([]));
+    server.onPost(THREADS_URL).reply(201, buildThread());
+    await renderCommunityTab('Discussions');
+    await setOnline(false);
+    await pressControl('New discussion');
+    await typeText('Title', 'Broken boiler');
+    await typeText('Message', 'Who else has no heat?');
+    await pressControl('Start discussion');
+  });
+
+  it('waits at the top of the list', () => {
+    expect(screen.getByText('Broken boiler')).toBeOnTheScreen();
+    expect(listRequestBodies('post', THREADS_URL)).toEqual([]);
+  });
+
+  it('is sent once when the connection returns', async () => {
+    await setOnline(true);
+
+    expect(listRequestBodies('post', THREADS_URL)).toEqual([
+      { id: expect.any(String), title: 'Broken boiler', body: 'Who else has no heat?' },
+    ]);
+  });
+
+  it('keeps its text when the server refuses it', async () => {
+    server.onPost(THREADS_URL).reply(403, { code: 'muted' });
+
+    await setOnline(true);
+
+    expect(screen.getByText(/^Not sent: You are muted/)).toBeOnTheScreen();
+    expect(screen.getByText('Who else has no heat?')).toBeOnTheScreen();
+  });
 });

@@ -19,7 +19,14 @@ export function serveThread(replies: PostResponse[], thread = buildThread()) {
     const startIndex = posts.findIndex(({ id }) => id === (cursor ?? fromPostId ?? 'boiler'));
     if (startIndex === -1) return [404, { code: 'not_found' }];
     const endIndex = startIndex + limit;
-    return [200, buildPage(posts.slice(startIndex, endIndex), posts[endIndex]?.id)];
+    const earlierPosts = cursor ? [] : posts.slice(0, startIndex).slice(-limit);
+    const earlierPage = earlierPosts[0]
+      ? { fromPostId: earlierPosts[0].id, limit: earlierPosts.length }
+      : null;
+    return [
+      200,
+      { ...buildPage(posts.slice(startIndex, endIndex), posts[endIndex]?.id), earlierPage },
+    ];
   });
   server.onPost(POSTS_URL).reply(({ data }) => {
     const post = buildPost({ ...JSON.parse(data), author: MARIA, isOwn: true });

@@ -95,6 +95,14 @@ describe('as a member', () => {
     );
   });
 
+  it('marks a file as seen when it is downloaded from the menu', async () => {
+    await renderCommunityTab('Files');
+
+    await selectAction('Bylaws.pdf', 'Download or share');
+
+    expect(listRequestBodies('put', '/files/seen')).toEqual([{ fileIds: ['bylaws'] }]);
+  });
+
   it('shows activity during a download from the menu', async () => {
     const { adapters } = await renderCommunityTab('Files');
     adapters.fileSharing.shareDownload.mockReturnValue(new Promise(() => {}));

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildFile, buildFileStore, buildPickedFile } from '../../builders/files';
-import { server } from '../../support/fakeServer';
-import { pressControl, setOnline } from '../../support/renderApp';
+import { replyAfter, server } from '../../support/fakeServer';
+import { advanceTime, pressControl, setOnline } from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
 
 const FILES_URL = '/communities/elm/files';
@@ -15,9 +15,9 @@ function renderEmptyStore() {
   return renderCommunityTab('Files', buildManagedCommunity());
 }
 
-async function uploadFile(file = buildPickedFile()) {
+async function uploadFiles(files = [buildPickedFile()]) {
   const { adapters } = await renderEmptyStore();
-  adapters.filePicker.pickDocuments.mockResolvedValue([file]);
+  adapters.filePicker.pickDocuments.mockResolvedValue(files);
   await pressControl('Upload');
   await pressControl('Choose files');
 }
@@ -32,7 +32,7 @@ function acceptUploads() {
 it('replaces the upload row with the stored file', async () => {
   acceptUploads();
 
-  await uploadFile();
+  await uploadFiles();
 
   expect(screen.getByLabelText('Options for Bylaws.pdf')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Cancel upload')).not.toBeOnTheScreen();
@@ -44,7 +44,7 @@ describe('during an upload', () => {
       onUploadProgress?.({ loaded: 40, bytes: 40, progress: 0.4, lengthComputable: true });
       return new Promise(() => {});
     });
-    await uploadFile();
+    await uploadFiles();
   });
 
   it('shows the progress', () => {
@@ -62,7 +62,7 @@ describe('during an upload', () => {
 describe('after a dropped connection', () => {
   beforeEach(async () => {
     server.onPost('/files').networkError();
-    await uploadFile();
+    await uploadFiles();
     acceptUploads();
   });
 
@@ -81,7 +81,7 @@ describe('after a dropped connection', () => {
 });
 
 it('rejects a file over 50 MB without sending it', async () => {
-  await uploadFile(buildPickedFile({ sizeBytes: 50 * 1024 ** 2 + 1 }));
+  await uploadFiles([buildPickedFile({ sizeBytes: 50 * 1024 ** 2 + 1 })]);
 
   expect(screen.getByText('Files can be at most 50 MB.')).toBeOnTheScreen();
   expect(listUploadRequests()).toEqual([]);
@@ -90,7 +90,7 @@ it('rejects a file over 50 MB without sending it', async () => {
 it('offers no Retry for an executable', async () => {
   server.onPost('/files').reply(422, { code: 'executable_file' });
 
-  await uploadFile();
+  await uploadFiles();
 
   expect(screen.getByText("Programs and scripts can't be uploaded.")).toBeOnTheScreen();
   expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
@@ -99,7 +99,7 @@ it('offers no Retry for an executable', async () => {
 it('offers Retry when the quota is reached', async () => {
   server.onPost('/files').reply(409, { code: 'quota_exceeded' });
 
-  await uploadFile();
+  await uploadFiles();
 
   expect(
     screen.getByText("The community's 5 GB are used up. Delete some files first."),
@@ -115,4 +115,37 @@ it('refuses to start an upload while offline', async () => {
 
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(screen.queryByText('Choose files')).not.toBeOnTheScreen();
+});
+
+describe('with two files', () => {
+  beforeEach(async () => {
+    server.onPost('/files').reply(replyAfter(5000, [201, buildFile()]));
+    await uploadFiles([buildPickedFile(), buildPickedFile({ name: 'Lease.pdf' })]);
+  });
+
+  it('starts the second when the first has finished', async () => {
+    expect(listUploadRequests()).toHaveLength(1);
+
+    await advanceTime(5000);
+
+    expect(listUploadRequests()).toHaveLength(2);
+  });
+
+  it('never sends a file that is cancelled while it waits', async () => {
+    screen.getAllByLabelText('Cancel upload').forEach((button) => fireEvent.press(button));
+
+    await advanceTime(5000);
+
+    expect(listUploadRequests()).toHaveLength(1);
+  });
+});
+
+it('shows a muted member the mute instead of Upload', async () => {
+  const mute = { actionId: 'mute', until: '2027-01-15T23:00:00Z' };
+  server.onGet('/communities/elm/mute').reply(200, mute);
+
+  await renderEmptyStore();
+
+  expect(screen.getByText('You are muted until Jan 15, 6:00 PM')).toBeOnTheScreen();
+  expect(screen.queryByText('Upload')).not.toBeOnTheScreen();
 });

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { ActionResponse, ReportedItem } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
-import { buildAction, buildAppeal, buildReportedItem } from '../../builders/moderation';
+import {
+  buildAction,
+  buildAppeal,
+  buildReportedItem,
+  buildTarget,
+} from '../../builders/moderation';
 import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressSheetButton } from '../../support/openSheet';
 import { pressControl, renderScreen, setSwitch } from '../../support/renderApp';
 
 const REPORTS_URL = '/communities/elm/reports';
@@ -24,27 +30,57 @@ describe('reports', () => {
     expect(screen.getByText('2 reports')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['Dismiss', 'dismiss'],
-    ['Hide', 'hide'],
-  ])('sends the decision "%s"', async (label, action) => {
+  it('shows the reported text beside the edited one', async () => {
+    const reportedText = { title: 'Broken boiler', body: 'Call 555-0100.' };
+
+    await renderReports({ target: buildTarget({ reportedText }) });
+
+    expect(screen.getByText('Call 555-0100.')).toBeOnTheScreen();
+    expect(screen.getByText('Buy cheap heaters here.')).toBeOnTheScreen();
+  });
+
+  it('opens a reported file', async () => {
+    const target = buildTarget({ type: 'file', id: 'flyer', title: 'Flyer.pdf', body: '' });
+    const { navigation } = await renderReports({ targetType: 'file', target });
+
+    await pressControl('Flyer.pdf');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'File',
+      params: { fileId: 'flyer' },
+    });
+  });
+
+  it('dismisses a report', async () => {
     await renderReports();
 
-    await pressControl(label);
+    await pressControl('Dismiss');
 
     expect(listRequestBodies('post', ACTIONS_URL)).toEqual([
-      { communityId: 'elm', targetType: 'post', targetId: 'reply', action },
+      { communityId: 'elm', targetType: 'post', targetId: 'reply', action: 'dismiss' },
     ]);
+  });
+
+  it.each([
+    ['Hide', [{ action: 'hide' }]],
+    ['Not now', []],
+  ])('asks before hiding, and follows the answer "%s"', async (answer, expectedBodies) => {
+    await renderReports();
+    await pressControl('Hide');
+
+    await pressSheetButton(answer);
+
+    expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject(expectedBodies);
   });
 
   it('marks only the pressed decision as busy', async () => {
     await renderReports();
     server.onPost(ACTIONS_URL).reply(() => new Promise(() => {}));
 
-    await pressControl('Hide');
+    await pressControl('Dismiss');
 
-    expect(screen.getByRole('button', { name: 'Hide' })).toBeBusy();
-    expect(screen.getByRole('button', { name: 'Dismiss' })).not.toBeBusy();
+    expect(screen.getByRole('button', { name: 'Dismiss' })).toBeBusy();
+    expect(screen.getByRole('button', { name: 'Hide' })).not.toBeBusy();
   });
 
   it.each([

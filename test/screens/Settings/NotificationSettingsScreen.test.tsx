@@ -76,8 +76,8 @@ describe('quiet hours', () => {
 
   it.each([
     ['Off', null],
-    ['10:00 PM – 7:00 AM', QUIET_WINDOW],
-    ['10:00 PM – 7:00 AM · Europe/Paris', { ...QUIET_WINDOW, timeZone: 'Europe/Paris' }],
+    ['10 PM – 7 AM', QUIET_WINDOW],
+    ['10 PM – 7 AM · Europe/Paris', { ...QUIET_WINDOW, timeZone: 'Europe/Paris' }],
   ])('are summarized as "%s"', async (expectedText, quietWindow) => {
     await renderSettings(quietWindow);
 

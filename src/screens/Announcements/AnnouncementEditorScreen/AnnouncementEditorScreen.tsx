@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,6 +9,7 @@ import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormScopeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
 import { RowGroup } from '../../../components/layout/Card';
 import type { ScreenProps } from '../../../constants/routes';
+import { useConfirm } from '../../../context/ConfirmContext';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useUploads } from '../../../hooks/useUploads';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
@@ -20,6 +22,7 @@ const excludeIds = (ids: string[], excludedIds: string[]) =>
 export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'AnnouncementEditor'>) {
   const { t } = useTranslation();
   const { announcement } = route.params;
+  const confirm = useConfirm();
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [updateAnnouncement] = useUpdateAnnouncementMutation();
 
@@ -53,6 +56,18 @@ export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'Ann
   );
   const [requiresAck, attachments] = useWatch({ control, name: ['requiresAck', 'attachments'] });
   const hasFiles = attachments.length + uploader.uploads.length > 0;
+
+  // The draft holds only the attachments whose upload has finished.
+  usePreventRemove(uploader.uploads.length > 0, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('announcements.uploadPendingTitle'),
+      message: t('announcements.uploadPendingMessage'),
+      confirmLabel: t('announcements.closeAnyway'),
+    });
+    if (!isConfirmed) return;
+    uploader.uploads.forEach(uploader.cancelUpload);
+    navigation.dispatch(data.action);
+  });
 
   return (
     <EditorScreen

@@ -1,6 +1,7 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../../adapters/types';
+import { useDeleteFileMutation } from '../../../api/files';
 import { LIMITS } from '../../../api/limits';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
@@ -26,7 +27,11 @@ type AttachmentsFieldProps = {
 export function AttachmentsField({ control, uploader }: AttachmentsFieldProps) {
   const { t } = useTranslation();
   const { filePicker } = useAdapters();
-  const communityId = useWatch({ control, name: 'communityId' });
+  const [deleteFile] = useDeleteFileMutation();
+  const [communityId, initialAttachmentIds] = useWatch({
+    control,
+    name: ['communityId', 'initialAttachmentIds'],
+  });
   const { value: attachments, onChange } = useController({ control, name: 'attachments' }).field;
 
   const attach = useAction(async (pickFiles: () => Promise<PickedFile[]>) => {
@@ -37,6 +42,12 @@ export function AttachmentsField({ control, uploader }: AttachmentsFieldProps) {
       uploader.startUploads(files, { communityId, isAttachment: true });
     }
   });
+
+  function removeAttachment(fileId: string) {
+    onChange(attachments.filter(({ id }) => id !== fileId));
+    // An unpublished attachment would count toward the quota until it expires.
+    if (!initialAttachmentIds.includes(fileId)) void deleteFile(fileId);
+  }
 
   return (
     <>
@@ -51,7 +62,7 @@ export function AttachmentsField({ control, uploader }: AttachmentsFieldProps) {
               <IconButton
                 icon="close"
                 label={t('common.removeNamed', { name })}
-                onPress={() => onChange(attachments.filter((file) => file.id !== id))}
+                onPress={() => removeAttachment(id)}
               />
             }
           />

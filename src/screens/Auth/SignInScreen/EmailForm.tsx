@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRequestCodeMutation } from '../../../api/account';
@@ -9,7 +8,9 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
+import { useDraft } from '../../../hooks/useDraft';
 import { useAppSelector } from '../../../hooks/useStore';
+import { SIGN_IN_DRAFT_KEY } from '../../../reducers/drafts';
 import { selectInviteCode } from '../../../reducers/links';
 import { selectLanguage } from '../../../reducers/preferences';
 import { selectProfile } from '../../../reducers/session';
@@ -22,7 +23,9 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const locale = useAppSelector(selectLanguage);
   const previousEmail = useAppSelector(selectProfile)?.email;
   const hasInvite = useAppSelector(selectInviteCode) !== null;
-  const [email, setEmail] = useState(previousEmail ?? '');
+  // Choosing Arabic on this screen reloads the app.
+  const draft = useDraft(SIGN_IN_DRAFT_KEY, { email: previousEmail ?? '' });
+  const { email } = draft.values;
   const [requestCode, { error }] = useRequestCodeMutation();
 
   const sendCode = useAction(async () => {
@@ -48,7 +51,7 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onChangeText={setEmail}
+        onChangeText={(text) => draft.update({ email: text })}
         onSubmitEditing={() => sendCode.run()}
       />
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />

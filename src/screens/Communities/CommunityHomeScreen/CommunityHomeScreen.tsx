@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { CommunityAvatar } from '../../../components/graphics/Avatar';
-import { ChipRow } from '../../../components/inputs/ChipRow';
+import { AddChip, ChipRow } from '../../../components/inputs/ChipRow';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
@@ -28,7 +28,9 @@ export function CommunityHomeScreen({
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
   const isMember = community.role !== null;
-  const chips = useCommunityTree(community.id).map(({ id, name, parentId }) => ({
+  const tree = useCommunityTree(community.id);
+  const defaultParent = tree.find(({ canAddSubCommunity }) => canAddSubCommunity);
+  const chips = tree.map(({ id, name, parentId }) => ({
     value: id,
     label: parentId ? name : t('communities.everyone'),
   }));
@@ -58,8 +60,17 @@ export function CommunityHomeScreen({
         )}
         <CommunityMenu community={community} />
       </Header>
-      {chips.length > 1 && (
-        <ChipRow choices={chips} value={community.id} onChange={onSelectCommunity} />
+      {(chips.length > 1 || defaultParent) && (
+        <ChipRow choices={chips} value={community.id} onChange={onSelectCommunity}>
+          {defaultParent && (
+            <AddChip
+              label={t('communities.newSubCommunity')}
+              onPress={() =>
+                navigation.navigate('SubCommunityEditor', { communityId: defaultParent.id })
+              }
+            />
+          )}
+        </ChipRow>
       )}
     </>
   );

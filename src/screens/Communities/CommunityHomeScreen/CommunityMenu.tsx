@@ -1,40 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useRemoveMemberMutation } from '../../../api/memberships';
 import { useGetQueueCountsQuery } from '../../../api/moderation';
-import type { CommunityResponse } from '../../../api/schema';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import type { CommunityTabProps } from '../../../constants/routes';
-import { useSession } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { getFailureCode } from '../../../utils/errors';
-
-function useLeaveCommunity({ id, name, parentId, memberCount }: CommunityResponse) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { profile } = useSession();
-  const [removeMember] = useRemoveMemberMutation();
-  const isLastMember = parentId === null && memberCount === 1;
-
-  return useConfirmedAction(
-    {
-      title: t('communities.leaveTitle', { name }),
-      message: isLastMember ? t('communities.leaveLastMessage') : t('communities.leaveMessage'),
-      confirmLabel: isLastMember ? t('communities.leaveAndDelete') : t('communities.leave'),
-    },
-    async () => {
-      if (!profile) return;
-      const { error } = await removeMember({ communityId: id, userId: profile.id });
-      if (getFailureCode(error) === 'last_organizer') {
-        navigation.navigate('MemberDirectory', { communityId: id });
-      }
-      if (error) throw error;
-
-      if (parentId) navigation.popTo('Community', { communityId: parentId });
-      else navigation.popTo('Tabs');
-    },
-  );
-}
+import { useLeaveCommunity } from './useLeaveCommunity';
 
 export function CommunityMenu({ community }: CommunityTabProps) {
   const { t } = useTranslation();

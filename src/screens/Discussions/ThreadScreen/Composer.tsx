@@ -7,6 +7,7 @@ import { LIMITS } from '../../../api/limits';
 import type { ThreadDetail } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextLink } from '../../../components/buttons/TextLink';
+import { MuteNotice } from '../../../components/content/MuteNotice';
 import { Icon } from '../../../components/graphics/Icon';
 import { TextField } from '../../../components/inputs/TextField';
 import { Column, Row } from '../../../components/layout/Flex';
@@ -16,7 +17,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { itemQueued } from '../../../reducers/outbox';
 import { findLengthError } from '../../../utils/validation';
-import { MuteNotice } from '../MuteNotice';
 import { useComposerDrafts } from './composerDrafts';
 
 function ComposerMode({

@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useMarkThreadReadMutation } from '../../../api/discussions';
 import type { ThreadDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { IconTile } from '../../../components/graphics/Tile';
 import { RowGroup } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Flex';
 import { ListRow } from '../../../components/layout/ListRow';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
+import { useAction } from '../../../hooks/useAction';
 import { useOpenContent } from '../../../hooks/useOpenContent';
 import { formatThreadTitle } from '../../../i18n/formatNames';
 import { SUBJECT_ICONS } from '../subjectIcons';
@@ -50,11 +53,12 @@ function useReadMarker({ id: threadId, lastPostNumber }: ThreadDetail, hasLoaded
 export function PostList({ thread, initialPostId }: PostListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const { query, items, focusedItem, hasEarlierPosts, focusPost, showFromStart } = useThreadItems(
+  const { query, items, focusedItem, focusPost, showFromStart } = useThreadItems(
     thread.id,
     initialPostId,
   );
   useReadMarker(thread, query.isSuccess);
+  const showEarlier = useAction(() => query.fetchPreviousPage().unwrap());
   const { firstUnreadPostId } = thread;
   const canJumpToUnread =
     firstUnreadPostId !== null &&
@@ -70,17 +74,29 @@ export function PostList({ thread, initialPostId }: PostListProps) {
     scrollToFocusedItem();
   }, [focusedItem?.queued?.id, focusedItem?.post?.id]);
 
-  const header = (
+  const hasHeader = thread.subjectId !== null || query.hasPreviousPage || canJumpToUnread;
+  const header = hasHeader && (
     <>
       <SubjectLink thread={thread} />
-      {hasEarlierPosts && (
-        <Button
-          isCompact
-          variant="tonal"
-          icon="arrow-up"
-          label={t('discussions.showEarlier')}
-          onPress={showFromStart}
-        />
+      {query.hasPreviousPage && (
+        <Row gap={4}>
+          <Button
+            fill
+            isCompact
+            variant="tonal"
+            icon="arrow-up"
+            label={t('discussions.showEarlier')}
+            isBusy={showEarlier.isBusy}
+            onPress={showEarlier.run}
+          />
+          <IconButton
+            icon="arrow-collapse-up"
+            color="primary"
+            background="primaryContainer"
+            label={t('discussions.showFromStart')}
+            onPress={showFromStart}
+          />
+        </Row>
       )}
       {canJumpToUnread && (
         <Button
@@ -97,6 +113,7 @@ export function PostList({ thread, initialPostId }: PostListProps) {
   return (
     <PagedList
       layout="plain"
+      keepsScrollPosition
       listRef={listRef}
       query={query}
       items={items}

@@ -27,9 +27,8 @@ export function useThreadItems(threadId: string, initialPostId?: string) {
   if (focusedItem?.queued?.failureCode) setFocusedPostId(pendingPostId);
 
   // A post outside the loaded pages is reached by restarting the list at that post.
-  const hasEarlierPosts = fromPostId !== undefined;
   const hasUnloadedPosts =
-    query.isSuccess && !query.isFetching && (query.hasNextPage || hasEarlierPosts);
+    query.isSuccess && !query.isFetching && (query.hasNextPage || query.hasPreviousPage);
   if (focusedPostId && !focusedItem && hasUnloadedPosts && fromPostId !== focusedPostId) {
     setFromPostId(focusedPostId);
   }
@@ -39,5 +38,5 @@ export function useThreadItems(threadId: string, initialPostId?: string) {
     setFromPostId(undefined);
   }
 
-  return { query, items, focusedItem, hasEarlierPosts, focusPost: setFocusedPostId, showFromStart };
+  return { query, items, focusedItem, focusPost: setFocusedPostId, showFromStart };
 }

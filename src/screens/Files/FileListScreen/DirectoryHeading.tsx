@@ -5,19 +5,21 @@ import type { DirectoryResponse, FileStore } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
-import type { CommunityTabProps } from '../../../constants/routes';
 import { formatFileSize } from '../../../i18n/formatNumbers';
 import { NameSheet } from '../NameSheet';
 import { joinPath, ROOT_PATH } from '../paths';
 
-type DirectoryHeadingProps = CommunityTabProps & {
+type DirectoryHeadingProps = {
+  communityId: string;
+  canCreate: boolean;
   store?: FileStore;
   directory?: DirectoryResponse;
   onOpenParent?(): void;
 };
 
 export function DirectoryHeading({
-  community,
+  communityId,
+  canCreate,
   store,
   directory,
   onOpenParent,
@@ -28,7 +30,7 @@ export function DirectoryHeading({
   const createLabel = t('files.newDirectory');
   const createChild = (name: string) =>
     createDirectory({
-      communityId: community.id,
+      communityId,
       path: joinPath(directory?.path ?? ROOT_PATH, name),
     }).unwrap();
 
@@ -53,7 +55,7 @@ export function DirectoryHeading({
           </Caption>
         )}
       </Column>
-      {community.canUpload && (
+      {canCreate && (
         <IconButton
           icon="folder-plus-outline"
           color="primary"

@@ -6,6 +6,7 @@ import { IconTile } from '../../../components/graphics/Tile';
 import { ListRow } from '../../../components/layout/ListRow';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { showErrorToast } from '../../../utils/feedback';
 import { MoveSheet } from '../MoveSheet';
 import { NameSheet } from '../NameSheet';
 import { joinPath } from '../paths';
@@ -17,7 +18,7 @@ function DirectoryMenu({ communityId, directory }: Omit<DirectoryRowProps, 'onOp
   const [openSheet, setOpenSheet] = useState<'rename' | 'move'>();
   const [moveDirectory] = useMoveDirectoryMutation();
   const [deleteDirectory] = useDeleteDirectoryMutation();
-  const { id, name, parentPath } = directory;
+  const { id, name, parentPath, fileCount } = directory;
   const deletion = useConfirmedAction(
     {
       title: t('files.deleteTitle', { name }),
@@ -49,7 +50,8 @@ function DirectoryMenu({ communityId, directory }: Omit<DirectoryRowProps, 'onOp
             icon: 'trash-can-outline',
             label: t('common.delete'),
             isDestructive: true,
-            onPress: deletion.run,
+            onPress:
+              fileCount > 0 ? () => showErrorToast(t('errors.directory_not_empty')) : deletion.run,
           },
         ]}
       />

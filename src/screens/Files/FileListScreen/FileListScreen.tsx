@@ -1,36 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PickedFile } from '../../../adapters/types';
+import { useGetOwnMuteQuery } from '../../../api/discussions';
 import { useGetFileStoreQuery, useListFilesInfiniteQuery } from '../../../api/files';
 import { flattenPages } from '../../../api/paging';
 import type { FileMetadata } from '../../../api/schema';
-import { FloatingButton } from '../../../components/buttons/FloatingButton';
 import { FileTile } from '../../../components/content/FileTile';
+import { MuteNotice } from '../../../components/content/MuteNotice';
 import { UploadRow } from '../../../components/content/UploadRow';
 import { RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
-import { ActionSheet, type MenuActions } from '../../../components/overlays/ActionSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import type { CommunityTabProps } from '../../../constants/routes';
-import { useAdapters } from '../../../context/AdaptersContext';
-import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import { useAppSelector } from '../../../hooks/useStore';
 import { useUploads } from '../../../hooks/useUploads';
 import { formatShortDate } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { formatFileSize } from '../../../i18n/formatNumbers';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { selectIsOnline } from '../../../reducers/connectivity';
-import { showErrorToast } from '../../../utils/feedback';
 import { FileMenu } from '../FileMenu';
 import { ROOT_PATH } from '../paths';
 import { DirectoryHeading } from './DirectoryHeading';
 import { DirectoryRow } from './DirectoryRow';
+import { UploadButton } from './UploadButton';
 
 function FileRow({ file }: { file: FileMetadata }) {
   const { t } = useTranslation();
@@ -51,40 +46,6 @@ function FileRow({ file }: { file: FileMetadata }) {
   );
 }
 
-function UploadButton({ onPicked }: { onPicked(files: PickedFile[]): void }) {
-  const { t } = useTranslation();
-  const { filePicker } = useAdapters();
-  const isOnline = useAppSelector(selectIsOnline);
-  const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const pick = useAction(async (pickFiles: () => Promise<PickedFile[]>) =>
-    onPicked(await pickFiles()),
-  );
-  const actions: MenuActions = [
-    {
-      icon: 'file-document-outline',
-      label: t('files.chooseFiles'),
-      onPress: () => pick.run(filePicker.pickDocuments),
-    },
-    {
-      icon: 'image-outline',
-      label: t('files.choosePhotos'),
-      onPress: () => pick.run(filePicker.pickPhotos),
-    },
-  ];
-
-  return (
-    <>
-      <FloatingButton
-        label={t('files.upload')}
-        onPress={() => (isOnline ? setIsChoosingSource(true) : showErrorToast(t('errors.offline')))}
-      />
-      {isChoosingSource && (
-        <ActionSheet actions={actions} onClose={() => setIsChoosingSource(false)} />
-      )}
-    </>
-  );
-}
-
 export function FileListScreen({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const [requestedPath, setRequestedPath] = useState(ROOT_PATH);
@@ -96,17 +57,21 @@ export function FileListScreen({ community }: CommunityTabProps) {
   const children = directories.filter(({ parentPath }) => parentPath === location.directoryPath);
   const query = useListFilesInfiniteQuery(location);
   const { uploads, startUploads, retryUpload, cancelUpload } = useUploads();
+  const { currentData: mute } = useGetOwnMuteQuery(community.id, { skip: !community.canUpload });
+  const canUpload = community.canUpload && !mute;
   const openParent = directory && (() => setRequestedPath(directory.parentPath));
   useHardwareBack(useIsFocused() ? openParent : undefined);
 
   const header = (
     <>
       <DirectoryHeading
-        community={community}
+        communityId={community.id}
+        canCreate={canUpload}
         store={storeQuery.currentData}
         directory={directory}
         onOpenParent={openParent}
       />
+      {mute && <MuteNotice mute={mute} />}
       <RowGroup>
         {uploads.map((upload) => (
           <UploadRow
@@ -132,7 +97,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
       </RowGroup>
     </>
   );
-  const emptyMessage = community.canUpload ? t('files.emptyUploader') : t('files.emptyMember');
+  const emptyMessage = canUpload ? t('files.emptyUploader') : t('files.emptyMember');
 
   return (
     <>
@@ -154,7 +119,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
           )
         }
       />
-      {community.canUpload && <UploadButton onPicked={(files) => startUploads(files, location)} />}
+      {canUpload && <UploadButton onPicked={(files) => startUploads(files, location)} />}
     </>
   );
 }

@@ -1,18 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { baseApi } from '../../../api/baseApi';
-import {
-  MEMBERSHIP_TAGS,
-  useListJoinRequestsInfiniteQuery,
-  useListMembersInfiniteQuery,
-} from '../../../api/memberships';
+import { MEMBERSHIP_TAGS, useListMembersInfiniteQuery } from '../../../api/memberships';
 import { flattenPages } from '../../../api/paging';
 import type { Member } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
-import { IconTile } from '../../../components/graphics/Tile';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { RowGroup } from '../../../components/layout/Card';
-import { ListRow } from '../../../components/layout/ListRow';
 import { NoMatchesState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
 import { SectionTitle } from '../../../components/text/SectionTitle';
@@ -20,28 +14,11 @@ import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
-import { joinDetails } from '../../../i18n/joinDetails';
+import { JoinRequestsLink } from '../JoinRequestsLink';
 import { InviteCodeCard } from './InviteCodeCard';
 import { MemberRow } from './MemberRow';
 
 const MAX_STAFF_COUNT = 100;
-
-function JoinRequestsLink({ communityId }: { communityId: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requests = flattenPages(useListJoinRequestsInfiniteQuery(communityId).currentData);
-  if (requests.length === 0) return null;
-  return (
-    <RowGroup>
-      <ListRow
-        leading={<IconTile icon="account-clock-outline" tone="amber" />}
-        title={t('joinRequests.title')}
-        subtitle={joinDetails(...requests.slice(0, 3).map(({ user }) => user.displayName))}
-        onPress={() => navigation.navigate('JoinRequests', { communityId })}
-      />
-    </RowGroup>
-  );
-}
 
 function OrganizerTools({ community }: CommunityTabProps) {
   const { t } = useTranslation();

@@ -9,19 +9,28 @@ import { Icon } from '../../../components/graphics/Icon';
 import { Card } from '../../../components/layout/Card';
 import { Row, SpreadRow } from '../../../components/layout/Flex';
 import { Caption } from '../../../components/text/AppText';
+import { useConfirm } from '../../../context/ConfirmContext';
 import { useAction } from '../../../hooks/useAction';
 import { showSuccessToast } from '../../../utils/feedback';
 import { TargetQuote } from '../TargetQuote';
 
 export function ReportCard({ item }: { item: ReportedItem }) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const [createAction, { isLoading, originalArgs }] = useCreateActionMutation();
   const pendingAction = isLoading && originalArgs?.action;
   const [isMuting, setIsMuting] = useState(false);
   const { communityId, targetType, targetId } = item;
   const target = { communityId, targetType, targetId };
 
+  const hideConfirmation = {
+    title: t('moderation.hideTitle'),
+    message: t('moderation.hideMessage'),
+    confirmLabel: t('moderation.hide'),
+  };
+
   const decide = useAction(async (action: 'dismiss' | 'hide') => {
+    if (action === 'hide' && !(await confirm(hideConfirmation))) return;
     await createAction({ ...target, action }).unwrap();
     showSuccessToast(t(`moderation.actions.${action}`));
   });

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PollKind } from '../../../api/schema';
 import { Icon } from '../../../components/graphics/Icon';
 import { SelectableCard } from '../../../components/inputs/SelectableCard';
 import { Column, Row } from '../../../components/layout/Flex';
@@ -16,10 +17,15 @@ const KIND_GROUPS = [
   { name: 'ask', kinds: ['date', 'likert', 'feature_feedback', 'numeric_estimate', 'open_text'] },
 ] as const;
 
-export function KindStep({ form }: PollStepProps) {
+export function KindStep({ form, onComplete }: PollStepProps) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control: form.control, name: 'kind' }).field;
   const cellWidth = useIsNarrow() ? '100%' : '50%';
+
+  function selectKind(kind: PollKind) {
+    onChange(kind);
+    onComplete();
+  }
 
   return KIND_GROUPS.map(({ name, kinds }) => (
     <Column key={name} gap={8}>
@@ -30,7 +36,7 @@ export function KindStep({ form }: PollStepProps) {
             <SelectableCard
               isChecked={kind === value}
               style={styles.card}
-              onPress={() => onChange(kind)}
+              onPress={() => selectKind(kind)}
             >
               <Row gap={6}>
                 <Icon name={POLL_KIND_ICONS[kind]} color="primary" size={20} />

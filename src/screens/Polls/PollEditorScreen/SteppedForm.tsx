@@ -18,7 +18,8 @@ import { type PollValues } from './pollValues';
 import { QuestionStep } from './QuestionStep';
 import { RulesStep } from './RulesStep';
 
-export type PollStepProps = { form: UseFormReturn<PollValues> & DraftControls; poll?: PollDetail };
+type SteppedFormProps = { form: UseFormReturn<PollValues> & DraftControls; poll?: PollDetail };
+export type PollStepProps = SteppedFormProps & { onComplete(): void };
 
 const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof PollValues)[] }[] = [
   { Fields: KindStep, validatedNames: ['kind'] },
@@ -39,7 +40,7 @@ const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof Poll
   { Fields: RulesStep, validatedNames: [] },
 ];
 
-export function SteppedForm({ form, poll }: PollStepProps) {
+export function SteppedForm({ form, poll }: SteppedFormProps) {
   const { t } = useTranslation();
   const { getFieldState, subscribe, trigger } = form;
   const [stepIndex, setStepIndex] = useState(form.getValues('question') ? 1 : 0);
@@ -95,7 +96,7 @@ export function SteppedForm({ form, poll }: PollStepProps) {
     <Screen header={header} footer={footer}>
       <ScrollBody key={stepIndex}>
         {stepIndex < STEPS.length - 1 && <DraftNotice form={form} />}
-        {step && <step.Fields form={form} poll={poll} />}
+        {step && <step.Fields form={form} poll={poll} onComplete={showNextStep} />}
       </ScrollBody>
     </Screen>
   );

@@ -69,6 +69,7 @@ function checkConfig(values: PollValues, context: z.RefinementCtx): void {
 export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) => {
   const limits = LIMITS.PollContent;
   const closesAt = dayjs(values.closesAt);
+  const opensInPast = values.opensLater && dayjs().isAfter(values.opensAt);
   const isScheduleValid =
     closesAt.isAfter(dayjs()) && (!values.opensLater || closesAt.isAfter(values.opensAt));
 
@@ -79,6 +80,7 @@ export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) 
     ['quorumPercent'],
     values.quorumPercent.trim() && findWholeNumberError(values.quorumPercent, limits.quorumPercent),
   );
+  addFieldError(context, ['opensAt'], opensInPast && i18n.t('pollEditor.opensInPast'));
   addFieldError(context, ['closesAt'], !isScheduleValid && i18n.t('pollEditor.invalidSchedule'));
   checkOptions(values, context);
   checkConfig(values, context);

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/layout/Card';
-import { Row, SpreadRow } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
 import type { TonedIcon } from '../../../constants/icons';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { OptionPanel } from '../OptionPanel';
 import { formatOption } from '../pollOptions';
 import { SlotLabel } from '../SlotLabel';
@@ -17,13 +18,14 @@ const AVAILABILITY_CHOICES: (TonedIcon & { choice: Availability })[] = [
 
 export function DateBallot({ poll, draft: { availability }, onChange }: BallotProps) {
   const { t } = useTranslation();
+  const SlotLayout = useIsNarrow() ? Column : Row;
   return (
     <>
       <AppText color="neutral">{t('ballots.dateInstructions')}</AppText>
       <RowGroup>
         {poll.options.map((option) => (
           <OptionPanel key={option.id}>
-            <SpreadRow>
+            <SlotLayout gap={8}>
               <SlotLabel option={option} />
               <Row gap={5} role="radiogroup">
                 {AVAILABILITY_CHOICES.map(({ choice, ...icon }) => (
@@ -38,7 +40,7 @@ export function DateBallot({ poll, draft: { availability }, onChange }: BallotPr
                   />
                 ))}
               </Row>
-            </SpreadRow>
+            </SlotLayout>
           </OptionPanel>
         ))}
       </RowGroup>

@@ -1,22 +1,35 @@
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/graphics/Icon';
-import { Tile } from '../../../components/graphics/Tile';
 import type { TonedIcon } from '../../../constants/icons';
+import { RADIUS } from '../../../theme/metrics';
+import { useColors } from '../../../theme/themes';
 
 type IconChoiceProps = TonedIcon & { label: string; isChecked: boolean; onPress(): void };
 
 export function IconChoice({ icon, tone, label, isChecked, onPress }: IconChoiceProps) {
+  const colors = useColors();
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isChecked}
       hitSlop={2}
+      style={[styles.choice, { backgroundColor: colors[isChecked ? tone : 'neutralContainer'] }]}
       onPress={onPress}
     >
-      <Tile size={44} background={isChecked ? tone : 'neutralContainer'}>
-        <Icon name={icon} color={isChecked ? 'surface' : 'neutral'} />
-      </Tile>
+      <Icon name={icon} color={isChecked ? 'surface' : 'neutral'} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: {
+    flexGrow: 1,
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+  },
+});

@@ -4,11 +4,13 @@ import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import { formatUserName } from '../../../i18n/formatNames';
 
-export function CommentCard({ comment }: { comment: PollComment }) {
+type CommentCardProps = { comment: PollComment; isAnonymous: boolean };
+
+export function CommentCard({ comment, isAnonymous }: CommentCardProps) {
   return (
     <Card gap={4}>
       <UserText>{comment.text}</UserText>
-      {comment.author && <Caption>{formatUserName(comment.author)}</Caption>}
+      {!isAnonymous && <Caption>{formatUserName(comment.author)}</Caption>}
     </Card>
   );
 }

@@ -16,7 +16,6 @@ function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOpt
   const navigation = useAppNavigation();
   const { date, startsAt, endsAt } = option;
   const initialContent = {
-    title: poll.question,
     allDay: Boolean(date),
     startDate: date,
     endDate: date,

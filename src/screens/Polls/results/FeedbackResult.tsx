@@ -57,6 +57,7 @@ export function FeedbackResult({ poll, tally, rows }: ChartProps<FeedbackTally>)
                   onPress={() =>
                     navigation.navigate('PollComments', {
                       pollId: poll.id,
+                      isAnonymous: poll.anonymous,
                       optionId,
                       heading: label,
                     })

@@ -19,14 +19,18 @@ export function OpenTextResult({ poll }: { poll: PollDetail }) {
   return (
     <>
       {answers.slice(0, PREVIEW_COUNT).map((answer, index) => (
-        <CommentCard key={index} comment={answer} />
+        <CommentCard key={index} comment={answer} isAnonymous={poll.anonymous} />
       ))}
       {answers.length > PREVIEW_COUNT && (
         <Button
           variant="tonal"
           label={t('common.seeAll')}
           onPress={() =>
-            navigation.navigate('PollComments', { pollId: poll.id, heading: poll.question })
+            navigation.navigate('PollComments', {
+              pollId: poll.id,
+              isAnonymous: poll.anonymous,
+              heading: poll.question,
+            })
           }
         />
       )}

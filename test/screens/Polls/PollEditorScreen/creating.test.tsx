@@ -88,7 +88,6 @@ describe('question step', () => {
 
     await pressControl('Back');
     await pressControl('Approval', 'radio');
-    await pressControl('Next');
 
     expect(screen.getByLabelText('Option 2')).toHaveDisplayValue('Lift');
   });

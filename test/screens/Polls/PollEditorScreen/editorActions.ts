@@ -11,7 +11,6 @@ export async function startPoll(kindName: string) {
   server.onGet(/^\/polls\/[^/]+$/).reply(200, buildPoll());
   const app = await renderScreen('PollEditor', { communityId: 'elm' });
   await pressControl(kindName, 'radio');
-  await pressControl('Next');
   await typeText(kindName === 'Agree / disagree' ? 'Statement' : 'Question', 'What next?');
   return app;
 }

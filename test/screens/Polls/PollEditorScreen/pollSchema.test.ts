@@ -27,6 +27,7 @@ it.each<[string, Partial<PollValues>]>([
     'closesAt: The poll must close in the future, after it opens.',
     { closesAt: '2027-01-08T14:00:00Z' },
   ],
+  ['opensAt: This time has already passed.', { opensLater: true, opensAt: '2027-01-08T12:00:00Z' }],
   ['maxChoices: Enter a whole number from 1 to 2', { kind: 'multiple_choice', maxChoices: '3' }],
   ['budgetTotal: Enter a whole number from 1 to 1,000,000', { kind: 'budget', budgetTotal: '0' }],
   ['unit: Too long by 1 character', { kind: 'numeric_estimate', unit: 'a'.repeat(21) }],

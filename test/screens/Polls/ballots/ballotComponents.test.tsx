@@ -180,7 +180,7 @@ describe('date', () => {
     await renderPoll(buildPollOfKind('date'));
 
     await pressControl('Mar 10, All day: Maybe', 'radio');
-    await pressControl('Mar 11, 7:00 PM – 8:30 PM: Yes', 'radio');
+    await pressControl('Mar 11, 7 PM – 8:30 PM: Yes', 'radio');
 
     expect(await submitBallot()).toEqual({
       kind: 'date',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Mute } from '../../api/schema';
-import { Notice } from '../../components/states/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDateTime } from '../../i18n/formatDates';
+import { Notice } from '../states/Notice';
 
 export function MuteNotice({ mute }: { mute: Mute }) {
   const { t } = useTranslation();
