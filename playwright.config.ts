@@ -1,10 +1,21 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const port = process.env.E2E_PORT ?? '8100';
-const baseURL = `http://127.0.0.1:${port}`;
+const seededPort = Number(process.env.E2E_PORT ?? 8100);
+const emptyPort = seededPort + 1;
 const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+
+const getBaseUrl = (port: number) => `http://127.0.0.1:${port}`;
+
+function defineServer(port: number, flags = '') {
+  return {
+    command: `.venv/bin/python -m dev --database convoca_e2e_${port} --reset --quiet --preview ../dev/dist ${flags}`,
+    cwd: 'server',
+    env: { PORT: String(port) },
+    url: `${getBaseUrl(port)}/health`,
+  };
+}
 
 export default defineConfig({
   fullyParallel: true,
@@ -14,7 +25,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL,
+    baseURL: getBaseUrl(seededPort),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
@@ -24,13 +35,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
+    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: getBaseUrl(emptyPort) } },
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
-  webServer: {
-    command: `.venv/bin/python -m dev --database convoca_e2e_${port} --reset --quiet --preview ../dev/dist`,
-    cwd: 'server',
-    env: { PORT: port },
-    url: `${baseURL}/health`,
-  },
+  webServer: [defineServer(seededPort), defineServer(emptyPort, '--no-seed')],
 });

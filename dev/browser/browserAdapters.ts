@@ -39,9 +39,12 @@ const browserFilePicker = createFilePicker(async ({ uri, name }) => {
   };
 });
 
+/** Opening the preview with `?push=denied` stands in for a denied permission. */
+const hasPushPermission = async () => new URLSearchParams(location.search).get('push') !== 'denied';
+
 const browserPushRegistration: PushRegistration = {
-  hasPermission: async () => true,
-  requestPermission: async () => true,
+  hasPermission: hasPushPermission,
+  requestPermission: hasPushPermission,
   getDeviceToken: async () => ({ token: `preview-${location.host}`, platform: 'android' }),
   unregisterDevice: async () => {},
   openSystemSettings: async () => {},

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { openLink } from '../support/navigation';
 import { generateEmail } from '../support/users';
 import { captureScreens } from './captureScreens';
 
@@ -30,10 +32,14 @@ captureScreens(
     await captureScreen('account-name');
     await pressControl(t('common.continue'));
 
+    await fillField(t('invites.code'), 'AAAA2222');
+    await captureScreen('account-invalid-invite');
     await fillField(t('invites.code'), 'R3WH9TCN');
     await captureScreen('account-join');
     await pressControl(t('join.ask'));
     await captureScreen('account-awaiting-approval');
+    await pressControl(t('join.withdraw'));
+    await captureScreen('account-withdraw-request');
     await pressControl(t('join.withdraw'));
     await captureScreen('empty-no-community');
     await pressControl(t('communities.joinOrCreate'));
@@ -42,6 +48,7 @@ captureScreens(
     await captureScreen('account-create');
     await pressExactButton(t('communities.create'));
     await page.getByText(t('dashboard.emptyTitle')).waitFor();
+    await expect(page.getByRole('alert')).toBeHidden();
     await captureScreen('empty-dashboard');
 
     await openCommunity('announcements', 'Pine Co-op');
@@ -79,6 +86,9 @@ captureScreens(
     await goBack();
     await pressControl(t('deletion.title'));
     await captureScreen('settings-deletion');
+    await pressControl(t('deletion.submit'));
+    await captureScreen('settings-deletion-confirmation');
+    await closeOverlay();
     await goBack();
     await pressControl(t('settings.language'));
     await captureScreen('settings-language');
@@ -87,3 +97,27 @@ captureScreens(
     await captureScreen('settings-sign-out');
   },
 );
+
+captureScreens(
+  'sign-in and join states',
+  async ({ page, t, signIn, pressControl, fillField, failRequests, captureScreen }) => {
+    await openLink(page, 'convoca://join?code=K7MQ4XPD');
+    await fillField(t('auth.email'), 'maria@example.org');
+    await captureScreen('account-invited');
+    await page.route(/request-code$/, (route) => route.abort());
+    await pressControl(t('auth.sendCode'));
+    await captureScreen('account-server-unreachable');
+    await failRequests(/request-code$/, 429, 'rate_limited');
+    await pressControl(t('auth.sendCode'));
+    await captureScreen('account-rate-limit');
+    await signIn('amal', page.getByText(t('join.alreadyMember')));
+    await captureScreen('account-already-member');
+  },
+);
+
+captureScreens('denied permission', async ({ page, signIn, openTab, captureScreen }) => {
+  await signIn('luc');
+  await page.goto('/?push=denied');
+  await openTab('inbox');
+  await captureScreen('settings-permission-denied');
+});

@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
+import type { ErrorCode } from '../../src/api/schema';
 import ar from '../../src/i18n/locales/ar.json';
 import en from '../../src/i18n/locales/en.json';
 import es from '../../src/i18n/locales/es.json';
@@ -61,11 +62,11 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
     fillField: (name: string, text: string) =>
       page.getByRole('textbox', { name, exact: true }).fill(text),
 
-    async signIn(userName: string) {
+    async signIn(userName: string, expectedElement = page.getByRole('tablist')) {
       // Another worker can replace the seeded user's code before this page has used it.
       await expect(async () => {
         await openSignInLink(page, { email: `${userName}@example.org` });
-        await page.getByRole('tablist').waitFor({ timeout: 10_000 });
+        await expectedElement.waitFor({ timeout: 10_000 });
       }).toPass();
     },
 
@@ -86,6 +87,19 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
         const response = await route.fetch();
         await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
       });
+    },
+
+    /** Does the same for each item of a list. */
+    async patchItems<Item>(url: RegExp, getChanges: (item: Item, index: number) => Partial<Item>) {
+      await page.route(url, async (route) => {
+        const { items }: { items: Item[] } = await (await route.fetch()).json();
+        const patchedItems = items.map((item, index) => ({ ...item, ...getChanges(item, index) }));
+        await route.fulfill({ json: { items: patchedItems, nextCursor: null } });
+      });
+    },
+
+    async failRequests(url: RegExp, status: number, code: ErrorCode) {
+      await page.route(url, (route) => route.fulfill({ status, json: { code } }));
     },
 
     async captureScreen(name: string, { isLoading = false } = {}) {

@@ -1,3 +1,4 @@
+import type { ActionResponse, ReportedItem } from '../../src/api/schema';
 import { captureScreens } from './captureScreens';
 
 captureScreens(
@@ -48,6 +49,8 @@ captureScreens(
     await openCommunity('members', 'Oak School Parents');
     await pressControl(t('joinRequests.title'));
     await captureScreen('members-join-requests');
+    await pressControl(t('joinRequests.decline'));
+    await captureScreen('members-decline-request');
   },
 );
 
@@ -93,5 +96,69 @@ captureScreens(
     await pressControl(t('appeals.appeal'));
     await pressControl(t('appeals.send'));
     await captureScreen('moderation-appeal-editor');
+  },
+);
+
+captureScreens(
+  'member states',
+  async ({
+    t,
+    signIn,
+    openCommunity,
+    pressControl,
+    fillField,
+    selectMenuAction,
+    captureScreen,
+  }) => {
+    await signIn('dana');
+    await openCommunity('members');
+    await fillField(t('members.search'), 'Zzz');
+    await captureScreen('members-no-matches');
+    await selectMenuAction(t('communities.leave'));
+    await captureScreen('community-leave');
+    await pressControl(t('communities.leave'));
+    await captureScreen('members-last-organizer');
+  },
+);
+
+captureScreens(
+  'moderation states',
+  async ({
+    t,
+    signIn,
+    openCommunity,
+    pressControl,
+    selectMenuAction,
+    patchItems,
+    failRequests,
+    captureScreen,
+  }) => {
+    const reportedText = { title: '', body: 'They are the worst neighbors.' };
+    await patchItems<ReportedItem>(/\/reports$/, ({ target }) => ({
+      target: target?.type === 'post' ? { ...target, reportedText } : target,
+    }));
+    await patchItems<ActionResponse>(/\/moderation-actions$/, ({ id, createdAt }, index) => ({
+      canReverse: false,
+      canReverseAppeal: false,
+      appeal: {
+        id,
+        createdAt,
+        decidedAt: createdAt,
+        text: 'I did not know that this was against the rules.',
+        status: index === 0 ? 'upheld' : 'reversed',
+      },
+    }));
+    await signIn('dana');
+    await openCommunity('announcements');
+    await selectMenuAction(t('moderation.title'));
+    await pressControl(t('moderation.history.title'), 'radio');
+    await captureScreen('moderation-decided-appeals');
+    await pressControl(t('moderation.reports.title'), 'radio');
+    await captureScreen('moderation-edited-report');
+    await failRequests(/\/moderation-actions$/, 409, 'already_handled');
+    await pressControl(t('moderation.hide'));
+    await captureScreen('moderation-hide');
+    await pressControl(t('moderation.hide'));
+    await captureScreen('moderation-already-handled');
   },
 );

@@ -116,7 +116,6 @@ captureScreens(
     await pressControl(t('polls.new'));
     for (const kind of ['budget', 'date', 'yes_no_abstain'] as const) {
       await pressControl(t(`pollKinds.${kind}.hint`), 'radio');
-      await pressExactButton(t('common.next'));
       await fillField(t('pollEditor.question'), 'What do we do next?');
       if (kind !== 'yes_no_abstain') await captureScreen(`poll-editor-${kind}`);
       await goBack();

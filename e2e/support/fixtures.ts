@@ -19,7 +19,6 @@ type Fixtures = {
   addMember(displayName: string): Promise<User>;
   /** A page with its own storage and network state, for a second user. */
   secondPage: Page;
-  thirdPage: Page;
 };
 
 async function failOnPageErrors(context: BrowserContext, runTest: () => Promise<void>) {
@@ -43,7 +42,6 @@ export const test = base.extend<Fixtures>({
     await failOnPageErrors(context, () => provide(context));
   },
   secondPage: provideIsolatedPage,
-  thirdPage: provideIsolatedPage,
   async organizer({ request }, provide) {
     await provide(await createUser(request, 'Olga Ortiz'));
   },

@@ -35,7 +35,6 @@ export async function startPoll(page: Page, kindName: string) {
     .getByRole('radio')
     .filter({ has: page.getByText(kindName, { exact: true }) })
     .click();
-  await pressButton(page, 'Next');
 }
 
 export async function submitVote(page: Page) {
@@ -62,4 +61,10 @@ export async function reportPost(page: Page, reason: string) {
   await getRadio(page, reason).click();
   await pressButton(page, 'Send report');
   await expect(getButton(page, 'Send report')).toBeHidden();
+}
+
+export async function setDateTime(page: Page, fieldName: RegExp, localDateTime: string) {
+  await pressButton(page, fieldName);
+  await page.getByLabel('Date or time').fill(localDateTime);
+  await pressButton(page, 'Done');
 }

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { PagePostResponse } from '../../src/api/schema';
+import type { PostPage } from '../../src/api/schema';
 import { getButton, getRadio, getTab, getText, pressButton } from '../support/controls';
 import {
   createAnnouncement,
@@ -13,7 +13,7 @@ import { openCommunityTab, openItem, openItemAs, signIn } from '../support/navig
 import { blockApi, disconnectNetwork, reconnectNetwork, waitUntilStored } from '../support/offline';
 import { sendReply } from '../support/steps';
 
-const OFFLINE_BANNER = "You're offline. Showing what was saved.";
+const OFFLINE_BANNER = /^You're offline. Showing what was saved by /;
 
 test('acceptance 12: offline, the dashboard shows cached items and refuses a vote', async ({
   page,
@@ -59,7 +59,7 @@ test('a reply written offline survives a reload and arrives once', async ({
 
   await expect(getButton(page, 'Message options')).toHaveCount(2);
   await expect(getText(page, 'I will call today.')).toHaveCount(1);
-  const posts = await organizer.api.get<PagePostResponse>(`/threads/${thread.id}/posts`);
+  const posts = await organizer.api.get<PostPage>(`/threads/${thread.id}/posts`);
   expect(posts.items.map(({ body }) => body)).toEqual(['Who can call them?', 'I will call today.']);
 });
 

@@ -93,7 +93,7 @@ const SCENARIOS: Record<PollKind, Scenario> = {
         .last()
         .click();
     },
-    expectedVerdict: /\d:00.+PM$/,
+    expectedVerdict: /\d, 7\sPM – 8:30\sPM$/,
     expectedDetail: 'Yes 0 · Maybe 1 · No 0',
   },
   budget: {

@@ -3,7 +3,7 @@ import type {
   Dashboard,
   PageCommunityResponse,
   PageMember,
-  PagePostResponse,
+  PostPage,
   PageThreadSummary,
 } from '../../src/api/schema';
 import { getButton, getTab, pressButton } from '../support/controls';
@@ -74,7 +74,7 @@ test('thread of 2,000 posts', async ({ page }) => {
   const { api, communityId } = await signInMember(page);
   const threads = await api.get<PageThreadSummary>(`/communities/${communityId}/threads`);
   const thread = threads.items.find(({ replyCount }) => replyCount > 1_900);
-  const posts = await api.get<PagePostResponse>(`/threads/${thread?.id}/posts`);
+  const posts = await api.get<PostPage>(`/threads/${thread?.id}/posts`);
   const rows = getButton(page, 'Reply');
   await timeScreen(
     page,

@@ -30,7 +30,13 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 async def serve_dev_api(
-    database_url: str, *, reset: bool, lan: bool, quiet: bool, preview_directory: str | None
+    database_url: str,
+    *,
+    reset: bool,
+    seed: bool,
+    lan: bool,
+    quiet: bool,
+    preview_directory: str | None,
 ) -> None:
     file_directory = SERVER_DIRECTORY / ".data" / get_database_name(database_url)
     if reset:
@@ -53,8 +59,9 @@ async def serve_dev_api(
     if preview_directory is not None:
         app.mount("/", StaticFiles(directory=preview_directory, html=True))
 
-    async with app.state.session_factory.begin() as session:
-        await seed_empty_database(session, adapters.file_storage)
+    if seed:
+        async with app.state.session_factory.begin() as session:
+            await seed_empty_database(session, adapters.file_storage)
     log_level = "warning" if quiet else "info"
     config = uvicorn.Config(app, host=host, port=port, log_level=log_level, access_log=False)
     await uvicorn.Server(config).serve()
@@ -63,7 +70,8 @@ async def serve_dev_api(
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
     parser.add_argument("--database", help="use this database on the server in DATABASE_URL")
-    parser.add_argument("--reset", action="store_true", help="drop the database and seed it again")
+    parser.add_argument("--reset", action="store_true", help="drop the database first")
+    parser.add_argument("--no-seed", action="store_true", help="add no sample data")
     parser.add_argument("--lan", action="store_true", help="listen on all network interfaces")
     parser.add_argument("--quiet", action="store_true", help="log only warnings and errors")
     parser.add_argument("--preview", help="serve the exported browser preview in this directory")
@@ -75,6 +83,7 @@ def main() -> None:
                 serve_dev_api(
                     database_url,
                     reset=arguments.reset,
+                    seed=not arguments.no_seed,
                     lan=arguments.lan,
                     quiet=arguments.quiet,
                     preview_directory=arguments.preview,

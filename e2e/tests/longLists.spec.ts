@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { getButton, getTab, getText, pressButton } from '../support/controls';
+import { createPoll, createPost, createThread } from '../support/factories';
+import { test } from '../support/fixtures';
+import { openItem, signIn } from '../support/navigation';
+
+test('earlier replies load above the reply that an alert opened', async ({
+  page,
+  organizer,
+  community,
+  member,
+}) => {
+  const thread = await createThread(member, community);
+  for (let number = 1; number <= 70; number += 1) {
+    await createPost(member, thread, { body: `Reply ${number}`, parentId: thread.id });
+  }
+  await createPost(organizer, thread, { body: 'It is repaired.', parentId: thread.id });
+  await signIn(page, member);
+  await getTab(page, 'Inbox').click();
+  await openItem(page, 'Reply from Olga Ortiz');
+
+  await pressButton(page, 'Show earlier replies');
+
+  await expect(getText(page, 'Reply 70')).toBeVisible();
+  await expect(getText(page, 'It is repaired.')).toBeInViewport();
+});
+
+test('a ranked option dragged to the edge scrolls the ballot', async ({
+  page,
+  organizer,
+  community,
+}) => {
+  const options = [...'ABCDEFGHIJKLMNOP'].map((letter) => ({ label: `Plan ${letter}` }));
+  const poll = await createPoll(organizer, community, { config: { kind: 'ranked' }, options });
+  await signIn(page, organizer);
+  await openItem(page, poll.question);
+  for (const { label } of options) await pressButton(page, label);
+  const dragHandle = getButton(page, 'Move Plan A down').locator('xpath=../following-sibling::*');
+
+  await dragHandle.hover();
+  await page.mouse.down();
+  // The drag starts after the handle has been held.
+  await page.waitForTimeout(1000);
+  await page.mouse.move(350, 740, { steps: 20 });
+
+  await expect(getText(page, 'Plan P')).toBeInViewport();
+});
