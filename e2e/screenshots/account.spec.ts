@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { openLink } from '../support/navigation';
 import { generateEmail } from '../support/users';
 import { captureScreens } from './captureScreens';
@@ -48,7 +47,7 @@ captureScreens(
     await captureScreen('account-create');
     await pressExactButton(t('communities.create'));
     await page.getByText(t('dashboard.emptyTitle')).waitFor();
-    await expect(page.getByRole('alert')).toBeHidden();
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await captureScreen('empty-dashboard');
 
     await openCommunity('announcements', 'Pine Co-op');
@@ -110,7 +109,7 @@ captureScreens(
     await failRequests(/request-code$/, 429, 'rate_limited');
     await pressControl(t('auth.sendCode'));
     await captureScreen('account-rate-limit');
-    await signIn('amal', page.getByText(t('join.alreadyMember')));
+    await signIn('luc', page.getByText(t('join.alreadyMember')));
     await captureScreen('account-already-member');
   },
 );

@@ -67,7 +67,7 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       await expect(async () => {
         await openSignInLink(page, { email: `${userName}@example.org` });
         await expectedElement.waitFor({ timeout: 10_000 });
-      }).toPass();
+      }).toPass({ timeout: 60_000 });
     },
 
     async openCommunity(tab: keyof typeof en.tabs, name = 'Elm St Tenants') {

@@ -91,6 +91,7 @@ captureScreens(
     await page.route(/\/files\?id=/, () => {});
     await uploadFile('Rent ledger.pdf');
     await captureScreen('files-uploading');
+    // Otherwise the file would be stored when the route is removed.
     await pressExactButton(t('files.cancelUpload'));
   },
 );

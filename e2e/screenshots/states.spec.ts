@@ -44,6 +44,7 @@ captureScreens(
     await fillField(t('common.message'), 'I am down here now, and it has spread.');
     await pressControl(t('discussions.start'));
     await captureScreen('state-offline-queued-thread');
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await openTab('polls');
     await captureScreen('state-offline-without-cache');
     await goBack();

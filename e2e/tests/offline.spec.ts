@@ -13,7 +13,7 @@ import { openCommunityTab, openItem, openItemAs, signIn } from '../support/navig
 import { blockApi, disconnectNetwork, reconnectNetwork, waitUntilStored } from '../support/offline';
 import { sendReply } from '../support/steps';
 
-const OFFLINE_BANNER = /^You're offline. Showing what was saved by /;
+const OFFLINE_BANNER = /^You're offline. Last updated /;
 
 test('acceptance 12: offline, the dashboard shows cached items and refuses a vote', async ({
   page,

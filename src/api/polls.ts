@@ -25,9 +25,12 @@ const getResultTags = (id: string): Tag[] => [
   { type: 'PollCounts', id },
 ];
 
-/** A ballot shows the turnout only against a quorum, so other votes seldom need a refetch there. */
+export const showsTurnoutOnBallot = (poll: PollDetail) =>
+  poll.canManage || poll.quorumPercent !== null;
+
+/** A screen without counts needs no refetch when other members vote. */
 const showsCounts = (poll: PollDetail) =>
-  poll.hasVoted || !poll.canVote || poll.quorumPercent !== null;
+  poll.hasVoted || !poll.canVote || showsTurnoutOnBallot(poll);
 
 export const pollsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({

@@ -4,7 +4,7 @@ import { foregroundApp } from '../support/device';
 import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
 import { advanceTime, renderScreen, setOnline } from '../support/renderApp';
 
-const OFFLINE_BANNER = "You're offline. Showing what was saved by 10:00 AM.";
+const OFFLINE_BANNER = "You're offline. Last updated 10:00 AM.";
 
 it('shows the offline banner without a network', async () => {
   await renderScreen('Tabs');

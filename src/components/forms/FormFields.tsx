@@ -19,6 +19,7 @@ type FieldBinding<Values extends FieldValues, Value> = {
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
+  autoFocus,
   ...fieldProps
 }: FieldBinding<Values, string> & TextFieldProps) {
   const { field, fieldState } = useController({ control, name });
@@ -27,6 +28,7 @@ export function FormTextField<Values extends FieldValues>({
     <TextField
       ref={ref}
       value={value}
+      autoFocus={autoFocus && value === ''}
       error={fieldState.error?.message}
       onChangeText={onChange}
       onBlur={onBlur}

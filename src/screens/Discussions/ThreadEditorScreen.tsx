@@ -52,7 +52,7 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
       form={form}
     >
       {mute && <MuteNotice mute={mute} />}
-      <FormTextField control={form.control} name="title" label={t('common.title')} />
+      <FormTextField control={form.control} name="title" label={t('common.title')} autoFocus />
       <FormTextField control={form.control} name="body" label={t('common.message')} multiline />
       <FormScopeField
         control={form.control}

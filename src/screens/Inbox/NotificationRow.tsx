@@ -16,12 +16,15 @@ import { formatAge } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useColors } from '../../theme/themes';
 
-/** The kinds that their category's icon would misrepresent. */
+/** The kinds that their category's icon would not tell apart. */
 const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   join_requested: { icon: 'account-clock-outline', tone: 'primary' },
   join_approved: { icon: 'account-check-outline', tone: 'green' },
   poll_closed: { icon: 'poll', tone: 'primary' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
+  report_filed: { icon: 'flag-outline', tone: 'red' },
+  content_auto_hidden: { icon: 'eye-off-outline', tone: 'red' },
+  appeal_filed: { icon: 'scale-balance', tone: 'amber' },
   content_restored: { icon: 'shield-check-outline', tone: 'green' },
   member_unmuted: { icon: 'shield-check-outline', tone: 'green' },
   appeal_reversed: { icon: 'shield-check-outline', tone: 'green' },

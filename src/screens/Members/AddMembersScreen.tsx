@@ -14,7 +14,9 @@ import { NoMatchesState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
+import { useCommunity } from '../../hooks/useCommunities';
 import { formatUserName } from '../../i18n/formatNames';
+import { joinDetails } from '../../i18n/joinDetails';
 
 function CandidateRow({ communityId, member }: { communityId: string; member: Member }) {
   const { t } = useTranslation();
@@ -50,12 +52,13 @@ function CandidateRow({ communityId, member }: { communityId: string; member: Me
 export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>) {
   const { t } = useTranslation();
   const { communityId, parentId } = route.params;
+  const community = useCommunity(communityId);
   const [searchText, setSearchText] = useState('');
   const query = useListMembersInfiniteQuery({ communityId: parentId, query: searchText });
 
   return (
     <Screen
-      header={<Header title={t('members.add')} />}
+      header={<Header title={joinDetails(t('members.add'), community?.name)} />}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       <PagedList

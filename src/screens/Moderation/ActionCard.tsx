@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatAge, formatDateTime, formatShortDate } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { Tone } from '../../theme/colors';
+import { showSuccessToast } from '../../utils/feedback';
 import { TargetQuote } from './TargetQuote';
 
 const ACTION_ICONS: Record<ActionType, TonedIcon> = {
@@ -35,9 +36,10 @@ function ActionButtons({ action }: { action: ActionResponse }) {
   const [decideAppeal, { isLoading, originalArgs }] = useDecideAppealMutation();
   const pendingStatus = isLoading && originalArgs?.status;
   const [reverseAction] = useReverseActionMutation();
-  const decide = useAction((status: AppealDecision['status']) =>
-    decideAppeal({ actionId: action.id, status }).unwrap(),
-  );
+  const decide = useAction(async (status: AppealDecision['status']) => {
+    await decideAppeal({ actionId: action.id, status }).unwrap();
+    showSuccessToast(t(`appeals.statuses.${status}`));
+  });
   const reverse = useAction(() => reverseAction(action.id).unwrap());
   const reverseLabel = action.action === 'mute' ? t('moderation.unmute') : t('moderation.restore');
 

@@ -45,6 +45,13 @@ it.each([
   expect(getAnswer('Going')).toBeDisabled();
 });
 
+it('offers no spots at an event that has ended', async () => {
+  await renderEvent(buildEvent({ hasEnded: true, capacity: 10, goingCount: 7 }));
+
+  expect(screen.getByText('7 going')).toBeOnTheScreen();
+  expect(screen.queryByText('3 spots left')).not.toBeOnTheScreen();
+});
+
 it.each([
   [7, '3 spots left'],
   [10, 'Full'],

@@ -16,6 +16,24 @@ describe('the invitation', () => {
     return renderScreen('Invite', { communityId: 'elm' });
   }
 
+  it('leads to the requests of those who have used it', async () => {
+    server.onGet('/communities/elm/join-requests').reply(200, buildPage([buildJoinRequest()]));
+    const { navigation } = await renderInvitation();
+
+    await pressControl(/^Join requests/);
+
+    expect(navigation.getCurrentRoute()?.name).toBe('JoinRequests');
+  });
+
+  it('counts the new members once it is closed', async () => {
+    await renderInvitation({ memberCount: 1 });
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity({ memberCount: 9 })]));
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('9 members · Organizer')).toBeOnTheScreen();
+  });
+
   it("is shared with its code and link in the community's language", async () => {
     const { adapters } = await renderInvitation({ language: 'es' });
 

@@ -38,7 +38,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
       submitLabel={eventId ? t('common.save') : t('common.publish')}
       form={form}
     >
-      <FormTextField control={control} name="title" label={t('common.title')} />
+      <FormTextField control={control} name="title" label={t('common.title')} autoFocus />
       <ScheduleFields form={form} />
       <FormTextField
         control={control}

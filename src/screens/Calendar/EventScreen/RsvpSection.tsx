@@ -21,10 +21,11 @@ import { isEventFull } from '../../../utils/events';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 import { RSVP_CHOICES } from '../rsvpChoices';
 
-function AttendanceCard({ event }: { event: EventDetail }) {
+function AttendanceCard({ event, isClosed }: { event: EventDetail; isClosed: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { capacity, goingCount, firstAttendees } = event;
+  const { goingCount, firstAttendees } = event;
+  const capacity = isClosed ? null : event.capacity;
   return (
     <Card onPress={() => navigation.navigate('Attendees', { eventId: event.id })}>
       <SpreadRow>
@@ -37,7 +38,7 @@ function AttendanceCard({ event }: { event: EventDetail }) {
           </AppText>
         </Row>
         {capacity === null && <Icon name="chevron-right" color="neutral" />}
-        {isEventFull(event) && <Badge tone="amber" label={t('events.full')} />}
+        {capacity !== null && isEventFull(event) && <Badge tone="amber" label={t('events.full')} />}
         {capacity !== null && !isEventFull(event) && (
           <Caption>{t('events.spotsLeft', { count: capacity - goingCount })}</Caption>
         )}
@@ -80,7 +81,7 @@ export function RsvpSection({ event }: { event: EventDetail }) {
         ))}
       </AnswerTileRow>
       {queuedRsvp && <OutboxStatus item={queuedRsvp} />}
-      <AttendanceCard event={event} />
+      <AttendanceCard event={event} isClosed={isClosed} />
     </>
   );
 }

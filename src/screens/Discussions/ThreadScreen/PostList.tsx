@@ -67,7 +67,10 @@ export function PostList({ thread, initialPostId }: PostListProps) {
     !items.slice(0, FIRST_SCREEN_POST_COUNT).some(({ id }) => id === firstUnreadPostId);
 
   const scrollToFocusedItem = useEffectEvent(() => {
-    if (focusedItem) listRef.current?.scrollToItem({ item: focusedItem, viewPosition: 0.5 });
+    if (!focusedItem) return;
+    // The padding at the end leaves room for the actions of a refused reply.
+    if (focusedItem.queued && focusedItem === items.at(-1)) listRef.current?.scrollToEnd();
+    else listRef.current?.scrollToItem({ item: focusedItem, viewPosition: 0.5 });
   });
   // The index is no dependency, so that a post arriving above does not scroll the list again.
   useEffect(() => {

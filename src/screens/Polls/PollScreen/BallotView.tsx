@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCastBallotMutation } from '../../../api/polls';
+import { showsTurnoutOnBallot, useCastBallotMutation } from '../../../api/polls';
 import type { PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { Row } from '../../../components/layout/Flex';
@@ -88,7 +88,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
     <PollLayout poll={poll} title={t('contentTypes.poll')} footer={footer}>
       <Ballot poll={poll} draft={draft.values} onChange={draft.update} />
       <PrivacyNotice poll={poll} />
-      {poll.quorumPercent !== null && <TurnoutCard poll={poll} />}
+      {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}
     </PollLayout>
   );
 }

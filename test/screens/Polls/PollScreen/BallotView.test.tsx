@@ -263,3 +263,19 @@ describe('storage', () => {
     expect(writtenJson).not.toContain('Strike in');
   });
 });
+
+describe('for an organizer who has not voted', () => {
+  beforeEach(() => renderPoll(buildPoll({ canManage: true, ballotCount: 3, eligibleCount: 4 })));
+
+  it('shows the turnout', () => {
+    expect(screen.getByText('3 of 4 voted')).toBeOnTheScreen();
+  });
+
+  it('repeats the turnout before closing the poll', async () => {
+    await pressControl('More options');
+
+    await pressControl('Close poll');
+
+    expect(screen.getByText(/^3 of 4 voted\. Voting ends/)).toBeOnTheScreen();
+  });
+});
