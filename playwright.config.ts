@@ -1,14 +1,14 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const seededPort = Number(process.env.E2E_PORT ?? 8100);
-const emptyPort = seededPort + 1;
+export const seededPort = Number(process.env.E2E_PORT ?? 8100);
+const unseededPort = seededPort + 1;
 const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 const getBaseUrl = (port: number) => `http://127.0.0.1:${port}`;
 
-function defineServer(port: number, flags = '') {
+export function defineServer(port: number, flags = '') {
   return {
     command: `.venv/bin/python -m dev --database convoca_e2e_${port} --reset --quiet --preview ../dev/dist ${flags}`,
     cwd: 'server',
@@ -35,9 +35,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: getBaseUrl(emptyPort) } },
+    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: getBaseUrl(unseededPort) } },
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
-  webServer: [defineServer(seededPort), defineServer(emptyPort, '--no-seed')],
+  webServer: [defineServer(seededPort), defineServer(unseededPort, '--no-seed')],
 });

@@ -31,7 +31,7 @@ let cora: Page;
 
 const listPages = () => [olga, mia, ben, cora];
 
-async function openAlert(page: Page, title: string) {
+async function openNotification(page: Page, title: string) {
   await getTab(page, 'Inbox').click();
   await getButton(page, new RegExp(`^${title}`))
     .first()
@@ -71,8 +71,8 @@ test('a new user creates a union and approves three tenants', async () => {
   }
 
   await openItem(olga, 'Join requests');
-  for (const waitingCount of [3, 2, 1]) {
-    await expect(getButton(olga, 'Approve')).toHaveCount(waitingCount);
+  for (const pendingCount of [3, 2, 1]) {
+    await expect(getButton(olga, 'Approve')).toHaveCount(pendingCount);
     await getButton(olga, 'Approve').first().click();
   }
 
@@ -147,7 +147,7 @@ test('the best slot of a date poll becomes a meeting', async () => {
   await pressButton(olga, 'Create event');
   await getField(olga, 'Title').fill('Spring meeting');
   await pressButton(olga, 'Publish');
-  await openAlert(ben, 'Spring meeting');
+  await openNotification(ben, 'Spring meeting');
   await getRadio(ben, 'Going 0').click();
 
   await expect(getRadio(ben, 'Going 1')).toBeChecked();
@@ -181,7 +181,7 @@ test('a reported post is hidden, appealed and restored', async () => {
   await openItem(mia, 'Call the landlord');
   await reportPost(mia, 'Private info');
 
-  await openAlert(olga, 'A report needs review');
+  await openNotification(olga, 'A report needs review');
   await pressButton(olga, 'Hide');
   await pressSheetButton(olga, 'Hide');
   await expect(getText(mia, 'Hidden by moderation')).toBeVisible();

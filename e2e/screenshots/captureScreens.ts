@@ -89,7 +89,7 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       });
     },
 
-    /** Does the same for each item of a list. */
+    /** Merges the result of `getChanges` into each item returned for `url`. */
     async patchItems<Item>(url: RegExp, getChanges: (item: Item, index: number) => Partial<Item>) {
       await page.route(url, async (route) => {
         const { items }: { items: Item[] } = await (await route.fetch()).json();

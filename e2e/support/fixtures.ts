@@ -1,10 +1,4 @@
-import {
-  test as base,
-  type Browser,
-  type BrowserContext,
-  expect,
-  type Page,
-} from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import type { CommunityResponse } from '../../src/api/schema';
 import { acceptInvite, createCommunity } from './factories';
 import { createUser, type User } from './users';
@@ -28,20 +22,15 @@ async function failOnPageErrors(context: BrowserContext, runTest: () => Promise<
   expect.soft(errors, 'uncaught page errors').toEqual([]);
 }
 
-async function provideIsolatedPage(
-  { browser }: { browser: Browser },
-  provide: (page: Page) => Promise<void>,
-) {
-  const context = await browser.newContext();
-  await failOnPageErrors(context, async () => provide(await context.newPage()));
-  await context.close();
-}
-
 export const test = base.extend<Fixtures>({
   async context({ context }, provide) {
     await failOnPageErrors(context, () => provide(context));
   },
-  secondPage: provideIsolatedPage,
+  async secondPage({ browser }, provide) {
+    const context = await browser.newContext();
+    await failOnPageErrors(context, async () => provide(await context.newPage()));
+    await context.close();
+  },
   async organizer({ request }, provide) {
     await provide(await createUser(request, 'Olga Ortiz'));
   },

@@ -68,3 +68,15 @@ export async function setDateTime(page: Page, fieldName: RegExp, localDateTime: 
   await page.getByLabel('Date or time').fill(localDateTime);
   await pressButton(page, 'Done');
 }
+
+/** The handle has no role, and follows the last arrow of its row. */
+function getDragHandle(page: Page, optionLabel: string) {
+  return getButton(page, `Move ${optionLabel} down`).locator('xpath=../following-sibling::*');
+}
+
+export async function startDrag(page: Page, optionLabel: string) {
+  await getDragHandle(page, optionLabel).hover();
+  await page.mouse.down();
+  // A drag starts after a press of 200 ms.
+  await page.waitForTimeout(1000);
+}

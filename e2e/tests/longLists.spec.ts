@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
-import { getButton, getTab, getText, pressButton } from '../support/controls';
+import { getTab, getText, pressButton } from '../support/controls';
 import { createPoll, createPost, createThread } from '../support/factories';
 import { test } from '../support/fixtures';
 import { openItem, signIn } from '../support/navigation';
+import { startDrag } from '../support/steps';
 
 test('earlier replies load above the reply that an alert opened', async ({
   page,
@@ -35,12 +36,9 @@ test('a ranked option dragged to the edge scrolls the ballot', async ({
   await signIn(page, organizer);
   await openItem(page, poll.question);
   for (const { label } of options) await pressButton(page, label);
-  const dragHandle = getButton(page, 'Move Plan A down').locator('xpath=../following-sibling::*');
+  await startDrag(page, 'Plan A');
+  await expect(getText(page, 'Plan P')).not.toBeInViewport();
 
-  await dragHandle.hover();
-  await page.mouse.down();
-  // The drag starts after the handle has been held.
-  await page.waitForTimeout(1000);
   await page.mouse.move(350, 740, { steps: 20 });
 
   await expect(getText(page, 'Plan P')).toBeInViewport();

@@ -13,7 +13,7 @@ import { openCommunityTab, openItem, openItemAs, signIn } from '../support/navig
 import { blockApi, disconnectNetwork, reconnectNetwork, waitUntilStored } from '../support/offline';
 import { sendReply } from '../support/steps';
 
-const OFFLINE_BANNER = /^You're offline. Last updated /;
+const OFFLINE_BANNER = /^You're offline. Last connected /;
 
 test('acceptance 12: offline, the dashboard shows cached items and refuses a vote', async ({
   page,

@@ -10,7 +10,7 @@ import {
 import { castBallot, createPoll } from '../support/factories';
 import { test } from '../support/fixtures';
 import { openItemAs } from '../support/navigation';
-import { closePoll, submitVote } from '../support/steps';
+import { closePoll, startDrag, submitVote } from '../support/steps';
 
 test('acceptance 4: B wins a ranked poll in round 2 with 3 of 4 votes', async ({
   page,
@@ -93,18 +93,10 @@ test('a dragged option changes the ranking', async ({ page, organizer, community
   await openItemAs(page, organizer, 'Polls', poll.question);
   await pressButton(page, 'Roof');
   await pressButton(page, 'Boiler');
-  const hoverHandle = async (label: string, steps: number) => {
-    // The handle has no role, and follows the last arrow of its row.
-    const arrow = await getButton(page, `Move ${label} down`).boundingBox();
-    if (arrow) await page.mouse.move(arrow.x + 66, arrow.y + 24, { steps });
-  };
+  const firstRow = await getButton(page, 'Move Roof down').boundingBox();
 
-  await getButton(page, 'Move Boiler up').hover();
-  await hoverHandle('Boiler', 1);
-  await page.mouse.down();
-  // A drag starts after a press of 200 ms.
-  await page.waitForTimeout(1000);
-  await hoverHandle('Roof', 20);
+  await startDrag(page, 'Boiler');
+  await page.mouse.move(350, firstRow?.y ?? 0, { steps: 20 });
   await page.mouse.up();
 
   await expect(getButton(page, 'Move Boiler up')).toBeDisabled();

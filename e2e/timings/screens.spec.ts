@@ -18,7 +18,7 @@ const MEMBER_EMAIL = 'member9@example.org';
 const COMMUNITY_NAME = 'Tenants';
 const SCROLLED_SCREEN_COUNT = 60;
 
-const printFigures = (figures: object) => process.stdout.write(`${JSON.stringify(figures)}\n`);
+const printMetrics = (figures: object) => process.stdout.write(`${JSON.stringify(figures)}\n`);
 const getItem = (page: Page, text: string) => page.getByRole('button').filter({ hasText: text });
 
 async function signInMember(page: Page) {
@@ -28,26 +28,26 @@ async function signInMember(page: Page) {
   return { api, communityId: items[0]?.rootId ?? '' };
 }
 
-/** Times the first visit, runs `measureMore`, then times a visit from the cache after a restart. */
+/** Times the first visit, runs `measureExtraMetrics`, then times a visit from the cache after a restart. */
 async function timeScreen(
   page: Page,
   text: string,
   findControl: () => Promise<Locator>,
-  measureMore: () => Promise<object>,
+  measureExtraMetrics: () => Promise<object>,
 ) {
   const firstVisitMs = await timeClick(await findControl(), text);
-  const otherFigures = await measureMore();
+  const otherFigures = await measureExtraMetrics();
   await stallApi(page);
   await page.goto('/');
   const cachedMs = await timeClick(await findControl(), text);
-  printFigures({ firstVisitMs, cachedMs, ...otherFigures });
+  printMetrics({ firstVisitMs, cachedMs, ...otherFigures });
 }
 
 test('dashboard', async ({ page }) => {
   const { api } = await signInMember(page);
   const { polls } = await api.get<Dashboard>('/dashboard');
   await stallApi(page);
-  printFigures({ cachedStartMs: await timeRestart(page, polls[0]?.question ?? '') });
+  printMetrics({ cachedStartMs: await timeRestart(page, polls[0]?.question ?? '') });
 });
 
 test('member directory', async ({ page }) => {

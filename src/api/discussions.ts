@@ -18,7 +18,7 @@ const POST_PAGE_SIZE = 50;
 export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
 
 type InThread = { threadId: string };
-type PostPageParams = { cursor?: string } | EarlierPage;
+type PostPageParams = { cursor: string } | EarlierPage | null;
 
 export const discussionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -40,13 +40,13 @@ export const discussionsApi = baseApi.injectEndpoints({
     }),
     listPosts: build.infiniteQuery<PostPage, InThread & { fromPostId?: string }, PostPageParams>({
       infiniteQueryOptions: {
-        initialPageParam: {},
+        initialPageParam: null,
         getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
         getPreviousPageParam: ({ earlierPage }) => earlierPage,
       },
       query: ({ queryArg: { threadId, fromPostId }, pageParam }) => ({
         url: `/threads/${threadId}/posts`,
-        params: { fromPostId, limit: POST_PAGE_SIZE, ...pageParam },
+        params: { limit: POST_PAGE_SIZE, ...(pageParam ?? { fromPostId }) },
       }),
       providesTags: (_page, _error, { threadId }) => [{ type: 'Thread', id: threadId }],
     }),

@@ -11,7 +11,7 @@ type CacheEntry = NonNullable<CachedQueries[string]>;
 /** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
 const MAX_STORED_CHARACTERS = 600_000;
 
-/** The first two can hold the user's answers in anonymous polls, which never reach the disk. */
+/** `getOwnBallot` and `listPollComments` can hold anonymous answers, which are never stored. */
 const MEMORY_ONLY_ENDPOINTS = new Set([
   'getOwnBallot',
   'listPollComments',

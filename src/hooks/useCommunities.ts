@@ -18,10 +18,10 @@ export function useCommunity(communityId: string | undefined): CommunityResponse
 
 function listSubtree(
   communities: CommunityResponse[],
-  top: CommunityResponse,
+  root: CommunityResponse,
 ): CommunityResponse[] {
-  const children = communities.filter((community) => community.parentId === top.id);
-  return [top, ...children.flatMap((child) => listSubtree(communities, child))];
+  const children = communities.filter((community) => community.parentId === root.id);
+  return [root, ...children.flatMap((child) => listSubtree(communities, child))];
 }
 
 /** Lists the whole tree that contains `communityId`, each parent before its children. */
@@ -29,4 +29,9 @@ export function useCommunityTree(communityId: string): CommunityResponse[] {
   const communities = useCommunities();
   const root = useCommunity(useCommunity(communityId)?.rootId);
   return root ? listSubtree(communities, root) : [];
+}
+
+/** Returns the highest community in the tree below which the user may add a sub-community. */
+export function useDefaultParent(communityId: string): CommunityResponse | undefined {
+  return useCommunityTree(communityId).find(({ canAddSubCommunity }) => canAddSubCommunity);
 }

@@ -7,6 +7,7 @@ export function useConfirmedAction(
   perform: () => unknown,
 ): AsyncAction {
   const confirm = useConfirm();
+  // A separate action, so that `isBusy` is false while the confirmation is open.
   const action = useAction(async () => perform());
   const { run } = useAction(async () => {
     if (await confirm(confirmation)) await action.run();

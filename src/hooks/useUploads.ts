@@ -33,7 +33,7 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
   const { dispatch, getState } = useAppStore();
   const [uploads, setUploads] = useState<Upload[]>([]);
   const isMounted = useRef(false);
-  const lastUpload = useRef(Promise.resolve());
+  const uploadQueue = useRef(Promise.resolve());
 
   useEffect(() => {
     isMounted.current = true;
@@ -89,7 +89,7 @@ export function useUploads(onUploaded?: (file: FileMetadata) => void) {
       return;
     }
     updateUpload(upload.id, { progress: 0, failureCode: undefined });
-    lastUpload.current = lastUpload.current.then(() => sendUpload(upload));
+    uploadQueue.current = uploadQueue.current.then(() => sendUpload(upload));
   }
 
   function startUploads(files: PickedFile[], destination: UploadDestination) {

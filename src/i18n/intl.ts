@@ -27,13 +27,9 @@ const getNumberFormat = cacheFormatters(
   (localeTag, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
 );
 
-const getDateTimeFormat = cacheFormatters((localeTag, options: Intl.DateTimeFormatOptions) => {
-  const uses24HourClock = options.hour && getCalendars()[0].uses24hourClock;
-  return new Intl.DateTimeFormat(
-    localeTag,
-    uses24HourClock ? { ...options, hourCycle: 'h23' } : options,
-  );
-});
+const getDateTimeFormat = cacheFormatters(
+  (localeTag, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(localeTag, options),
+);
 
 /** Hermes on iOS ignores `-u-nu-latn` and `numberingSystem`, and Rubik has no glyph for U+202F. */
 function normalizeIntlOutput(text: string): string {
@@ -57,5 +53,10 @@ export function formatIntlDate(
   date: Date,
   options: Intl.DateTimeFormatOptions,
 ): string {
-  return normalizeIntlOutput(getDateTimeFormat(language, options).format(date));
+  const uses24HourClock = options.hour && getCalendars()[0].uses24hourClock;
+  const format = getDateTimeFormat(
+    language,
+    uses24HourClock ? { ...options, hourCycle: 'h23' } : options,
+  );
+  return normalizeIntlOutput(format.format(date));
 }

@@ -52,7 +52,7 @@ const SIGNED_OUT_SCREENS = (
   </>
 );
 
-// Editors rise like modals but stay in the stack: a native modal would cover sheets and toasts.
+// Editors use only the modal animation, because a native modal would cover sheets and toasts.
 const EDITOR_SCREENS = (
   <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
     <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />

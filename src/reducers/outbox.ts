@@ -15,7 +15,7 @@ export type QueuedPost = QueuedItemBase & {
   parentId: string | null;
   body: string;
 };
-export type QueuedThread = QueuedItemBase & {
+type QueuedThread = QueuedItemBase & {
   kind: 'thread';
   communityId: string;
   title: string;

@@ -54,7 +54,7 @@ function* prefetchDashboardDetails({ payload }: PayloadAction<Dashboard>): SagaI
   }
 }
 
-/** Spares the server a dashboard request for each ballot while a whole hall votes. */
+/** Updates the cached dashboard, which avoids one request per ballot. */
 function* removeVotedPoll(pollId: string): SagaIterator {
   const { endpoints, util } = dashboardApi;
   for (const filter of yield select(util.selectCachedArgsForQuery, 'getDashboard')) {

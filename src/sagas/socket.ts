@@ -15,16 +15,16 @@ function* waitForSocketClose(
   onMessage: (message: SocketMessage) => void,
 ): SagaIterator<number> {
   const authentication: AuthenticationMessage = { token: yield select(selectToken) };
-  const closures = eventChannel<number>((emit) =>
+  const closeCodeChannel = eventChannel<number>((emit) =>
     openSocket(`${apiUrl.replace(/^http/, 'ws')}/socket`, JSON.stringify(authentication), {
       onMessage: (data) => onMessage(JSON.parse(data)),
       onClose: emit,
     }),
   );
   try {
-    return yield take(closures);
+    return yield take(closeCodeChannel);
   } finally {
-    closures.close();
+    closeCodeChannel.close();
   }
 }
 

@@ -11,7 +11,7 @@ export type SocketMessage = RealtimeEvent | ReadyMessage;
 
 const REFETCH_INTERVAL_MS = 5000;
 
-/** A whole room causes these at once, so each client refetches at a random point of the interval. */
+/** Many clients cause these at once, so each refetches at a random point of the interval. */
 const COUNTER_EVENT_TYPES: SocketMessage['type'][] = [
   'poll.updated',
   'rsvp.changed',

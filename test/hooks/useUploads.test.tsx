@@ -2,17 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button } from '../../src/components/buttons/Button';
 import { useUploads } from '../../src/hooks/useUploads';
+import { buildPickedFile } from '../builders/files';
 import { replyAfter, server } from '../support/fakeServer';
 import { advanceTime, pressControl } from '../support/renderApp';
 import { renderWithProviders } from '../support/renderWithProviders';
-
-const FILE = { name: 'Minutes.pdf', sizeBytes: 1, buildFormData: () => new FormData() };
 
 function UploadScreen({ onClose }: { onClose(): void }) {
   const { startUploads } = useUploads();
   return (
     <>
-      <Button label="Upload" onPress={() => startUploads([FILE], { communityId: 'elm' })} />
+      <Button
+        label="Upload"
+        onPress={() => startUploads([buildPickedFile()], { communityId: 'elm' })}
+      />
       <Button label="Close" onPress={onClose} />
     </>
   );
@@ -31,5 +33,5 @@ it('shows a toast when an upload fails after its screen has closed', async () =>
   await pressControl('Close');
   await advanceTime(1000);
 
-  expect(screen.getByText("Minutes.pdf You're offline")).toBeOnTheScreen();
+  expect(screen.getByText("Bylaws.pdf You're offline")).toBeOnTheScreen();
 });

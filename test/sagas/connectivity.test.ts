@@ -4,7 +4,7 @@ import { foregroundApp } from '../support/device';
 import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
 import { advanceTime, renderScreen, setOnline } from '../support/renderApp';
 
-const OFFLINE_BANNER = "You're offline. Last updated 10:00 AM.";
+const OFFLINE_BANNER = "You're offline. Last connected 10:00 AM.";
 
 it('shows the offline banner without a network', async () => {
   await renderScreen('Tabs');
@@ -36,7 +36,9 @@ describe('with the server down', () => {
   it('probes the server with back-off', async () => {
     await advanceTime(60_000);
 
-    expect(listRequestBodies('get', '/health').length).toBeLessThanOrEqual(7);
+    const probeCount = listRequestBodies('get', '/health').length;
+    expect(probeCount).toBeGreaterThanOrEqual(3);
+    expect(probeCount).toBeLessThanOrEqual(7);
   });
 
   it('loads the open screen once a probe succeeds', async () => {

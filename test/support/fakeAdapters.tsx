@@ -57,3 +57,5 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
 
   return { ...adapters, socket, openLink: links.emit, tapPush: pushTaps.emit };
 }
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -4,7 +4,8 @@ import { advanceTime } from './renderApp';
 
 /** Refreshes the screen that was opened last. RefreshControl has no role or label to query. */
 export async function pullToRefresh() {
-  const control = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
-  if (control) fireEvent(control, 'refresh');
+  const control = screen.UNSAFE_queryAllByType(RefreshControl).at(-1);
+  if (!control) throw new Error('The screen has no RefreshControl');
+  fireEvent(control, 'refresh');
   await advanceTime();
 }

@@ -8,11 +8,10 @@ import type { StoredState } from '../../src/reducers/clientState';
 import { STORED_STATE_KEY } from '../../src/sagas/persistence';
 import { createStore } from '../../src/store';
 import { buildStoredState } from '../builders/common';
-import { createFakeAdapters } from './fakeAdapters';
+import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import { setNetworkConnected } from './fakeNetwork';
 import './fakeServer';
 
-type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 type Route = { name: keyof RootStackParams; params?: object };
 
 let stopSagas = () => {};
@@ -81,4 +80,9 @@ export async function setSwitch(label: string, value: boolean) {
 export async function setOnline(isOnline: boolean) {
   act(() => setNetworkConnected(isOnline));
   await advanceTime();
+}
+
+export async function pickDateTime(fieldName: string | RegExp, localDateTime: string) {
+  await pressControl(fieldName);
+  await typeText('Date or time', localDateTime);
 }

@@ -5,7 +5,8 @@ import { createStore } from '../../src/store';
 import { createFakeAdapters } from './fakeAdapters';
 
 /** Renders one component, without navigation or sagas. */
-export function renderWithProviders(element: ReactElement, adapters = createFakeAdapters()) {
+export function renderWithProviders(element: ReactElement) {
+  const adapters = createFakeAdapters();
   render(
     <AppProviders adapters={adapters} store={createStore(adapters)}>
       {element}

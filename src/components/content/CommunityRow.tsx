@@ -15,7 +15,7 @@ export function CommunityRow({ community, isIndented }: CommunityRowProps) {
   const { id, name, memberCount, role, parentId } = community;
   // A removed member cannot rejoin an open sub-community.
   const isOpen = community.isOpen && community.canJoin;
-  const access = isOpen ? t('communities.open') : t('communities.closed');
+  const accessLabel = isOpen ? t('communities.open') : t('communities.closed');
   return (
     <View style={isIndented && styles.indented}>
       <ListRow
@@ -32,7 +32,7 @@ export function CommunityRow({ community, isIndented }: CommunityRowProps) {
         title={name}
         subtitle={joinDetails(
           memberCount !== null && t('members.count', { count: memberCount }),
-          role ? t(`roles.${role}`) : access,
+          role ? t(`roles.${role}`) : accessLabel,
         )}
         onPress={() => navigation.navigate('Community', { communityId: id }, { pop: true })}
       />

@@ -17,7 +17,7 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const removeItem = () => dispatch(itemRemoved(item.id));
-  const discardPost = useConfirmedAction(
+  const discardItem = useConfirmedAction(
     {
       title: t('outbox.discardTitle'),
       message: t('drafts.discardMessage'),
@@ -42,12 +42,17 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
       <Row wrap gap={0} style={styles.actions}>
         <TextLink label={t('common.retry')} onPress={() => dispatch(itemRetried(item.id))} />
         {item.kind !== 'rsvp' && (
-          <TextLink label={t('common.copyText')} onPress={() => copyText(item.body)} />
+          <TextLink
+            label={t('common.copyText')}
+            onPress={() =>
+              copyText(item.kind === 'thread' ? `${item.title}\n\n${item.body}` : item.body)
+            }
+          />
         )}
         <TextLink
           color="red"
           label={t('outbox.discard')}
-          onPress={item.kind === 'rsvp' ? removeItem : discardPost.run}
+          onPress={item.kind === 'rsvp' ? removeItem : discardItem.run}
         />
       </Row>
     </Column>

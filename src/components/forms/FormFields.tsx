@@ -19,16 +19,16 @@ type FieldBinding<Values extends FieldValues, Value> = {
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
-  autoFocus,
+  autoFocusIfEmpty,
   ...fieldProps
-}: FieldBinding<Values, string> & TextFieldProps) {
+}: FieldBinding<Values, string> & TextFieldProps & { autoFocusIfEmpty?: boolean }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       ref={ref}
       value={value}
-      autoFocus={autoFocus && value === ''}
+      autoFocus={autoFocusIfEmpty && value === ''}
       error={fieldState.error?.message}
       onChangeText={onChange}
       onBlur={onBlur}

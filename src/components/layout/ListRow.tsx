@@ -31,7 +31,7 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isNarrow = useIsNarrow();
-  const needsFullWidth = isNarrow && Boolean(subtitle ?? children);
+  const needsFullWidth = isNarrow && Boolean(subtitle || children);
   const chevron = onPress && !accessory && !needsFullWidth && (
     <Icon name="chevron-right" color="neutral" />
   );

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import type { IconName } from '../../constants/icons';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
@@ -8,6 +9,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Touchable } from '../buttons/Touchable';
 import { Badge } from '../graphics/Badge';
 import { Icon } from '../graphics/Icon';
+import { Tile } from '../graphics/Tile';
 import { AppText } from '../text/AppText';
 import { BottomSheet } from './BottomSheet';
 
@@ -62,13 +64,20 @@ export function ActionSheet({ title, actions, onClose, children }: ActionSheetPr
   );
 }
 
-type MenuButtonProps = { actions: MenuActions; title?: string; icon?: IconName };
+type MenuButtonProps = { actions: MenuActions; title?: string; icon?: IconName; isBusy?: boolean };
 
 /** Opens `actions` in a sheet. It renders nothing if none is available. */
-export function MenuButton({ actions, title, icon = 'dots-horizontal' }: MenuButtonProps) {
+export function MenuButton({ actions, title, icon = 'dots-horizontal', isBusy }: MenuButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   if (!actions.some(Boolean)) return null;
+  if (isBusy) {
+    return (
+      <Tile isRound background="primaryContainer">
+        <ActivityIndicator aria-label={t('states.loading')} size={20} />
+      </Tile>
+    );
+  }
   const label = title ? t('common.optionsFor', { name: title }) : t('common.moreOptions');
   return (
     <>

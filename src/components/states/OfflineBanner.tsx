@@ -11,9 +11,11 @@ import { Notice } from './Notice';
 
 function OfflineNotice() {
   const { t } = useTranslation();
-  const savedAt = useAppSelector(selectLastFetchTime);
-  const time = dayjs().isSame(savedAt, 'day') ? formatTime(savedAt) : formatDateTime(savedAt);
-  const message = savedAt > 0 ? t('states.offlineBanner', { time }) : t('errors.offline');
+  const lastFetchTime = useAppSelector(selectLastFetchTime);
+  const time = dayjs().isSame(lastFetchTime, 'day')
+    ? formatTime(lastFetchTime)
+    : formatDateTime(lastFetchTime);
+  const message = lastFetchTime > 0 ? t('states.offlineBanner', { time }) : t('errors.offline');
   return (
     <View aria-live="polite" style={styles.banner}>
       <Notice icon="cloud-off-outline" tone="amber" message={message} />

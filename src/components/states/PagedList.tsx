@@ -24,7 +24,7 @@ type PagedListProps<Item> = {
   layout: 'rows' | 'cards' | 'plain';
   empty: ReactElement | null;
   header?: ReactNode;
-  /** Leaves items that arrive above the visible ones out of view. */
+  /** Keeps the visible items in position when others are inserted above them. */
   keepsScrollPosition?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
 };

@@ -10,15 +10,14 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommunityTree } from '../../hooks/useCommunities';
+import { useCommunityTree, useDefaultParent } from '../../hooks/useCommunities';
 
 function SubCommunityList({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { refetch } = useListCommunitiesQuery();
-  const tree = useCommunityTree(community.id);
-  const parent = [community, ...tree].find(({ canAddSubCommunity }) => canAddSubCommunity);
-  const subCommunities = tree.slice(1);
+  const parent = useDefaultParent(community.id);
+  const subCommunities = useCommunityTree(community.id).slice(1);
 
   return (
     <Screen

@@ -1,12 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useCreateThreadMutation, useGetOwnMuteQuery } from '../../api/discussions';
+import { useCreateThreadMutation } from '../../api/discussions';
 import { LIMITS } from '../../api/limits';
 import { MuteNotice } from '../../components/content/MuteNotice';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
 import type { ScreenProps } from '../../constants/routes';
+import { useActiveMute } from '../../hooks/useActiveMute';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { itemQueued } from '../../reducers/outbox';
@@ -42,7 +43,7 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
   });
 
   const scopeId = useWatch({ control: form.control, name: 'communityId' });
-  const { currentData: mute } = useGetOwnMuteQuery(scopeId);
+  const mute = useActiveMute(scopeId);
 
   return (
     <EditorScreen
@@ -52,7 +53,12 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
       form={form}
     >
       {mute && <MuteNotice mute={mute} />}
-      <FormTextField control={form.control} name="title" label={t('common.title')} autoFocus />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('common.title')}
+        autoFocusIfEmpty
+      />
       <FormTextField control={form.control} name="body" label={t('common.message')} multiline />
       <FormScopeField
         control={form.control}

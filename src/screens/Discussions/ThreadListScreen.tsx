@@ -49,8 +49,10 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListThreadsInfiniteQuery(community.id);
+  const threads = flattenPages(query.currentData);
   const queuedCards = useAppSelector(selectOutbox)
     .filter((item) => item.kind === 'thread' && item.communityId === community.id)
+    .filter((item) => !threads.some(({ id }) => id === item.id))
     .map((item) => <OutboxCard key={item.id} item={item} />);
   const emptyState = (
     <EmptyState
@@ -66,7 +68,7 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
       <PagedList
         layout="rows"
         query={query}
-        items={flattenPages(query.currentData)}
+        items={threads}
         getKey={(thread) => thread.id}
         renderItem={(thread) => <ThreadRow thread={thread} />}
         header={queuedCards.length > 0 && queuedCards}

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { useDeleteFileMutation, useUpdateFileMutation } from '../../api/files';
 import type { FileMetadata } from '../../api/schema';
-import { Tile } from '../../components/graphics/Tile';
 import { MenuButton } from '../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
@@ -37,18 +35,12 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
     },
   );
 
-  if (download.isBusy) {
-    return (
-      <Tile isRound background="primaryContainer">
-        <ActivityIndicator aria-label={t('states.loading')} size={20} />
-      </Tile>
-    );
-  }
   return (
     <>
       <MenuButton
         icon="dots-vertical"
         title={name}
+        isBusy={download.isBusy}
         actions={[
           { icon: 'tray-arrow-down', label: t('files.download'), onPress: download.run },
           isEditable && {

@@ -6,8 +6,10 @@ export function joinPath(parentPath: string, name: string): string {
 
 const FILE_EXTENSION = /\.\d?[a-z][a-z\d]{0,6}$/i;
 
-/** Phones open a file by its extension, so a `newName` without one gets that of `oldName`. */
+/** Phones open a file by its extension, so `newName` gets that of `oldName`. */
 export function preserveExtension(oldName: string, newName: string): string {
   const oldExtension = FILE_EXTENSION.exec(oldName)?.[0] ?? '';
-  return FILE_EXTENSION.test(newName) ? newName : newName + oldExtension;
+  return newName.toLowerCase().endsWith(oldExtension.toLowerCase())
+    ? newName
+    : newName + oldExtension;
 }

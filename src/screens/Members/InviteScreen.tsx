@@ -25,7 +25,7 @@ import { useInvitation } from './useInvitation';
 
 function Invitation({ community }: CommunityTabProps) {
   const { t } = useTranslation();
-  const { code, groupedCode, link, validity, isExpired, share } = useInvitation(community);
+  const { code, groupedCode, link, expiryLabel, isExpired, share } = useInvitation(community);
   const [replaceInviteCode] = useReplaceInviteCodeMutation();
   const requestNewCode = () => replaceInviteCode(community.id).unwrap();
   const renew = useAction(requestNewCode);
@@ -76,7 +76,7 @@ function Invitation({ community }: CommunityTabProps) {
             {groupedCode}
           </AppText>
           <Caption color={isExpired ? 'red' : 'neutral'} align="center">
-            {validity}
+            {expiryLabel}
           </Caption>
         </Card>
         {!isExpired && (
@@ -132,7 +132,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: 24 },
-  // Scanners need dark modules on a light ground, also in dark mode.
+  // Scanners need dark modules on a light background, also in dark mode.
   qrCode: { padding: 16, borderRadius: RADIUS.card, backgroundColor: LIGHT_COLORS.surface },
   expired: { opacity: 0.2 },
   code: { letterSpacing: 3, writingDirection: 'ltr' },

@@ -7,6 +7,8 @@ import { ListRow } from '../../components/layout/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
 
+const PREVIEW_COUNT = 3;
+
 export function JoinRequestsLink({ communityId }: { communityId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -17,7 +19,9 @@ export function JoinRequestsLink({ communityId }: { communityId: string }) {
       <ListRow
         leading={<IconTile icon="account-clock-outline" tone="amber" />}
         title={t('joinRequests.title')}
-        subtitle={joinDetails(...requests.slice(0, 3).map(({ user }) => user.displayName))}
+        subtitle={joinDetails(
+          ...requests.slice(0, PREVIEW_COUNT).map(({ user }) => user.displayName),
+        )}
         onPress={() => navigation.navigate('JoinRequests', { communityId })}
       />
     </RowGroup>

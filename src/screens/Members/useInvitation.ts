@@ -21,7 +21,7 @@ export function useInvitation({ name, language, inviteCode, inviteExpiresAt }: C
     isExpired,
     share,
     groupedCode: `${code.slice(0, 4)} ${code.slice(4)}`,
-    validity: isExpired
+    expiryLabel: isExpired
       ? t('invites.expired')
       : t('invites.validUntil', { date: formatShortDate(inviteExpiresAt) }),
   };

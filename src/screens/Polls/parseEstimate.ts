@@ -2,19 +2,19 @@ import { i18n } from '../../i18n';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { parseDecimal } from '../../utils/numbers';
 
-/** Returns neither a value nor a problem for blank `text`. */
+/** Returns neither a value nor a errorMessage for blank `text`. */
 export function parseEstimate(
   text: string,
   { minimum, maximum }: { minimum: number; maximum: number },
-): { value?: number; problem?: string } {
+): { value?: number; errorMessage?: string } {
   if (!text.trim()) return {};
   const { value, error } = parseDecimal(text);
-  if (error) return { problem: i18n.t(`validation.${error}`) };
+  if (error) return { errorMessage: i18n.t(`validation.${error}`) };
   if (value < minimum) {
-    return { problem: i18n.t('ballots.atLeast', { value: formatNumber(minimum) }) };
+    return { errorMessage: i18n.t('ballots.atLeast', { value: formatNumber(minimum) }) };
   }
   if (value > maximum) {
-    return { problem: i18n.t('ballots.atMost', { value: formatNumber(maximum) }) };
+    return { errorMessage: i18n.t('ballots.atMost', { value: formatNumber(maximum) }) };
   }
   return { value };
 }

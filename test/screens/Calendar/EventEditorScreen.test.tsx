@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildAllDayEvent, buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, setSwitch, typeText } from '../../support/renderApp';
+import {
+  pickDateTime,
+  pressControl,
+  renderScreen,
+  setSwitch,
+  typeText,
+} from '../../support/renderApp';
 
 const CREATE_URL = '/communities/elm/events';
-
-async function pickDateTime(label: 'Starts' | 'Ends', localDateTime: string) {
-  await pressControl(new RegExp(`^${label}: `));
-  await typeText('Date or time', localDateTime);
-}
 
 describe('a new event', () => {
   beforeEach(async () => {
@@ -23,7 +24,7 @@ describe('a new event', () => {
     ['2027-03-13T19:00', '2027-03-14T00:00:00.000Z', '2027-03-14T01:30:00.000Z'],
     ['2027-03-14T19:00', '2027-03-14T23:00:00.000Z', '2027-03-15T00:30:00.000Z'],
   ])('sends %s in New York as %s and moves the end with it', async (start, startsAt, endsAt) => {
-    await pickDateTime('Starts', start);
+    await pickDateTime(/^Starts: /, start);
 
     await pressControl('Publish');
 
@@ -33,7 +34,7 @@ describe('a new event', () => {
   });
 
   it('keeps the chosen day when All day is switched on', async () => {
-    await pickDateTime('Starts', '2027-03-10T21:00');
+    await pickDateTime(/^Starts: /, '2027-03-10T21:00');
     await setSwitch('All day', true);
 
     await pressControl('Publish');
@@ -45,7 +46,7 @@ describe('a new event', () => {
 
   it('keeps the chosen day when All day is switched off', async () => {
     await setSwitch('All day', true);
-    await pickDateTime('Starts', '2027-03-20T00:00');
+    await pickDateTime(/^Starts: /, '2027-03-20T00:00');
 
     await setSwitch('All day', false);
 
@@ -54,7 +55,7 @@ describe('a new event', () => {
   });
 
   it('rejects an end before the start', async () => {
-    await pickDateTime('Ends', '2027-01-15T18:00');
+    await pickDateTime(/^Ends: /, '2027-01-15T18:00');
 
     await pressControl('Publish');
 
@@ -63,10 +64,10 @@ describe('a new event', () => {
   });
 
   it('clears the error of the end when an earlier start resolves it', async () => {
-    await pickDateTime('Ends', '2027-01-15T18:00');
+    await pickDateTime(/^Ends: /, '2027-01-15T18:00');
     await pressControl('Publish');
 
-    await pickDateTime('Starts', '2027-01-15T17:00');
+    await pickDateTime(/^Starts: /, '2027-01-15T17:00');
 
     expect(screen.queryByText('The end must come after the start')).not.toBeOnTheScreen();
   });

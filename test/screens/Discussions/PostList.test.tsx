@@ -4,6 +4,7 @@ import { buildPost, buildThread } from '../../builders/discussions';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { scrollToRow } from '../../support/listLayout';
 import { pressSheetButton } from '../../support/openSheet';
+import { pullToRefresh } from '../../support/pullToRefresh';
 import { advanceTime, pressControl } from '../../support/renderApp';
 import { POSTS_URL, renderThread, sendReply, serveThread } from './renderThread';
 
@@ -59,6 +60,18 @@ describe('in a thread of 2,000 posts', () => {
 
     expect(screen.getByText('Post 1499')).toBeOnTheScreen();
     expect(screen.getByText('Post 1500')).toBeOnTheScreen();
+  });
+
+  it('leaves no gap between earlier pages after a refetch', async () => {
+    await renderThread('post-1500');
+    await pressControl('Show earlier replies');
+    await pressControl('Show earlier replies');
+
+    await pullToRefresh();
+    await advanceTime(1000);
+    await scrollToRow(screen.getByText('Show earlier replies'), 47);
+
+    expect(screen.getByText('Post 1450')).toBeOnTheScreen();
   });
 
   it('returns to the root post from a post opened by an alert', async () => {

@@ -15,6 +15,15 @@ it('tells a muted member when they can start a discussion again', async () => {
   expect(screen.getByRole('button', { name: 'Start discussion' })).toBeDisabled();
 });
 
+it('ignores a mute that has ended', async () => {
+  const mute = { actionId: 'mute', until: '2027-01-08T14:00:00Z' };
+  server.onGet('/communities/elm/mute').reply(200, mute);
+
+  await renderScreen('ThreadEditor', { communityId: 'elm' });
+
+  expect(screen.getByRole('button', { name: 'Start discussion' })).toBeEnabled();
+});
+
 describe('a discussion started offline', () => {
   const THREADS_URL = '/communities/elm/threads';
 

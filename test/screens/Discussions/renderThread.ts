@@ -16,8 +16,9 @@ export function serveThread(replies: PostResponse[], thread = buildThread()) {
   server.onPut('/threads/boiler/read-marker').reply(204, '');
   server.onGet(POSTS_URL).reply(({ params: { cursor, fromPostId, limit } }) => {
     const posts = [buildRootPost(), ...replies];
-    const startIndex = posts.findIndex(({ id }) => id === (cursor ?? fromPostId ?? 'boiler'));
-    if (startIndex === -1) return [404, { code: 'not_found' }];
+    const findPostIndex = (postId = 'boiler') => posts.findIndex(({ id }) => id === postId);
+    if (findPostIndex(fromPostId) === -1) return [404, { code: 'not_found' }];
+    const startIndex = Math.max(findPostIndex(fromPostId), findPostIndex(cursor));
     const endIndex = startIndex + limit;
     const earlierPosts = cursor ? [] : posts.slice(0, startIndex).slice(-limit);
     const earlierPage = earlierPosts[0]

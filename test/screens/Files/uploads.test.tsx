@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildManagedCommunity, buildPage } from '../../builders/common';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { signedIn, signedOut } from '../../../src/reducers/session';
+import { buildManagedCommunity, buildPage, MARIA } from '../../builders/common';
 import { buildFile, buildFileStore, buildPickedFile } from '../../builders/files';
 import { replyAfter, server } from '../../support/fakeServer';
 import { advanceTime, pressControl, setOnline } from '../../support/renderApp';
@@ -16,10 +17,11 @@ function renderEmptyStore() {
 }
 
 async function uploadFiles(files = [buildPickedFile()]) {
-  const { adapters } = await renderEmptyStore();
+  const { adapters, store } = await renderEmptyStore();
   adapters.filePicker.pickDocuments.mockResolvedValue(files);
   await pressControl('Upload');
   await pressControl('Choose files');
+  return store;
 }
 
 function acceptUploads() {
@@ -138,6 +140,17 @@ describe('with two files', () => {
 
     expect(listUploadRequests()).toHaveLength(1);
   });
+});
+
+it("never sends a waiting file with the next user's session", async () => {
+  server.onPost('/files').reply(replyAfter(5000, [201, buildFile()]));
+  const store = await uploadFiles([buildPickedFile(), buildPickedFile()]);
+
+  act(() => void store.dispatch(signedOut()));
+  act(() => void store.dispatch(signedIn({ token: 'token-2', user: { ...MARIA, id: 'dana' } })));
+  await advanceTime(5000);
+
+  expect(listUploadRequests()).toHaveLength(1);
 });
 
 it('shows a muted member the mute instead of Upload', async () => {

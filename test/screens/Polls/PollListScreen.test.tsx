@@ -5,7 +5,7 @@ import { buildPoll } from '../../builders/polls';
 import { server } from '../../support/fakeServer';
 import { pressControl } from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
-import { getSubmitButton, mockPollRoutes } from './renderPoll';
+import { getSubmitButton, servePoll } from './renderPoll';
 
 async function renderPollList(
   pollsByPhase: Partial<Record<PollPhase, PollDetail[]>>,
@@ -60,7 +60,7 @@ it.each([
 });
 
 it('opens the ballot from a card', async () => {
-  mockPollRoutes(buildPoll());
+  servePoll(buildPoll());
   await renderPollList({ open: [buildPoll()] });
 
   await pressControl('What should we repair first?');

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../builders/common';
-import { buildPollOfKind, buildResults } from '../../builders/polls';
+import { buildClosedPoll, buildPollOfKind, buildResults } from '../../builders/polls';
+import { dumpStorage } from '../../support/device';
 import { server } from '../../support/fakeServer';
 import { advanceTime } from '../../support/renderApp';
 import { renderPoll } from './renderPoll';
@@ -20,7 +21,24 @@ it.each([
   );
   await advanceTime(60_000);
 
-  const storedJson = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const storedJson = await dumpStorage();
   expect(storedJson).toContain('What should we repair first?');
   expect(storedJson).not.toContain(secretText);
 });
+
+it.each([
+  [true, 0],
+  [false, 1],
+])(
+  'with anonymous=%s, labels %i authorless answers "Deleted member"',
+  async (anonymous, expectedCount) => {
+    server
+      .onGet('/polls/repairs/comments')
+      .reply(200, buildPage([{ text: 'Paint', author: null }]));
+
+    await renderPoll(buildClosedPoll(buildResults({ kind: 'open_text' }, 1), { anonymous }));
+    await screen.findByText('Paint');
+
+    expect(screen.queryAllByText('Deleted member')).toHaveLength(expectedCount);
+  },
+);

@@ -1,25 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { OwnBallot, PollDetail } from '../../../src/api/schema';
 import { restartApp } from '../../support/device';
-import type { createFakeAdapters } from '../../support/fakeAdapters';
+import type { FakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
 
-type FakeAdapters = ReturnType<typeof createFakeAdapters>;
-
 /** Serves `poll` and the viewer's ballot. A submitted ballot replaces the one that is served. */
-export function mockPollRoutes(poll: PollDetail, ownAnswer: OwnBallot['answer'] = null) {
+export function servePoll(poll: PollDetail, ownAnswer: OwnBallot['answer'] = null) {
   server.onGet('/polls/repairs').reply(200, poll);
   server.onGet('/polls/repairs/ballot').reply(200, { answer: ownAnswer });
   server.onPut('/polls/repairs/ballot').reply(({ data }) => {
     const { answer } = JSON.parse(data);
-    mockPollRoutes({ ...poll, hasVoted: true }, answer);
+    servePoll({ ...poll, hasVoted: true }, answer);
     return [200, { answer }];
   });
 }
 
 export function renderPoll(poll: PollDetail, ownAnswer: OwnBallot['answer'] = null) {
-  mockPollRoutes(poll, ownAnswer);
+  servePoll(poll, ownAnswer);
   return renderScreen('Poll', { pollId: 'repairs' });
 }
 
@@ -29,7 +27,7 @@ export function restartOnPoll(adapters: FakeAdapters) {
 
 /** Replaces the served poll, emits the socket event and waits for the refetch. */
 export async function emitPollChange(adapters: FakeAdapters, poll: PollDetail) {
-  mockPollRoutes(poll);
+  servePoll(poll);
   act(() =>
     adapters.socket.emitMessage({
       type: 'poll.status_changed',

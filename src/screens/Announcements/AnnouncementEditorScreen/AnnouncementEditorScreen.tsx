@@ -76,7 +76,7 @@ export function AnnouncementEditorScreen({ route, navigation }: ScreenProps<'Ann
       isSubmitDisabled={uploader.uploads.length > 0}
       form={form}
     >
-      <FormTextField control={control} name="title" label={t('common.title')} autoFocus />
+      <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
       <FormTextField control={control} name="body" label={t('common.message')} multiline />
       {!announcement && (
         <FormScopeField

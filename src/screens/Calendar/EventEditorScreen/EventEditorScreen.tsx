@@ -38,7 +38,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
       submitLabel={eventId ? t('common.save') : t('common.publish')}
       form={form}
     >
-      <FormTextField control={control} name="title" label={t('common.title')} autoFocus />
+      <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
       <ScheduleFields form={form} />
       <FormTextField
         control={control}

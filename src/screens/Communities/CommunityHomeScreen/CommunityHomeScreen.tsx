@@ -9,7 +9,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { AppText, Caption } from '../../../components/text/AppText';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCommunityTree } from '../../../hooks/useCommunities';
+import { useCommunityTree, useDefaultParent } from '../../../hooks/useCommunities';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { CommunityMenu } from './CommunityMenu';
 import { NonMemberPanel } from './NonMemberPanel';
@@ -28,9 +28,8 @@ export function CommunityHomeScreen({
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
   const isMember = community.role !== null;
-  const tree = useCommunityTree(community.id);
-  const defaultParent = tree.find(({ canAddSubCommunity }) => canAddSubCommunity);
-  const chips = tree.map(({ id, name, parentId }) => ({
+  const defaultParent = useDefaultParent(community.id);
+  const chips = useCommunityTree(community.id).map(({ id, name, parentId }) => ({
     value: id,
     label: parentId ? name : t('communities.everyone'),
   }));

@@ -18,6 +18,7 @@ export function CommunityMenu({ community }: CommunityTabProps) {
 
   return (
     <MenuButton
+      isBusy={leave.isBusy}
       actions={[
         managesRoot && {
           icon: 'account-plus-outline',

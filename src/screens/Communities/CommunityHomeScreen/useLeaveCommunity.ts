@@ -19,6 +19,7 @@ export function useLeaveCommunity({ id, name, parentId }: CommunityResponse) {
   async function confirmLeaving(): Promise<boolean> {
     // The last member's departure deletes the community, so a cached memberCount is not enough.
     const communities = await fetchCommunities().unwrap();
+    if (!navigation.isFocused()) return false;
     const memberCount = communities.find((community) => community.id === id)?.memberCount;
     const isLastMember = parentId === null && memberCount === 1;
     return confirm({

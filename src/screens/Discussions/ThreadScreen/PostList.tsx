@@ -72,7 +72,7 @@ export function PostList({ thread, initialPostId }: PostListProps) {
     if (focusedItem.queued && focusedItem === items.at(-1)) listRef.current?.scrollToEnd();
     else listRef.current?.scrollToItem({ item: focusedItem, viewPosition: 0.5 });
   });
-  // The index is no dependency, so that a post arriving above does not scroll the list again.
+  // Depends only on the ids, so that a post arriving above does not scroll the list again.
   useEffect(() => {
     scrollToFocusedItem();
   }, [focusedItem?.queued?.id, focusedItem?.post?.id]);
@@ -89,7 +89,7 @@ export function PostList({ thread, initialPostId }: PostListProps) {
             variant="tonal"
             icon="arrow-up"
             label={t('discussions.showEarlier')}
-            isBusy={showEarlier.isBusy}
+            isBusy={query.isFetching}
             onPress={showEarlier.run}
           />
           <IconButton

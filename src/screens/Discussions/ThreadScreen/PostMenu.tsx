@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useDeletePostMutation } from '../../../api/discussions';
-import { useCreateActionMutation } from '../../../api/moderation';
 import { Avatar } from '../../../components/graphics/Avatar';
 import { Row } from '../../../components/layout/Flex';
 import { Quote } from '../../../components/layout/Quote';
@@ -10,6 +9,7 @@ import type { ReportTarget } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { useHideAction } from '../../../hooks/useHideAction';
 import { copyText } from '../../../utils/clipboard';
 import { useComposerActions } from './composerDrafts';
 import type { PostViewProps } from './PostView';
@@ -20,7 +20,6 @@ export function PostMenu({ thread, post, onClose }: PostViewProps & { onClose():
   const community = useCommunity(thread.communityId);
   const { startReply, startEdit } = useComposerActions(thread.id);
   const [deletePost] = useDeletePostMutation();
-  const [createAction] = useCreateActionMutation();
   const target: ReportTarget = {
     communityId: thread.communityId,
     targetType: 'post',
@@ -37,14 +36,7 @@ export function PostMenu({ thread, post, onClose }: PostViewProps & { onClose():
     },
     () => deletePost({ id: post.id, threadId: thread.id }).unwrap(),
   );
-  const hide = useConfirmedAction(
-    {
-      title: t('moderation.hideTitle'),
-      message: t('moderation.hideMessage'),
-      confirmLabel: t('moderation.hide'),
-    },
-    () => createAction({ ...target, action: 'hide' }).unwrap(),
-  );
+  const hide = useHideAction(target);
 
   const actions: MenuActions = [
     !thread.mute && {

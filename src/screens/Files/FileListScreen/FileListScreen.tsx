@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetOwnMuteQuery } from '../../../api/discussions';
 import { useGetFileStoreQuery, useListFilesInfiniteQuery } from '../../../api/files';
 import { flattenPages } from '../../../api/paging';
 import type { FileMetadata } from '../../../api/schema';
@@ -14,6 +13,7 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import type { CommunityTabProps } from '../../../constants/routes';
+import { useActiveMute } from '../../../hooks/useActiveMute';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useUploads } from '../../../hooks/useUploads';
@@ -54,10 +54,12 @@ export function FileListScreen({ community }: CommunityTabProps) {
   // Falls back to the root when someone else moves or deletes the open directory.
   const directory = directories.find(({ path }) => path === requestedPath);
   const location = { communityId: community.id, directoryPath: directory?.path ?? ROOT_PATH };
-  const children = directories.filter(({ parentPath }) => parentPath === location.directoryPath);
+  const subdirectories = directories.filter(
+    ({ parentPath }) => parentPath === location.directoryPath,
+  );
   const query = useListFilesInfiniteQuery(location);
   const { uploads, startUploads, retryUpload, cancelUpload } = useUploads();
-  const { currentData: mute } = useGetOwnMuteQuery(community.id, { skip: !community.canUpload });
+  const mute = useActiveMute(community.id);
   const canUpload = community.canUpload && !mute;
   const openParent = directory && (() => setRequestedPath(directory.parentPath));
   useHardwareBack(useIsFocused() ? openParent : undefined);
@@ -71,7 +73,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
         directory={directory}
         onOpenParent={openParent}
       />
-      {mute && <MuteNotice mute={mute} />}
+      {community.canUpload && mute && <MuteNotice mute={mute} />}
       <RowGroup>
         {uploads.map((upload) => (
           <UploadRow
@@ -86,12 +88,12 @@ export function FileListScreen({ community }: CommunityTabProps) {
         <QueryFallback query={storeQuery} skeleton="rows" />
       )}
       <RowGroup>
-        {children.map((child) => (
+        {subdirectories.map((subdirectory) => (
           <DirectoryRow
-            key={child.id}
+            key={subdirectory.id}
             communityId={community.id}
-            directory={child}
-            onOpen={() => setRequestedPath(child.path)}
+            directory={subdirectory}
+            onOpen={() => setRequestedPath(subdirectory.path)}
           />
         ))}
       </RowGroup>
@@ -109,7 +111,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
         renderItem={(file) => <FileRow file={file} />}
         header={header}
         empty={
-          !storeQuery.currentData || children.length + uploads.length > 0 ? null : (
+          !storeQuery.currentData || subdirectories.length + uploads.length > 0 ? null : (
             <EmptyState
               icon="folder"
               tone="plum"

@@ -14,13 +14,13 @@ export function InviteCodeCard({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
-  const { groupedCode, validity, isExpired, share } = useInvitation(community);
+  const { groupedCode, expiryLabel, isExpired, share } = useInvitation(community);
   const openInvite = () => navigation.navigate('Invite', { communityId: community.id });
 
   return (
     <Row gap={0} style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <Touchable style={styles.text} onPress={openInvite}>
-        <Caption color={isExpired ? 'red' : 'primary'}>{validity}</Caption>
+        <Caption color={isExpired ? 'red' : 'primary'}>{expiryLabel}</Caption>
         <AppText variant="headline" color="primary" style={styles.code}>
           {groupedCode}
         </AppText>

@@ -16,7 +16,7 @@ export function useMemberActions(community: CommunityResponse, member: Member) {
   const [removeMember] = useRemoveMemberMutation();
   const memberKey = { communityId: community.id, userId: member.userId };
 
-  const confirmSteppingDown = () =>
+  const confirmSelfDemotion = () =>
     confirm({
       title: t('members.stepDownTitle'),
       message: t('members.stepDownMessage'),
@@ -25,7 +25,7 @@ export function useMemberActions(community: CommunityResponse, member: Member) {
 
   const assignRole = useAction(async (role: Role) => {
     if (role === member.role) return;
-    if (isSelf && !(await confirmSteppingDown())) return;
+    if (isSelf && !(await confirmSelfDemotion())) return;
     await changeRole({ ...memberKey, role }).unwrap();
     showSuccessToast(t('members.roleChanged'));
   });

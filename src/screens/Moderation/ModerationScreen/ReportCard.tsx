@@ -9,30 +9,22 @@ import { Icon } from '../../../components/graphics/Icon';
 import { Card } from '../../../components/layout/Card';
 import { Row, SpreadRow } from '../../../components/layout/Flex';
 import { Caption } from '../../../components/text/AppText';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useAction } from '../../../hooks/useAction';
+import { useHideAction } from '../../../hooks/useHideAction';
 import { showSuccessToast } from '../../../utils/feedback';
 import { TargetQuote } from '../TargetQuote';
 
 export function ReportCard({ item }: { item: ReportedItem }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const [createAction, { isLoading, originalArgs }] = useCreateActionMutation();
-  const pendingAction = isLoading && originalArgs?.action;
+  const [createAction] = useCreateActionMutation();
   const [isMuting, setIsMuting] = useState(false);
   const { communityId, targetType, targetId } = item;
   const target = { communityId, targetType, targetId };
 
-  const hideConfirmation = {
-    title: t('moderation.hideTitle'),
-    message: t('moderation.hideMessage'),
-    confirmLabel: t('moderation.hide'),
-  };
-
-  const decide = useAction(async (action: 'dismiss' | 'hide') => {
-    if (action === 'hide' && !(await confirm(hideConfirmation))) return;
-    await createAction({ ...target, action }).unwrap();
-    showSuccessToast(t(`moderation.actions.${action}`));
+  const hide = useHideAction(target);
+  const dismiss = useAction(async () => {
+    await createAction({ ...target, action: 'dismiss' }).unwrap();
+    showSuccessToast(t('moderation.actions.dismiss'));
   });
 
   return (
@@ -59,8 +51,8 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           isCompact
           variant="tonal"
           label={t('moderation.dismiss')}
-          isBusy={pendingAction === 'dismiss'}
-          onPress={() => decide.run('dismiss')}
+          isBusy={dismiss.isBusy}
+          onPress={dismiss.run}
         />
         {item.affectedUser && (
           <Button
@@ -76,8 +68,8 @@ export function ReportCard({ item }: { item: ReportedItem }) {
             fill
             isCompact
             label={t('moderation.hide')}
-            isBusy={pendingAction === 'hide'}
-            onPress={() => decide.run('hide')}
+            isBusy={hide.isBusy}
+            onPress={hide.run}
           />
         )}
       </Row>

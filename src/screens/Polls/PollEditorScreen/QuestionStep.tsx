@@ -23,7 +23,7 @@ export function QuestionStep({ form: { control } }: PollStepProps) {
         control={control}
         name="question"
         label={kind === 'likert' ? t('pollEditor.statement') : t('pollEditor.question')}
-        autoFocus
+        autoFocusIfEmpty
       />
       {hasOptionLabels(kind) && <OptionFields control={control} />}
       {kind === 'date' && <SlotFields control={control} />}

@@ -32,7 +32,7 @@ function checkOptions(values: PollValues, context: z.RefinementCtx): void {
 }
 
 function findBoundError(text: string): string | undefined {
-  return parseEstimate(text, LIMITS.EstimateAnswer.value).problem;
+  return parseEstimate(text, LIMITS.EstimateAnswer.value).errorMessage;
 }
 
 function checkEstimateRange(

@@ -35,7 +35,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
   const { t } = useTranslation();
   const draft = useBallotDraft(poll, ownAnswer);
   const [castBallot] = useCastBallotMutation();
-  const { answer, problem } = buildAnswer(poll, draft.values);
+  const { answer, errorMessage } = buildAnswer(poll, draft.values);
   const Ballot = BALLOT_COMPONENTS[poll.kind];
 
   function closeBallot() {
@@ -62,9 +62,9 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
 
   const footer = (
     <>
-      {problem ? (
+      {errorMessage ? (
         <AppText variant="captionStrong" color="amber" align="center">
-          {problem}
+          {errorMessage}
         </AppText>
       ) : (
         <Caption align="center">{t('ballots.canChange')}</Caption>

@@ -23,7 +23,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const close = useConfirmedAction(
     {
       title: t('polls.closeTitle'),
-      message: `${t('polls.turnout', poll)}. ${t('polls.closeMessage')}`,
+      message: t('polls.closeMessage', poll),
       confirmLabel: t('polls.close'),
     },
     () => endPoll({ id, action: 'close' }).unwrap(),

@@ -27,20 +27,22 @@ type StatusViewProps = {
 
 function StatusNotice({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
-  const ending = { name: formatUserName(poll.endedBy), date: formatDateTime(poll.closesAt) };
+  const endedByParams = { name: formatUserName(poll.endedBy), date: formatDateTime(poll.closesAt) };
 
   switch (poll.status) {
     case 'draft':
       return <Notice icon="clock-outline" tone="amber" message={t('polls.upcomingNotice')} />;
     case 'cancelled':
-      return <Notice icon="cancel" tone="red" message={t('polls.cancelledBy', ending)} />;
+      return <Notice icon="cancel" tone="red" message={t('polls.cancelledBy', endedByParams)} />;
     case 'closed':
       if (poll.hasVoted && !poll.endedEarly) return null;
       return (
         <Notice
           icon="flag-checkered"
           tone="neutral"
-          message={poll.endedEarly ? t('polls.closedEarlyBy', ending) : t('errors.poll_closed')}
+          message={
+            poll.endedEarly ? t('polls.closedEarlyBy', endedByParams) : t('errors.poll_closed')
+          }
         />
       );
     case 'open':

@@ -5,47 +5,48 @@ import { findLengthError } from '../../../utils/validation';
 import { parseEstimate } from '../parseEstimate';
 import { type Answer, type BallotDraft, readPoints, sumPoints } from './ballotDraft';
 
-/** Has no answer while the draft is incomplete. `problem` says why, unless that is obvious. */
-type AnswerResult = { answer?: Answer; problem?: string };
+/** Has no answer while the draft is incomplete. `errorMessage` says why, unless that is obvious. */
+type AnswerResult = { answer?: Answer; errorMessage?: string };
 
 function requireEveryOption(poll: PollDetail, entries: object, answer: Answer): AnswerResult {
   const count = poll.options.filter(({ id }) => !(id in entries)).length;
-  return count === 0 ? { answer } : { problem: i18n.t('ballots.unanswered', { count }) };
+  return count === 0 ? { answer } : { errorMessage: i18n.t('ballots.unanswered', { count }) };
 }
 
 function buildBudgetAnswer(poll: PollDetail, total: number, draft: BallotDraft): AnswerResult {
   const points: Record<string, number> = {};
   for (const { id } of poll.options) {
     const optionPoints = readPoints(draft, id);
-    if (optionPoints === undefined) return { problem: i18n.t('validation.notAWholeNumber') };
+    if (optionPoints === undefined) return { errorMessage: i18n.t('validation.notAWholeNumber') };
     points[id] = optionPoints;
   }
-  if (sumPoints(poll, draft) !== total) return { problem: i18n.t('ballots.wrongTotal', { total }) };
+  if (sumPoints(poll, draft) !== total)
+    {return { errorMessage: i18n.t('ballots.wrongTotal', { total }) };}
   return { answer: { kind: 'budget', points } };
 }
 
 function buildEstimateAnswer(config: EstimateConfig, text: string): AnswerResult {
-  const { value, problem } = parseEstimate(text, {
+  const { value, errorMessage } = parseEstimate(text, {
     minimum: config.min ?? LIMITS.EstimateAnswer.value.minimum,
     maximum: config.max ?? LIMITS.EstimateAnswer.value.maximum,
   });
-  return value === undefined ? { problem } : { answer: { kind: 'numeric_estimate', value } };
+  return value === undefined ? { errorMessage } : { answer: { kind: 'numeric_estimate', value } };
 }
 
 function buildFeedbackAnswer(feedback: BallotDraft['feedback']): AnswerResult {
   const entries = Object.values(feedback);
-  const problem = entries
+  const errorMessage = entries
     .map(({ comment }) => findLengthError(comment, LIMITS.Feedback.comment))
     .find(Boolean);
-  return problem || entries.length === 0
-    ? { problem }
+  return errorMessage || entries.length === 0
+    ? { errorMessage }
     : { answer: { kind: 'feature_feedback', feedback } };
 }
 
 function buildTextAnswer(text: string): AnswerResult {
   if (!text.trim()) return {};
-  const problem = findLengthError(text, LIMITS.OpenTextAnswer.text);
-  return problem ? { problem } : { answer: { kind: 'open_text', text } };
+  const errorMessage = findLengthError(text, LIMITS.OpenTextAnswer.text);
+  return errorMessage ? { errorMessage } : { answer: { kind: 'open_text', text } };
 }
 
 export function buildAnswer(poll: PollDetail, draft: BallotDraft): AnswerResult {

@@ -62,7 +62,7 @@ function CountCell({
 }
 
 /** Orders the options by how many rounds they lasted, then by their last count. */
-function sortByFinish(options: PollOption[], rounds: Round[]): PollOption[] {
+function sortByEliminationRound(options: PollOption[], rounds: Round[]): PollOption[] {
   const listCounts = ({ id }: PollOption) => rounds.flatMap((round) => round.voteCounts[id] ?? []);
   return [...options].sort((first, second) => {
     const [firstCounts, secondCounts] = [listCounts(first), listCounts(second)];
@@ -117,7 +117,7 @@ export function RoundsTable({
           </Caption>
         ))}
       />
-      {sortByFinish(poll.options, rounds).map(({ id, label }) => (
+      {sortByEliminationRound(poll.options, rounds).map(({ id, label }) => (
         <Fragment key={id}>
           <Divider />
           <TableRow

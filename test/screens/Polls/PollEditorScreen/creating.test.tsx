@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { listRequestBodies, server } from '../../../support/fakeServer';
-import { pressControl, setSwitch, startApp, typeText } from '../../../support/renderApp';
+import {
+  pickDateTime,
+  pressControl,
+  setSwitch,
+  startApp,
+  typeText,
+} from '../../../support/renderApp';
 import { getSubmitButton } from '../renderPoll';
-import { pickDateTime, publishPoll, startPoll, typeOptions } from './editorActions';
+import { publishPoll, startPoll, typeOptions } from './editorActions';
 
 const EDITOR_ROUTE = { name: 'PollEditor', params: { communityId: 'elm' } } as const;
 

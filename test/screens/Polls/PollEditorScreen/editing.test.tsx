@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { PollDetail } from '../../../../src/api/schema';
 import { buildPoll, buildPollOptions } from '../../../builders/polls';
 import { listRequestBodies, server } from '../../../support/fakeServer';
-import { pressControl, setSwitch, typeText } from '../../../support/renderApp';
+import { pickDateTime, pressControl, setSwitch, typeText } from '../../../support/renderApp';
 import { emitPollChange, renderPoll } from '../renderPoll';
-import { pickDateTime } from './editorActions';
 
 const UPCOMING = { status: 'draft', canVote: false, opensAt: '2027-01-10T15:00:00Z' } as const;
 

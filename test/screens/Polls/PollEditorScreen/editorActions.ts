@@ -22,11 +22,6 @@ export async function typeOptions(...labels: string[]) {
   }
 }
 
-export async function pickDateTime(fieldName: string | RegExp, localDateTime: string) {
-  await pressControl(fieldName);
-  await typeText('Date or time', localDateTime);
-}
-
 /** Presses Publish on the last step and returns the request body. */
 export async function publishPoll() {
   await pressControl('Publish');

@@ -16,13 +16,7 @@ import {
   setOnline,
   typeText,
 } from '../../../support/renderApp';
-import {
-  emitPollChange,
-  mockPollRoutes,
-  renderPoll,
-  restartOnPoll,
-  submitBallot,
-} from '../renderPoll';
+import { emitPollChange, servePoll, renderPoll, restartOnPoll, submitBallot } from '../renderPoll';
 
 const ROOF_ANSWER = { kind: 'single_choice', optionId: 'roof' } as const;
 
@@ -84,7 +78,7 @@ describe('submitting', () => {
   it('shows the results when the ballot is refused because the poll closed', async () => {
     await renderPoll(buildPoll());
     await pressControl('Roof', 'radio');
-    mockPollRoutes(buildClosedPoll(buildPluralityResults()));
+    servePoll(buildClosedPoll(buildPluralityResults()));
     server.onPut('/polls/repairs/ballot').reply(409, { code: 'poll_closed' });
 
     await submitBallot();
@@ -112,9 +106,15 @@ describe('changing a vote', () => {
     expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked();
   });
 
-  it('shows an anonymous answer only on the ballot', async () => {
+  it('hides an anonymous answer until it is asked for', async () => {
     await renderPoll(buildPoll({ hasVoted: true, anonymous: true }), ROOF_ANSWER);
+
+    expect(screen.getByText('Change my vote')).toBeOnTheScreen();
     expect(screen.queryByText('Roof')).not.toBeOnTheScreen();
+  });
+
+  it('shows an anonymous answer on the ballot', async () => {
+    await renderPoll(buildPoll({ hasVoted: true, anonymous: true }), ROOF_ANSWER);
 
     await pressControl('Change my vote');
 
@@ -159,7 +159,7 @@ describe('changing a vote', () => {
   });
 
   it('offers Retry instead of an empty ballot when the cast answer failed to load', async () => {
-    mockPollRoutes(buildPollOfKind('approval', { hasVoted: true }));
+    servePoll(buildPollOfKind('approval', { hasVoted: true }));
     server.onGet('/polls/repairs/ballot').reply(500);
     await renderScreen('Poll', { pollId: 'repairs' });
 

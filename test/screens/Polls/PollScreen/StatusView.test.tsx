@@ -4,7 +4,7 @@ import { buildPage, DANA } from '../../../builders/common';
 import { buildClosedPoll, buildPluralityResults, buildPoll } from '../../../builders/polls';
 import { listRequestBodies, server } from '../../../support/fakeServer';
 import { pressControl, typeText } from '../../../support/renderApp';
-import { mockPollRoutes, renderPoll } from '../renderPoll';
+import { servePoll, renderPoll } from '../renderPoll';
 
 const RESULTS = buildPluralityResults();
 const EARLY_END = {
@@ -144,7 +144,7 @@ describe('outcome', () => {
     await renderPoll(buildClosedPoll(RESULTS, { canManage: true }));
     await pressControl('Say what happens next');
     await typeText('Message', ' We call the plumber. ');
-    mockPollRoutes(buildClosedPoll(RESULTS, { outcome: OUTCOME }));
+    servePoll(buildClosedPoll(RESULTS, { outcome: OUTCOME }));
 
     await pressControl('Publish');
 
@@ -175,7 +175,7 @@ describe.each([
   });
 
   it('ends the poll after confirmation', async () => {
-    mockPollRoutes(buildPoll({ status, ...EARLY_END }));
+    servePoll(buildPoll({ status, ...EARLY_END }));
 
     await pressControl(label);
 

@@ -64,15 +64,15 @@ describe('numeric estimate', () => {
     ['1,500', expect.stringContaining('This could be thousands or a decimal')],
     ['-1', 'At least 0'],
     ['5000.5', 'At most 5,000'],
-  ])('rejects %j', (text, problem) => {
-    expect(buildAnswer(poll, buildDraft({ text }))).toEqual({ problem });
+  ])('rejects %j', (text, errorMessage) => {
+    expect(buildAnswer(poll, buildDraft({ text }))).toEqual({ errorMessage });
   });
 
   it('applies the API limit when the poll has no range', () => {
     const unboundedPoll = buildPoll({ config: { kind: 'numeric_estimate', unit: '' } });
 
     expect(buildAnswer(unboundedPoll, buildDraft({ text: '1000000000001' }))).toEqual({
-      problem: 'At most 1,000,000,000,000',
+      errorMessage: 'At most 1,000,000,000,000',
     });
   });
 });
@@ -91,7 +91,7 @@ describe('budget', () => {
   it.each(['0,5', '-10', 'ten'])('rejects %j even if the other points total 100', (text) => {
     const draft = buildDraft({ pointTexts: { roof: '100', boiler: text } });
 
-    expect(buildAnswer(poll, draft)).toEqual({ problem: 'Enter a whole number' });
+    expect(buildAnswer(poll, draft)).toEqual({ errorMessage: 'Enter a whole number' });
   });
 });
 
@@ -99,7 +99,7 @@ it('rejects a date ballot with an unanswered slot', () => {
   const draft = buildDraft({ availability: { wednesday: 'yes' } });
 
   expect(buildAnswer(buildPollOfKind('date'), draft)).toEqual({
-    problem: '1 option still needs an answer',
+    errorMessage: '1 option still needs an answer',
   });
 });
 
@@ -111,7 +111,7 @@ it('rejects an open-text answer above 2,000 characters', () => {
   const draft = buildDraft({ text: 'a'.repeat(2001) });
 
   expect(buildAnswer(buildPollOfKind('open_text'), draft)).toEqual({
-    problem: 'Too long by 1 character',
+    errorMessage: 'Too long by 1 character',
   });
 });
 
@@ -119,6 +119,6 @@ it('rejects a feedback comment above 500 characters', () => {
   const draft = buildDraft({ feedback: { roof: { vote: 'up', comment: 'a'.repeat(502) } } });
 
   expect(buildAnswer(buildPollOfKind('feature_feedback'), draft)).toEqual({
-    problem: 'Too long by 2 characters',
+    errorMessage: 'Too long by 2 characters',
   });
 });
