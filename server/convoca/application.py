@@ -27,7 +27,7 @@ from convoca.realtime.hub import Hub
 from convoca.realtime.listener import run_listener
 from convoca.realtime.router import router as realtime_router
 from convoca.realtime.router import webhooks
-from convoca.scheduler import create_scheduler
+from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
 from convoca.users.router import router as users_router
 
@@ -56,15 +56,13 @@ ROUTERS = [
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
-    scheduler = create_scheduler(state.session_factory, state.adapters)
-    scheduler.start()
     listener = asyncio.create_task(
         run_listener(state.settings.database_url, state.session_factory, state.hub)
     )
     try:
-        yield
+        async with run_scheduler(state.session_factory, state.adapters):
+            yield
     finally:
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await state.engine.dispose()

@@ -1,9 +1,12 @@
 """Every worker runs every job. A job claims its rows, so each piece of work happens once."""
 
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from datetime import UTC
 from functools import partial
+from weakref import WeakSet
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -62,14 +65,26 @@ async def run_scheduled_job(session_factory: SessionFactory, name: str, job: Job
         log_error_without_message(f"Job {name}", error)
 
 
-def create_scheduler(session_factory: SessionFactory, adapters: Adapters) -> AsyncIOScheduler:
+@asynccontextmanager
+async def run_scheduler(session_factory: SessionFactory, adapters: Adapters) -> AsyncIterator[None]:
+    """Run the jobs. On exit, cancel those in progress and wait until they have rolled back."""
+    job_tasks: WeakSet[asyncio.Task[None]] = WeakSet()
+
+    async def run_job_task(name: str, job: Job) -> None:
+        task = asyncio.create_task(run_scheduled_job(session_factory, name, job))
+        job_tasks.add(task)
+        # APScheduler cancels its jobs at shutdown, and would log each cancellation as an error.
+        with suppress(asyncio.CancelledError):
+            await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for name, job in define_jobs(adapters).items():
         scheduler.add_job(
-            run_scheduled_job,
-            "interval",
-            args=[session_factory, name, job],
-            name=name,
-            seconds=job.interval_seconds,
+            run_job_task, "interval", args=[name, job], name=name, seconds=job.interval_seconds
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        await asyncio.gather(*job_tasks, return_exceptions=True)

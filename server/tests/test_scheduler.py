@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from datetime import timedelta
 from unittest.mock import AsyncMock
 
@@ -6,6 +7,7 @@ import pytest
 from sqlalchemy import delete, func, select, update
 
 from convoca import scheduler
+from convoca.application import create_app, run_background_tasks
 from convoca.core.clock import get_current_time
 from convoca.models.auth import RateLimitCounter, UserSession
 from convoca.models.events import Event
@@ -180,13 +182,47 @@ async def test_scheduler_runs_a_job_again_after_a_failure(session_factory, adapt
 
     jobs = {"example": scheduler.Job(0.01, record_session_and_fail)}
     monkeypatch.setattr(scheduler, "define_jobs", lambda _: jobs)
-    job_scheduler = scheduler.create_scheduler(session_factory, adapters)
 
-    job_scheduler.start()
-    try:
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            first_session, second_session = await sessions.get(), await sessions.get()
-    finally:
-        job_scheduler.shutdown()
+    async with scheduler.run_scheduler(session_factory, adapters), asyncio.timeout(TIMEOUT_SECONDS):
+        first_session, second_session = await sessions.get(), await sessions.get()
 
     assert first_session is not second_session
+
+
+@pytest.fixture
+def shut_down_during_job(settings, adapters, monkeypatch):
+    """Start an application, and stop it while a job has uncommitted changes and runs a query."""
+    job_tasks = asyncio.Queue()
+
+    async def delete_sessions_and_block(session):
+        await session.execute(delete(UserSession))
+        job_tasks.put_nowait(asyncio.current_task())
+        await session.execute(select(func.pg_sleep(TIMEOUT_SECONDS)))
+
+    async def start_and_stop_app():
+        async with run_background_tasks(create_app(settings, adapters)):
+            return await asyncio.wait_for(job_tasks.get(), TIMEOUT_SECONDS)
+
+    jobs = {"example": scheduler.Job(0.2, delete_sessions_and_block)}
+    monkeypatch.setattr(scheduler, "define_jobs", lambda _: jobs)
+    return start_and_stop_app
+
+
+async def test_shutdown_during_a_job_logs_no_error(shut_down_during_job, caplog):
+    caplog.set_level(logging.ERROR)
+
+    await shut_down_during_job()
+
+    assert caplog.messages == []
+
+
+async def test_shutdown_waits_for_the_cancelled_job(shut_down_during_job):
+    job_task = await shut_down_during_job()
+
+    assert job_task.done()
+
+
+async def test_job_cancelled_at_shutdown_is_rolled_back(factory, organizer, shut_down_during_job):
+    await shut_down_during_job()
+
+    assert await count_rows(factory, UserSession) == 1

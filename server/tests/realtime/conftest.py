@@ -1,13 +1,12 @@
 import asyncio
 import json
 import socket
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager, nullcontext
 from dataclasses import dataclass
 from uuid import uuid4
 
 import pytest
 import uvicorn
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 from websockets.asyncio.client import connect
 
@@ -80,7 +79,7 @@ async def worker(settings, shared_app):
     with pytest.MonkeyPatch.context() as monkeypatch:
         monkeypatch.setattr("convoca.realtime.listener.COALESCING_INTERVAL_SECONDS", 0.02)
         monkeypatch.setattr("convoca.realtime.listener.RECONNECT_DELAY_SECONDS", 0.02)
-        monkeypatch.setattr("convoca.application.create_scheduler", lambda *_: AsyncIOScheduler())
+        monkeypatch.setattr("convoca.application.run_scheduler", lambda *_: nullcontext())
         async with run_worker(settings, shared_app.state.adapters) as worker:
             yield worker
 
