@@ -1,7 +1,7 @@
-import io
 import re
-import zipfile
 from typing import BinaryIO
+
+from convoca.files.zip_entries import read_entry_names
 
 EXECUTABLE_EXTENSION = re.compile(
     r"\.(aab|apk|apks|app|appimage|appx|bash|bat|cmd|com|command|cpl|deb|desktop|dex|dll|dmg|dylib"
@@ -23,8 +23,7 @@ BINARY_SIGNATURES = (
 SCRIPT_START = re.compile(rb"(\xef\xbb\xbf)?\s*(#!\s*/|<\?php|@echo off)", re.IGNORECASE)
 PE_OFFSET_FIELD = slice(0x3C, 0x40)
 HEADER_SIZE = 256
-# About 40,000 entries. zipfile needs up to ten times this much memory to list them.
-MAX_ZIP_DIRECTORY_BYTES = 4 * 1024**2
+ANDROID_ENTRY_NAMES = {b"AndroidManifest.xml", b"classes.dex"}
 
 
 def is_windows_executable(content: BinaryIO, header: bytes) -> bool:
@@ -38,17 +37,13 @@ def is_windows_executable(content: BinaryIO, header: bytes) -> bool:
 def is_application_archive(content: BinaryIO, header: bytes) -> bool:
     if not header.startswith(b"PK"):
         return False
-    # The central directory is at the end of an archive. A larger one raises BadZipFile.
-    size_bytes = content.seek(0, io.SEEK_END)
-    content.seek(max(0, size_bytes - MAX_ZIP_DIRECTORY_BYTES))
-    try:
-        with zipfile.ZipFile(io.BytesIO(content.read())) as archive:
-            entry_names = archive.namelist()
-    except (zipfile.BadZipFile, NotImplementedError, ValueError):
-        return False
-    has_java_classes = any(name.endswith(".class") for name in entry_names)
-    is_jar = has_java_classes and "META-INF/MANIFEST.MF" in entry_names
-    return is_jar or "AndroidManifest.xml" in entry_names or "classes.dex" in entry_names
+    has_java_class = has_jar_manifest = False
+    for name in read_entry_names(content):
+        if name in ANDROID_ENTRY_NAMES:
+            return True
+        has_java_class |= name.endswith(b".class")
+        has_jar_manifest |= name == b"META-INF/MANIFEST.MF"
+    return has_java_class and has_jar_manifest
 
 
 def has_executable_extension(name: str) -> bool:
