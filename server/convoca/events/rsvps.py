@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
+from convoca.authorization.rate_limits import RSVP_CHANGES_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.events.queries import LAST_TIME_ZONE_DELAY, build_summary, has_ended
@@ -55,6 +56,7 @@ async def set_rsvp(
     if rsvp is None:
         session.add(Rsvp(event_id=event_id, user_id=actor.id, answer=answer))
     else:
+        await consume_attempt(session, RSVP_CHANGES_PER_USER, actor.id)
         adjust_answer_count(event, rsvp.answer, -1)
         rsvp.answer = answer
         rsvp.answered_at = get_current_time()

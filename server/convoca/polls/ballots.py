@@ -10,6 +10,7 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.polls.answers import ANSWER_ADAPTER, require_valid
+from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.configs import CONFIG_ADAPTER
 from convoca.polls.lifecycle import get_synced_poll, require_status
 from convoca.polls.queries import get_poll_with_participation
@@ -74,7 +75,6 @@ async def save_ballot(
         "now": get_current_time(),
     }
 
-    await acquire_lock(session, LockScope.POLL, poll.id, shared=True)
     await session.execute(SAVE_BALLOT, voter | ballot)
     await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
     # Runs last because it locks the poll's row, for which other ballots wait until the commit.
@@ -95,6 +95,9 @@ async def cast_ballot(
     require_valid(request.answer.kind == poll.kind.value, f"answer.kind must be {poll.kind}")
     request.answer.check_rules(poll.option_ids, CONFIG_ADAPTER.validate_python(poll.config))
 
+    await acquire_lock(session, LockScope.POLL, poll_id, shared=True)
+    if has_voted:
+        await count_ballot_change(session, poll_id, actor.id)
     await save_ballot(session, actor, poll, request)
     return OwnBallot(answer=request.answer)
 

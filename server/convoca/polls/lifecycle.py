@@ -17,6 +17,7 @@ from convoca.models.communities import Membership
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.notifications.service import create_notifications
+from convoca.polls.ballot_changes import delete_ballot_change_counters
 from convoca.polls.snapshots import refresh_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -100,6 +101,7 @@ async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> Non
     poll.remind_at = None
     if poll.anonymous:
         await unlink_ballots(session, poll)
+        await delete_ballot_change_counters(session, poll.id)
     if status is PollStatus.CLOSED:
         await refresh_snapshot(session, poll)
         await announce_change(

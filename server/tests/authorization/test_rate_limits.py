@@ -7,6 +7,7 @@ from convoca.authorization.rate_limits import (
     JOINS_PER_USER,
     POSTS_PER_USER,
     REPORTS_PER_USER,
+    RSVP_CHANGES_PER_USER,
 )
 from convoca.core.clock import get_current_time
 from convoca.models.auth import RateLimitCounter
@@ -59,6 +60,19 @@ async def test_write_is_rejected_after_the_last_allowed_attempt(
     assert allowed_response.is_success
     assert rejected_response.status_code == 429
     assert rejected_response.json()["code"] == "rate_limited"
+
+
+async def test_rsvp_change_is_rejected_after_the_last_allowed_attempt(
+    client, factory, community, member
+):
+    event = await factory.create_event(community)
+    await set_attempt_count(factory, RSVP_CHANGES_PER_USER, member, 59)
+    await factory.set_rsvp(event, member, "going")
+    await factory.set_rsvp(event, member, "maybe")
+
+    response = await client.put(f"/events/{event['id']}/rsvp", json={"answer": "no"}, auth=member)
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
 
 
 async def test_limit_of_one_user_does_not_affect_another(client, factory, organizer, member):
