@@ -14,7 +14,7 @@ from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File, FileView
-from convoca.models.moderation import Report, ReportStatus, TargetType
+from convoca.models.moderation import ModerationAction, Report, ReportStatus, TargetType
 from convoca.users.schemas import summarize_user
 
 UNSEEN_FILES = (
@@ -63,13 +63,11 @@ async def can_review_reported_file(session: AsyncSession, actor: Actor, file: Fi
     community = await session.get_one(Community, file.community_id)
     if not actor.has_inherited_role(community, Role.MODERATOR):
         return False
-    is_reported = exists().where(
-        Report.community_id == file.community_id,
-        Report.target_type == TargetType.FILE,
-        Report.target_id == file.id,
-        Report.status != ReportStatus.DISMISSED,
-    )
-    return file.is_hidden or bool(await session.scalar(select(is_reported)))
+    target = {"community_id": community.id, "target_type": TargetType.FILE, "target_id": file.id}
+    if await session.scalar(select(Report.id).filter_by(**target, status=ReportStatus.OPEN)):
+        return True
+    actions = await session.scalars(select(ModerationAction).filter_by(**target))
+    return any(action.is_open_to_decision for action in actions)
 
 
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:

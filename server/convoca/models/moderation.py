@@ -132,3 +132,7 @@ class ModerationAction(Base):
     @property
     def pending_appeal(self) -> Appeal | None:
         return self.appeal if self.appeal and self.appeal.status is AppealStatus.PENDING else None
+
+    @property
+    def is_open_to_decision(self) -> bool:
+        return self.is_reversible or self.pending_appeal is not None

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -9,9 +10,9 @@ from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction, TargetType
 from convoca.moderation.appeals import can_decide_appeal
 from convoca.moderation.queue import QueueScope, load_queue_scope
-from convoca.moderation.reported_texts import load_targets_with_reported_texts
+from convoca.moderation.reported_texts import TextCopy, add_reported_text, load_text_copies
 from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
-from convoca.moderation.targets import get_target_key
+from convoca.moderation.targets import TargetKey, get_target_key, load_targets
 from convoca.users.schemas import summarize_user
 
 APPEALED_ACTIONS = (
@@ -26,7 +27,20 @@ def can_see_target(actor: Actor, action: ModerationAction) -> bool:
     """A moderator outside the community reads its content only while a decision is possible."""
     if actor.is_member(action.community_id) or action.target_type is TargetType.USER:
         return True
-    return action.is_reversible or action.pending_appeal is not None
+    return action.is_open_to_decision
+
+
+def find_action_target(
+    action: ModerationAction,
+    targets: dict[TargetKey, Target],
+    copies: defaultdict[TargetKey, list[TextCopy]],
+) -> Target | None:
+    key = get_target_key(action)
+    if key not in targets:
+        return None
+    # The text of a later report would tell the affected user about that report.
+    earlier_copies = [copy for copy in copies[key] if copy.reported_at <= action.created_at]
+    return add_reported_text(targets[key], earlier_copies)
 
 
 def build_action_response(
@@ -74,9 +88,10 @@ async def fetch_actions(
         descending=True,
     )
     actions = [action for (action,) in result.rows]
-    targets = await load_targets_with_reported_texts(session, map(get_target_key, actions))
+    targets = await load_targets(session, map(get_target_key, actions))
+    copies = await load_text_copies(session, targets)
     items = [
-        build_action_response(scope, action, targets.get(get_target_key(action)))
+        build_action_response(scope, action, find_action_target(action, targets, copies))
         for action in actions
     ]
     return Page(items=items, next_cursor=result.next_cursor)

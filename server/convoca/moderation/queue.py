@@ -24,9 +24,9 @@ from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
 from convoca.models.users import User
-from convoca.moderation.reported_texts import load_targets_with_reported_texts
+from convoca.moderation.reported_texts import add_reported_text, load_text_copies
 from convoca.moderation.schemas import QueueCounts, ReportedItem
-from convoca.moderation.targets import TargetKey
+from convoca.moderation.targets import TargetKey, load_targets
 from convoca.users.schemas import summarize_user
 
 IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
@@ -117,8 +117,11 @@ async def list_reported_items(
     sort_keys = [Report.created_at, Report.id]
     result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
 
-    keys = [TargetKey(*row[:3]) for row in result.rows]
-    targets = await load_targets_with_reported_texts(session, keys, IS_OPEN_REPORT)
+    current_targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
+    copies = await load_text_copies(session, current_targets, IS_OPEN_REPORT)
+    targets = {
+        key: add_reported_text(target, copies[key]) for key, target in current_targets.items()
+    }
     items = [
         ReportedItem(
             community_id=case_community_id,
@@ -140,7 +143,7 @@ async def count_queue_items(
 ) -> QueueCounts:
     scope = await load_queue_scope(session, actor, community_id)
     cases = (
-        select(Report.community_id, Report.target_id)
+        select(Report.community_id, Report.target_type, Report.target_id)
         .where(IS_OPEN_REPORT, scope.match_decidable(Report))
         .distinct()
     )

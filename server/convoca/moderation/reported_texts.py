@@ -1,6 +1,9 @@
 """A report keeps a copy of its target's text, so that an edit cannot hide what was reported."""
 
+from collections import defaultdict
 from collections.abc import Iterable
+from datetime import datetime
+from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.filters import match_any_id
 from convoca.models.moderation import Report, TargetType
 from convoca.moderation.schemas import ReportedText, Target
-from convoca.moderation.targets import TargetKey, load_targets, select_targets
+from convoca.moderation.targets import TargetKey, select_targets
 
 HAS_REPORTED_TEXT = Report.reported_body.is_not(None)
 TEXT_COLUMNS = (
@@ -19,11 +22,17 @@ TEXT_COLUMNS = (
     Report.reported_body,
 )
 DISTINCT_REPORTED_TEXTS = (
-    select(*TEXT_COLUMNS)
+    select(*TEXT_COLUMNS, func.min(Report.created_at))
     .where(match_any_id(Report.target_id, "target_ids"), HAS_REPORTED_TEXT)
     .group_by(*TEXT_COLUMNS)
     .order_by(func.min(Report.created_at))
 )
+
+
+class TextCopy(NamedTuple):
+    title: str | None
+    body: str
+    reported_at: datetime
 
 
 def copy_reported_text(report: Report, target: Target) -> None:
@@ -35,22 +44,28 @@ def copy_reported_text(report: Report, target: Target) -> None:
         report.reported_title = target.title
 
 
-async def load_targets_with_reported_texts(
+async def load_text_copies(
     session: AsyncSession, keys: Iterable[TargetKey], *report_conditions: ColumnElement[bool]
-) -> dict[TargetKey, Target]:
-    targets = await load_targets(session, keys)
+) -> defaultdict[TargetKey, list[TextCopy]]:
+    """Map each target to its distinct reported texts, earliest first."""
     rows = await session.execute(
         DISTINCT_REPORTED_TEXTS.where(*report_conditions),
-        {"target_ids": [key.target_id for key in targets]},
+        {"target_ids": [key.target_id for key in keys]},
     )
-    for community_id, target_type, target_id, title, body in rows:
-        target = targets.get(TargetKey(community_id, target_type, target_id))
-        if target is None or target.reported_text is not None:
-            continue
-        text = ReportedText(title=title or target.title, body=body or "")
+    copies = defaultdict(list)
+    for community_id, target_type, target_id, title, body, reported_at in rows:
+        key = TargetKey(community_id, target_type, target_id)
+        copies[key].append(TextCopy(title, body or "", reported_at))
+    return copies
+
+
+def add_reported_text(target: Target, copies: Iterable[TextCopy]) -> Target:
+    """Return `target` with the first of `copies` that differs from its current text."""
+    for copy in copies:
+        text = ReportedText(title=copy.title or target.title, body=copy.body)
         if (text.title, text.body) != (target.title, target.body):
-            target.reported_text = text
-    return targets
+            return target.model_copy(update={"reported_text": text})
+    return target
 
 
 async def erase_reported_texts(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:

@@ -1,5 +1,8 @@
 import pytest
 
+from convoca.core.clock import get_current_time
+from convoca.models.moderation import ModerationAction
+
 
 @pytest.fixture
 async def hidden_file(factory, community, uploader, member):
@@ -18,6 +21,17 @@ async def reported_building_file(factory, building):
     file = await factory.upload_file(building)
     await factory.create_report(building, await factory.create_member(building), "file", file["id"])
     return file
+
+
+@pytest.fixture
+def decide_report(factory, building, reported_building_file, moderator):
+    async def create_action(action):
+        """Decide the report of `reported_building_file`, and return the action's id."""
+        await factory.moderate_target(building, action, "file", reported_building_file["id"])
+        path = f"/communities/{building.id}/moderation-actions"
+        return (await factory.list_items(path, moderator))[0]["id"]
+
+    return create_action
 
 
 @pytest.mark.parametrize("path_suffix", ["", "/metadata"])
@@ -71,6 +85,39 @@ async def test_parent_moderator_loses_access_when_the_report_is_dismissed(
     await factory.moderate_target(building, "dismiss", "file", file_id, moderator)
 
     response = await client.get(f"/files/{file_id}", auth=moderator)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("action", ["hide", "mute"])
+async def test_parent_moderator_keeps_access_while_the_decision_is_reversible(
+    client, reported_building_file, decide_report, moderator, action
+):
+    await decide_report(action)
+
+    response = await client.get(f"/files/{reported_building_file['id']}", auth=moderator)
+
+    assert response.status_code == 200
+
+
+async def test_parent_moderator_loses_access_when_the_hide_is_reversed(
+    client, factory, reported_building_file, decide_report, moderator
+):
+    action_id = await decide_report("hide")
+    await factory.send_request("POST", f"/moderation-actions/{action_id}/reverse", moderator)
+
+    response = await client.get(f"/files/{reported_building_file['id']}", auth=moderator)
+
+    assert response.status_code == 404
+
+
+async def test_parent_moderator_loses_access_when_the_mute_expires(
+    client, factory, reported_building_file, decide_report, moderator
+):
+    action_id = await decide_report("mute")
+    await factory.update_row(ModerationAction, action_id, until=get_current_time())
+
+    response = await client.get(f"/files/{reported_building_file['id']}", auth=moderator)
 
     assert response.status_code == 404
 

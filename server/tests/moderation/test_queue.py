@@ -78,6 +78,18 @@ async def test_counts_cover_reported_targets_and_pending_appeals(
     assert counts == {"reportCount": 2, "appealCount": 1}
 
 
+async def test_targets_of_two_types_with_one_id_are_counted_separately(
+    moderation, factory, community, member, reader, moderator
+):
+    await factory.create_thread(community, member, id=member.id)
+    await moderation.send_report(reader, ("post", member.id))
+    await moderation.send_report(reader, ("user", member.id))
+
+    counts = await factory.get_json(f"/communities/{community.id}/moderation-counts", moderator)
+
+    assert counts["reportCount"] == 2
+
+
 async def test_history_lists_actions_newest_first_with_their_moderators(
     moderation, post_target, organizer, moderator
 ):

@@ -121,6 +121,34 @@ async def test_action_shows_the_reported_text_to_the_affected_user(
     assert action["target"]["reportedText"] == REPORTED_POST
 
 
+async def test_automatic_hide_shows_the_text_of_the_report_that_caused_it(
+    moderation, post_target, edit_post, moderator
+):
+    await moderation.create_reports(post_target, 2)
+    await edit_post("Please call them.")
+    await moderation.create_reports(post_target, 1)
+    hide_id = await moderation.create_action(moderator, "hide", post_target)
+    await moderation.send_reversal(moderator, hide_id)
+    await edit_post("Their number is 555-0142.")
+
+    *_, automatic_hide = await moderation.list_history()
+
+    assert automatic_hide["target"]["reportedText"]["body"] == "Please call them."
+
+
+async def test_action_does_not_reveal_a_later_report_to_the_affected_user(
+    moderation, factory, post_target, edit_post, member, moderator
+):
+    action_id = await moderation.create_action(moderator, "hide", post_target)
+    await moderation.send_reversal(moderator, action_id)
+    await moderation.create_reports(post_target, 1)
+    await edit_post()
+
+    (action,) = await factory.list_items("/me/moderation-actions", member)
+
+    assert action["target"]["reportedText"] is None
+
+
 async def test_reported_reply_omits_the_hidden_title_of_its_thread(
     moderation, thread_id, edited_target, moderator
 ):
