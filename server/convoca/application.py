@@ -13,6 +13,7 @@ from convoca.core.error_handlers import ErrorResponse, add_error_handlers
 from convoca.core.health import router as health_router
 from convoca.core.middleware import BodyLimitErrorMiddleware, PrivacyHeadersMiddleware
 from convoca.core.settings import Settings
+from convoca.core.transaction_queue import TransactionQueue
 from convoca.dashboard.router import router as dashboard_router
 from convoca.discussions.router import router as discussions_router
 from convoca.events.ical_router import router as ical_router
@@ -86,7 +87,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
-    app.state.transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
     app.state.hub = Hub()
 
     app.add_middleware(BodyLimitErrorMiddleware)

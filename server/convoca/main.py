@@ -27,6 +27,8 @@ MAX_SOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # uvicorn replaces a worker that does not answer in time, also one that is still starting.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 30
+# At Python's default, concurrent requests cause a full collection every few seconds.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_push_sender(settings: ProductionSettings) -> PushSender:
@@ -48,6 +50,7 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, adapters)
     # Otherwise each full garbage collection stalls all requests to scan the start-up objects.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

@@ -141,3 +141,15 @@ async def test_query_count_of_an_unpaginated_list_does_not_grow_with_its_content
 
     assert body != initial_body
     assert query_count == expected_query_count
+
+
+async def test_unchanged_live_results_need_no_query(factory, community, get_with_query_count):
+    poll = await factory.create_poll(community)
+    path = f"/polls/{poll['id']}"
+    _, query_count_without_results = await get_with_query_count(path)
+    await factory.cast_ballot(poll, community.organizer, optionId=poll["options"][0]["id"])
+    await get_with_query_count(path)
+
+    body, query_count = await get_with_query_count(path)
+
+    assert (body["results"]["ballotCount"], query_count) == (1, query_count_without_results)

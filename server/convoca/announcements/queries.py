@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Nullable, and_, bindparam, case, or_, select
@@ -33,7 +33,7 @@ IS_PENDING = case(
     else_=~AnnouncementReceipt.is_seen,
 )
 ANNOUNCEMENTS_WITH_RECEIPT = (
-    select(Announcement, Nullable(AnnouncementReceipt))
+    select(Announcement, Nullable(AnnouncementReceipt.is_seen), AnnouncementReceipt.acknowledged_at)
     .options(defer(Announcement.reply_count))
     .outerjoin(
         AnnouncementReceipt,
@@ -58,7 +58,7 @@ def is_reminder_interval_over(announcement: Announcement) -> bool:
 
 
 def build_summary(
-    actor: Actor, announcement: Announcement, receipt: AnnouncementReceipt | None
+    actor: Actor, announcement: Announcement, is_seen: bool | None, acknowledged_at: datetime | None
 ) -> AnnouncementSummary:
     is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
     shows_progress = is_organizer and announcement.requires_ack
@@ -72,8 +72,9 @@ def build_summary(
         requires_ack=announcement.requires_ack,
         published_at=announcement.published_at,
         edited_at=announcement.edited_at,
-        is_seen=receipt is None or receipt.is_seen,
-        acknowledged_at=receipt.acknowledged_at if receipt else None,
+        # A member who joined after publication has no receipt.
+        is_seen=is_seen is None or is_seen,
+        acknowledged_at=acknowledged_at,
         progress=AcknowledgementProgress.model_validate(announcement) if shows_progress else None,
     )
 
@@ -96,9 +97,12 @@ async def get_announcement(
 ) -> AnnouncementDetail:
     announcement = await get_visible_announcement(session, actor, announcement_id)
     receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
+    is_seen, acknowledged_at = (
+        (receipt.is_seen, receipt.acknowledged_at) if receipt else (None, None)
+    )
     is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
     return AnnouncementDetail(
-        **vars(build_summary(actor, announcement, receipt)),
+        **vars(build_summary(actor, announcement, is_seen, acknowledged_at)),
         body=announcement.body,
         attachments=await list_attachments(session, actor, announcement_id),
         thread_id=announcement.thread_id,

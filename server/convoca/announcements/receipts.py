@@ -42,6 +42,7 @@ SAVE_ACKNOWLEDGEMENT = (
         where=AnnouncementReceipt.acknowledged_at.is_(None),
     )
     .returning(AnnouncementReceipt.is_recipient)
+    .execution_options(dml_strategy="raw")
 )
 
 

@@ -50,6 +50,7 @@ COUNT_ATTEMPT = (
         },
     )
     .returning(RateLimitCounter.attempt_count)
+    .execution_options(dml_strategy="raw")
 )
 
 

@@ -1,11 +1,8 @@
-import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -14,8 +11,7 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from convoca.core.settings import DatabaseSettings
-
-QUEUE_TIMEOUT_SECONDS = 30
+from convoca.core.transaction_queue import TransactionQueue
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -44,25 +40,11 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
-@asynccontextmanager
-async def acquire_transaction_slot(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
-    """Admit requests in order of arrival. The pool lets a new request overtake waiting ones."""
-    try:
-        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
-            await semaphore.acquire()
-    except TimeoutError as error:
-        raise PoolTimeoutError from error
-    try:
-        yield
-    finally:
-        semaphore.release()
-
-
-async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    state = connection.app.state
+async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    queue: TransactionQueue = request.app.state.transaction_queue
     async with (
-        acquire_transaction_slot(state.transaction_semaphore),
-        state.session_factory() as session,
+        queue.acquire_slot(is_read=request.method == "GET"),
+        request.app.state.session_factory() as session,
     ):
         yield session
         await session.commit()

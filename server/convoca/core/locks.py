@@ -14,9 +14,8 @@ class LockScope(IntEnum):
     MEMBERSHIPS = 1
     FILE_STORE = 2
     POLL = 3
-    TALLY = 4
-    MODERATION_TARGET = 5
-    CLIENT_ID = 6
+    MODERATION_TARGET = 4
+    CLIENT_ID = 5
 
 
 async def acquire_lock(

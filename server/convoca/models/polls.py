@@ -87,7 +87,7 @@ class Poll(ThreadSubject, Base):
 
 
 class TallySnapshot(Base):
-    """The latest counts of a poll, without names. It never changes after the poll has closed."""
+    """The counts of a closed poll, without names. They never change."""
 
     __tablename__ = "tally_snapshots"
 

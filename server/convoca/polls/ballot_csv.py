@@ -13,8 +13,9 @@ from convoca.authorization.actor import Actor
 from convoca.models.polls import Ballot, Poll, PollKind, PollStatus
 from convoca.models.users import User
 from convoca.polls.answers import ANSWER_ADAPTER, Answer
-from convoca.polls.configs import PollOption
-from convoca.polls.lifecycle import get_synced_poll, require_status
+from convoca.polls.configs import OptionContent
+from convoca.polls.lifecycle import require_status
+from convoca.polls.queries import get_poll_with_participation
 
 Cell = str | int | float
 
@@ -56,7 +57,7 @@ def list_cells(answer: Answer, option_ids: list[str]) -> Sequence[Cell]:
 
 
 def build_header(poll: Poll) -> Sequence[Cell]:
-    labels = [PollOption.model_validate(option).format_label() for option in poll.options]
+    labels = [OptionContent.model_validate(option).format_label() for option in poll.options]
     columns = labels or ["answer"]
     if poll.anonymous:
         return columns
@@ -76,7 +77,7 @@ def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
 
 
 async def render_ballot_csv(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> str:
-    poll = await get_synced_poll(session, actor, poll_id)
+    poll, _ = await get_poll_with_participation(session, actor, poll_id)
     require_status(poll, PollStatus.CLOSED)
 
     ballots = await session.execute(

@@ -12,7 +12,7 @@ from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.polls.answers import ANSWER_ADAPTER, require_valid
 from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.configs import CONFIG_ADAPTER
-from convoca.polls.lifecycle import get_synced_poll, require_status
+from convoca.polls.lifecycle import require_status
 from convoca.polls.queries import get_poll_with_participation
 from convoca.polls.schemas import BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
@@ -32,7 +32,7 @@ NEW_BALLOT = insert(Ballot).values(
 SAVE_BALLOT = NEW_BALLOT.on_conflict_do_update(
     index_elements=[Ballot.poll_id, Ballot.voter_id],
     set_={"answer": NEW_BALLOT.excluded.answer, "updated_at": NEW_BALLOT.excluded.updated_at},
-)
+).execution_options(dml_strategy="raw")
 # Returns a row only for the voter's first ballot.
 MARK_AS_VOTED = (
     update(EligibleVoter)
@@ -103,6 +103,6 @@ async def cast_ballot(
 
 
 async def get_own_ballot(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> OwnBallot:
-    await get_synced_poll(session, actor, poll_id)
+    await get_poll_with_participation(session, actor, poll_id)
     answer = await session.scalar(OWN_ANSWER, {"poll_id": poll_id, "actor_id": actor.id})
     return OwnBallot(answer=ANSWER_ADAPTER.validate_python(answer) if answer else None)

@@ -6,7 +6,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, TypeAdapter, model_validator
 
-from convoca.core.schemas import CalendarDate, Instant, RequestModel, SingleLine
+from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
 from convoca.models.polls import PollKind
 
 MIN_OPTION_COUNT = 2
@@ -44,8 +44,17 @@ class OptionContent(RequestModel):
         return "/".join(time.isoformat() for time in times if time) or self.label
 
 
-class PollOption(OptionContent):
+class PollOption(ResponseModel):
+    """A stored `OptionContent`. It has no validators, because every read of a poll builds it."""
+
     id: str
+    label: str = ""
+    date: datetime.date | None = None
+    starts_at: datetime.datetime | None = None
+    ends_at: datetime.datetime | None = None
+
+
+OPTIONS_ADAPTER = TypeAdapter(list[PollOption])
 
 
 class PassThreshold(StrEnum):

@@ -7,9 +7,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, delete, func, insert, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_any_id
-from convoca.authorization.permissions import get_content
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
@@ -18,7 +16,7 @@ from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.notifications.service import create_notifications
 from convoca.polls.ballot_changes import delete_ballot_change_counters
-from convoca.polls.snapshots import refresh_snapshot
+from convoca.polls.snapshots import store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -28,17 +26,12 @@ STATUS_ERROR_CODES = {
     PollStatus.CLOSED: ErrorCode.POLL_CLOSED,
     PollStatus.CANCELLED: ErrorCode.POLL_CANCELLED,
 }
-# Ordered by id, so that concurrent requests take the locks in the same order.
-DUE_POLLS = (
-    select(Poll)
-    .where(
-        or_(
-            and_(Poll.status == PollStatus.DRAFT, Poll.opens_at <= bindparam("now")),
-            and_(Poll.status == PollStatus.OPEN, Poll.closes_at <= bindparam("now")),
-        )
-    )
-    .order_by(Poll.id)
+IS_DUE = or_(
+    and_(Poll.status == PollStatus.DRAFT, Poll.opens_at <= bindparam("now")),
+    and_(Poll.status == PollStatus.OPEN, Poll.closes_at <= bindparam("now")),
 )
+# Ordered by id, so that concurrent requests take the locks in the same order.
+DUE_POLLS = select(Poll).where(IS_DUE).order_by(Poll.id)
 DUE_COMMUNITY_POLLS = DUE_POLLS.where(match_any_id(Poll.community_id, "community_ids"))
 
 
@@ -103,7 +96,7 @@ async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> Non
         await unlink_ballots(session, poll)
         await delete_ballot_change_counters(session, poll.id)
     if status is PollStatus.CLOSED:
-        await refresh_snapshot(session, poll)
+        await store_final_snapshot(session, poll)
         await announce_change(
             session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id
         )
@@ -128,12 +121,6 @@ async def sync_poll_status(session: AsyncSession, poll: Poll) -> None:
         await end_poll(session, poll, PollStatus.CLOSED)
     else:
         await announce_change(session, poll, NotificationKind.POLL_OPENED, actor_id=poll.author_id)
-
-
-async def get_synced_poll(session: AsyncSession, actor: Actor, poll_id: UUID) -> Poll:
-    poll = await get_content(session, actor, Poll, poll_id)
-    await sync_poll_status(session, poll)
-    return poll
 
 
 async def sync_community_polls(session: AsyncSession, community_ids: list[UUID]) -> None:

@@ -1,18 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import Nullable, and_, bindparam, select
+from sqlalchemy import Nullable, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_any_id
 from convoca.authorization.permissions import require_membership
+from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.communities import Role
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
 from convoca.models.users import User
-from convoca.polls.configs import CONFIG_ADAPTER, PollOption
-from convoca.polls.lifecycle import sync_community_polls, sync_poll_status
+from convoca.polls.configs import CONFIG_ADAPTER, OPTIONS_ADAPTER
+from convoca.polls.lifecycle import IS_DUE, get_status_at, sync_community_polls, sync_poll_status
 from convoca.polls.schemas import (
     PollBase,
     PollDetail,
@@ -35,13 +36,13 @@ POLLS_WITH_PARTICIPATION = select(Poll, Nullable(EligibleVoter.has_voted)).outer
     and_(EligibleVoter.poll_id == Poll.id, EligibleVoter.user_id == bindparam("actor_id")),
 )
 POLL_WITH_PARTICIPATION = POLLS_WITH_PARTICIPATION.where(Poll.id == bindparam("poll_id"))
+# Polls that are due to open or close come first, which saves a separate query for them.
 POLLS_AWAITING_VOTE = (
     POLLS_WITH_PARTICIPATION.where(
         match_any_id(Poll.community_id, "community_ids"),
-        Poll.status == PollStatus.OPEN,
-        ~EligibleVoter.has_voted,
+        or_(IS_DUE, and_(Poll.status == PollStatus.OPEN, ~EligibleVoter.has_voted)),
     )
-    .order_by(Poll.opens_at.desc())
+    .order_by(IS_DUE.desc(), Poll.opens_at.desc())
     .limit(bindparam("limit"))
 )
 
@@ -64,7 +65,7 @@ def build_detail(actor: Actor, poll: Poll, has_voted: bool | None) -> PollDetail
     return PollDetail(
         **vars(build_summary(poll, has_voted)),
         description=poll.description,
-        options=[PollOption.model_validate(option) for option in poll.options],
+        options=OPTIONS_ADAPTER.validate_python(poll.options),
         config=CONFIG_ADAPTER.validate_python(poll.config),
         quorum_percent=poll.quorum_percent,
         live_results=poll.live_results,
@@ -138,7 +139,10 @@ async def list_polls_awaiting_vote(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[PollDetail]:
     """Return details rather than summaries, so that the app can open these polls offline."""
-    await sync_community_polls(session, community_ids)
-    parameters = {"actor_id": actor.id, "community_ids": community_ids, "limit": limit}
-    rows = await session.execute(POLLS_AWAITING_VOTE, parameters)
+    now = get_current_time()
+    parameters = {"actor_id": actor.id, "community_ids": community_ids, "now": now, "limit": limit}
+    rows = (await session.execute(POLLS_AWAITING_VOTE, parameters)).all()
+    if any(get_status_at(poll, now) is not poll.status for poll, _ in rows):
+        await sync_community_polls(session, community_ids)
+        rows = (await session.execute(POLLS_AWAITING_VOTE, parameters)).all()
     return [build_detail(actor, *row) for row in rows]

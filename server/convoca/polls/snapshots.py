@@ -1,19 +1,23 @@
+"""A poll's counts. Each worker caches those of an open poll; the close stores the final ones."""
+
 import asyncio
 from dataclasses import dataclass, field
+from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
-from weakref import WeakValueDictionary
 
 from pydantic import BaseModel
 from pydantic_core import from_json
 from sqlalchemy import Text, bindparam, cast, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.locks import LockScope, acquire_lock
-from convoca.models.polls import Ballot, Poll, TallySnapshot
+from convoca.models.base import build_upsert
+from convoca.models.polls import Ballot, Poll, PollStatus, TallySnapshot
 from convoca.polls.configs import CONFIG_ADAPTER
 from convoca.polls.schemas import PollResults
 from convoca.polls.tally.dispatch import Tally, tally_answers
+
+MAX_CACHED_POLL_COUNT = 100
 
 # One statement, so that the counter and the answers come from the same database snapshot.
 CURRENT_ANSWERS = select(
@@ -24,17 +28,7 @@ CURRENT_ANSWERS = select(
 ).where(Poll.id == bindparam("poll_id"))
 STORED_SNAPSHOT = select(
     TallySnapshot.submission_count, TallySnapshot.ballot_count, TallySnapshot.tally
-).where(
-    TallySnapshot.poll_id == bindparam("poll_id"),
-    TallySnapshot.submission_count >= bindparam("submission_count"),
-)
-NEW_SNAPSHOT = insert(TallySnapshot)
-SAVE_SNAPSHOT = NEW_SNAPSHOT.on_conflict_do_update(
-    index_elements=[TallySnapshot.poll_id],
-    set_={
-        name: NEW_SNAPSHOT.excluded[name] for name in ("submission_count", "ballot_count", "tally")
-    },
-)
+).where(TallySnapshot.poll_id == bindparam("poll_id"))
 
 
 class Snapshot(BaseModel, frozen=True, from_attributes=True):
@@ -44,19 +38,15 @@ class Snapshot(BaseModel, frozen=True, from_attributes=True):
 
 
 @dataclass
-class SharedRefresh:
+class SnapshotCache:
     lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     snapshot: Snapshot | None = None
 
 
-# An entry exists only while a request of this worker waits for the poll's snapshot.
-refreshes_by_poll_id: WeakValueDictionary[UUID, SharedRefresh] = WeakValueDictionary()
-
-
-async def find_current_snapshot(session: AsyncSession, poll: Poll) -> Snapshot | None:
-    parameters = {"poll_id": poll.id, "submission_count": poll.submission_count}
-    row = (await session.execute(STORED_SNAPSHOT, parameters)).first()
-    return Snapshot.model_validate(row) if row else None
+@lru_cache(maxsize=MAX_CACHED_POLL_COUNT)
+def get_snapshot_cache(poll_id: UUID, created_at: datetime) -> SnapshotCache:
+    """Return the poll's cache. `created_at` tells it from a deleted poll with the same id."""
+    return SnapshotCache()
 
 
 async def recount_ballots(session: AsyncSession, poll: Poll) -> Snapshot:
@@ -65,33 +55,30 @@ async def recount_ballots(session: AsyncSession, poll: Poll) -> Snapshot:
     answers = from_json(answers_json or "[]")
     config = CONFIG_ADAPTER.validate_python(poll.config)
 
-    snapshot = Snapshot(
+    return Snapshot(
         submission_count=submission_count,
         ballot_count=len(answers),
         tally=tally_answers(config, poll.option_ids, answers, poll.lot_seed),
     )
-    await session.execute(SAVE_SNAPSHOT, {"poll_id": poll.id, **snapshot.model_dump()})
-    return snapshot
 
 
-async def refresh_snapshot(session: AsyncSession, poll: Poll) -> Snapshot:
-    # Other workers wait here for one recount and then reuse it.
-    await acquire_lock(session, LockScope.TALLY, poll.id)
-    return await find_current_snapshot(session, poll) or await recount_ballots(session, poll)
+async def store_final_snapshot(session: AsyncSession, poll: Poll) -> None:
+    snapshot = await recount_ballots(session, poll)
+    await session.execute(build_upsert(TallySnapshot, poll_id=poll.id, **snapshot.model_dump()))
 
 
 async def get_current_snapshot(session: AsyncSession, poll: Poll) -> Snapshot:
     """Return a snapshot that counts at least every ballot committed before `poll` was loaded."""
-    if snapshot := await find_current_snapshot(session, poll):
-        return snapshot
+    if poll.status is PollStatus.CLOSED:
+        result = await session.execute(STORED_SNAPSHOT, {"poll_id": poll.id})
+        return Snapshot.model_validate(result.one())
 
-    # One request refreshes for the others of this worker. If each took the database lock in turn
-    # and held it until its commit, the queue would occupy the whole connection pool.
-    refresh = refreshes_by_poll_id.setdefault(poll.id, SharedRefresh())
-    async with refresh.lock:
-        if refresh.snapshot is None or refresh.snapshot.submission_count < poll.submission_count:
-            refresh.snapshot = await refresh_snapshot(session, poll)
-        return refresh.snapshot
+    cache = get_snapshot_cache(poll.id, poll.created_at)
+    # Concurrent requests wait here for one recount and then reuse it.
+    async with cache.lock:
+        if cache.snapshot is None or cache.snapshot.submission_count < poll.submission_count:
+            cache.snapshot = await recount_ballots(session, poll)
+        return cache.snapshot
 
 
 def reaches_quorum(poll: Poll, ballot_count: int) -> bool | None:

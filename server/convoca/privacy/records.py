@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.core.clock import get_current_time
 from convoca.models.polls import Ballot, Poll
 from convoca.polls.answers import ANSWER_ADAPTER
-from convoca.polls.configs import PollOption
+from convoca.polls.configs import OPTIONS_ADAPTER
 
 EXPORT_FORMAT_VERSION = 1
 
@@ -35,7 +35,7 @@ class ParsedJson(TypeDecorator[object]):
 
 
 BALLOT_ANSWER = type_coerce(Ballot.answer, ParsedJson(ANSWER_ADAPTER))
-POLL_OPTIONS = type_coerce(Poll.options, ParsedJson(TypeAdapter(list[PollOption])))
+POLL_OPTIONS = type_coerce(Poll.options, ParsedJson(OPTIONS_ADAPTER))
 
 
 async def render_export(session: AsyncSession, sections: Sections, **other_fields: object) -> bytes:

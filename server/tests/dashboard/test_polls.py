@@ -71,3 +71,13 @@ async def test_poll_leaves_at_its_closing_time_without_the_scheduler(
     await factory.update_row(Poll, poll["id"], closes_at=get_current_time())
 
     assert await list_titles("polls", member) == []
+
+
+async def test_overdue_poll_does_not_displace_an_open_one(
+    factory, community, member, poll, list_titles, monkeypatch
+):
+    monkeypatch.setattr("convoca.dashboard.service.TASK_SECTION_LIMIT", 1)
+    overdue_poll = await factory.create_poll(community)
+    await factory.update_row(Poll, overdue_poll["id"], closes_at=get_current_time())
+
+    assert await list_titles("polls", member) == ["Strike?"]

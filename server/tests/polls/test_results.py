@@ -1,7 +1,7 @@
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, insert
 
-from convoca.models.polls import Ballot
+from convoca.models.polls import Ballot, TallySnapshot
 from tests.polls.support import KINDS, VALID_ANSWERS
 
 ZERO_COUNTS = {"A": 0, "B": 0, "C": 0}
@@ -87,6 +87,33 @@ async def test_close_replaces_a_stale_live_result(poll, organizer):
     await poll.cast_ballot(organizer, optionId="C")
 
     await poll.end_poll()
+
+    assert (await poll.get_json("/results"))["tally"]["winnerIds"] == ["C"]
+
+
+async def test_close_replaces_a_live_result_stored_by_release_0_1(factory, poll, organizer):
+    await poll.cast_ballot(organizer, optionId="A")
+    tally = (await factory.get_json(f"{poll.path}/results", organizer))["tally"]
+    snapshot = {"poll_id": poll.id, "submission_count": 1, "ballot_count": 1, "tally": tally}
+    await factory.execute_statement(insert(TallySnapshot).values(snapshot))
+    await poll.cast_ballot(organizer, optionId="C")
+
+    await poll.end_poll()
+
+    assert (await poll.get_json("/results"))["tally"]["winnerIds"] == ["C"]
+
+
+async def test_poll_with_the_id_of_a_deleted_poll_has_its_own_live_result(
+    factory, create_poll, organizer
+):
+    deleted_community = await factory.create_community(organizer)
+    deleted_poll = await create_poll(community=deleted_community)
+    await deleted_poll.cast_ballot(organizer, optionId="A")
+    await deleted_poll.get_json("/results")
+    await factory.remove_member(deleted_community, organizer)
+
+    poll = await create_poll(id=deleted_poll.id)
+    await poll.cast_ballot(organizer, optionId="C")
 
     assert (await poll.get_json("/results"))["tally"]["winnerIds"] == ["C"]
 

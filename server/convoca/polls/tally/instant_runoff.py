@@ -41,9 +41,11 @@ def draw_seeded_lot(seed: str, tied_ids: list[str]) -> str:
 
 
 def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: BallotsByOption) -> None:
+    # A set answers the frequent lookups of eliminated options faster than the dict does.
+    continuing_ids = set(ballots_by_option)
     for preferences in ballots:
         for option_id in preferences:
-            if option_id in ballots_by_option:
+            if option_id in continuing_ids:
                 ballots_by_option[option_id].append(preferences)
                 break
 

@@ -1,0 +1,32 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from math import ceil
+
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+QUEUE_TIMEOUT_SECONDS = 30
+MAX_READ_SHARE = 0.75
+
+
+class TransactionQueue:
+    """Admits requests in order of arrival. The pool lets a new request overtake waiting ones.
+
+    Reads first wait for a share of the slots, so that a ballot overtakes the queued refetches.
+    """
+
+    def __init__(self, slot_count: int) -> None:
+        self.slots = asyncio.Semaphore(slot_count)
+        self.read_slots = asyncio.Semaphore(ceil(slot_count * MAX_READ_SHARE))
+
+    @asynccontextmanager
+    async def acquire_slot(self, *, is_read: bool) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            try:
+                async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                    if is_read:
+                        await stack.enter_async_context(self.read_slots)
+                    await stack.enter_async_context(self.slots)
+            except TimeoutError as error:
+                raise PoolTimeoutError from error
+            yield
