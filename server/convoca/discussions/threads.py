@@ -16,6 +16,7 @@ from convoca.authorization.permissions import (
 from convoca.core.pagination import LITERAL_LIMIT, Page, PageRequest, fetch_page
 from convoca.core.text import EXCERPT_LENGTH, build_excerpt
 from convoca.discussions.schemas import ThreadBase, ThreadDetail, ThreadSummary
+from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, PostStatus, Thread, ThreadReadMarker
 from convoca.models.users import User
@@ -24,7 +25,7 @@ from convoca.notifications.inbox import mark_all_read
 MAX_UNREAD_COUNT = 100
 
 LAST_READ_NUMBER = func.coalesce(ThreadReadMarker.last_post_number, 0)
-IS_VISIBLE_POST = and_(Post.thread_id == Thread.id, Post.status == PostStatus.VISIBLE)
+IS_VISIBLE_POST = and_(Post.thread_id == Thread.id, Post.status == inline_enum(PostStatus.VISIBLE))
 VISIBLE_POST_IDS = select(Post.id).where(IS_VISIBLE_POST).correlate_except(Post)
 UNREAD_POST_IDS = VISIBLE_POST_IDS.where(
     Post.number > LAST_READ_NUMBER,

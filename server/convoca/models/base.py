@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, literal_column
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -44,6 +44,11 @@ AttributedUserId = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 ]
 CommunityId = Annotated[UUID, mapped_column(ForeignKey("communities.id", ondelete="CASCADE"))]
+
+
+def inline_enum(member: enum.StrEnum) -> ColumnElement[str]:
+    """Render `member` into the SQL, so that a cached plan knows how many rows have this value."""
+    return literal_column(f"'{member.value}'")
 
 
 def build_upsert(model: type[Base], **values: object) -> Insert:

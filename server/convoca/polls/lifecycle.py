@@ -11,6 +11,7 @@ from convoca.authorization.filters import match_any_id
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
+from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
@@ -27,8 +28,8 @@ STATUS_ERROR_CODES = {
     PollStatus.CANCELLED: ErrorCode.POLL_CANCELLED,
 }
 IS_DUE = or_(
-    and_(Poll.status == PollStatus.DRAFT, Poll.opens_at <= bindparam("now")),
-    and_(Poll.status == PollStatus.OPEN, Poll.closes_at <= bindparam("now")),
+    and_(Poll.status == inline_enum(PollStatus.DRAFT), Poll.opens_at <= bindparam("now")),
+    and_(Poll.status == inline_enum(PollStatus.OPEN), Poll.closes_at <= bindparam("now")),
 )
 # Ordered by id, so that concurrent requests take the locks in the same order.
 DUE_POLLS = select(Poll).where(IS_DUE).order_by(Poll.id)

@@ -9,6 +9,7 @@ from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
+from convoca.models.base import inline_enum
 from convoca.models.communities import Role
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
 from convoca.models.users import User
@@ -40,7 +41,7 @@ POLL_WITH_PARTICIPATION = POLLS_WITH_PARTICIPATION.where(Poll.id == bindparam("p
 POLLS_AWAITING_VOTE = (
     POLLS_WITH_PARTICIPATION.where(
         match_any_id(Poll.community_id, "community_ids"),
-        or_(IS_DUE, and_(Poll.status == PollStatus.OPEN, ~EligibleVoter.has_voted)),
+        or_(IS_DUE, and_(Poll.status == inline_enum(PollStatus.OPEN), ~EligibleVoter.has_voted)),
     )
     .order_by(IS_DUE.desc(), Poll.opens_at.desc())
     .limit(bindparam("limit"))
