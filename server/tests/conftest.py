@@ -106,3 +106,8 @@ async def member(factory, community):
 @pytest.fixture
 async def moderator(factory, community):
     return await factory.create_member(community, name="Luc Martin", role="moderator")
+
+
+@pytest.fixture
+async def non_member(factory):
+    return await factory.create_account("Nadia Haddad")

@@ -36,6 +36,11 @@ def match_membership(user_id: IdExpression, community_id: IdExpression) -> Colum
     )
 
 
+def match_lineage(column: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Match the id of the query's `Community` row, or of one of its ancestors."""
+    return column.in_([Community.id, Community.parent_id, Community.root_id])
+
+
 def match_search_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """Match rows whose normalized `search_text` contains every word of `query`."""
     words = normalize_search_text(query).split()

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_lineage
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.schemas import ResponseModel
@@ -13,10 +14,7 @@ from convoca.models.moderation import ActionType, ModerationAction
 
 LONGEST_ACTIVE_MUTE = (
     select(ModerationAction.id.label("action_id"), ModerationAction.until)
-    .join(
-        Community,
-        ModerationAction.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
-    )
+    .join(Community, match_lineage(ModerationAction.community_id))
     .where(
         Community.id == bindparam("community_id"),
         ModerationAction.affected_user_id == bindparam("user_id"),

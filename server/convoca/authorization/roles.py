@@ -3,14 +3,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.filters import match_lineage
 from convoca.models.communities import Community, Membership, Role
 
 STAFF_MEMBERSHIPS = (
     select(Membership.user_id, Membership.role)
-    .join(
-        Community,
-        Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
-    )
+    .join(Community, match_lineage(Membership.community_id))
     .where(
         Community.id == bindparam("community_id"),
         Membership.role.in_([Role.MODERATOR, Role.ORGANIZER]),

@@ -1,8 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -121,12 +120,3 @@ async def list_unseen_files(
     }
     files = await session.scalars(UNSEEN_FILES, parameters)
     return [build_file_metadata(actor, file) for file in files]
-
-
-async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list[UUID]) -> None:
-    views = select(literal(actor.id), File.id).where(
-        File.id.in_(file_ids), File.community_id.in_(actor.community_ids)
-    )
-    await session.execute(
-        insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
-    )

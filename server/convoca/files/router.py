@@ -56,7 +56,7 @@ async def upload_file(
 async def mark_files_seen(
     session: DatabaseSession, actor: CurrentActor, request: SeenFiles
 ) -> None:
-    await queries.mark_files_seen(session, actor=actor, file_ids=request.file_ids)
+    await service.mark_files_seen(session, actor=actor, file_ids=request.file_ids)
 
 
 @router.get("/files/{file_id}", response_class=FileResponse)

@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import literal, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -15,7 +16,7 @@ from convoca.files.queries import build_file_metadata, can_manage_entry, get_rea
 from convoca.files.quota import lock_file_store
 from convoca.files.schemas import FileMetadata, FileUpdate
 from convoca.models.communities import Community
-from convoca.models.files import File
+from convoca.models.files import File, FileView
 
 
 async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) -> File:
@@ -70,3 +71,12 @@ async def set_file_hidden(session: AsyncSession, file_id: UUID, *, is_hidden: bo
     file = await session.get_one(File, file_id)
     file.is_hidden = is_hidden
     await publish_file_store_change(session, file.community_id)
+
+
+async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list[UUID]) -> None:
+    views = select(literal(actor.id), File.id).where(
+        File.id.in_(file_ids), File.community_id.in_(actor.community_ids)
+    )
+    await session.execute(
+        insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
+    )

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, select
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, UniqueConstraint, case, select
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from convoca.models.base import (
@@ -51,9 +52,14 @@ class Thread(Base):
     created_at: Mapped[CreationTime]
     last_activity_at: Mapped[CreationTime]
 
-    @property
+    @hybrid_property
     def visible_title(self) -> str:
         return "" if self.is_title_hidden else self.title
+
+    @visible_title.inplace.expression
+    @classmethod
+    def select_visible_title(cls) -> ColumnElement[str]:
+        return case((cls.is_title_hidden, ""), else_=cls.title)
 
 
 class ThreadSubject:

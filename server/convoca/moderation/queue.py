@@ -18,7 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.filters import match_lineage, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community, Membership, Role
@@ -37,7 +37,7 @@ OTHER_ORGANIZER_COUNT = (
     select(func.count())
     .select_from(Membership)
     .where(
-        Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
+        match_lineage(Membership.community_id),
         Membership.role == Role.ORGANIZER,
         Membership.ended_at.is_(None),
         Membership.user_id != bindparam("actor_id"),

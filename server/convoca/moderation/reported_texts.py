@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.filters import match_any_id
 from convoca.models.moderation import Report, TargetType
 from convoca.moderation.schemas import ReportedText, Target
-from convoca.moderation.targets import TargetKey, select_targets
+from convoca.moderation.targets import TARGET_QUERIES, TargetKey
 
 HAS_REPORTED_TEXT = Report.reported_body.is_not(None)
 TEXT_COLUMNS = (
@@ -77,6 +77,6 @@ async def erase_reported_texts(session: AsyncSession, *conditions: ColumnElement
 
 
 async def erase_texts_of_deleted_targets(session: AsyncSession) -> None:
-    for target_type in TargetType:
-        target_exists = select_targets(target_type, Report.target_id).correlate(Report).exists()
-        await erase_reported_texts(session, Report.target_type == target_type, ~target_exists)
+    for target_type, query in TARGET_QUERIES.items():
+        target = query.where(query.selected_columns[0] == Report.target_id).correlate(Report)
+        await erase_reported_texts(session, Report.target_type == target_type, ~target.exists())

@@ -47,7 +47,7 @@ async def create_report(session: AsyncSession, *, actor: Actor, request: ReportC
     )
     copy_reported_text(report, case.target)
     session.add(report)
-    open_count = 1 + sum(report.status is ReportStatus.OPEN for report in earlier_reports)
+    open_count = 1 + sum(earlier.status is ReportStatus.OPEN for earlier in earlier_reports)
     if open_count >= AUTO_HIDE_REPORT_COUNT and not case.target.is_hidden:
         await hide_automatically(session, case)
     else:

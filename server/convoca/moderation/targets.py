@@ -6,13 +6,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     Select,
-    SQLColumnExpression,
-    Uuid,
-    and_,
-    any_,
-    bindparam,
     case,
     literal,
     select,
@@ -20,6 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.service import set_announcement_hidden
+from convoca.authorization.filters import match_any_id
 from convoca.discussions.service import set_post_hidden
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.service import set_file_hidden
@@ -45,7 +40,7 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
     TargetType.POST: select(
         Post.id,
         Thread.community_id,
-        case((and_(Thread.is_title_hidden, ~Post.is_root), ""), else_=Thread.title),
+        case((Post.is_root, Thread.title), else_=Thread.visible_title),
         Post.body,
         Post.created_at,
         Post.status == PostStatus.HIDDEN,
@@ -80,23 +75,14 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
     .join(User, User.id == Membership.user_id)
     .where(Membership.ended_at.is_(None)),
 }
+TARGETS_BY_IDS = {
+    target_type: query.where(match_any_id(query.selected_columns[0], "target_ids"))
+    for target_type, query in TARGET_QUERIES.items()
+}
 
 
 def get_target_key(reference: TargetReference | ModerationAction) -> TargetKey:
     return TargetKey(reference.community_id, reference.target_type, reference.target_id)
-
-
-def select_targets(
-    target_type: TargetType, target_id: SQLColumnExpression[Any]
-) -> Select[*tuple[Any, ...]]:
-    query = TARGET_QUERIES[target_type]
-    return query.where(query.selected_columns[0] == target_id)
-
-
-TARGETS_BY_IDS = {
-    target_type: select_targets(target_type, any_(bindparam("target_ids", type_=ARRAY(Uuid))))
-    for target_type in TargetType
-}
 
 
 async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:

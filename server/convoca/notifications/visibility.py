@@ -18,7 +18,7 @@ TITLE_QUERIES = {
     RefType.POLL: select(Poll.question).where(Poll.id == Notification.ref_id),
     RefType.EVENT: select(Event.title).where(Event.id == Notification.ref_id),
     RefType.FILE: select(File.name).where(File.id == Notification.ref_id, ~File.is_hidden),
-    RefType.THREAD: select(case((Thread.is_title_hidden, ""), else_=Thread.title))
+    RefType.THREAD: select(Thread.visible_title)
     .join(Post, Post.thread_id == Thread.id)
     .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE),
 }

@@ -15,13 +15,14 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.announcements.queries import IS_PUBLISHED
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_search_words
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.core.pagination import Page, fetch_page, limit_to_page
 from convoca.core.text import normalize_search_text
 from convoca.discussions.threads import IS_VISIBLE_POST
-from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
 from convoca.models.events import Event
 from convoca.models.files import File
@@ -38,7 +39,7 @@ THREAD_RESULTS: Matches = select(
     literal(SearchResultType.THREAD.value),
     Thread.id,
     Thread.community_id,
-    case((Thread.is_title_hidden, ""), else_=Thread.title),
+    Thread.visible_title,
     Thread.created_at,
 )
 # The best plan depends on how frequent the words are, which a cached plan cannot know.
@@ -58,7 +59,7 @@ def select_announcement_matches(query: str) -> Matches:
         Announcement.title,
         Announcement.published_at.label("created_at"),
     ).where(
-        Announcement.status == AnnouncementStatus.PUBLISHED,
+        IS_PUBLISHED,
         or_(match_search_words(Announcement.search_text, query), attachment_matches),
     )
 

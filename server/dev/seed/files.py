@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
-from convoca.files.queries import mark_files_seen
 from convoca.files.schemas import UploadQuery
+from convoca.files.service import mark_files_seen
 from convoca.files.upload_body import StoredUpload
 from convoca.files.uploads import register_file
 from dev.seed.clock import backdate_clock, get_local_date

@@ -7,31 +7,26 @@ COMMUNITY_ID = "7b0e3c52-4f0a-4a55-9c6d-1f2e3d4c5b6a"
 BODY = {"id": COMMUNITY_ID, "name": "Oak Co-op"}
 
 
-@pytest.fixture
-async def visitor(factory):
-    return await factory.create_account()
-
-
-async def test_creator_is_the_organizer_and_only_member(client, visitor):
-    response = await client.post("/communities", json=BODY, auth=visitor)
+async def test_creator_is_the_organizer_and_only_member(client, non_member):
+    response = await client.post("/communities", json=BODY, auth=non_member)
 
     assert response.status_code == 201
     assert (response.json()["role"], response.json()["memberCount"]) == ("organizer", 1)
 
 
-async def test_creation_returns_the_stored_community(client, factory, visitor):
+async def test_creation_returns_the_stored_community(client, factory, non_member):
     body = BODY | {"description": "Twelve flats", "language": "fr"}
 
-    response = await client.post("/communities", json=body, auth=visitor)
+    response = await client.post("/communities", json=body, auth=non_member)
 
-    stored = await factory.get_json(f"/communities/{COMMUNITY_ID}", visitor)
+    stored = await factory.get_json(f"/communities/{COMMUNITY_ID}", non_member)
     assert response.json() == stored
     assert {name: stored[name] for name in body} == body
 
 
 @pytest.mark.parametrize("setting", ["requiresApproval", "membersCanUpload", "calendarFeedEnabled"])
-async def test_setting_is_off_by_default(client, visitor, setting):
-    response = await client.post("/communities", json=BODY, auth=visitor)
+async def test_setting_is_off_by_default(client, non_member, setting):
+    response = await client.post("/communities", json=BODY, auth=non_member)
 
     assert response.json()[setting] is False
 
@@ -39,8 +34,8 @@ async def test_setting_is_off_by_default(client, visitor, setting):
 @pytest.mark.parametrize(
     ("name", "expected_name"), [("Elm", "Elm"), ("ж" * 60, "ж" * 60), (" Elm \n St ", "Elm St")]
 )
-async def test_valid_name_is_stored_on_one_line(client, visitor, name, expected_name):
-    response = await client.post("/communities", json={"name": name}, auth=visitor)
+async def test_valid_name_is_stored_on_one_line(client, non_member, name, expected_name):
+    response = await client.post("/communities", json={"name": name}, auth=non_member)
 
     assert response.json()["name"] == expected_name
 
@@ -55,19 +50,19 @@ async def test_valid_name_is_stored_on_one_line(client, visitor, name, expected_
         {"language": "de"},
     ],
 )
-async def test_invalid_field_is_rejected(client, visitor, fields):
-    response = await client.post("/communities", json=BODY | fields, auth=visitor)
+async def test_invalid_field_is_rejected(client, non_member, fields):
+    response = await client.post("/communities", json=BODY | fields, auth=non_member)
 
     assert response.status_code == 422
 
 
-async def test_repeated_request_returns_the_first_community(client, factory, visitor):
-    first_response = await client.post("/communities", json=BODY, auth=visitor)
+async def test_repeated_request_returns_the_first_community(client, factory, non_member):
+    first_response = await client.post("/communities", json=BODY, auth=non_member)
 
-    second_response = await client.post("/communities", json=BODY, auth=visitor)
+    second_response = await client.post("/communities", json=BODY, auth=non_member)
 
     assert second_response.json() == first_response.json()
-    assert len(await factory.list_items("/communities", visitor)) == 1
+    assert len(await factory.list_items("/communities", non_member)) == 1
 
 
 @pytest.mark.parametrize("path_template", ["/communities", "/communities/{}/sub-communities"])
@@ -103,25 +98,27 @@ async def test_id_of_a_community_with_another_parent_is_rejected(
     assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
 
 
-async def test_repeated_request_is_rejected_after_the_creator_left(client, factory, visitor):
-    community = await factory.create_community(visitor, **BODY)
+async def test_repeated_request_is_rejected_after_the_creator_left(client, factory, non_member):
+    community = await factory.create_community(non_member, **BODY)
     await factory.create_member(community, role="organizer")
-    await factory.remove_member(community, visitor)
+    await factory.remove_member(community, non_member)
 
-    response = await client.post("/communities", json=BODY, auth=visitor)
+    response = await client.post("/communities", json=BODY, auth=non_member)
 
     assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
 
 
 async def test_repeated_request_hides_the_invite_code_after_the_creator_stepped_down(
-    client, factory, visitor
+    client, factory, non_member
 ):
-    community = await factory.create_community(visitor, **BODY)
+    community = await factory.create_community(non_member, **BODY)
     await factory.create_member(community, role="organizer")
     await client.patch(
-        f"/communities/{community.id}/members/{visitor.id}", json={"role": "member"}, auth=visitor
+        f"/communities/{community.id}/members/{non_member.id}",
+        json={"role": "member"},
+        auth=non_member,
     )
 
-    response = await client.post("/communities", json=BODY, auth=visitor)
+    response = await client.post("/communities", json=BODY, auth=non_member)
 
     assert (response.json()["role"], response.json()["inviteCode"]) == ("member", None)

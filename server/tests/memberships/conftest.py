@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def visitor(factory):
-    return await factory.create_account("Nadia Haddad")
-
-
-@pytest.fixture
 async def child(factory, community):
     return await factory.create_sub_community(community)
 

@@ -62,14 +62,16 @@ async def test_renamed_member_is_found_by_the_new_name(client, community, member
 
 
 async def test_pages_hold_each_namesake_once(factory, community, organizer):
-    namesakes = [await factory.create_member(community, name="Dana Reyes") for _ in range(3)]
+    same_name_members = [
+        await factory.create_member(community, name="Dana Reyes") for _ in range(3)
+    ]
     path = f"/communities/{community.id}/members"
 
     first_page = await factory.get_json(path, organizer, limit=2)
     second_page = await factory.get_json(path, organizer, limit=2, cursor=first_page["nextCursor"])
 
     user_ids = [item["userId"] for item in first_page["items"] + second_page["items"]]
-    assert user_ids == sorted(account.id for account in [organizer, *namesakes])
+    assert user_ids == sorted(account.id for account in [organizer, *same_name_members])
     assert second_page["nextCursor"] is None
 
 

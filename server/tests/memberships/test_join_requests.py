@@ -14,26 +14,26 @@ def queue_path(community):
 
 
 @pytest.fixture
-async def request_path(community, visitor, queue_path, accept_invite):
-    await accept_invite(community, visitor)
-    return f"{queue_path}/{visitor.id}"
+async def request_path(community, non_member, queue_path, accept_invite):
+    await accept_invite(community, non_member)
+    return f"{queue_path}/{non_member.id}"
 
 
-async def test_applicant_waits_without_access(community, visitor, accept_invite, get_roles):
-    response = await accept_invite(community, visitor)
+async def test_applicant_waits_without_access(community, non_member, accept_invite, get_roles):
+    response = await accept_invite(community, non_member)
 
     assert (response.json()["status"], response.json()["memberCount"]) == ("pending", 1)
-    assert await get_roles(visitor) == {}
+    assert await get_roles(non_member) == {}
 
 
 async def test_applicant_sees_only_their_own_request(
-    factory, community, visitor, request_path, accept_invite
+    factory, community, non_member, request_path, accept_invite
 ):
     await accept_invite(community, await factory.create_account())
 
-    (item,) = await factory.list_items("/me/join-requests", visitor)
+    (item,) = await factory.list_items("/me/join-requests", non_member)
 
-    assert (item["communityName"], item["user"]["id"]) == ("Elm St Tenants", visitor.id)
+    assert (item["communityName"], item["user"]["id"]) == ("Elm St Tenants", non_member.id)
 
 
 async def test_queue_lists_the_oldest_request_first(
@@ -47,35 +47,35 @@ async def test_queue_lists_the_oldest_request_first(
 
 
 async def test_repeated_request_notifies_the_organizer_once(
-    factory, community, organizer, visitor, request_path, accept_invite
+    factory, community, organizer, non_member, request_path, accept_invite
 ):
-    await accept_invite(community, visitor)
+    await accept_invite(community, non_member)
 
     assert await factory.list_notification_kinds(organizer) == ["join_requested"]
 
 
 async def test_approval_adds_and_notifies_the_applicant(
-    client, factory, organizer, visitor, request_path, get_roles
+    client, factory, organizer, non_member, request_path, get_roles
 ):
     await client.post(f"{request_path}/approve", auth=organizer)
 
-    assert await get_roles(visitor) == {"Elm St Tenants": "member"}
-    assert await factory.list_notification_kinds(visitor) == ["join_approved"]
+    assert await get_roles(non_member) == {"Elm St Tenants": "member"}
+    assert await factory.list_notification_kinds(non_member) == ["join_approved"]
 
 
 async def test_declined_applicant_has_neither_request_nor_access(
-    client, factory, organizer, visitor, request_path, get_roles
+    client, factory, organizer, non_member, request_path, get_roles
 ):
     await client.post(f"{request_path}/decline", auth=organizer)
 
-    assert await factory.list_items("/me/join-requests", visitor) == []
-    assert await get_roles(visitor) == {}
+    assert await factory.list_items("/me/join-requests", non_member) == []
+    assert await get_roles(non_member) == {}
 
 
 async def test_withdrawn_request_cannot_be_approved(
-    client, community, organizer, visitor, request_path
+    client, community, organizer, non_member, request_path
 ):
-    await client.delete(f"/me/join-requests/{community.id}", auth=visitor)
+    await client.delete(f"/me/join-requests/{community.id}", auth=non_member)
 
     response = await client.post(f"{request_path}/approve", auth=organizer)
 
@@ -83,7 +83,7 @@ async def test_withdrawn_request_cannot_be_approved(
 
 
 async def test_first_of_two_concurrent_decisions_applies(
-    client, factory, community, organizer, visitor, request_path, get_roles
+    client, factory, community, organizer, non_member, request_path, get_roles
 ):
     status_codes = await send_queued_requests(
         factory,
@@ -93,30 +93,30 @@ async def test_first_of_two_concurrent_decisions_applies(
     )
 
     assert status_codes == [204, 409]
-    assert await get_roles(visitor) == {}
+    assert await get_roles(non_member) == {}
 
 
 async def test_request_to_another_community_cannot_be_approved(
-    client, factory, visitor, request_path, get_roles
+    client, factory, non_member, request_path, get_roles
 ):
     other = await factory.create_community(name="Oak Co-op")
 
     response = await client.post(
-        f"/communities/{other.id}/join-requests/{visitor.id}/approve", auth=other.organizer
+        f"/communities/{other.id}/join-requests/{non_member.id}/approve", auth=other.organizer
     )
 
     assert response.status_code == 409
-    assert await get_roles(visitor) == {}
+    assert await get_roles(non_member) == {}
 
 
 async def test_applicant_joins_directly_after_approval_is_switched_off(
-    client, factory, community, organizer, visitor, queue_path, request_path, accept_invite
+    client, factory, community, organizer, non_member, queue_path, request_path, accept_invite
 ):
     await client.patch(
         f"/communities/{community.id}", json={"requiresApproval": False}, auth=organizer
     )
 
-    response = await accept_invite(community, visitor)
+    response = await accept_invite(community, non_member)
 
     assert response.json()["status"] == "member"
     assert await factory.list_items(queue_path, organizer) == []

@@ -30,8 +30,12 @@ async def test_user_outside_the_parent_cannot_be_added(client, grandchild, organ
     assert (response.status_code, response.json()["code"]) == (409, "not_parent_member")
 
 
-async def test_nobody_is_added_to_a_root_without_an_invite(client, community, organizer, visitor):
-    response = await client.put(f"/communities/{community.id}/members/{visitor.id}", auth=organizer)
+async def test_nobody_is_added_to_a_root_without_an_invite(
+    client, community, organizer, non_member
+):
+    response = await client.put(
+        f"/communities/{community.id}/members/{non_member.id}", auth=organizer
+    )
 
     assert (response.status_code, response.json()["code"]) == (409, "not_parent_member")
 

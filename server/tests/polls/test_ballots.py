@@ -2,7 +2,7 @@ from tests.polls.support import get_error
 from tests.support.factory import format_time_from_now
 
 
-async def test_acceptance_6_changed_vote_counts_as_one_ballot(poll, member):
+async def test_changed_vote_counts_as_one_ballot(poll, member):
     await poll.cast_ballot(member, optionId="A")
     await poll.get_json("/results", member)
 
@@ -33,7 +33,15 @@ async def test_member_who_joined_after_the_opening_cannot_vote(factory, communit
     response = await poll.send_ballot(later_member)
 
     assert get_error(response) == (409, "not_eligible")
+
+
+async def test_member_who_joined_after_the_opening_is_not_shown_as_eligible(
+    factory, community, poll
+):
+    later_member = await factory.create_member(community)
+
     detail = await poll.get_json(account=later_member)
+
     assert (detail["canVote"], detail["eligibleCount"]) == (False, 2)
 
 

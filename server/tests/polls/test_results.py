@@ -57,7 +57,7 @@ async def test_single_ballot_is_tallied(create_closed_poll, kind):
     assert results["tally"].items() >= SINGLE_BALLOT_TALLIES[kind].items()
 
 
-async def test_acceptance_4_b_wins_the_second_round_with_3_of_4(create_closed_poll):
+async def test_ranked_poll_is_won_in_the_second_round_after_a_lot(create_closed_poll):
     answers = [{"optionIds": list(ranking)} for ranking in ["ABC", "BAC", "CBA", "BCA"]]
     poll = await create_closed_poll("ranked", answers)
 
