@@ -21,6 +21,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_lineage, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.models.base import inline_enum
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
 from convoca.models.users import User
@@ -38,7 +39,7 @@ OTHER_ORGANIZER_COUNT = (
     .select_from(Membership)
     .where(
         match_lineage(Membership.community_id),
-        Membership.role == Role.ORGANIZER,
+        Membership.role == inline_enum(Role.ORGANIZER),
         Membership.ended_at.is_(None),
         Membership.user_id != bindparam("actor_id"),
     )
@@ -97,11 +98,12 @@ class QueueScope:
 
 
 async def load_queue_scope(session: AsyncSession, actor: Actor, community_id: UUID) -> QueueScope:
-    await get_administered_community(session, actor, community_id, Role.MODERATOR)
     result = await session.execute(
         SUBTREE_COMMUNITIES, {"community_id": community_id, "actor_id": actor.id}
     )
     rows = result.all()
+    # Finds the community among the loaded rows, without another query.
+    await get_administered_community(session, actor, community_id, Role.MODERATOR)
     return QueueScope(
         actor=actor,
         communities={community.id: community for community, _ in rows},
@@ -118,7 +120,7 @@ async def list_reported_items(
     result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
 
     current_targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
-    copies = await load_text_copies(session, current_targets, IS_OPEN_REPORT)
+    copies = await load_text_copies(session, current_targets, open_only=True)
     targets = {
         key: add_reported_text(target, copies[key]) for key, target in current_targets.items()
     }

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_any_id
-from convoca.models.moderation import Report, TargetType
+from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.moderation.schemas import ReportedText, Target
 from convoca.moderation.targets import TARGET_QUERIES, TargetKey
 
@@ -27,6 +27,7 @@ DISTINCT_REPORTED_TEXTS = (
     .group_by(*TEXT_COLUMNS)
     .order_by(func.min(Report.created_at))
 )
+TEXTS_OF_OPEN_REPORTS = DISTINCT_REPORTED_TEXTS.where(Report.status == ReportStatus.OPEN)
 
 
 class TextCopy(NamedTuple):
@@ -45,11 +46,11 @@ def copy_reported_text(report: Report, target: Target) -> None:
 
 
 async def load_text_copies(
-    session: AsyncSession, keys: Iterable[TargetKey], *report_conditions: ColumnElement[bool]
+    session: AsyncSession, keys: Iterable[TargetKey], *, open_only: bool = False
 ) -> defaultdict[TargetKey, list[TextCopy]]:
     """Map each target to its distinct reported texts, earliest first."""
     rows = await session.execute(
-        DISTINCT_REPORTED_TEXTS.where(*report_conditions),
+        TEXTS_OF_OPEN_REPORTS if open_only else DISTINCT_REPORTED_TEXTS,
         {"target_ids": [key.target_id for key in keys]},
     )
     copies = defaultdict(list)
@@ -62,8 +63,9 @@ async def load_text_copies(
 def add_reported_text(target: Target, copies: Iterable[TextCopy]) -> Target:
     """Return `target` with the first of `copies` that differs from its current text."""
     for copy in copies:
-        text = ReportedText(title=copy.title or target.title, body=copy.body)
-        if (text.title, text.body) != (target.title, target.body):
+        title = copy.title or target.title
+        if (title, copy.body) != (target.title, target.body):
+            text = ReportedText(title=title, body=copy.body)
             return target.model_copy(update={"reported_text": text})
     return target
 
