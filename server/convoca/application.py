@@ -13,6 +13,7 @@ from convoca.core.error_handlers import ErrorResponse, add_error_handlers
 from convoca.core.health import router as health_router
 from convoca.core.middleware import BodyLimitErrorMiddleware, PrivacyHeadersMiddleware
 from convoca.core.settings import Settings
+from convoca.core.transaction_queue import TransactionQueue
 from convoca.dashboard.router import router as dashboard_router
 from convoca.discussions.router import router as discussions_router
 from convoca.events.ical_router import router as ical_router
@@ -27,7 +28,7 @@ from convoca.realtime.hub import Hub
 from convoca.realtime.listener import run_listener
 from convoca.realtime.router import router as realtime_router
 from convoca.realtime.router import webhooks
-from convoca.scheduler import create_scheduler
+from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
 from convoca.users.router import router as users_router
 
@@ -56,15 +57,13 @@ ROUTERS = [
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
-    scheduler = create_scheduler(state.session_factory, state.adapters)
-    scheduler.start()
     listener = asyncio.create_task(
         run_listener(state.settings.database_url, state.session_factory, state.hub)
     )
     try:
-        yield
+        async with run_scheduler(state.session_factory, state.adapters):
+            yield
     finally:
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await state.engine.dispose()
@@ -88,7 +87,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
-    app.state.transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
     app.state.hub = Hub()
 
     app.add_middleware(BodyLimitErrorMiddleware)

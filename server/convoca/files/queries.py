@@ -1,8 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -14,7 +13,7 @@ from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File, FileView
-from convoca.models.moderation import Report, ReportStatus, TargetType
+from convoca.models.moderation import ModerationAction, Report, ReportStatus, TargetType
 from convoca.users.schemas import summarize_user
 
 UNSEEN_FILES = (
@@ -63,13 +62,11 @@ async def can_review_reported_file(session: AsyncSession, actor: Actor, file: Fi
     community = await session.get_one(Community, file.community_id)
     if not actor.has_inherited_role(community, Role.MODERATOR):
         return False
-    is_reported = exists().where(
-        Report.community_id == file.community_id,
-        Report.target_type == TargetType.FILE,
-        Report.target_id == file.id,
-        Report.status != ReportStatus.DISMISSED,
-    )
-    return file.is_hidden or bool(await session.scalar(select(is_reported)))
+    target = {"community_id": community.id, "target_type": TargetType.FILE, "target_id": file.id}
+    if await session.scalar(select(Report.id).filter_by(**target, status=ReportStatus.OPEN)):
+        return True
+    actions = await session.scalars(select(ModerationAction).filter_by(**target))
+    return any(action.is_open_to_decision for action in actions)
 
 
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
@@ -123,12 +120,3 @@ async def list_unseen_files(
     }
     files = await session.scalars(UNSEEN_FILES, parameters)
     return [build_file_metadata(actor, file) for file in files]
-
-
-async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list[UUID]) -> None:
-    views = select(literal(actor.id), File.id).where(
-        File.id.in_(file_ids), File.community_id.in_(actor.community_ids)
-    )
-    await session.execute(
-        insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
-    )

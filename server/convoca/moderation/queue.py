@@ -18,15 +18,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.filters import match_lineage, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.models.base import inline_enum
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
 from convoca.models.users import User
-from convoca.moderation.reported_texts import load_targets_with_reported_texts
+from convoca.moderation.reported_texts import add_reported_text, load_text_copies
 from convoca.moderation.schemas import QueueCounts, ReportedItem
-from convoca.moderation.targets import TargetKey
+from convoca.moderation.targets import TargetKey, load_targets
 from convoca.users.schemas import summarize_user
 
 IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
@@ -37,8 +38,8 @@ OTHER_ORGANIZER_COUNT = (
     select(func.count())
     .select_from(Membership)
     .where(
-        Membership.community_id.in_([Community.id, Community.parent_id, Community.root_id]),
-        Membership.role == Role.ORGANIZER,
+        match_lineage(Membership.community_id),
+        Membership.role == inline_enum(Role.ORGANIZER),
         Membership.ended_at.is_(None),
         Membership.user_id != bindparam("actor_id"),
     )
@@ -97,11 +98,12 @@ class QueueScope:
 
 
 async def load_queue_scope(session: AsyncSession, actor: Actor, community_id: UUID) -> QueueScope:
-    await get_administered_community(session, actor, community_id, Role.MODERATOR)
     result = await session.execute(
         SUBTREE_COMMUNITIES, {"community_id": community_id, "actor_id": actor.id}
     )
     rows = result.all()
+    # Finds the community among the loaded rows, without another query.
+    await get_administered_community(session, actor, community_id, Role.MODERATOR)
     return QueueScope(
         actor=actor,
         communities={community.id: community for community, _ in rows},
@@ -117,8 +119,11 @@ async def list_reported_items(
     sort_keys = [Report.created_at, Report.id]
     result = await fetch_page(session, statement, page, sort_keys=sort_keys, descending=True)
 
-    keys = [TargetKey(*row[:3]) for row in result.rows]
-    targets = await load_targets_with_reported_texts(session, keys, IS_OPEN_REPORT)
+    current_targets = await load_targets(session, [TargetKey(*row[:3]) for row in result.rows])
+    copies = await load_text_copies(session, current_targets, open_only=True)
+    targets = {
+        key: add_reported_text(target, copies[key]) for key, target in current_targets.items()
+    }
     items = [
         ReportedItem(
             community_id=case_community_id,
@@ -140,7 +145,7 @@ async def count_queue_items(
 ) -> QueueCounts:
     scope = await load_queue_scope(session, actor, community_id)
     cases = (
-        select(Report.community_id, Report.target_id)
+        select(Report.community_id, Report.target_type, Report.target_id)
         .where(IS_OPEN_REPORT, scope.match_decidable(Report))
         .distinct()
     )

@@ -10,8 +10,9 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
 from convoca.polls.answers import ANSWER_ADAPTER, require_valid
+from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.configs import CONFIG_ADAPTER
-from convoca.polls.lifecycle import get_synced_poll, require_status
+from convoca.polls.lifecycle import require_status
 from convoca.polls.queries import get_poll_with_participation
 from convoca.polls.schemas import BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
@@ -31,7 +32,7 @@ NEW_BALLOT = insert(Ballot).values(
 SAVE_BALLOT = NEW_BALLOT.on_conflict_do_update(
     index_elements=[Ballot.poll_id, Ballot.voter_id],
     set_={"answer": NEW_BALLOT.excluded.answer, "updated_at": NEW_BALLOT.excluded.updated_at},
-)
+).execution_options(dml_strategy="raw")
 # Returns a row only for the voter's first ballot.
 MARK_AS_VOTED = (
     update(EligibleVoter)
@@ -74,7 +75,6 @@ async def save_ballot(
         "now": get_current_time(),
     }
 
-    await acquire_lock(session, LockScope.POLL, poll.id, shared=True)
     await session.execute(SAVE_BALLOT, voter | ballot)
     await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
     # Runs last because it locks the poll's row, for which other ballots wait until the commit.
@@ -95,11 +95,14 @@ async def cast_ballot(
     require_valid(request.answer.kind == poll.kind.value, f"answer.kind must be {poll.kind}")
     request.answer.check_rules(poll.option_ids, CONFIG_ADAPTER.validate_python(poll.config))
 
+    await acquire_lock(session, LockScope.POLL, poll_id, shared=True)
+    if has_voted:
+        await count_ballot_change(session, poll_id, actor.id)
     await save_ballot(session, actor, poll, request)
     return OwnBallot(answer=request.answer)
 
 
 async def get_own_ballot(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> OwnBallot:
-    await get_synced_poll(session, actor, poll_id)
+    await get_poll_with_participation(session, actor, poll_id)
     answer = await session.scalar(OWN_ANSWER, {"poll_id": poll_id, "actor_id": actor.id})
     return OwnBallot(answer=ANSWER_ADAPTER.validate_python(answer) if answer else None)
