@@ -9,7 +9,7 @@ from sqlalchemy import select, text
 from convoca.core.database import create_engine
 from convoca.core.settings import DatabaseSettings
 from convoca.models.base import Base
-from convoca.models.moderation import Report
+from convoca.models.moderation import Appeal, ModerationAction, Report
 from dev.database import build_database_url, create_migrated_database, drop_database, upgrade_schema
 
 REPORT_AT_REVISION_0001 = {
@@ -46,6 +46,19 @@ INSERTS_AT_REVISION_0001 = [
         :note, :status, :created_at
     )
     """,
+    """
+    INSERT INTO moderation_actions (
+        id, community_id, action, target_type, target_id, is_automatic, is_own_case, created_at
+    )
+    VALUES
+        (gen_random_uuid(), :community_id, 'hide', 'post', :target_id, true, false, '2027-01-05'),
+        (gen_random_uuid(), :community_id, 'hide', 'post', :target_id, false, false, '2027-01-06')
+    """,
+    """
+    INSERT INTO appeals (id, action_id, user_id, text, status, created_at)
+    SELECT gen_random_uuid(), id, :affected_user_id, 'It is my own number.', 'pending', now()
+    FROM moderation_actions WHERE is_automatic
+    """,
 ]
 
 
@@ -54,6 +67,9 @@ async def engine_at_revision_0001():
     database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
     await create_migrated_database(database_url, revision="0001")
     engine = create_engine(DatabaseSettings(database_url=database_url))
+    async with engine.begin() as connection:
+        for statement in INSERTS_AT_REVISION_0001:
+            await connection.execute(text(statement), REPORT_AT_REVISION_0001)
     yield engine
     await engine.dispose()
     await drop_database(database_url)
@@ -70,11 +86,21 @@ async def test_migrations_produce_the_schema_of_the_models(app):
 
 async def test_report_stored_at_revision_0001_keeps_its_values(engine_at_revision_0001):
     async with engine_at_revision_0001.begin() as connection:
-        for statement in INSERTS_AT_REVISION_0001:
-            await connection.execute(text(statement), REPORT_AT_REVISION_0001)
-
-    async with engine_at_revision_0001.begin() as connection:
         await connection.run_sync(upgrade_schema, "head")
         report = (await connection.execute(select(Report))).mappings().one()
 
     assert report == {**REPORT_AT_REVISION_0001, "reported_title": None, "reported_body": None}
+
+
+async def test_confirmed_hide_stored_at_revision_0001_takes_over_the_appeal(
+    engine_at_revision_0001,
+):
+    async with engine_at_revision_0001.begin() as connection:
+        await connection.run_sync(upgrade_schema, "head")
+        result = await connection.execute(
+            select(ModerationAction.is_superseded, Appeal.text)
+            .outerjoin(ModerationAction.appeal)
+            .order_by(ModerationAction.created_at)
+        )
+
+    assert result.all() == [(True, None), (False, "It is my own number.")]

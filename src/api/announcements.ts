@@ -6,7 +6,7 @@ import type {
   AnnouncementDetail,
   AnnouncementUpdate,
   PageAnnouncementSummary,
-  PageUserSummary,
+  PageRecipient,
 } from './schema';
 
 export const getAnnouncementTags = (id: string): Tag[] => [
@@ -35,7 +35,7 @@ export const announcementsApi = baseApi.injectEndpoints({
       ],
     }),
     listRecipients: build.infiniteQuery<
-      PageUserSummary,
+      PageRecipient,
       { id: string; acknowledged: boolean },
       Cursor
     >({

@@ -1,4 +1,4 @@
-type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
 export type Cursor = string | null;
 
 export const CURSOR_PAGING = {

@@ -35,3 +35,9 @@ export function useCommunityTree(communityId: string): CommunityResponse[] {
 export function useDefaultParent(communityId: string): CommunityResponse | undefined {
   return useCommunityTree(communityId).find(({ canAddSubCommunity }) => canAddSubCommunity);
 }
+
+export function useCommunityNames(communityIds: string[]): string[] {
+  return useCommunities()
+    .filter(({ id }) => communityIds.includes(id))
+    .map(({ name }) => name);
+}

@@ -10,6 +10,7 @@ export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): 
     body: 'Fill some bottles.',
     excerpt: 'Fill some bottles.',
     author: DANA,
+    authorRole: 'organizer',
     status: 'published',
     requiresAck: true,
     publishedAt: '2027-01-08T13:00:00Z',

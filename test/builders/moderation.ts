@@ -25,7 +25,14 @@ const CASE_FIELDS = {
 } as const;
 
 export function buildReportedItem(overrides: Partial<ReportedItem> = {}): ReportedItem {
-  return { ...CASE_FIELDS, reporterCount: 2, reasons: ['spam'], notes: [], ...overrides };
+  return {
+    ...CASE_FIELDS,
+    reporterCount: 2,
+    reasons: ['spam'],
+    notes: [],
+    canMute: true,
+    ...overrides,
+  };
 }
 
 export function buildAction(overrides: Partial<ActionResponse> = {}): ActionResponse {

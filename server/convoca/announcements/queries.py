@@ -17,6 +17,7 @@ from convoca.authorization.permissions import (
     get_content,
     require_membership,
 )
+from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, PageRequest, fetch_page
@@ -101,8 +102,10 @@ async def get_announcement(
         (receipt.is_seen, receipt.acknowledged_at) if receipt else (None, None)
     )
     is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
+    staff_roles = await get_staff_roles(session, announcement.community_id)
     return AnnouncementDetail(
         **vars(build_summary(actor, announcement, is_seen, acknowledged_at)),
+        author_role=get_role(staff_roles, announcement.author_id),
         body=announcement.body,
         attachments=await list_attachments(session, actor, announcement_id),
         thread_id=announcement.thread_id,

@@ -9,23 +9,23 @@ from convoca.announcements.queries import (
     get_visible_announcement,
     is_reminder_interval_over,
 )
-from convoca.announcements.schemas import Acknowledgement, RecipientQuery
+from convoca.announcements.schemas import Acknowledgement, Recipient, RecipientQuery
 from convoca.announcements.service import lock_managed_announcement, require_published
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
 from convoca.authorization.permissions import require_role
+from convoca.communities.queries import list_sub_community_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.announcements import Announcement, AnnouncementReceipt
-from convoca.models.communities import Membership, Role
+from convoca.models.communities import Community, Membership, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.notifications.inbox import mark_all_read
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
-from convoca.users.schemas import UserSummary, summarize_member
 
 # Returns no row if the user has already acknowledged.
 SAVE_ACKNOWLEDGEMENT = (
@@ -104,23 +104,29 @@ async def acknowledge_announcement(
 
 async def list_recipients(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID, query: RecipientQuery
-) -> Page[UserSummary]:
+) -> Page[Recipient]:
     """List the recipients who are still members, by name."""
     announcement = await get_visible_announcement(session, actor, announcement_id)
     require_role(actor, announcement.community_id, Role.ORGANIZER)
     require_acknowledgement_requested(announcement)
 
     statement = (
-        select(User)
+        select(User.id, User.display_name)
         .join(Membership, match_membership(User.id, announcement.community_id))
         .where(User.id.in_(select_recipient_ids(announcement_id, acknowledged=query.acknowledged)))
     )
     result = await fetch_page(
         session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
     )
-    return Page(
-        items=[summarize_member(user) for (user,) in result.rows], next_cursor=result.next_cursor
-    )
+
+    community = await session.get_one(Community, announcement.community_id)
+    user_ids = [user_id for user_id, _ in result.rows]
+    sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
+    items = [
+        Recipient(id=user_id, display_name=name or "", sub_community_ids=sub_community_ids[user_id])
+        for user_id, name in result.rows
+    ]
+    return Page(items=items, next_cursor=result.next_cursor)
 
 
 async def send_reminder(session: AsyncSession, *, actor: Actor, announcement_id: UUID) -> None:

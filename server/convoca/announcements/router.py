@@ -11,12 +11,12 @@ from convoca.announcements.schemas import (
     AnnouncementDetail,
     AnnouncementSummary,
     AnnouncementUpdate,
+    Recipient,
     RecipientQuery,
 )
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
-from convoca.users.schemas import UserSummary
 
 router = APIRouter(tags=["announcements"])
 
@@ -89,7 +89,7 @@ async def list_recipients(
     actor: CurrentActor,
     announcement_id: UUID,
     query: Annotated[RecipientQuery, Query()],
-) -> Page[UserSummary]:
+) -> Page[Recipient]:
     return await receipts.list_recipients(
         session, actor=actor, announcement_id=announcement_id, query=query
     )

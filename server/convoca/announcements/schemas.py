@@ -9,6 +9,7 @@ from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import AnnouncementStatus
+from convoca.models.communities import Role
 from convoca.users.schemas import UserSummary
 
 
@@ -35,6 +36,10 @@ class RecipientQuery(PageRequest):
     acknowledged: bool = False
 
 
+class Recipient(UserSummary):
+    sub_community_ids: list[UUID]
+
+
 class AcknowledgementProgress(ResponseModel):
     acknowledged_count: int
     recipient_count: int
@@ -56,6 +61,7 @@ class AnnouncementSummary(ResponseModel):
 
 
 class AnnouncementDetail(AnnouncementSummary):
+    author_role: Role
     body: str
     attachments: list[FileMetadata]
     thread_id: UUID

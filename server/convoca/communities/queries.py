@@ -1,6 +1,7 @@
+from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -110,3 +111,26 @@ async def list_joined_subtree_ids(
     """List `community_id` and the communities below it of which the actor is a member."""
     require_membership(actor, community_id)
     return list(filter(actor.is_member, await session.scalars(select_subtree_ids(community_id))))
+
+
+async def list_sub_community_ids(
+    session: AsyncSession, actor: Actor, community: Community, user_ids: list[UUID]
+) -> defaultdict[UUID, list[UUID]]:
+    """Map each user to their communities below `community` whose names the actor may see."""
+    rows = await session.execute(
+        select(Membership.user_id, Community.id, Community.parent_id)
+        .join(Community, Community.id == Membership.community_id)
+        .where(
+            Membership.user_id.in_(user_ids),
+            Membership.ended_at.is_(None),
+            Community.id != community.id,
+            or_(Community.parent_id == community.id, Community.root_id == community.id),
+        )
+        .order_by(Community.created_at)
+    )
+    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
+    community_ids = defaultdict(list)
+    for row in rows:
+        if is_moderator or actor.is_member(row.parent_id):
+            community_ids[row.user_id].append(row.id)
+    return community_ids

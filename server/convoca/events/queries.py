@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Interval, and_, bindparam, case, select
+from sqlalchemy import Interval, and_, bindparam, case, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -29,6 +29,7 @@ ATTENDEE_PREVIEW_COUNT = 3
 
 # All-day events store dates as UTC, so they are compared with the viewer's wall-clock time.
 ALL_DAY_OFFSET = case((Event.all_day, bindparam("utc_offset", type_=Interval)), else_=timedelta())
+VIEWER_START = type_coerce(Event.starts_at - ALL_DAY_OFFSET, Event.starts_at.type)
 START = bindparam("start", type_=Event.starts_at.type)
 STARTS_BEFORE_END = Event.starts_at < bindparam("end", type_=Event.ends_at.type) + ALL_DAY_OFFSET
 EVENTS_ENDING_AFTER_START = (
@@ -44,7 +45,7 @@ UPCOMING_EVENTS = (
         Event.status == EventStatus.SCHEDULED,
         STARTS_BEFORE_END,
     )
-    .order_by(Event.starts_at)
+    .order_by(VIEWER_START)
     .limit(bindparam("limit"))
 )
 
@@ -69,7 +70,7 @@ async def list_events(
     )
     if query.starts_before is not None:
         statement = statement.where(STARTS_BEFORE_END).params(end=query.starts_before)
-    result = await fetch_page(session, statement, query, sort_keys=[Event.starts_at, Event.id])
+    result = await fetch_page(session, statement, query, sort_keys=[VIEWER_START, Event.id])
     return Page(items=[build_summary(*row) for row in result.rows], next_cursor=result.next_cursor)
 
 

@@ -121,8 +121,12 @@ async def create_missing_directories(
         )
 
 
-async def require_unused_path(session: AsyncSession, community_id: UUID, path: str) -> None:
-    if await session.scalar(select(Directory.id).filter_by(community_id=community_id, path=path)):
+async def require_unused_path(
+    session: AsyncSession, community_id: UUID, path: str, *, old_path: str | None = None
+) -> None:
+    """Compare `path` case-insensitively with all directories except the one at `old_path`."""
+    paths = await session.scalars(select(Directory.path).filter_by(community_id=community_id))
+    if any(other != old_path and other.casefold() == path.casefold() for other in paths):
         raise ConflictError(ErrorCode.NAME_TAKEN, "a directory with this path exists")
 
 
@@ -162,7 +166,7 @@ async def move_directory(
         return
     if path.startswith(f"{old_path}/"):
         raise InvalidInputError(ErrorCode.INVALID_INPUT, "path must not be inside the directory")
-    await require_unused_path(session, community_id, path)
+    await require_unused_path(session, community_id, path, old_path=old_path)
 
     for moved_directory in await session.scalars(
         select(Directory).where(

@@ -1,4 +1,3 @@
-from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -8,33 +7,11 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership, match_search_words
 from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.roles import get_role, get_staff_roles
+from convoca.communities.queries import list_sub_community_ids
 from convoca.core.pagination import Page, fetch_page
 from convoca.memberships.schemas import Member, MemberQuery
-from convoca.models.communities import Community, Membership, Role
+from convoca.models.communities import Membership, Role
 from convoca.models.users import User
-
-
-async def list_sub_community_ids(
-    session: AsyncSession, actor: Actor, community: Community, user_ids: list[UUID]
-) -> defaultdict[UUID, list[UUID]]:
-    """Map each user to their communities below `community` whose names the actor may see."""
-    rows = await session.execute(
-        select(Membership.user_id, Community.id, Community.parent_id)
-        .join(Community, Community.id == Membership.community_id)
-        .where(
-            Membership.user_id.in_(user_ids),
-            Membership.ended_at.is_(None),
-            Community.id != community.id,
-            or_(Community.parent_id == community.id, Community.root_id == community.id),
-        )
-        .order_by(Community.created_at)
-    )
-    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
-    community_ids = defaultdict(list)
-    for row in rows:
-        if is_moderator or actor.is_member(row.parent_id):
-            community_ids[row.user_id].append(row.id)
-    return community_ids
 
 
 async def list_members(

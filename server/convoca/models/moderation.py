@@ -107,6 +107,8 @@ class ModerationAction(Base):
     affected_user_id: Mapped[AttributedUserId] = mapped_column(index=True)
     is_automatic: Mapped[bool] = mapped_column(default=False)
     is_own_case: Mapped[bool] = mapped_column(default=False)
+    # A moderator's hide has replaced this automatic one.
+    is_superseded: Mapped[bool] = mapped_column(default=False)
     until: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     reversed_at: Mapped[datetime | None]
@@ -121,13 +123,15 @@ class ModerationAction(Base):
 
     @property
     def is_reversible(self) -> bool:
-        if self.until is not None and self.until <= get_current_time():
+        has_expired = self.until is not None and self.until <= get_current_time()
+        if has_expired or self.is_superseded:
             return False
         return self.action in (ActionType.HIDE, ActionType.MUTE) and self.reversed_at is None
 
     @property
-    def is_upheld(self) -> bool:
-        return self.appeal is not None and self.appeal.status is AppealStatus.UPHELD
+    def awaits_review(self) -> bool:
+        is_upheld = self.appeal is not None and self.appeal.status is AppealStatus.UPHELD
+        return self.is_automatic and not is_upheld
 
     @property
     def pending_appeal(self) -> Appeal | None:

@@ -1,14 +1,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.mutes import find_active_mute
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from convoca.models.communities import Community, Membership, Role
+from convoca.models.communities import Role
 from convoca.models.moderation import (
     ActionType,
     Appeal,
@@ -24,6 +24,7 @@ from convoca.moderation.cases import (
     notify_affected_user,
     record_action,
 )
+from convoca.moderation.mute_permissions import can_mute, load_organized_communities
 from convoca.moderation.schemas import ActionCreate
 from convoca.moderation.targets import get_target_key, set_target_hidden
 from convoca.realtime.publisher import publish_access_change
@@ -44,34 +45,26 @@ async def list_active_actions(
     return [action for action in actions if action.is_reversible]
 
 
+async def find_active_hide(session: AsyncSession, case: Case) -> ModerationAction | None:
+    hides = await list_active_actions(session, case, ActionType.HIDE)
+    return hides[0] if hides else None
+
+
 async def undo_action(
     session: AsyncSession, actor: Actor, case: Case, action: ModerationAction
 ) -> None:
-    """End a mute, or restore hidden content, which reverses every hide of that content."""
     if action.action is ActionType.MUTE:
-        reversed_actions = [action]
         await record_action(session, case, ActionType.UNMUTE, moderator_id=actor.id)
         if case.affected_user_id is not None:
             await publish_access_change(session, case.community.id, case.affected_user_id)
     else:
-        reversed_actions = await list_active_actions(session, case, ActionType.HIDE)
-        requires_organizer = any(
-            hide.is_upheld or (hide.pending_appeal is not None and hide.moderator_id == actor.id)
-            for hide in reversed_actions
-        )
-        if requires_organizer and not actor.has_inherited_role(case.community, Role.ORGANIZER):
-            raise ForbiddenError(
-                ErrorCode.FORBIDDEN,
-                "an upheld hide, or one's own under appeal, needs role=organizer",
-            )
         await set_target_hidden(session, case.key, is_hidden=False)
         await close_reports(session, case, ReportStatus.DISMISSED)
         await record_action(session, case, ActionType.RESTORE, moderator_id=actor.id)
 
-    for reversed_action in reversed_actions:
-        reversed_action.reversed_at = get_current_time()
-        if reversed_action.pending_appeal is not None:
-            record_appeal_decision(reversed_action.pending_appeal, actor, AppealStatus.REVERSED)
+    action.reversed_at = get_current_time()
+    if action.pending_appeal is not None:
+        record_appeal_decision(action.pending_appeal, actor, AppealStatus.REVERSED)
 
 
 async def dismiss_reports(session: AsyncSession, actor: Actor, case: Case) -> None:
@@ -79,11 +72,11 @@ async def dismiss_reports(session: AsyncSession, actor: Actor, case: Case) -> No
         raise ConflictError(ErrorCode.ALREADY_HANDLED, "the target has no open reports")
 
     await record_action(session, case, ActionType.DISMISS, moderator_id=actor.id)
-    hides = await list_active_actions(session, case, ActionType.HIDE)
-    if hides and all(hide.is_automatic and not hide.is_upheld for hide in hides):
-        await undo_action(session, actor, case, hides[0])
+    hide = await find_active_hide(session, case)
+    if hide is not None and hide.awaits_review:
+        await undo_action(session, actor, case, hide)
         await notify_affected_user(
-            session, hides[0], NotificationKind.CONTENT_RESTORED, actor_id=actor.id
+            session, hide, NotificationKind.CONTENT_RESTORED, actor_id=actor.id
         )
 
 
@@ -91,40 +84,26 @@ async def hide_target(session: AsyncSession, actor: Actor, case: Case) -> None:
     if case.target is None:
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, "the target has been deleted")
     closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
-    hides = await list_active_actions(session, case, ActionType.HIDE)
-    if case.target.is_hidden and any(not hide.is_automatic for hide in hides):
+    earlier_hide = await find_active_hide(session, case)
+    if case.target.is_hidden and earlier_hide is not None and not earlier_hide.awaits_review:
         if closed_count == 0:
             raise ConflictError(ErrorCode.ALREADY_HANDLED, "a moderator has hidden the target")
         return
 
     await set_target_hidden(session, case.key, is_hidden=True)
     action = await record_action(session, case, ActionType.HIDE, moderator_id=actor.id)
+    if earlier_hide is not None:
+        earlier_hide.is_superseded = True
+        if earlier_hide.pending_appeal is not None:
+            earlier_hide.pending_appeal.action_id = action.id
     await notify_affected_user(session, action, NotificationKind.CONTENT_HIDDEN, actor_id=actor.id)
-
-
-async def would_mute_organizer(session: AsyncSession, community: Community, user_id: UUID) -> bool:
-    """Whether `user_id` is an organizer in `community` or below it, where a mute also applies."""
-    membership_id = await session.scalar(
-        select(Membership.id).where(
-            Membership.user_id == user_id,
-            Membership.role == Role.ORGANIZER,
-            Membership.ended_at.is_(None),
-            or_(
-                Membership.community_id.in_(community.lineage_ids),
-                Membership.community_id.in_(select_subtree_ids(community.id)),
-            ),
-        )
-    )
-    return membership_id is not None
 
 
 async def mute_author(session: AsyncSession, actor: Actor, case: Case, duration: timedelta) -> None:
     if case.affected_user_id is None:
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, "the author's account has been deleted")
-    is_organizer = actor.has_inherited_role(case.community, Role.ORGANIZER)
-    if not is_organizer and await would_mute_organizer(
-        session, case.community, case.affected_user_id
-    ):
+    organized_communities = await load_organized_communities(session, [case.affected_user_id])
+    if not can_mute(actor, case.community, organized_communities[case.affected_user_id]):
         raise ForbiddenError(
             ErrorCode.CANNOT_MUTE_ORGANIZER, "a moderator cannot mute an organizer"
         )
@@ -171,5 +150,8 @@ async def reverse_action(session: AsyncSession, *, actor: Actor, action_id: UUID
 
     await undo_action(session, actor, case, action)
     is_mute = action.action is ActionType.MUTE
+    user_id = action.affected_user_id
+    if is_mute and user_id and await find_active_mute(session, user_id, action.community_id):
+        return
     kind = NotificationKind.MEMBER_UNMUTED if is_mute else NotificationKind.CONTENT_RESTORED
     await notify_affected_user(session, action, kind, actor_id=actor.id)

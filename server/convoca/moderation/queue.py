@@ -25,6 +25,7 @@ from convoca.models.base import inline_enum
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, Report, ReportStatus
 from convoca.models.users import User
+from convoca.moderation.mute_permissions import can_mute, load_organized_communities
 from convoca.moderation.reported_texts import add_reported_text, load_text_copies
 from convoca.moderation.schemas import QueueCounts, ReportedItem
 from convoca.moderation.targets import TargetKey, load_targets
@@ -124,6 +125,9 @@ async def list_reported_items(
     targets = {
         key: add_reported_text(target, copies[key]) for key, target in current_targets.items()
     }
+    organized_communities = await load_organized_communities(
+        session, [user.id for *_, user in result.rows if user is not None]
+    )
     items = [
         ReportedItem(
             community_id=case_community_id,
@@ -134,6 +138,10 @@ async def list_reported_items(
             reporter_count=len(reasons),
             reasons=sorted(set(reasons)),
             notes=sorted(filter(None, notes)),
+            can_mute=affected_user is not None
+            and can_mute(
+                actor, scope.communities[case_community_id], organized_communities[affected_user.id]
+            ),
         )
         for case_community_id, target_type, target_id, reasons, notes, affected_user in result.rows
     ]

@@ -81,6 +81,7 @@ class ReportedItem(ResponseModel):
     reporter_count: int
     reasons: list[ReportReason]
     notes: list[str]
+    can_mute: bool
 
 
 class AppealResponse(ResponseModel):

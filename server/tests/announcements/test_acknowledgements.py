@@ -93,3 +93,20 @@ async def test_recipient_list_omits_former_and_later_members(
     recipients = await factory.list_items(f"{path}/recipients", organizer)
 
     assert [recipient["displayName"] for recipient in recipients] == ["Dana Reyes"]
+
+
+async def test_recipient_is_listed_with_their_sub_communities(
+    factory, community, path, organizer, member
+):
+    building = await factory.create_sub_community(community)
+    await factory.add_member(building, member)
+
+    _, recipient = await factory.list_items(f"{path}/recipients", organizer)
+
+    assert recipient["subCommunityIds"] == [building.id]
+
+
+async def test_announcement_names_the_role_of_its_author(factory, path, member):
+    announcement = await factory.get_json(path, member)
+
+    assert announcement["authorRole"] == "organizer"

@@ -130,3 +130,21 @@ async def test_list_omits_the_events_of_a_sub_community(factory, path, community
     await factory.create_event(await factory.create_sub_community(community))
 
     assert await factory.list_items(path, organizer) == []
+
+
+@pytest.mark.parametrize(
+    ("utc_offset", "expected_all_day_flags"), [("-08:00", [False, True]), ("+00:00", [True, False])]
+)
+async def test_all_day_event_is_sorted_at_the_viewers_midnight(
+    factory, community, path, organizer, all_day_event, utc_offset, expected_all_day_flags
+):
+    await factory.create_event(
+        community, startsAt="2027-03-10T03:00:00Z", endsAt="2027-03-10T04:00:00Z"
+    )
+    query = {"limit": 1, "utcOffsetMinutes": UTC_OFFSETS[utc_offset]}
+
+    first_page = await factory.get_json(path, organizer, **query)
+    second_page = await factory.get_json(path, organizer, **query, cursor=first_page["nextCursor"])
+
+    events = first_page["items"] + second_page["items"]
+    assert [event["allDay"] for event in events] == expected_all_day_flags

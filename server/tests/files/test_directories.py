@@ -58,7 +58,9 @@ async def test_order_ignores_letter_case_and_accents(create_directory, get_direc
     assert list(await get_directories()) == ["/archive", "/Été", "/Forms"]
 
 
-@pytest.mark.parametrize("path", ["/Été", "Été/", "// Été /", "/E\u0301té", "/\u2068Été\u2069"])
+@pytest.mark.parametrize(
+    "path", ["/Été", "/éTÉ", "Été/", "// Été /", "/E\u0301té", "/\u2068Été\u2069"]
+)
 async def test_other_spelling_of_an_existing_path_is_rejected(create_directory, path):
     await create_directory("/Été")
 
@@ -198,3 +200,13 @@ async def test_directory_with_a_file_below_it_cannot_be_deleted(post_file, delet
 
     assert response.status_code == 409
     assert response.json()["code"] == "directory_not_empty"
+
+
+async def test_rename_can_change_only_the_letter_case(
+    create_directory, move_directory, get_directories
+):
+    await create_directory("/minutes")
+
+    await move_directory("/minutes", "/Minutes")
+
+    assert list(await get_directories()) == ["/Minutes"]

@@ -155,14 +155,12 @@ async def test_dismissing_a_later_report_keeps_an_upheld_hide(
     assert (await get_post())["status"] == "hidden"
 
 
-async def test_moderator_cannot_undo_an_upheld_hide_through_another_hide(
+async def test_moderator_cannot_replace_an_upheld_hide(
     moderation, upheld_automatic_hide_id, post_target, moderator
 ):
-    second_hide_id = await moderation.create_action(moderator, "hide", post_target)
+    response = await moderation.send_action(moderator, "hide", post_target)
 
-    response = await moderation.send_reversal(moderator, second_hide_id)
-
-    assert response.status_code == 403
+    assert response.json()["code"] == "already_handled"
 
 
 async def test_organizer_can_reverse_an_upheld_hide(
@@ -180,4 +178,4 @@ async def test_acting_moderator_cannot_decide_an_appeal_through_the_automatic_hi
     action_id = await moderation.create_action(moderator, "hide", post_target)
     await moderation.send_appeal(member, action_id)
 
-    assert (await moderation.send_reversal(moderator, automatic_id)).status_code == 403
+    assert (await moderation.send_reversal(moderator, automatic_id)).status_code == 409

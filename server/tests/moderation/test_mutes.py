@@ -183,3 +183,35 @@ async def test_organizer_can_mute_another_organizer(moderation, factory, communi
     response = await moderation.send_action(organizer, "mute", ("user", other_organizer.id))
 
     assert response.status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("viewer_role", "reported_role", "expected"),
+    [
+        ("moderator", "member", True),
+        ("moderator", "organizer", False),
+        ("organizer", "organizer", True),
+    ],
+)
+async def test_report_says_whether_the_viewer_can_mute(
+    factory, community, moderation, viewer_role, reported_role, expected
+):
+    viewer = await factory.create_member(community, role=viewer_role)
+    reported_user = await factory.create_member(community, role=reported_role)
+    await moderation.create_reports(("user", reported_user.id), 1)
+
+    (item,) = await moderation.list_items("reports", viewer)
+
+    assert item["canMute"] is expected
+
+
+async def test_end_of_one_of_two_mutes_is_not_announced(
+    factory, moderation, post_target, moderator, member
+):
+    mute_id = await moderation.create_action(moderator, "mute", post_target)
+    await moderation.create_action(moderator, "mute", ("user", member.id))
+
+    (await moderation.send_reversal(moderator, mute_id)).raise_for_status()
+
+    notifications = await factory.list_items("/notifications", member)
+    assert [item["kind"] for item in notifications] == ["member_muted", "member_muted"]

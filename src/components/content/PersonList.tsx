@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { flattenPages } from '../../api/paging';
-import type { PageUserSummary } from '../../api/schema';
+import { flattenPages, type Page } from '../../api/paging';
+import type { Recipient, UserSummary } from '../../api/schema';
+import { useCommunityNames } from '../../hooks/useCommunities';
+import { joinDetails } from '../../i18n/joinDetails';
 import { EmptyState } from '../states/EmptyState';
 import { PagedList, type PagedQuery } from '../states/PagedList';
 import { PersonRow } from './PersonRow';
 
+type ListedPerson = UserSummary & Partial<Recipient>;
 type PersonListProps = {
-  query: PagedQuery & { currentData?: { pages: PageUserSummary[] } };
+  query: PagedQuery & { currentData?: { pages: Page<ListedPerson>[] } };
   header: ReactNode;
 };
+
+function ListedPersonRow({ person }: { person: ListedPerson }) {
+  const communityNames = useCommunityNames(person.subCommunityIds ?? []);
+  return <PersonRow user={person} subtitle={joinDetails(...communityNames)} />;
+}
 
 export function PersonList({ query, header }: PersonListProps) {
   const { t } = useTranslation();
@@ -18,8 +26,8 @@ export function PersonList({ query, header }: PersonListProps) {
       layout="rows"
       query={query}
       items={flattenPages(query.currentData)}
-      getKey={(user) => user.id}
-      renderItem={(user) => <PersonRow user={user} />}
+      getKey={(person) => person.id}
+      renderItem={(person) => <ListedPersonRow person={person} />}
       header={header}
       empty={
         <EmptyState

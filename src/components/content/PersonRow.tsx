@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, PropsWithChildren } from 'react';
 import type { UserSummary } from '../../api/schema';
 import { formatUserName } from '../../i18n/formatNames';
 import { Avatar } from '../graphics/Avatar';
@@ -19,14 +19,17 @@ export function PersonRow({ user, ...rowProps }: PersonRowProps) {
   );
 }
 
-export function Byline({ user, detail }: { user: Person; detail: string }) {
+type BylineProps = PropsWithChildren<{ user: Person; detail: string }>;
+
+export function Byline({ user, detail, children }: BylineProps) {
   return (
     <Row>
       <Avatar name={user?.displayName} />
       <Column gap={0} fill>
         <AppText variant="label">{formatUserName(user)}</AppText>
-        <Caption>{detail}</Caption>
+        {detail !== '' && <Caption>{detail}</Caption>}
       </Column>
+      {children}
     </Row>
   );
 }

@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import type { AnnouncementDetail } from '../../../src/api/schema';
+import type { AnnouncementDetail, UserSummary } from '../../../src/api/schema';
 import { buildAnnouncement } from '../../builders/announcements';
-import { buildPage, DANA, MARIA } from '../../builders/common';
+import { buildCommunity, buildPage, DANA, MARIA } from '../../builders/common';
 import { buildFile } from '../../builders/files';
+import { buildSubCommunity } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { scrollToRow } from '../../support/listLayout';
 import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
 
 const PROGRESS = { acknowledgedCount: 1, recipientCount: 2 };
+const RECIPIENTS_URL = '/announcements/water/recipients';
+
+const buildRecipient = (user: UserSummary) => ({ ...user, subCommunityIds: [] });
 
 function renderAnnouncement(overrides: Partial<AnnouncementDetail> = {}) {
   server.onGet('/announcements/water').reply(200, buildAnnouncement(overrides));
@@ -95,8 +99,11 @@ describe('as a member', () => {
 describe('as an organizer', () => {
   beforeEach(() => {
     server
-      .onGet('/announcements/water/recipients')
-      .reply(({ params }) => [200, buildPage([params.acknowledged ? MARIA : DANA])]);
+      .onGet(RECIPIENTS_URL)
+      .reply(({ params }) => [
+        200,
+        buildPage([buildRecipient(params.acknowledged ? MARIA : DANA)]),
+      ]);
   });
 
   it('shows the acknowledgement count', async () => {
@@ -120,6 +127,33 @@ describe('as an organizer', () => {
     await pressControl('Remind 1 person');
 
     expect(listRequestBodies('post', '/announcements/water/reminder')).toHaveLength(1);
+  });
+
+  it('offers no reminder when only the viewer has not acknowledged', async () => {
+    server.onGet(RECIPIENTS_URL).reply(200, buildPage([buildRecipient(MARIA)]));
+
+    await renderAnnouncement({ progress: PROGRESS, canRemind: true });
+
+    expect(await screen.findByText('María Ortiz')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Remind/)).not.toBeOnTheScreen();
+  });
+
+  it('explains a count that includes a former member', async () => {
+    server.onGet(RECIPIENTS_URL).reply(200, buildPage([]));
+
+    await renderAnnouncement({ progress: PROGRESS });
+
+    expect(await screen.findByText(/^People who have left are counted/)).toBeOnTheScreen();
+  });
+
+  it("names a recipient's building", async () => {
+    const recipient = { ...DANA, subCommunityIds: ['building-a'] };
+    server.onGet('/communities').reply(200, buildPage([buildCommunity(), buildSubCommunity()]));
+    server.onGet(RECIPIENTS_URL).reply(200, buildPage([recipient]));
+
+    await renderAnnouncement({ progress: PROGRESS });
+
+    expect(await screen.findByText('Building A')).toBeOnTheScreen();
   });
 
   it('leads the author of a hidden announcement to the decision', async () => {
@@ -151,7 +185,7 @@ describe('with 300 recipients', () => {
       id: `tenant-${index}`,
       displayName: `Tenant ${index}`,
     }));
-    server.onGet('/announcements/water/recipients').reply(200, buildPage(recipients));
+    server.onGet(RECIPIENTS_URL).reply(200, buildPage(recipients));
     await renderAnnouncement({ progress: { acknowledgedCount: 0, recipientCount: 300 } });
   });
 

@@ -121,8 +121,15 @@ describe('reports', () => {
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 
+  it('offers no mute of an organizer to a moderator', async () => {
+    await renderReports({ canMute: false });
+
+    expect(screen.getByText('Hide')).toBeOnTheScreen();
+    expect(screen.queryByText('Mute…')).not.toBeOnTheScreen();
+  });
+
   it('offers only Dismiss when the content and its author are deleted', async () => {
-    await renderReports({ target: null, affectedUser: null });
+    await renderReports({ target: null, affectedUser: null, canMute: false });
 
     expect(screen.getByText('Dismiss')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Hide|Mute…)$/)).not.toBeOnTheScreen();

@@ -1,26 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useListRecipientsInfiniteQuery,
-  useSendReminderMutation,
-} from '../../../api/announcements';
+import { useListRecipientsInfiniteQuery } from '../../../api/announcements';
 import { flattenPages } from '../../../api/paging';
-import type { AcknowledgementProgress, AnnouncementDetail } from '../../../api/schema';
-import { Button } from '../../../components/buttons/Button';
+import type { AcknowledgementProgress, AnnouncementDetail, Recipient } from '../../../api/schema';
 import { TextLink } from '../../../components/buttons/TextLink';
-import { Avatar } from '../../../components/graphics/Avatar';
+import { Byline } from '../../../components/content/PersonRow';
 import { ProgressBar } from '../../../components/graphics/ProgressBar';
 import { FieldError } from '../../../components/inputs/FieldFrame';
 import { Card } from '../../../components/layout/Card';
-import { Row, SpreadRow } from '../../../components/layout/Flex';
+import { SpreadRow } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
-import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatUserName } from '../../../i18n/formatNames';
+import { useCommunityNames } from '../../../hooks/useCommunities';
 import { formatPercent } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { describeError } from '../../../utils/errors';
 import { getShare } from '../../../utils/numbers';
 import { RecipientFilter } from '../RecipientFilter';
+import { ReminderButton } from './ReminderButton';
 
 const PREVIEW_COUNT = 3;
 
@@ -29,30 +26,9 @@ type AcknowledgementCardProps = {
   progress: AcknowledgementProgress;
 };
 
-function ReminderButton({
-  announcement,
-  pendingCount,
-}: {
-  announcement: AnnouncementDetail;
-  pendingCount: number;
-}) {
-  const { t } = useTranslation();
-  const [sendReminder] = useSendReminderMutation();
-  const remind = useAction(() => sendReminder(announcement.id).unwrap());
-  const label = announcement.canRemind
-    ? t('announcements.remind', { count: pendingCount })
-    : t('announcements.reminded');
-  return (
-    <Button
-      isCompact
-      variant="tonal"
-      icon="bell-ring-outline"
-      label={label}
-      isDisabled={!announcement.canRemind}
-      isBusy={remind.isBusy}
-      onPress={remind.run}
-    />
-  );
+function RecipientByline({ recipient }: { recipient: Recipient }) {
+  const communityNames = useCommunityNames(recipient.subCommunityIds);
+  return <Byline user={recipient} detail={joinDetails(...communityNames)} />;
 }
 
 export function AcknowledgementCard({ announcement, progress }: AcknowledgementCardProps) {
@@ -62,6 +38,8 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
   const [acknowledged, setAcknowledged] = useState(pendingCount === 0);
   const query = useListRecipientsInfiniteQuery({ id: announcement.id, acknowledged });
   const recipients = flattenPages(query.currentData);
+  const totalCount = acknowledged ? progress.acknowledgedCount : pendingCount;
+  const isListComplete = query.isSuccess && !query.isFetching && !query.hasNextPage;
   const share = getShare(progress.acknowledgedCount, progress.recipientCount);
 
   return (
@@ -74,12 +52,7 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
       <RecipientFilter progress={progress} acknowledged={acknowledged} onChange={setAcknowledged} />
       {query.error && !query.currentData && <FieldError message={describeError(query.error)} />}
       {recipients.slice(0, PREVIEW_COUNT).map((recipient) => (
-        <Row key={recipient.id}>
-          <Avatar name={recipient.displayName} size={34} />
-          <AppText variant="label" fill>
-            {formatUserName(recipient)}
-          </AppText>
-        </Row>
+        <RecipientByline key={recipient.id} recipient={recipient} />
       ))}
       {recipients.length > PREVIEW_COUNT && (
         <TextLink
@@ -89,8 +62,11 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
           }
         />
       )}
+      {isListComplete && recipients.length < totalCount && (
+        <Caption>{t('announcements.formerRecipients')}</Caption>
+      )}
       {pendingCount > 0 && announcement.status === 'published' && (
-        <ReminderButton announcement={announcement} pendingCount={pendingCount} />
+        <ReminderButton announcement={announcement} />
       )}
     </Card>
   );

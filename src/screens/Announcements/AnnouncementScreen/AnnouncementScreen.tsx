@@ -10,6 +10,7 @@ import { Button } from '../../../components/buttons/Button';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { Byline } from '../../../components/content/PersonRow';
+import { RoleBadge } from '../../../components/graphics/Badge';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -19,6 +20,7 @@ import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
 import { useCommunity } from '../../../hooks/useCommunities';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatAge, formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { playConfirmationHaptic } from '../../../utils/feedback';
@@ -64,6 +66,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
   const announcement = query.currentData;
   const community = useCommunity(announcement?.communityId);
   const [markSeen] = useMarkAnnouncementSeenMutation();
+  const isNarrow = useIsNarrow();
   const isUnseen = announcement?.isSeen === false;
   const title = t('contentTypes.announcement');
 
@@ -97,7 +100,9 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
             formatAge(announcement.publishedAt),
             announcement.editedAt && t('common.edited'),
           )}
-        />
+        >
+          {!isNarrow && <RoleBadge role={announcement.authorRole} />}
+        </Byline>
         <UserText variant="paragraph" hasLinks selectable>
           {announcement.body}
         </UserText>

@@ -6,7 +6,7 @@ import { RoleBadge } from '../../../components/graphics/Badge';
 import { ListRow } from '../../../components/layout/ListRow';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useSession } from '../../../context/SessionContext';
-import { useCommunities } from '../../../hooks/useCommunities';
+import { useCommunityNames } from '../../../hooks/useCommunities';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { type MemberSheetName, MemberSheets } from './MemberSheets';
@@ -15,9 +15,7 @@ export function MemberRow({ community, member }: CommunityTabProps & { member: M
   const { t } = useTranslation();
   const { profile } = useSession();
   const [openSheet, setOpenSheet] = useState<MemberSheetName>();
-  const subCommunityNames = useCommunities()
-    .filter(({ id }) => member.subCommunityIds.includes(id))
-    .map(({ name }) => name);
+  const subCommunityNames = useCommunityNames(member.subCommunityIds);
   const name = formatUserName(member);
 
   return (

@@ -54,7 +54,7 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           isBusy={dismiss.isBusy}
           onPress={dismiss.run}
         />
-        {item.affectedUser && (
+        {item.canMute && (
           <Button
             fill
             isCompact

@@ -1,0 +1,48 @@
+"""A moderator's hide replaces the automatic hide of the same target."""
+
+import pytest
+
+
+@pytest.fixture
+async def automatic_id(moderation, post_target):
+    return await moderation.create_automatic_hide(post_target)
+
+
+async def test_only_the_moderators_hide_can_be_appealed(
+    factory, moderation, automatic_id, post_target, moderator, member
+):
+    await moderation.create_action(moderator, "hide", post_target)
+
+    actions = await factory.list_items("/me/moderation-actions", member)
+
+    assert [action["canAppeal"] for action in actions] == [True, False]
+
+
+async def test_only_the_moderators_hide_can_be_reversed(
+    moderation, automatic_id, post_target, moderator
+):
+    await moderation.create_action(moderator, "hide", post_target)
+
+    actions = await moderation.list_history(moderator)
+
+    assert [action["canReverse"] for action in actions] == [True, False]
+
+
+async def test_pending_appeal_moves_to_the_moderators_hide(
+    moderation, automatic_id, post_target, moderator, member
+):
+    await moderation.send_appeal(member, automatic_id)
+
+    hide_id = await moderation.create_action(moderator, "hide", post_target)
+
+    assert [action["id"] for action in await moderation.list_items("appeals")] == [hide_id]
+
+
+async def test_one_reversal_restores_the_content(
+    moderation, automatic_id, post_target, moderator, get_post
+):
+    hide_id = await moderation.create_action(moderator, "hide", post_target)
+
+    await moderation.send_reversal(moderator, hide_id)
+
+    assert (await get_post())["status"] == "visible"
