@@ -92,15 +92,41 @@ async def test_report_stored_at_revision_0001_keeps_its_values(engine_at_revisio
     assert report == {**REPORT_AT_REVISION_0001, "reported_title": None, "reported_body": None}
 
 
-async def test_confirmed_hide_stored_at_revision_0001_takes_over_the_appeal(
-    engine_at_revision_0001,
-):
-    async with engine_at_revision_0001.begin() as connection:
+async def list_upgraded_hides(engine):
+    async with engine.begin() as connection:
         await connection.run_sync(upgrade_schema, "head")
         result = await connection.execute(
             select(ModerationAction.is_superseded, Appeal.text)
             .outerjoin(ModerationAction.appeal)
             .order_by(ModerationAction.created_at)
         )
+    return result.all()
 
-    assert result.all() == [(True, None), (False, "It is my own number.")]
+
+async def test_confirmed_hide_takes_over_the_pending_appeal(engine_at_revision_0001):
+    hides = await list_upgraded_hides(engine_at_revision_0001)
+
+    assert hides == [(True, None), (False, "It is my own number.")]
+
+
+async def test_upheld_automatic_hide_stays_in_force(engine_at_revision_0001):
+    async with engine_at_revision_0001.begin() as connection:
+        await connection.execute(text("UPDATE appeals SET status = 'upheld'"))
+
+    hides = await list_upgraded_hides(engine_at_revision_0001)
+
+    assert hides == [(False, "It is my own number."), (True, None)]
+
+
+async def test_two_appeals_of_one_target_keep_both_texts(engine_at_revision_0001):
+    second_appeal = """
+        INSERT INTO appeals (id, action_id, user_id, text, status, created_at)
+        SELECT gen_random_uuid(), id, :affected_user_id, 'Please look again.', 'pending', now()
+        FROM moderation_actions WHERE NOT is_automatic
+    """
+    async with engine_at_revision_0001.begin() as connection:
+        await connection.execute(text(second_appeal), REPORT_AT_REVISION_0001)
+
+    hides = await list_upgraded_hides(engine_at_revision_0001)
+
+    assert hides == [(True, None), (False, "Please look again.\nIt is my own number.")]

@@ -32,12 +32,12 @@ class Mute(ResponseModel):
     until: datetime
 
 
-async def find_active_mute(session: AsyncSession, user_id: UUID, community_id: UUID) -> Mute | None:
-    parameters = {"community_id": community_id, "user_id": user_id, "now": get_current_time()}
+async def find_active_mute(session: AsyncSession, actor: Actor, community_id: UUID) -> Mute | None:
+    parameters = {"community_id": community_id, "user_id": actor.id, "now": get_current_time()}
     row = (await session.execute(LONGEST_ACTIVE_MUTE, parameters)).first()
     return Mute.model_validate(row) if row else None
 
 
 async def require_not_muted(session: AsyncSession, actor: Actor, community_id: UUID) -> None:
-    if mute := await find_active_mute(session, actor.id, community_id):
+    if mute := await find_active_mute(session, actor, community_id):
         raise ConflictError(ErrorCode.MUTED, f"the user is muted until {mute.until.isoformat()}")

@@ -130,7 +130,7 @@ async def can_see_hidden_title(session: AsyncSession, actor: Actor, thread: Thre
 
 async def get_own_mute(session: AsyncSession, *, actor: Actor, community_id: UUID) -> Mute | None:
     require_membership(actor, community_id)
-    return await find_active_mute(session, actor.id, community_id)
+    return await find_active_mute(session, actor, community_id)
 
 
 async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) -> ThreadDetail:
@@ -147,7 +147,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
     return ThreadDetail(
         **vars(base),
         first_unread_post_id=first_unread_post_id,
-        mute=await find_active_mute(session, actor.id, thread.community_id),
+        mute=await find_active_mute(session, actor, thread.community_id),
     )
 
 

@@ -5,7 +5,6 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.mutes import find_active_mute
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.models.communities import Role
@@ -150,8 +149,5 @@ async def reverse_action(session: AsyncSession, *, actor: Actor, action_id: UUID
 
     await undo_action(session, actor, case, action)
     is_mute = action.action is ActionType.MUTE
-    user_id = action.affected_user_id
-    if is_mute and user_id and await find_active_mute(session, user_id, action.community_id):
-        return
     kind = NotificationKind.MEMBER_UNMUTED if is_mute else NotificationKind.CONTENT_RESTORED
     await notify_affected_user(session, action, kind, actor_id=actor.id)

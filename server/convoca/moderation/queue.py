@@ -139,6 +139,7 @@ async def list_reported_items(
             reasons=sorted(set(reasons)),
             notes=sorted(filter(None, notes)),
             can_mute=affected_user is not None
+            and affected_user.deletion_requested_at is None
             and can_mute(
                 actor, scope.communities[case_community_id], organized_communities[affected_user.id]
             ),

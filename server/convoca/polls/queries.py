@@ -45,6 +45,8 @@ POLLS_AWAITING_VOTE = (
     )
     .order_by(IS_DUE.desc(), Poll.opens_at.desc())
     .limit(bindparam("limit"))
+    # A second execution must see a status that another request has changed since the first.
+    .execution_options(populate_existing=True)
 )
 
 

@@ -6,25 +6,34 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
-# Of two active hides of one target, the later one stays in force and takes over a pending appeal.
-SUPERSEDE_EARLIER_HIDES = """
-    WITH superseded AS (
-        UPDATE moderation_actions AS earlier
-        SET is_superseded = true
-        FROM moderation_actions AS later
-        WHERE (earlier.community_id, earlier.target_type, earlier.target_id)
-                = (later.community_id, later.target_type, later.target_id)
-            AND earlier.action = 'hide' AND earlier.reversed_at IS NULL
-            AND later.action = 'hide' AND later.reversed_at IS NULL
-            AND earlier.created_at < later.created_at
-        RETURNING earlier.id AS earlier_id, later.id AS later_id
+# A target has at most two active hides. An upheld one stays in force, or else the later one.
+HIDE_PAIRS = """
+    SELECT ids[1] AS kept_id, ids[2] AS superseded_id
+    FROM (
+        SELECT array_agg(
+            hide.id ORDER BY (appeal.status = 'upheld') IS TRUE DESC, hide.created_at DESC
+        ) AS ids
+        FROM moderation_actions AS hide
+        LEFT JOIN appeals AS appeal ON appeal.action_id = hide.id
+        WHERE hide.action = 'hide' AND hide.reversed_at IS NULL
+        GROUP BY hide.community_id, hide.target_type, hide.target_id
+    ) AS targets
+"""
+# An action has one appeal, so the text of a second, pending one is appended to it.
+MOVE_PENDING_APPEALS = f"""
+    WITH moved AS (
+        DELETE FROM appeals USING ({HIDE_PAIRS}) AS pairs
+        WHERE action_id = superseded_id AND status = 'pending'
+        RETURNING id, kept_id, user_id, text, status, created_at
     )
-    UPDATE appeals
-    SET action_id = later_id
-    FROM superseded
-    WHERE action_id = earlier_id
-        AND status = 'pending'
-        AND later_id NOT IN (SELECT action_id FROM appeals)
+    INSERT INTO appeals (id, action_id, user_id, text, status, created_at)
+    SELECT * FROM moved
+    ON CONFLICT (action_id) DO UPDATE SET text = concat_ws(chr(10), appeals.text, excluded.text)
+"""
+SUPERSEDE_HIDES = f"""
+    UPDATE moderation_actions SET is_superseded = true
+    FROM ({HIDE_PAIRS}) AS pairs
+    WHERE id = superseded_id
 """
 
 
@@ -34,4 +43,5 @@ def upgrade() -> None:
         sa.Column("is_superseded", sa.Boolean(), nullable=False, server_default=sa.false()),
     )
     op.alter_column("moderation_actions", "is_superseded", server_default=None)
-    op.execute(SUPERSEDE_EARLIER_HIDES)
+    op.execute(MOVE_PENDING_APPEALS)
+    op.execute(SUPERSEDE_HIDES)

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { AnnouncementDetail, UserSummary } from '../../../src/api/schema';
+import type { AnnouncementDetail } from '../../../src/api/schema';
 import { buildAnnouncement } from '../../builders/announcements';
 import { buildCommunity, buildPage, DANA, MARIA } from '../../builders/common';
 import { buildFile } from '../../builders/files';
@@ -11,7 +11,7 @@ import { advanceTime, pressControl, renderScreen } from '../../support/renderApp
 const PROGRESS = { acknowledgedCount: 1, recipientCount: 2 };
 const RECIPIENTS_URL = '/announcements/water/recipients';
 
-const buildRecipient = (user: UserSummary) => ({ ...user, subCommunityIds: [] });
+const buildRecipient = (user: object) => ({ ...user, subCommunityIds: [] });
 
 function renderAnnouncement(overrides: Partial<AnnouncementDetail> = {}) {
   server.onGet('/announcements/water').reply(200, buildAnnouncement(overrides));
@@ -185,7 +185,7 @@ describe('with 300 recipients', () => {
       id: `tenant-${index}`,
       displayName: `Tenant ${index}`,
     }));
-    server.onGet(RECIPIENTS_URL).reply(200, buildPage(recipients));
+    server.onGet(RECIPIENTS_URL).reply(200, buildPage(recipients.map(buildRecipient)));
     await renderAnnouncement({ progress: { acknowledgedCount: 0, recipientCount: 300 } });
   });
 
