@@ -69,6 +69,8 @@ captureScreens(
     await captureScreen('discussion-replying');
     await failRequests(/\/posts$/, 403, 'muted');
     await pressExactButton(t('common.send'));
+    await page.getByText(t('outbox.discard'), { exact: true }).waitFor();
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await captureScreen('discussion-refused');
   },
 );

@@ -13,7 +13,7 @@ from convoca.memberships.schemas import JoinRequestResponse
 from convoca.models.communities import Community, JoinRequest, Membership, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
-from convoca.notifications.service import create_notifications
+from convoca.notifications.service import create_notifications, delete_unread_notifications
 from convoca.realtime.publisher import publish_access_change
 from convoca.users.schemas import summarize_member
 
@@ -63,13 +63,13 @@ async def list_own_join_requests(
 
 async def create_join_request(session: AsyncSession, community: Community, user_id: UUID) -> None:
     session.add(JoinRequest(community_id=community.id, user_id=user_id))
+
+    # The notifications of all requests are identical, so the latest replaces the unread ones.
+    kind = NotificationKind.JOIN_REQUESTED
+    organizer_ids = select_role_holder_ids(community, Role.ORGANIZER)
+    await delete_unread_notifications(session, kind, community.id, user_ids=organizer_ids)
     await create_notifications(
-        session,
-        NotificationKind.JOIN_REQUESTED,
-        community.id,
-        community.id,
-        actor_id=user_id,
-        recipient_ids=select_role_holder_ids(community, Role.ORGANIZER),
+        session, kind, community.id, community.id, actor_id=user_id, recipient_ids=organizer_ids
     )
 
 

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, and_, case, func, insert, literal, select
+from sqlalchemy import Select, Uuid, and_, case, delete, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
@@ -73,4 +73,14 @@ async def create_notifications(
     await session.execute(insert(Notification).from_select(rows.selected_columns.keys(), rows))
     await publish_event(
         session, RealtimeEventType.NOTIFICATION_CREATED, community_id, ref_id, notified_at=now
+    )
+
+
+async def delete_unread_notifications(
+    session: AsyncSession, kind: NotificationKind, ref_id: UUID, *, user_ids: RecipientIds
+) -> None:
+    await session.execute(
+        delete(Notification)
+        .filter_by(kind=kind, ref_id=ref_id, read_at=None)
+        .where(Notification.user_id.in_(user_ids))
     )

@@ -54,6 +54,14 @@ async def test_repeated_request_notifies_the_organizer_once(
     assert await factory.list_notification_kinds(organizer) == ["join_requested"]
 
 
+async def test_two_applicants_leave_one_unread_notification(
+    factory, community, organizer, request_path, accept_invite
+):
+    await accept_invite(community, await factory.create_account("Ali Benali"))
+
+    assert await factory.list_notification_kinds(organizer) == ["join_requested"]
+
+
 async def test_approval_adds_and_notifies_the_applicant(
     client, factory, organizer, non_member, request_path, get_roles
 ):

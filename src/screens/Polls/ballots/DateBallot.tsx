@@ -18,7 +18,8 @@ const AVAILABILITY_CHOICES: (TonedIcon & { choice: Availability })[] = [
 
 export function DateBallot({ poll, draft: { availability }, onChange }: BallotProps) {
   const { t } = useTranslation();
-  const SlotLayout = useIsNarrow() ? Column : Row;
+  const isNarrow = useIsNarrow();
+  const SlotLayout = isNarrow ? Column : Row;
   return (
     <>
       <AppText color="neutral">{t('ballots.dateInstructions')}</AppText>
@@ -32,6 +33,7 @@ export function DateBallot({ poll, draft: { availability }, onChange }: BallotPr
                   <IconChoice
                     key={choice}
                     {...icon}
+                    fill={isNarrow}
                     label={`${formatOption(option)}: ${t(`ballots.choices.${choice}`)}`}
                     isChecked={availability[option.id] === choice}
                     onPress={() =>

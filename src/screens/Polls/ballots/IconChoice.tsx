@@ -5,9 +5,14 @@ import type { TonedIcon } from '../../../constants/icons';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 
-type IconChoiceProps = TonedIcon & { label: string; isChecked: boolean; onPress(): void };
+type IconChoiceProps = TonedIcon & {
+  label: string;
+  isChecked: boolean;
+  fill?: boolean;
+  onPress(): void;
+};
 
-export function IconChoice({ icon, tone, label, isChecked, onPress }: IconChoiceProps) {
+export function IconChoice({ icon, tone, label, isChecked, fill, onPress }: IconChoiceProps) {
   const colors = useColors();
   return (
     <Touchable
@@ -15,7 +20,11 @@ export function IconChoice({ icon, tone, label, isChecked, onPress }: IconChoice
       aria-label={label}
       aria-checked={isChecked}
       hitSlop={2}
-      style={[styles.choice, { backgroundColor: colors[isChecked ? tone : 'neutralContainer'] }]}
+      style={[
+        styles.choice,
+        fill && styles.fill,
+        { backgroundColor: colors[isChecked ? tone : 'neutralContainer'] },
+      ]}
       onPress={onPress}
     >
       <Icon name={icon} color={isChecked ? 'surface' : 'neutral'} />
@@ -25,11 +34,11 @@ export function IconChoice({ icon, tone, label, isChecked, onPress }: IconChoice
 
 const styles = StyleSheet.create({
   choice: {
-    flexGrow: 1,
     width: 44,
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
+  fill: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/graphics/Badge';
 import { ProgressBar } from '../../../components/graphics/ProgressBar';
 import { Card } from '../../../components/layout/Card';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column, Row, SpreadRow } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
 import type { ResultRow } from './resultRows';
 
@@ -12,8 +12,8 @@ export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProp
   const { t } = useTranslation();
   return (
     <Column gap={6}>
-      <Row gap={8}>
-        <Row fill wrap gap={6}>
+      <SpreadRow>
+        <Row wrap gap={6}>
           <AppText variant={isWinner ? 'label' : 'body'}>{row.label}</AppText>
           {isOwn && <Badge tone="green" label={t('ballots.yourVote')} />}
         </Row>
@@ -23,7 +23,7 @@ export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProp
         >
           {row.valueText}
         </AppText>
-      </Row>
+      </SpreadRow>
       <ProgressBar
         share={row.share}
         color={isWinner ? 'primary' : 'neutral'}

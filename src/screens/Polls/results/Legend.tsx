@@ -12,7 +12,7 @@ export function Legend({ entries }: { entries: (ResultRow & Segment)[] }) {
       {entries.map(({ id, label, valueText, color, opacity }) => (
         <Row key={id} gap={8}>
           <View style={[styles.swatch, { backgroundColor: colors[color], opacity }]} />
-          <AppText style={styles.label}>{label}</AppText>
+          <AppText fill>{label}</AppText>
           <AppText variant="control">{valueText}</AppText>
         </Row>
       ))}
@@ -21,8 +21,6 @@ export function Legend({ entries }: { entries: (ResultRow & Segment)[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexGrow: 1, minWidth: 160, maxWidth: '100%' },
-  // With `flex: 1`, Yoga would ignore the label's width when it decides whether the legend wraps.
-  label: { flexGrow: 1 },
+  legend: { flexGrow: 1, flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

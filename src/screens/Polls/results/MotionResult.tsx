@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import type { MotionTally } from '../../../api/schema';
 import { Card } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatPercent } from '../../../i18n/formatNumbers';
 import type { ColorName } from '../../../theme/colors';
 import { useColors } from '../../../theme/themes';
@@ -21,11 +22,12 @@ const ARC_GAP = 3;
 export function MotionResult({ tally, rows }: ChartProps<MotionTally>) {
   const { t } = useTranslation();
   const colors = useColors();
+  const ChartLayout = useIsNarrow() ? Column : Row;
   const entries = rows.map((row, index) => ({ ...row, color: CHOICE_COLORS[index] ?? 'neutral' }));
 
   return (
     <Card>
-      <Row wrap gap={24} style={styles.chart}>
+      <ChartLayout gap={24}>
         <View style={styles.donut}>
           <Svg aria-hidden viewBox="-64 -64 128 128" style={StyleSheet.absoluteFill}>
             {stackSegments(entries).map(({ start, share, color }) => (
@@ -49,13 +51,18 @@ export function MotionResult({ tally, rows }: ChartProps<MotionTally>) {
           <Caption allowFontScaling={false}>{t('results.inFavor')}</Caption>
         </View>
         <Legend entries={entries} />
-      </Row>
+      </ChartLayout>
       {tally.abstainCount > 0 && <Caption>{t('results.abstentions')}</Caption>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { justifyContent: 'center' },
-  donut: { width: DONUT_SIZE, height: DONUT_SIZE, alignItems: 'center', justifyContent: 'center' },
+  donut: {
+    alignSelf: 'center',
+    width: DONUT_SIZE,
+    height: DONUT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
