@@ -20,8 +20,9 @@ function buildBudgetAnswer(poll: PollDetail, total: number, draft: BallotDraft):
     if (optionPoints === undefined) return { errorMessage: i18n.t('validation.notAWholeNumber') };
     points[id] = optionPoints;
   }
-  if (sumPoints(poll, draft) !== total)
-    {return { errorMessage: i18n.t('ballots.wrongTotal', { total }) };}
+  if (sumPoints(poll, draft) !== total) {
+    return { errorMessage: i18n.t('ballots.wrongTotal', { total }) };
+  }
   return { answer: { kind: 'budget', points } };
 }
 
