@@ -19,6 +19,9 @@ test('earlier replies load above the reply that an alert opened', async ({
   await signIn(page, member);
   await getTab(page, 'Inbox').click();
   await openItem(page, 'Reply from Olga Ortiz');
+  await expect(getText(page, 'It is repaired.')).toBeVisible();
+  // FlashList does not keep the position during the 200 ms after it has scrolled to an item.
+  await page.waitForTimeout(1000);
 
   await pressButton(page, 'Show earlier replies');
 

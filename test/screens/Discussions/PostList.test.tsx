@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { baseApi } from '../../../src/api/baseApi';
 import { buildPost, buildThread } from '../../builders/discussions';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { scrollToRow } from '../../support/listLayout';
@@ -60,6 +61,18 @@ describe('in a thread of 2,000 posts', () => {
 
     expect(screen.getByText('Post 1499')).toBeOnTheScreen();
     expect(screen.getByText('Post 1500')).toBeOnTheScreen();
+  });
+
+  it('loads earlier replies on a tap during a refetch', async () => {
+    const { store } = await renderThread('post-1500');
+
+    act(() => {
+      store.dispatch(baseApi.util.invalidateTags(['Thread']));
+      fireEvent.press(screen.getByText('Show earlier replies'));
+    });
+    await advanceTime();
+
+    expect(server.history.get.at(-1)?.params).toEqual({ fromPostId: 'post-1450', limit: 50 });
   });
 
   it('leaves no gap between earlier pages after a refetch', async () => {

@@ -53,12 +53,12 @@ function useReadMarker({ id: threadId, lastPostNumber }: ThreadDetail, hasLoaded
 export function PostList({ thread, initialPostId }: PostListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const { query, items, focusedItem, focusPost, showFromStart } = useThreadItems(
+  const { query, items, focusedItem, focusPost, loadEarlierPosts, showFromStart } = useThreadItems(
     thread.id,
     initialPostId,
   );
   useReadMarker(thread, query.isSuccess);
-  const showEarlier = useAction(() => query.fetchPreviousPage().unwrap());
+  const showEarlier = useAction(loadEarlierPosts);
   const { firstUnreadPostId } = thread;
   const canJumpToUnread =
     firstUnreadPostId !== null &&
@@ -89,7 +89,7 @@ export function PostList({ thread, initialPostId }: PostListProps) {
             variant="tonal"
             icon="arrow-up"
             label={t('discussions.showEarlier')}
-            isBusy={query.isFetching}
+            isBusy={showEarlier.isBusy}
             onPress={showEarlier.run}
           />
           <IconButton

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { baseApi } from '../../../api/baseApi';
 import { useListPostsInfiniteQuery } from '../../../api/discussions';
 import { flattenPages } from '../../../api/paging';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { type QueuedPost, selectOutbox } from '../../../reducers/outbox';
 import { mergeQueuedPosts } from './threadItems';
 
 /** Lists the posts and queued replies of a thread, and loads the focused post if it is missing. */
 export function useThreadItems(threadId: string, initialPostId?: string) {
+  const dispatch = useAppDispatch();
   const [fromPostId, setFromPostId] = useState<string>();
   const [focusedPostId, setFocusedPostId] = useState(initialPostId);
   const query = useListPostsInfiniteQuery({ threadId, fromPostId });
@@ -33,10 +35,23 @@ export function useThreadItems(threadId: string, initialPostId?: string) {
     setFromPostId(focusedPostId);
   }
 
+  async function loadEarlierPosts() {
+    // RTK Query drops a request for another page while a refetch runs.
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    await query.fetchPreviousPage().unwrap();
+  }
+
   function showFromStart() {
     setFocusedPostId(undefined);
     setFromPostId(undefined);
   }
 
-  return { query, items, focusedItem, focusPost: setFocusedPostId, showFromStart };
+  return {
+    query,
+    items,
+    focusedItem,
+    focusPost: setFocusedPostId,
+    loadEarlierPosts,
+    showFromStart,
+  };
 }
