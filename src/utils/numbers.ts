@@ -42,7 +42,7 @@ export function parseDecimal(text: string): ParsedNumber {
     : parseCleanText(cleanText);
 }
 
-export function parseWholeNumber(text: string): ParsedNumber {
+export function parseNonNegativeInteger(text: string): ParsedNumber {
   const { value } = parseCleanText(cleanNumberText(text));
   return value !== undefined && Number.isInteger(value) && value >= 0
     ? { value }

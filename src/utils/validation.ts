@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { i18n } from '../i18n';
-import { parseWholeNumber } from './numbers';
+import { parseNonNegativeInteger } from './numbers';
 
 type LengthLimits = { minLength?: number; maxLength: number };
 type RangeLimits = { minimum: number; maximum: number };
@@ -23,7 +23,7 @@ export function findWholeNumberError(
   text: string,
   { minimum, maximum }: RangeLimits,
 ): string | undefined {
-  const { value } = parseWholeNumber(text);
+  const { value } = parseNonNegativeInteger(text);
   if (value !== undefined && value >= minimum && value <= maximum) return undefined;
   return i18n.t('validation.wholeNumberRange', { minimum, maximum });
 }

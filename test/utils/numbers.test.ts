@@ -2,7 +2,7 @@ import {
   formatDecimalInput,
   getShare,
   parseDecimal,
-  parseWholeNumber,
+  parseNonNegativeInteger,
   sumNumbers,
 } from '../../src/utils/numbers';
 
@@ -57,7 +57,7 @@ describe('parseDecimal', () => {
   );
 });
 
-describe('parseWholeNumber', () => {
+describe('parseNonNegativeInteger', () => {
   it.each([
     ['0', 0],
     [' 060 ', 60],
@@ -67,11 +67,11 @@ describe('parseWholeNumber', () => {
     ['1,500', 1500],
     ['1.500', 1500],
   ])('parses "%s" as %d', (text, value) => {
-    expect(parseWholeNumber(text)).toEqual({ value });
+    expect(parseNonNegativeInteger(text)).toEqual({ value });
   });
 
   it.each(['', '-1', '12,5', '6 0', 'many'])('rejects "%s"', (text) => {
-    expect(parseWholeNumber(text)).toEqual({ error: 'notAWholeNumber' });
+    expect(parseNonNegativeInteger(text)).toEqual({ error: 'notAWholeNumber' });
   });
 });
 

@@ -65,7 +65,9 @@ async def consume_attempt(session: AsyncSession, limit: RateLimit, subject: str 
         )
 
 
-async def refund_attempt(session: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:
+async def decrement_attempt_count(
+    session: AsyncSession, limit: RateLimit, subject: str | UUID
+) -> None:
     await session.execute(
         update(RateLimitCounter)
         .where(RateLimitCounter.key_hash == limit.hash_key(subject))

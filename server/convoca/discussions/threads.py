@@ -78,7 +78,7 @@ UNREAD_THREAD_SUMMARIES = (
 )
 
 
-def build_base(thread: Thread) -> ThreadBase:
+def build_thread_base(thread: Thread) -> ThreadBase:
     base = ThreadBase.model_validate(thread)
     base.title = thread.visible_title
     return base
@@ -88,7 +88,7 @@ def build_summary(
     thread: Thread, unread_count: int, excerpt: str | None, author_name: str | None
 ) -> ThreadSummary:
     return ThreadSummary(
-        **vars(build_base(thread)),
+        **vars(build_thread_base(thread)),
         unread_count=unread_count,
         latest_excerpt=build_excerpt(excerpt) if excerpt else None,
         latest_author_name=author_name,
@@ -141,7 +141,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
             maintain_column_froms=True,
         ).where(Thread.id == thread_id, match_membership(actor.id, thread.community_id))
     )
-    base = build_base(thread)
+    base = build_thread_base(thread)
     if thread.is_title_hidden and await can_see_hidden_title(session, actor, thread):
         base.title = thread.title
     return ThreadDetail(

@@ -8,7 +8,7 @@ from convoca.authorization.rate_limits import (
     JOINS_PER_USER,
     WRONG_INVITE_CODES_PER_USER,
     consume_attempt,
-    refund_attempt,
+    decrement_attempt_count,
 )
 from convoca.communities.members import (
     find_latest_membership,
@@ -37,7 +37,7 @@ async def get_invited_community(session: AsyncSession, actor: Actor, code: str) 
         # Raising rolls the transaction back, so the failed attempt is committed first.
         await session.commit()
         raise NotFoundError(ErrorCode.INVALID_CODE)
-    await refund_attempt(session, WRONG_INVITE_CODES_PER_USER, actor.id)
+    await decrement_attempt_count(session, WRONG_INVITE_CODES_PER_USER, actor.id)
     return community
 
 

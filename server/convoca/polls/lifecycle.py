@@ -58,7 +58,7 @@ async def lock_poll(session: AsyncSession, poll: Poll) -> None:
     await session.refresh(poll)
 
 
-async def announce_change(
+async def notify_poll_change(
     session: AsyncSession, poll: Poll, kind: NotificationKind, *, actor_id: UUID | None
 ) -> None:
     await create_notifications(session, kind, poll.community_id, poll.id, actor_id=actor_id)
@@ -98,11 +98,11 @@ async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> Non
         await delete_ballot_change_counters(session, poll.id)
     if status is PollStatus.CLOSED:
         await store_final_snapshot(session, poll)
-        await announce_change(
+        await notify_poll_change(
             session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id
         )
     else:
-        await announce_change(
+        await notify_poll_change(
             session, poll, NotificationKind.POLL_CANCELLED, actor_id=poll.ended_by_id
         )
 
@@ -121,7 +121,9 @@ async def sync_poll_status(session: AsyncSession, poll: Poll) -> None:
     if due_status is PollStatus.CLOSED:
         await end_poll(session, poll, PollStatus.CLOSED)
     else:
-        await announce_change(session, poll, NotificationKind.POLL_OPENED, actor_id=poll.author_id)
+        await notify_poll_change(
+            session, poll, NotificationKind.POLL_OPENED, actor_id=poll.author_id
+        )
 
 
 async def sync_community_polls(session: AsyncSession, community_ids: list[UUID]) -> None:

@@ -17,9 +17,9 @@ from convoca.models.discussions import SubjectType
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.polls.lifecycle import (
-    announce_change,
     end_poll,
     lock_poll,
+    notify_poll_change,
     require_status,
     sync_poll_status,
 )
@@ -161,4 +161,6 @@ async def publish_outcome(session: AsyncSession, *, actor: Actor, poll_id: UUID,
     poll.outcome_text = text
     poll.outcome_author_id = actor.id
     poll.outcome_published_at = get_current_time()
-    await announce_change(session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id)
+    await notify_poll_change(
+        session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
+    )

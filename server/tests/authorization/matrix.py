@@ -7,7 +7,7 @@ from pathlib import Path
 CALLERS = [
     "anonymous",
     "revoked",
-    "outsider",
+    "non_member",
     "parent_member",
     "parent_organizer",
     "member",

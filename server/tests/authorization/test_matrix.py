@@ -17,7 +17,7 @@ async def accounts(factory, scenario):
     return {
         "anonymous": None,
         "revoked": revoked_account,
-        "outsider": (await factory.create_community(name="Oak Co-op")).organizer,
+        "non_member": (await factory.create_community(name="Oak Co-op")).organizer,
         "parent_member": await factory.create_member(scenario.root),
         "parent_organizer": await factory.create_member(scenario.root, role="organizer"),
         "member": scenario.member,

@@ -50,7 +50,7 @@ def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: Ballot
                 break
 
 
-def find_weakest(option_ids: Sequence[str], vote_counts: dict[str, int]) -> list[str]:
+def list_lowest_count_ids(option_ids: Sequence[str], vote_counts: dict[str, int]) -> list[str]:
     lowest_count = min(vote_counts[option_id] for option_id in option_ids)
     return [option_id for option_id in option_ids if vote_counts[option_id] == lowest_count]
 
@@ -58,13 +58,13 @@ def find_weakest(option_ids: Sequence[str], vote_counts: dict[str, int]) -> list
 def choose_elimination(rounds: list[Round], draw_lot: DrawLot) -> tuple[str, TieBreak | None]:
     """Choose the weakest option of the last round. Earlier rounds, latest first, break a tie."""
     vote_counts = rounds[-1].vote_counts
-    tied_ids = find_weakest(list(vote_counts), vote_counts)
+    tied_ids = list_lowest_count_ids(list(vote_counts), vote_counts)
     if len(tied_ids) == 1:
         return tied_ids[0], None
 
     candidate_ids = tied_ids
     for round_number in range(len(rounds) - 1, 0, -1):
-        candidate_ids = find_weakest(candidate_ids, rounds[round_number - 1].vote_counts)
+        candidate_ids = list_lowest_count_ids(candidate_ids, rounds[round_number - 1].vote_counts)
         if len(candidate_ids) == 1:
             return candidate_ids[0], TieBreak(tied_ids=tied_ids, round_number=round_number)
     return draw_lot(candidate_ids), TieBreak(tied_ids=candidate_ids, round_number=None)

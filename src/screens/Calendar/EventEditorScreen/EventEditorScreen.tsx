@@ -5,7 +5,7 @@ import { FormScopeField, FormTextField } from '../../../components/forms/FormFie
 import type { ScreenProps } from '../../../constants/routes';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
-import { parseWholeNumber } from '../../../utils/numbers';
+import { parseNonNegativeInteger } from '../../../utils/numbers';
 import { buildEventValues, EVENT_SCHEMA } from './eventForm';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -20,7 +20,10 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
     schema: EVENT_SCHEMA,
     defaultValues: buildEventValues(communityId, initialContent),
     async onSubmit(values, id) {
-      const content = { ...values, capacity: parseWholeNumber(values.capacity).value ?? null };
+      const content = {
+        ...values,
+        capacity: parseNonNegativeInteger(values.capacity).value ?? null,
+      };
       if (eventId) {
         await updateEvent({ id: eventId, ...content }).unwrap();
         closeScreen(navigation);

@@ -1,6 +1,6 @@
 import type { OptionContent, PollContent } from '../../../api/schema';
 import { formatCalendarDate } from '../../../utils/dates';
-import { parseDecimal, parseWholeNumber } from '../../../utils/numbers';
+import { parseDecimal, parseNonNegativeInteger } from '../../../utils/numbers';
 import { hasOptionLabels, type PollValues } from './pollValues';
 
 function buildConfig(values: PollValues): PollContent['config'] {
@@ -10,9 +10,9 @@ function buildConfig(values: PollValues): PollContent['config'] {
     case 'yes_no_abstain':
       return { kind, threshold: values.threshold };
     case 'multiple_choice':
-      return { kind, max: parseWholeNumber(values.maxChoices).value ?? 0 };
+      return { kind, max: parseNonNegativeInteger(values.maxChoices).value ?? 0 };
     case 'budget':
-      return { kind, total: parseWholeNumber(values.budgetTotal).value ?? 0 };
+      return { kind, total: parseNonNegativeInteger(values.budgetTotal).value ?? 0 };
     case 'numeric_estimate':
       return {
         kind,
@@ -51,7 +51,7 @@ export function buildPollContent(values: PollValues): PollContent {
     closesAt,
     options: buildOptions(values),
     config: buildConfig(values),
-    quorumPercent: parseWholeNumber(values.quorumPercent).value ?? null,
+    quorumPercent: parseNonNegativeInteger(values.quorumPercent).value ?? null,
     opensAt: values.opensLater ? values.opensAt : null,
   };
 }

@@ -5,7 +5,7 @@ import type {
   MotionAnswer,
   PollDetail,
 } from '../../../api/schema';
-import { formatDecimalInput, parseWholeNumber } from '../../../utils/numbers';
+import { formatDecimalInput, parseNonNegativeInteger } from '../../../utils/numbers';
 
 export type Answer = BallotRequest['answer'];
 export type Availability = DateAnswer['availability'][string];
@@ -63,7 +63,7 @@ export function convertToDraft(answer: Answer | null): BallotDraft {
 
 /** Returns undefined if the typed text is not a whole number. An empty field is zero points. */
 export function readPoints(draft: BallotDraft, optionId: string): number | undefined {
-  return parseWholeNumber(draft.pointTexts[optionId]?.trim() || '0').value;
+  return parseNonNegativeInteger(draft.pointTexts[optionId]?.trim() || '0').value;
 }
 
 export function sumPoints(poll: PollDetail, draft: BallotDraft): number {
