@@ -1,11 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import type { ErrorCode } from '../../src/api/schema';
-import ar from '../../src/i18n/locales/ar.json';
-import en from '../../src/i18n/locales/en.json';
-import es from '../../src/i18n/locales/es.json';
-import fr from '../../src/i18n/locales/fr.json';
-import ru from '../../src/i18n/locales/ru.json';
+import { ar } from '../../src/i18n/locales/ar';
+import { en } from '../../src/i18n/locales/en';
+import { es } from '../../src/i18n/locales/es';
+import { fr } from '../../src/i18n/locales/fr';
+import { ru } from '../../src/i18n/locales/ru';
 import { getTab } from '../support/controls';
 import { openSignInLink } from '../support/navigation';
 

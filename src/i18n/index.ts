@@ -10,11 +10,11 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatIntlNumber } from './intl';
 import { getDeviceLanguage } from './languages';
-import ar from './locales/ar.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import ru from './locales/ru.json';
+import { ar } from './locales/ar';
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { ru } from './locales/ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

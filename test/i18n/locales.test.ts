@@ -32,7 +32,7 @@ function findKeys(language: Language, isMatch: (text: string, key: string) => bo
     .map(([key]) => key);
 }
 
-describe.each(LANGUAGES)('%s.json', (language) => {
+describe.each(LANGUAGES)('%s', (language) => {
   it('has exactly the English keys, each plural in every form of the language', () => {
     const keys = Object.keys(readTranslations(language));
 

@@ -1,0 +1,37 @@
+import account from './account.json';
+import announcements from './announcements.json';
+import common from './common.json';
+import communities from './communities.json';
+import dashboard from './dashboard.json';
+import discussions from './discussions.json';
+import errors from './errors.json';
+import events from './events.json';
+import files from './files.json';
+import members from './members.json';
+import moderation from './moderation.json';
+import notifications from './notifications.json';
+import pollEditor from './pollEditor.json';
+import pollKinds from './pollKinds.json';
+import polls from './polls.json';
+import results from './results.json';
+import search from './search.json';
+
+export const ru = {
+  ...account,
+  ...announcements,
+  ...common,
+  ...communities,
+  ...dashboard,
+  ...discussions,
+  ...errors,
+  ...events,
+  ...files,
+  ...members,
+  ...moderation,
+  ...notifications,
+  ...pollEditor,
+  ...pollKinds,
+  ...polls,
+  ...results,
+  ...search,
+};
