@@ -47,12 +47,15 @@ def upgrade_schema(connection: Connection, revision: str) -> None:
     command.upgrade(config, revision)
 
 
-async def create_migrated_database(database_url: str, revision: str = "head") -> None:
+async def create_database(database_url: str) -> None:
     name = get_database_name(database_url)
     async with connect_to_server() as server:
         if not await server.fetchval("SELECT true FROM pg_database WHERE datname = $1", name):
             await server.execute(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
 
+
+async def create_migrated_database(database_url: str, revision: str = "head") -> None:
+    await create_database(database_url)
     engine = create_engine(DatabaseSettings(database_url=database_url))
     async with engine.begin() as connection:
         await connection.run_sync(upgrade_schema, revision)

@@ -18,6 +18,7 @@ from dev.database import (
 )
 from dev.fakes import FakeEmailSender, FakePushSender
 from dev.settings import build_dev_settings
+from tests.support.clock import Clock
 from tests.support.factory import Factory
 
 hypothesis.settings.register_profile(
@@ -78,6 +79,11 @@ def session_factory(app):
 @pytest.fixture
 def factory(client, session_factory, settings):
     return Factory(client, session_factory, settings)
+
+
+@pytest.fixture
+def clock(time_machine):
+    return Clock(time_machine)
 
 
 @pytest.fixture

@@ -71,9 +71,12 @@ class Factory:
                 email=email or f"{uuid4().hex}@example.org", display_name=name, locale=locale
             )
             session.add(user)
-            await session.flush()
-            user_session = await create_user_session(session, user_id=user.id)
-        return Account(str(user.id), user.email, encode_session_token(self.settings, user_session))
+        return await self.create_session(user.id, user.email)
+
+    async def create_session(self, user_id, email):
+        async with self.session_factory.begin() as session:
+            user_session = await create_user_session(session, user_id=user_id)
+        return Account(str(user_id), email, encode_session_token(self.settings, user_session))
 
     async def create_community(self, organizer=None, **fields):
         organizer = organizer or await self.create_account("Dana Reyes")

@@ -1,0 +1,58 @@
+"""revision_0003.sql.xz is a pg_dump of the development seed, made by the code of that revision."""
+
+import lzma
+from pathlib import Path
+from uuid import uuid4
+
+import asyncpg
+import httpx
+import pytest
+
+from convoca.application import create_app
+from dev.database import (
+    build_database_url,
+    create_database,
+    create_migrated_database,
+    drop_database,
+)
+from dev.settings import build_dev_settings
+from tests.support.factory import Factory
+
+DUMP_PATH = Path(__file__).with_name("revision_0003.sql.xz")
+DUMP_TIME = "2027-01-09T06:10:00Z"
+
+
+class ReleasedDatabase:
+    """Arrange rows through `connection`, call `upgrade_schema`, then read through `factory`."""
+
+    def __init__(self, connection, factory):
+        self.connection = connection
+        self.factory = factory
+
+    async def upgrade_schema(self):
+        await create_migrated_database(self.factory.settings.database_url)
+
+    async def sign_in(self, email):
+        user_id = await self.connection.fetchval("SELECT id FROM users WHERE email = $1", email)
+        return await self.factory.create_session(user_id, email)
+
+
+@pytest.fixture
+async def released_database(adapters, clock):
+    """The seed as stored at revision 0003. dana@example.org organizes Elm St Tenants."""
+    clock.set_time(DUMP_TIME)
+    database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
+    await create_database(database_url)
+    connection = await asyncpg.connect(database_url)
+    await connection.execute(lzma.decompress(DUMP_PATH.read_bytes()).decode())
+    # The dump empties search_path.
+    await connection.execute("RESET ALL")
+
+    settings = build_dev_settings(database_url, public_url="https://convoca.example")
+    app = create_app(settings, adapters)
+    transport = httpx.ASGITransport(app=app)
+    async with httpx.AsyncClient(transport=transport, base_url="https://convoca.example") as client:
+        yield ReleasedDatabase(connection, Factory(client, app.state.session_factory, settings))
+    await connection.close()
+    await app.state.engine.dispose()
+    await drop_database(database_url)
