@@ -1,66 +1,52 @@
 """Every worker runs every job. A job claims its rows, so each piece of work happens once."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from dataclasses import dataclass
 from datetime import UTC
 from functools import partial
 from weakref import WeakSet
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.container import Adapters
 from convoca.auth.service import delete_expired_credentials
 from convoca.authorization.rate_limits import delete_expired_counters
 from convoca.core.database import SessionFactory
+from convoca.core.jobs import BatchJob, ItemJob, Job
 from convoca.core.logs import log_error_without_message
-from convoca.events.service import send_next_event_reminder
+from convoca.events.service import select_event_ids_due_for_reminder, send_event_reminder
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
 from convoca.moderation.reported_texts import erase_texts_of_deleted_targets
 from convoca.notifications.inbox import delete_old_notifications
 from convoca.notifications.push import dispatch_push_batch
-from convoca.polls.lifecycle import sync_next_due_poll
-from convoca.polls.reminders import send_next_poll_reminder
-from convoca.privacy.deletion import erase_next_user
-
-
-@dataclass(frozen=True)
-class Job:
-    interval_seconds: int
-    # Does one batch of work, and returns a true value if more may be waiting.
-    run_step: Callable[[AsyncSession], Awaitable[object]]
+from convoca.polls.lifecycle import select_due_poll_ids, sync_due_poll
+from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
+from convoca.privacy.deletion import erase_user, select_erasable_user_ids
 
 
 def define_jobs(adapters: Adapters) -> dict[str, Job]:
     return {
-        "sync_polls": Job(5, sync_next_due_poll),
-        "send_poll_reminders": Job(30, send_next_poll_reminder),
-        "send_event_reminders": Job(60, send_next_event_reminder),
-        "dispatch_pushes": Job(3, partial(dispatch_push_batch, sender=adapters.push_sender)),
-        "erase_users": Job(600, erase_next_user),
-        "erase_reported_texts": Job(60, erase_texts_of_deleted_targets),
-        "delete_unused_attachments": Job(3600, delete_unused_attachments),
-        "delete_stored_bytes": Job(15, partial(delete_stored_bytes, storage=adapters.file_storage)),
-        "delete_expired_credentials": Job(600, delete_expired_credentials),
-        "delete_expired_counters": Job(600, delete_expired_counters),
-        "delete_old_notifications": Job(3600, delete_old_notifications),
+        "sync_polls": ItemJob(5, select_due_poll_ids, sync_due_poll),
+        "send_poll_reminders": ItemJob(30, select_poll_ids_due_for_reminder, send_poll_reminder),
+        "send_event_reminders": ItemJob(60, select_event_ids_due_for_reminder, send_event_reminder),
+        "dispatch_pushes": BatchJob(3, partial(dispatch_push_batch, sender=adapters.push_sender)),
+        "erase_users": ItemJob(600, select_erasable_user_ids, erase_user),
+        "erase_reported_texts": BatchJob(60, erase_texts_of_deleted_targets),
+        "delete_unused_attachments": BatchJob(3600, delete_unused_attachments),
+        "delete_stored_bytes": BatchJob(
+            15, partial(delete_stored_bytes, storage=adapters.file_storage)
+        ),
+        "delete_expired_credentials": BatchJob(600, delete_expired_credentials),
+        "delete_expired_counters": BatchJob(600, delete_expired_counters),
+        "delete_old_notifications": BatchJob(3600, delete_old_notifications),
     }
-
-
-async def run_job(session_factory: SessionFactory, job: Job) -> None:
-    has_more_work = True
-    while has_more_work:
-        async with session_factory() as session:
-            has_more_work = bool(await job.run_step(session))
-            await session.commit()
 
 
 async def run_scheduled_job(session_factory: SessionFactory, name: str, job: Job) -> None:
     try:
-        await run_job(session_factory, job)
+        await job.process_due_work(session_factory)
     except Exception as error:
         log_error_without_message(f"Job {name}", error)
 

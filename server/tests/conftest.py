@@ -89,7 +89,7 @@ def clock(time_machine):
 @pytest.fixture
 def run_job(session_factory, adapters):
     async def run_named_job(name):
-        await scheduler.run_job(session_factory, scheduler.define_jobs(adapters)[name])
+        await scheduler.define_jobs(adapters)[name].process_due_work(session_factory)
 
     return run_named_job
 

@@ -9,6 +9,7 @@ from sqlalchemy import delete, func, select, update
 from convoca import scheduler
 from convoca.application import create_app, run_background_tasks
 from convoca.core.clock import get_current_time
+from convoca.core.jobs import BatchJob, ItemJob
 from convoca.models.auth import RateLimitCounter, UserSession
 from convoca.models.events import Event
 from convoca.models.files import File
@@ -28,7 +29,7 @@ def run_on_two_workers(session_factory, adapters):
         async with session_factory() as first_session, session_factory() as second_session:
             await first_session.connection()
             await second_session.connection()
-        await asyncio.gather(*(scheduler.run_job(session_factory, job) for _ in range(2)))
+        await asyncio.gather(*(job.process_due_work(session_factory) for _ in range(2)))
 
     return run_concurrently
 
@@ -157,7 +158,7 @@ async def test_failed_step_is_rolled_back(factory, session_factory, organizer):
         await session.execute(delete(UserSession))
         raise ValueError
 
-    job = scheduler.Job(1, delete_sessions_and_fail)
+    job = BatchJob(1, delete_sessions_and_fail)
 
     await scheduler.run_scheduled_job(session_factory, "example", job)
 
@@ -165,12 +166,28 @@ async def test_failed_step_is_rolled_back(factory, session_factory, organizer):
 
 
 async def test_failure_is_logged_without_the_error_message(session_factory, caplog):
-    job = scheduler.Job(1, AsyncMock(side_effect=ValueError("member@example.org")))
+    job = BatchJob(1, AsyncMock(side_effect=ValueError("member@example.org")))
 
     await scheduler.run_scheduled_job(session_factory, "example", job)
 
     assert "Job example failed with ValueError" in caplog.text
     assert "member@example.org" not in caplog.text
+
+
+async def test_failing_item_does_not_block_the_next(session_factory, organizer, member):
+    process_item = AsyncMock(side_effect=[ValueError, None])
+
+    await ItemJob(1, lambda: select(User.id), process_item).process_due_work(session_factory)
+
+    assert process_item.await_count == 2
+
+
+async def test_failing_item_is_logged_with_its_id(session_factory, organizer, caplog):
+    job = ItemJob(1, lambda: select(User.id), AsyncMock(side_effect=ValueError))
+
+    await job.process_due_work(session_factory)
+
+    assert f"item_id={organizer.id} failed with ValueError" in caplog.text
 
 
 async def test_scheduler_runs_a_job_again_after_a_failure(session_factory, adapters, monkeypatch):
@@ -180,7 +197,7 @@ async def test_scheduler_runs_a_job_again_after_a_failure(session_factory, adapt
         sessions.put_nowait(session)
         raise ValueError
 
-    jobs = {"example": scheduler.Job(0.01, record_session_and_fail)}
+    jobs = {"example": BatchJob(0.01, record_session_and_fail)}
     monkeypatch.setattr(scheduler, "define_jobs", lambda _: jobs)
 
     async with scheduler.run_scheduler(session_factory, adapters), asyncio.timeout(TIMEOUT_SECONDS):
@@ -203,7 +220,7 @@ def shut_down_during_job(settings, adapters, monkeypatch):
         async with run_background_tasks(create_app(settings, adapters)):
             return await asyncio.wait_for(job_tasks.get(), TIMEOUT_SECONDS)
 
-    jobs = {"example": scheduler.Job(0.2, delete_sessions_and_block)}
+    jobs = {"example": BatchJob(0.2, delete_sessions_and_block)}
     monkeypatch.setattr(scheduler, "define_jobs", lambda _: jobs)
     return start_and_stop_app
 

@@ -14,10 +14,15 @@ from convoca.models.auth import UserSession
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.users import User
 
+# Prebuilt, because every request runs one of these two, and building it costs more than running it.
 SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 SESSION_MEMBERSHIPS = (
     select(
-        UserSession.user_id, Membership.role, Community.id, Community.parent_id, Community.root_id
+        UserSession.user_id,
+        Membership.role,
+        Membership.community_id,
+        Community.parent_id,
+        Community.root_id,
     )
     .outerjoin(
         Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
@@ -59,11 +64,12 @@ async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
     if not rows:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
 
-    assigned_roles = {row.id: row.role for row in rows}
+    assigned_roles = {row.community_id: row.role for row in rows}
     roles = {}
-    for _, _, community_id, parent_id, root_id in rows:
-        if role := get_highest_role(map(assigned_roles.get, (community_id, parent_id, root_id))):
-            roles[community_id] = role
+    for row in rows:
+        lineage_ids = (row.community_id, row.parent_id, row.root_id)
+        if role := get_highest_role(map(assigned_roles.get, lineage_ids)):
+            roles[row.community_id] = role
     return Actor(id=rows[0].user_id, roles=roles)
 
 

@@ -1,5 +1,6 @@
 """SQL fragments that restrict a query to members, roles or a community subtree."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import (
@@ -11,6 +12,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    literal,
     or_,
     select,
     true,
@@ -25,6 +27,11 @@ IdExpression = UUID | SQLColumnExpression[UUID]
 def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
     """Match a bound list of ids. Unlike IN, the SQL is the same for lists of any length."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
+def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Unlike IN, the SQL is the same for any number of `ids`, so PostgreSQL reuses its plan."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def match_membership(user_id: IdExpression, community_id: IdExpression) -> ColumnElement[bool]:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.core.errors import ErrorCode, ForbiddenError, NotFoundError
+from convoca.core.locks import lock_row
 from convoca.models.communities import Community, Role
 
 
@@ -36,10 +37,10 @@ async def get_content(
     for_update: bool = False,
 ) -> ContentT:
     """Load a row of `model`. Raise NotFoundError unless the actor is in its community."""
-    row_lock = {"key_share": True, "of": model} if for_update else None
-    content = await session.get(
-        model, content_id, with_for_update=row_lock, populate_existing=for_update
-    )
+    if for_update:
+        content = await lock_row(session, model, content_id)
+    else:
+        content = await session.get(model, content_id)
     if content is None:
         raise NotFoundError
     require_membership(actor, content.community_id)

@@ -4,7 +4,7 @@ from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, case, delete, literal, update
+from sqlalchemy import ARRAY, Text, any_, case, delete, literal, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,29 +36,24 @@ CREATIONS_PER_USER = RateLimit("creations_per_user", 600, timedelta(hours=1))
 CHANGES_PER_BALLOT = RateLimit("changes_per_ballot", 30, timedelta(minutes=1))
 RSVP_CHANGES_PER_USER = RateLimit("rsvp_changes_per_user", 60, timedelta(minutes=1))
 
-HAS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
-COUNT_ATTEMPT = (
-    insert(RateLimitCounter)
-    .values(key_hash=bindparam("key"), attempt_count=1, expires_at=bindparam("window_end"))
-    .on_conflict_do_update(
-        index_elements=[RateLimitCounter.key_hash],
-        set_={
-            "attempt_count": case((HAS_EXPIRED, 1), else_=RateLimitCounter.attempt_count + 1),
-            "expires_at": case(
-                (HAS_EXPIRED, bindparam("window_end")), else_=RateLimitCounter.expires_at
-            ),
-        },
-    )
-    .returning(RateLimitCounter.attempt_count)
-    .execution_options(dml_strategy="raw")
-)
-
 
 async def consume_attempt(session: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:
     """Count one attempt. The counter row stays locked until the transaction ends."""
     now = get_current_time()
-    parameters = {"key": limit.hash_key(subject), "now": now, "window_end": now + limit.window}
-    result = await session.execute(COUNT_ATTEMPT, parameters)
+    window_end = now + limit.window
+    has_expired = RateLimitCounter.expires_at <= now
+    result = await session.execute(
+        insert(RateLimitCounter)
+        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=window_end)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "attempt_count": case((has_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "expires_at": case((has_expired, window_end), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(RateLimitCounter.attempt_count)
+    )
     if result.scalar_one() > limit.max_attempts:
         raise RateLimitedError(
             ErrorCode.RATE_LIMITED, f"{limit.name} allows {limit.max_attempts} in {limit.window}"
@@ -83,4 +78,6 @@ async def delete_counters(session: AsyncSession, limit: RateLimit, subjects: Ite
 
 
 async def delete_expired_counters(session: AsyncSession) -> None:
-    await session.execute(delete(RateLimitCounter).where(HAS_EXPIRED), {"now": get_current_time()})
+    await session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.expires_at <= get_current_time())
+    )

@@ -1,13 +1,17 @@
-"""PostgreSQL advisory locks. Each is held until the transaction ends."""
+"""PostgreSQL advisory locks and row locks. Each is held until the transaction ends."""
 
 from enum import IntEnum
+from typing import Any, TypeVar, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Select, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EXCLUSIVE_LOCK = text("SELECT pg_advisory_xact_lock(:scope, :key)")
 SHARED_LOCK = text("SELECT pg_advisory_xact_lock_shared(:scope, :key)")
+
+RowT = TypeVar("RowT")
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 class LockScope(IntEnum):
@@ -24,3 +28,21 @@ async def acquire_lock(
     # Two ids with the same 32-bit key only wait for each other unnecessarily.
     key = int.from_bytes(resource_id.bytes[:4], signed=True)
     await session.execute(SHARED_LOCK if shared else EXCLUSIVE_LOCK, {"scope": scope, "key": key})
+
+
+def add_row_lock(
+    statement: Select[*ColumnTs], *models: type[Any], skip_locked: bool = False
+) -> Select[*ColumnTs]:
+    """Lock the selected rows of `models` against other writers, and reload their attributes.
+
+    `key_share=True` is SQLAlchemy's name for FOR NO KEY UPDATE. Unlike FOR UPDATE, it lets other
+    transactions insert rows whose foreign key refers to a locked row.
+    """
+    return statement.with_for_update(
+        of=models, key_share=True, skip_locked=skip_locked
+    ).execution_options(populate_existing=True)
+
+
+async def lock_row(session: AsyncSession, model: type[RowT], row_id: UUID) -> RowT | None:
+    """Lock and reload a row. Return None if it does not exist, or was deleted during the wait."""
+    return await session.scalar(add_row_lock(select(model).filter_by(id=row_id), model))

@@ -12,6 +12,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from convoca.core.text import is_blank_text
+
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 SUPPORTED_YEARS = range(2000, 2200)
@@ -49,6 +51,10 @@ def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
+def clear_blank_text(value: object) -> object:
+    return "" if isinstance(value, str) and is_blank_text(value) else value
+
+
 def require_supported_year(value: date) -> date:
     if value.year not in SUPPORTED_YEARS:
         raise ValueError(f"year must be between {SUPPORTED_YEARS[0]} and {SUPPORTED_YEARS[-1]}")
@@ -59,7 +65,9 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
-SingleLine = Annotated[str, BeforeValidator(collapse_whitespace)]
+# A text of only invisible characters is empty, so a field's min_length refuses it.
+MultiLine = Annotated[str, BeforeValidator(clear_blank_text)]
+SingleLine = Annotated[MultiLine, BeforeValidator(collapse_whitespace)]
 CalendarDate = Annotated[date, AfterValidator(require_supported_year)]
 Instant = Annotated[
     AwareDatetime, AfterValidator(require_supported_year), AfterValidator(convert_to_utc)

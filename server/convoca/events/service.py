@@ -2,7 +2,7 @@ from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -13,6 +13,7 @@ from convoca.authorization.permissions import get_content, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.locks import add_row_lock
 from convoca.core.text import normalize_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
 from convoca.events.queries import has_ended
@@ -141,16 +142,16 @@ async def cancel_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -
     await record_revision(session, event)
 
 
-async def send_next_event_reminder(session: AsyncSession) -> bool:
-    """Claim one event whose reminder is due. Return False if there is none."""
-    now = get_current_time()
-    event = await session.scalar(
-        select(Event).where(Event.remind_at <= now).limit(1).with_for_update(skip_locked=True)
-    )
-    if event is None:
-        return False
+def select_event_ids_due_for_reminder() -> Select[UUID]:
+    return select(Event.id).where(Event.remind_at <= get_current_time())
 
+
+async def send_event_reminder(session: AsyncSession, event_id: UUID) -> None:
+    claim = select_event_ids_due_for_reminder().where(Event.id == event_id)
+    if await session.scalar(add_row_lock(claim, Event, skip_locked=True)) is None:
+        return
+
+    event = await session.get_one(Event, event_id)
     event.remind_at = None
-    if event.starts_at > now:
+    if event.starts_at > get_current_time():
         await notify_attendees(session, event, NotificationKind.EVENT_REMINDER, actor_id=None)
-    return True

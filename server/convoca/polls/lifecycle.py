@@ -4,7 +4,7 @@ from datetime import datetime
 from random import SystemRandom
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, func, insert, literal, or_, select
+from sqlalchemy import Select, and_, bindparam, delete, func, insert, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_any_id
@@ -134,10 +134,10 @@ async def sync_community_polls(session: AsyncSession, community_ids: list[UUID])
         await sync_poll_status(session, poll)
 
 
-async def sync_next_due_poll(session: AsyncSession) -> bool:
-    """Open or close one poll whose time has come. Return False if there is none."""
-    poll = await session.scalar(DUE_POLLS.limit(1), {"now": get_current_time()})
-    if poll is None:
-        return False
-    await sync_poll_status(session, poll)
-    return True
+def select_due_poll_ids() -> Select[UUID]:
+    return select(Poll.id).where(IS_DUE).params(now=get_current_time())
+
+
+async def sync_due_poll(session: AsyncSession, poll_id: UUID) -> None:
+    if poll := await session.get(Poll, poll_id):
+        await sync_poll_status(session, poll)

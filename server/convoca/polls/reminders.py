@@ -1,9 +1,11 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.core.locks import add_row_lock
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
 from convoca.notifications.service import create_notifications
@@ -16,18 +18,19 @@ def choose_reminder_time(opens_at: datetime, closes_at: datetime) -> datetime:
     return closes_at - min(MAX_LEAD_TIME, (closes_at - opens_at) / 4)
 
 
-async def send_next_poll_reminder(session: AsyncSession) -> bool:
-    """Claim one poll whose reminder is due. Return False if there is none."""
+def select_poll_ids_due_for_reminder() -> Select[UUID]:
     now = get_current_time()
-    poll = await session.scalar(
-        select(Poll)
-        .where(Poll.status == PollStatus.OPEN, Poll.remind_at <= now, Poll.closes_at > now)
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
+    return select(Poll.id).where(
+        Poll.status == PollStatus.OPEN, Poll.remind_at <= now, Poll.closes_at > now
     )
-    if poll is None:
-        return False
 
+
+async def send_poll_reminder(session: AsyncSession, poll_id: UUID) -> None:
+    claim = select_poll_ids_due_for_reminder().where(Poll.id == poll_id)
+    if await session.scalar(add_row_lock(claim, Poll, skip_locked=True)) is None:
+        return
+
+    poll = await session.get_one(Poll, poll_id)
     poll.remind_at = None
     await create_notifications(
         session,
@@ -37,4 +40,3 @@ async def send_next_poll_reminder(session: AsyncSession) -> bool:
         actor_id=None,
         recipient_ids=select(EligibleVoter.user_id).filter_by(poll_id=poll.id, has_voted=False),
     )
-    return True

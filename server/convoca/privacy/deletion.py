@@ -1,13 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.auth.service import revoke_all_credentials
 from convoca.authorization.filters import match_membership
 from convoca.communities.members import find_membership, lock_memberships
 from convoca.core.errors import ErrorCode, InvalidInputError
+from convoca.core.locks import lock_row
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.memberships.join_requests import delete_all_join_requests
@@ -77,7 +78,7 @@ async def request_deletion(
     session: AsyncSession, *, user: User, successor_ids: dict[UUID, UUID]
 ) -> None:
     # The row lock makes `lock_active_user` wait, so that no membership starts meanwhile.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_row(session, User, user.id)
     await delete_all_join_requests(session, user.id)
     for community in await list_root_communities(session, user.id):
         await lock_memberships(session, community)
@@ -91,22 +92,17 @@ async def request_deletion(
     await clear_profile(session, user)
 
 
-async def erase_next_user(session: AsyncSession) -> bool:
-    """Claim and delete one user who has requested it. Return False if there is none.
+def select_erasable_user_ids() -> Select[UUID]:
+    return select(User.id).where(User.deletion_requested_at.is_not(None))
 
-    Every foreign key to `users` cascades or is set to NULL. `target_id` has no foreign key.
-    """
-    user_id = await session.scalar(
-        select(User.id)
-        .where(User.deletion_requested_at.is_not(None))
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    if user_id is None:
-        return False
+
+async def erase_user(session: AsyncSession, user_id: UUID) -> None:
+    """Every foreign key to `users` cascades or is set to NULL. `target_id` has no foreign key."""
+    claim = select_erasable_user_ids().where(User.id == user_id).with_for_update(skip_locked=True)
+    if await session.scalar(claim) is None:
+        return
     await delete_files(session, IS_UNUSED_ATTACHMENT, File.uploader_id == user_id)
     target = {"target_type": TargetType.USER, "target_id": user_id}
     await session.execute(delete(Report).filter_by(**target))
     await session.execute(delete(ModerationAction).filter_by(**target))
     await session.execute(delete(User).where(User.id == user_id))
-    return True

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, UnauthenticatedError
+from convoca.core.locks import lock_row
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Membership
 from convoca.models.users import User
@@ -20,7 +21,7 @@ async def set_display_name(session: AsyncSession, user: User, display_name: str 
 
 async def update_profile(session: AsyncSession, *, user: User, request: ProfileUpdate) -> None:
     # Waits for a deletion request in progress, which must not be followed by a new name.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_row(session, User, user.id)
     if user.deletion_requested_at is not None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user.id} is deleted")
 

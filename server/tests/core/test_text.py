@@ -1,6 +1,13 @@
 import pytest
 
-from convoca.core.text import build_excerpt, normalize_code, normalize_email, normalize_search_text
+from convoca.core.text import (
+    build_comparison_key,
+    build_excerpt,
+    build_natural_sort_key,
+    normalize_code,
+    normalize_email,
+    normalize_search_text,
+)
 
 
 @pytest.mark.parametrize(
@@ -38,3 +45,19 @@ def test_email_ignores_case_direction_marks_and_digit_script():
 )
 def test_excerpt_is_one_line_of_at_most_200_characters(text, expected_excerpt):
     assert build_excerpt(text) == expected_excerpt
+
+
+@pytest.mark.parametrize("text", ["Roof\u200f", "\u200e ROOF", "Ro\u200dof", "Roof \u3164"])
+def test_comparison_key_ignores_case_and_invisible_characters(text):
+    assert build_comparison_key(text) == "roof"
+
+
+@pytest.mark.parametrize("text", ["👩\u200d🔧", "می\u200cخواهم", "🏴\U000e0067\U000e0062"])
+def test_comparison_key_keeps_characters_that_change_their_neighbours(text):
+    assert build_comparison_key(text) == text
+
+
+def test_natural_sort_key_orders_numbers_by_value():
+    names = ["Floor 11", "floor ٢", "Floor 1"]
+
+    assert sorted(names, key=build_natural_sort_key) == ["Floor 1", "floor ٢", "Floor 11"]

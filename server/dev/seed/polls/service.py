@@ -7,7 +7,7 @@ from convoca.core.clock import get_current_time
 from convoca.models.polls import Poll
 from convoca.polls.ballots import cast_ballot
 from convoca.polls.lifecycle import sync_poll_status
-from convoca.polls.reminders import send_next_poll_reminder
+from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
 from convoca.polls.schemas import BallotRequest
 from convoca.polls.service import cancel_poll, create_poll, publish_outcome
 from dev.seed.clock import backdate_clock
@@ -59,4 +59,5 @@ async def seed_polls(session: AsyncSession) -> None:
     for seed in (*OPEN_POLLS, UPCOMING_POLL):
         await seed_poll(session, seed)
     with backdate_clock(hours=2.5):
-        await send_next_poll_reminder(session)
+        for poll_id in await session.scalars(select_poll_ids_due_for_reminder()):
+            await send_poll_reminder(session, poll_id)
