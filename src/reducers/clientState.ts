@@ -17,7 +17,7 @@ export const clientReducers = {
 
 export type ClientState = StateFromReducersMapObject<typeof clientReducers>;
 
-/** The state that survives a restart. Changing its shape needs a new version and a migration. */
+/** The state that survives a restart. `migrateStoredState` converts each earlier shape. */
 export const selectStoredState = createSelector(
   [
     (state: ClientState) => state.drafts,
@@ -27,7 +27,7 @@ export const selectStoredState = createSelector(
     selectInviteCode,
   ],
   (drafts, preferences, outbox, profile, inviteCode) => ({
-    version: 1,
+    version: 2 as const,
     drafts,
     preferences,
     outbox,

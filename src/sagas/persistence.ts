@@ -12,6 +12,7 @@ import type { Profile } from '../api/schema';
 import { i18n } from '../i18n';
 import { selectStoredState, type StoredState, storedStateLoaded } from '../reducers/clientState';
 import { selectProfile } from '../reducers/session';
+import { migrateStoredState, type VersionedStoredState } from '../reducers/storedStateMigrations';
 import { showErrorToast } from '../utils/feedback';
 import { runIsolated } from './effects';
 
@@ -29,8 +30,8 @@ async function readJson<Value>(key: string): Promise<Value | null> {
 }
 
 export function* loadStorage(): SagaIterator {
-  const storedState: StoredState | null = yield call(readJson, STORED_STATE_KEY);
-  if (storedState) yield put(storedStateLoaded(storedState));
+  const storedState: VersionedStoredState | null = yield call(readJson, STORED_STATE_KEY);
+  if (storedState) yield put(storedStateLoaded(migrateStoredState(storedState)));
 
   const cache: StoredCache | null = yield call(readJson, CACHE_KEY);
   if (cache?.version === CACHE_VERSION && cache.userId === storedState?.profile?.id) {

@@ -15,7 +15,7 @@ export function buildPage<Item>(items: Item[], nextCursor: string | null = null)
 
 export function buildStoredState(overrides: Partial<StoredState> = {}): StoredState {
   return {
-    version: 1,
+    version: 2,
     drafts: {},
     outbox: [],
     preferences: { language: null, pushPermission: 'undetermined' },
