@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { i18n } from '../i18n';
+import { isBlankText } from './invisibleCharacters';
 import { parseNonNegativeInteger } from './numbers';
 
 type LengthLimits = { minLength?: number; maxLength: number };
@@ -10,7 +11,7 @@ export function findLengthError(
   text: string,
   { minLength = 0, maxLength }: LengthLimits,
 ): string | undefined {
-  const { length } = [...text.trim()];
+  const length = isBlankText(text) ? 0 : [...text.trim()].length;
   if (length > maxLength) {
     return i18n.t('validation.tooLong', { count: length - maxLength });
   }

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.core.pagination import PageRequest
-from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import AnnouncementStatus
@@ -15,7 +15,7 @@ from convoca.users.schemas import UserSummary
 
 class AnnouncementContent(RequestModel):
     title: SingleLine = Field(min_length=1, max_length=120)
-    body: str = Field(min_length=1, max_length=10000)
+    body: MultiLine = Field(min_length=1, max_length=10000)
     requires_ack: bool = False
     attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
 

@@ -7,12 +7,12 @@ from pydantic import Field
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.mutes import Mute
 from convoca.core.pagination import Page, PageRequest
-from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.models.communities import Role
 from convoca.models.discussions import PostStatus, SubjectType
 from convoca.users.schemas import UserSummary
 
-PostBody = Annotated[str, Field(min_length=1, max_length=5000)]
+PostBody = Annotated[MultiLine, Field(min_length=1, max_length=5000)]
 
 
 class ThreadCreate(IdempotentRequest):

@@ -7,6 +7,8 @@ from itertools import count
 from pathlib import PurePosixPath
 from urllib.parse import unquote
 
+from convoca.core.text import is_blank_text
+
 ROOT_PATH = "/"
 MAX_DIRECTORY_DEPTH = 6
 MAX_DIRECTORY_NAME_LENGTH = 60
@@ -21,6 +23,8 @@ TRAILING_DOTS_AND_SPACES = re.compile(r"(?<![\s.])[\s.]+\Z")
 
 
 def normalize_label(label: str) -> str:
+    if is_blank_text(label):
+        return ""
     return unicodedata.normalize("NFC", DIRECTION_MARKS.sub("", label)).strip()
 
 

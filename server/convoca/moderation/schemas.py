@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from convoca.core.pagination import PageRequest
-from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.core.schemas import MultiLine, RequestModel, ResponseModel
 from convoca.models.moderation import (
     ActionType,
     AppealStatus,
@@ -33,7 +33,7 @@ class ActionCreate(TargetReference):
 
 
 class AppealCreate(RequestModel):
-    text: str = Field(min_length=20, max_length=1000)
+    text: MultiLine = Field(min_length=20, max_length=1000)
 
 
 class AppealDecision(RequestModel):

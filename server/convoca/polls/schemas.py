@@ -1,14 +1,14 @@
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Self
-from unicodedata import normalize
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.core.pagination import PageRequest
-from convoca.core.schemas import Instant, RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
+from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
 from convoca.polls.answers import Answer
 from convoca.polls.configs import (
@@ -54,7 +54,7 @@ class PollTerms(RequestModel):
 
     @model_validator(mode="after")
     def check_options(self) -> Self:
-        labels = [normalize("NFC", option.format_label()).casefold() for option in self.options]
+        labels = [build_comparison_key(option.format_label()) for option in self.options]
         if self.kind in KINDS_WITHOUT_OPTIONS:
             if labels:
                 raise ValueError(f"kind={self.kind} takes no options")
@@ -102,7 +102,7 @@ class BallotRequest(RequestModel):
 
 
 class OutcomeRequest(RequestModel):
-    text: str = Field(min_length=1, max_length=2000)
+    text: MultiLine = Field(min_length=1, max_length=2000)
 
 
 class OwnBallot(ResponseModel):
