@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommunityLoader } from '../components/content/CommunityLoader';
+import { wrapTabInErrorBoundary } from '../components/states/ErrorBoundaries';
 import type { CommunityTabName, CommunityTabProps, ScreenProps } from '../constants/routes';
 import { AnnouncementListScreen } from '../screens/Announcements/AnnouncementListScreen';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen/CalendarScreen';
@@ -55,6 +56,7 @@ export function CommunityTabs({ route, navigation }: ScreenProps<'Community'>) {
           onSelectCommunity={(id) => navigation.setParams({ communityId: id })}
         >
           <Tabs.Navigator
+            screenLayout={wrapTabInErrorBoundary}
             backBehavior="none"
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <TabBar {...props} items={items} />}

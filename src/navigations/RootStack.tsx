@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { Profile } from '../api/schema';
+import { wrapScreenInErrorBoundary } from '../components/states/ErrorBoundaries';
 import type { RootStackParams } from '../constants/routes';
 import { useSession } from '../context/SessionContext';
 import { AnnouncementEditorScreen } from '../screens/Announcements/AnnouncementEditorScreen/AnnouncementEditorScreen';
@@ -109,7 +110,10 @@ function chooseScreens(profile: Profile | null): ReactElement {
 export function RootStack() {
   const { profile } = useSession();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={wrapScreenInErrorBoundary}
+      screenOptions={{ headerShown: false }}
+    >
       {chooseScreens(profile)}
     </Stack.Navigator>
   );

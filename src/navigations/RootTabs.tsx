@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useGetUnreadCountQuery } from '../api/notifications';
+import { wrapTabInErrorBoundary } from '../components/states/ErrorBoundaries';
 import type { RootTabParams } from '../constants/routes';
 import { CommunityListScreen } from '../screens/Communities/CommunityListScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
@@ -34,6 +35,7 @@ export function RootTabs() {
 
   return (
     <Tabs.Navigator
+      screenLayout={wrapTabInErrorBoundary}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} items={items} />}
     >
