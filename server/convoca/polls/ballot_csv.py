@@ -10,14 +10,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.models.polls import Ballot, Poll, PollKind, PollStatus
+from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
-from convoca.polls.answers import ANSWER_ADAPTER, Answer
-from convoca.polls.configs import OptionContent
+from convoca.polls.kinds.definition import Cell
+from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
+from convoca.polls.options import OptionContent
 from convoca.polls.queries import get_poll_with_participation
-
-Cell = str | int | float
 
 # A spreadsheet that splits on semicolons or tabs, as many locales do, ignores the quotes of a
 # comma-separated cell. A formula can then also start after such a delimiter or a line break.
@@ -30,48 +29,23 @@ def escape_formula(cell: Cell) -> Cell:
     return FORMULA_START.sub("'", cell) if isinstance(cell, str) else cell
 
 
-def list_cells(answer: Answer, option_ids: list[str]) -> Sequence[Cell]:
-    match answer.kind:
-        case "single_choice":
-            return [int(option_id == answer.option_id) for option_id in option_ids]
-        case "multiple_choice" | "approval":
-            return [int(option_id in answer.option_ids) for option_id in option_ids]
-        case "ranked":
-            ranks = {option_id: rank for rank, option_id in enumerate(answer.option_ids, start=1)}
-            return [ranks.get(option_id, "") for option_id in option_ids]
-        case "scoring":
-            return [answer.scores[option_id] for option_id in option_ids]
-        case "date":
-            return [answer.availability[option_id] for option_id in option_ids]
-        case "budget":
-            return [answer.points.get(option_id, 0) for option_id in option_ids]
-        case "feature_feedback":
-            votes = {option_id: feedback.vote for option_id, feedback in answer.feedback.items()}
-            return [votes.get(option_id, "") for option_id in option_ids]
-        case "yes_no" | "yes_no_abstain":
-            return [answer.choice]
-        case "likert" | "numeric_estimate":
-            return [answer.value]
-        case "open_text":
-            return [answer.text]
-
-
 def build_header(poll: Poll) -> Sequence[Cell]:
     labels = [OptionContent.model_validate(option).format_label() for option in poll.options]
     columns = labels or ["answer"]
     if poll.anonymous:
         return columns
-    if poll.kind is PollKind.FEATURE_FEEDBACK:
+    if get_kind_definition(poll.kind).has_option_comments:
         return ["voter", *columns, *(f"{label} (comment)" for label in labels)]
     return ["voter", *columns]
 
 
 def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
-    cells = list_cells(answer, poll.option_ids)
+    definition = get_kind_definition(poll.kind)
+    cells = definition.list_csv_cells(answer, poll.option_ids)
     if poll.anonymous:
         return cells
-    if answer.kind == "feature_feedback":
-        comments = {option_id: feedback.comment for option_id, feedback in answer.feedback.items()}
+    if definition.has_option_comments:
+        comments = definition.get_comments(answer)
         return [voter_name, *cells, *(comments.get(option_id, "") for option_id in poll.option_ids)]
     return [voter_name, *cells]
 

@@ -9,9 +9,8 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
-from convoca.polls.answers import ANSWER_ADAPTER, require_valid
 from convoca.polls.ballot_changes import count_ballot_change
-from convoca.polls.configs import CONFIG_ADAPTER
+from convoca.polls.kinds.registry import ANSWER_ADAPTER, check_answer
 from convoca.polls.lifecycle import require_status
 from convoca.polls.queries import get_poll_with_participation
 from convoca.polls.schemas import BallotRequest, OwnBallot
@@ -92,8 +91,7 @@ async def cast_ballot(
     if has_voted is None:
         raise ConflictError(ErrorCode.NOT_ELIGIBLE, "the user was not a member at opensAt")
     require_revision(poll, request.poll_revision)
-    require_valid(request.answer.kind == poll.kind.value, f"answer.kind must be {poll.kind}")
-    request.answer.check_rules(poll.option_ids, CONFIG_ADAPTER.validate_python(poll.config))
+    check_answer(poll, request.answer)
 
     await acquire_lock(session, LockScope.POLL, poll_id, shared=True)
     if has_voted:

@@ -13,8 +13,9 @@ from convoca.models.base import inline_enum
 from convoca.models.communities import Role
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
 from convoca.models.users import User
-from convoca.polls.configs import CONFIG_ADAPTER, OPTIONS_ADAPTER
+from convoca.polls.kinds.registry import CONFIG_ADAPTER
 from convoca.polls.lifecycle import IS_DUE, get_status_at, sync_community_polls, sync_poll_status
+from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.schemas import (
     PollBase,
     PollDetail,

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, PageRequest, fetch_page
-from convoca.models.polls import SORT_PREFIX_LENGTH, Ballot, Poll, PollKind
+from convoca.models.polls import SORT_PREFIX_LENGTH, Ballot, Poll
 from convoca.models.users import User
-from convoca.polls.answers import ANSWER_ADAPTER
+from convoca.polls.kinds.registry import ANSWER_ADAPTER, get_kind_definition
 from convoca.polls.queries import can_see_results, get_poll_with_participation
 from convoca.polls.schemas import CommentQuery, NamedVote, PollComment, PollResults
 from convoca.polls.snapshots import build_results
@@ -51,10 +51,7 @@ async def list_comments(
     """List open-text answers, or one option's feedback comments, sorted by content."""
     poll = await get_poll_with_visible_results(session, actor, poll_id)
 
-    if poll.kind is PollKind.OPEN_TEXT:
-        text = Ballot.answer["text"].astext
-    else:
-        text = Ballot.answer["feedback"][query.option_id]["comment"].astext
+    text = get_kind_definition(poll.kind).build_comment_column(query.option_id)
     statement = (
         select(text, Nullable(User))
         .select_from(Ballot)

@@ -10,17 +10,8 @@ from convoca.core.pagination import PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
-from convoca.polls.answers import Answer
-from convoca.polls.configs import (
-    KINDS_WITHOUT_OPTIONS,
-    MAX_OPTION_COUNT,
-    MIN_OPTION_COUNT,
-    MultipleChoiceConfig,
-    OptionContent,
-    PollConfig,
-    PollOption,
-)
-from convoca.polls.tally.dispatch import Tally
+from convoca.polls.kinds.registry import Answer, PollConfig, Tally, get_kind_definition
+from convoca.polls.options import MAX_OPTION_COUNT, OptionContent, PollOption
 from convoca.users.schemas import UserSummary
 
 
@@ -55,18 +46,11 @@ class PollTerms(RequestModel):
     @model_validator(mode="after")
     def check_options(self) -> Self:
         labels = [build_comparison_key(option.format_label()) for option in self.options]
-        if self.kind in KINDS_WITHOUT_OPTIONS:
-            if labels:
-                raise ValueError(f"kind={self.kind} takes no options")
-        elif len(labels) < MIN_OPTION_COUNT:
-            raise ValueError(f"kind={self.kind} needs at least {MIN_OPTION_COUNT} options")
         if "" in labels or len(set(labels)) < len(labels):
             raise ValueError("options must be distinct and not empty")
-        for option in self.options:
-            if bool(option.date or option.starts_at) != (self.kind is PollKind.DATE):
-                raise ValueError("options must be slots for kind=date, and labels otherwise")
-        if isinstance(self.config, MultipleChoiceConfig) and self.config.max > len(labels):
-            raise ValueError("config.max must not exceed the number of options")
+        definition = get_kind_definition(self.kind)
+        definition.check_options(self.options, self.config)
+        self.options = definition.sort_options(self.options)
         return self
 
 

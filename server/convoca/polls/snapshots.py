@@ -13,9 +13,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.models.base import build_upsert
 from convoca.models.polls import Ballot, Poll, PollStatus, TallySnapshot
-from convoca.polls.configs import CONFIG_ADAPTER
+from convoca.polls.kinds.registry import CONFIG_ADAPTER, Tally, tally_answers
 from convoca.polls.schemas import PollResults
-from convoca.polls.tally.dispatch import Tally, tally_answers
 
 MAX_CACHED_POLL_COUNT = 100
 

@@ -12,8 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
 from convoca.models.polls import Ballot, Poll
-from convoca.polls.answers import ANSWER_ADAPTER
-from convoca.polls.configs import OPTIONS_ADAPTER
+from convoca.polls.kinds.registry import ANSWER_ADAPTER
+from convoca.polls.options import OPTIONS_ADAPTER
 
 EXPORT_FORMAT_VERSION = 1
 

@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from convoca.models.polls import PollKind
-from convoca.polls.configs import OptionContent
+from convoca.polls.options import OptionContent
 from convoca.polls.schemas import PollCreate
 from dev.seed.clock import get_local_time
 from dev.seed.communities import ELM_STREET, CommunitySeed

@@ -1,6 +1,6 @@
 import pytest
 
-from convoca.polls.tally.estimate import tally_estimates
+from convoca.polls.kinds.numeric_estimate import tally_estimates
 
 
 @pytest.mark.parametrize(

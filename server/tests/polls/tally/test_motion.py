@@ -1,7 +1,6 @@
 import pytest
 
-from convoca.polls.configs import MotionConfig
-from convoca.polls.tally.motion import tally_motion
+from convoca.polls.kinds.motion import MotionConfig, tally_motion
 
 
 @pytest.mark.parametrize(

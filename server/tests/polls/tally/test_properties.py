@@ -4,9 +4,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from convoca.polls.configs import CONFIG_ADAPTER
-from convoca.polls.tally.dispatch import tally_answers
-from convoca.polls.tally.estimate import tally_estimates
+from convoca.polls.kinds.numeric_estimate import tally_estimates
+from convoca.polls.kinds.registry import CONFIG_ADAPTER, tally_answers
 from convoca.polls.tally.instant_runoff import tally_instant_runoff
 from tests.polls.support import FIELDS_BY_KIND, KINDS
 

@@ -1,11 +1,11 @@
 import pytest
 
-from convoca.polls.tally.budget import tally_budget
-from convoca.polls.tally.date_slots import tally_date_slots
-from convoca.polls.tally.feedback import tally_feedback
-from convoca.polls.tally.likert import tally_likert
+from convoca.polls.kinds.budget import tally_budget
+from convoca.polls.kinds.date import tally_date_slots
+from convoca.polls.kinds.feature_feedback import tally_feedback
+from convoca.polls.kinds.likert import tally_likert
+from convoca.polls.kinds.scoring import tally_scoring
 from convoca.polls.tally.plurality import tally_plurality
-from convoca.polls.tally.scoring import tally_scoring
 
 OPTION_IDS = ["A", "B", "C"]
 UP = {"vote": "up", "comment": ""}

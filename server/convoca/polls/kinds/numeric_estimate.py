@@ -3,12 +3,40 @@ from collections.abc import Sequence
 from decimal import Decimal
 from math import ceil, floor
 from statistics import median_high, median_low
-from typing import Literal
+from typing import Annotated, Literal, Self
 
-from convoca.core.schemas import ResponseModel
+from pydantic import Field, model_validator
+
+from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
+from convoca.polls.kinds.rules import (
+    require_no_options,
+    require_valid,
+)
+from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import TallyBase
 
 MAX_BIN_COUNT = 6
+
+Estimate = Annotated[float, Field(ge=-1e12, le=1e12, strict=True)]
+
+
+class EstimateConfig(RequestModel):
+    kind: Literal["numeric_estimate"]
+    unit: SingleLine = Field(default="", max_length=20)
+    min: Estimate | None = None
+    max: Estimate | None = None
+
+    @model_validator(mode="after")
+    def require_min_below_max(self) -> Self:
+        if self.min is not None and self.max is not None and self.min >= self.max:
+            raise ValueError("min must be less than max")
+        return self
+
+
+class EstimateAnswer(RequestModel):
+    kind: Literal["numeric_estimate"]
+    value: Estimate
 
 
 class HistogramBin(ResponseModel):
@@ -66,3 +94,22 @@ def tally_estimates(values: Sequence[float]) -> EstimateTally:
         maximum=max(values),
         histogram=build_histogram(values),
     )
+
+
+class EstimateKind(PollKindDefinition[EstimateConfig, EstimateAnswer, EstimateTally]):
+    def check_options(self, options: list[OptionContent], config: EstimateConfig) -> None:
+        require_no_options(options)
+
+    def check_answer(
+        self, answer: EstimateAnswer, option_ids: list[str], config: EstimateConfig
+    ) -> None:
+        if config.min is not None:
+            require_valid(answer.value >= config.min, f"value must be at least {config.min}")
+        if config.max is not None:
+            require_valid(answer.value <= config.max, f"value must be at most {config.max}")
+
+    def tally_answers(self, poll: TallyInput[EstimateConfig]) -> EstimateTally:
+        return tally_estimates(poll.list_values("value"))
+
+    def list_csv_cells(self, answer: EstimateAnswer, option_ids: list[str]) -> list[Cell]:
+        return [answer.value]

@@ -1,12 +1,37 @@
+"""The kinds yes_no and yes_no_abstain, which differ only in whether a voter can abstain."""
+
 from collections import Counter
 from collections.abc import Iterable
+from enum import StrEnum, auto
 from fractions import Fraction
 from typing import Literal, Self
 
 from pydantic import Field
 
-from convoca.polls.configs import MotionConfig, PassThreshold
+from convoca.core.schemas import RequestModel
+from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
+from convoca.polls.kinds.rules import (
+    require_no_options,
+    require_valid,
+)
+from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import TallyBase
+
+
+class PassThreshold(StrEnum):
+    MAJORITY = auto()
+    TWO_THIRDS = auto()
+    THREE_QUARTERS = auto()
+
+
+class MotionConfig(RequestModel):
+    kind: Literal["yes_no", "yes_no_abstain"]
+    threshold: PassThreshold = PassThreshold.MAJORITY
+
+
+class MotionAnswer(RequestModel):
+    kind: Literal["yes_no", "yes_no_abstain"]
+    choice: Literal["yes", "no", "abstain"]
 
 
 class MotionTally(TallyBase):
@@ -46,3 +71,20 @@ def tally_motion(config: MotionConfig, choices: Iterable[str]) -> MotionTally:
         yes_share=None if yes_share is None else float(yes_share),
         passed=passed if counts else None,
     )
+
+
+class MotionKind(PollKindDefinition[MotionConfig, MotionAnswer, MotionTally]):
+    def check_options(self, options: list[OptionContent], config: MotionConfig) -> None:
+        require_no_options(options)
+
+    def check_answer(
+        self, answer: MotionAnswer, option_ids: list[str], config: MotionConfig
+    ) -> None:
+        if config.kind == "yes_no":
+            require_valid(answer.choice != "abstain", "kind=yes_no does not allow abstaining")
+
+    def tally_answers(self, poll: TallyInput[MotionConfig]) -> MotionTally:
+        return tally_motion(poll.config, poll.list_values("choice"))
+
+    def list_csv_cells(self, answer: MotionAnswer, option_ids: list[str]) -> list[Cell]:
+        return [answer.choice]

@@ -1,12 +1,28 @@
 from collections import Counter
 from collections.abc import Mapping, Sequence
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field
 
-from convoca.core.schemas import ResponseModel
-from convoca.polls.answers import MAX_SCORE
+from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
+from convoca.polls.kinds.rules import (
+    check_selection,
+    require_labels,
+)
+from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import OptionTally, find_leaders
+
+MAX_SCORE = 5
+
+
+class ScoringConfig(RequestModel):
+    kind: Literal["scoring"]
+
+
+class ScoringAnswer(RequestModel):
+    kind: Literal["scoring"]
+    scores: dict[str, Annotated[int, Field(ge=0, le=MAX_SCORE, strict=True)]]
 
 
 class OptionScore(ResponseModel):
@@ -41,3 +57,19 @@ def tally_scoring(option_ids: list[str], ballots: Sequence[Mapping[str, int]]) -
         options=sorted(options, key=lambda option: option.total, reverse=True),
         winner_ids=find_leaders(totals) if ballots else [],
     )
+
+
+class ScoringKind(PollKindDefinition[ScoringConfig, ScoringAnswer, ScoringTally]):
+    def check_options(self, options: list[OptionContent], config: ScoringConfig) -> None:
+        require_labels(options)
+
+    def check_answer(
+        self, answer: ScoringAnswer, option_ids: list[str], config: ScoringConfig
+    ) -> None:
+        check_selection(answer.scores, option_ids, min_count=len(option_ids))
+
+    def tally_answers(self, poll: TallyInput[ScoringConfig]) -> ScoringTally:
+        return tally_scoring(poll.option_ids, poll.list_values("scores"))
+
+    def list_csv_cells(self, answer: ScoringAnswer, option_ids: list[str]) -> list[Cell]:
+        return [answer.scores[option_id] for option_id in option_ids]

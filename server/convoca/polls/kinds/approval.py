@@ -1,0 +1,34 @@
+from typing import Literal
+
+from pydantic import Field
+
+from convoca.core.schemas import RequestModel
+from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
+from convoca.polls.kinds.rules import check_selection, require_labels
+from convoca.polls.options import MAX_OPTION_COUNT, OptionContent
+from convoca.polls.tally.plurality import PluralityTally, tally_plurality
+
+
+class ApprovalConfig(RequestModel):
+    kind: Literal["approval"]
+
+
+class ApprovalAnswer(RequestModel):
+    kind: Literal["approval"]
+    option_ids: list[str] = Field(max_length=MAX_OPTION_COUNT)
+
+
+class ApprovalKind(PollKindDefinition[ApprovalConfig, ApprovalAnswer, PluralityTally]):
+    def check_options(self, options: list[OptionContent], config: ApprovalConfig) -> None:
+        require_labels(options)
+
+    def check_answer(
+        self, answer: ApprovalAnswer, option_ids: list[str], config: ApprovalConfig
+    ) -> None:
+        check_selection(answer.option_ids, option_ids, min_count=0)
+
+    def tally_answers(self, poll: TallyInput[ApprovalConfig]) -> PluralityTally:
+        return tally_plurality(poll.config.kind, poll.option_ids, poll.list_values("option_ids"))
+
+    def list_csv_cells(self, answer: ApprovalAnswer, option_ids: list[str]) -> list[Cell]:
+        return [int(option_id in answer.option_ids) for option_id in option_ids]

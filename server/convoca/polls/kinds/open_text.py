@@ -1,0 +1,49 @@
+from typing import Literal
+
+from pydantic import Field
+from sqlalchemy import ColumnElement
+
+from convoca.core.schemas import RequestModel
+from convoca.models.polls import Ballot
+from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
+from convoca.polls.kinds.rules import require_no_options
+from convoca.polls.options import OptionContent
+from convoca.polls.tally.base import TallyBase
+
+
+class OpenTextConfig(RequestModel):
+    kind: Literal["open_text"]
+
+
+class OpenTextAnswer(RequestModel):
+    kind: Literal["open_text"]
+    text: str = Field(min_length=1, max_length=2000)
+
+
+class OpenTextTally(TallyBase):
+    """Has no counts. The answers are listed by GET /polls/{id}/comments."""
+
+    kind: Literal["open_text"] = "open_text"
+
+
+class OpenTextKind(PollKindDefinition[OpenTextConfig, OpenTextAnswer, OpenTextTally]):
+    def check_options(self, options: list[OptionContent], config: OpenTextConfig) -> None:
+        require_no_options(options)
+
+    def check_answer(
+        self, answer: OpenTextAnswer, option_ids: list[str], config: OpenTextConfig
+    ) -> None:
+        """Accept any answer: its model declares all of its rules."""
+
+    def tally_answers(self, poll: TallyInput[OpenTextConfig]) -> OpenTextTally:
+        return OpenTextTally()
+
+    def list_csv_cells(self, answer: OpenTextAnswer, option_ids: list[str]) -> list[Cell]:
+        return [answer.text]
+
+    def get_comments(self, answer: OpenTextAnswer) -> dict[str, str]:
+        return {"": answer.text}
+
+    def build_comment_column(self, option_id: str) -> ColumnElement[str]:
+        column: ColumnElement[str] = Ballot.answer["text"].astext
+        return column

@@ -1,0 +1,47 @@
+import datetime
+from typing import Self
+
+from pydantic import Field, TypeAdapter, model_validator
+
+from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
+
+MIN_OPTION_COUNT = 2
+MAX_OPTION_COUNT = 30
+
+
+class OptionContent(RequestModel):
+    """A label, or in a date poll a slot: either `date`, or `startsAt` and `endsAt`."""
+
+    label: SingleLine = Field(default="", max_length=120)
+    date: CalendarDate | None = None
+    starts_at: Instant | None = None
+    ends_at: Instant | None = None
+
+    @model_validator(mode="after")
+    def require_consistent_slot(self) -> Self:
+        if self.starts_at is None and self.ends_at is None:
+            return self
+        if self.date or not (self.starts_at and self.ends_at and self.starts_at < self.ends_at):
+            raise ValueError("a slot needs either date, or startsAt before endsAt")
+        return self
+
+    @property
+    def is_slot(self) -> bool:
+        return self.date is not None or self.starts_at is not None
+
+    def format_label(self) -> str:
+        times: list[datetime.date | None] = [self.date, self.starts_at, self.ends_at]
+        return "/".join(time.isoformat() for time in times if time) or self.label
+
+
+class PollOption(ResponseModel):
+    """A stored `OptionContent`. It has no validators, because every read of a poll builds it."""
+
+    id: str
+    label: str = ""
+    date: datetime.date | None = None
+    starts_at: datetime.datetime | None = None
+    ends_at: datetime.datetime | None = None
+
+
+OPTIONS_ADAPTER = TypeAdapter(list[PollOption])
