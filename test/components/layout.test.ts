@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { advanceTime, renderScreen } from '../support/renderApp';
+import { advanceTime, renderScreen, waitForTapGuard } from '../support/renderApp';
 
 it('closes one screen on a double tap on Back', async () => {
   const { navigation } = await renderScreen('Outbox');
   act(() => navigation.navigate('NotificationSettings'));
-  await advanceTime();
+  await waitForTapGuard();
   const backButton = screen.getByRole('button', { name: 'Back' });
 
   act(() => {
@@ -20,7 +20,8 @@ it('closes one screen on a double tap on Back', async () => {
 it('adds the footer height to the offset at which a focused field is kept', async () => {
   await renderScreen('ThreadEditor', { communityId: 'elm' });
 
-  fireEvent(screen.getByRole('button', { name: 'Start discussion' }), 'layout', {
+  // The event bubbles from the button's component to the footer.
+  fireEvent(screen.UNSAFE_getByProps({ label: 'Start discussion' }), 'layout', {
     nativeEvent: { layout: { height: 120 } },
   });
 

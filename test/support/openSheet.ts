@@ -1,5 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { advanceTime } from './renderApp';
+import { screen, within } from '@testing-library/react-native';
+import { pressElement } from './renderApp';
 
 /** Role queries skip the sheet, because a container is not an accessibility element. */
 export function getSheetQueries() {
@@ -8,6 +8,5 @@ export function getSheetQueries() {
 
 /** Presses a button of the open sheet whose label also appears on the screen behind it. */
 export async function pressSheetButton(name: string) {
-  fireEvent.press(getSheetQueries().getByRole('button', { name }));
-  await advanceTime();
+  await pressElement(getSheetQueries().getByRole('button', { name }));
 }

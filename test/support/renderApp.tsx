@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
+import { TAP_GUARD_MS } from '../../src/components/buttons/GuardedTouchable';
 import type { RootStackParams } from '../../src/constants/routes';
 import { RootStack } from '../../src/navigations/RootStack';
 import type { StoredState } from '../../src/reducers/clientState';
@@ -62,9 +63,19 @@ export async function renderScreen<Name extends keyof RootStackParams>(
   );
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** A new control is disabled at first. Call this before asserting that one is enabled or disabled. */
+export async function waitForTapGuard() {
+  await advanceTime(TAP_GUARD_MS);
+}
+
+export async function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
+  if (element.props.accessibilityState?.disabled) await waitForTapGuard();
+  fireEvent.press(element);
   await advanceTime();
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export async function typeText(label: string, text: string) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { IconName } from '../../constants/icons';
@@ -6,7 +7,7 @@ import { useColors } from '../../theme/themes';
 import { Icon } from '../graphics/Icon';
 import { Row } from '../layout/Flex';
 import { AppText } from '../text/AppText';
-import { Touchable } from './Touchable';
+import { GuardedTouchable } from './GuardedTouchable';
 
 const BUTTON_COLORS = {
   filled: { background: 'primary', content: 'onAccent' },
@@ -60,16 +61,25 @@ type ButtonProps = ButtonFaceProps & {
 };
 
 export function Button({ onPress, isDisabled, fill, variant, ...faceProps }: ButtonProps) {
+  // Each press restarts the guard: the same label can lead further, as Next does.
+  const [pressCount, setPressCount] = useState(0);
+
+  function handlePress() {
+    setPressCount(pressCount + 1);
+    onPress();
+  }
+
   return (
-    <Touchable
+    <GuardedTouchable
+      actionKey={`${faceProps.label}/${pressCount}`}
       aria-busy={faceProps.isBusy}
       disabled={isDisabled}
       hitSlop={2}
       style={fill ? styles.fill : styles.bounded}
-      onPress={onPress}
+      onPress={handlePress}
     >
       <ButtonFace variant={isDisabled ? 'disabled' : variant} {...faceProps} />
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 

@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme/colors';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Icon } from '../graphics/Icon';
-import { Touchable } from './Touchable';
+import { GuardedTouchable } from './GuardedTouchable';
 
 type IconButtonProps = {
   icon: IconName;
@@ -25,7 +25,8 @@ export function IconButton({
 }: IconButtonProps) {
   const colors = useColors();
   return (
-    <Touchable
+    <GuardedTouchable
+      actionKey={label}
       aria-label={label}
       disabled={isDisabled}
       style={[styles.target, isDisabled && styles.disabled]}
@@ -34,7 +35,7 @@ export function IconButton({
       <View style={[styles.circle, background && { backgroundColor: colors[background] }]}>
         <Icon name={icon} color={color} size={background ? 22 : 24} />
       </View>
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 

@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../text/AppText';
-import { Touchable } from './Touchable';
+import { GuardedTouchable } from './GuardedTouchable';
 
 type TextLinkProps = { label: string; onPress(): void; color?: ColorName };
 
 export function TextLink({ label, onPress, color = 'primary' }: TextLinkProps) {
   return (
-    <Touchable hitSlop={10} style={styles.link} onPress={onPress}>
+    <GuardedTouchable actionKey={label} hitSlop={10} style={styles.link} onPress={onPress}>
       <AppText variant="captionStrong" color={color}>
         {label}
       </AppText>
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 

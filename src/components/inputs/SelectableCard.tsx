@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
-import { Touchable } from '../buttons/Touchable';
+import { GuardedTouchable } from '../buttons/GuardedTouchable';
 
 type SelectableCardProps = PropsWithChildren<{
   role?: 'radio' | 'checkbox';
@@ -32,7 +32,7 @@ export function SelectableCard({
       }
     : { borderColor: colors.outline, backgroundColor: colors.surface };
   return (
-    <Touchable
+    <GuardedTouchable
       role={role}
       aria-checked={isChecked}
       disabled={isDisabled}
@@ -46,7 +46,7 @@ export function SelectableCard({
       onPress={onPress}
     >
       {children}
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { TapGuardScope } from '../../context/TapGuardContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
@@ -18,31 +20,35 @@ type ScreenFrameProps = PropsWithChildren<{
 export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={!hasTabBar}
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
-    >
-      {header}
-      <OfflineBanner />
-      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
-      </View>
-      {footer ? (
-        <View
-          style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
-        >
-          {footer}
+    <TapGuardScope layoutKey={`${isFocused},${isKeyboardVisible}`}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!hasTabBar}
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
+      >
+        {header}
+        <OfflineBanner />
+        <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </View>
-      ) : null}
-    </KeyboardAvoidingView>
+        {footer ? (
+          <View
+            style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </TapGuardScope>
   );
 }
 

@@ -5,8 +5,8 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { IconName } from '../../constants/icons';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
+import { GuardedTouchable } from '../buttons/GuardedTouchable';
 import { IconButton } from '../buttons/IconButton';
-import { Touchable } from '../buttons/Touchable';
 import { Badge } from '../graphics/Badge';
 import { Icon } from '../graphics/Icon';
 import { Tile } from '../graphics/Tile';
@@ -33,13 +33,13 @@ type ActionSheetProps = PropsWithChildren<{
 function ActionRow({ icon, label, onPress, isDestructive, count = 0 }: MenuAction) {
   const color = isDestructive ? 'red' : 'text';
   return (
-    <Touchable style={styles.row} onPress={onPress}>
+    <GuardedTouchable style={styles.row} onPress={onPress}>
       <Icon name={icon} color={color} size={24} />
       <AppText variant="button" color={color} fill>
         {label}
       </AppText>
       {count > 0 && <Badge tone="red" label={formatNumber(count)} />}
-    </Touchable>
+    </GuardedTouchable>
   );
 }
 

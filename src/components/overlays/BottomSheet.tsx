@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { OpenSheetContext } from '../../context/OpenSheetContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { GAP, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
+import { GuardedTouchable } from '../buttons/GuardedTouchable';
 import { AppText } from '../text/AppText';
 
 const ENTER_DURATION_MS = 180;
@@ -40,11 +41,10 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
           entering={FadeIn.duration(ENTER_DURATION_MS)}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable
-            role="button"
+          <GuardedTouchable
             aria-label={t('common.close')}
             style={[styles.overlay, { backgroundColor: colors.scrim }]}
-            onPress={() => onClose()}
+            onPress={onClose}
           />
         </Animated.View>
         <Animated.View

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useReducer } from 'react';
 import { Portal } from 'react-native-paper';
 import { OpenSheetContext } from '../../context/OpenSheetContext';
+import { TapGuardScope } from '../../context/TapGuardContext';
 import { Column } from '../layout/Flex';
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
@@ -11,11 +12,13 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
   return (
     <OpenSheetContext value={changeOpenCount}>
-      <Portal.Host>
-        <Column fill gap={0} collapsable={false} aria-hidden={openCount > 0}>
-          {children}
-        </Column>
-      </Portal.Host>
+      <TapGuardScope layoutKey={String(openCount)}>
+        <Portal.Host>
+          <Column fill gap={0} collapsable={false} aria-hidden={openCount > 0}>
+            {children}
+          </Column>
+        </Portal.Host>
+      </TapGuardScope>
     </OpenSheetContext>
   );
 }

@@ -8,6 +8,7 @@ import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metri
 import { Button } from '../buttons/Button';
 import { RowGroupItem } from '../layout/Card';
 import { Column } from '../layout/Flex';
+import { ListCell } from './ListCell';
 import { isEmptinessConfirmed, QueryFallback, type QueryProgress } from './QueryFallback';
 
 export type PagedQuery = QueryProgress & {
@@ -77,6 +78,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderListItem}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={layout === 'cards' ? Separator : null}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
