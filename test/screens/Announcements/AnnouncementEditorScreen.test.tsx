@@ -3,7 +3,13 @@ import { buildAnnouncement } from '../../builders/announcements';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildFile, buildPickedFile } from '../../builders/files';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, setSwitch, typeText } from '../../support/renderApp';
+import {
+  pressControl,
+  renderScreen,
+  setSwitch,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 
 const CREATE_URL = '/communities/elm/announcements';
 
@@ -104,6 +110,7 @@ it('disables Publish while an attachment uploads', async () => {
   await renderFilledEditor();
 
   await pressControl('Attach a file');
+  await waitForTapGuard();
 
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });

@@ -4,7 +4,13 @@ import { buildInvite } from '../../builders/members';
 import { restartApp } from '../../support/device';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { advanceTime, pressControl, startApp, typeText } from '../../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  startApp,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 
 const UNREACHABLE_MESSAGE = "We couldn't reach the server. Check your connection and try again.";
 const RATE_LIMIT_MESSAGE = 'Too many codes were requested. Try again in 15 minutes.';
@@ -97,6 +103,7 @@ describe('the code step', () => {
 
   it('does not submit an incomplete code', async () => {
     await typeText('Sign-in code', '0456129');
+    await waitForTapGuard();
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
     expect(listRequestBodies('post', '/auth/verify')).toEqual([]);
@@ -183,6 +190,7 @@ describe('a link opened while signed out', () => {
 
     await requestCode();
     await typeText('Sign-in code', '04561298');
+    await waitForTapGuard();
 
     expect(await screen.findByRole('button', { name: 'Join Oak Co-op' })).toBeEnabled();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPage, DANA } from '../../builders/common';
 import { buildAllDayEvent, buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, setOnline } from '../../support/renderApp';
+import { pressControl, renderScreen, setOnline, waitForTapGuard } from '../../support/renderApp';
 
 const RSVP_URL = '/events/meeting/rsvp';
 
@@ -40,6 +40,7 @@ it.each([
   ['This event was cancelled.', buildEvent({ status: 'cancelled' })],
 ])('disables the answers and says "%s"', async (notice, event) => {
   await renderEvent(event);
+  await waitForTapGuard();
 
   expect(screen.getByText(notice)).toBeOnTheScreen();
   expect(getAnswer('Going')).toBeDisabled();

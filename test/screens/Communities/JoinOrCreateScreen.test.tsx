@@ -11,6 +11,7 @@ import {
   setOnline,
   setSwitch,
   typeText,
+  waitForTapGuard,
 } from '../../support/renderApp';
 
 const INVITE_URL = '/invites/K7MQ4XPD';
@@ -53,6 +54,7 @@ describe('joining', () => {
     server.onGet(INVITE_URL).reply(status, { code });
 
     await typeText('Invite code', 'K7MQ4XPD');
+    await waitForTapGuard();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join community' })).toBeDisabled();
@@ -64,6 +66,7 @@ describe('joining', () => {
     server.onGet(INVITE_URL).reply(200, buildInvite());
 
     await pressControl('Retry');
+    await waitForTapGuard();
 
     expect(screen.getByRole('button', { name: 'Join Elm St Tenants' })).toBeEnabled();
   });
@@ -72,6 +75,7 @@ describe('joining', () => {
     await typeText('Invite code', 'K7MQ4XPD');
 
     await typeText('Invite code', 'K7MQ4XP');
+    await waitForTapGuard();
 
     expect(screen.getByRole('button', { name: 'Join community' })).toBeDisabled();
   });

@@ -6,7 +6,7 @@ import { listRequestBodies, server } from '../../support/fakeServer';
 import { scrollToRow } from '../../support/listLayout';
 import { pressSheetButton } from '../../support/openSheet';
 import { pullToRefresh } from '../../support/pullToRefresh';
-import { advanceTime, pressControl } from '../../support/renderApp';
+import { advanceTime, pressControl, waitForTapGuard } from '../../support/renderApp';
 import { POSTS_URL, renderThread, sendReply, serveThread } from './renderThread';
 
 const MAX_MOUNTED_ROW_COUNT = 30;
@@ -65,6 +65,7 @@ describe('in a thread of 2,000 posts', () => {
 
   it('loads earlier replies on a tap during a refetch', async () => {
     const { store } = await renderThread('post-1500');
+    await waitForTapGuard();
 
     act(() => {
       store.dispatch(baseApi.util.invalidateTags(['Thread']));

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../builders/common';
 import { buildThread } from '../../builders/discussions';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, setOnline, typeText } from '../../support/renderApp';
+import {
+  pressControl,
+  renderScreen,
+  setOnline,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
 
 it('tells a muted member when they can start a discussion again', async () => {
@@ -10,6 +16,7 @@ it('tells a muted member when they can start a discussion again', async () => {
   server.onGet('/communities/elm/mute').reply(200, mute);
 
   await renderScreen('ThreadEditor', { communityId: 'elm' });
+  await waitForTapGuard();
 
   expect(screen.getByText('You are muted until Jan 15, 6:00 PM')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start discussion' })).toBeDisabled();
@@ -20,6 +27,7 @@ it('ignores a mute that has ended', async () => {
   server.onGet('/communities/elm/mute').reply(200, mute);
 
   await renderScreen('ThreadEditor', { communityId: 'elm' });
+  await waitForTapGuard();
 
   expect(screen.getByRole('button', { name: 'Start discussion' })).toBeEnabled();
 });

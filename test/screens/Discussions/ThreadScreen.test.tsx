@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import * as threadItemViewModule from '../../../src/screens/Discussions/ThreadScreen/ThreadItemView';
 import { buildPost, buildThread } from '../../builders/discussions';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { advanceTime, pressControl, setOnline, typeText } from '../../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  setOnline,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 import {
   getComposer,
   MUTED_THREAD,
@@ -86,6 +92,7 @@ describe('the composer', () => {
     await renderThread();
 
     await typeText('Write a reply', text);
+    await waitForTapGuard();
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });

@@ -4,7 +4,13 @@ import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildDirectory, buildFile, buildFileStore } from '../../builders/files';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { getSheetQueries } from '../../support/openSheet';
-import { advanceTime, pressControl, setOnline, typeText } from '../../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  setOnline,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
 
 const STORE_URL = '/communities/elm/file-store';
@@ -138,6 +144,7 @@ describe('as an organizer', () => {
     await pressControl('New folder');
 
     await typeText('Name', '2026/2027');
+    await waitForTapGuard();
 
     expect(screen.getByText("A name can't contain slashes")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

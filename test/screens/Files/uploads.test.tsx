@@ -3,7 +3,7 @@ import { signedIn, signedOut } from '../../../src/reducers/session';
 import { buildManagedCommunity, buildPage, MARIA } from '../../builders/common';
 import { buildFile, buildFileStore, buildPickedFile } from '../../builders/files';
 import { replyAfter, server } from '../../support/fakeServer';
-import { advanceTime, pressControl, setOnline } from '../../support/renderApp';
+import { advanceTime, pressControl, setOnline, waitForTapGuard } from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
 
 const FILES_URL = '/communities/elm/files';
@@ -134,6 +134,8 @@ describe('with two files', () => {
   });
 
   it('never sends a file that is cancelled while it waits', async () => {
+    await waitForTapGuard();
+
     screen.getAllByLabelText('Cancel upload').forEach((button) => fireEvent.press(button));
 
     await advanceTime(5000);

@@ -3,7 +3,7 @@ import type { ActionResponse } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
 import { buildAction, buildAppeal } from '../../builders/moderation';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, typeText } from '../../support/renderApp';
+import { pressControl, renderScreen, typeText, waitForTapGuard } from '../../support/renderApp';
 
 const APPEAL_URL = '/moderation-actions/action/appeal';
 
@@ -12,7 +12,9 @@ describe('ReportScreen', () => {
     renderScreen('Report', { communityId: 'elm', targetType: 'post', targetId: 'reply' }),
   );
 
-  it('disables sending until a reason is chosen', () => {
+  it('disables sending until a reason is chosen', async () => {
+    await waitForTapGuard();
+
     expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
   });
 

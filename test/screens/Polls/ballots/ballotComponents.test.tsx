@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { PollKind } from '../../../../src/api/schema';
 import { buildPoll, buildPollOfKind, buildPollOptions } from '../../../builders/polls';
-import { pressControl, typeText } from '../../../support/renderApp';
+import { pressControl, typeText, waitForTapGuard } from '../../../support/renderApp';
 import { getSubmitButton, moveSlider, renderPoll, submitBallot } from '../renderPoll';
 
 it.each<PollKind>([
@@ -19,6 +19,7 @@ it.each<PollKind>([
   'numeric_estimate',
 ])('disables submit on an untouched %s ballot', async (kind) => {
   await renderPoll(buildPollOfKind(kind));
+  await waitForTapGuard();
 
   expect(getSubmitButton()).toBeDisabled();
 });
@@ -88,6 +89,7 @@ describe('multiple choice and approval', () => {
 
     await pressControl('Roof', 'checkbox');
     await pressControl('Lift', 'checkbox');
+    await waitForTapGuard();
 
     expect(screen.getByText('2 of 2 chosen')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Boiler' })).toBeDisabled();
@@ -143,6 +145,7 @@ describe('scoring', () => {
 
     await moveSlider('Roof', 4);
     await moveSlider('Boiler', 2);
+    await waitForTapGuard();
 
     expect(screen.getByText('1 option still needs an answer')).toBeOnTheScreen();
     expect(getSubmitButton()).toBeDisabled();
@@ -195,6 +198,7 @@ describe('budget', () => {
 
     await typeText('Roof', '60');
     await typeText('Boiler', '30');
+    await waitForTapGuard();
 
     expect(screen.getByText('Points must total 100')).toBeOnTheScreen();
     expect(getSubmitButton()).toBeDisabled();

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import type { PollDetail, Round } from '../../../../src/api/schema';
 import { buildClosedPoll, buildPollOptions, buildResults } from '../../../builders/polls';
-import { pressControl } from '../../../support/renderApp';
+import { pressControl, waitForTapGuard } from '../../../support/renderApp';
 import { renderPoll } from '../renderPoll';
 
 const FIRST_ROUND: Round = {
@@ -98,6 +98,7 @@ describe('20 rounds', () => {
 
   it('start at the first three', async () => {
     await renderRounds(rounds, { options });
+    await waitForTapGuard();
 
     expect(readTableText()).toMatch(/^20 rounds Round by round 1 2 3 Boiler/);
     expect(screen.getByLabelText('Earlier rounds')).toBeDisabled();
@@ -107,6 +108,7 @@ describe('20 rounds', () => {
     await renderRounds(rounds, { options });
 
     for (let pressCount = 0; pressCount < 6; pressCount++) await pressControl('Later rounds');
+    await waitForTapGuard();
 
     expect(readTableText()).toMatch(/^20 rounds Round by round 18 19 20 Boiler/);
     expect(screen.getByLabelText('Later rounds')).toBeDisabled();
