@@ -33,7 +33,7 @@ const filesApi = baseApi.injectEndpoints({
     }),
     markFilesSeen: build.mutation<void, SeenFiles>({
       query: (data) => ({ method: 'PUT', url: '/files/seen', data }),
-      invalidatesTags: ['Dashboard'],
+      invalidatesTags: ['Dashboard', 'Notifications'],
     }),
     updateFile: build.mutation<FileMetadata, FileUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/files/${id}`, data }),

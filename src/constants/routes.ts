@@ -26,7 +26,7 @@ export type RootStackParams = {
 
   JoinOrCreate: { code?: string } | undefined;
   AwaitingApproval: InCommunity & { communityName: string };
-  Community: InCommunity;
+  Community: InCommunity & { initialTab?: CommunityTabName };
   CommunitySettings: InCommunity;
   SubCommunities: InCommunity;
   SubCommunityEditor: InCommunity;

@@ -1,46 +1,50 @@
 import { useMarkNotificationReadMutation } from '../api/notifications';
-import { useOpenContent } from './useOpenContent';
+import type { NotificationResponse } from '../api/schema';
+import type { RootStackParams } from '../constants/routes';
 import { usePushScreen } from './usePushScreen';
 
-type NotificationTarget = {
-  id: string;
-  kind: string;
-  refId: string;
-  postId?: string | null;
-};
+type NotificationTarget = Pick<NotificationResponse, 'id' | 'refType' | 'refId'> &
+  Partial<Pick<NotificationResponse, 'postId' | 'itemCount' | 'communityId'>>;
+
+type Route = {
+  [Name in keyof RootStackParams]: [name: Name, params: RootStackParams[Name]];
+}[keyof RootStackParams];
+
+function getRoute(target: NotificationTarget): Route {
+  const { refType, refId, postId, communityId, itemCount = 1 } = target;
+  switch (refType) {
+    case 'announcement':
+      return ['Announcement', { announcementId: refId }];
+    case 'poll':
+      return ['Poll', { pollId: refId }];
+    case 'event':
+      return ['Event', { eventId: refId }];
+    case 'thread':
+      return ['Thread', { threadId: refId, postId: postId ?? undefined }];
+    case 'file':
+      return communityId && itemCount > 1
+        ? ['Community', { communityId, initialTab: 'Files' }]
+        : ['File', { fileId: refId }];
+    case 'moderation_action':
+      return ['Decisions', { refId }];
+    case 'community':
+      return ['Community', { communityId: refId }];
+    case 'join_requests':
+      return ['JoinRequests', { communityId: refId }];
+    case 'reports':
+    case 'appeals':
+      return ['Moderation', { communityId: refId, initialSection: refType }];
+  }
+}
 
 /** Returns a function that opens the subject of an inbox alert or a tapped push. */
 export function useOpenNotification() {
   const pushScreen = usePushScreen();
-  const openContent = useOpenContent();
   const [markRead] = useMarkNotificationReadMutation();
 
-  function openTarget({ kind, refId, postId }: NotificationTarget) {
-    if (kind.startsWith('announcement_')) return openContent('announcement', refId);
-    if (kind.startsWith('poll_')) return openContent('poll', refId);
-    if (kind.startsWith('event_')) return openContent('event', refId);
-
-    switch (kind) {
-      case 'reply_posted':
-        return pushScreen('Thread', { threadId: refId, postId: postId ?? undefined });
-      case 'file_uploaded':
-        return openContent('file', refId);
-      case 'join_requested':
-        return pushScreen('JoinRequests', { communityId: refId });
-      case 'join_approved':
-        return pushScreen('Community', { communityId: refId });
-      case 'report_filed':
-      case 'content_auto_hidden':
-        return pushScreen('Moderation', { communityId: refId });
-      case 'appeal_filed':
-        return pushScreen('Moderation', { communityId: refId, initialSection: 'appeals' });
-      default:
-        return pushScreen('Decisions', { refId });
-    }
-  }
-
   return function openNotification(target: NotificationTarget): void {
+    const [name, params] = getRoute(target);
     void markRead(target.id);
-    openTarget(target);
+    pushScreen(name, params);
   };
 }

@@ -57,6 +57,7 @@ export function CommunityTabs({ route, navigation }: ScreenProps<'Community'>) {
         >
           <Tabs.Navigator
             screenLayout={wrapTabInErrorBoundary}
+            initialRouteName={route.params.initialTab}
             backBehavior="none"
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <TabBar {...props} items={items} />}

@@ -1,15 +1,28 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 import { useListCommunitiesQuery } from '../api/communities';
+import type { RefType } from '../api/schema';
 import { useAdapters } from '../context/AdaptersContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { inviteLinkHandled, selectInviteCode } from '../reducers/links';
 
+const REF_TYPES: { [Type in RefType]: Type } = {
+  announcement: 'announcement',
+  poll: 'poll',
+  event: 'event',
+  thread: 'thread',
+  file: 'file',
+  moderation_action: 'moderation_action',
+  community: 'community',
+  join_requests: 'join_requests',
+  reports: 'reports',
+  appeals: 'appeals',
+};
 const PUSH_DATA_SCHEMA = z.object({
   id: z.string(),
-  kind: z.string(),
+  refType: z.enum(REF_TYPES),
   refId: z.string(),
   postId: z.string().optional(),
 });
@@ -37,7 +50,9 @@ export function useEntryNavigation(): void {
 
   const handlePushTap = useEffectEvent((data: unknown) => {
     const { data: target } = PUSH_DATA_SCHEMA.safeParse(data);
+    // A server of another version can send a refType that this app lacks, or none.
     if (target) openNotification(target);
+    else navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
   });
   useEffect(() => push.subscribeToTaps((data) => handlePushTap(data)), [push]);
 }

@@ -10,6 +10,7 @@ export function buildNotification(
     refType: 'announcement',
     refId: 'water',
     postId: null,
+    itemCount: 1,
     communityId: 'elm',
     communityName: 'Elm St Tenants',
     title: 'Water off Tuesday',

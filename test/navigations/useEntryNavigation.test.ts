@@ -84,20 +84,20 @@ describe('links', () => {
 
 describe('tapped pushes', () => {
   it.each([
-    ['announcement_published', 'Announcement', { announcementId: 'target' }],
-    ['poll_closed', 'Poll', { pollId: 'target' }],
-    ['event_cancelled', 'Event', { eventId: 'target' }],
-    ['reply_posted', 'Thread', { threadId: 'target' }],
-    ['file_uploaded', 'File', { fileId: 'target' }],
-    ['join_requested', 'JoinRequests', { communityId: 'target' }],
-    ['join_approved', 'Community', { communityId: 'target' }],
-    ['report_filed', 'Moderation', { communityId: 'target' }],
-    ['appeal_filed', 'Moderation', { communityId: 'target', initialSection: 'appeals' }],
-    ['member_muted', 'Decisions', { refId: 'target' }],
-  ])('%s opens %s', async (kind, name, params) => {
+    ['announcement', 'Announcement', { announcementId: 'target' }],
+    ['poll', 'Poll', { pollId: 'target' }],
+    ['event', 'Event', { eventId: 'target' }],
+    ['thread', 'Thread', { threadId: 'target' }],
+    ['file', 'File', { fileId: 'target' }],
+    ['join_requests', 'JoinRequests', { communityId: 'target' }],
+    ['community', 'Community', { communityId: 'target' }],
+    ['reports', 'Moderation', { communityId: 'target' }],
+    ['appeals', 'Moderation', { communityId: 'target', initialSection: 'appeals' }],
+    ['moderation_action', 'Decisions', { refId: 'target' }],
+  ])('%s opens %s', async (refType, name, params) => {
     const app = await renderScreen('Tabs');
 
-    await tapPush(app, { id: 'alert', kind, refId: 'target' });
+    await tapPush(app, { id: 'alert', refType, refId: 'target' });
 
     expect(getTopRoute(app)).toMatchObject({ name, params });
   });
@@ -105,7 +105,7 @@ describe('tapped pushes', () => {
   it('opens the item of a push that launched the app', async () => {
     const adapters = createFakeAdapters({ token: 'token-1' });
     adapters.push.subscribeToTaps = (onTap) => {
-      onTap({ id: 'alert', kind: 'poll_opened', refId: 'repairs' });
+      onTap({ id: 'alert', refType: 'poll', refId: 'repairs' });
       return jest.fn();
     };
 
@@ -117,7 +117,7 @@ describe('tapped pushes', () => {
   it('marks the alert read', async () => {
     const app = await renderScreen('Tabs');
 
-    await tapPush(app, { id: 'alert', kind: 'poll_opened', refId: 'repairs' });
+    await tapPush(app, { id: 'alert', refType: 'poll', refId: 'repairs' });
 
     expect(listRequestBodies('put', '/notifications/alert/read')).toHaveLength(1);
   });
@@ -128,18 +128,21 @@ describe('tapped pushes', () => {
   ])('for poll %s above poll repairs leaves %d routes', async (refId, routeCount) => {
     const app = await renderScreen('Poll', { pollId: 'repairs' });
 
-    await tapPush(app, { id: 'alert', kind: 'poll_opened', refId });
+    await tapPush(app, { id: 'alert', refType: 'poll', refId });
 
     expect(app.navigation.getRootState()?.routes).toHaveLength(routeCount);
   });
 
-  it.each([null, { kind: 'poll_opened' }])('ignores the payload %j', async (data) => {
-    const app = await renderScreen('Tabs');
+  it.each([null, { id: 'alert', refType: 'unknown', refId: 'target' }])(
+    'opens the inbox for the payload %j',
+    async (data) => {
+      const app = await renderScreen('Tabs');
 
-    await tapPush(app, data);
+      await tapPush(app, data);
 
-    expect(getTopRoute(app)?.name).toBe('Tabs');
-  });
+      expect(app.navigation.getCurrentRoute()?.name).toBe('Inbox');
+    },
+  );
 });
 
 it('explains why the sign-in link of another address is ignored', async () => {

@@ -13,6 +13,7 @@ from convoca.events.schemas import EventSummary
 from convoca.events.service import require_scheduled
 from convoca.models.communities import Membership
 from convoca.models.events import Event, Rsvp, RsvpAnswer
+from convoca.notifications.inbox import mark_all_read
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -46,6 +47,7 @@ async def set_rsvp(
     require_scheduled(event)
     if has_ended(event):
         raise ConflictError(ErrorCode.EVENT_ENDED, f"event_id={event_id} has ended")
+    await mark_all_read(session, actor=actor, ref_id=event_id)
     rsvp = await session.get(Rsvp, (event_id, actor.id))
     if rsvp is not None and rsvp.answer is answer:
         return build_summary(event, answer)

@@ -17,6 +17,7 @@ from convoca.files.quota import lock_file_store
 from convoca.files.schemas import FileMetadata, FileUpdate
 from convoca.models.communities import Community
 from convoca.models.files import File, FileView
+from convoca.notifications.inbox import mark_file_notifications_read
 
 
 async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) -> File:
@@ -80,3 +81,4 @@ async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list
     await session.execute(
         insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
     )
+    await mark_file_notifications_read(session, actor=actor, file_ids=file_ids)

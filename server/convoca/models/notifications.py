@@ -69,6 +69,8 @@ class Notification(Base):
     kind: Mapped[NotificationKind]
     ref_id: Mapped[UUID]
     post_id: Mapped[UUID | None]
+    # Above 1 for a batch, whose ref_id and created_at are those of its latest item.
+    item_count: Mapped[int] = mapped_column(server_default="1")
     created_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]
     # NULL when no push is pending.

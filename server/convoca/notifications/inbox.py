@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import Update, and_, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -10,7 +10,8 @@ from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community
 from convoca.models.discussions import Post
-from convoca.models.notifications import Notification
+from convoca.models.files import File
+from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
 from convoca.notifications.kinds import REF_TYPES_BY_KIND, get_category
 from convoca.notifications.schemas import NotificationResponse, UnreadCount
@@ -22,20 +23,18 @@ RETENTION_PERIOD = timedelta(days=180)
 REPLY_AUTHOR_NAME = (
     select(User.display_name).join(Post).where(Post.id == Notification.post_id).scalar_subquery()
 )
-MARK_ALL_READ = (
-    update(Notification)
-    .where(Notification.user_id == bindparam("actor_id"), Notification.read_at.is_(None))
-    .values(read_at=bindparam("now"))
-    .execution_options(synchronize_session=False)
-)
-MARK_TARGET_READ = MARK_ALL_READ.where(Notification.ref_id == bindparam("target_id"))
 
 
 async def list_notifications(
     session: AsyncSession, *, actor: Actor, page: PageRequest
 ) -> Page[NotificationResponse]:
     statement = (
-        select(Notification, Community.name, TARGET_TITLE, REPLY_AUTHOR_NAME)
+        select(
+            Notification,
+            Community.name,
+            TARGET_TITLE.label("title"),
+            REPLY_AUTHOR_NAME.label("author_name"),
+        )
         .join(Community, Community.id == Notification.community_id)
         .where(Notification.user_id == actor.id, IS_VISIBLE)
     )
@@ -54,6 +53,7 @@ async def list_notifications(
             ref_type=REF_TYPES_BY_KIND[notification.kind],
             ref_id=notification.ref_id,
             post_id=notification.post_id,
+            item_count=notification.item_count,
             community_id=notification.community_id,
             community_name=community_name,
             title=title,
@@ -83,13 +83,43 @@ async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUI
     notification.read_at = notification.read_at or get_current_time()
 
 
+def build_unread_update(actor: Actor) -> Update:
+    return (
+        update(Notification)
+        .filter_by(user_id=actor.id, read_at=None)
+        .execution_options(synchronize_session=False)
+    )
+
+
 async def mark_all_read(session: AsyncSession, *, actor: Actor, ref_id: UUID | None = None) -> None:
     """Mark the actor's notifications as read: all of them, or those about `ref_id`."""
-    parameters = {"actor_id": actor.id, "now": get_current_time()}
-    if ref_id is None:
-        await session.execute(MARK_ALL_READ, parameters)
-    else:
-        await session.execute(MARK_TARGET_READ, parameters | {"target_id": ref_id})
+    statement = build_unread_update(actor).values(read_at=get_current_time())
+    await session.execute(statement if ref_id is None else statement.filter_by(ref_id=ref_id))
+
+
+async def mark_poll_notifications_read(
+    session: AsyncSession, *, actor: Actor, poll_id: UUID
+) -> None:
+    # The current time would record when the actor cast a ballot, which may be anonymous.
+    await session.execute(
+        build_unread_update(actor).filter_by(ref_id=poll_id).values(read_at=Notification.created_at)
+    )
+
+
+async def mark_file_notifications_read(
+    session: AsyncSession, *, actor: Actor, file_ids: list[UUID]
+) -> None:
+    """Mark as read the notifications about `file_ids`, and the batches in their communities."""
+    is_batch_in_community = and_(
+        Notification.item_count > 1,
+        Notification.community_id.in_(select(File.community_id).where(File.id.in_(file_ids))),
+    )
+    await session.execute(
+        build_unread_update(actor)
+        .filter_by(kind=NotificationKind.FILE_UPLOADED)
+        .where(or_(Notification.ref_id.in_(file_ids), is_batch_in_community))
+        .values(read_at=get_current_time())
+    )
 
 
 async def delete_old_notifications(session: AsyncSession) -> None:

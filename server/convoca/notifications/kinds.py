@@ -4,15 +4,19 @@ from convoca.models.notifications import NotificationCategory, NotificationChann
 
 
 class RefType(StrEnum):
-    """What a notification's refId identifies."""
+    """What a notification's refId identifies, and therefore which screen it opens."""
 
     ANNOUNCEMENT = auto()
     POLL = auto()
     EVENT = auto()
     THREAD = auto()
     FILE = auto()
-    COMMUNITY = auto()
     MODERATION_ACTION = auto()
+    COMMUNITY = auto()
+    # A community's lists. Their refId is the id of the community.
+    JOIN_REQUESTS = auto()
+    REPORTS = auto()
+    APPEALS = auto()
 
 
 KINDS_BY_REF_TYPE = {
@@ -36,13 +40,10 @@ KINDS_BY_REF_TYPE = {
     ],
     RefType.THREAD: [NotificationKind.REPLY_POSTED],
     RefType.FILE: [NotificationKind.FILE_UPLOADED],
-    RefType.COMMUNITY: [
-        NotificationKind.JOIN_REQUESTED,
-        NotificationKind.JOIN_APPROVED,
-        NotificationKind.REPORT_FILED,
-        NotificationKind.CONTENT_AUTO_HIDDEN,
-        NotificationKind.APPEAL_FILED,
-    ],
+    RefType.COMMUNITY: [NotificationKind.JOIN_APPROVED],
+    RefType.JOIN_REQUESTS: [NotificationKind.JOIN_REQUESTED],
+    RefType.REPORTS: [NotificationKind.REPORT_FILED, NotificationKind.CONTENT_AUTO_HIDDEN],
+    RefType.APPEALS: [NotificationKind.APPEAL_FILED],
     RefType.MODERATION_ACTION: [
         NotificationKind.CONTENT_HIDDEN,
         NotificationKind.CONTENT_RESTORED,
@@ -61,16 +62,22 @@ CATEGORIES_BY_REF_TYPE = {
     RefType.EVENT: NotificationCategory.EVENTS,
     RefType.THREAD: NotificationCategory.DISCUSSIONS,
     RefType.FILE: NotificationCategory.FILES,
-    RefType.COMMUNITY: NotificationCategory.MODERATION,
+    RefType.REPORTS: NotificationCategory.MODERATION,
+    RefType.APPEALS: NotificationCategory.MODERATION,
     RefType.MODERATION_ACTION: NotificationCategory.MODERATION,
+    # No preference applies to notifications about membership.
+    RefType.COMMUNITY: None,
+    RefType.JOIN_REQUESTS: None,
 }
+# These arrive in bursts. A new item is added to the recipient's recent unread notification.
+BATCHED_KINDS = {NotificationKind.FILE_UPLOADED, NotificationKind.JOIN_REQUESTED}
 
 
-def get_category(kind: NotificationKind) -> NotificationCategory:
+def get_category(kind: NotificationKind) -> NotificationCategory | None:
     return CATEGORIES_BY_REF_TYPE[REF_TYPES_BY_KIND[kind]]
 
 
-def get_default_channel(category: NotificationCategory) -> NotificationChannel:
+def get_default_channel(category: NotificationCategory | None) -> NotificationChannel:
     if category is NotificationCategory.FILES:
         return NotificationChannel.INAPP
     return NotificationChannel.PUSH

@@ -16,6 +16,7 @@ from convoca.core.translations import get_translation
 from convoca.models.auth import UserSession
 from convoca.models.notifications import DeviceToken, Notification, QuietHours
 from convoca.models.users import Language, User
+from convoca.notifications.kinds import REF_TYPES_BY_KIND
 from convoca.notifications.quiet_hours import is_within_quiet_hours
 from convoca.notifications.visibility import IS_VISIBLE
 
@@ -41,6 +42,7 @@ def build_payload(notification: Notification, language: Language) -> PushPayload
     data = {
         "id": str(notification.id),
         "kind": notification.kind.value,
+        "refType": REF_TYPES_BY_KIND[notification.kind].value,
         "refId": str(notification.ref_id),
     }
     if notification.post_id:
@@ -74,7 +76,7 @@ async def claim_due_pushes(session: AsyncSession) -> tuple[int, list[Push]]:
     """Claim one batch of due notifications. Return their number and the pushes to send."""
     now = get_current_time()
     result = await session.execute(
-        select(Notification, User.locale, QuietHours, IS_VISIBLE)
+        select(Notification, User.locale, QuietHours, IS_VISIBLE.label("is_visible"))
         .join(User, User.id == Notification.user_id)
         .outerjoin(QuietHours, QuietHours.user_id == Notification.user_id)
         .where(Notification.push_due_at <= now)

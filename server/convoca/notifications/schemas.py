@@ -20,10 +20,11 @@ TIME_ZONE_NAMES = available_timezones()
 class NotificationResponse(ResponseModel):
     id: UUID
     kind: NotificationKind
-    category: NotificationCategory
+    category: NotificationCategory | None = Field(description="Null if no preference applies.")
     ref_type: RefType
     ref_id: UUID
     post_id: UUID | None
+    item_count: int = Field(description="Above 1 for a batch, whose refId is its latest item's.")
     community_id: UUID
     community_name: str
     title: str = Field(description="Title of the target. Empty if the target has none.")

@@ -1,9 +1,23 @@
 from collections.abc import Collection
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, and_, case, delete, func, insert, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    case,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.filters import match_ids, select_member_ids
 from convoca.core.clock import get_current_time
 from convoca.models.communities import Community, Membership
 from convoca.models.notifications import (
@@ -13,6 +27,7 @@ from convoca.models.notifications import (
     NotificationPreference,
 )
 from convoca.notifications.kinds import (
+    BATCHED_KINDS,
     get_category,
     get_default_channel,
     is_decision_about_recipient,
@@ -20,7 +35,61 @@ from convoca.notifications.kinds import (
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
+# The longest gap between two items of one batch.
+BATCH_INTERVAL = timedelta(hours=1)
+
 RecipientIds = Select[UUID] | Select[UUID | None] | Collection[UUID]
+
+
+def match_channel(kind: NotificationKind, channel: NotificationChannel) -> ColumnElement[bool]:
+    """Match the rows of `select_addressee_ids` whose preference for `kind` is `channel`."""
+    default_channel = get_default_channel(get_category(kind))
+    return func.coalesce(NotificationPreference.channel, default_channel) == channel
+
+
+def select_addressee_ids(
+    kind: NotificationKind,
+    community_id: UUID,
+    actor_id: UUID | None,
+    recipient_ids: RecipientIds | None,
+) -> Select[UUID]:
+    """Select the addressed members, each joined with their preference for `kind`, if any."""
+    root_id = select(Community.root_id).where(Community.id == community_id).scalar_subquery()
+    statement = (
+        select_member_ids(community_id)
+        .outerjoin(
+            NotificationPreference,
+            and_(
+                NotificationPreference.user_id == Membership.user_id,
+                NotificationPreference.community_id == root_id,
+                NotificationPreference.category == get_category(kind),
+            ),
+        )
+        .where(Membership.user_id.is_distinct_from(actor_id))
+    )
+    if recipient_ids is None:
+        return statement
+    return statement.where(Membership.user_id.in_(recipient_ids))
+
+
+async def extend_unread_batches(
+    session: AsyncSession,
+    kind: NotificationKind,
+    community_id: UUID,
+    ref_id: UUID,
+    *,
+    user_ids: Select[UUID],
+    now: datetime,
+) -> list[UUID]:
+    """Add `ref_id` to the recent unread notifications of `kind`, and return their users' ids."""
+    extended_user_ids = await session.scalars(
+        update(Notification)
+        .filter_by(kind=kind, community_id=community_id, read_at=None)
+        .where(Notification.user_id.in_(user_ids), Notification.created_at > now - BATCH_INTERVAL)
+        .values(item_count=Notification.item_count + 1, ref_id=ref_id, created_at=now)
+        .returning(Notification.user_id)
+    )
+    return list(extended_user_ids)
 
 
 async def create_notifications(
@@ -38,42 +107,43 @@ async def create_notifications(
     Skips `actor_id`, applies each recipient's preference and queues the pushes.
     """
     now = get_current_time()
-    category = get_category(kind)
-    root_id = select(Community.root_id).where(Community.id == community_id).scalar_subquery()
-    channel = func.coalesce(NotificationPreference.channel, get_default_channel(category))
-    rows = (
-        select(
-            Membership.user_id,
-            Membership.community_id,
-            literal(kind.value).label("kind"),
-            literal(ref_id).label("ref_id"),
-            literal(post_id, Uuid).label("post_id"),
-            literal(now).label("created_at"),
-            case((channel == NotificationChannel.PUSH, now)).label("push_due_at"),
-        )
-        .outerjoin(
-            NotificationPreference,
-            and_(
-                NotificationPreference.user_id == Membership.user_id,
-                NotificationPreference.community_id == root_id,
-                NotificationPreference.category == category,
-            ),
-        )
-        .where(
-            Membership.community_id == community_id,
-            Membership.ended_at.is_(None),
-            Membership.user_id.is_distinct_from(actor_id),
-        )
-    )
-    if recipient_ids is not None:
-        rows = rows.where(Membership.user_id.in_(recipient_ids))
+    user_ids = select_addressee_ids(kind, community_id, actor_id, recipient_ids)
     if not is_decision_about_recipient(kind):
-        rows = rows.where(channel != NotificationChannel.OFF)
+        user_ids = user_ids.where(~match_channel(kind, NotificationChannel.OFF))
+    if kind in BATCHED_KINDS:
+        extended_user_ids = await extend_unread_batches(
+            session, kind, community_id, ref_id, user_ids=user_ids, now=now
+        )
+        user_ids = user_ids.where(~match_ids(Membership.user_id, extended_user_ids))
 
+    rows = user_ids.add_columns(
+        Membership.community_id,
+        literal(kind.value).label("kind"),
+        literal(ref_id).label("ref_id"),
+        literal(post_id, Uuid).label("post_id"),
+        literal(now).label("created_at"),
+        case((match_channel(kind, NotificationChannel.PUSH), now)).label("push_due_at"),
+    )
     await session.execute(insert(Notification).from_select(rows.selected_columns.keys(), rows))
     await publish_event(
         session, RealtimeEventType.NOTIFICATION_CREATED, community_id, ref_id, notified_at=now
     )
+
+
+async def count_opted_out_recipients(
+    session: AsyncSession,
+    kind: NotificationKind,
+    community_id: UUID,
+    *,
+    actor_id: UUID,
+    recipient_ids: RecipientIds,
+) -> int:
+    """Count the recipients whom `create_notifications` skips because their channel is off."""
+    user_ids = select_addressee_ids(kind, community_id, actor_id, recipient_ids).where(
+        match_channel(kind, NotificationChannel.OFF)
+    )
+    result = await session.execute(select(func.count()).select_from(user_ids.subquery()))
+    return result.scalar_one()
 
 
 async def delete_unread_notifications(

@@ -23,8 +23,9 @@ TITLE_QUERIES = {
     .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE),
 }
 
-# NULL if the target is hidden or deleted.
+# NULL if the target is hidden or deleted. A batch names none of its items, and outlasts them.
 TARGET_TITLE = case(
+    (Notification.item_count > 1, ""),
     *(
         (Notification.kind.in_(KINDS_BY_REF_TYPE[ref_type]), query.scalar_subquery())
         for ref_type, query in TITLE_QUERIES.items()

@@ -28,14 +28,6 @@ def dispatch_pushes(run_job, adapters):
 
 
 @pytest.fixture
-def set_dispatch_time(monkeypatch):
-    def patch_clock(instant):
-        monkeypatch.setattr("convoca.notifications.push.get_current_time", lambda: instant)
-
-    return patch_clock
-
-
-@pytest.fixture
 async def reply(factory, community, organizer, member):
     """The organizer's reply in a thread that the member started."""
     thread = await factory.create_thread(community, member)

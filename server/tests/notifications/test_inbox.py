@@ -41,6 +41,7 @@ async def test_reply_notification_names_its_thread_post_and_author(
         "refType": "thread",
         "refId": reply["threadId"],
         "postId": reply["id"],
+        "itemCount": 1,
         "communityId": community.id,
         "communityName": "Elm St Tenants",
         "title": "Rent reduction",
@@ -172,4 +173,20 @@ async def test_removed_member_loses_the_notifications_of_that_community(
     await factory.remove_member(community, member)
 
     assert await factory.list_notification_kinds(member) == []
+    assert await count_unread(factory, member) == 0
+
+
+async def test_answering_an_event_marks_its_notification_read(factory, community, member):
+    event = await factory.create_event(community)
+
+    await factory.set_rsvp(event, member, "no")
+
+    assert await count_unread(factory, member) == 0
+
+
+async def test_opening_a_file_marks_its_notification_read(client, factory, community, member):
+    file = await factory.upload_file(community)
+
+    await client.put("/files/seen", json={"fileIds": [file["id"]]}, auth=member)
+
     assert await count_unread(factory, member) == 0

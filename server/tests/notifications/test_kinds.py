@@ -7,7 +7,7 @@ from convoca.notifications.kinds import get_category
 
 
 def test_kinds_map_onto_the_categories():
-    assert {get_category(kind) for kind in NotificationKind} == set(NotificationCategory)
+    assert {get_category(kind) for kind in NotificationKind} == {*NotificationCategory, None}
 
 
 @pytest.mark.parametrize("language", Language)

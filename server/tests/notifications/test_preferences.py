@@ -114,3 +114,14 @@ async def test_report_skips_a_moderator_whose_moderation_channel_is_off(
 
     assert await factory.list_notification_kinds(moderator) == []
     assert await factory.list_notification_kinds(organizer) == ["report_filed"]
+
+
+async def test_join_request_reaches_an_organizer_whose_moderation_channel_is_off(
+    factory, non_member
+):
+    community = await factory.create_community(requiresApproval=True)
+    await set_channel(factory, community, community.organizer, "moderation", "off")
+
+    await factory.add_member(community, non_member)
+
+    assert await factory.list_notification_kinds(community.organizer) == ["join_requested"]

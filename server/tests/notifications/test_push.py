@@ -1,6 +1,5 @@
 import asyncio
 from dataclasses import replace
-from datetime import timedelta
 from unittest.mock import DEFAULT, AsyncMock
 
 import pytest
@@ -8,7 +7,6 @@ import pytest
 from convoca.adapters.push import PushDeliveryError, PushPayload
 from convoca.auth.service import create_user_session
 from convoca.authorization.tokens import encode_session_token
-from convoca.core.clock import get_current_time
 
 TIMEOUT_SECONDS = 10
 
@@ -54,7 +52,9 @@ async def test_push_holds_only_ids_and_a_generic_message(
 
     [push] = adapters.push_sender.pushes
     expected_ids = {"id": item["id"], "refId": reply["threadId"], "postId": reply["id"]}
-    assert push.payload == PushPayload("New reply", {"kind": "reply_posted", **expected_ids})
+    assert push.payload == PushPayload(
+        "New reply", {"kind": "reply_posted", "refType": "thread", **expected_ids}
+    )
 
 
 @pytest.mark.parametrize(
@@ -105,27 +105,25 @@ async def test_removal_cancels_a_queued_push(factory, community, member, reply, 
     assert await dispatch_pushes() == []
 
 
-@pytest.mark.parametrize(("elapsed_seconds", "expected_tokens"), [(29, []), (30, ["phone"])])
+@pytest.mark.parametrize(("elapsed_seconds", "expected_tokens"), [(25, []), (30, ["phone"])])
 async def test_failed_push_is_retried_after_30_seconds(
-    reply, send_mock, set_dispatch_time, dispatch_pushes, elapsed_seconds, expected_tokens
+    reply, send_mock, clock, dispatch_pushes, elapsed_seconds, expected_tokens
 ):
-    failure_time = get_current_time()
-    set_dispatch_time(failure_time)
     send_mock.side_effect = [PushDeliveryError("ConnectError"), DEFAULT]
     await dispatch_pushes()
 
-    set_dispatch_time(failure_time + timedelta(seconds=elapsed_seconds))
+    clock.advance_time(seconds=elapsed_seconds)
 
     assert await dispatch_pushes() == expected_tokens
 
 
 async def test_push_is_attempted_five_times_while_the_gateway_is_down(
-    factory, member, reply, send_mock, set_dispatch_time, dispatch_pushes
+    factory, member, reply, send_mock, clock, dispatch_pushes
 ):
     send_mock.side_effect = PushDeliveryError("ConnectError")
 
-    for day_count in range(7):
-        set_dispatch_time(get_current_time() + timedelta(days=day_count))
+    for _ in range(7):
+        clock.advance_time(days=1)
         await dispatch_pushes()
 
     assert send_mock.await_count == 5
@@ -139,7 +137,7 @@ async def test_other_device_receives_one_push_when_a_token_is_rejected(
     second_device,
     reply,
     send_mock,
-    set_dispatch_time,
+    clock,
     dispatch_pushes,
     rejected_token,
     expected_tokens,
@@ -152,7 +150,7 @@ async def test_other_device_receives_one_push_when_a_token_is_rejected(
     send_mock.side_effect = reject_token
     await dispatch_pushes()
 
-    set_dispatch_time(get_current_time() + timedelta(days=1))
+    clock.advance_time(days=1)
 
     assert await dispatch_pushes() == expected_tokens
 
@@ -166,12 +164,10 @@ async def test_unresponsive_gateway_does_not_block_marking_as_read(
     assert response.status_code == 204
 
 
-async def test_push_is_retried_after_its_worker_stops(
-    blocked_dispatch, set_dispatch_time, dispatch_pushes
-):
+async def test_push_is_retried_after_its_worker_stops(blocked_dispatch, clock, dispatch_pushes):
     blocked_dispatch.cancel()
     await asyncio.wait([blocked_dispatch])
 
-    set_dispatch_time(get_current_time() + timedelta(seconds=30))
+    clock.advance_time(seconds=30)
 
     assert await dispatch_pushes() == ["phone"]

@@ -1,9 +1,4 @@
-from datetime import datetime
-
 import pytest
-from sqlalchemy import update
-
-from convoca.models.notifications import Notification
 
 NIGHT = {"quietStart": "22:00:00", "quietEnd": "07:00:00", "timeZone": "America/New_York"}
 # Android reports this legacy alias of Asia/Kolkata.
@@ -15,12 +10,10 @@ async def set_window(factory, account, window):
 
 
 @pytest.fixture
-def queue_push_at(factory, community, set_dispatch_time):
+def queue_push_at(factory, community, clock):
     async def publish_announcement(timestamp):
-        instant = datetime.fromisoformat(timestamp)
+        clock.set_time(timestamp)
         await factory.create_announcement(community)
-        await factory.execute_statement(update(Notification).values(push_due_at=instant))
-        set_dispatch_time(instant)
 
     return publish_announcement
 
@@ -33,8 +26,8 @@ def queue_push_at(factory, community, set_dispatch_time):
         (NIGHT, "2027-01-15T03:30Z", []),
         (NIGHT, "2027-01-15T11:59Z", []),
         (NIGHT, "2027-01-15T12:00Z", ["phone"]),
-        (NIGHT, "2027-07-15T10:59Z", []),
-        (NIGHT, "2027-07-15T11:00Z", ["phone"]),
+        (NIGHT, "2026-07-15T10:59Z", []),
+        (NIGHT, "2026-07-15T11:00Z", ["phone"]),
         (AFTERNOON, "2027-01-15T07:29Z", ["phone"]),
         (AFTERNOON, "2027-01-15T07:30Z", []),
         (AFTERNOON, "2027-01-15T09:30Z", ["phone"]),
@@ -52,13 +45,13 @@ async def test_quiet_hours_withhold_the_push_but_not_the_notification(
 
 
 async def test_withheld_push_is_not_sent_after_the_quiet_hours(
-    factory, member, queue_push_at, set_dispatch_time, dispatch_pushes
+    factory, member, queue_push_at, clock, dispatch_pushes
 ):
     await set_window(factory, member, NIGHT)
     await queue_push_at("2027-01-15T11:59Z")
     await dispatch_pushes()
 
-    set_dispatch_time(datetime.fromisoformat("2027-01-15T15:00Z"))
+    clock.set_time("2027-01-15T15:00Z")
 
     assert await dispatch_pushes() == []
 

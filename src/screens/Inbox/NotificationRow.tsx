@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,22 @@ const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   appeal_reversed: { icon: 'shield-check-outline', tone: 'green' },
 };
 
+const MEMBERSHIP_ICON: TonedIcon = { icon: 'account-multiple-outline', tone: 'primary' };
+
+function getIcon({ kind, category }: NotificationResponse): TonedIcon {
+  return KIND_ICONS[kind] ?? (category ? FEATURE_ICONS[category] : MEMBERSHIP_ICON);
+}
+
+function formatSummary(
+  { kind, authorName, itemCount }: NotificationResponse,
+  t: TFunction,
+): string {
+  if (authorName) return t('notifications.replyFrom', { name: authorName });
+  if (kind === 'file_uploaded' && itemCount > 1)
+    return t('notifications.newFileCount', { count: itemCount });
+  return t(`notifications.kinds.${kind}`);
+}
+
 function SwipeAction() {
   const colors = useColors();
   return (
@@ -45,11 +62,9 @@ export function NotificationRow({ notification }: { notification: NotificationRe
   const swipeableRef = useRef<SwipeableMethods>(null);
   const openNotification = useOpenNotification();
   const [markNotificationRead] = useMarkNotificationReadMutation();
-  const { id, kind, title, authorName, communityName, createdAt } = notification;
+  const { id, title, communityName, createdAt } = notification;
   const isUnread = notification.readAt === null;
-  const summary = authorName
-    ? t('notifications.replyFrom', { name: authorName })
-    : t(`notifications.kinds.${kind}`);
+  const summary = formatSummary(notification, t);
 
   const markRead = useAction(() => {
     swipeableRef.current?.close();
@@ -58,7 +73,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
 
   const row = (
     <ListRow
-      leading={<IconTile {...(KIND_ICONS[kind] ?? FEATURE_ICONS[notification.category])} />}
+      leading={<IconTile {...getIcon(notification)} />}
       title={title || summary}
       subtitle={title && summary}
       accessory={

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { NotificationKind, NotificationResponse } from '../../../src/api/schema';
+import type { NotificationResponse } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
 import { buildNotification } from '../../builders/notifications';
 import { listRequestBodies, server } from '../../support/fakeServer';
@@ -43,6 +43,7 @@ it.each([
 it.each<[Partial<NotificationResponse>, string]>([
   [{ kind: 'announcement_published' }, 'New announcement'],
   [{ kind: 'reply_posted', authorName: 'Dana' }, 'Reply from Dana'],
+  [{ kind: 'file_uploaded', title: '', itemCount: 40 }, '40 new files'],
   [{ kind: 'member_muted', title: '' }, 'You were muted'],
 ])('describes %j as "%s"', async (overrides, expectedText) => {
   await renderInbox(buildNotification(overrides));
@@ -50,17 +51,13 @@ it.each<[Partial<NotificationResponse>, string]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it.each<[NotificationKind, string, object]>([
-  ['announcement_reminder', 'Announcement', { announcementId: 'target' }],
-  ['poll_closed', 'Poll', { pollId: 'target' }],
-  ['event_changed', 'Event', { eventId: 'target' }],
-  ['reply_posted', 'Thread', { threadId: 'target' }],
-  ['file_uploaded', 'File', { fileId: 'target' }],
-  ['join_requested', 'JoinRequests', { communityId: 'target' }],
-  ['appeal_filed', 'Moderation', { communityId: 'target', initialSection: 'appeals' }],
-  ['member_muted', 'Decisions', { refId: 'target' }],
-])('opens %s in the %s screen', async (kind, name, params) => {
-  const { navigation } = await renderInbox(buildNotification({ kind, refId: 'target' }));
+it.each<[Partial<NotificationResponse>, string, object]>([
+  [{ refType: 'announcement' }, 'Announcement', { announcementId: 'target' }],
+  [{ refType: 'thread', postId: 'reply' }, 'Thread', { threadId: 'target', postId: 'reply' }],
+  [{ refType: 'file' }, 'File', { fileId: 'target' }],
+  [{ refType: 'file', itemCount: 40 }, 'Community', { communityId: 'elm', initialTab: 'Files' }],
+])('opens %j in the %s screen', async (overrides, name, params) => {
+  const { navigation } = await renderInbox(buildNotification({ ...overrides, refId: 'target' }));
 
   await pressControl(/Water off Tuesday/);
 
