@@ -22,6 +22,11 @@ class ErrorCode(StrEnum):
     NOT_PARENT_MEMBER = auto()
     APPROVAL_REQUIRED = auto()
     ALREADY_HANDLED = auto()
+    RESERVED_NAME = auto()
+    COMMUNITY_NAME_TAKEN = auto()
+    COMMUNITY_NOT_EMPTY = auto()
+    COMMUNITY_ARCHIVED = auto()
+    UNFINISHED_POLLS = auto()
 
     ACKNOWLEDGEMENT_NOT_REQUIRED = auto()
     REMINDER_TOO_SOON = auto()
