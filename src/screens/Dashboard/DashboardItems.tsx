@@ -14,13 +14,14 @@ import { SpreadRow } from '../../components/layout/Flex';
 import { ListRow } from '../../components/layout/ListRow';
 import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
-import { FEATURE_ICONS, POLL_KIND_ICONS, type TonedIcon } from '../../constants/icons';
+import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
 import { formatAge, formatTimeLeft } from '../../i18n/formatDates';
 import { formatThreadTitle } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { isWithinNextDay } from '../../utils/dates';
+import { POLL_KINDS } from '../Polls/kinds';
 
 type DashboardRowProps = TonedIcon &
   Pick<ComponentProps<typeof ListRow>, 'title' | 'badge' | 'onPress'> & {
@@ -79,7 +80,7 @@ export function PendingPollRow({ poll }: { poll: PollSummary }) {
   const navigation = useAppNavigation();
   return (
     <DashboardRow
-      icon={POLL_KIND_ICONS[poll.kind]}
+      icon={POLL_KINDS[poll.kind].icon}
       tone="primary"
       communityId={poll.communityId}
       title={poll.question}

@@ -3,9 +3,9 @@ import type { PollSummary } from '../../api/schema';
 import { Badge } from '../../components/graphics/Badge';
 import { Row } from '../../components/layout/Flex';
 import { Caption } from '../../components/text/AppText';
-import { POLL_KIND_ICONS } from '../../constants/icons';
 import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/formatDates';
 import { isWithinNextDay } from '../../utils/dates';
+import { POLL_KINDS } from './kinds';
 
 export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function PollBadges({ poll }: { poll: PollSummary }) {
   const { t } = useTranslation();
   return (
     <Row wrap gap={6}>
-      <Badge icon={POLL_KIND_ICONS[poll.kind]} label={t(`pollKinds.${poll.kind}.name`)} />
+      <Badge icon={POLL_KINDS[poll.kind].icon} label={t(`pollKinds.${poll.kind}.name`)} />
       {poll.anonymous && <Badge tone="blue" icon="incognito" label={t('polls.anonymous')} />}
     </Row>
   );

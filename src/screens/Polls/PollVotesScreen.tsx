@@ -9,7 +9,7 @@ import { FallbackScreen } from '../../components/states/QueryFallback';
 import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
-import { formatAnswer } from './ballots/formatAnswer';
+import { formatAnswer } from './answers';
 import { NoVotesState } from './results/NoVotesState';
 
 export function PollVotesScreen({ route }: ScreenProps<'PollVotes'>) {

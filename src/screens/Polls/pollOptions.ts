@@ -1,7 +1,6 @@
 import type { OptionContent, PollDetail } from '../../api/schema';
 import { i18n } from '../../i18n';
 import { formatShortDate, formatTimeRange } from '../../i18n/formatDates';
-import { formatNumber } from '../../i18n/formatNumbers';
 
 export function getSlotDate(option: OptionContent): string {
   return option.date ?? option.startsAt ?? '';
@@ -20,24 +19,4 @@ export function formatOption(option: OptionContent): string {
 export function getOptionLabel(poll: PollDetail, optionId: string): string {
   const option = poll.options.find(({ id }) => id === optionId);
   return option ? formatOption(option) : '';
-}
-
-export const MAX_SCORE = 5;
-
-const LIKERT_LEVELS = [
-  'stronglyDisagree',
-  'disagree',
-  'neutral',
-  'agree',
-  'stronglyAgree',
-] as const;
-
-/** `value` runs from 1 to 5. */
-export function getLikertLabel(value: number): string {
-  return i18n.t(`ballots.likert.${LIKERT_LEVELS[value - 1] ?? 'neutral'}`);
-}
-
-export function formatEstimate({ config }: PollDetail, value: number): string {
-  const unit = config.kind === 'numeric_estimate' ? config.unit : '';
-  return `${formatNumber(value)} ${unit}`.trim();
 }

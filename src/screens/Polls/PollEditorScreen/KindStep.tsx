@@ -7,15 +7,12 @@ import { SelectableCard } from '../../../components/inputs/SelectableCard';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
-import { POLL_KIND_ICONS } from '../../../constants/icons';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import type { PollStepProps } from './SteppedForm';
+import { POLL_KINDS } from '../kinds';
+import { KIND_GROUPS } from '../kinds/definition';
+import type { PollStepProps } from './stepProps';
 
-const KIND_GROUPS = [
-  { name: 'decide', kinds: ['yes_no', 'yes_no_abstain', 'single_choice', 'ranked'] },
-  { name: 'prioritize', kinds: ['multiple_choice', 'approval', 'scoring', 'budget'] },
-  { name: 'ask', kinds: ['date', 'likert', 'feature_feedback', 'numeric_estimate', 'open_text'] },
-] as const;
+const KINDS = Object.keys(POLL_KINDS) as PollKind[];
 
 export function KindStep({ form, onComplete }: PollStepProps) {
   const { t } = useTranslation();
@@ -27,11 +24,11 @@ export function KindStep({ form, onComplete }: PollStepProps) {
     onComplete();
   }
 
-  return KIND_GROUPS.map(({ name, kinds }) => (
-    <Column key={name} gap={8}>
-      <SectionTitle title={t(`pollEditor.groups.${name}`)} />
+  return KIND_GROUPS.map((group) => (
+    <Column key={group} gap={8}>
+      <SectionTitle title={t(`pollEditor.groups.${group}`)} />
       <View style={styles.grid}>
-        {kinds.map((kind) => (
+        {KINDS.filter((kind) => POLL_KINDS[kind].group === group).map((kind) => (
           <View key={kind} style={[styles.cell, { width: cellWidth }]}>
             <SelectableCard
               isChecked={kind === value}
@@ -39,7 +36,7 @@ export function KindStep({ form, onComplete }: PollStepProps) {
               onPress={() => selectKind(kind)}
             >
               <Row gap={6}>
-                <Icon name={POLL_KIND_ICONS[kind]} color="primary" size={20} />
+                <Icon name={POLL_KINDS[kind].icon} color="primary" size={20} />
                 <AppText variant="control" fill>
                   {t(`pollKinds.${kind}.name`)}
                 </AppText>

@@ -3,10 +3,11 @@ import { useCreatePollMutation, useUpdatePollMutation } from '../../../api/polls
 import type { ScreenProps } from '../../../constants/routes';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
+import { buildNewPollValues } from '../editor/pollValues';
 import { buildPollContent } from './buildPollContent';
+import { convertToPollValues } from './convertToPollValues';
 import { LockedEditor } from './LockedEditor';
 import { POLL_SCHEMA } from './pollSchema';
-import { buildNewPollValues, convertToPollValues } from './pollValues';
 import { SteppedForm } from './SteppedForm';
 
 type UnlockedEditorProps = ScreenProps<'PollEditor'> & { draftKey: string };

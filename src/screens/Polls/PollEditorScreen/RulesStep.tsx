@@ -1,30 +1,24 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { PassThreshold } from '../../../api/schema';
 import {
   FormDateTimeField,
   FormScopeField,
   FormSwitch,
   FormTextField,
 } from '../../../components/forms/FormFields';
-import { SelectField } from '../../../components/inputs/SelectField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
-import type { PollStepProps } from './SteppedForm';
-
-const THRESHOLDS: PassThreshold[] = ['majority', 'two_thirds', 'three_quarters'];
+import { getKindDefinition } from '../kinds';
+import type { PollStepProps } from './stepProps';
 
 export function RulesStep({ form: { control, setValue }, poll }: PollStepProps) {
   const { t } = useTranslation();
-  const [communityId, kind, anonymous, liveResults, opensLater, threshold] = useWatch({
+  const [communityId, kind, anonymous, liveResults, opensLater] = useWatch({
     control,
-    name: ['communityId', 'kind', 'anonymous', 'liveResults', 'opensLater', 'threshold'],
+    name: ['communityId', 'kind', 'anonymous', 'liveResults', 'opensLater'],
   });
-  const thresholdChoices = THRESHOLDS.map((value) => ({
-    value,
-    label: t(`pollEditor.thresholds.${value}`),
-  }));
+  const { RuleFields } = getKindDefinition(kind).editor;
 
   function setAnonymous(isAnonymous: boolean) {
     setValue('anonymous', isAnonymous);
@@ -80,15 +74,7 @@ export function RulesStep({ form: { control, setValue }, poll }: PollStepProps) 
           label={t('pollEditor.opensAt')}
         />
       )}
-      {(kind === 'yes_no' || kind === 'yes_no_abstain') && (
-        <SelectField
-          icon="gavel"
-          label={t('pollEditor.threshold')}
-          choices={thresholdChoices}
-          value={threshold}
-          onChange={(value) => setValue('threshold', value)}
-        />
-      )}
+      {RuleFields && <RuleFields control={control} />}
       <FormTextField
         control={control}
         name="quorumPercent"

@@ -1,8 +1,6 @@
 import { type ComponentType, useEffect, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { DraftNotice } from '../../../components/forms/EditorScreen';
 import { Row } from '../../../components/layout/Flex';
@@ -10,33 +8,17 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Caption } from '../../../components/text/AppText';
-import { type DraftControls } from '../../../hooks/useDraftForm';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { GAP } from '../../../theme/metrics';
+import { type PollValues, QUESTION_FIELD_NAMES } from '../editor/pollValues';
 import { KindStep } from './KindStep';
-import { type PollValues } from './pollValues';
 import { QuestionStep } from './QuestionStep';
 import { RulesStep } from './RulesStep';
-
-type SteppedFormProps = { form: UseFormReturn<PollValues> & DraftControls; poll?: PollDetail };
-export type PollStepProps = SteppedFormProps & { onComplete(): void };
+import type { PollStepProps, SteppedFormProps } from './stepProps';
 
 const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof PollValues)[] }[] = [
   { Fields: KindStep, validatedNames: ['kind'] },
-  {
-    Fields: QuestionStep,
-    validatedNames: [
-      'question',
-      'description',
-      'options',
-      'slots',
-      'maxChoices',
-      'budgetTotal',
-      'unit',
-      'minimum',
-      'maximum',
-    ],
-  },
+  { Fields: QuestionStep, validatedNames: QUESTION_FIELD_NAMES },
   { Fields: RulesStep, validatedNames: [] },
 ];
 

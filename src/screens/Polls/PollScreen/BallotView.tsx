@@ -7,9 +7,9 @@ import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { showSuccessToast } from '../../../utils/feedback';
-import { BALLOT_COMPONENTS } from '../ballots/ballotComponents';
+import { buildAnswer } from '../answers';
 import type { Answer } from '../ballots/ballotDraft';
-import { buildAnswer } from '../ballots/buildAnswer';
+import { getKindDefinition } from '../kinds';
 import { PollLayout } from './PollLayout';
 import { TurnoutCard } from './TurnoutCard';
 import { useBallotDraft } from './useBallotDraft';
@@ -36,7 +36,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
   const draft = useBallotDraft(poll, ownAnswer);
   const [castBallot] = useCastBallotMutation();
   const { answer, errorMessage } = buildAnswer(poll, draft.values);
-  const Ballot = BALLOT_COMPONENTS[poll.kind];
+  const { ballot } = getKindDefinition(poll.kind);
 
   function closeBallot() {
     draft.clear();
@@ -86,7 +86,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
 
   return (
     <PollLayout poll={poll} title={t('contentTypes.poll')} footer={footer}>
-      <Ballot poll={poll} draft={draft.values} onChange={draft.update} />
+      <ballot.Fields poll={poll} draft={draft.values} onChange={draft.update} />
       <PrivacyNotice poll={poll} />
       {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}
     </PollLayout>

@@ -7,7 +7,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { buildResultSummary } from '../results/buildResultSummary';
+import { buildResultSummary } from './buildResultSummary';
 
 export function PollMenu({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();

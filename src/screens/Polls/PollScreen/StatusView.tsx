@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { PollDetail, PollKind } from '../../../api/schema';
+import type { PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { Card, RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -7,16 +7,15 @@ import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { formatDateTime } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
+import { formatAnswer } from '../answers';
 import type { Answer } from '../ballots/ballotDraft';
-import { formatAnswer } from '../ballots/formatAnswer';
+import { getKindDefinition } from '../kinds';
 import { formatOption } from '../pollOptions';
-import { ResultView } from '../results/ResultView';
 import { CountLinks } from './CountLinks';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
+import { ResultView } from './ResultView';
 import { TurnoutCard } from './TurnoutCard';
-
-const SELECTION_KINDS: PollKind[] = ['single_choice', 'multiple_choice', 'approval'];
 
 type StatusViewProps = {
   poll: PollDetail;
@@ -67,7 +66,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
   const { results } = poll;
   // Results are often shown to a neighbor, so a secret ballot appears only under Change my vote.
   const shownAnswer = poll.anonymous ? null : ownAnswer;
-  const isAnswerInChart = results !== null && SELECTION_KINDS.includes(poll.kind);
+  const isAnswerInChart = results !== null && getKindDefinition(poll.kind).result.marksOwnAnswer;
 
   return (
     <PollLayout

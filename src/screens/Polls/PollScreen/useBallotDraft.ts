@@ -3,7 +3,8 @@ import type { PollDetail } from '../../../api/schema';
 import { useDraft } from '../../../hooks/useDraft';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { draftDeleted } from '../../../reducers/drafts';
-import { type Answer, type BallotDraft, convertToDraft } from '../ballots/ballotDraft';
+import { convertToDraft } from '../answers';
+import type { Answer, BallotDraft } from '../ballots/ballotDraft';
 
 const getDraftKey = (pollId: string) => `ballot:${pollId}`;
 

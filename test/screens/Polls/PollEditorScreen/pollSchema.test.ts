@@ -1,11 +1,11 @@
 import type { PollDetail } from '../../../../src/api/schema';
-import { buildPollContent } from '../../../../src/screens/Polls/PollEditorScreen/buildPollContent';
-import { POLL_SCHEMA } from '../../../../src/screens/Polls/PollEditorScreen/pollSchema';
 import {
   buildNewPollValues,
-  convertToPollValues,
   type PollValues,
-} from '../../../../src/screens/Polls/PollEditorScreen/pollValues';
+} from '../../../../src/screens/Polls/editor/pollValues';
+import { buildPollContent } from '../../../../src/screens/Polls/PollEditorScreen/buildPollContent';
+import { convertToPollValues } from '../../../../src/screens/Polls/PollEditorScreen/convertToPollValues';
+import { POLL_SCHEMA } from '../../../../src/screens/Polls/PollEditorScreen/pollSchema';
 import { buildPoll, buildPollOfKind } from '../../../builders/polls';
 
 function buildValues(overrides: Partial<PollValues>): PollValues {
@@ -43,6 +43,7 @@ it.each<[string, Partial<PollValues>]>([
 
 it.each([
   ['New roof', ' new  ROOF '],
+  ['Roof', 'Roof\u200f'],
   ['Caf\u00e9', 'Cafe\u0301'],
 ])('reports %j and %j as duplicates', (firstLabel, secondLabel) => {
   const options = [{ label: firstLabel }, { label: secondLabel }];

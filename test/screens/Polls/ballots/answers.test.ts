@@ -1,10 +1,5 @@
-import {
-  type Answer,
-  type BallotDraft,
-  convertToDraft,
-} from '../../../../src/screens/Polls/ballots/ballotDraft';
-import { buildAnswer } from '../../../../src/screens/Polls/ballots/buildAnswer';
-import { formatAnswer } from '../../../../src/screens/Polls/ballots/formatAnswer';
+import { buildAnswer, convertToDraft, formatAnswer } from '../../../../src/screens/Polls/answers';
+import type { Answer, BallotDraft } from '../../../../src/screens/Polls/ballots/ballotDraft';
 import { buildPoll, buildPollOfKind } from '../../../builders/polls';
 
 const ANSWERS: [Answer, string][] = [

@@ -1,0 +1,22 @@
+import type { PollDetail } from '../../../api/schema';
+import { buildNewPollValues, type PollValues } from '../editor/pollValues';
+import { getKindDefinition } from '../kinds';
+
+export function convertToPollValues(poll: PollDetail): PollValues {
+  const { kind, question, description, anonymous, liveResults, opensAt, closesAt } = poll;
+  const { editor } = getKindDefinition(kind);
+  return {
+    ...buildNewPollValues(poll.communityId),
+    ...editor.readConfig?.(poll.config),
+    ...editor.options.readOptions(poll.options),
+    kind,
+    question,
+    description,
+    anonymous,
+    liveResults,
+    opensAt,
+    closesAt,
+    quorumPercent: String(poll.quorumPercent ?? ''),
+    opensLater: poll.status === 'draft',
+  };
+}

@@ -1,0 +1,11 @@
+import type { UseFormReturn } from 'react-hook-form';
+import type { PollDetail } from '../../../api/schema';
+import type { DraftControls } from '../../../hooks/useDraftForm';
+import type { PollValues } from '../editor/pollValues';
+
+export type SteppedFormProps = {
+  form: UseFormReturn<PollValues> & DraftControls;
+  poll?: PollDetail;
+};
+
+export type PollStepProps = SteppedFormProps & { onComplete(): void };

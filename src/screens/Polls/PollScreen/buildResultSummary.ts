@@ -1,0 +1,26 @@
+import type { PollDetail, PollResults } from '../../../api/schema';
+import { i18n } from '../../../i18n';
+import { formatDateParts } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { getKindDefinition } from '../kinds';
+import { listVerdicts } from './listVerdicts';
+
+/** The result as plain text, to paste into minutes or a message. */
+export function buildResultSummary(poll: PollDetail, results: PollResults): string {
+  const { listRows } = getKindDefinition(poll.kind).result;
+  const rows = results.ballotCount > 0 ? listRows(poll, results) : [];
+  const paragraphs = [
+    poll.question,
+    ...listVerdicts(poll, results).map(({ title, detail }) => joinDetails(title, detail)),
+    rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
+    joinDetails(
+      i18n.t('polls.turnout', results),
+      results.quorumReached && i18n.t('results.quorumReached'),
+      i18n.t(`pollKinds.${poll.kind}.method`),
+      i18n.t('polls.closedAt', {
+        date: formatDateParts(poll.closesAt, { year: 'numeric', month: 'long', day: 'numeric' }),
+      }),
+    ),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}

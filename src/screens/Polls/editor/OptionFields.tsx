@@ -1,0 +1,28 @@
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/forms/FormFields';
+import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { OptionList } from './OptionList';
+import type { PollFieldsProps } from './pollValues';
+
+export function OptionFields({ control }: PollFieldsProps) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'options' });
+  return (
+    <FieldFrame label={t('pollEditor.options')}>
+      <OptionList
+        keys={fields.map(({ id }) => id)}
+        renderFields={(index, label) => (
+          <FormTextField
+            isLabelHidden
+            control={control}
+            name={`options.${index}.label`}
+            label={label}
+          />
+        )}
+        onAdd={() => append({ label: '' })}
+        onRemove={remove}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,67 @@
+import dayjs from 'dayjs';
+import type { Control } from 'react-hook-form';
+import type { PassThreshold, PollKind } from '../../../api/schema';
+import { buildEveningSpan, type TimeSpan } from '../../../utils/dates';
+
+/** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
+export type PollValues = {
+  communityId: string;
+  kind: PollKind;
+  question: string;
+  description: string;
+  options: { label: string }[];
+  slots: TimeSpan[];
+  hasAllDaySlots: boolean;
+  maxChoices: string;
+  budgetTotal: string;
+  unit: string;
+  minimum: string;
+  maximum: string;
+  threshold: PassThreshold;
+  quorumPercent: string;
+  anonymous: boolean;
+  liveResults: boolean;
+  opensLater: boolean;
+  opensAt: string;
+  closesAt: string;
+};
+
+export type PollFieldsProps = { control: Control<PollValues> };
+
+/** The fields that must be valid before the editor leaves its second step. */
+export const QUESTION_FIELD_NAMES: (keyof PollValues)[] = [
+  'question',
+  'description',
+  'options',
+  'slots',
+  'maxChoices',
+  'budgetTotal',
+  'unit',
+  'minimum',
+  'maximum',
+];
+
+export function buildNewPollValues(communityId: string): PollValues {
+  const nextHour = dayjs().add(1, 'hour').startOf('hour');
+  return {
+    communityId,
+    kind: 'yes_no',
+    question: '',
+    description: '',
+    options: [{ label: '' }, { label: '' }],
+    slots: [buildEveningSpan(nextHour.add(7, 'day')), buildEveningSpan(nextHour.add(8, 'day'))],
+    hasAllDaySlots: false,
+    maxChoices: '2',
+    budgetTotal: '100',
+    unit: '',
+    minimum: '',
+    maximum: '',
+    threshold: 'majority',
+    quorumPercent: '',
+    anonymous: false,
+    liveResults: true,
+    opensLater: false,
+    opensAt: nextHour.add(1, 'day').toISOString(),
+    closesAt: nextHour.add(3, 'day').toISOString(),
+  };
+}

@@ -1,0 +1,20 @@
+import { i18n } from '../../../../i18n';
+import { formatSelection } from '../../ballots/answerParts';
+import { LABEL_OPTIONS } from '../../editor/optionEditors';
+import type { PollKindDefinition } from '../definition';
+import { PLURALITY_RESULT } from '../pluralityResult';
+import { ApprovalBallot } from './ApprovalBallot';
+
+export const approvalKind: PollKindDefinition<'approval'> = {
+  icon: 'check-all',
+  group: 'prioritize',
+  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
+  ballot: {
+    Fields: ApprovalBallot,
+    buildAnswer: (_poll, { optionIds }) => ({ answer: { kind: 'approval', optionIds } }),
+    readAnswer: ({ optionIds }) => ({ optionIds }),
+    formatAnswer: (poll, { optionIds }) =>
+      formatSelection(poll, optionIds) || i18n.t('ballots.none'),
+  },
+  result: PLURALITY_RESULT,
+};

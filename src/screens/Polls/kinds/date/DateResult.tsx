@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import type { PollDetail, PollOption, SlotAvailability } from '../../../../api/schema';
+import { Button } from '../../../../components/buttons/Button';
+import { Badge } from '../../../../components/graphics/Badge';
+import { RowGroup } from '../../../../components/layout/Card';
+import { Row } from '../../../../components/layout/Flex';
+import { Caption } from '../../../../components/text/AppText';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { OptionPanel } from '../../OptionPanel';
+import { StackedBar } from '../../results/StackedBar';
+import type { ChartProps } from '../definition';
+import { SlotLabel } from './SlotLabel';
+
+function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOption }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { date, startsAt, endsAt } = option;
+  const initialContent = {
+    allDay: Boolean(date),
+    startDate: date,
+    endDate: date,
+    startsAt,
+    endsAt,
+  };
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="calendar-plus"
+      label={t('events.create')}
+      onPress={() =>
+        navigation.navigate('EventEditor', {
+          communityId: poll.communityId,
+          sourceId: option.id,
+          initialContent,
+        })
+      }
+    />
+  );
+}
+
+export function DateResult({ poll, tally, rows }: ChartProps<'date'>) {
+  const { t } = useTranslation();
+
+  function renderSlot(
+    { optionId, yesCount, maybeCount, noCount }: SlotAvailability,
+    index: number,
+  ) {
+    const option = poll.options.find(({ id }) => id === optionId);
+    if (!option) return null;
+    const total = yesCount + maybeCount + noCount;
+    const isBest = tally.winnerIds.includes(optionId);
+    return (
+      <OptionPanel key={optionId} gap={8}>
+        <Row>
+          <SlotLabel option={option} />
+          {isBest && <Badge tone="green" icon="star" label={t('results.bestSlot')} />}
+        </Row>
+        <StackedBar
+          segments={[
+            { color: 'green', share: yesCount / total },
+            { color: 'highlight', share: maybeCount / total },
+            { color: 'outline', share: noCount / total },
+          ]}
+        />
+        <Caption>{rows[index]?.valueText}</Caption>
+        {isBest && poll.canManage && poll.status === 'closed' && (
+          <CreateEventButton poll={poll} option={option} />
+        )}
+      </OptionPanel>
+    );
+  }
+
+  return <RowGroup>{tally.slots.map(renderSlot)}</RowGroup>;
+}

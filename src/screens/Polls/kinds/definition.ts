@@ -1,0 +1,67 @@
+import type { FunctionComponent } from 'react';
+import type { z } from 'zod';
+import type { PollDetail, PollKind, PollResults } from '../../../api/schema';
+import type { IconName } from '../../../constants/icons';
+import type { AnswerResult } from '../ballots/answerParts';
+import type { Answer, BallotDraft } from '../ballots/ballotDraft';
+import type { OptionEditor } from '../editor/optionEditors';
+import type { PollFieldsProps, PollValues } from '../editor/pollValues';
+import type { ResultRow } from '../results/resultRows';
+import type { Verdict } from '../results/verdicts';
+
+export type PollOf<Kind extends PollKind> = PollDetail & { config: { kind: Kind } };
+type AnswerOf<Kind extends PollKind> = Answer & { kind: Kind };
+type ResultsOf<Kind extends PollKind> = PollResults & { tally: { kind: Kind } };
+
+export type BallotProps<Kind extends PollKind> = {
+  poll: PollOf<Kind>;
+  draft: BallotDraft;
+  onChange(changes: Partial<BallotDraft>): void;
+};
+
+export type ChartProps<Kind extends PollKind> = {
+  poll: PollOf<Kind>;
+  tally: ResultsOf<Kind>['tally'];
+  rows: ResultRow[];
+  ownAnswer: AnswerOf<Kind> | null;
+};
+
+type EditorDefinition<Kind extends PollKind> = {
+  options: OptionEditor;
+  /** Labels the question field "Statement". */
+  isStatement?: boolean;
+  /** Shown under the options. */
+  ConfigFields?: FunctionComponent<PollFieldsProps>;
+  /** Shown beside the quorum. */
+  RuleFields?: FunctionComponent<PollFieldsProps>;
+  checkConfig?: (values: PollValues, context: z.RefinementCtx) => void;
+  buildConfig: (values: PollValues & { kind: Kind }) => PollDetail['config'];
+  readConfig?: (config: PollOf<Kind>['config']) => Partial<PollValues>;
+};
+
+type BallotDefinition<Kind extends PollKind> = {
+  Fields: FunctionComponent<BallotProps<Kind>>;
+  buildAnswer: (poll: PollOf<Kind>, draft: BallotDraft) => AnswerResult;
+  readAnswer: (answer: AnswerOf<Kind>) => Partial<BallotDraft>;
+  formatAnswer: (poll: PollOf<Kind>, answer: AnswerOf<Kind>) => string;
+};
+
+export type ResultDefinition<Kind extends PollKind> = {
+  Chart: FunctionComponent<ChartProps<Kind>>;
+  /** The chart marks the viewer's answer, which then needs no card of its own. */
+  marksOwnAnswer?: boolean;
+  listRows: (poll: PollOf<Kind>, results: ResultsOf<Kind>) => ResultRow[];
+  /** Called only if there is at least one ballot. */
+  buildVerdict: (poll: PollOf<Kind>, results: ResultsOf<Kind>, rows: ResultRow[]) => Verdict;
+};
+
+export const KIND_GROUPS = ['decide', 'prioritize', 'ask'] as const;
+
+/** All that the screens know about a poll kind. */
+export type PollKindDefinition<Kind extends PollKind> = {
+  icon: IconName;
+  group: (typeof KIND_GROUPS)[number];
+  editor: EditorDefinition<Kind>;
+  ballot: BallotDefinition<Kind>;
+  result: ResultDefinition<Kind>;
+};

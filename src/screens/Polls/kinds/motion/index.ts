@@ -1,0 +1,53 @@
+import type { MotionAnswer, MotionConfig, MotionTally } from '../../../../api/schema';
+import { i18n } from '../../../../i18n';
+import { formatNumber } from '../../../../i18n/formatNumbers';
+import { getShare } from '../../../../utils/numbers';
+import { NO_OPTIONS } from '../../editor/optionEditors';
+import type { ResultRow } from '../../results/resultRows';
+import type { PollKindDefinition } from '../definition';
+import { MotionBallot } from './MotionBallot';
+import { MotionResult } from './MotionResult';
+import { ThresholdField } from './ThresholdField';
+
+function listMotionRows(tally: MotionTally, ballotCount: number): ResultRow[] {
+  const counts = { yes: tally.yesCount, no: tally.noCount, abstain: tally.abstainCount };
+  const choices: MotionAnswer['choice'][] =
+    tally.kind === 'yes_no' ? ['yes', 'no'] : ['yes', 'no', 'abstain'];
+  return choices.map((id) => ({
+    id,
+    label: i18n.t(`ballots.choices.${id}`),
+    valueText: formatNumber(counts[id]),
+    share: getShare(counts[id], ballotCount),
+  }));
+}
+
+export const yesNoKind: PollKindDefinition<MotionConfig['kind']> = {
+  icon: 'thumbs-up-down-outline',
+  group: 'decide',
+  editor: {
+    options: NO_OPTIONS,
+    RuleFields: ThresholdField,
+    buildConfig: ({ kind, threshold }) => ({ kind, threshold }),
+    readConfig: ({ threshold }) => ({ threshold }),
+  },
+  ballot: {
+    Fields: MotionBallot,
+    buildAnswer: ({ config: { kind } }, { choice }) => (choice ? { answer: { kind, choice } } : {}),
+    readAnswer: ({ choice }) => ({ choice }),
+    formatAnswer: (_poll, { choice }) => i18n.t(`ballots.choices.${choice}`),
+  },
+  result: {
+    Chart: MotionResult,
+    listRows: (_poll, { tally, ballotCount }) => listMotionRows(tally, ballotCount),
+    buildVerdict: (_poll, { tally }) => ({
+      style: tally.passed ? 'passed' : 'failed',
+      title: tally.passed ? i18n.t('results.passed') : i18n.t('results.notPassed'),
+      detail: i18n.t(`results.thresholds.${tally.threshold}`),
+    }),
+  },
+};
+
+export const yesNoAbstainKind: PollKindDefinition<MotionConfig['kind']> = {
+  ...yesNoKind,
+  icon: 'gavel',
+};

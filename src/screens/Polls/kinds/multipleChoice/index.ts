@@ -1,0 +1,34 @@
+import { parseNonNegativeInteger } from '../../../../utils/numbers';
+import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
+import { formatSelection } from '../../ballots/answerParts';
+import { LABEL_OPTIONS } from '../../editor/optionEditors';
+import type { PollKindDefinition } from '../definition';
+import { PLURALITY_RESULT } from '../pluralityResult';
+import { MaxChoicesField } from './MaxChoicesField';
+import { MultipleChoiceBallot } from './MultipleChoiceBallot';
+
+export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
+  icon: 'checkbox-multiple-outline',
+  group: 'prioritize',
+  editor: {
+    options: LABEL_OPTIONS,
+    ConfigFields: MaxChoicesField,
+    checkConfig({ maxChoices, options }, context) {
+      const range = { minimum: 1, maximum: options.length };
+      addFieldError(context, ['maxChoices'], findWholeNumberError(maxChoices, range));
+    },
+    buildConfig: ({ kind, maxChoices }) => ({
+      kind,
+      max: parseNonNegativeInteger(maxChoices).value ?? 0,
+    }),
+    readConfig: ({ max }) => ({ maxChoices: String(max) }),
+  },
+  ballot: {
+    Fields: MultipleChoiceBallot,
+    buildAnswer: (_poll, { optionIds }) =>
+      optionIds.length > 0 ? { answer: { kind: 'multiple_choice', optionIds } } : {},
+    readAnswer: ({ optionIds }) => ({ optionIds }),
+    formatAnswer: (poll, { optionIds }) => formatSelection(poll, optionIds),
+  },
+  result: PLURALITY_RESULT,
+};

@@ -1,0 +1,49 @@
+import type { RankedTally } from '../../../../api/schema';
+import { i18n } from '../../../../i18n';
+import { formatNumber } from '../../../../i18n/formatNumbers';
+import { joinDetails } from '../../../../i18n/joinDetails';
+import { sumNumbers } from '../../../../utils/numbers';
+import { LABEL_OPTIONS } from '../../editor/optionEditors';
+import { getOptionLabel } from '../../pollOptions';
+import { formatVotes, listCountRows } from '../../results/resultRows';
+import type { PollKindDefinition } from '../definition';
+import { RankedBallot } from './RankedBallot';
+import { RankedResult } from './RankedResult';
+import { getDecidingRound } from './rounds';
+
+function describeRankedWin({ rounds }: RankedTally): string {
+  const { voteCounts, tieBreak } = getDecidingRound(rounds);
+  const counts = Object.values(voteCounts);
+  const votes = Math.max(...counts);
+  if (tieBreak?.roundNumber === null) return i18n.t('results.tiedByLot', { votes });
+  if (tieBreak) return i18n.t('results.tiedByRound', { votes, round: tieBreak.roundNumber });
+  return i18n.t('results.rankedWin', { round: rounds.length, votes, count: sumNumbers(counts) });
+}
+
+export const rankedKind: PollKindDefinition<'ranked'> = {
+  icon: 'podium',
+  group: 'decide',
+  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
+  ballot: {
+    Fields: RankedBallot,
+    buildAnswer: (_poll, { optionIds }) =>
+      optionIds.length > 0 ? { answer: { kind: 'ranked', optionIds } } : {},
+    readAnswer: ({ optionIds }) => ({ optionIds }),
+    formatAnswer: (poll, { optionIds }) =>
+      optionIds
+        .map((id, index) => joinDetails(formatNumber(index + 1), getOptionLabel(poll, id)))
+        .join('\n'),
+  },
+  result: {
+    Chart: RankedResult,
+    listRows(poll, { tally }) {
+      const { voteCounts } = getDecidingRound(tally.rounds);
+      return listCountRows(poll, voteCounts, sumNumbers(Object.values(voteCounts)), formatVotes);
+    },
+    buildVerdict: (poll, { tally }) => ({
+      style: 'winner',
+      title: getOptionLabel(poll, tally.winnerId ?? ''),
+      detail: describeRankedWin(tally),
+    }),
+  },
+};

@@ -1,0 +1,1 @@
+export const MAX_SCORE = 5;
