@@ -13,6 +13,7 @@ ICAL_STATUSES = {EventStatus.SCHEDULED: "CONFIRMED", EventStatus.CANCELLED: "CAN
 # RFC 5545 allows no control character in TEXT except tab and the escaped line break.
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
 TEXT_ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n"})
+UTC_COMPONENT = icalendar.Timezone.from_tzid("UTC")
 
 
 class UserText(icalendar.vText):
@@ -47,6 +48,9 @@ def render_calendar(events: Iterable[Event], *, name: str | None = None) -> byte
         calendar.add("x-wr-calname", UserText(name))
     for event in events:
         calendar.add_component(build_component(event))
+    # RFC 5545, section 3.6, requires at least one component.
+    if not calendar.subcomponents:
+        calendar.add_component(UTC_COMPONENT)
     return bytes(calendar.to_ical())
 
 

@@ -65,7 +65,7 @@ async def cancel_event(
 async def set_rsvp(
     session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: RsvpRequest
 ) -> EventSummary:
-    return await rsvps.set_rsvp(session, actor=actor, event_id=event_id, answer=request.answer)
+    return await rsvps.set_rsvp(session, actor=actor, event_id=event_id, request=request)
 
 
 @router.get("/events/{event_id}/attendees")

@@ -10,6 +10,9 @@ from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseMo
 from convoca.models.events import EventStatus, RsvpAnswer
 from convoca.users.schemas import UserSummary
 
+# A calendar date ends last in UTC-12.
+LAST_UTC_OFFSET_MINUTES = -720
+
 UtcOffsetMinutes = Annotated[
     int, Field(ge=-840, le=840, description="The viewer's offset. It positions all-day events.")
 ]
@@ -64,9 +67,10 @@ class AttendeeQuery(PageRequest):
 
 class RsvpRequest(RequestModel):
     answer: RsvpAnswer
+    utc_offset_minutes: UtcOffsetMinutes = LAST_UTC_OFFSET_MINUTES
 
 
-class EventBase(ResponseModel):
+class EventSummary(ResponseModel):
     id: UUID
     community_id: UUID
     title: str
@@ -81,9 +85,6 @@ class EventBase(ResponseModel):
     going_count: int
     maybe_count: int
     no_count: int
-
-
-class EventSummary(EventBase):
     my_answer: RsvpAnswer | None
 
 

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.events.rsvps import set_rsvp
-from convoca.events.schemas import EventContent, EventCreate
+from convoca.events.schemas import EventContent, EventCreate, RsvpRequest
 from convoca.events.service import cancel_event, create_event
 from convoca.models.events import RsvpAnswer
 from dev.seed.clock import backdate_clock, get_local_date, get_local_time
@@ -125,10 +125,17 @@ async def seed_rsvps(session: AsyncSession, seed: EventSeed) -> None:
     )
     if seed.are_test_logins_going:
         for actor in seed.community.list_test_logins():
-            await set_rsvp(session, actor=actor, event_id=derive_id(title), answer=RsvpAnswer.GOING)
+            await set_rsvp(
+                session,
+                actor=actor,
+                event_id=derive_id(title),
+                request=RsvpRequest(answer=RsvpAnswer.GOING),
+            )
     actors = seed.community.sample_members(len(answers), seed=title, with_test_logins=False)
     for actor, answer in zip(actors, answers, strict=True):
-        await set_rsvp(session, actor=actor, event_id=derive_id(title), answer=answer)
+        await set_rsvp(
+            session, actor=actor, event_id=derive_id(title), request=RsvpRequest(answer=answer)
+        )
 
 
 async def seed_events(session: AsyncSession) -> None:

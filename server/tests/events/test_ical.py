@@ -147,3 +147,10 @@ async def test_community_export_holds_only_its_own_events(client, factory, commu
 
     components = vobject.readOne(response.text).vevent_list
     assert [component.summary.value for component in components] == ["Picnic", "Repairs"]
+
+
+async def test_calendar_without_events_has_a_component(client, community, member):
+    response = await client.get(f"/communities/{community.id}/ics", auth=member)
+
+    calendar = vobject.readOne(response.text, validate=True)
+    assert [component.name for component in calendar.components()] == ["VTIMEZONE"]

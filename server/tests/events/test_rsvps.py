@@ -116,6 +116,24 @@ async def test_ended_event_rejects_answers(client, update_event, event, member):
     assert response.json()["code"] == "event_ended"
 
 
+@pytest.mark.parametrize(
+    ("offset_field", "expected_status"),
+    [({"utcOffsetMinutes": 540}, 409), ({"utcOffsetMinutes": 480}, 200), ({}, 200)],
+)
+async def test_all_day_event_accepts_answers_until_the_members_midnight(
+    clock, client, factory, community, member, offset_field, expected_status
+):
+    day = format_time_from_now(days=2)[:10]
+    event = await factory.create_event(community, allDay=True, startDate=day, endDate=day)
+    clock.set_time(f"{day}T15:00:00Z")
+
+    response = await client.put(
+        f"/events/{event['id']}/rsvp", json={"answer": "going"} | offset_field, auth=member
+    )
+
+    assert response.status_code == expected_status
+
+
 async def test_event_in_progress_accepts_answers(client, update_event, event, member):
     await update_event(event, startsAt="2020-03-10T18:00:00Z")
 
