@@ -1,18 +1,7 @@
-from collections import Counter
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    delete,
-    exists,
-    false,
-    func,
-    or_,
-    select,
-    update,
-)
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,12 +11,22 @@ from convoca.authorization.permissions import get_content, require_membership
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.communities.queries import can_upload
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
-from convoca.core.text import normalize_search_text
-from convoca.files.paths import MAX_DIRECTORY_DEPTH, list_path_lineage
-from convoca.files.queries import can_manage_entry
-from convoca.files.quota import QUOTA_BYTES, get_used_bytes, lock_file_store
-from convoca.files.schemas import DirectoryResponse, FileStore
-from convoca.models.communities import Community, Role
+from convoca.core.text import build_comparison_key, normalize_search_text
+from convoca.files.paths import (
+    MAX_DIRECTORY_DEPTH,
+    adopt_existing_spelling,
+    build_file_sort_key,
+    choose_unused_name,
+    list_path_lineage,
+)
+from convoca.files.queries import (
+    can_manage_entry,
+    list_file_names,
+    match_restricted_files,
+    match_visible_files,
+)
+from convoca.files.quota import lock_file_store
+from convoca.models.communities import Community
 from convoca.models.files import Directory, File
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -37,68 +36,24 @@ def match_subtree(column: SQLColumnExpression[str | None], path: str) -> ColumnE
     return or_(column == path, column.startswith(f"{path}/", autoescape=True))
 
 
-def match_restricted_files(actor: Actor, community_id: UUID) -> ColumnElement[bool]:
-    """Match the files that the actor may not move."""
-    if actor.has_role(community_id, Role.ORGANIZER):
-        return false()
-    return File.uploader_id.is_distinct_from(actor.id)
-
-
-async def has_files(
-    session: AsyncSession, directory: Directory, *conditions: ColumnElement[bool]
-) -> bool:
-    file_exists = exists().where(
+def select_subtree_files(directory: Directory) -> Select[File]:
+    return select(File).where(
         File.community_id == directory.community_id,
         match_subtree(File.directory_path, directory.path),
-        *conditions,
     )
-    return bool(await session.scalar(select(file_exists)))
+
+
+async def has_visible_files(
+    session: AsyncSession, actor: Actor, directory: Directory, *conditions: ColumnElement[bool]
+) -> bool:
+    files = select_subtree_files(directory).where(
+        match_visible_files(actor, directory.community_id), *conditions
+    )
+    return bool(await session.scalar(select(files.exists())))
 
 
 async def publish_file_store_change(session: AsyncSession, community_id: UUID) -> None:
     await publish_event(session, RealtimeEventType.FILE_UPDATED, community_id, community_id)
-
-
-async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: UUID) -> FileStore:
-    require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
-
-    file_counts: Counter[str] = Counter()
-    restricted_paths: set[str] = set()
-    for path, file_count, is_restricted in await session.execute(
-        select(
-            File.directory_path,
-            func.count().filter(~File.is_hidden),
-            func.bool_or(match_restricted_files(actor, community_id)),
-        )
-        .filter_by(community_id=community_id)
-        .group_by(File.directory_path)
-    ):
-        if path is not None:
-            file_counts.update(dict.fromkeys(list_path_lineage(path), file_count))
-            if is_restricted:
-                restricted_paths.update(list_path_lineage(path))
-
-    directories = [
-        DirectoryResponse(
-            id=directory.id,
-            path=directory.path,
-            parent_path=str(PurePosixPath(directory.path).parent),
-            name=PurePosixPath(directory.path).name,
-            file_count=file_counts[directory.path],
-            can_manage=can_manage_entry(actor, community_id, directory.created_by)
-            and directory.path not in restricted_paths,
-        )
-        for directory in await session.scalars(
-            select(Directory).filter_by(community_id=community_id)
-        )
-    ]
-    directories.sort(key=lambda directory: normalize_search_text(directory.path).split("/"))
-    return FileStore(
-        directories=directories,
-        used_bytes=await get_used_bytes(session, community),
-        quota_bytes=QUOTA_BYTES,
-    )
 
 
 async def authorize_upload(session: AsyncSession, actor: Actor, community_id: UUID) -> Community:
@@ -110,23 +65,26 @@ async def authorize_upload(session: AsyncSession, actor: Actor, community_id: UU
     return community
 
 
+async def list_directory_paths(session: AsyncSession, community_id: UUID) -> set[str]:
+    return set(await session.scalars(select(Directory.path).filter_by(community_id=community_id)))
+
+
 async def create_missing_directories(
     session: AsyncSession, actor: Actor, community_id: UUID, path: str
-) -> None:
-    for ancestor_path in list_path_lineage(path):
+) -> str:
+    """Return the stored spelling of `path`, which can differ in letter case."""
+    stored_path = adopt_existing_spelling(path, await list_directory_paths(session, community_id))
+    for ancestor_path in list_path_lineage(stored_path):
         await session.execute(
             insert(Directory)
             .values(community_id=community_id, path=ancestor_path, created_by=actor.id)
             .on_conflict_do_nothing()
         )
+    return stored_path
 
 
-async def require_unused_path(
-    session: AsyncSession, community_id: UUID, path: str, *, old_path: str | None = None
-) -> None:
-    """Compare `path` case-insensitively with all directories except the one at `old_path`."""
-    paths = await session.scalars(select(Directory.path).filter_by(community_id=community_id))
-    if any(other != old_path and other.casefold() == path.casefold() for other in paths):
+def require_unused_path(path: str, existing_paths: set[str]) -> None:
+    if build_comparison_key(path) in map(build_comparison_key, existing_paths):
         raise ConflictError(ErrorCode.NAME_TAKEN, "a directory with this path exists")
 
 
@@ -136,7 +94,7 @@ async def create_directory(
     community = await authorize_upload(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
     await lock_file_store(session, community)
-    await require_unused_path(session, community_id, path)
+    require_unused_path(path, await list_directory_paths(session, community_id))
 
     await create_missing_directories(session, actor, community_id, path)
     await publish_file_store_change(session, community_id)
@@ -157,16 +115,20 @@ async def move_directory(
 ) -> None:
     directory = await lock_managed_directory(session, actor, directory_id)
     community_id, old_path = directory.community_id, directory.path
-    if await has_files(session, directory, match_restricted_files(actor, community_id)):
+    if await has_visible_files(
+        session, actor, directory, match_restricted_files(actor, community_id)
+    ):
         raise ForbiddenError(
             ErrorCode.FORBIDDEN, "moving the files of another uploader requires role=organizer"
         )
     await require_not_muted(session, actor, community_id)
     if path == old_path:
         return
-    if path.startswith(f"{old_path}/"):
+    if build_comparison_key(path).startswith(build_comparison_key(f"{old_path}/")):
         raise InvalidInputError(ErrorCode.INVALID_INPUT, "path must not be inside the directory")
-    await require_unused_path(session, community_id, path, old_path=old_path)
+    other_paths = await list_directory_paths(session, community_id) - {old_path}
+    require_unused_path(path, other_paths)
+    path = adopt_existing_spelling(path, other_paths)
 
     for moved_directory in await session.scalars(
         select(Directory).where(
@@ -189,12 +151,30 @@ async def move_directory(
     await publish_file_store_change(session, community_id)
 
 
+def set_file_location(file: File, *, directory_path: str | None, name: str) -> None:
+    file.directory_path = directory_path
+    file.name = name
+    file.search_text = normalize_search_text(name)
+    file.sort_key = build_file_sort_key(name)
+
+
+async def move_files_to_parent(session: AsyncSession, directory: Directory) -> None:
+    parent_path = str(PurePosixPath(directory.path).parent)
+    used_names = await list_file_names(session, directory.community_id, parent_path)
+    for file in await session.scalars(select_subtree_files(directory)):
+        name = choose_unused_name(file.name, used_names)
+        used_names.add(name)
+        set_file_location(file, directory_path=parent_path, name=name)
+
+
 async def delete_directory(session: AsyncSession, *, actor: Actor, directory_id: UUID) -> None:
     directory = await lock_managed_directory(session, actor, directory_id)
     community_id = directory.community_id
-    if await has_files(session, directory):
+    if await has_visible_files(session, actor, directory):
         raise ConflictError(ErrorCode.DIRECTORY_NOT_EMPTY, f"directory_id={directory_id} has files")
 
+    # What remains is hidden from the actor, and an appeal can still restore it.
+    await move_files_to_parent(session, directory)
     await session.execute(
         delete(Directory).where(
             Directory.community_id == community_id, match_subtree(Directory.path, directory.path)

@@ -7,7 +7,7 @@ from itertools import count
 from pathlib import PurePosixPath
 from urllib.parse import unquote
 
-from convoca.core.text import is_blank_text
+from convoca.core.text import build_comparison_key, build_natural_sort_key, is_blank_text
 
 ROOT_PATH = "/"
 MAX_DIRECTORY_DEPTH = 6
@@ -15,6 +15,8 @@ MAX_DIRECTORY_NAME_LENGTH = 60
 # Leaves room for a copy number below the 255-byte limit of a phone's file system.
 MAX_FILE_NAME_BYTES = 240
 MAX_EXTENSION_LENGTH = 16
+# Keeps an index entry with the longest directory path below PostgreSQL's limit of 2,704 bytes.
+MAX_SORT_KEY_LENGTH = 300
 FORBIDDEN_CHARACTERS = re.compile(r"[/\\\x00-\x1f\x7f]")
 # Invisible. Right-to-left text is often copied with them, and they can disguise an extension.
 DIRECTION_MARKS = re.compile(r"[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
@@ -48,11 +50,27 @@ def list_path_lineage(path: str) -> list[str]:
     return [str(ancestor) for ancestor in lineage if str(ancestor) != ROOT_PATH]
 
 
+def adopt_existing_spelling(path: str, existing_paths: Collection[str]) -> str:
+    """Return `path` with the letter case of its deepest ancestor in `existing_paths`."""
+    paths_by_key = {build_comparison_key(existing): existing for existing in existing_paths}
+    for ancestor in list_path_lineage(path):
+        if ancestor in existing_paths:
+            return path
+        if existing_path := paths_by_key.get(build_comparison_key(ancestor)):
+            return existing_path + path.removeprefix(ancestor)
+    return path
+
+
 def split_extension(name: str) -> tuple[str, str]:
     extension = PurePosixPath(name).suffix
     if len(extension) > MAX_EXTENSION_LENGTH:
         return name, ""
     return name.removesuffix(extension), extension
+
+
+def build_file_sort_key(name: str) -> str:
+    # A tab sorts before every printable character, so "Lease.pdf" precedes "Lease (2).pdf".
+    return "\t".join(map(build_natural_sort_key, split_extension(name)))[:MAX_SORT_KEY_LENGTH]
 
 
 def sanitize_file_name(name: str) -> str:

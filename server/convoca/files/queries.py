@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, exists, false, literal, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_any_id, match_membership
+from convoca.authorization.filters import match_ids, match_membership
 from convoca.authorization.permissions import can_see_hidden_content, require_membership
 from convoca.core.errors import NotFoundError
-from convoca.core.pagination import LITERAL_LIMIT, Page, fetch_page
+from convoca.core.pagination import Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, Membership, Role
@@ -16,21 +16,18 @@ from convoca.models.files import File, FileView
 from convoca.models.moderation import ModerationAction, Report, ReportStatus, TargetType
 from convoca.users.schemas import summarize_user
 
-UNSEEN_FILES = (
-    select(File)
-    .join(Membership, match_membership(bindparam("actor_id"), File.community_id))
-    .where(
-        match_any_id(File.community_id, "community_ids"),
-        File.created_at > bindparam("since"),
-        File.created_at > Membership.joined_at,
-        File.directory_path.is_not(None),
-        File.uploader_id.is_distinct_from(bindparam("actor_id")),
-        ~File.is_hidden,
-        ~exists().where(FileView.file_id == File.id, FileView.user_id == bindparam("actor_id")),
-    )
-    .order_by(File.created_at.desc())
-    .limit(LITERAL_LIMIT)
-)
+
+def match_visible_files(actor: Actor, community_id: UUID) -> ColumnElement[bool]:
+    if actor.has_role(community_id, Role.MODERATOR):
+        return true()
+    return or_(~File.is_hidden, File.uploader_id == actor.id)
+
+
+def match_restricted_files(actor: Actor, community_id: UUID) -> ColumnElement[bool]:
+    """Match the files that the actor may not move."""
+    if actor.has_role(community_id, Role.ORGANIZER):
+        return false()
+    return File.uploader_id.is_distinct_from(actor.id)
 
 
 def can_manage_entry(actor: Actor, community_id: UUID, creator_id: UUID | None) -> bool:
@@ -97,26 +94,48 @@ async def list_files(
     session: AsyncSession, *, actor: Actor, community_id: UUID, query: FileListQuery
 ) -> Page[FileMetadata]:
     require_membership(actor, community_id)
-    statement = select(File).filter_by(
-        community_id=community_id, directory_path=query.directory_path
+    statement = select(File).where(
+        File.community_id == community_id,
+        File.directory_path == query.directory_path,
+        match_visible_files(actor, community_id),
     )
-    if not actor.has_role(community_id, Role.MODERATOR):
-        statement = statement.where(or_(~File.is_hidden, File.uploader_id == actor.id))
-    result = await fetch_page(
-        session, statement, query, sort_keys=[File.created_at, File.id], descending=True
-    )
+    result = await fetch_page(session, statement, query, sort_keys=[File.sort_key, File.id])
     items = [build_file_metadata(actor, file) for (file,) in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)
+
+
+async def list_file_names(
+    session: AsyncSession, community_id: UUID, directory_path: str
+) -> set[str]:
+    statement = select(File.name).filter_by(
+        community_id=community_id, directory_path=directory_path
+    )
+    return set(await session.scalars(statement))
+
+
+def select_unseen_files(
+    *, actor_id: UUID, community_ids: list[UUID], since: datetime
+) -> Select[File]:
+    return (
+        select(File)
+        .join(Membership, match_membership(actor_id, File.community_id))
+        .where(
+            match_ids(File.community_id, community_ids),
+            File.created_at > since,
+            File.created_at > Membership.joined_at,
+            File.directory_path.is_not(None),
+            File.uploader_id.is_distinct_from(actor_id),
+            ~File.is_hidden,
+            ~exists().where(FileView.file_id == File.id, FileView.user_id == actor_id),
+        )
+        .order_by(File.created_at.desc())
+    )
 
 
 async def list_unseen_files(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[FileMetadata]:
-    parameters = {
-        "actor_id": actor.id,
-        "community_ids": community_ids,
-        "since": since,
-        "limit": limit,
-    }
-    files = await session.scalars(UNSEEN_FILES, parameters)
+    statement = select_unseen_files(actor_id=actor.id, community_ids=community_ids, since=since)
+    # Rendered into the SQL, because a cached plan for `LIMIT $1` is chosen for a tenth of all rows.
+    files = await session.scalars(statement.limit(literal(limit, literal_execute=True)))
     return [build_file_metadata(actor, file) for file in files]

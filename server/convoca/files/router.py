@@ -10,7 +10,7 @@ from convoca.authorization.actor import CurrentActor
 from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import AppSessionFactory, DatabaseSession
 from convoca.core.pagination import Page
-from convoca.files import directories, queries, service, uploads
+from convoca.files import directories, file_store, queries, service, uploads
 from convoca.files.schemas import (
     DirectoryRequest,
     FileListQuery,
@@ -106,7 +106,7 @@ async def list_files(
 async def get_file_store(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID
 ) -> FileStore:
-    return await directories.get_file_store(session, actor=actor, community_id=community_id)
+    return await file_store.get_file_store(session, actor=actor, community_id=community_id)
 
 
 @router.post("/communities/{community_id}/directories", status_code=HTTPStatus.NO_CONTENT)

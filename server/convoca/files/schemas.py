@@ -23,6 +23,9 @@ def reject_root_path(path: str) -> str:
 class UploadQuery(IdempotentRequest):
     community_id: UUID
     directory_path: DirectoryPath = ROOT_PATH
+    directory_id: UUID | None = Field(
+        default=None, description="Overrides directoryPath while this directory exists."
+    )
     is_attachment: bool = Field(
         default=False, description="Keep the file out of the tree, for an announcement to attach."
     )
@@ -64,7 +67,7 @@ class DirectoryResponse(ResponseModel):
     path: str
     parent_path: str
     name: str
-    file_count: int = Field(description="Includes the files of subdirectories.")
+    file_count: int = Field(description="The files that the viewer sees, in subdirectories too.")
     can_manage: bool
 
 

@@ -8,9 +8,12 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
-from convoca.core.text import normalize_search_text
 from convoca.files.deletion import delete_files
-from convoca.files.directories import create_missing_directories, publish_file_store_change
+from convoca.files.directories import (
+    create_missing_directories,
+    publish_file_store_change,
+    set_file_location,
+)
 from convoca.files.executables import has_executable_extension
 from convoca.files.queries import build_file_metadata, can_manage_entry, get_readable_file
 from convoca.files.quota import lock_file_store
@@ -38,9 +41,11 @@ async def update_file(
             ErrorCode.CONTENT_UNAVAILABLE, f"file_id={file_id} is hidden or an attachment"
         )
     name = request.name or file.name
-    directory_path = request.directory_path or file.directory_path
     if has_executable_extension(name):
         raise InvalidInputError(ErrorCode.EXECUTABLE_FILE, "name has an executable's extension")
+    directory_path = await create_missing_directories(
+        session, actor, file.community_id, request.directory_path or file.directory_path
+    )
     existing_id = await session.scalar(
         select(File.id).filter_by(
             community_id=file.community_id, directory_path=directory_path, name=name
@@ -49,10 +54,7 @@ async def update_file(
     if existing_id not in (None, file_id):
         raise ConflictError(ErrorCode.NAME_TAKEN, "the directory has a file with this name")
 
-    await create_missing_directories(session, actor, file.community_id, directory_path)
-    file.name = name
-    file.search_text = normalize_search_text(name)
-    file.directory_path = directory_path
+    set_file_location(file, directory_path=directory_path, name=name)
     await publish_file_store_change(session, file.community_id)
     return build_file_metadata(actor, file)
 

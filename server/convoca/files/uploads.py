@@ -15,19 +15,19 @@ from convoca.authorization.permissions import require_membership, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.database import SessionFactory
-from convoca.core.text import normalize_search_text
 from convoca.files.directories import (
     authorize_upload,
     create_missing_directories,
     publish_file_store_change,
+    set_file_location,
 )
 from convoca.files.paths import choose_unused_name
-from convoca.files.queries import build_file_metadata
+from convoca.files.queries import build_file_metadata, list_file_names
 from convoca.files.quota import lock_file_store, require_free_quota
 from convoca.files.schemas import FileMetadata, UploadQuery
 from convoca.files.upload_body import StoredUpload, store_request_body
 from convoca.models.communities import Role
-from convoca.models.files import File, StorageDeletion
+from convoca.models.files import Directory, File, StorageDeletion
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 
@@ -64,6 +64,22 @@ async def discard_stored_bytes(storage: FileStorage, storage_key: str) -> None:
         await storage.delete(storage_key)
 
 
+async def find_directory_id(session: AsyncSession, query: UploadQuery) -> UUID | None:
+    return query.directory_id or await session.scalar(
+        select(Directory.id).filter_by(community_id=query.community_id, path=query.directory_path)
+    )
+
+
+async def prepare_directory(session: AsyncSession, actor: Actor, query: UploadQuery) -> str:
+    """Return the current path of the upload's directory. Create the directory if it is missing."""
+    current_path = await session.scalar(
+        select(Directory.path).filter_by(community_id=query.community_id, id=query.directory_id)
+    )
+    return current_path or await create_missing_directories(
+        session, actor, query.community_id, query.directory_path
+    )
+
+
 async def register_file(
     session: AsyncSession, actor: Actor, query: UploadQuery, upload: StoredUpload
 ) -> File:
@@ -73,26 +89,20 @@ async def register_file(
     await lock_file_store(session, community)
     await require_free_quota(session, community, upload.size_bytes)
 
-    name = upload.name
+    directory_path, name = None, upload.name
     if not query.is_attachment:
-        await create_missing_directories(session, actor, community.id, query.directory_path)
-        used_names = await session.scalars(
-            select(File.name).filter_by(
-                community_id=community.id, directory_path=query.directory_path
-            )
-        )
-        name = choose_unused_name(name, set(used_names))
+        directory_path = await prepare_directory(session, actor, query)
+        used_names = await list_file_names(session, community.id, directory_path)
+        name = choose_unused_name(name, used_names)
     file = File(
         id=query.id,
         community_id=community.id,
         uploader_id=actor.id,
-        directory_path=None if query.is_attachment else query.directory_path,
-        name=name,
-        search_text=normalize_search_text(name),
         mime=upload.mime,
         size_bytes=upload.size_bytes,
         storage_key=upload.storage_key,
     )
+    set_file_location(file, directory_path=directory_path, name=name)
     session.add(file)
     await session.execute(delete(StorageDeletion).filter_by(storage_key=upload.storage_key))
     if not query.is_attachment:
@@ -117,6 +127,8 @@ async def upload_file(
         if file := await find_earlier_upload(session, actor, query):
             return build_file_metadata(actor, file)
         storage_key = await reserve_storage_key(session, actor, query)
+        # Unlike the path, the id survives a rename while the body is arriving.
+        query.directory_id = await find_directory_id(session, query)
 
     # This session connects at its first query. Its commit is outside the `try` block because a
     # commit that raises may still have taken effect.

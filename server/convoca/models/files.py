@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from convoca.models.base import (
@@ -19,7 +19,7 @@ class File(Base):
     __tablename__ = "files"
     __table_args__ = (
         UniqueConstraint("community_id", "directory_path", "name"),
-        Index(None, "community_id", "directory_path", "created_at", "id"),
+        Index(None, "community_id", "directory_path", "sort_key", "id"),
         Index(None, "community_id", "created_at"),
         Index(None, "created_at"),
     )
@@ -34,6 +34,7 @@ class File(Base):
     )
     name: Mapped[str]
     search_text: Mapped[str] = mapped_column(deferred=True)
+    sort_key: Mapped[str] = mapped_column(Text(collation="C"), deferred=True)
     mime: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
     storage_key: Mapped[str] = mapped_column(unique=True)

@@ -121,6 +121,7 @@ async def test_move_does_not_affect_another_community(
     [
         ("/Forms", "name_taken"),
         ("/Board/2027/Old", "invalid_input"),
+        ("/BOARD/Old", "invalid_input"),
         ("/1/2/3/4/5/6", "nesting_too_deep"),
     ],
 )
@@ -210,3 +211,56 @@ async def test_rename_can_change_only_the_letter_case(
     await move_directory("/minutes", "/Minutes")
 
     assert list(await get_directories()) == ["/Minutes"]
+
+
+async def test_nested_path_reuses_a_parent_in_another_letter_case(
+    create_directory, get_directories
+):
+    await create_directory("/Board")
+
+    await create_directory("/BOARD/2027")
+
+    assert list(await get_directories()) == ["/Board", "/Board/2027"]
+
+
+async def test_upload_reuses_a_directory_in_another_letter_case(create_directory, post_file):
+    await create_directory("/Board/Minutes")
+
+    response = await post_file(directoryPath="/board/MINUTES/March")
+
+    assert response.json()["directoryPath"] == "/Board/Minutes/March"
+
+
+async def test_moved_file_reuses_a_directory_in_another_letter_case(
+    client, create_directory, file, organizer
+):
+    await create_directory("/Board")
+
+    response = await client.patch(
+        f"/files/{file['id']}", json={"directoryPath": "/board"}, auth=organizer
+    )
+
+    assert response.json()["directoryPath"] == "/Board"
+
+
+async def test_moved_directory_reuses_a_parent_in_another_letter_case(
+    create_directory, move_directory, get_directories
+):
+    await create_directory("/Board")
+    await create_directory("/Forms")
+
+    await move_directory("/Forms", "/board/Forms")
+
+    assert list(await get_directories()) == ["/Board", "/Board/Forms"]
+
+
+async def test_upload_with_a_directory_id_ignores_its_outdated_path(
+    create_directory, move_directory, get_directories, post_file
+):
+    await create_directory("/Board")
+    directory = (await get_directories())["/Board"]
+    await move_directory("/Board", "/Archive")
+
+    response = await post_file(directoryPath="/Board", directoryId=directory["id"])
+
+    assert response.json()["directoryPath"] == "/Archive"

@@ -42,9 +42,8 @@ async def test_member_cannot_read_a_hidden_file(client, hidden_file, member, pat
 
 
 @pytest.mark.usefixtures("hidden_file")
-async def test_hidden_file_leaves_every_list(factory, list_file_names, get_file_store, member):
+async def test_hidden_file_leaves_every_list(factory, list_file_names, member):
     assert await list_file_names("/Board", viewer=member) == []
-    assert (await get_file_store())["directories"][0]["fileCount"] == 0
     assert (await factory.get_json("/dashboard", member))["files"] == []
     assert await factory.list_notification_kinds(member) == []
 
@@ -59,6 +58,36 @@ async def test_uploader_and_moderator_still_see_a_hidden_file(
 
     assert response.content == b"%PDF-1.7"
     assert await list_file_names("/Board", viewer=viewer) == ["Minutes.pdf"]
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_count"), [("member", 0), ("uploader", 1), ("organizer", 1)]
+)
+@pytest.mark.usefixtures("hidden_file")
+async def test_directory_counts_a_hidden_file_for_those_who_see_it(
+    factory, community, member, uploader, organizer, role, expected_count
+):
+    viewer = {"member": member, "uploader": uploader, "organizer": organizer}[role]
+
+    store = await factory.get_json(f"/communities/{community.id}/file-store", viewer)
+
+    assert store["directories"][0]["fileCount"] == expected_count
+
+
+async def test_deleting_a_directory_that_looks_empty_moves_its_hidden_file_to_the_parent(
+    client, factory, list_file_names, get_file_store, community, uploader, member
+):
+    path = f"/communities/{community.id}/directories"
+    await client.post(path, json={"path": "/Board"}, auth=member)
+    await factory.upload_file(community, uploader)
+    file = await factory.upload_file(community, uploader, directoryPath="/Board")
+    await factory.moderate_target(community, "hide", "file", file["id"])
+    (directory,) = (await get_file_store())["directories"]
+
+    response = await client.delete(f"/directories/{directory['id']}", auth=member)
+
+    assert response.status_code == 204
+    assert await list_file_names() == ["Minutes.pdf", "Minutes (2).pdf"]
 
 
 async def test_hidden_file_cannot_be_renamed(client, hidden_file, uploader):

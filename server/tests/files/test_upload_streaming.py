@@ -15,10 +15,10 @@ async def stream_chunks(*chunks):
 
 @pytest.fixture
 def post_stream(client, community):
-    async def send_stream(body, account):
+    async def send_stream(body, account, **params):
         return await client.post(
             "/files",
-            params={"communityId": community.id},
+            params={"communityId": community.id, **params},
             headers={"Content-Type": "multipart/form-data; boundary=b"},
             content=body,
             auth=account,
@@ -80,6 +80,23 @@ async def test_upload_is_rejected_when_the_member_is_removed_while_the_body_arri
 
     assert response.status_code == 404
     assert read_stored_files() == []
+
+
+async def test_upload_follows_a_directory_that_is_renamed_while_the_body_arrives(
+    client, post_file, post_stream, get_file_store, organizer
+):
+    await post_file(directoryPath="/Board")
+    (directory,) = (await get_file_store())["directories"]
+
+    async def stream_body():
+        yield PART_HEADER + b"%PDF"
+        await client.patch(f"/directories/{directory['id']}", json={"path": "/Old"}, auth=organizer)
+        yield CLOSING_BOUNDARY
+
+    await post_stream(stream_body(), organizer, directoryPath="/Board")
+
+    directories = (await get_file_store())["directories"]
+    assert [(entry["path"], entry["fileCount"]) for entry in directories] == [("/Old", 2)]
 
 
 async def test_body_without_a_declared_length_is_read_only_up_to_the_limit(

@@ -47,14 +47,14 @@ async def test_second_file_of_the_same_name_does_not_overwrite_the_first(
 
     await post_file(content=b"February")
 
-    assert await list_file_names() == ["Minutes (2).pdf", "Minutes.pdf"]
+    assert await list_file_names() == ["Minutes.pdf", "Minutes (2).pdf"]
     assert (await client.get(f"/files/{first_file['id']}", auth=member)).content == b"January"
 
 
 async def test_concurrent_files_of_the_same_name_get_distinct_names(post_file, list_file_names):
     await asyncio.gather(*(post_file() for _ in range(3)))
 
-    assert await list_file_names() == ["Minutes (3).pdf", "Minutes (2).pdf", "Minutes.pdf"]
+    assert await list_file_names() == ["Minutes.pdf", "Minutes (2).pdf", "Minutes (3).pdf"]
 
 
 async def test_name_can_repeat_in_another_directory(post_file):
