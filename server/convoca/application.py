@@ -22,6 +22,7 @@ from convoca.files.router import router as files_router
 from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
 from convoca.notifications.router import router as notifications_router
+from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.router import router as polls_router
 from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
@@ -88,6 +89,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
+    app.state.live_results_cache = LiveResultsCache(adapters.ballot_key_store)
     app.state.hub = Hub()
 
     app.add_middleware(BodyLimitErrorMiddleware)

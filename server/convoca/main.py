@@ -2,12 +2,11 @@
 
 import gc
 import logging
-import sys
 
 import uvicorn
 from fastapi import FastAPI
-from pydantic import ValidationError
 
+from convoca.adapters.ballot_key_store import DiskBallotKeyStore
 from convoca.adapters.container import Adapters
 from convoca.adapters.email import SmtpEmailSender
 from convoca.adapters.file_storage import DiskFileStorage
@@ -15,10 +14,10 @@ from convoca.adapters.push import DisabledPushSender, GatewayPushSender, PushSen
 from convoca.application import create_app
 from convoca.core.logs import LOG_CONFIG
 from convoca.core.settings import (
-    EnvironmentSettings,
     ListenSettings,
     ProductionSettings,
     SmtpSettings,
+    exit_on_invalid_settings,
 )
 
 logger = logging.getLogger(__name__)
@@ -46,6 +45,7 @@ def create_production_app() -> FastAPI:
         email_sender=SmtpEmailSender(SmtpSettings()),
         push_sender=create_push_sender(settings),
         file_storage=DiskFileStorage(settings.file_storage_directory),
+        ballot_key_store=DiskBallotKeyStore(settings.ballot_key_directory),
     )
     app = create_app(settings, adapters)
     # Otherwise each full garbage collection stalls all requests to scan the start-up objects.
@@ -54,28 +54,9 @@ def create_production_app() -> FastAPI:
     return app
 
 
-def list_settings_errors(settings_class: type[EnvironmentSettings]) -> list[str]:
-    """Return one message for each missing or invalid environment variable."""
-    try:
-        settings_class()
-    except ValidationError as error:
-        prefix = settings_class.model_config["env_prefix"]
-        return [
-            f"{prefix}{str(field_error['loc'][0]).upper()}: {field_error['msg']}"
-            for field_error in error.errors()
-        ]
-    return []
-
-
 def main() -> None:
     # Validated before any worker starts, because uvicorn restarts a worker that fails.
-    error_messages = [
-        message
-        for settings_class in (ListenSettings, ProductionSettings, SmtpSettings)
-        for message in list_settings_errors(settings_class)
-    ]
-    if error_messages:
-        sys.exit("\n".join(error_messages))
+    exit_on_invalid_settings(ListenSettings, ProductionSettings, SmtpSettings)
 
     listen_settings = ListenSettings()
     uvicorn.run(

@@ -21,14 +21,23 @@ from convoca.files.deletion import delete_stored_bytes
 from convoca.moderation.reported_texts import erase_texts_of_deleted_targets
 from convoca.notifications.inbox import delete_old_notifications
 from convoca.notifications.push import dispatch_push_batch
-from convoca.polls.lifecycle import select_due_poll_ids, sync_due_poll
+from convoca.polls.ballot_keys import destroy_key_if_unused, select_poll_ids_with_unused_key
+from convoca.polls.lifecycle import select_due_poll_ids, sync_poll_status
 from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
 from convoca.privacy.deletion import erase_user, select_erasable_user_ids
 
 
 def define_jobs(adapters: Adapters) -> dict[str, Job]:
+    key_store = adapters.ballot_key_store
     return {
-        "sync_polls": ItemJob(5, select_due_poll_ids, sync_due_poll),
+        "sync_polls": ItemJob(
+            5, select_due_poll_ids, partial(sync_poll_status, key_store=key_store)
+        ),
+        "destroy_unused_ballot_keys": ItemJob(
+            30,
+            partial(select_poll_ids_with_unused_key, key_store),
+            partial(destroy_key_if_unused, key_store=key_store),
+        ),
         "send_poll_reminders": ItemJob(30, select_poll_ids_due_for_reminder, send_poll_reminder),
         "send_event_reminders": ItemJob(60, select_event_ids_due_for_reminder, send_event_reminder),
         "dispatch_pushes": BatchJob(3, partial(dispatch_push_batch, sender=adapters.push_sender)),

@@ -10,9 +10,11 @@ import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
 
+from convoca.adapters.ballot_key_store import DiskBallotKeyStore
 from convoca.adapters.container import Adapters
 from convoca.adapters.file_storage import DiskFileStorage
 from convoca.application import create_app
+from convoca.core.database import commit_transaction
 from convoca.core.settings import ListenSettings
 from dev.database import (
     DatabaseUnreachableError,
@@ -39,15 +41,18 @@ async def serve_dev_api(
     preview_directory: str | None,
 ) -> None:
     file_directory = SERVER_DIRECTORY / ".data" / get_database_name(database_url)
+    key_directory = SERVER_DIRECTORY / ".data" / "ballot-keys" / get_database_name(database_url)
     if reset:
         await drop_database(database_url)
         shutil.rmtree(file_directory, ignore_errors=True)
-    await create_migrated_database(database_url)
+        shutil.rmtree(key_directory, ignore_errors=True)
+    key_store = DiskBallotKeyStore(key_directory)
+    await create_migrated_database(database_url, key_store=key_store)
 
     listen_settings = ListenSettings()
     host, port = "0.0.0.0" if lan else listen_settings.host, listen_settings.port
     email_sender, push_sender = FakeEmailSender(), FakePushSender()
-    adapters = Adapters(email_sender, push_sender, DiskFileStorage(file_directory))
+    adapters = Adapters(email_sender, push_sender, DiskFileStorage(file_directory), key_store)
     app = create_app(build_dev_settings(database_url, f"http://127.0.0.1:{port}"), adapters)
     app.include_router(create_dev_router(email_sender, push_sender))
     app.add_middleware(
@@ -60,8 +65,9 @@ async def serve_dev_api(
         app.mount("/", StaticFiles(directory=preview_directory, html=True))
 
     if seed:
-        async with app.state.session_factory.begin() as session:
-            await seed_empty_database(session, adapters.file_storage)
+        async with app.state.session_factory() as session:
+            await seed_empty_database(session, adapters)
+            await commit_transaction(session)
     log_level = "warning" if quiet else "info"
     config = uvicorn.Config(app, host=host, port=port, log_level=log_level, access_log=False)
     await uvicorn.Server(config).serve()

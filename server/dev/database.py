@@ -8,6 +8,7 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, make_url
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.core.database import create_engine
 from convoca.core.settings import DatabaseSettings
 from dev.settings import SERVER_DIRECTORY, DevDatabaseSettings
@@ -42,8 +43,9 @@ async def connect_to_server() -> AsyncIterator[asyncpg.Connection]:
         await connection.close()
 
 
-def upgrade_schema(connection: Connection, revision: str) -> None:
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"connection": connection})
+def upgrade_schema(connection: Connection, revision: str, key_store: BallotKeyStore | None) -> None:
+    attributes = {"connection": connection, "ballot_key_store": key_store}
+    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes=attributes)
     command.upgrade(config, revision)
 
 
@@ -54,11 +56,13 @@ async def create_database(database_url: str) -> None:
             await server.execute(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
 
 
-async def create_migrated_database(database_url: str, revision: str = "head") -> None:
+async def create_migrated_database(
+    database_url: str, revision: str = "head", *, key_store: BallotKeyStore | None = None
+) -> None:
     await create_database(database_url)
     engine = create_engine(DatabaseSettings(database_url=database_url))
     async with engine.begin() as connection:
-        await connection.run_sync(upgrade_schema, revision)
+        await connection.run_sync(upgrade_schema, revision, key_store)
     await engine.dispose()
 
 

@@ -1,7 +1,11 @@
 import re
 from dataclasses import dataclass, field
+from pathlib import Path
 
+from convoca.adapters.ballot_key_store import DiskBallotKeyStore
+from convoca.adapters.container import Adapters
 from convoca.adapters.email import Email
+from convoca.adapters.file_storage import DiskFileStorage
 from convoca.adapters.push import PushPayload, PushToken
 
 
@@ -29,3 +33,12 @@ class FakePushSender:
 
     async def send(self, token: PushToken, payload: PushPayload) -> None:
         self.pushes.append(RecordedPush(token, payload))
+
+
+def create_fake_adapters(directory: Path) -> Adapters:
+    return Adapters(
+        email_sender=FakeEmailSender(),
+        push_sender=FakePushSender(),
+        file_storage=DiskFileStorage(directory / "files"),
+        ballot_key_store=DiskBallotKeyStore(directory / "ballot-keys"),
+    )

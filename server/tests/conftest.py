@@ -6,17 +6,16 @@ import pytest
 from sqlalchemy import text
 
 from convoca import scheduler
-from convoca.adapters.container import Adapters
-from convoca.adapters.file_storage import DiskFileStorage
 from convoca.application import create_app
 from convoca.models.base import Base
+from convoca.polls.live_results import LiveResultsCache
 from dev.database import (
     DatabaseUnreachableError,
     build_database_url,
     create_migrated_database,
     drop_database,
 )
-from dev.fakes import FakeEmailSender, FakePushSender
+from dev.fakes import create_fake_adapters
 from dev.settings import build_dev_settings
 from tests.support.clock import Clock
 from tests.support.factory import Factory
@@ -44,21 +43,21 @@ async def settings():
 
 @pytest.fixture(scope="session")
 async def shared_app(settings, tmp_path_factory):
-    storage = DiskFileStorage(tmp_path_factory.mktemp("files"))
-    app = create_app(settings, Adapters(FakeEmailSender(), FakePushSender(), storage))
+    app = create_app(settings, create_fake_adapters(tmp_path_factory.mktemp("data")))
     yield app
     await app.state.engine.dispose()
 
 
 @pytest.fixture
 def adapters(tmp_path):
-    return Adapters(FakeEmailSender(), FakePushSender(), DiskFileStorage(tmp_path / "files"))
+    return create_fake_adapters(tmp_path)
 
 
 @pytest.fixture
 async def app(shared_app, adapters):
     """The application with an empty database and new adapters. Its scheduler does not run."""
     shared_app.state.adapters = adapters
+    shared_app.state.live_results_cache = LiveResultsCache(adapters.ballot_key_store)
     async with shared_app.state.engine.begin() as connection:
         await connection.execute(text(f"DO $$ BEGIN {DELETE_STATEMENTS} END $$"))
     return shared_app

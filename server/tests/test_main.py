@@ -18,6 +18,7 @@ def environment(monkeypatch, tmp_path):
         "SECRET_KEY": "test-only-key-0123456789-abcdefghijklm",
         "PUBLIC_URL": "https://convoca.example",
         "FILE_STORAGE_DIRECTORY": str(tmp_path / "files"),
+        "BALLOT_KEY_DIRECTORY": str(tmp_path / "ballot-keys"),
         "SMTP_HOST": "smtp.invalid",
         "SMTP_FROM_ADDRESS": "Convoca <convoca@example.org>",
     }

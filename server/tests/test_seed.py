@@ -14,7 +14,7 @@ async def test_seed_fills_every_section_of_the_dashboard(
     client, factory, session_factory, adapters
 ):
     async with session_factory.begin() as session:
-        await seed_empty_database(session, adapters.file_storage)
+        await seed_empty_database(session, adapters)
 
     maria = await sign_in(client, adapters, "maria@example.org")
     dashboard = await factory.get_json("/dashboard", maria)

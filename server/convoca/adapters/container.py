@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.adapters.email import EmailSender
 from convoca.adapters.file_storage import FileStorage
 from convoca.adapters.push import PushSender
@@ -13,6 +14,7 @@ class Adapters:
     email_sender: EmailSender
     push_sender: PushSender
     file_storage: FileStorage
+    ballot_key_store: BallotKeyStore
 
 
 async def get_adapters(request: Request) -> Adapters:
@@ -21,3 +23,10 @@ async def get_adapters(request: Request) -> Adapters:
 
 
 AppAdapters = Annotated[Adapters, Depends(get_adapters)]
+
+
+async def get_ballot_key_store(adapters: AppAdapters) -> BallotKeyStore:
+    return adapters.ballot_key_store
+
+
+AppBallotKeyStore = Annotated[BallotKeyStore, Depends(get_ballot_key_store)]

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -10,10 +10,12 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from convoca.core.logs import log_error_without_message
 from convoca.core.settings import DatabaseSettings
 from convoca.core.transaction_queue import TransactionQueue
 
 SessionFactory = async_sessionmaker[AsyncSession]
+AFTER_COMMIT_INFO_KEY = "after_commit_callbacks"
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -40,6 +42,20 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
+def call_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[None]]) -> None:
+    """Schedule an effect outside the database. A job must repeat it after a failure or crash."""
+    session.info.setdefault(AFTER_COMMIT_INFO_KEY, []).append(callback)
+
+
+async def commit_transaction(session: AsyncSession) -> None:
+    await session.commit()
+    for callback in session.info.pop(AFTER_COMMIT_INFO_KEY, []):
+        try:
+            await callback()
+        except Exception as error:
+            log_error_without_message("After-commit callback", error)
+
+
 async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     queue: TransactionQueue = request.app.state.transaction_queue
     async with (
@@ -47,7 +63,7 @@ async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
         request.app.state.session_factory() as session,
     ):
         yield session
-        await session.commit()
+        await commit_transaction(session)
 
 
 # scope="function" commits before the response is sent, so a failed commit cannot return 200.

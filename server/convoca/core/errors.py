@@ -41,6 +41,9 @@ class ErrorCode(StrEnum):
     INVALID_ANSWER = auto()
     INVALID_SCHEDULE = auto()
     RESULTS_HIDDEN = auto()
+    BALLOT_KEY_MISSING = auto()
+    ADDENDUM_PUBLISHED = auto()
+    TOO_MANY_ADDENDA = auto()
 
     MUTED = auto()
     CONTENT_UNAVAILABLE = auto()

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.database import SessionFactory
+from convoca.core.database import SessionFactory, commit_transaction
 from convoca.core.logs import log_error_without_message
 
 
@@ -22,7 +22,7 @@ class BatchJob:
         while has_more_work:
             async with session_factory() as session:
                 has_more_work = bool(await self.process_batch(session))
-                await session.commit()
+                await commit_transaction(session)
 
 
 @dataclass(frozen=True)
@@ -41,7 +41,7 @@ class ItemJob:
             try:
                 async with session_factory() as session:
                     await self.process_item(session, item_id)
-                    await session.commit()
+                    await commit_transaction(session)
             except Exception as error:
                 log_error_without_message(f"Job item item_id={item_id}", error)
 

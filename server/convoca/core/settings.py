@@ -1,10 +1,11 @@
+import sys
 from ipaddress import ip_address
 from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, HttpUrl, SecretStr, ValidationInfo, field_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -37,6 +38,10 @@ class DatabaseSettings(EnvironmentSettings):
     database_pool_size: int = Field(default=10, ge=1)
 
 
+class BallotKeySettings(EnvironmentSettings):
+    ballot_key_directory: Path
+
+
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     public_url: HttpUrl
@@ -59,10 +64,20 @@ class Settings(DatabaseSettings):
         return str(self.public_url).rstrip("/") + path
 
 
-class ProductionSettings(Settings):
+class ProductionSettings(BallotKeySettings, Settings):
     file_storage_directory: Path
     push_gateway_url: HttpUrl | None = None
     push_ios_bundle_id: str = "org.convoca.app"
+
+    @field_validator("file_storage_directory")
+    @classmethod
+    def reject_nested_key_directory(cls, directory: Path, info: ValidationInfo) -> Path:
+        key_directory = info.data.get("ballot_key_directory")
+        if key_directory and key_directory.resolve().is_relative_to(directory.resolve()):
+            raise ValueError(
+                "must not contain BALLOT_KEY_DIRECTORY, which backups must not archive"
+            )
+        return directory
 
     @field_validator("public_url")
     @classmethod
@@ -96,6 +111,29 @@ class SmtpSettings(EnvironmentSettings):
         if security == "none" and host and not is_loopback_host(host):
             raise ValueError(f"none is not allowed for remote SMTP_HOST={host}")
         return security
+
+
+def list_settings_errors(settings_class: type[EnvironmentSettings]) -> list[str]:
+    """Return one message for each missing or invalid environment variable."""
+    try:
+        settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        return [
+            f"{prefix}{str(field_error['loc'][0]).upper()}: {field_error['msg']}"
+            for field_error in error.errors()
+        ]
+    return []
+
+
+def exit_on_invalid_settings(*settings_classes: type[EnvironmentSettings]) -> None:
+    error_messages = [
+        message
+        for settings_class in settings_classes
+        for message in list_settings_errors(settings_class)
+    ]
+    if error_messages:
+        sys.exit("\n".join(error_messages))
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

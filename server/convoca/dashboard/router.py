@@ -2,16 +2,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.dashboard import service
 from convoca.dashboard.schemas import Dashboard, DashboardQuery
+from convoca.polls.lifecycle import sync_community_polls
 
 router = APIRouter(tags=["dashboard"])
 
 
 @router.get("/dashboard")
 async def get_dashboard(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[DashboardQuery, Query()]
+    session: DatabaseSession,
+    key_store: AppBallotKeyStore,
+    actor: CurrentActor,
+    query: Annotated[DashboardQuery, Query()],
 ) -> Dashboard:
+    await sync_community_polls(session, key_store, actor.community_ids)
     return await service.get_dashboard(session, actor=actor, query=query)

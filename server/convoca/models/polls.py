@@ -4,9 +4,9 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, select, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from convoca.models.base import (
     AttributedUserId,
@@ -19,6 +19,9 @@ from convoca.models.discussions import ThreadSubject
 
 # Text answers are sorted by this prefix, which keeps index entries and cursors short.
 SORT_PREFIX_LENGTH = 100
+
+# The `model_dump()` of a validated answer.
+StoredAnswer = dict[str, Any]
 
 
 class PollKind(StrEnum):
@@ -44,6 +47,20 @@ class PollStatus(StrEnum):
     CANCELLED = auto()
 
 
+class BallotCounter(Base):
+    """One shard of a poll's turnout. With a single row, concurrent ballots would wait for it."""
+
+    __tablename__ = "ballot_counters"
+
+    poll_id: Mapped[UUID] = mapped_column(
+        ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
+    )
+    shard_index: Mapped[int] = mapped_column(primary_key=True)
+    ballot_count: Mapped[int]
+    # Counts first and changed ballots. Cached live results with a lower sum are stale.
+    submission_count: Mapped[int]
+
+
 class Poll(ThreadSubject, Base):
     __tablename__ = "polls"
     __table_args__ = (
@@ -65,6 +82,7 @@ class Poll(ThreadSubject, Base):
     closes_at: Mapped[datetime]
     ended_early: Mapped[bool] = mapped_column(default=False)
     ended_by_id: Mapped[AttributedUserId]
+    ended_by_operator: Mapped[bool] = mapped_column(default=False)
     # NULL after the reminder has been sent.
     remind_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
@@ -73,17 +91,40 @@ class Poll(ThreadSubject, Base):
     revision: Mapped[int] = mapped_column(default=1)
     lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
     eligible_count: Mapped[int] = mapped_column(default=0)
-    ballot_count: Mapped[int] = mapped_column(default=0)
-    # Counts first and changed ballots. A snapshot with a lower value is stale.
-    submission_count: Mapped[int] = mapped_column(default=0)
 
     outcome_text: Mapped[str | None]
     outcome_author_id: Mapped[AttributedUserId]
     outcome_published_at: Mapped[datetime | None]
 
+    @declared_attr
+    @classmethod
+    def ballot_count(cls) -> Mapped[int]:
+        total = select(func.coalesce(func.sum(BallotCounter.ballot_count), 0)).where(
+            BallotCounter.poll_id == cls.id
+        )
+        return column_property(
+            total.correlate_except(BallotCounter).scalar_subquery(), expire_on_flush=False
+        )
+
+    @property
+    def has_encrypted_ballots(self) -> bool:
+        return self.anonymous and self.status is PollStatus.OPEN
+
     @property
     def option_ids(self) -> list[str]:
         return [option["id"] for option in self.options]
+
+
+class PollAddendum(Base):
+    """A dated addition to a poll's locked wording. It cannot be edited or deleted."""
+
+    __tablename__ = "poll_addenda"
+
+    id: Mapped[PrimaryKey]
+    poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id", ondelete="CASCADE"), index=True)
+    author_id: Mapped[AttributedUserId]
+    text: Mapped[str]
+    created_at: Mapped[CreationTime]
 
 
 class TallySnapshot(Base):
@@ -94,7 +135,6 @@ class TallySnapshot(Base):
     poll_id: Mapped[UUID] = mapped_column(
         ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
     )
-    submission_count: Mapped[int]
     ballot_count: Mapped[int]
     tally: Mapped[dict[str, Any]] = mapped_column(JSONB)
 
@@ -113,6 +153,7 @@ class Ballot(Base):
     __tablename__ = "ballots"
     __table_args__ = (
         UniqueConstraint("poll_id", "voter_id"),
+        CheckConstraint("num_nonnulls(answer, encrypted_answer) = 1", name="one_answer"),
         Index(None, "poll_id", "cast_at", "id"),
         Index(
             "ix_ballots_poll_id_text_prefix",
@@ -124,7 +165,9 @@ class Ballot(Base):
 
     id: Mapped[PrimaryKey]
     poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id", ondelete="CASCADE"))
-    answer: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    answer: Mapped[StoredAnswer | None] = mapped_column(JSONB(none_as_null=True))
+    # Replaces `answer` while an anonymous poll is open.
+    encrypted_answer: Mapped[bytes | None]
     # These three columns are NULL after an anonymous poll has ended.
     voter_id: Mapped[AttributedUserId]
     cast_at: Mapped[datetime | None]

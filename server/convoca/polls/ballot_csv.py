@@ -4,19 +4,16 @@ import csv
 import re
 from collections.abc import Sequence
 from io import StringIO
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.actor import Actor
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
 from convoca.polls.kinds.definition import Cell
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
 from convoca.polls.options import OptionContent
-from convoca.polls.queries import get_poll_with_participation
 
 # A spreadsheet that splits on semicolons or tabs, as many locales do, ignores the quotes of a
 # comma-separated cell. A formula can then also start after such a delimiter or a line break.
@@ -50,12 +47,11 @@ def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
     return [voter_name, *cells]
 
 
-async def render_ballot_csv(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> str:
-    poll, _ = await get_poll_with_participation(session, actor, poll_id)
+async def render_ballot_csv(session: AsyncSession, *, poll: Poll) -> str:
     require_status(poll, PollStatus.CLOSED)
 
     ballots = await session.execute(
-        select(Ballot.answer, User.display_name).outerjoin(User).where(Ballot.poll_id == poll_id)
+        select(Ballot.answer, User.display_name).outerjoin(User).where(Ballot.poll_id == poll.id)
     )
     rows = [
         build_row(poll, ANSWER_ADAPTER.validate_python(answer), voter_name or "")

@@ -1,22 +1,27 @@
 """Status changes. Each takes the poll's lock exclusively; ballots take the same lock shared."""
 
 from datetime import datetime
-from random import SystemRandom
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, delete, func, insert, literal, or_, select
+from sqlalchemy import Select, and_, func, insert, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.filters import match_any_id
+from convoca.adapters.ballot_key_store import BallotKeyStore
+from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
+from convoca.core.database import call_after_commit
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.logs import log_error_without_message
 from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
 from convoca.models.notifications import NotificationKind
-from convoca.models.polls import Ballot, EligibleVoter, Poll, PollStatus
+from convoca.models.polls import EligibleVoter, Poll, PollStatus, StoredAnswer
 from convoca.notifications.service import create_notifications
 from convoca.polls.ballot_changes import delete_ballot_change_counters
+from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unused
+from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
 from convoca.polls.snapshots import store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -27,13 +32,6 @@ STATUS_ERROR_CODES = {
     PollStatus.CLOSED: ErrorCode.POLL_CLOSED,
     PollStatus.CANCELLED: ErrorCode.POLL_CANCELLED,
 }
-IS_DUE = or_(
-    and_(Poll.status == inline_enum(PollStatus.DRAFT), Poll.opens_at <= bindparam("now")),
-    and_(Poll.status == inline_enum(PollStatus.OPEN), Poll.closes_at <= bindparam("now")),
-)
-# Ordered by id, so that concurrent requests take the locks in the same order.
-DUE_POLLS = select(Poll).where(IS_DUE).order_by(Poll.id)
-DUE_COMMUNITY_POLLS = DUE_POLLS.where(match_any_id(Poll.community_id, "community_ids"))
 
 
 def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
@@ -44,6 +42,10 @@ def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
     return PollStatus.OPEN if poll.opens_at <= instant else poll.status
 
 
+def is_status_change_due(poll: Poll) -> bool:
+    return get_status_at(poll, get_current_time()) is not poll.status
+
+
 def require_status(poll: Poll, *allowed_statuses: PollStatus) -> None:
     """Check the stored status. The caller has already run `sync_poll_status` on `poll`."""
     if poll.status not in allowed_statuses:
@@ -52,10 +54,10 @@ def require_status(poll: Poll, *allowed_statuses: PollStatus) -> None:
         )
 
 
-async def lock_poll(session: AsyncSession, poll: Poll) -> None:
-    """Wait for the ballots in progress, block new ones, and reload `poll`."""
-    await acquire_lock(session, LockScope.POLL, poll.id)
-    await session.refresh(poll)
+async def lock_poll(session: AsyncSession, poll_id: UUID) -> Poll | None:
+    """Wait for the ballots in progress, block new ones, and load the poll if it still exists."""
+    await acquire_lock(session, LockScope.POLL, poll_id)
+    return await session.get(Poll, poll_id, populate_existing=True)
 
 
 async def notify_poll_change(
@@ -66,7 +68,7 @@ async def notify_poll_change(
 
 
 async def open_poll(session: AsyncSession, poll: Poll) -> None:
-    members_at_opening = select(literal(poll.id), Membership.user_id).where(
+    members_at_opening = select(literal(poll.id).label("poll_id"), Membership.user_id).where(
         Membership.community_id == poll.community_id,
         Membership.joined_at <= poll.opens_at,
         or_(Membership.ended_at.is_(None), Membership.ended_at > poll.opens_at),
@@ -79,65 +81,86 @@ async def open_poll(session: AsyncSession, poll: Poll) -> None:
     poll.status = PollStatus.OPEN
 
 
-async def unlink_ballots(session: AsyncSession, poll: Poll) -> None:
-    """Rewrite the ballots in random order, with new ids and without voters or timestamps."""
-    answers = list(
-        await session.scalars(
-            delete(Ballot).where(Ballot.poll_id == poll.id).returning(Ballot.answer)
-        )
+async def unlink_voters(
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, answers: list[StoredAnswer]
+) -> None:
+    await replace_with_unlinked_ballots(session, poll, answers)
+    await delete_ballot_change_counters(session, poll.id)
+    # A rollback restores the encrypted ballots, which then still need the key.
+    call_after_commit(
+        session, partial(destroy_key_if_unused, session, poll.id, key_store=key_store)
     )
-    SystemRandom().shuffle(answers)
-    session.add_all(Ballot(poll_id=poll.id, answer=answer) for answer in answers)
 
 
-async def end_poll(session: AsyncSession, poll: Poll, status: PollStatus) -> None:
-    poll.status = status
-    poll.remind_at = None
+def record_early_end(poll: Poll, ended_by_id: UUID | None) -> None:
+    poll.closes_at = get_current_time()
+    poll.ended_early = True
+    poll.ended_by_id = ended_by_id
+
+
+async def close_locked_poll(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:
+    answers = await list_answers(session, key_store, poll)
+    await store_final_snapshot(session, poll, answers)
     if poll.anonymous:
-        await unlink_ballots(session, poll)
-        await delete_ballot_change_counters(session, poll.id)
-    if status is PollStatus.CLOSED:
-        await store_final_snapshot(session, poll)
-        await notify_poll_change(
-            session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id
-        )
-    else:
-        await notify_poll_change(
-            session, poll, NotificationKind.POLL_CANCELLED, actor_id=poll.ended_by_id
-        )
+        await unlink_voters(session, key_store, poll, answers)
+
+    poll.status = PollStatus.CLOSED
+    poll.remind_at = None
+    await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id)
 
 
-async def sync_poll_status(session: AsyncSession, poll: Poll) -> None:
-    """Open or close `poll` if its time has come. Requests and the scheduler both call this."""
-    if get_status_at(poll, get_current_time()) is poll.status:
-        return
-    await lock_poll(session, poll)
-    due_status = get_status_at(poll, get_current_time())
-    if due_status is poll.status:
+async def cancel_locked_poll(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:
+    if poll.anonymous:
+        try:
+            answers = await list_answers(session, key_store, poll)
+        except BallotKeyMissingError:
+            # Nobody can read these ballots, and a cancelled poll is never counted.
+            answers = []
+        await unlink_voters(session, key_store, poll, answers)
+
+    poll.status = PollStatus.CANCELLED
+    poll.remind_at = None
+    await notify_poll_change(
+        session, poll, NotificationKind.POLL_CANCELLED, actor_id=poll.ended_by_id
+    )
+
+
+async def sync_poll_status(
+    session: AsyncSession, poll_id: UUID, *, key_store: BallotKeyStore
+) -> None:
+    """Lock the poll, and open or close it if its time has come. Requests and a job call this."""
+    poll = await lock_poll(session, poll_id)
+    if poll is None or not is_status_change_due(poll):
         return
 
     if poll.status is PollStatus.DRAFT:
         await open_poll(session, poll)
-    if due_status is PollStatus.CLOSED:
-        await end_poll(session, poll, PollStatus.CLOSED)
+    if poll.closes_at <= get_current_time():
+        await close_locked_poll(session, key_store, poll)
     else:
         await notify_poll_change(
             session, poll, NotificationKind.POLL_OPENED, actor_id=poll.author_id
         )
 
 
-async def sync_community_polls(session: AsyncSession, community_ids: list[UUID]) -> None:
-    polls = await session.scalars(
-        DUE_COMMUNITY_POLLS, {"community_ids": community_ids, "now": get_current_time()}
-    )
-    for poll in polls.all():
-        await sync_poll_status(session, poll)
-
-
 def select_due_poll_ids() -> Select[UUID]:
-    return select(Poll.id).where(IS_DUE).params(now=get_current_time())
+    now = get_current_time()
+    is_due_to_open = and_(Poll.status == inline_enum(PollStatus.DRAFT), Poll.opens_at <= now)
+    is_due_to_close = and_(Poll.status == inline_enum(PollStatus.OPEN), Poll.closes_at <= now)
+    # Ordered by id, so that concurrent requests take the locks in the same order.
+    return select(Poll.id).where(or_(is_due_to_open, is_due_to_close)).order_by(Poll.id)
 
 
-async def sync_due_poll(session: AsyncSession, poll_id: UUID) -> None:
-    if poll := await session.get(Poll, poll_id):
-        await sync_poll_status(session, poll)
+async def sync_community_polls(
+    session: AsyncSession, key_store: BallotKeyStore, community_ids: list[UUID]
+) -> None:
+    """Open or close the due polls. One that fails is logged and keeps its status."""
+    poll_ids = await session.scalars(
+        select_due_poll_ids().where(match_ids(Poll.community_id, community_ids))
+    )
+    for poll_id in poll_ids.all():
+        try:
+            async with session.begin_nested():
+                await sync_poll_status(session, poll_id, key_store=key_store)
+        except Exception as error:
+            log_error_without_message(f"Status change of poll_id={poll_id}", error)

@@ -118,7 +118,7 @@ class PollOutcome(ResponseModel):
     published_at: datetime
 
 
-class PollBase(ResponseModel):
+class PollSummary(ResponseModel):
     id: UUID
     community_id: UUID
     kind: PollKind
@@ -130,9 +130,6 @@ class PollBase(ResponseModel):
     ballot_count: int
     eligible_count: int
     reply_count: int
-
-
-class PollSummary(PollBase):
     has_voted: bool
     can_vote: bool
 

@@ -3,13 +3,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
-from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError
+from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from convoca.core.text import normalize_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
 from convoca.models.communities import Role
@@ -17,9 +18,11 @@ from convoca.models.discussions import SubjectType
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.polls.lifecycle import (
-    end_poll,
+    cancel_locked_poll,
+    close_locked_poll,
     lock_poll,
     notify_poll_change,
+    record_early_end,
     require_status,
     sync_poll_status,
 )
@@ -78,7 +81,12 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
 
 
 async def create_poll(
-    session: AsyncSession, *, actor: Actor, community_id: UUID, request: PollCreate
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    community_id: UUID,
+    request: PollCreate,
 ) -> None:
     require_role(actor, community_id, Role.ORGANIZER)
     if await find_earlier_creation(
@@ -98,25 +106,36 @@ async def create_poll(
     )
     session.add(poll)
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
-    await session.refresh(poll)
-    await sync_poll_status(session, poll)
+    await sync_poll_status(session, poll.id, key_store=key_store)
 
 
 async def lock_managed_poll(
-    session: AsyncSession, actor: Actor, poll_id: UUID, *allowed_statuses: PollStatus
+    session: AsyncSession,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    poll_id: UUID,
+    *allowed_statuses: PollStatus,
 ) -> Poll:
     poll = await get_content(session, actor, Poll, poll_id)
     require_role(actor, poll.community_id, Role.ORGANIZER)
-    await lock_poll(session, poll)
-    await sync_poll_status(session, poll)
+    if await lock_poll(session, poll_id) is None:
+        raise NotFoundError
+    await sync_poll_status(session, poll.id, key_store=key_store)
     require_status(poll, *allowed_statuses)
     return poll
 
 
 async def update_poll(
-    session: AsyncSession, *, actor: Actor, poll_id: UUID, request: PollContent
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    poll_id: UUID,
+    request: PollContent,
 ) -> None:
-    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN)
+    poll = await lock_managed_poll(
+        session, key_store, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN
+    )
     await require_not_muted(session, actor, poll.community_id)
 
     if not has_same_terms(poll, request):
@@ -130,30 +149,45 @@ async def update_poll(
         await rename_thread(session, poll.thread_id, poll.question)
     apply_description_and_schedule(poll, request)
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)
-    await sync_poll_status(session, poll)
+    await sync_poll_status(session, poll.id, key_store=key_store)
 
 
-async def end_poll_early(
-    session: AsyncSession, actor: Actor, poll: Poll, status: PollStatus
+async def close_poll(
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID
 ) -> None:
-    poll.closes_at = get_current_time()
-    poll.ended_early = True
-    poll.ended_by_id = actor.id
-    await end_poll(session, poll, status)
+    poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.OPEN)
+    record_early_end(poll, actor.id)
+    await close_locked_poll(session, key_store, poll)
 
 
-async def close_poll(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
-    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.OPEN)
-    await end_poll_early(session, actor, poll, PollStatus.CLOSED)
+async def cancel_poll(
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID
+) -> None:
+    poll = await lock_managed_poll(
+        session, key_store, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN
+    )
+    record_early_end(poll, actor.id)
+    await cancel_locked_poll(session, key_store, poll)
 
 
-async def cancel_poll(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
-    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN)
-    await end_poll_early(session, actor, poll, PollStatus.CANCELLED)
+async def cancel_poll_as_operator(
+    session: AsyncSession, *, key_store: BallotKeyStore, poll_id: UUID
+) -> None:
+    """Unlike `cancel_poll`, also cancel a poll that is past its closing time but cannot close."""
+    poll = await lock_poll(session, poll_id)
+    if poll is None:
+        raise InvalidInputError(ErrorCode.NOT_FOUND, f"poll_id={poll_id} does not exist")
+    require_status(poll, PollStatus.DRAFT, PollStatus.OPEN)
+
+    record_early_end(poll, ended_by_id=None)
+    poll.ended_by_operator = True
+    await cancel_locked_poll(session, key_store, poll)
 
 
-async def publish_outcome(session: AsyncSession, *, actor: Actor, poll_id: UUID, text: str) -> None:
-    poll = await lock_managed_poll(session, actor, poll_id, PollStatus.CLOSED)
+async def publish_outcome(
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, text: str
+) -> None:
+    poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.CLOSED)
     await require_not_muted(session, actor, poll.community_id)
     if text == poll.outcome_text:
         return

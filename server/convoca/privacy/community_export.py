@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_role
 from convoca.communities.queries import list_joined_subtree_ids
@@ -14,7 +15,9 @@ from convoca.models.events import Event
 from convoca.models.files import File
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
-from convoca.polls.queries import get_poll
+from convoca.polls.access import build_poll_view, select_poll_views
+from convoca.polls.details import get_poll_record
+from convoca.polls.lifecycle import sync_community_polls
 from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
 
 AUTHOR_NAME = User.display_name.label("author_name")
@@ -93,23 +96,19 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
 async def list_poll_records(
     session: AsyncSession, actor: Actor, community_ids: list[UUID]
 ) -> list[object]:
-    poll_ids = await session.scalars(
-        select(Poll.id).where(Poll.community_id.in_(community_ids)).order_by(Poll.id)
+    rows = await session.execute(
+        select_poll_views(actor.id).where(Poll.community_id.in_(community_ids)).order_by(Poll.id)
     )
-    records: list[object] = []
-    for poll_id in poll_ids.all():
-        poll = await get_poll(session, actor=actor, poll_id=poll_id)
-        if poll.status is not PollStatus.CLOSED:
-            poll.results = None
-        records.append(poll.model_dump(by_alias=True, exclude=VIEWER_FIELDS))
-    return records
+    polls = [await get_poll_record(session, actor, build_poll_view(*row)) for row in rows]
+    return [poll.model_dump(by_alias=True, exclude=VIEWER_FIELDS) for poll in polls]
 
 
 async def export_community_records(
-    session: AsyncSession, *, actor: Actor, community_id: UUID
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, community_id: UUID
 ) -> bytes:
     """Export a community, and those below it of which the organizer is a member."""
     require_role(actor, community_id, Role.ORGANIZER)
     community_ids = await list_joined_subtree_ids(session, actor, community_id)
+    await sync_community_polls(session, key_store, community_ids)
     polls = await list_poll_records(session, actor, community_ids)
     return await render_export(session, select_community_records(community_ids), polls=polls)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import CurrentActor, CurrentUser
 from convoca.core.database import DatabaseSession
 from convoca.core.downloads import build_download_response
@@ -33,9 +34,9 @@ async def export_personal_data(session: DatabaseSession, user: CurrentUser) -> R
 
 @router.get("/communities/{community_id}/export", response_class=Response)
 async def export_community_records(
-    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+    session: DatabaseSession, key_store: AppBallotKeyStore, actor: CurrentActor, community_id: UUID
 ) -> Response:
     content = await community_export.export_community_records(
-        session, actor=actor, community_id=community_id
+        session, key_store=key_store, actor=actor, community_id=community_id
     )
     return build_download_response(content, file_name="records.json", media_type="application/json")

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.adapters.file_storage import FileStorage
+from convoca.adapters.container import Adapters
 from convoca.models.users import User
 from dev.seed.announcements import seed_announcements
 from dev.seed.communities import seed_communities
@@ -14,16 +14,16 @@ from dev.seed.polls.service import seed_polls
 from dev.seed.users import seed_users
 
 
-async def seed_empty_database(session: AsyncSession, storage: FileStorage) -> None:
+async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None:
     """Create two communities with content for every screen, unless the database has a user."""
     if await session.scalar(select(User.id).limit(1)):
         return
 
     await seed_users(session)
     await seed_communities(session)
-    await seed_files(session, storage)
-    await seed_announcements(session, storage)
-    await seed_polls(session)
+    await seed_files(session, adapters.file_storage)
+    await seed_announcements(session, adapters.file_storage)
+    await seed_polls(session, adapters.ballot_key_store)
     await seed_events(session)
     await seed_discussions(session)
     await seed_moderation(session)

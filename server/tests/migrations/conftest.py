@@ -25,12 +25,13 @@ DUMP_TIME = "2027-01-09T06:10:00Z"
 class ReleasedDatabase:
     """Arrange rows through `connection`, call `upgrade_schema`, then read through `factory`."""
 
-    def __init__(self, connection, factory):
+    def __init__(self, connection, factory, key_store):
         self.connection = connection
         self.factory = factory
+        self.key_store = key_store
 
     async def upgrade_schema(self):
-        await create_migrated_database(self.factory.settings.database_url)
+        await create_migrated_database(self.factory.settings.database_url, key_store=self.key_store)
 
     async def sign_in(self, email):
         user_id = await self.connection.fetchval("SELECT id FROM users WHERE email = $1", email)
@@ -52,7 +53,8 @@ async def released_database(adapters, clock):
     app = create_app(settings, adapters)
     transport = httpx.ASGITransport(app=app)
     async with httpx.AsyncClient(transport=transport, base_url="https://convoca.example") as client:
-        yield ReleasedDatabase(connection, Factory(client, app.state.session_factory, settings))
+        factory = Factory(client, app.state.session_factory, settings)
+        yield ReleasedDatabase(connection, factory, adapters.ballot_key_store)
     await connection.close()
     await app.state.engine.dispose()
     await drop_database(database_url)

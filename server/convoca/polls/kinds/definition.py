@@ -32,6 +32,8 @@ class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
     """All that the rest of the server knows about a poll kind."""
 
     has_option_comments = False
+    # Of each free text in an answer. Encrypted ballots are padded to hold it.
+    max_comment_length = 0
 
     @abstractmethod
     def check_options(self, options: list[OptionContent], config: ConfigT) -> None:

@@ -11,6 +11,8 @@ from convoca.polls.kinds.rules import check_selection, require_labels
 from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import OptionTally, find_leaders
 
+MAX_COMMENT_LENGTH = 500
+
 # Option id to {"vote": "up" | "down", "comment": text}.
 FeedbackBallot = Mapping[str, Mapping[str, str]]
 
@@ -21,7 +23,7 @@ class FeedbackConfig(RequestModel):
 
 class Feedback(RequestModel):
     vote: Literal["up", "down"]
-    comment: str = Field(default="", max_length=500)
+    comment: str = Field(default="", max_length=MAX_COMMENT_LENGTH)
 
 
 class FeedbackAnswer(RequestModel):
@@ -67,6 +69,7 @@ def tally_feedback(option_ids: list[str], ballots: Sequence[FeedbackBallot]) -> 
 
 class FeedbackKind(PollKindDefinition[FeedbackConfig, FeedbackAnswer, FeedbackTally]):
     has_option_comments = True
+    max_comment_length = MAX_COMMENT_LENGTH
 
     def check_options(self, options: list[OptionContent], config: FeedbackConfig) -> None:
         require_labels(options)

@@ -10,6 +10,8 @@ from convoca.polls.kinds.rules import require_no_options
 from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import TallyBase
 
+MAX_TEXT_LENGTH = 2000
+
 
 class OpenTextConfig(RequestModel):
     kind: Literal["open_text"]
@@ -17,7 +19,7 @@ class OpenTextConfig(RequestModel):
 
 class OpenTextAnswer(RequestModel):
     kind: Literal["open_text"]
-    text: str = Field(min_length=1, max_length=2000)
+    text: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
 
 
 class OpenTextTally(TallyBase):
@@ -27,6 +29,8 @@ class OpenTextTally(TallyBase):
 
 
 class OpenTextKind(PollKindDefinition[OpenTextConfig, OpenTextAnswer, OpenTextTally]):
+    max_comment_length = MAX_TEXT_LENGTH
+
     def check_options(self, options: list[OptionContent], config: OpenTextConfig) -> None:
         require_no_options(options)
 

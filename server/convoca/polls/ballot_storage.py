@@ -1,0 +1,91 @@
+"""Reads and writes answers. Those of an anonymous poll are encrypted until it ends."""
+
+from random import SystemRandom
+from uuid import UUID
+
+from pydantic_core import from_json
+from sqlalchemy import Text, cast, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.adapters.ballot_key_store import BallotKeyStore
+from convoca.core.clock import get_current_time
+from convoca.models.polls import Ballot, Poll, StoredAnswer
+from convoca.polls.ballot_cipher import BallotCipher
+from convoca.polls.ballot_keys import create_or_get_key, get_key
+
+# Limits memory use: a padded answer with comments can have 60 kB.
+DECRYPTION_BATCH_SIZE = 500
+
+
+async def save_answer(
+    session: AsyncSession,
+    key_store: BallotKeyStore,
+    poll: Poll,
+    voter_id: UUID,
+    answer: StoredAnswer,
+) -> None:
+    now = get_current_time()
+    changes: dict[str, object] = {"updated_at": now}
+    if poll.has_encrypted_ballots:
+        cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
+        changes["encrypted_answer"] = cipher.encrypt_answer(answer)
+    else:
+        changes["answer"] = answer
+    await session.execute(
+        insert(Ballot)
+        .values(poll_id=poll.id, voter_id=voter_id, cast_at=now, **changes)
+        .on_conflict_do_update(index_elements=["poll_id", "voter_id"], set_=changes)
+    )
+
+
+async def find_answer(
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, voter_id: UUID
+) -> StoredAnswer | None:
+    ballot = await session.scalar(select(Ballot).filter_by(poll_id=poll.id, voter_id=voter_id))
+    if ballot is None:
+        return None
+    if ballot.encrypted_answer is None:
+        return ballot.answer
+    cipher = BallotCipher(poll, await get_key(key_store, poll.id))
+    return cipher.decrypt_answer(ballot.encrypted_answer)
+
+
+async def list_plaintext_answers(session: AsyncSession, poll: Poll) -> list[StoredAnswer]:
+    # One JSON document parses several times faster than one per row.
+    document = await session.scalar(
+        select(cast(func.json_agg(Ballot.answer), Text)).where(Ballot.poll_id == poll.id)
+    )
+    answers: list[StoredAnswer] = from_json(document or "[]")
+    return answers
+
+
+async def list_decrypted_answers(
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll
+) -> list[StoredAnswer]:
+    if poll.ballot_count == 0:
+        return []
+    cipher = BallotCipher(poll, await get_key(key_store, poll.id))
+    result = await session.stream(select(Ballot.encrypted_answer).filter_by(poll_id=poll.id))
+    return [
+        cipher.decrypt_answer(row.encrypted_answer)
+        async for rows in result.partitions(DECRYPTION_BATCH_SIZE)
+        for row in rows
+    ]
+
+
+async def list_answers(
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll
+) -> list[StoredAnswer]:
+    if poll.has_encrypted_ballots:
+        return await list_decrypted_answers(session, key_store, poll)
+    return await list_plaintext_answers(session, poll)
+
+
+async def replace_with_unlinked_ballots(
+    session: AsyncSession, poll: Poll, answers: list[StoredAnswer]
+) -> None:
+    """Store `answers` as plaintext in random order, with new ids and no voters or timestamps."""
+    await session.execute(delete(Ballot).where(Ballot.poll_id == poll.id))
+    shuffled_answers = SystemRandom().sample(answers, len(answers))
+    session.add_all(Ballot(poll_id=poll.id, answer=answer) for answer in shuffled_answers)
