@@ -2,17 +2,23 @@ import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/to
 import { createSagaMiddleware } from 'redux-saga';
 import type { Adapters } from './adapters/types';
 import { baseApi } from './api/baseApi';
-import { reduceApiState } from './api/offlineCache';
+import { buildOfflineCache, offlineCacheSlice } from './api/offlineCache';
 import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
 import { runRootSaga } from './sagas/rootSaga';
 
-const reduceSlices = combineReducers({ ...clientReducers, api: reduceApiState });
+const reduceSlices = combineReducers({
+  ...clientReducers,
+  api: baseApi.reducer,
+  offlineCache: offlineCacheSlice.reducer,
+});
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
 function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
   const nextState = reduceSlices(state, action);
-  return storedStateLoaded.match(action) ? applyStoredState(nextState, action.payload) : nextState;
+  if (storedStateLoaded.match(action)) return applyStoredState(nextState, action.payload);
+  if (nextState.api === state?.api) return nextState;
+  return { ...nextState, offlineCache: buildOfflineCache(nextState) };
 }
 
 export function createStore(adapters: Adapters) {

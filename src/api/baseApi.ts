@@ -1,4 +1,10 @@
-import { type BaseQueryFn, createApi, type TagDescription } from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryFn,
+  createApi,
+  type QueryDefinition,
+  type SkipToken,
+  type TagDescription,
+} from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import type { Adapters } from '../adapters/types';
 import type { ClientState } from '../reducers/clientState';
@@ -28,7 +34,8 @@ export const TAG_TYPES = [
   'Threads',
 ] as const;
 
-export type Tag = TagDescription<(typeof TAG_TYPES)[number]>;
+type TagType = (typeof TAG_TYPES)[number];
+export type Tag = TagDescription<TagType>;
 
 const baseQuery: BaseQueryFn<string | AxiosRequestConfig, unknown, ApiFailure> = (
   request,
@@ -48,3 +55,23 @@ export const baseApi = createApi({
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+export type ApiState = { api: ReturnType<typeof baseApi.reducer> };
+
+/** What a query and an infinite query have in common. */
+export type QueryEndpoint<Arg, Data> = {
+  name: string;
+  select(
+    arg: Arg | SkipToken,
+  ): (state: ApiState) => { data?: Data; error?: unknown; fulfilledTimeStamp?: number };
+};
+
+type QueryDefinitions = Record<
+  string,
+  QueryDefinition<unknown, typeof baseQuery, TagType, unknown>
+>;
+
+/** `baseApi.util`, typed to accept the name of any query that a feature has injected. */
+export const queryUtilities = baseApi.injectEndpoints<QueryDefinitions>({
+  endpoints: () => ({}),
+}).util;

@@ -9,7 +9,7 @@ import type {
   SeenFiles,
 } from './schema';
 
-const filesApi = baseApi.injectEndpoints({
+export const filesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getFileStore: build.query<FileStore, string>({
       query: (communityId) => `/communities/${communityId}/file-store`,

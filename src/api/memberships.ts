@@ -10,7 +10,7 @@ export const MEMBERSHIP_TAGS: Tag[] = ['Communities', 'Members', 'JoinRequests',
 const getMemberUrl = ({ communityId, userId }: MemberKey) =>
   `/communities/${communityId}/members/${userId}`;
 
-const membershipsApi = baseApi.injectEndpoints({
+export const membershipsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     previewInvite: build.query<Invite, string>({
       query: (code) => `/invites/${code}`,

@@ -25,7 +25,7 @@ const MODERATED_TAGS: Tag[] = [
   'Notifications',
 ];
 
-const moderationApi = baseApi.injectEndpoints({
+export const moderationApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     createReport: build.mutation<ReportResponse, ReportCreate>({
       query: (data) => ({ method: 'POST', url: '/reports', data }),

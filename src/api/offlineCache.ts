@@ -1,97 +1,118 @@
-import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
-import { QueryStatus } from '@reduxjs/toolkit/query';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { getFailureCode } from '../utils/errors';
-import { baseApi } from './baseApi';
-import type { PollDetail } from './schema';
+import { type ApiState, baseApi, queryUtilities } from './baseApi';
+import { selectCommunitiesResult } from './communities';
+import { OFFLINE_ENDPOINTS } from './offlineEndpoints';
 
-type ApiState = ReturnType<typeof baseApi.reducer>;
-export type CachedQueries = ApiState['queries'];
-type CacheEntry = NonNullable<CachedQueries[string]>;
+export type OfflineResponse = {
+  endpointName: string;
+  arg: unknown;
+  data: unknown;
+  communityIds: string[];
+  fetchTime: number;
+};
+export type OfflineResponses = Record<string, OfflineResponse>;
+export type CacheState = ApiState & { offlineCache: OfflineResponses };
 
 /** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
 const MAX_STORED_CHARACTERS = 600_000;
 
-/** `getOwnBallot` and `listPollComments` can hold anonymous answers, which are never stored. */
-const MEMORY_ONLY_ENDPOINTS = new Set([
-  'getOwnBallot',
-  'listPollComments',
-  'getCalendarFeed',
-  'previewInvite',
-  'previewDeletion',
-  'searchCommunity',
-]);
+const initialState: OfflineResponses = {};
 
-/** Every other screen opens through these, so the size limit excludes them last. */
-const ENTRY_ENDPOINTS = new Set(['listCommunities', 'getDashboard']);
+const buildKey = (endpointName: string, arg: unknown) => `${endpointName}(${JSON.stringify(arg)})`;
 
-export const cacheLoaded = createAction<CachedQueries>('storage/cacheLoaded');
+/** RTK Query deletes a response that no screen uses. This slice keeps it for use offline. */
+export const offlineCacheSlice = createSlice({
+  name: 'offlineCache',
+  initialState,
+  reducers: {
+    cacheLoaded: (_state, { payload }: PayloadAction<OfflineResponse[]>) =>
+      Object.fromEntries(
+        payload.map((response) => [buildKey(response.endpointName, response.arg), response]),
+      ),
+  },
+  extraReducers: (builder) => builder.addCase(baseApi.util.resetApiState, () => initialState),
+  selectors: {
+    selectOfflineResponses: (state) => state,
+    selectOfflineResponse: (state, endpointName: string, arg: unknown) =>
+      state[buildKey(endpointName, arg)],
+    /** Returns 0 if nothing has been fetched. */
+    selectLastFetchTime: (state) =>
+      Math.max(0, ...Object.values(state).map(({ fetchTime }) => fetchTime)),
+  },
+});
 
-export const selectCachedQueries = (state: { api: ApiState }): CachedQueries => state.api.queries;
+export const { cacheLoaded } = offlineCacheSlice.actions;
+export const { selectOfflineResponses, selectOfflineResponse, selectLastFetchTime } =
+  offlineCacheSlice.selectors;
 
-/** Returns 0 if nothing has been fetched. */
-export function selectLastFetchTime(state: { api: ApiState }): number {
-  const entries = Object.values(selectCachedQueries(state));
-  return Math.max(0, ...entries.map((entry) => entry?.fulfilledTimeStamp ?? 0));
+export function isAccessDenied(error: unknown): boolean {
+  return ['not_found', 'forbidden'].includes(getFailureCode(error));
 }
 
-function isInaccessible(entry: CacheEntry): boolean {
-  return ['not_found', 'forbidden'].includes(getFailureCode(entry.error));
-}
+function mergeQueryResults(state: CacheState): OfflineResponses {
+  const responses = { ...state.offlineCache };
+  const findParentIds = ({ name }: { name: string }, id: string) =>
+    responses[buildKey(name, id)]?.communityIds;
 
-function isKeptForOffline(entry: CacheEntry | undefined): entry is CacheEntry {
-  return entry?.data !== undefined && !MEMORY_ONLY_ENDPOINTS.has(entry.endpointName ?? '');
-}
-
-function evictInaccessibleData(queries: CachedQueries): CachedQueries {
-  const entries = Object.entries(queries).map(([key, entry]) => {
-    const shouldDrop = entry?.status === QueryStatus.rejected && isInaccessible(entry);
-    return [key, shouldDrop ? { ...entry, data: undefined } : entry];
-  });
-  return Object.fromEntries(entries);
-}
-
-/**
- * RTK Query's reducer, adapted for offline use: data stays after its screen closes or its tag is
- * invalidated, and goes when the server answers that the user may no longer see it.
- */
-export function reduceApiState(state: ApiState | undefined, action: UnknownAction): ApiState {
-  if (state && baseApi.internalActions.removeQueryResult.match(action)) {
-    if (isKeptForOffline(state.queries[action.payload.queryCacheKey])) return state;
+  for (const { endpoint, listCommunityIds } of OFFLINE_ENDPOINTS) {
+    const endpointName = endpoint.name;
+    for (const arg of queryUtilities.selectCachedArgsForQuery(state, endpointName)) {
+      const key = buildKey(endpointName, arg);
+      const { data, error, fulfilledTimeStamp } = endpoint.select(arg)(state);
+      const fetchTime = fulfilledTimeStamp ?? responses[key]?.fetchTime ?? 0;
+      const hasChanged = data !== responses[key]?.data || fetchTime !== responses[key]?.fetchTime;
+      if (isAccessDenied(error)) {
+        delete responses[key];
+      } else if (data !== undefined && hasChanged) {
+        const communityIds = listCommunityIds(data, arg, findParentIds);
+        if (communityIds) responses[key] = { endpointName, arg, data, communityIds, fetchTime };
+      }
+    }
   }
-  const nextState = baseApi.reducer(state, action);
-  if (cacheLoaded.match(action)) return { ...nextState, queries: action.payload };
-  if (isRejectedWithValue(action)) {
-    return { ...nextState, queries: evictInaccessibleData(nextState.queries) };
-  }
-  return nextState;
+  return responses;
 }
 
-function getPriority({ endpointName = '', fulfilledTimeStamp = 0 }: CacheEntry): number {
-  return ENTRY_ENDPOINTS.has(endpointName) ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+/** Returns the offline cache with RTK Query's current responses, and without lost communities. */
+export function buildOfflineCache(state: CacheState): OfflineResponses {
+  const communities = selectCommunitiesResult(state).data;
+  const isMembershipLost = (communityId: string) =>
+    communities?.every(({ id, role }) => id !== communityId || role === null);
+  const responses = Object.fromEntries(
+    Object.entries(mergeQueryResults(state)).filter(
+      ([, { communityIds }]) => !communityIds.some(isMembershipLost),
+    ),
+  );
+  return shallowEqual(responses, state.offlineCache) ? state.offlineCache : responses;
 }
 
-/** A live tally that was fetched just after an early ballot would reveal that ballot. */
-function getStorableData({ endpointName, data }: CacheEntry): unknown {
-  if (endpointName !== 'getPoll') return data;
-  const poll = data as PollDetail;
-  return poll.anonymous && poll.status === 'open' ? { ...poll, results: null } : poll;
+function findOfflineEndpoint({ endpointName }: OfflineResponse) {
+  return OFFLINE_ENDPOINTS.find(({ endpoint }) => endpoint.name === endpointName);
 }
 
-/** Serializes the most recently fetched entries that fit in the size limit. */
-export function serializeCache(queries: CachedQueries): string {
-  const entries = Object.entries(queries)
-    .flatMap(([key, entry]) => (isKeptForOffline(entry) ? { key, entry } : []))
-    .sort((first, second) => getPriority(second.entry) - getPriority(first.entry));
+function getPriority(response: OfflineResponse): number {
+  return findOfflineEndpoint(response)?.isEntryPoint ? Number.MAX_SAFE_INTEGER : response.fetchTime;
+}
 
-  const properties: string[] = [];
+function redactResponse(response: OfflineResponse): OfflineResponse {
+  const redactData = findOfflineEndpoint(response)?.redactData;
+  return redactData ? { ...response, data: redactData(response.data) } : response;
+}
+
+/** Lists the most recently fetched responses that fit in the size limit. */
+export function listStorableResponses(responses: OfflineResponses): OfflineResponse[] {
+  const candidates = Object.values(responses)
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .map(redactResponse);
+
+  const storableResponses = [];
   let characterCount = 0;
-  for (const { key, entry } of entries) {
-    const data = getStorableData(entry);
-    const storedEntry = { ...entry, data, status: QueryStatus.fulfilled, error: undefined };
-    const property = `${JSON.stringify(key)}:${JSON.stringify(storedEntry)}`;
-    if (characterCount + property.length > MAX_STORED_CHARACTERS) continue;
-    characterCount += property.length;
-    properties.push(property);
+  for (const response of candidates) {
+    const { length } = JSON.stringify(response);
+    if (characterCount + length > MAX_STORED_CHARACTERS) continue;
+    characterCount += length;
+    storableResponses.push(response);
   }
-  return `{${properties.join(',')}}`;
+  return storableResponses;
 }

@@ -3,10 +3,10 @@ import type { SagaIterator } from 'redux-saga';
 import { call, delay, fork, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
 import {
-  type CachedQueries,
   cacheLoaded,
-  selectCachedQueries,
-  serializeCache,
+  listStorableResponses,
+  type OfflineResponse,
+  selectOfflineResponses,
 } from '../api/offlineCache';
 import type { Profile } from '../api/schema';
 import { i18n } from '../i18n';
@@ -20,10 +20,10 @@ export const STORED_STATE_KEY = 'convoca.state';
 export const CACHE_KEY = 'convoca.cache';
 
 /** Raise this when a response changes shape. A cache of another version is discarded. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
-type StoredCache = { version: number; userId: string | null; queries: CachedQueries };
+type StoredCache = { version: number; userId: string | null; responses: OfflineResponse[] };
 
 async function readJson<Value>(key: string): Promise<Value | null> {
   return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
@@ -35,7 +35,7 @@ export function* loadStorage(): SagaIterator {
 
   const cache: StoredCache | null = yield call(readJson, CACHE_KEY);
   if (cache?.version === CACHE_VERSION && cache.userId === storedState?.profile?.id) {
-    yield put(cacheLoaded(cache.queries));
+    yield put(cacheLoaded(cache.responses));
   }
 }
 
@@ -53,8 +53,12 @@ export function* writeStoredState(): SagaIterator<boolean> {
 
 function* writeCache(): SagaIterator {
   const profile: Profile | null = yield select(selectProfile);
-  const queries = serializeCache(yield select(selectCachedQueries));
-  const json = `{"version":${CACHE_VERSION},"userId":${JSON.stringify(profile?.id ?? null)},"queries":${queries}}`;
+  const cache: StoredCache = {
+    version: CACHE_VERSION,
+    userId: profile?.id ?? null,
+    responses: listStorableResponses(yield select(selectOfflineResponses)),
+  };
+  const json = JSON.stringify(cache);
   // When the disk is full, the cache makes room for the drafts and the outbox.
   yield call(runIsolated, () =>
     AsyncStorage.setItem(CACHE_KEY, json).catch(() => AsyncStorage.removeItem(CACHE_KEY)),
@@ -81,5 +85,5 @@ function* writeOnChange<State>(
 
 export function* persistChanges(): SagaIterator {
   yield fork(() => writeOnChange(selectStoredState, writeStoredState));
-  yield fork(() => writeOnChange(selectCachedQueries, writeCache));
+  yield fork(() => writeOnChange(selectOfflineResponses, writeCache));
 }

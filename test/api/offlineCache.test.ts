@@ -1,5 +1,5 @@
 import { communitiesApi } from '../../src/api/communities';
-import { selectCachedQueries, serializeCache } from '../../src/api/offlineCache';
+import { listStorableResponses } from '../../src/api/offlineCache';
 import { pollsApi } from '../../src/api/polls';
 import { type AppStore, createStore } from '../../src/store';
 import { buildCommunity, buildPage } from '../builders/common';
@@ -9,8 +9,11 @@ import { server } from '../support/fakeServer';
 
 let store: AppStore;
 
-const listStoredKeys = () =>
-  Object.keys(JSON.parse(serializeCache(selectCachedQueries(store.getState()))));
+const listStoredQueries = () =>
+  listStorableResponses(store.getState().offlineCache).map(({ endpointName, arg }) => [
+    endpointName,
+    arg,
+  ]);
 
 async function fetchLargePolls(...ids: string[]) {
   server.onGet(/\/polls\//).reply(200, buildPoll({ description: 'x'.repeat(290_000) }));
@@ -27,7 +30,10 @@ beforeEach(() => {
 it('excludes the oldest entries above the size limit', async () => {
   await fetchLargePolls('first', 'second', 'third');
 
-  expect(listStoredKeys()).toEqual(['getPoll("third")', 'getPoll("second")']);
+  expect(listStoredQueries()).toEqual([
+    ['getPoll', 'third'],
+    ['getPoll', 'second'],
+  ]);
 });
 
 it('keeps the community list in preference to newer entries', async () => {
@@ -37,7 +43,10 @@ it('keeps the community list in preference to newer entries', async () => {
 
   await fetchLargePolls('first', 'second');
 
-  expect(listStoredKeys()).toEqual(['listCommunities(undefined)', 'getPoll("second")']);
+  expect(listStoredQueries()).toEqual([
+    ['listCommunities', undefined],
+    ['getPoll', 'second'],
+  ]);
 });
 
 it("never stores the user's ballot", async () => {
@@ -45,5 +54,5 @@ it("never stores the user's ballot", async () => {
 
   await store.dispatch(pollsApi.endpoints.getOwnBallot.initiate('repairs')).unwrap();
 
-  expect(listStoredKeys()).toEqual([]);
+  expect(listStoredQueries()).toEqual([]);
 });

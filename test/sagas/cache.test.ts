@@ -87,7 +87,7 @@ it.each([
 });
 
 it.each([
-  ['of another version', '"version":2', '"version":1'],
+  ['of another version', '"version":3', '"version":2'],
   ['of another user', '"userId":"maria"', '"userId":"dana"'],
 ])('ignores a cache %s', async (_description, property, replacement) => {
   const { adapters } = await renderScreen('Announcement', PARAMS);
@@ -134,6 +134,46 @@ describe('after a lost membership', () => {
     await loseMembership();
 
     expect(store.getState().outbox).toEqual([]);
+  });
+});
+
+describe('after a lost sub-community', () => {
+  async function loseSubCommunity() {
+    const floor = buildCommunity({ id: 'floor', parentId: 'elm', name: 'Floor 2' });
+    const floorAnnouncement = buildAnnouncement({
+      id: 'keys',
+      communityId: 'floor',
+      title: 'Spare keys',
+    });
+    server.onGet('/communities').reply(200, buildPage([buildCommunity(), floor]));
+    server.onGet('/dashboard').reply(200, buildDashboard({ announcements: [floorAnnouncement] }));
+    server.onGet('/announcements/keys').reply(200, floorAnnouncement);
+    const { adapters } = await renderScreen('Announcement', PARAMS);
+    await pressControl('Back');
+    await advanceTime(2000);
+
+    server
+      .onGet('/communities')
+      .reply(200, buildPage([buildCommunity(), { ...floor, role: null }]));
+    server.onGet('/dashboard').reply(500);
+    await foregroundApp();
+    await advanceTime(2000);
+    return adapters;
+  }
+
+  it('purges the sub-community from the disk', async () => {
+    await loseSubCommunity();
+
+    expect(await dumpStorage()).not.toContain('Spare keys');
+  });
+
+  it("still opens the parent's content offline", async () => {
+    const adapters = await loseSubCommunity();
+    await setOnline(false);
+
+    await restartApp(adapters, ROUTES);
+
+    expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,95 @@
+import { announcementsApi } from './announcements';
+import type { QueryEndpoint } from './baseApi';
+import { communitiesApi } from './communities';
+import { dashboardApi } from './dashboard';
+import { discussionsApi } from './discussions';
+import { eventsApi } from './events';
+import { filesApi } from './files';
+import { membershipsApi } from './memberships';
+import { moderationApi } from './moderation';
+import { notificationsApi } from './notifications';
+import { flattenPages, type Page } from './paging';
+import { pollsApi } from './polls';
+import type { Dashboard, PollDetail } from './schema';
+
+type OfflineOptions<Data> = {
+  /** Other screens open through this response, so the size limit excludes it last. */
+  isEntryPoint?: boolean;
+  /** Removes what must not be written to disk. */
+  redactData?(data: Data): Data;
+};
+
+/** Returns the communities of the stored detail that a list belongs to. */
+type FindParentIds = (endpoint: { name: string }, id: string) => string[] | undefined;
+
+type OfflineEndpoint = OfflineOptions<unknown> & {
+  endpoint: QueryEndpoint<unknown, unknown>;
+  /** The response is kept only if these are known, and the user is a member of all of them. */
+  listCommunityIds(data: unknown, arg: unknown, findParentIds: FindParentIds): string[] | undefined;
+};
+
+function keepOffline<Arg, Data>(
+  endpoint: QueryEndpoint<Arg, Data>,
+  listCommunityIds: NoInfer<
+    (data: Data, arg: Arg, findParentIds: FindParentIds) => string[] | undefined
+  >,
+  options: NoInfer<OfflineOptions<Data>> = {},
+): OfflineEndpoint {
+  return { endpoint, listCommunityIds, ...options };
+}
+
+type InCommunity = { communityId: string };
+
+const { getAnnouncement, listAnnouncements, listRecipients } = announcementsApi.endpoints;
+const { getPoll, listPolls, listNamedVotes } = pollsApi.endpoints;
+const { getThread, listThreads, listPosts, getOwnMute } = discussionsApi.endpoints;
+const { getEvent, listEvents, listAttendees } = eventsApi.endpoints;
+
+const listNoIds = () => [];
+const listArgumentIds = (_data: unknown, communityId: string) => [communityId];
+const listFilterIds = (_data: unknown, filter: InCommunity) => [filter.communityId];
+const listDetailIds = (detail: InCommunity) => [detail.communityId];
+const listRowIds = (data: { pages: Page<InCommunity>[] }) =>
+  flattenPages(data).flatMap(listDetailIds);
+const listDashboardIds = ({ announcements, polls, events, files, threads }: Dashboard) =>
+  [...announcements, ...polls, ...events, ...files, ...threads].flatMap(listDetailIds);
+
+/** A live tally that was fetched just after an early ballot would reveal that ballot. */
+function redactLiveAnonymousResults(poll: PollDetail): PollDetail {
+  return poll.anonymous && poll.status === 'open' ? { ...poll, results: null } : poll;
+}
+
+/** Only these responses are stored. Never add one that can hold an anonymous answer or a token. */
+export const OFFLINE_ENDPOINTS = [
+  keepOffline(communitiesApi.endpoints.listCommunities, listNoIds, { isEntryPoint: true }),
+  keepOffline(dashboardApi.endpoints.getDashboard, listDashboardIds, { isEntryPoint: true }),
+  keepOffline(listAnnouncements, listArgumentIds),
+  keepOffline(getAnnouncement, listDetailIds),
+  keepOffline(listRecipients, (_data, { id }, findParentIds) => findParentIds(getAnnouncement, id)),
+  keepOffline(listPolls, listFilterIds),
+  keepOffline(getPoll, listDetailIds, { redactData: redactLiveAnonymousResults }),
+  keepOffline(listNamedVotes, (_data, id, findParentIds) => findParentIds(getPoll, id)),
+  keepOffline(listThreads, listArgumentIds),
+  keepOffline(getThread, listDetailIds),
+  keepOffline(listPosts, (_data, { threadId }, findParentIds) =>
+    findParentIds(getThread, threadId),
+  ),
+  keepOffline(getOwnMute, listArgumentIds),
+  keepOffline(listEvents, listFilterIds),
+  keepOffline(getEvent, listDetailIds),
+  keepOffline(listAttendees, (_data, { id }, findParentIds) => findParentIds(getEvent, id)),
+  keepOffline(filesApi.endpoints.getFileStore, listArgumentIds),
+  keepOffline(filesApi.endpoints.listFiles, listFilterIds),
+  keepOffline(filesApi.endpoints.getFile, listDetailIds),
+  keepOffline(membershipsApi.endpoints.listMembers, listFilterIds),
+  keepOffline(membershipsApi.endpoints.listJoinRequests, listArgumentIds),
+  keepOffline(membershipsApi.endpoints.listOwnJoinRequests, listNoIds),
+  keepOffline(moderationApi.endpoints.getQueueCounts, listArgumentIds),
+  keepOffline(moderationApi.endpoints.listReportedItems, listRowIds),
+  keepOffline(moderationApi.endpoints.listActions, listRowIds),
+  keepOffline(moderationApi.endpoints.listOwnActions, listRowIds),
+  keepOffline(notificationsApi.endpoints.listNotifications, listRowIds),
+  keepOffline(notificationsApi.endpoints.getUnreadCount, listNoIds),
+  keepOffline(notificationsApi.endpoints.listPreferences, listArgumentIds),
+  keepOffline(notificationsApi.endpoints.getQuietHours, listNoIds),
+];
