@@ -15,8 +15,12 @@ export function formatNumber(value: number, maximumFractionDigits = 6): string {
   return formatIntlNumber(i18n.language, roundedValue, { maximumFractionDigits });
 }
 
+/** Adds fraction digits where rounding would turn a part into 0% or 100%. */
 export function formatPercent(share: number, maximumFractionDigits = 0): string {
   const roundedShare = roundHalfUp(share, maximumFractionDigits + 2);
+  if (roundedShare !== share && (roundedShare === 0 || roundedShare === 1)) {
+    return formatPercent(share, maximumFractionDigits + 1);
+  }
   return formatIntlNumber(i18n.language, roundedShare, { style: 'percent', maximumFractionDigits });
 }
 

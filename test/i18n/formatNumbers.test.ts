@@ -48,6 +48,16 @@ describe('formatPercent', () => {
     expect(formatPercent(2 / 3, 1)).toBe(expected);
   });
 
+  it.each([
+    [200, 201, '99.5%'],
+    [1, 201, '0.5%'],
+    [49_999, 50_000, '99.998%'],
+    [201, 201, '100%'],
+    [0, 201, '0%'],
+  ])('formats %d of %d as %s', (count, total, expected) => {
+    expect(formatPercent(count / total)).toBe(expected);
+  });
+
   it('rounds a half up', () => {
     expect(formatPercent(1 / 8)).toBe('13%');
   });
