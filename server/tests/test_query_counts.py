@@ -9,8 +9,10 @@ from convoca.models.communities import Community
 ITEM_COUNT = 3
 QUERY_PARAMETERS_BY_LIST_PATH = {
     "/announcements/{announcement_id}/recipients": {},
+    "/announcements/{announcement_id}/versions": {},
     "/communities/{community_id}/announcements": {},
     "/communities/{community_id}/appeals": {},
+    "/communities/{community_id}/deleted-announcements": {},
     "/communities/{community_id}/events": {},
     "/communities/{community_id}/files": {},
     "/communities/{community_id}/join-requests": {},
@@ -71,6 +73,15 @@ async def create_moderation_cases(factory, community, thread_id, author):
     )
 
 
+async def create_announcement_history(factory, community, announcement, author):
+    path = f"/announcements/{announcement['id']}"
+    edit = {"title": "Water off", "body": author.id, "requiresAck": True}
+    await factory.send_request("PUT", path, author, json=edit | {"resetAcknowledgements": True})
+    await factory.send_request("PUT", f"{path}/acknowledgement", community.organizer)
+    deleted_announcement = await factory.create_announcement(community)
+    await factory.send_request("DELETE", f"/announcements/{deleted_announcement['id']}", author)
+
+
 async def create_join_requests(factory, community):
     applicant = await factory.create_account()
     await factory.add_member(community, applicant)
@@ -88,6 +99,7 @@ async def path_ids(factory, community):
     await factory.cast_ballot(poll, community.organizer, text="The roof")
     for author in authors:
         await factory.set_rsvp(meeting, author)
+        await create_announcement_history(factory, community, announcement, author)
         await factory.cast_ballot(poll, author, text="The boiler")
         await create_moderation_cases(factory, community, poll["threadId"], author)
     await factory.update_row(Community, community.id, requires_approval=True)

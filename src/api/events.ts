@@ -3,10 +3,10 @@ import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   CalendarFeedResponse,
-  EventContent,
   EventCreate,
   EventDetail,
   EventSummary,
+  EventUpdate,
   PageEventSummary,
   PageUserSummary,
   RsvpAnswer,
@@ -57,7 +57,7 @@ export const eventsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Events', 'Dashboard'],
     }),
-    updateEvent: build.mutation<EventDetail, EventContent & { id: string }>({
+    updateEvent: build.mutation<EventDetail, EventUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/events/${id}`, data }),
       invalidatesTags: (_result, _error, { id }) => getEventTags(id),
     }),

@@ -4,7 +4,7 @@ import type {
   ActionResponse,
   AnnouncementDetail,
   CommunityResponse,
-  EventContent,
+  EventCreate,
   PollDetail,
   ReportCreate,
 } from '../api/schema';
@@ -54,7 +54,7 @@ export type RootStackParams = {
     eventId?: string;
     /** The poll slot from which `initialContent` comes. It has a draft of its own. */
     sourceId?: string;
-    initialContent?: Partial<EventContent>;
+    initialContent?: Partial<EventCreate>;
   };
   Attendees: { eventId: string };
   CalendarFeed: InCommunity;

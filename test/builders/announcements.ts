@@ -4,6 +4,7 @@ import { DANA } from './common';
 export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): AnnouncementDetail {
   return {
     id: 'water',
+    version: 1,
     communityId: 'elm',
     threadId: 'water-thread',
     title: 'Water off Tuesday',
@@ -23,6 +24,10 @@ export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): 
     isOwn: false,
     canManage: false,
     canRemind: false,
+    hasAcknowledgedVersions: false,
+    hasEarlierVersions: false,
+    isAcknowledgementOutdated: false,
+    outdatedAcknowledgementCount: null,
     ...overrides,
   };
 }

@@ -33,6 +33,7 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
 export function buildCommunity(overrides: Partial<CommunityResponse> = {}): CommunityResponse {
   return {
     id: 'elm',
+    version: 1,
     parentId: null,
     rootId: 'elm',
     name: 'Elm St Tenants',

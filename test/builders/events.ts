@@ -4,6 +4,7 @@ import type { EventDetail } from '../../src/api/schema';
 export function buildEvent(overrides: Partial<EventDetail> = {}): EventDetail {
   return {
     id: 'meeting',
+    version: 1,
     communityId: 'elm',
     threadId: 'meeting-thread',
     title: 'General meeting',

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Nullable, and_, bindparam, case, or_, select
+from sqlalchemy import Nullable, Select, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -11,7 +11,7 @@ from convoca.announcements.schemas import (
     AnnouncementSummary,
 )
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_any_id
+from convoca.authorization.filters import match_ids
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
@@ -23,7 +23,12 @@ from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import build_excerpt
 from convoca.files.attachments import list_attachments
-from convoca.models.announcements import Announcement, AnnouncementReceipt, AnnouncementStatus
+from convoca.models.announcements import (
+    Announcement,
+    AnnouncementReceipt,
+    AnnouncementStatus,
+    AnnouncementVersion,
+)
 from convoca.models.communities import Role
 from convoca.users.schemas import summarize_user
 
@@ -33,24 +38,24 @@ IS_PENDING = case(
     (Announcement.requires_ack, AnnouncementReceipt.acknowledged_at.is_(None)),
     else_=~AnnouncementReceipt.is_seen,
 )
-ANNOUNCEMENTS_WITH_RECEIPT = (
-    select(Announcement, Nullable(AnnouncementReceipt.is_seen), AnnouncementReceipt.acknowledged_at)
-    .options(defer(Announcement.reply_count))
-    .outerjoin(
-        AnnouncementReceipt,
-        and_(
-            AnnouncementReceipt.announcement_id == Announcement.id,
-            AnnouncementReceipt.user_id == bindparam("actor_id"),
-        ),
+
+
+def select_announcements_with_receipt(
+    user_id: UUID,
+) -> Select[Announcement, bool | None, datetime | None]:
+    return (
+        select(
+            Announcement, Nullable(AnnouncementReceipt.is_seen), AnnouncementReceipt.acknowledged_at
+        )
+        .options(defer(Announcement.reply_count))
+        .outerjoin(
+            AnnouncementReceipt,
+            and_(
+                AnnouncementReceipt.announcement_id == Announcement.id,
+                AnnouncementReceipt.user_id == user_id,
+            ),
+        )
     )
-)
-PENDING_ANNOUNCEMENTS = (
-    ANNOUNCEMENTS_WITH_RECEIPT.where(
-        match_any_id(Announcement.community_id, "community_ids"), IS_PUBLISHED, IS_PENDING
-    )
-    .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
-    .limit(bindparam("limit"))
-)
 
 
 def is_reminder_interval_over(announcement: Announcement) -> bool:
@@ -65,6 +70,7 @@ def build_summary(
     shows_progress = is_organizer and announcement.requires_ack
     return AnnouncementSummary(
         id=announcement.id,
+        version=announcement.version,
         community_id=announcement.community_id,
         title=announcement.title,
         excerpt=build_excerpt(announcement.body),
@@ -103,8 +109,27 @@ async def get_announcement(
     )
     is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
     staff_roles = await get_staff_roles(session, announcement.community_id)
+    acknowledged_versions = set(
+        await session.scalars(
+            select(AnnouncementVersion.version).filter_by(announcement_id=announcement_id)
+        )
+    )
+    own_version = receipt.acknowledged_version if receipt else None
+    summary = build_summary(actor, announcement, is_seen, acknowledged_at)
     return AnnouncementDetail(
-        **vars(build_summary(actor, announcement, is_seen, acknowledged_at)),
+        id=summary.id,
+        version=summary.version,
+        community_id=summary.community_id,
+        title=summary.title,
+        excerpt=summary.excerpt,
+        author=summary.author,
+        status=summary.status,
+        requires_ack=summary.requires_ack,
+        published_at=summary.published_at,
+        edited_at=summary.edited_at,
+        is_seen=summary.is_seen,
+        acknowledged_at=summary.acknowledged_at,
+        progress=summary.progress,
         author_role=get_role(staff_roles, announcement.author_id),
         body=announcement.body,
         attachments=await list_attachments(session, actor, announcement_id),
@@ -116,6 +141,12 @@ async def get_announcement(
         and announcement.status is AnnouncementStatus.PUBLISHED
         and announcement.requires_ack
         and is_reminder_interval_over(announcement),
+        has_acknowledged_versions=bool(acknowledged_versions),
+        has_earlier_versions=bool(acknowledged_versions - {announcement.text_version}),
+        is_acknowledgement_outdated=own_version not in (None, announcement.text_version),
+        outdated_acknowledgement_count=(
+            announcement.outdated_acknowledgement_count if is_organizer else None
+        ),
     )
 
 
@@ -123,12 +154,14 @@ async def list_announcements(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[AnnouncementSummary]:
     require_membership(actor, community_id)
-    statement = ANNOUNCEMENTS_WITH_RECEIPT.where(Announcement.community_id == community_id)
+    statement = select_announcements_with_receipt(actor.id).where(
+        Announcement.community_id == community_id
+    )
     if not actor.has_role(community_id, Role.MODERATOR):
         statement = statement.where(or_(IS_PUBLISHED, Announcement.author_id == actor.id))
     result = await fetch_page(
         session,
-        statement.params(actor_id=actor.id),
+        statement,
         page,
         sort_keys=[Announcement.published_at, Announcement.id],
         descending=True,
@@ -141,6 +174,10 @@ async def list_pending_announcements(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[AnnouncementSummary]:
     """List the unacknowledged announcements, then the unseen ones that need no acknowledgement."""
-    parameters = {"actor_id": actor.id, "community_ids": community_ids, "limit": limit}
-    rows = await session.execute(PENDING_ANNOUNCEMENTS, parameters)
+    rows = await session.execute(
+        select_announcements_with_receipt(actor.id)
+        .where(match_ids(Announcement.community_id, community_ids), IS_PUBLISHED, IS_PENDING)
+        .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
+        .limit(limit)
+    )
     return [build_summary(actor, *row) for row in rows]

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.announcements.history import store_text_version
 from convoca.announcements.queries import (
     REMINDER_INTERVAL,
     get_visible_announcement,
@@ -14,6 +14,7 @@ from convoca.announcements.service import lock_managed_announcement, require_pub
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
 from convoca.authorization.permissions import require_role
+from convoca.authorization.versions import require_version
 from convoca.communities.queries import list_sub_community_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
@@ -26,24 +27,6 @@ from convoca.notifications.inbox import mark_all_read
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
-
-# Returns no row if the user has already acknowledged.
-SAVE_ACKNOWLEDGEMENT = (
-    insert(AnnouncementReceipt)
-    .values(
-        announcement_id=bindparam("acknowledged_id"),
-        user_id=bindparam("actor_id"),
-        is_seen=True,
-        acknowledged_at=bindparam("now"),
-    )
-    .on_conflict_do_update(
-        index_elements=[AnnouncementReceipt.announcement_id, AnnouncementReceipt.user_id],
-        set_={"is_seen": True, "acknowledged_at": bindparam("now")},
-        where=AnnouncementReceipt.acknowledged_at.is_(None),
-    )
-    .returning(AnnouncementReceipt.is_recipient)
-    .execution_options(dml_strategy="raw")
-)
 
 
 def require_acknowledgement_requested(announcement: Announcement) -> None:
@@ -73,24 +56,35 @@ async def mark_seen(session: AsyncSession, *, actor: Actor, announcement_id: UUI
     await mark_all_read(session, actor=actor, ref_id=announcement_id)
 
 
+def build_acknowledgement(receipt: AnnouncementReceipt) -> Acknowledgement:
+    assert receipt.acknowledged_at is not None
+    assert receipt.acknowledged_version is not None
+    return Acknowledgement(
+        announcement_id=receipt.announcement_id,
+        user_id=receipt.user_id,
+        at=receipt.acknowledged_at,
+        version=receipt.acknowledged_version,
+    )
+
+
 async def acknowledge_announcement(
-    session: AsyncSession, *, actor: Actor, announcement_id: UUID
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID, expected_version: int | None
 ) -> Acknowledgement:
     announcement = await get_visible_announcement(session, actor, announcement_id, for_update=True)
     require_acknowledgement_requested(announcement)
+    require_version(announcement, expected_version)
 
-    now = get_current_time()
-    is_recipient = await session.scalar(
-        SAVE_ACKNOWLEDGEMENT, {"acknowledged_id": announcement_id, "actor_id": actor.id, "now": now}
-    )
-    if is_recipient is None:
-        receipt = await session.get_one(AnnouncementReceipt, (announcement_id, actor.id))
-        assert receipt.acknowledged_at is not None
-        return Acknowledgement(
-            announcement_id=announcement_id, user_id=actor.id, at=receipt.acknowledged_at
-        )
+    receipt = await session.get(AnnouncementReceipt, (announcement_id, actor.id))
+    if receipt is None:
+        receipt = AnnouncementReceipt(announcement_id=announcement_id, user_id=actor.id)
+        session.add(receipt)
+    if receipt.acknowledged_at is not None:
+        return build_acknowledgement(receipt)
 
-    if is_recipient:
+    receipt.acknowledged_version = await store_text_version(session, announcement)
+    receipt.acknowledged_at = get_current_time()
+    receipt.is_seen = True
+    if receipt.is_recipient:
         announcement.acknowledged_count += 1
     await mark_all_read(session, actor=actor, ref_id=announcement_id)
     await publish_event(
@@ -99,7 +93,7 @@ async def acknowledge_announcement(
         announcement.community_id,
         announcement_id,
     )
-    return Acknowledgement(announcement_id=announcement_id, user_id=actor.id, at=now)
+    return build_acknowledgement(receipt)
 
 
 async def list_recipients(

@@ -4,17 +4,20 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from convoca.announcements import queries, receipts, service
+from convoca.announcements import editing, history, queries, receipts, service
 from convoca.announcements.schemas import (
     Acknowledgement,
     AnnouncementCreate,
+    AnnouncementDeletion,
     AnnouncementDetail,
     AnnouncementSummary,
     AnnouncementUpdate,
+    AnnouncementVersionResponse,
     Recipient,
     RecipientQuery,
 )
 from convoca.authorization.actor import CurrentActor
+from convoca.authorization.versions import VersionedRequest
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 
@@ -54,7 +57,7 @@ async def update_announcement(
     announcement_id: UUID,
     request: AnnouncementUpdate,
 ) -> AnnouncementDetail:
-    await service.update_announcement(
+    await editing.update_announcement(
         session, actor=actor, announcement_id=announcement_id, request=request
     )
     return await queries.get_announcement(session, actor=actor, announcement_id=announcement_id)
@@ -67,6 +70,29 @@ async def delete_announcement(
     await service.delete_announcement(session, actor=actor, announcement_id=announcement_id)
 
 
+@router.get("/announcements/{announcement_id}/versions")
+async def list_announcement_versions(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID, page: PageQuery
+) -> Page[AnnouncementVersionResponse]:
+    return await history.list_versions(
+        session, actor=actor, announcement_id=announcement_id, page=page
+    )
+
+
+@router.get("/communities/{community_id}/deleted-announcements")
+async def list_deleted_announcements(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
+) -> Page[AnnouncementDeletion]:
+    return await history.list_deletions(session, actor=actor, community_id=community_id, page=page)
+
+
+@router.get("/deleted-announcements/{announcement_id}")
+async def get_deleted_announcement(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> AnnouncementDeletion:
+    return await history.get_deletion(session, actor=actor, announcement_id=announcement_id)
+
+
 @router.put("/announcements/{announcement_id}/seen", status_code=HTTPStatus.NO_CONTENT)
 async def mark_announcement_seen(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
@@ -76,10 +102,16 @@ async def mark_announcement_seen(
 
 @router.put("/announcements/{announcement_id}/acknowledgement")
 async def acknowledge_announcement(
-    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+    session: DatabaseSession,
+    actor: CurrentActor,
+    announcement_id: UUID,
+    request: VersionedRequest | None = None,
 ) -> Acknowledgement:
     return await receipts.acknowledge_announcement(
-        session, actor=actor, announcement_id=announcement_id
+        session,
+        actor=actor,
+        announcement_id=announcement_id,
+        expected_version=request.expected_version if request else None,
     )
 
 

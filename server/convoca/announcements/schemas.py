@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
+from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
@@ -24,10 +25,12 @@ class AnnouncementCreate(AnnouncementContent, IdempotentRequest):
     pass
 
 
-class AnnouncementUpdate(AnnouncementContent):
+class AnnouncementUpdate(AnnouncementContent, VersionedRequest):
     """An attachment that neither list names is kept: another organizer may have just added it."""
 
-    edit_id: UUID = Field(default_factory=uuid4, description="A retry with this id has no effect.")
+    edit_id: UUID = Field(
+        default_factory=uuid4, description="A retry with this id and content has no effect."
+    )
     removed_attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
     reset_acknowledgements: bool = False
 
@@ -47,6 +50,7 @@ class AcknowledgementProgress(ResponseModel):
 
 class AnnouncementSummary(ResponseModel):
     id: UUID
+    version: int
     community_id: UUID
     title: str
     excerpt: str
@@ -69,9 +73,33 @@ class AnnouncementDetail(AnnouncementSummary):
     is_own: bool
     can_manage: bool
     can_remind: bool
+    has_acknowledged_versions: bool = Field(description="Whether anyone has ever acknowledged it.")
+    has_earlier_versions: bool = Field(description="Whether an acknowledged text was edited.")
+    is_acknowledgement_outdated: bool = Field(
+        description="Whether the viewer acknowledged an earlier text."
+    )
+    outdated_acknowledgement_count: int | None = Field(description="Only for organizers.")
+
+
+class AnnouncementVersionResponse(ResponseModel):
+    version: int
+    title: str
+    body: str
+    attachment_names: list[str]
+    published_at: datetime
+    is_current: bool
+    is_acknowledged_by_viewer: bool
+
+
+class AnnouncementDeletion(ResponseModel):
+    id: UUID
+    published_at: datetime
+    deleted_by: UserSummary | None
+    deleted_at: datetime
 
 
 class Acknowledgement(ResponseModel):
     announcement_id: UUID
     user_id: UUID
     at: datetime
+    version: int

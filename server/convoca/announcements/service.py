@@ -1,23 +1,27 @@
 from uuid import UUID
 
-from sqlalchemy import func, insert, literal, select, update
+from sqlalchemy import func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.queries import get_visible_announcement
-from convoca.announcements.schemas import AnnouncementCreate, AnnouncementUpdate
+from convoca.announcements.schemas import AnnouncementCreate
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_member_ids
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
-from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.text import normalize_search_text
 from convoca.discussions import subject_threads
-from convoca.files.attachments import add_attachments, list_attachment_ids
+from convoca.files.attachments import add_attachments
 from convoca.files.deletion import delete_files
-from convoca.models.announcements import Announcement, AnnouncementReceipt, AnnouncementStatus
+from convoca.models.announcements import (
+    Announcement,
+    AnnouncementReceipt,
+    AnnouncementStatus,
+    DeletedAnnouncement,
+)
 from convoca.models.communities import Membership, Role
 from convoca.models.discussions import SubjectType
 from convoca.models.files import File
@@ -54,6 +58,9 @@ async def create_announcement(
         session, Announcement, request.id, author_id=actor.id, community_id=community_id
     ):
         return
+    # A delayed duplicate must not publish a deleted announcement again.
+    if await session.get(DeletedAnnouncement, request.id):
+        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={request.id} is already in use")
     await require_not_muted(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
 
@@ -100,64 +107,19 @@ def require_published(announcement: Announcement) -> None:
         )
 
 
-async def request_acknowledgement_again(
-    session: AsyncSession, actor: Actor, announcement: Announcement
-) -> None:
-    announcement.acknowledged_count = 0
-    await session.execute(
-        update(AnnouncementReceipt)
-        .filter_by(announcement_id=announcement.id)
-        .values(acknowledged_at=None)
-    )
-    await create_notifications(
-        session,
-        NotificationKind.ANNOUNCEMENT_CHANGED,
-        announcement.community_id,
-        announcement.id,
-        actor_id=actor.id,
-    )
-
-
-async def apply_edit(
-    session: AsyncSession, actor: Actor, announcement: Announcement, request: AnnouncementUpdate
-) -> None:
-    attached_ids = await list_attachment_ids(session, announcement.id)
-    added_ids = request.attachment_ids - attached_ids
-    removed_ids = request.removed_attachment_ids & attached_ids
-    has_new_text = (request.title, request.body) != (announcement.title, announcement.body)
-    if has_new_text or added_ids or removed_ids:
-        announcement.edited_at = get_current_time()
-
-    announcement.last_edit_id = request.edit_id
-    announcement.title = request.title
-    announcement.body = request.body
-    announcement.search_text = normalize_search_text(request.title, request.body)
-    announcement.requires_ack = request.requires_ack
-    await delete_files(session, File.id.in_(removed_ids))
-    await add_attachments(session, actor, announcement, added_ids)
-
-
-async def update_announcement(
-    session: AsyncSession, *, actor: Actor, announcement_id: UUID, request: AnnouncementUpdate
-) -> None:
-    announcement = await lock_managed_announcement(session, actor, announcement_id)
-    await require_not_muted(session, actor, announcement.community_id)
-    require_published(announcement)
-    if request.edit_id == announcement.last_edit_id:
-        return
-
-    if request.requires_ack and (request.reset_acknowledgements or not announcement.requires_ack):
-        await request_acknowledgement_again(session, actor, announcement)
-    await apply_edit(session, actor, announcement, request)
-    await subject_threads.rename_thread(session, announcement.thread_id, request.title)
-    await publish_announcement_change(session, announcement)
-
-
 async def delete_announcement(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID
 ) -> None:
     announcement = await lock_managed_announcement(session, actor, announcement_id)
 
+    session.add(
+        DeletedAnnouncement(
+            id=announcement_id,
+            community_id=announcement.community_id,
+            published_at=announcement.published_at,
+            deleted_by_id=actor.id,
+        )
+    )
     await delete_files(session, File.announcement_id == announcement_id)
     await session.delete(announcement)
     await subject_threads.delete_thread(session, announcement.thread_id)

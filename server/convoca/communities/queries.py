@@ -56,6 +56,7 @@ def build_community_response(
     can_see_details = actor.is_member(community.id) or community.is_open or is_moderator
     return CommunityResponse(
         id=community.id,
+        version=community.version,
         parent_id=community.parent_id,
         root_id=community.root_id,
         name=community.name,

@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
-from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.authorization.versions import VersionedRequest
+from convoca.core.schemas import ResponseModel, SingleLine
 from convoca.models.communities import Role
 from convoca.models.users import Language
 
@@ -26,7 +27,7 @@ class SubCommunityCreate(IdempotentRequest):
     is_open: bool = False
 
 
-class CommunityUpdate(RequestModel):
+class CommunityUpdate(VersionedRequest):
     name: CommunityName | None = None
     description: CommunityDescription | None = None
     language: Language | None = None
@@ -38,6 +39,7 @@ class CommunityUpdate(RequestModel):
 
 class CommunityResponse(ResponseModel):
     id: UUID
+    version: int
     parent_id: UUID | None
     root_id: UUID
     name: str

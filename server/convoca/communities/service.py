@@ -8,6 +8,7 @@ from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.authorization.roles import get_role, get_staff_roles
+from convoca.authorization.versions import increment_version
 from convoca.communities.invite_codes import assign_invite_code
 from convoca.communities.members import (
     find_membership,
@@ -94,9 +95,12 @@ async def create_sub_community(
 async def update_community(
     session: AsyncSession, *, actor: Actor, community_id: UUID, request: CommunityUpdate
 ) -> CommunityResponse:
-    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    community = await lock_managed_community(session, actor, community_id)
+    # The row was loaded before the lock.
+    await session.refresh(community)
 
-    for name, value in request.model_dump(exclude_none=True).items():
+    increment_version(community, request.expected_version)
+    for name, value in request.model_dump(exclude={"expected_version"}, exclude_none=True).items():
         setattr(community, name, value)
     audience_id = community.parent_id or community.id
     await publish_event(session, RealtimeEventType.COMMUNITY_UPDATED, audience_id, community.id)

@@ -14,6 +14,7 @@ class ErrorCode(StrEnum):
     REQUEST_TOO_LARGE = auto()
     RATE_LIMITED = auto()
     ID_CONFLICT = auto()
+    VERSION_CONFLICT = auto()
     INVALID_CODE = auto()
 
     LAST_ORGANIZER = auto()

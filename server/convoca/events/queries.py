@@ -68,6 +68,7 @@ async def find_answer(session: AsyncSession, *, event_id: UUID, user_id: UUID) -
 def build_summary(event: Event, my_answer: RsvpAnswer | None) -> EventSummary:
     return EventSummary(
         id=event.id,
+        version=event.version,
         community_id=event.community_id,
         title=event.title,
         location=event.location,
@@ -151,6 +152,7 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
     )
     return EventDetail(
         id=event.id,
+        version=event.version,
         community_id=event.community_id,
         title=event.title,
         location=event.location,

@@ -10,11 +10,11 @@ from convoca.core.pagination import Page
 from convoca.events import queries, rsvps, service
 from convoca.events.schemas import (
     AttendeeQuery,
-    EventContent,
     EventCreate,
     EventDetail,
     EventListQuery,
     EventSummary,
+    EventUpdate,
     RsvpRequest,
 )
 from convoca.users.schemas import UserSummary
@@ -47,7 +47,7 @@ async def get_event(session: DatabaseSession, actor: CurrentActor, event_id: UUI
 
 @router.put("/events/{event_id}")
 async def update_event(
-    session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: EventContent
+    session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: EventUpdate
 ) -> EventDetail:
     await service.update_event(session, actor=actor, event_id=event_id, request=request)
     return await queries.get_event(session, actor=actor, event_id=event_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
+from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
 from convoca.models.events import EventStatus, RsvpAnswer
@@ -55,6 +56,10 @@ class EventCreate(EventContent, IdempotentRequest):
     pass
 
 
+class EventUpdate(EventContent, VersionedRequest):
+    pass
+
+
 class EventListQuery(PageRequest):
     ends_after: Instant | None = Field(default=None, description="Defaults to the current time.")
     starts_before: Instant | None = None
@@ -72,6 +77,7 @@ class RsvpRequest(RequestModel):
 
 class EventSummary(ResponseModel):
     id: UUID
+    version: int
     community_id: UUID
     title: str
     location: str

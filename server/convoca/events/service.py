@@ -9,13 +9,14 @@ from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
 from convoca.core.locks import add_row_lock
 from convoca.core.text import normalize_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
 from convoca.events.queries import has_ended, require_scheduled
 from convoca.events.rsvps import release_former_member_rsvps
-from convoca.events.schemas import EventContent, EventCreate
+from convoca.events.schemas import EventContent, EventCreate, EventUpdate
 from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
 from convoca.models.events import Event, EventStatus, Rsvp, RsvpAnswer
@@ -97,11 +98,12 @@ async def create_event(
 
 
 async def update_event(
-    session: AsyncSession, *, actor: Actor, event_id: UUID, request: EventContent
+    session: AsyncSession, *, actor: Actor, event_id: UUID, request: EventUpdate
 ) -> None:
     event = await lock_managed_event(session, actor, event_id)
     await require_not_muted(session, actor, event.community_id)
 
+    increment_version(event, request.expected_version)
     is_rescheduled = request.get_interval() != (event.starts_at, event.ends_at)
     if is_rescheduled or request.all_day != event.all_day or request.location != event.location:
         await notify_attendees(session, event, NotificationKind.EVENT_CHANGED, actor_id=actor.id)

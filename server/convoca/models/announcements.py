@@ -1,17 +1,24 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from convoca.models.base import (
+    AttributedUserId,
     Base,
+    CommunityId,
     CreationTime,
+    PrimaryKey,
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
 from convoca.models.users import User
+
+AnnouncementId = Annotated[UUID, mapped_column(ForeignKey("announcements.id", ondelete="CASCADE"))]
 
 
 class AnnouncementStatus(StrEnum):
@@ -29,6 +36,10 @@ class Announcement(ThreadSubject, Base):
     status: Mapped[AnnouncementStatus] = mapped_column(default=AnnouncementStatus.PUBLISHED)
     recipient_count: Mapped[int] = mapped_column(default=0)
     acknowledged_count: Mapped[int] = mapped_column(default=0)
+    # The part of acknowledged_count that refers to an earlier text.
+    outdated_acknowledgement_count: Mapped[int] = mapped_column(default=0)
+    # The AnnouncementVersion that holds the current text. NULL until someone acknowledges it.
+    text_version: Mapped[int | None]
     published_at: Mapped[CreationTime]
     edited_at: Mapped[datetime | None]
     last_edit_id: Mapped[UUID | None]
@@ -37,16 +48,56 @@ class Announcement(ThreadSubject, Base):
     author: Mapped[User | None] = relationship(lazy="joined")
 
 
+class AnnouncementVersion(Base):
+    """A text that someone has acknowledged. It never changes."""
+
+    __tablename__ = "announcement_versions"
+
+    announcement_id: Mapped[AnnouncementId] = mapped_column(primary_key=True)
+    version: Mapped[int] = mapped_column(primary_key=True)
+    title: Mapped[str]
+    body: Mapped[str]
+    attachment_names_by_id: Mapped[dict[str, str]] = mapped_column(JSONB)
+    published_at: Mapped[datetime]
+
+
 class AnnouncementReceipt(Base):
     """One user's reading state of one announcement."""
 
     __tablename__ = "announcement_receipts"
 
-    announcement_id: Mapped[UUID] = mapped_column(
-        ForeignKey("announcements.id", ondelete="CASCADE"), primary_key=True
-    )
+    announcement_id: Mapped[AnnouncementId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     # False for a user who joined after publication and is therefore not counted.
     is_recipient: Mapped[bool] = mapped_column(default=False)
     is_seen: Mapped[bool] = mapped_column(default=False)
     acknowledged_at: Mapped[datetime | None]
+    acknowledged_version: Mapped[int | None]
+
+
+class ArchivedAcknowledgement(Base):
+    """An acknowledgement that no longer counts, because an organizer asked everyone again."""
+
+    __tablename__ = "archived_acknowledgements"
+
+    announcement_id: Mapped[AnnouncementId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    # The version that asked again.
+    reset_version: Mapped[int] = mapped_column(primary_key=True)
+    acknowledged_at: Mapped[datetime]
+    acknowledged_version: Mapped[int]
+
+
+class DeletedAnnouncement(Base):
+    """What remains of an announcement. It has the announcement's id, and none of its text."""
+
+    __tablename__ = "deleted_announcements"
+    __table_args__ = (Index(None, "community_id", "deleted_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId]
+    published_at: Mapped[datetime]
+    deleted_by_id: Mapped[AttributedUserId]
+    deleted_at: Mapped[CreationTime]
+
+    deleted_by: Mapped[User | None] = relationship(lazy="joined")

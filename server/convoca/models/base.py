@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, literal_column
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from convoca.core.clock import get_current_time
 
@@ -44,6 +44,12 @@ AttributedUserId = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 ]
 CommunityId = Annotated[UUID, mapped_column(ForeignKey("communities.id", ondelete="CASCADE"))]
+
+
+class Versioned:
+    """A row that several organizers can edit. Only an edit raises `version`."""
+
+    version: Mapped[int] = mapped_column(default=1)
 
 
 def inline_enum(member: enum.StrEnum) -> ColumnElement[str]:

@@ -13,6 +13,7 @@ from convoca.models.base import (
     CreationTime,
     PrimaryKey,
     UserId,
+    Versioned,
 )
 from convoca.models.users import Language
 
@@ -32,7 +33,7 @@ class Role(StrEnum):
         return self.rank >= other.rank
 
 
-class Community(Base):
+class Community(Versioned, Base):
     __tablename__ = "communities"
 
     id: Mapped[PrimaryKey]

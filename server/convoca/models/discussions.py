@@ -13,6 +13,7 @@ from convoca.models.base import (
     CreationTime,
     PrimaryKey,
     UserId,
+    Versioned,
 )
 from convoca.models.users import User
 
@@ -62,7 +63,7 @@ class Thread(Base):
         return case((cls.is_title_hidden, ""), else_=cls.title)
 
 
-class ThreadSubject:
+class ThreadSubject(Versioned):
     """Columns that announcements, polls and events share."""
 
     id: Mapped[PrimaryKey]

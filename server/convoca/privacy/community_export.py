@@ -4,11 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
+from convoca.announcements.history import select_all_acknowledgements
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_role
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
-from convoca.models.announcements import Announcement
+from convoca.models.announcements import Announcement, AnnouncementVersion, DeletedAnnouncement
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.models.events import Event
@@ -25,6 +26,41 @@ AUTHOR_NAME = User.display_name.label("author_name")
 VIEWER_FIELDS = {"has_voted", "can_vote", "can_manage"}
 
 
+def select_announcement_history(community_ids: list[UUID]) -> Sections:
+    announcement_ids = select(Announcement.id).where(Announcement.community_id.in_(community_ids))
+    acknowledgements = select_all_acknowledgements()
+    return {
+        "announcementVersions": select(
+            AnnouncementVersion.announcement_id,
+            AnnouncementVersion.version,
+            AnnouncementVersion.title,
+            AnnouncementVersion.body,
+            AnnouncementVersion.attachment_names_by_id,
+            AnnouncementVersion.published_at,
+        )
+        .where(AnnouncementVersion.announcement_id.in_(announcement_ids))
+        .order_by(AnnouncementVersion.announcement_id, AnnouncementVersion.version),
+        "acknowledgements": select(
+            acknowledgements.c.announcement_id,
+            acknowledgements.c.acknowledged_version.label("version"),
+            User.display_name,
+            acknowledgements.c.acknowledged_at,
+        )
+        .join(User, User.id == acknowledgements.c.user_id)
+        .where(acknowledgements.c.announcement_id.in_(announcement_ids))
+        .order_by(acknowledgements.c.acknowledged_at),
+        "deletedAnnouncements": select(
+            DeletedAnnouncement.id,
+            DeletedAnnouncement.community_id,
+            DeletedAnnouncement.published_at,
+            User.display_name.label("deleted_by_name"),
+            DeletedAnnouncement.deleted_at,
+        )
+        .outerjoin(DeletedAnnouncement.deleted_by)
+        .where(DeletedAnnouncement.community_id.in_(community_ids)),
+    }
+
+
 def select_community_records(community_ids: list[UUID]) -> Sections:
     return {
         "communities": select(
@@ -39,6 +75,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Announcement.id,
             Announcement.community_id,
             AUTHOR_NAME,
+            Announcement.version,
             Announcement.title,
             Announcement.body,
             Announcement.status,
@@ -48,6 +85,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         )
         .outerjoin(Announcement.author)
         .where(Announcement.community_id.in_(community_ids)),
+        **select_announcement_history(community_ids),
         "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), BALLOT_ANSWER)
         .join(Poll, Poll.id == Ballot.poll_id)
         .outerjoin(User, User.id == Ballot.voter_id)

@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.models.announcements import Announcement, AnnouncementReceipt
+from convoca.announcements.history import select_all_acknowledgements
+from convoca.models.announcements import Announcement
 from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.discussions import Post
 from convoca.models.events import Event, Rsvp
@@ -40,6 +41,7 @@ def select_published_records(user_id: UUID) -> Sections:
 
 def select_personal_records(user_id: UUID) -> Sections:
     """Select the user's memberships, answers and settings. Anonymous ballots are left out."""
+    acknowledgements = select_all_acknowledgements()
     return {
         "memberships": select(
             Membership.community_id,
@@ -55,10 +57,10 @@ def select_personal_records(user_id: UUID) -> Sections:
             user_id=user_id
         ),
         "acknowledgements": select(
-            AnnouncementReceipt.announcement_id, AnnouncementReceipt.acknowledged_at
-        ).where(
-            AnnouncementReceipt.user_id == user_id, AnnouncementReceipt.acknowledged_at.is_not(None)
-        ),
+            acknowledgements.c.announcement_id,
+            acknowledgements.c.acknowledged_version.label("version"),
+            acknowledgements.c.acknowledged_at,
+        ).where(acknowledgements.c.user_id == user_id),
         "posts": select(Post.id, Post.thread_id, Post.body, Post.status, Post.created_at).filter_by(
             author_id=user_id
         ),

@@ -3,9 +3,10 @@ from dataclasses import dataclass
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
+from convoca.announcements.editing import update_announcement
 from convoca.announcements.receipts import acknowledge_announcement, mark_seen
 from convoca.announcements.schemas import AnnouncementCreate, AnnouncementUpdate
-from convoca.announcements.service import create_announcement, update_announcement
+from convoca.announcements.service import create_announcement
 from dev.seed.clock import backdate_clock
 from dev.seed.communities import BUILDING_A, BUILDING_B, ELM_STREET, OAK_SCHOOL, CommunitySeed
 from dev.seed.documents import build_pdf
@@ -55,6 +56,8 @@ ANNOUNCEMENTS = [
         age_days=12,
         community=BUILDING_A,
         acknowledged_count=21,
+        edited_body="The fire inspector is coming. Please move bikes and strollers to the bike"
+        " room, next to the laundry.",
     ),
     AnnouncementSeed(
         "The elevator is running again",
@@ -79,7 +82,9 @@ async def record_readers(session: AsyncSession, seed: AnnouncementSeed) -> None:
             seed.acknowledged_count, seed=seed.title, with_test_logins=seed.is_read_by_test_logins
         )
         for reader in readers:
-            await acknowledge_announcement(session, actor=reader, announcement_id=announcement_id)
+            await acknowledge_announcement(
+                session, actor=reader, announcement_id=announcement_id, expected_version=None
+            )
     elif seed.is_read_by_test_logins:
         for reader in seed.community.list_test_logins():
             await mark_seen(session, actor=reader, announcement_id=announcement_id)
@@ -98,12 +103,12 @@ async def seed_announcement(session: AsyncSession, seed: AnnouncementSeed) -> No
         await create_announcement(
             session, actor=author, community_id=seed.community.id, request=request
         )
+        await record_readers(session, seed)
         if seed.edited_body:
             edit = AnnouncementUpdate.model_validate(dict(request, body=seed.edited_body))
             await update_announcement(
                 session, actor=author, announcement_id=request.id, request=edit
             )
-        await record_readers(session, seed)
 
 
 async def seed_announcements(session: AsyncSession, storage: FileStorage) -> None:

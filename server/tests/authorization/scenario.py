@@ -102,6 +102,11 @@ class Scenario:
     async def create_announcement_id(self):
         return (await self.factory.create_announcement(self.community))["id"]
 
+    async def create_deleted_announcement_id(self):
+        announcement_id = await self.create_announcement_id()
+        await self.send_as_organizer("DELETE", f"/announcements/{announcement_id}")
+        return announcement_id
+
     async def create_notification_id(self):
         await self.create_announcement_id()
         return (await self.factory.list_items("/notifications", self.member))[0]["id"]

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
-import type { EventContent } from '../../../api/schema';
+import type { EventCreate } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { buildEveningSpan, formatCalendarDate } from '../../../utils/dates';
 import {
@@ -13,10 +13,10 @@ import {
 export const EVENT_SCHEMA = z
   .object({
     communityId: z.string(),
-    title: buildTextSchema(LIMITS.EventContent.title),
-    location: buildTextSchema(LIMITS.EventContent.location),
-    description: buildTextSchema(LIMITS.EventContent.description),
-    capacity: buildOptionalNumberSchema(LIMITS.EventContent.capacity),
+    title: buildTextSchema(LIMITS.EventCreate.title),
+    location: buildTextSchema(LIMITS.EventCreate.location),
+    description: buildTextSchema(LIMITS.EventCreate.description),
+    capacity: buildOptionalNumberSchema(LIMITS.EventCreate.capacity),
     allDay: z.boolean(),
     startsAt: z.string(),
     endsAt: z.string(),
@@ -36,7 +36,7 @@ export type EventValues = z.infer<typeof EVENT_SCHEMA>;
 
 export function buildEventValues(
   communityId: string,
-  content: Partial<EventContent> = {},
+  content: Partial<EventCreate> = {},
 ): EventValues {
   const defaultSpan = buildEveningSpan(content.startDate ?? dayjs().add(7, 'day'));
   const { startsAt, endsAt } =

@@ -1,0 +1,114 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.announcements.history import archive_acknowledgements
+from convoca.announcements.schemas import AnnouncementUpdate
+from convoca.announcements.service import (
+    lock_managed_announcement,
+    publish_announcement_change,
+    require_published,
+)
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_member_ids
+from convoca.authorization.mutes import require_not_muted
+from convoca.authorization.versions import increment_version
+from convoca.core.clock import get_current_time
+from convoca.core.text import normalize_search_text
+from convoca.discussions.subject_threads import rename_thread
+from convoca.files.attachments import add_attachments, list_attachment_ids
+from convoca.files.deletion import delete_files
+from convoca.models.announcements import Announcement, AnnouncementReceipt
+from convoca.models.communities import Membership
+from convoca.models.files import File
+from convoca.models.notifications import NotificationKind
+from convoca.notifications.service import create_notifications
+
+
+@dataclass(frozen=True)
+class TextChange:
+    title: str
+    body: str
+    added_file_ids: set[UUID]
+    removed_file_ids: set[UUID]
+
+
+async def find_text_change(
+    session: AsyncSession, announcement: Announcement, request: AnnouncementUpdate
+) -> TextChange | None:
+    attached_ids = await list_attachment_ids(session, announcement.id)
+    added_ids = request.attachment_ids - attached_ids
+    removed_ids = request.removed_attachment_ids & attached_ids
+    has_new_text = (request.title, request.body) != (announcement.title, announcement.body)
+    if has_new_text or added_ids or removed_ids:
+        return TextChange(request.title, request.body, added_ids, removed_ids)
+    return None
+
+
+async def apply_text_change(
+    session: AsyncSession, actor: Actor, announcement: Announcement, change: TextChange
+) -> None:
+    announcement.title = change.title
+    announcement.body = change.body
+    announcement.search_text = normalize_search_text(change.title, change.body)
+    announcement.edited_at = get_current_time()
+    announcement.text_version = None
+    announcement.outdated_acknowledgement_count = announcement.acknowledged_count
+    await delete_files(session, File.id.in_(change.removed_file_ids))
+    await add_attachments(session, actor, announcement, change.added_file_ids)
+    await rename_thread(session, announcement.thread_id, change.title)
+
+
+async def reset_acknowledgements(session: AsyncSession, announcement: Announcement) -> None:
+    await archive_acknowledgements(session, announcement)
+    await session.execute(
+        update(AnnouncementReceipt)
+        .filter_by(announcement_id=announcement.id)
+        .values(acknowledged_at=None, acknowledged_version=None)
+    )
+    announcement.acknowledged_count = 0
+    announcement.outdated_acknowledgement_count = 0
+
+
+async def request_missing_acknowledgements(
+    session: AsyncSession, actor: Actor, announcement: Announcement
+) -> None:
+    acknowledged_user_ids = select(AnnouncementReceipt.user_id).where(
+        AnnouncementReceipt.announcement_id == announcement.id,
+        AnnouncementReceipt.acknowledged_at.is_not(None),
+    )
+    await create_notifications(
+        session,
+        NotificationKind.ANNOUNCEMENT_CHANGED,
+        announcement.community_id,
+        announcement.id,
+        actor_id=actor.id,
+        recipient_ids=select_member_ids(announcement.community_id).where(
+            Membership.user_id.not_in(acknowledged_user_ids)
+        ),
+    )
+
+
+async def update_announcement(
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID, request: AnnouncementUpdate
+) -> None:
+    announcement = await lock_managed_announcement(session, actor, announcement_id)
+    await require_not_muted(session, actor, announcement.community_id)
+    require_published(announcement)
+    text_change = await find_text_change(session, announcement, request)
+    is_ack_toggled = request.requires_ack != announcement.requires_ack
+    if request.edit_id == announcement.last_edit_id and not (text_change or is_ack_toggled):
+        return
+
+    increment_version(announcement, request.expected_version)
+    announcement.last_edit_id = request.edit_id
+    announcement.requires_ack = request.requires_ack
+    if text_change:
+        await apply_text_change(session, actor, announcement, text_change)
+    if request.requires_ack and request.reset_acknowledgements:
+        await reset_acknowledgements(session, announcement)
+    if request.requires_ack and (request.reset_acknowledgements or is_ack_toggled):
+        await request_missing_acknowledgements(session, actor, announcement)
+    await publish_announcement_change(session, announcement)
