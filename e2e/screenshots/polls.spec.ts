@@ -81,6 +81,8 @@ captureScreens(
     await pressControl('Front door lock');
     await captureScreen('ballot-ranked');
     await goBack();
+    await captureScreen('ballot-leave');
+    await pressControl(t('ballots.leave'));
     await pressControl('Spring fair date');
     await pressControl(t('ballots.choices.maybe'), 'radio');
     await captureScreen('ballot-date');

@@ -62,7 +62,7 @@ test('acceptance 5: a budget ballot of 60 + 30 points cannot be submitted', asyn
   await getField(page, 'Garden').fill('30');
 
   await expect(getText(page, '90 of 100 points')).toBeVisible();
-  await expect(getText(page, 'Points must total 100')).toBeVisible();
+  await expect(getText(page, '10 left · Points must total 100')).toBeVisible();
   await expect(getButton(page, 'Submit vote')).toBeDisabled();
 });
 

@@ -6,6 +6,7 @@ import { Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { showSuccessToast } from '../../../utils/feedback';
 import { buildAnswer } from '../answers';
 import type { Answer } from '../ballots/ballotDraft';
@@ -37,6 +38,12 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
   const [castBallot] = useCastBallotMutation();
   const { answer, errorMessage } = buildAnswer(poll, draft.values);
   const { ballot } = getKindDefinition(poll.kind);
+
+  useLeaveConfirmation(poll.anonymous && draft.isEdited, {
+    title: t('ballots.leaveTitle'),
+    message: t('ballots.leaveMessage'),
+    confirmLabel: t('ballots.leave'),
+  });
 
   function closeBallot() {
     draft.clear();
@@ -86,6 +93,15 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
 
   return (
     <PollLayout poll={poll} title={t('contentTypes.poll')} footer={footer}>
+      {draft.hasUnsentChange && (
+        <Notice
+          icon="pencil-outline"
+          tone="amber"
+          message={t('ballots.unsentChange')}
+          actionLabel={t('ballots.restoreChange')}
+          onAction={draft.restoreUnsentChange}
+        />
+      )}
       <ballot.Fields poll={poll} draft={draft.values} onChange={draft.update} />
       <PrivacyNotice poll={poll} />
       {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}

@@ -15,6 +15,7 @@ import { CountLinks } from './CountLinks';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
+import { RulesCard } from './RulesCard';
 import { TurnoutCard } from './TurnoutCard';
 
 type StatusViewProps = {
@@ -66,7 +67,8 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
   const { results } = poll;
   // Results are often shown to a neighbor, so a secret ballot appears only under Change my vote.
   const shownAnswer = poll.anonymous ? null : ownAnswer;
-  const isAnswerInChart = results !== null && getKindDefinition(poll.kind).result.marksOwnAnswer;
+  const isAnswerInChart =
+    results && shownAnswer && getKindDefinition(poll.kind).result.marksAnswer?.(shownAnswer);
 
   return (
     <PollLayout
@@ -88,6 +90,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
           ))}
         </RowGroup>
       )}
+      {poll.status === 'draft' && <RulesCard poll={poll} />}
       {poll.eligibleCount > 0 && <TurnoutCard poll={poll} />}
       {poll.status === 'closed' && <OutcomeCard poll={poll} />}
       {shownAnswer && !isAnswerInChart && (

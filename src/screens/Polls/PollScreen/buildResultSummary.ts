@@ -11,6 +11,8 @@ export function buildResultSummary(poll: PollDetail, results: PollResults): stri
   const rows = results.ballotCount > 0 ? listRows(poll, results) : [];
   const paragraphs = [
     poll.question,
+    // The outcome comes first, because it can overrule the count.
+    poll.outcome && `${i18n.t('results.outcome')}\n${poll.outcome.text}`,
     ...listVerdicts(poll, results).map(({ title, detail }) => joinDetails(title, detail)),
     rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
     joinDetails(

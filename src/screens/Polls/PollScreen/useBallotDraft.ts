@@ -13,10 +13,15 @@ export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
   const initialDraft = { revision: poll.revision, values: convertToDraft(ownAnswer) };
   const storedDraft = useDraft(getDraftKey(poll.id), initialDraft);
   const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
-  const draft = editedDraft ?? storedDraft.values;
+  // A change that was never submitted must not pass for the recorded vote.
+  const draft = editedDraft ?? (poll.hasVoted ? initialDraft : storedDraft.values);
   const isOutdated = draft.revision !== poll.revision;
   // Each revision has new option ids, so only the text still applies.
   const values = isOutdated ? { ...initialDraft.values, text: draft.values.text } : draft.values;
+
+  function differsFromInitial(otherValues: BallotDraft) {
+    return JSON.stringify(otherValues) !== JSON.stringify(initialDraft.values);
+  }
 
   function update(changes: Partial<BallotDraft>) {
     const newDraft = { revision: poll.revision, values: { ...values, ...changes } };
@@ -29,7 +34,16 @@ export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
     storedDraft.clear();
   }
 
-  return { values, isOutdated, update, clear, acceptRevision: () => update({}) };
+  return {
+    values,
+    isOutdated,
+    isEdited: differsFromInitial(values),
+    hasUnsentChange: poll.hasVoted && !editedDraft && differsFromInitial(storedDraft.values.values),
+    update,
+    clear,
+    acceptRevision: () => update({}),
+    restoreUnsentChange: () => setEditedDraft(storedDraft.values),
+  };
 }
 
 /** Deletes the stored draft once the poll has become anonymous or stopped accepting the vote. */

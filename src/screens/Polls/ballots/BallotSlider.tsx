@@ -1,5 +1,9 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useIsRtl } from '../../../context/AdaptersContext';
+import { i18n } from '../../../i18n';
+import { getDeviceLanguage } from '../../../i18n/languages';
 import { useColors } from '../../../theme/themes';
 
 /** Slider allocates an array with one item per step on every render. */
@@ -14,12 +18,22 @@ export type BallotSliderProps = {
   onChange(value: number): void;
 };
 
+/** On iOS the native slider follows the device's language. On Android it follows the app's. */
+function useIsSliderInverted(): boolean {
+  const isRtl = useIsRtl();
+  const [deviceLanguage] = useState(getDeviceLanguage);
+  const isDeviceRtl = i18n.dir(deviceLanguage) === 'rtl';
+  return Platform.OS === 'ios' && isDeviceRtl !== isRtl;
+}
+
 export function BallotSlider({ label, minimum, maximum, value, onChange }: BallotSliderProps) {
   const colors = useColors();
+  const isInverted = useIsSliderInverted();
   return (
     <Slider
       accessibilityLabel={label}
       tapToSeek
+      inverted={isInverted}
       step={Math.ceil((maximum - minimum) / MAX_STEP_COUNT)}
       minimumValue={minimum}
       maximumValue={maximum}

@@ -6,6 +6,8 @@ export type Availability = DateAnswer['availability'][string];
 /** A ballot that is being filled in. Each kind uses the field that its answer also has. */
 export type BallotDraft = {
   optionIds: string[];
+  /** Tells an approval ballot that rejects every option from an untouched one. */
+  isNoneChosen?: boolean;
   choice: MotionAnswer['choice'] | null;
   scores: Record<string, number>;
   likertValue: number | null;

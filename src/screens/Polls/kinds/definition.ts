@@ -10,7 +10,7 @@ import type { ResultRow } from '../results/resultRows';
 import type { Verdict } from '../results/verdicts';
 
 export type PollOf<Kind extends PollKind> = PollDetail & { config: { kind: Kind } };
-type AnswerOf<Kind extends PollKind> = Answer & { kind: Kind };
+export type AnswerOf<Kind extends PollKind> = Answer & { kind: Kind };
 type ResultsOf<Kind extends PollKind> = PollResults & { tally: { kind: Kind } };
 
 export type BallotProps<Kind extends PollKind> = {
@@ -41,6 +41,8 @@ type EditorDefinition<Kind extends PollKind> = {
 
 type BallotDefinition<Kind extends PollKind> = {
   Fields: FunctionComponent<BallotProps<Kind>>;
+  /** States the config in a line, for a poll that has no ballot yet. */
+  describeConfig?: (config: PollOf<Kind>['config']) => string;
   buildAnswer: (poll: PollOf<Kind>, draft: BallotDraft) => AnswerResult;
   readAnswer: (answer: AnswerOf<Kind>) => Partial<BallotDraft>;
   formatAnswer: (poll: PollOf<Kind>, answer: AnswerOf<Kind>) => string;
@@ -48,8 +50,8 @@ type BallotDefinition<Kind extends PollKind> = {
 
 export type ResultDefinition<Kind extends PollKind> = {
   Chart: FunctionComponent<ChartProps<Kind>>;
-  /** The chart marks the viewer's answer, which then needs no card of its own. */
-  marksOwnAnswer?: boolean;
+  /** Whether the chart marks the viewer's answer, which then needs no card of its own. */
+  marksAnswer?: (answer: AnswerOf<Kind>) => boolean;
   listRows: (poll: PollOf<Kind>, results: ResultsOf<Kind>) => ResultRow[];
   /** Called only if there is at least one ballot. */
   buildVerdict: (poll: PollOf<Kind>, results: ResultsOf<Kind>, rows: ResultRow[]) => Verdict;

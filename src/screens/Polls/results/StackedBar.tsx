@@ -4,13 +4,26 @@ import { ChartCanvas, formatSvgPercent } from '../../../components/graphics/Char
 import { useColors } from '../../../theme/themes';
 import { type Segment, stackSegments } from './segments';
 
-type StackedBarProps = PropsWithChildren<{ segments: Segment[]; offset?: number; height?: number }>;
+type StackedBarProps = PropsWithChildren<{
+  segments: Segment[];
+  offset?: number;
+  hasTrack?: boolean;
+  height?: number;
+}>;
 
-export function StackedBar({ segments, offset, height = 10, children }: StackedBarProps) {
+export function StackedBar({
+  segments,
+  offset,
+  hasTrack = true,
+  height = 10,
+  children,
+}: StackedBarProps) {
   const colors = useColors();
   return (
     <ChartCanvas height={height}>
-      <Rect y={1} width="100%" height={height - 2} rx={5} fill={colors.neutralContainer} />
+      {hasTrack && (
+        <Rect y={1} width="100%" height={height - 2} rx={5} fill={colors.neutralContainer} />
+      )}
       {stackSegments(segments, offset).map(({ start, share, color, opacity }, index) => (
         <Rect
           key={index}

@@ -106,6 +106,17 @@ describe('changing a vote', () => {
     expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked();
   });
 
+  it('starts from the cast answer after an abandoned change', async () => {
+    const { adapters } = await renderPoll(buildPoll({ hasVoted: true }), ROOF_ANSWER);
+    await pressControl('Change my vote');
+    await pressControl('Lift', 'radio');
+
+    await restartOnPoll(adapters);
+    await pressControl('Change my vote');
+
+    expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked();
+  });
+
   it('hides an anonymous answer until it is asked for', async () => {
     await renderPoll(buildPoll({ hasVoted: true, anonymous: true }), ROOF_ANSWER);
 
@@ -204,6 +215,36 @@ describe('a poll that is edited mid-ballot', () => {
   });
 });
 
+describe('leaving a typed answer', () => {
+  async function typeAndGoBack({ anonymous }: { anonymous: boolean }) {
+    await renderPoll(buildPollOfKind('open_text', { anonymous }));
+    await typeText('Your answer', 'The stairs');
+    await pressControl('Back');
+  }
+
+  it('keeps an anonymous one when the confirmation is declined', async () => {
+    await typeAndGoBack({ anonymous: true });
+
+    await pressControl('Not now');
+
+    expect(screen.getByDisplayValue('The stairs')).toBeOnTheScreen();
+  });
+
+  it('discards an anonymous one after confirmation', async () => {
+    await typeAndGoBack({ anonymous: true });
+
+    await pressControl('Leave anyway');
+
+    expect(screen.queryByDisplayValue('The stairs')).not.toBeOnTheScreen();
+  });
+
+  it('does not ask about a named one, which is kept as a draft', async () => {
+    await typeAndGoBack({ anonymous: false });
+
+    expect(screen.queryByText('Leave without submitting?')).not.toBeOnTheScreen();
+  });
+});
+
 describe('storage', () => {
   it('restores a named draft after a restart', async () => {
     const { adapters } = await renderPoll(buildPollOfKind('open_text'));
@@ -222,6 +263,7 @@ describe('storage', () => {
 
     await restartOnPoll(adapters);
     await pressControl('Change my vote');
+    await pressControl('Continue that change');
 
     expect(screen.getByDisplayValue('The stairs')).toBeOnTheScreen();
   });

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { PollDetail } from '../../../../src/api/schema';
 import { buildPage, DANA } from '../../../builders/common';
-import { buildClosedPoll, buildPluralityResults, buildPoll } from '../../../builders/polls';
+import {
+  buildClosedPoll,
+  buildPluralityResults,
+  buildPoll,
+  buildPollOfKind,
+} from '../../../builders/polls';
 import { listRequestBodies, server } from '../../../support/fakeServer';
 import { pressControl, typeText } from '../../../support/renderApp';
 import { servePoll, renderPoll } from '../renderPoll';
@@ -42,6 +47,23 @@ it('lists the options of an upcoming poll', async () => {
   await renderPoll(buildPoll({ status: 'draft', canVote: false, eligibleCount: 0 }));
 
   expect(screen.getByText('Boiler')).toBeOnTheScreen();
+});
+
+it.each([
+  'Closes Jan 15, 6:00 PM',
+  'Needed: more than half of yes and no votes',
+  'The result counts if at least 40% of eligible members vote.',
+])('states "%s" on an upcoming poll', async (expectedRule) => {
+  await renderPoll(
+    buildPollOfKind('yes_no', {
+      status: 'draft',
+      canVote: false,
+      eligibleCount: 0,
+      quorumPercent: 40,
+    }),
+  );
+
+  expect(screen.getByText(expectedRule)).toBeOnTheScreen();
 });
 
 it('shows the turnout but no votes while the results are hidden', async () => {
@@ -99,6 +121,16 @@ describe('exports', () => {
         'Boiler: 6 votes · 60%\nRoof: 3 votes · 30%\nLift: 1 vote · 10%',
         '10 of 48 voted · Quorum reached · Counted by plurality · Closed January 8, 2027',
       ].join('\n\n'),
+    );
+  });
+
+  it('shares the outcome before the count', async () => {
+    const { adapters } = await renderPoll(buildClosedPoll(RESULTS, { outcome: OUTCOME }));
+
+    await pressControl('Share the result');
+
+    expect(adapters.fileSharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('first?\n\nWhat happens next\nWe call the plumber.\n\nBoiler'),
     );
   });
 

@@ -9,6 +9,7 @@ it.each<PollKind>([
   'yes_no',
   'yes_no_abstain',
   'multiple_choice',
+  'approval',
   'ranked',
   'scoring',
   'likert',
@@ -95,8 +96,20 @@ describe('multiple choice and approval', () => {
     expect(screen.getByRole('checkbox', { name: 'Boiler' })).toBeDisabled();
   });
 
-  it('sends an empty approval ballot', async () => {
+  it('unchecks "None of these" when an option is approved', async () => {
     await renderPoll(buildPollOfKind('approval'));
+    await pressControl('None of these', 'checkbox');
+
+    await pressControl('Roof', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'None of these' })).not.toBeChecked();
+  });
+
+  it('sends an empty approval ballot for "None of these"', async () => {
+    await renderPoll(buildPollOfKind('approval'));
+    await pressControl('Roof', 'checkbox');
+
+    await pressControl('None of these', 'checkbox');
 
     expect(await submitBallot()).toEqual({ kind: 'approval', optionIds: [] });
   });
@@ -200,7 +213,7 @@ describe('budget', () => {
     await typeText('Boiler', '30');
     await waitForTapGuard();
 
-    expect(screen.getByText('Points must total 100')).toBeOnTheScreen();
+    expect(screen.getByText('10 left · Points must total 100')).toBeOnTheScreen();
     expect(getSubmitButton()).toBeDisabled();
   });
 

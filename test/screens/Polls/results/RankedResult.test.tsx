@@ -96,21 +96,21 @@ describe('20 rounds', () => {
     eliminatedId: index < 19 ? options[index]?.id : null,
   }));
 
-  it('start at the first three', async () => {
+  it('start with the deciding round in view', async () => {
     await renderRounds(rounds, { options });
-    await waitForTapGuard();
-
-    expect(readTableText()).toMatch(/^20 rounds Round by round 1 2 3 Boiler/);
-    expect(screen.getByLabelText('Earlier rounds')).toBeDisabled();
-  });
-
-  it('can be paged to the last three', async () => {
-    await renderRounds(rounds, { options });
-
-    for (let pressCount = 0; pressCount < 6; pressCount++) await pressControl('Later rounds');
     await waitForTapGuard();
 
     expect(readTableText()).toMatch(/^20 rounds Round by round 18 19 20 Boiler/);
     expect(screen.getByLabelText('Later rounds')).toBeDisabled();
+  });
+
+  it('can be paged to the first three', async () => {
+    await renderRounds(rounds, { options });
+
+    for (let pressCount = 0; pressCount < 6; pressCount++) await pressControl('Earlier rounds');
+    await waitForTapGuard();
+
+    expect(readTableText()).toMatch(/^20 rounds Round by round 1 2 3 Boiler/);
+    expect(screen.getByLabelText('Earlier rounds')).toBeDisabled();
   });
 });

@@ -11,8 +11,9 @@ export const approvalKind: PollKindDefinition<'approval'> = {
   editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
   ballot: {
     Fields: ApprovalBallot,
-    buildAnswer: (_poll, { optionIds }) => ({ answer: { kind: 'approval', optionIds } }),
-    readAnswer: ({ optionIds }) => ({ optionIds }),
+    buildAnswer: (_poll, { optionIds, isNoneChosen }) =>
+      optionIds.length > 0 || isNoneChosen ? { answer: { kind: 'approval', optionIds } } : {},
+    readAnswer: ({ optionIds }) => ({ optionIds, isNoneChosen: optionIds.length === 0 }),
     formatAnswer: (poll, { optionIds }) =>
       formatSelection(poll, optionIds) || i18n.t('ballots.none'),
   },

@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/text/AppText';
 import { getShare } from '../../../../utils/numbers';
 import type { BallotProps } from '../definition';
 import { BudgetOption } from './BudgetOption';
-import { readPoints, sumPoints } from './points';
+import { formatRemainingPoints, readPoints, sumPoints } from './points';
 
 export function BudgetBallot({ poll, draft, onChange }: BallotProps<'budget'>) {
   const { t } = useTranslation();
@@ -20,13 +20,14 @@ export function BudgetBallot({ poll, draft, onChange }: BallotProps<'budget'>) {
       <Card>
         <SpreadRow>
           <AppText variant="title">{t('ballots.allocated', { allocated, count: total })}</AppText>
-          {remaining > 0 && (
-            <Badge tone="amber" label={t('ballots.pointsLeft', { count: remaining })} />
+          {remaining === 0 ? (
+            <Badge tone="green" icon="check" label={t('common.done')} />
+          ) : (
+            <Badge
+              tone={remaining < 0 ? 'red' : 'amber'}
+              label={formatRemainingPoints(remaining)}
+            />
           )}
-          {remaining < 0 && (
-            <Badge tone="red" label={t('ballots.pointsOver', { count: -remaining })} />
-          )}
-          {remaining === 0 && <Badge tone="green" icon="check" label={t('common.done')} />}
         </SpreadRow>
         <ProgressBar share={getShare(allocated, total)} color={remaining < 0 ? 'red' : 'primary'} />
       </Card>

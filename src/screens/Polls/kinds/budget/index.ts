@@ -13,7 +13,7 @@ import type { PollKindDefinition, PollOf } from '../definition';
 import { BudgetBallot } from './BudgetBallot';
 import { BudgetResult } from './BudgetResult';
 import { BudgetTotalField } from './BudgetTotalField';
-import { readPoints, sumPoints } from './points';
+import { formatRemainingPoints, readPoints, sumPoints } from './points';
 
 function buildBudgetAnswer(poll: PollOf<'budget'>, draft: BallotDraft): AnswerResult {
   const { total } = poll.config;
@@ -23,10 +23,16 @@ function buildBudgetAnswer(poll: PollOf<'budget'>, draft: BallotDraft): AnswerRe
     if (optionPoints === undefined) return { errorMessage: i18n.t('validation.notAWholeNumber') };
     points[id] = optionPoints;
   }
-  if (sumPoints(poll, draft) !== total) {
-    return { errorMessage: i18n.t('ballots.wrongTotal', { total }) };
-  }
-  return { answer: { kind: 'budget', points } };
+
+  const remaining = total - sumPoints(poll, draft);
+  if (remaining === 0) return { answer: { kind: 'budget', points } };
+  // The message is in the footer, which stays visible while a long ballot scrolls.
+  return {
+    errorMessage: joinDetails(
+      formatRemainingPoints(remaining),
+      i18n.t('ballots.wrongTotal', { total }),
+    ),
+  };
 }
 
 function formatPoints(count: number, total: number): string {
@@ -54,6 +60,7 @@ export const budgetKind: PollKindDefinition<'budget'> = {
   },
   ballot: {
     Fields: BudgetBallot,
+    describeConfig: ({ total }) => i18n.t('ballots.wrongTotal', { total }),
     buildAnswer: buildBudgetAnswer,
     readAnswer: (answer) => ({
       pointTexts: Object.fromEntries(

@@ -32,6 +32,7 @@ export function LikertResult({ tally, rows }: ChartProps<'likert'>) {
     <Card gap={16}>
       <StackedBar
         height={32}
+        hasTrack={false}
         offset={0.5 - shareBeforeCenter * scale}
         segments={entries.map((entry) => ({ ...entry, share: entry.share * scale }))}
       >

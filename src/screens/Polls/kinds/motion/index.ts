@@ -32,6 +32,7 @@ export const yesNoKind: PollKindDefinition<MotionConfig['kind']> = {
   },
   ballot: {
     Fields: MotionBallot,
+    describeConfig: ({ threshold }) => i18n.t(`results.thresholds.${threshold}`),
     buildAnswer: ({ config: { kind } }, { choice }) => (choice ? { answer: { kind, choice } } : {}),
     readAnswer: ({ choice }) => ({ choice }),
     formatAnswer: (_poll, { choice }) => i18n.t(`ballots.choices.${choice}`),

@@ -1,3 +1,4 @@
+import { i18n } from '../../../../i18n';
 import { parseNonNegativeInteger } from '../../../../utils/numbers';
 import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
 import { formatSelection } from '../../ballots/answerParts';
@@ -25,6 +26,7 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
   },
   ballot: {
     Fields: MultipleChoiceBallot,
+    describeConfig: ({ max }) => i18n.t('ballots.multipleInstructions', { maximum: max }),
     buildAnswer: (_poll, { optionIds }) =>
       optionIds.length > 0 ? { answer: { kind: 'multiple_choice', optionIds } } : {},
     readAnswer: ({ optionIds }) => ({ optionIds }),

@@ -1,26 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import type { HistogramBin } from '../../../../api/schema';
 import { Card } from '../../../../components/layout/Card';
 import { AppText } from '../../../../components/text/AppText';
-import { formatNumber } from '../../../../i18n/formatNumbers';
-import { ColumnChart } from '../../results/ColumnChart';
+import { LabeledBar } from '../../results/BarChart';
 import type { ChartProps } from '../definition';
 
-function formatBin({ start, end }: HistogramBin): string {
-  if (start === end) return formatNumber(start);
-  const fractionDigits = Math.min(6, Math.max(0, 1 - Math.floor(Math.log10(end - start))));
-  return `${formatNumber(start, fractionDigits)} – ${formatNumber(end, fractionDigits)}`;
-}
-
-export function EstimateResult({ tally }: ChartProps<'numeric_estimate'>) {
+/** The histogram's bars are horizontal, because a column is too narrow for a range of long numbers. */
+export function EstimateResult({ rows }: ChartProps<'numeric_estimate'>) {
   const { t } = useTranslation();
+  const highestShare = Math.max(...rows.map(({ share }) => share));
   return (
-    <Card>
+    <Card gap={14}>
       <AppText variant="label">{t('results.distribution')}</AppText>
-      <ColumnChart
-        height={110}
-        columns={tally.histogram.map((bin) => ({ label: formatBin(bin), count: bin.count }))}
-      />
+      {rows.map((row) => (
+        <LabeledBar key={row.id} row={row} isWinner={row.share === highestShare} />
+      ))}
     </Card>
   );
 }

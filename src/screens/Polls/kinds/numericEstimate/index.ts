@@ -12,6 +12,7 @@ import type { PollKindDefinition } from '../definition';
 import { EstimateBallot } from './EstimateBallot';
 import { EstimateFields } from './EstimateFields';
 import { EstimateResult } from './EstimateResult';
+import { listBinRows } from './listBinRows';
 import { parseEstimate } from './parseEstimate';
 
 function findBoundError(text: string): string | undefined {
@@ -70,7 +71,7 @@ export const numericEstimateKind: PollKindDefinition<'numeric_estimate'> = {
   },
   result: {
     Chart: EstimateResult,
-    listRows: () => [],
+    listRows: (_poll, { tally, ballotCount }) => listBinRows(tally.histogram, ballotCount),
     buildVerdict: ({ config }, { tally }) => ({
       style: 'summary',
       title: formatEstimate(config, tally.median ?? 0),

@@ -2,7 +2,7 @@ import { i18n } from '../../../../i18n';
 import { formatNumber } from '../../../../i18n/formatNumbers';
 import { parseDecimal } from '../../../../utils/numbers';
 
-/** Returns neither a value nor a errorMessage for blank `text`. */
+/** Returns neither a value nor an `errorMessage` for blank `text`. */
 export function parseEstimate(
   text: string,
   { minimum, maximum }: { minimum: number; maximum: number },

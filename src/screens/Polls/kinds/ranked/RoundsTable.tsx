@@ -73,7 +73,7 @@ function sortByEliminationRound(options: PollOption[], rounds: Round[]): PollOpt
   });
 }
 
-/** Shows three rounds at a time, so that 20 rounds fit a narrow screen. */
+/** Shows three rounds at a time, so that 20 rounds fit a narrow screen. Opens on the last. */
 export function RoundsTable({
   poll,
   tally: { rounds, winnerId },
@@ -82,10 +82,10 @@ export function RoundsTable({
   tally: RankedTally;
 }) {
   const { t } = useTranslation();
-  const [requestedIndex, setRequestedIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState<number>();
   const contestedRounds = listContestedRounds(rounds);
   const lastStartIndex = Math.max(0, contestedRounds.length - VISIBLE_ROUND_COUNT);
-  const startIndex = Math.max(0, Math.min(requestedIndex, lastStartIndex));
+  const startIndex = Math.max(0, Math.min(requestedIndex ?? lastStartIndex, lastStartIndex));
   const visibleRounds = contestedRounds.slice(startIndex, startIndex + VISIBLE_ROUND_COUNT);
 
   return (

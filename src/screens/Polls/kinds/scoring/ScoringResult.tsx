@@ -1,8 +1,8 @@
 import { RowGroup } from '../../../../components/layout/Card';
 import { OptionPanel } from '../../OptionPanel';
 import { LabeledBar } from '../../results/BarChart';
-import { ColumnChart } from '../../results/ColumnChart';
 import type { ChartProps } from '../definition';
+import { ColumnChart } from './ColumnChart';
 
 export function ScoringResult({ tally, rows }: ChartProps<'scoring'>) {
   return (

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { ChartCanvas } from '../../../components/graphics/ChartCanvas';
-import { Column, Row } from '../../../components/layout/Flex';
-import { AppText } from '../../../components/text/AppText';
-import { formatNumber } from '../../../i18n/formatNumbers';
-import { useColors } from '../../../theme/themes';
-import { getShare } from '../../../utils/numbers';
+import { ChartCanvas } from '../../../../components/graphics/ChartCanvas';
+import { Column, Row } from '../../../../components/layout/Flex';
+import { AppText } from '../../../../components/text/AppText';
+import { formatNumber } from '../../../../i18n/formatNumbers';
+import { useColors } from '../../../../theme/themes';
+import { getShare } from '../../../../utils/numbers';
 
 type ColumnChartProps = { columns: { label: string; count: number }[]; height: number };
 

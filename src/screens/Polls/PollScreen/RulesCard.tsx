@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import type { PollDetail } from '../../../api/schema';
+import { Icon } from '../../../components/graphics/Icon';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Flex';
+import { AppText } from '../../../components/text/AppText';
+import type { IconName } from '../../../constants/icons';
+import { formatDateTime } from '../../../i18n/formatDates';
+import { formatPercent } from '../../../i18n/formatNumbers';
+import { getKindDefinition } from '../kinds';
+
+function RuleRow({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap={10}>
+      <Icon name={icon} color="neutral" size={20} />
+      <AppText fill>{text}</AppText>
+    </Row>
+  );
+}
+
+/** The rules of a scheduled poll. Once it opens, the ballot and the turnout state them. */
+export function RulesCard({ poll }: { poll: PollDetail }) {
+  const { t } = useTranslation();
+  const { icon, ballot } = getKindDefinition(poll.kind);
+  return (
+    <Card>
+      <RuleRow
+        icon="flag-checkered"
+        text={t('polls.closes', { date: formatDateTime(poll.closesAt) })}
+      />
+      {ballot.describeConfig && <RuleRow icon={icon} text={ballot.describeConfig(poll.config)} />}
+      {poll.quorumPercent !== null && (
+        <RuleRow
+          icon="account-group-outline"
+          text={t('results.quorumRule', { share: formatPercent(poll.quorumPercent / 100) })}
+        />
+      )}
+    </Card>
+  );
+}
