@@ -42,6 +42,7 @@ export function buildInvite(overrides: Partial<Invite> = {}): Invite {
     description: '',
     memberCount: 48,
     requiresApproval: false,
+    joinQuestion: '',
     status: 'not_member',
     ...overrides,
   };
@@ -54,6 +55,8 @@ export function buildJoinRequest(
     communityId: 'elm',
     communityName: 'Elm St Tenants',
     user: { id: 'lena', displayName: 'Lena Petrova' },
+    question: '',
+    answer: '',
     wasRemoved: false,
     createdAt: '2027-01-08T13:00:00Z',
     ...overrides,

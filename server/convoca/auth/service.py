@@ -1,5 +1,6 @@
 import asyncio
 import secrets
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -13,7 +14,6 @@ from convoca.authorization.rate_limits import CODES_PER_EMAIL, CODES_PER_IP_ADDR
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, UnauthenticatedError
 from convoca.models.auth import SignInCode, UserSession
-from convoca.models.base import build_upsert
 from convoca.models.users import Language, User
 
 CODE_LENGTH = 8
@@ -30,6 +30,27 @@ class IssuedCode:
     language: Language
 
 
+async def lock_usable_codes(session: AsyncSession, email: str) -> Sequence[SignInCode]:
+    sign_in_codes = await session.scalars(
+        select(SignInCode)
+        .where(
+            SignInCode.email == email,
+            SignInCode.expires_at > get_current_time(),
+            SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
+        )
+        .order_by(SignInCode.expires_at)
+        .with_for_update()
+    )
+    return sign_in_codes.all()
+
+
+async def find_matching_code(sign_in_codes: Sequence[SignInCode], code: str) -> SignInCode | None:
+    for sign_in_code in sign_in_codes:
+        if await asyncio.to_thread(pbkdf2_sha256.verify, code, sign_in_code.code_hash):
+            return sign_in_code
+    return None
+
+
 async def issue_code(session: AsyncSession, *, request: CodeRequest, ip_address: str) -> IssuedCode:
     await consume_attempt(session, CODES_PER_EMAIL, request.email)
     await consume_attempt(session, CODES_PER_IP_ADDRESS, ip_address)
@@ -40,13 +61,14 @@ async def issue_code(session: AsyncSession, *, request: CodeRequest, ip_address:
     code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
     account_language = await session.scalar(select(User.locale).where(User.email == request.email))
     language = request.locale or account_language or Language.EN
-    await session.execute(
-        build_upsert(
-            SignInCode,
+    # Earlier codes stay valid, because their e-mail can arrive late. All share one attempt limit.
+    earlier_codes = await lock_usable_codes(session, request.email)
+    session.add(
+        SignInCode(
             email=request.email,
             code_hash=code_hash,
             locale=language,
-            failed_attempt_count=0,
+            failed_attempt_count=earlier_codes[0].failed_attempt_count if earlier_codes else 0,
             expires_at=get_current_time() + CODE_LIFETIME,
         )
     )
@@ -54,21 +76,17 @@ async def issue_code(session: AsyncSession, *, request: CodeRequest, ip_address:
 
 
 async def redeem_code(session: AsyncSession, *, email: str, code: str) -> User:
-    """Consume a valid code and return its user, creating the account on first sign-in."""
-    sign_in_code = await session.get(SignInCode, email, with_for_update=True)
-    if (
-        sign_in_code is None
-        or sign_in_code.expires_at <= get_current_time()
-        or sign_in_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS
-    ):
-        raise UnauthenticatedError(ErrorCode.INVALID_CODE, INVALID_CODE_DETAIL)
-    if not await asyncio.to_thread(pbkdf2_sha256.verify, code, sign_in_code.code_hash):
-        sign_in_code.failed_attempt_count += 1
+    """Consume all codes of `email` and return its user, creating the account on first sign-in."""
+    usable_codes = await lock_usable_codes(session, email)
+    sign_in_code = await find_matching_code(usable_codes, code)
+    if sign_in_code is None:
+        for usable_code in usable_codes:
+            usable_code.failed_attempt_count += 1
         # Raising rolls the transaction back, so the failed attempt is committed first.
         await session.commit()
         raise UnauthenticatedError(ErrorCode.INVALID_CODE, INVALID_CODE_DETAIL)
 
-    await session.delete(sign_in_code)
+    await session.execute(delete(SignInCode).where(SignInCode.email == email))
     user = await session.scalar(select(User).where(User.email == email))
     if user is None:
         user = User(email=email, locale=sign_in_code.locale)

@@ -3,10 +3,11 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.archives import is_writing_request
 from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import DatabaseSession
 from convoca.core.errors import ErrorCode, UnauthenticatedError
@@ -23,6 +24,7 @@ SESSION_MEMBERSHIPS = (
         Membership.community_id,
         Community.parent_id,
         Community.root_id,
+        Community.archived_at,
     )
     .outerjoin(
         Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
@@ -43,6 +45,9 @@ class Actor:
     id: UUID
     # One entry per current membership. The role includes roles inherited from ancestors.
     roles: Mapping[UUID, Role]
+    archived_community_ids: frozenset[UUID] = frozenset()
+    # Whether the request would change content, which an archived community refuses.
+    is_writing: bool = True
 
     @property
     def community_ids(self) -> list[UUID]:
@@ -54,12 +59,19 @@ class Actor:
     def has_role(self, community_id: UUID, role: Role) -> bool:
         return self.is_member(community_id) and self.roles[community_id].includes(role)
 
+    def is_archived(self, community_id: UUID) -> bool:
+        return community_id in self.archived_community_ids
+
+    def can_publish(self, community_id: UUID) -> bool:
+        """Whether the actor may create and edit announcements, polls and events."""
+        return self.has_role(community_id, Role.ORGANIZER) and not self.is_archived(community_id)
+
     def has_inherited_role(self, community: Community, role: Role) -> bool:
         """Whether the actor has `role` in `community` or an ancestor, as a member or not."""
         return any(self.has_role(community_id, role) for community_id in community.lineage_ids)
 
 
-async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
+async def load_actor(session: AsyncSession, session_id: UUID, *, is_writing: bool = True) -> Actor:
     rows = (await session.execute(SESSION_MEMBERSHIPS, {"session_id": session_id})).all()
     if not rows:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
@@ -70,11 +82,18 @@ async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
         lineage_ids = (row.community_id, row.parent_id, row.root_id)
         if role := get_highest_role(map(assigned_roles.get, lineage_ids)):
             roles[row.community_id] = role
-    return Actor(id=rows[0].user_id, roles=roles)
+    return Actor(
+        id=rows[0].user_id,
+        roles=roles,
+        archived_community_ids=frozenset(row.community_id for row in rows if row.archived_at),
+        is_writing=is_writing,
+    )
 
 
-async def get_current_actor(session_id: ClaimedSessionId, session: DatabaseSession) -> Actor:
-    return await load_actor(session, session_id)
+async def get_current_actor(
+    session_id: ClaimedSessionId, session: DatabaseSession, request: Request
+) -> Actor:
+    return await load_actor(session, session_id, is_writing=is_writing_request(request))
 
 
 async def get_current_user(session_id: ClaimedSessionId, session: DatabaseSession) -> User:

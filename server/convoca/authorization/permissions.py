@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.core.errors import ErrorCode, ForbiddenError, NotFoundError
+from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.core.locks import lock_row
 from convoca.models.communities import Community, Role
 
@@ -18,8 +18,13 @@ ContentT = TypeVar("ContentT", bound=CommunityContent)
 
 
 def require_membership(actor: Actor, community_id: UUID) -> None:
+    """Refuse a non-member, and a member whose request would write to an archived community."""
     if not actor.is_member(community_id):
         raise NotFoundError
+    if actor.is_writing and actor.is_archived(community_id):
+        raise ConflictError(
+            ErrorCode.COMMUNITY_ARCHIVED, f"community_id={community_id} is archived"
+        )
 
 
 def require_role(actor: Actor, community_id: UUID, role: Role) -> None:

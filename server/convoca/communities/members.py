@@ -1,16 +1,17 @@
 """Writes membership rows and keeps `Community.member_count` equal to their number."""
 
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership, select_subtree_ids
+from convoca.authorization.filters import match_ids, match_membership, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.clock import get_current_time
-from convoca.core.errors import ErrorCode, ForbiddenError, UnauthenticatedError
+from convoca.core.errors import ErrorCode, ForbiddenError, NotFoundError, UnauthenticatedError
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
@@ -23,12 +24,20 @@ async def lock_memberships(session: AsyncSession, community: Community) -> None:
     await acquire_lock(session, LockScope.MEMBERSHIPS, community.root_id)
 
 
+async def lock_community(session: AsyncSession, community: Community) -> None:
+    """Take `lock_memberships` and reload `community`, which can change during the wait."""
+    await lock_memberships(session, community)
+    statement = select(Community).filter_by(id=community.id)
+    if await session.scalar(statement.execution_options(populate_existing=True)) is None:
+        raise NotFoundError
+
+
 async def lock_managed_community(
     session: AsyncSession, actor: Actor, community_id: UUID
 ) -> Community:
-    """Load a community in which the actor is an organizer, and take `lock_memberships`."""
+    """Load a community in which the actor is an organizer, and call `lock_community`."""
     community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
-    await lock_memberships(session, community)
+    await lock_community(session, community)
     # `actor.roles` predates the lock. Trusting it would let a demoted organizer undo the demotion.
     if get_role(await get_staff_roles(session, community_id), actor.id) is not Role.ORGANIZER:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={Role.ORGANIZER} has been revoked")
@@ -65,30 +74,46 @@ async def find_latest_membership(
     )
 
 
-async def start_membership(
-    session: AsyncSession, community: Community, user_id: UUID, role: Role = Role.MEMBER
-) -> None:
-    """Add the user unless they are a member already. The caller holds `lock_memberships`."""
-    latest = await find_latest_membership(session, community.id, user_id)
-    if latest is not None and latest.ended_at is None:
-        return
-
-    user = await session.get_one(User, user_id)
-    session.add(
-        Membership(
-            community_id=community.id,
-            user_id=user_id,
-            role=role,
-            search_name=normalize_search_text(user.display_name or ""),
-            is_hidden=latest is not None and latest.is_hidden,
+async def start_memberships(
+    session: AsyncSession,
+    community: Community,
+    user_ids: Collection[UUID],
+    role: Role = Role.MEMBER,
+) -> list[UUID]:
+    """Add the non-members among `user_ids` and return them. The caller holds `lock_memberships`."""
+    was_hidden = exists().where(
+        Membership.community_id == community.id, Membership.user_id == User.id, Membership.is_hidden
+    )
+    users = await session.execute(
+        select(User.id, User.display_name, was_hidden.label("was_hidden")).where(
+            match_ids(User.id, user_ids), ~exists().where(match_membership(User.id, community.id))
         )
     )
+    memberships = [
+        Membership(
+            community_id=community.id,
+            user_id=user.id,
+            role=role,
+            search_name=normalize_search_text(user.display_name or ""),
+            is_hidden=user.was_hidden,
+        )
+        for user in users
+    ]
+    session.add_all(memberships)
     await session.execute(
         update(Community)
         .where(Community.id == community.id)
-        .values(member_count=Community.member_count + 1)
+        .values(member_count=Community.member_count + len(memberships))
     )
-    await publish_access_change(session, community.id, user_id)
+    for membership in memberships:
+        await publish_access_change(session, community.id, membership.user_id)
+    return [membership.user_id for membership in memberships]
+
+
+async def start_membership(
+    session: AsyncSession, community: Community, user_id: UUID, role: Role = Role.MEMBER
+) -> None:
+    await start_memberships(session, community, [user_id], role)
 
 
 async def end_memberships(session: AsyncSession, community: Community, user_id: UUID) -> list[UUID]:

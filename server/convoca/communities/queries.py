@@ -1,7 +1,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -13,26 +13,24 @@ from convoca.authorization.permissions import (
 )
 from convoca.communities.schemas import CommunityResponse
 from convoca.core.pagination import Page
-from convoca.core.text import normalize_search_text
+from convoca.core.text import build_natural_sort_key
 from convoca.models.communities import Community, Membership, Role
-
-MEMBERSHIP_HISTORY = (
-    select(Membership.community_id, Membership.was_removed)
-    .where(Membership.user_id == bindparam("user_id"))
-    .order_by(Membership.joined_at)
-)
 
 
 async def list_removal_community_ids(session: AsyncSession, user_id: UUID) -> set[UUID]:
     """List the communities in which the user's latest membership ended with a removal."""
-    rows = await session.execute(MEMBERSHIP_HISTORY, {"user_id": user_id})
+    rows = await session.execute(
+        select(Membership.community_id, Membership.was_removed)
+        .where(Membership.user_id == user_id)
+        .order_by(Membership.joined_at)
+    )
     latest_rows = {row.community_id: row for row in rows}
     return {row.community_id for row in latest_rows.values() if row.was_removed}
 
 
 def can_upload(actor: Actor, community: Community) -> bool:
     required_role = Role.MEMBER if community.members_can_upload else Role.ORGANIZER
-    return actor.has_role(community.id, required_role)
+    return actor.has_role(community.id, required_role) and not community.is_archived
 
 
 def can_join(actor: Actor, community: Community, *, was_removed: bool = False) -> bool:
@@ -64,18 +62,22 @@ def build_community_response(
         language=community.language,
         member_count=community.member_count if can_see_details else None,
         requires_approval=community.requires_approval,
+        join_question=community.join_question,
         is_open=community.is_open,
+        is_archived=community.is_archived,
         members_can_upload=community.members_can_upload,
         calendar_feed_enabled=community.calendar_feed_enabled,
         invite_code=community.invite_code if is_organizer else None,
         invite_expires_at=community.invite_expires_at if is_organizer else None,
         role=actor.roles.get(community.id),
         can_join=can_join(actor, community, was_removed=was_removed),
-        can_publish=actor.has_role(community.id, Role.ORGANIZER),
+        can_publish=actor.can_publish(community.id),
         can_upload=can_upload(actor, community),
         can_moderate=is_moderator,
         can_manage=is_organizer,
-        can_add_sub_community=is_organizer and can_have_sub_communities(community),
+        can_add_sub_community=(
+            is_organizer and can_have_sub_communities(community) and not community.is_archived
+        ),
     )
 
 
@@ -102,7 +104,7 @@ async def list_communities(session: AsyncSession, *, actor: Actor) -> Page[Commu
         for community in communities
         if can_see_community_name(actor, community)
     ]
-    items.sort(key=lambda item: (normalize_search_text(item.name), item.id))
+    items.sort(key=lambda item: (build_natural_sort_key(item.name), item.id))
     return Page(items=items, next_cursor=None)
 
 

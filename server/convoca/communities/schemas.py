@@ -12,6 +12,7 @@ from convoca.models.users import Language
 
 CommunityName = Annotated[SingleLine, Field(min_length=3, max_length=60)]
 CommunityDescription = Annotated[str, Field(max_length=1000)]
+JoinQuestion = Annotated[SingleLine, Field(max_length=200)]
 
 
 class CommunityCreate(IdempotentRequest):
@@ -19,6 +20,7 @@ class CommunityCreate(IdempotentRequest):
     description: CommunityDescription = ""
     language: Language = Language.EN
     requires_approval: bool = False
+    join_question: JoinQuestion = ""
 
 
 class SubCommunityCreate(IdempotentRequest):
@@ -32,6 +34,7 @@ class CommunityUpdate(VersionedRequest):
     description: CommunityDescription | None = None
     language: Language | None = None
     requires_approval: bool | None = None
+    join_question: JoinQuestion | None = None
     is_open: bool | None = None
     members_can_upload: bool | None = None
     calendar_feed_enabled: bool | None = None
@@ -47,7 +50,9 @@ class CommunityResponse(ResponseModel):
     language: Language
     member_count: int | None = Field(description="Null if the viewer may see only the name.")
     requires_approval: bool
+    join_question: str
     is_open: bool
+    is_archived: bool
     members_can_upload: bool
     calendar_feed_enabled: bool
     invite_code: str | None = Field(description="Only for organizers of a root community.")

@@ -1,6 +1,7 @@
 from dataclasses import replace
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -9,6 +10,7 @@ from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.authorization.versions import increment_version
+from convoca.communities.admission import APPLICANT_WAS_REMOVED, admit_applicants
 from convoca.communities.invite_codes import assign_invite_code
 from convoca.communities.members import (
     find_membership,
@@ -24,6 +26,7 @@ from convoca.communities.schemas import (
     SubCommunityCreate,
 )
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
+from convoca.core.text import build_comparison_key
 from convoca.models.communities import Community, Role
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -65,6 +68,19 @@ async def create_community(
     return await build_creator_response(session, actor, community)
 
 
+async def require_distinct_name(
+    session: AsyncSession, name: str, *, parent_id: UUID, community_id: UUID
+) -> None:
+    """Refuse the name of a sibling. Stored duplicates rule out a unique constraint."""
+    sibling_names = await session.scalars(
+        select(Community.name).where(Community.parent_id == parent_id, Community.id != community_id)
+    )
+    if build_comparison_key(name) in map(build_comparison_key, sibling_names):
+        raise ConflictError(
+            ErrorCode.COMMUNITY_NAME_TAKEN, f"name is already used below parent_id={parent_id}"
+        )
+
+
 async def create_sub_community(
     session: AsyncSession, *, actor: Actor, parent_id: UUID, request: SubCommunityCreate
 ) -> CommunityResponse:
@@ -75,6 +91,9 @@ async def create_sub_community(
         )
     if community := await find_created_community(session, actor, request.id, parent_id=parent_id):
         return await build_creator_response(session, actor, community)
+    if parent.is_archived:
+        raise ConflictError(ErrorCode.COMMUNITY_ARCHIVED, f"parent_id={parent_id} is archived")
+    await require_distinct_name(session, request.name, parent_id=parent_id, community_id=request.id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
 
     community = Community(
@@ -82,6 +101,7 @@ async def create_sub_community(
         parent_id=parent.id,
         root_id=parent.root_id,
         language=parent.language,
+        calendar_feed_enabled=parent.calendar_feed_enabled,
         created_by=actor.id,
     )
     session.add(community)
@@ -92,16 +112,35 @@ async def create_sub_community(
     return await build_creator_response(session, actor, community)
 
 
+async def propagate_calendar_feed_setting(session: AsyncSession, parent: Community) -> None:
+    children = await session.scalars(
+        select(Community).filter_by(parent_id=parent.id, inherits_calendar_feed=True)
+    )
+    for child in children.all():
+        child.calendar_feed_enabled = parent.calendar_feed_enabled
+        increment_version(child, None)
+        await propagate_calendar_feed_setting(session, child)
+
+
 async def update_community(
     session: AsyncSession, *, actor: Actor, community_id: UUID, request: CommunityUpdate
 ) -> CommunityResponse:
     community = await lock_managed_community(session, actor, community_id)
-    # The row was loaded before the lock.
-    await session.refresh(community)
+    if community.parent_id and request.name and request.name != community.name:
+        await require_distinct_name(
+            session, request.name, parent_id=community.parent_id, community_id=community_id
+        )
 
+    was_approval_required = community.requires_approval
+    was_calendar_feed_enabled = community.calendar_feed_enabled
     increment_version(community, request.expected_version)
     for name, value in request.model_dump(exclude={"expected_version"}, exclude_none=True).items():
         setattr(community, name, value)
+    if was_approval_required and not community.requires_approval:
+        await admit_applicants(session, actor, community, ~APPLICANT_WAS_REMOVED)
+    if was_calendar_feed_enabled != community.calendar_feed_enabled:
+        community.inherits_calendar_feed = False
+        await propagate_calendar_feed_setting(session, community)
     audience_id = community.parent_id or community.id
     await publish_event(session, RealtimeEventType.COMMUNITY_UPDATED, audience_id, community.id)
     return build_community_response(actor, community)

@@ -12,6 +12,8 @@ from convoca.core.pagination import Page, fetch_page
 from convoca.memberships.schemas import Member, MemberQuery
 from convoca.models.communities import Membership, Role
 from convoca.models.users import User
+from convoca.users.display_names import assign_name_tags
+from convoca.users.schemas import summarize_member
 
 
 async def list_members(
@@ -20,9 +22,7 @@ async def list_members(
     community = await get_administered_community(session, actor, community_id, Role.MEMBER)
     staff_roles = await get_staff_roles(session, community_id)
 
-    statement = select(
-        User.id, User.display_name, Membership.joined_at, Membership.is_hidden
-    ).where(
+    statement = select(User, Membership.joined_at, Membership.is_hidden).where(
         match_membership(User.id, community_id),
         match_search_words(Membership.search_name, query.query),
     )
@@ -34,17 +34,19 @@ async def list_members(
         session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
     )
 
-    user_ids = [user_id for user_id, *_ in result.rows]
-    sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
+    summaries = {user.id: summarize_member(user) for user, _, _ in result.rows}
+    await assign_name_tags(session, community_id, list(summaries.values()))
+    sub_community_ids = await list_sub_community_ids(session, actor, community, list(summaries))
     items = [
         Member(
-            user_id=user_id,
-            display_name=display_name or "",
-            role=get_role(staff_roles, user_id),
-            sub_community_ids=sub_community_ids[user_id],
+            user_id=user.id,
+            display_name=summaries[user.id].display_name,
+            name_tag=summaries[user.id].name_tag,
+            role=get_role(staff_roles, user.id),
+            sub_community_ids=sub_community_ids[user.id],
             joined_at=joined_at,
             is_hidden=is_hidden,
         )
-        for user_id, display_name, joined_at, is_hidden in result.rows
+        for user, joined_at, is_hidden in result.rows
     ]
     return Page(items=items, next_cursor=result.next_cursor)

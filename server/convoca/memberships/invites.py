@@ -13,7 +13,7 @@ from convoca.authorization.rate_limits import (
 from convoca.communities.members import (
     find_latest_membership,
     lock_active_user,
-    lock_memberships,
+    lock_community,
     start_membership,
 )
 from convoca.core.clock import get_current_time
@@ -25,7 +25,7 @@ from convoca.models.communities import Community, JoinRequest
 
 
 async def get_invited_community(session: AsyncSession, actor: Actor, code: str) -> Community:
-    # Counting before the lookup, and refunding a valid code, also limits concurrent guesses.
+    # Counting before the lookup, and not counting a valid code, also limits concurrent guesses.
     await consume_attempt(session, WRONG_INVITE_CODES_PER_USER, actor.id)
     community = await session.scalar(
         select(Community).where(
@@ -57,6 +57,7 @@ async def build_invite(session: AsyncSession, community: Community, user_id: UUI
         description=community.description,
         member_count=community.member_count,
         requires_approval=requires_approval,
+        join_question=community.join_question if requires_approval else "",
         status=status,
     )
 
@@ -65,17 +66,17 @@ async def preview_invite(session: AsyncSession, *, actor: Actor, code: str) -> I
     return await build_invite(session, await get_invited_community(session, actor, code), actor.id)
 
 
-async def accept_invite(session: AsyncSession, *, actor: Actor, code: str) -> Invite:
+async def accept_invite(session: AsyncSession, *, actor: Actor, code: str, answer: str) -> Invite:
     community = await get_invited_community(session, actor, code)
     await consume_attempt(session, JOINS_PER_USER, actor.id)
     await lock_active_user(session, actor.id)
-    await lock_memberships(session, community)
+    await lock_community(session, community)
     invite = await build_invite(session, community, actor.id)
     if invite.status is not JoinStatus.NOT_MEMBER:
         return invite
 
     if invite.requires_approval:
-        await create_join_request(session, community, actor.id)
+        await create_join_request(session, community, actor.id, answer)
     else:
         await delete_join_request(session, community.id, actor.id)
         await start_membership(session, community, actor.id)

@@ -1,34 +1,30 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import select_role_holder_ids
+from convoca.authorization.filters import match_ids, select_role_holder_ids
 from convoca.authorization.permissions import get_administered_community
-from convoca.communities.members import lock_managed_community, start_membership
+from convoca.communities.admission import APPLICANT_WAS_REMOVED, admit_applicants
+from convoca.communities.members import lock_managed_community
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.memberships.schemas import JoinRequestResponse
-from convoca.models.communities import Community, JoinRequest, Membership, Role
+from convoca.models.communities import Community, JoinRequest, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
-from convoca.notifications.service import create_notifications, delete_unread_notifications
+from convoca.notifications.service import create_notifications, notify_non_member
 from convoca.realtime.publisher import publish_access_change
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_member
-
-WAS_REMOVED = exists().where(
-    Membership.community_id == JoinRequest.community_id,
-    Membership.user_id == JoinRequest.user_id,
-    Membership.was_removed,
-)
 
 
 async def fetch_join_requests(
     session: AsyncSession, condition: ColumnElement[bool], page: PageRequest
 ) -> Page[JoinRequestResponse]:
     statement = (
-        select(JoinRequest, User, Community.name, WAS_REMOVED)
+        select(JoinRequest, User, Community.name, APPLICANT_WAS_REMOVED.label("was_removed"))
         .join(User, User.id == JoinRequest.user_id)
         .join(Community, Community.id == JoinRequest.community_id)
         .where(condition)
@@ -40,6 +36,8 @@ async def fetch_join_requests(
             community_id=join_request.community_id,
             community_name=community_name,
             user=summarize_member(user),
+            question=join_request.question,
+            answer=join_request.answer,
             was_removed=was_removed,
             created_at=join_request.created_at,
         )
@@ -52,7 +50,9 @@ async def list_join_requests(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[JoinRequestResponse]:
     await get_administered_community(session, actor, community_id, Role.ORGANIZER)
-    return await fetch_join_requests(session, JoinRequest.community_id == community_id, page)
+    requests = await fetch_join_requests(session, JoinRequest.community_id == community_id, page)
+    await assign_name_tags(session, community_id, [request.user for request in requests.items])
+    return requests
 
 
 async def list_own_join_requests(
@@ -61,15 +61,24 @@ async def list_own_join_requests(
     return await fetch_join_requests(session, JoinRequest.user_id == actor.id, page)
 
 
-async def create_join_request(session: AsyncSession, community: Community, user_id: UUID) -> None:
-    session.add(JoinRequest(community_id=community.id, user_id=user_id))
-
-    # The notifications of all requests are identical, so the latest replaces the unread ones.
-    kind = NotificationKind.JOIN_REQUESTED
-    organizer_ids = select_role_holder_ids(community, Role.ORGANIZER)
-    await delete_unread_notifications(session, kind, community.id, user_ids=organizer_ids)
+async def create_join_request(
+    session: AsyncSession, community: Community, user_id: UUID, answer: str
+) -> None:
+    session.add(
+        JoinRequest(
+            community_id=community.id,
+            user_id=user_id,
+            question=community.join_question,
+            answer=answer if community.join_question else "",
+        )
+    )
     await create_notifications(
-        session, kind, community.id, community.id, actor_id=user_id, recipient_ids=organizer_ids
+        session,
+        NotificationKind.JOIN_REQUESTED,
+        community.id,
+        community.id,
+        actor_id=user_id,
+        recipient_ids=select_role_holder_ids(community, Role.ORGANIZER),
     )
 
 
@@ -87,33 +96,32 @@ async def delete_all_join_requests(session: AsyncSession, user_id: UUID) -> None
     await session.execute(delete(JoinRequest).filter_by(user_id=user_id))
 
 
-async def claim_join_request(
-    session: AsyncSession, actor: Actor, community_id: UUID, user_id: UUID
-) -> Community:
+async def approve_join_requests(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, user_ids: list[UUID]
+) -> int:
+    """Approve those of `user_ids` whose request is still pending, and return their number."""
     community = await lock_managed_community(session, actor, community_id)
-    if not await delete_join_request(session, community_id, user_id):
-        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
-    return community
+    return await admit_applicants(
+        session, actor, community, match_ids(JoinRequest.user_id, user_ids)
+    )
 
 
 async def approve_join_request(
     session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID
 ) -> None:
-    community = await claim_join_request(session, actor, community_id, user_id)
-
-    await start_membership(session, community, user_id)
-    await create_notifications(
-        session,
-        NotificationKind.JOIN_APPROVED,
-        community_id,
-        community_id,
-        actor_id=actor.id,
-        recipient_ids=[user_id],
+    approved_count = await approve_join_requests(
+        session, actor=actor, community_id=community_id, user_ids=[user_id]
     )
+    if approved_count == 0:
+        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
 
 
 async def decline_join_request(
     session: AsyncSession, *, actor: Actor, community_id: UUID, user_id: UUID
 ) -> None:
-    await claim_join_request(session, actor, community_id, user_id)
+    community = await lock_managed_community(session, actor, community_id)
+    if not await delete_join_request(session, community_id, user_id):
+        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
+
+    await notify_non_member(session, NotificationKind.JOIN_DECLINED, community, user_id)
     await publish_access_change(session, community_id, user_id)

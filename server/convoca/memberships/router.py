@@ -9,8 +9,17 @@ from convoca.authorization.actor import CurrentActor
 from convoca.core.app_links import redirect_to_app
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
-from convoca.memberships import directory, invites, join_requests, service
-from convoca.memberships.schemas import Invite, JoinRequestResponse, Member, MemberQuery, RoleUpdate
+from convoca.memberships import directory, invites, join_requests, service, sub_communities
+from convoca.memberships.schemas import (
+    BulkApproval,
+    BulkApprovalResult,
+    Invite,
+    InviteAcceptance,
+    JoinRequestResponse,
+    Member,
+    MemberQuery,
+    RoleUpdate,
+)
 
 InviteCode = Annotated[str, Path(max_length=40)]
 
@@ -28,8 +37,35 @@ async def preview_invite(session: DatabaseSession, actor: CurrentActor, code: In
 
 
 @router.post("/invites/{code}/accept")
-async def accept_invite(session: DatabaseSession, actor: CurrentActor, code: InviteCode) -> Invite:
-    return await invites.accept_invite(session, actor=actor, code=code)
+async def accept_invite(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    code: InviteCode,
+    request: InviteAcceptance | None = None,
+) -> Invite:
+    answer = request.answer if request else ""
+    return await invites.accept_invite(session, actor=actor, code=code, answer=answer)
+
+
+@router.delete("/communities/{community_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_sub_community(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> None:
+    await sub_communities.delete_sub_community(session, actor=actor, community_id=community_id)
+
+
+@router.put("/communities/{community_id}/archive", status_code=HTTPStatus.NO_CONTENT)
+async def archive_sub_community(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> None:
+    await sub_communities.archive_sub_community(session, actor=actor, community_id=community_id)
+
+
+@router.delete("/communities/{community_id}/archive", status_code=HTTPStatus.NO_CONTENT)
+async def restore_sub_community(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> None:
+    await sub_communities.restore_sub_community(session, actor=actor, community_id=community_id)
 
 
 @router.post("/communities/{community_id}/join", status_code=HTTPStatus.NO_CONTENT)
@@ -87,6 +123,16 @@ async def list_join_requests(
     return await join_requests.list_join_requests(
         session, actor=actor, community_id=community_id, page=page
     )
+
+
+@router.post("/communities/{community_id}/join-requests/approve")
+async def approve_join_requests(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, request: BulkApproval
+) -> BulkApprovalResult:
+    approved_count = await join_requests.approve_join_requests(
+        session, actor=actor, community_id=community_id, user_ids=request.user_ids
+    )
+    return BulkApprovalResult(approved_count=approved_count)
 
 
 @router.post(

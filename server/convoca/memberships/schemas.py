@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from convoca.core.pagination import PageRequest
-from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.core.schemas import MultiLine, RequestModel, ResponseModel
 from convoca.models.communities import Role
-from convoca.users.schemas import UserSummary
+from convoca.users.schemas import NameTag, UserSummary
 
 
 class JoinStatus(StrEnum):
@@ -24,7 +24,12 @@ class Invite(ResponseModel):
     description: str
     member_count: int
     requires_approval: bool
+    join_question: str = Field(description="Empty if the organizers ask the viewer nothing.")
     status: JoinStatus
+
+
+class InviteAcceptance(RequestModel):
+    answer: MultiLine = Field(default="", max_length=500, description="Answers joinQuestion.")
 
 
 class MemberQuery(PageRequest):
@@ -39,6 +44,7 @@ class RoleUpdate(RequestModel):
 class Member(ResponseModel):
     user_id: UUID
     display_name: str
+    name_tag: NameTag = None
     role: Role = Field(description="The highest role, including roles inherited from ancestors.")
     sub_community_ids: list[UUID]
     joined_at: datetime
@@ -53,5 +59,15 @@ class JoinRequestResponse(ResponseModel):
     community_id: UUID
     community_name: str
     user: UserSummary
+    question: str
+    answer: str
     was_removed: bool
     created_at: datetime
+
+
+class BulkApproval(RequestModel):
+    user_ids: list[UUID] = Field(min_length=1, max_length=1000)
+
+
+class BulkApprovalResult(ResponseModel):
+    approved_count: int = Field(description="Excludes requests that were already handled.")

@@ -10,9 +10,10 @@ from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.communities.members import (
     end_memberships,
     find_membership,
+    lock_community,
     lock_managed_community,
-    lock_memberships,
     start_membership,
+    start_memberships,
 )
 from convoca.communities.queries import can_join, list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
@@ -22,15 +23,34 @@ from convoca.files.deletion import delete_files
 from convoca.files.quota import lock_file_store
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
+from convoca.models.notifications import NotificationKind
+from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_access_change
+
+PROMOTION_KINDS = {
+    Role.MODERATOR: NotificationKind.PROMOTED_TO_MODERATOR,
+    Role.ORGANIZER: NotificationKind.PROMOTED_TO_ORGANIZER,
+}
+
+
+async def notify_member(
+    session: AsyncSession,
+    kind: NotificationKind,
+    community_id: UUID,
+    *,
+    user_id: UUID,
+    actor_id: UUID,
+) -> None:
+    await create_notifications(
+        session, kind, community_id, community_id, actor_id=actor_id, recipient_ids=[user_id]
+    )
 
 
 async def lock_membership(session: AsyncSession, community: Community, user_id: UUID) -> Membership:
-    await lock_memberships(session, community)
+    await lock_community(session, community)
     membership = await find_membership(session, community.id, user_id)
     if membership is None:
         raise NotFoundError
-    await session.refresh(community)
     return membership
 
 
@@ -56,6 +76,7 @@ async def change_role(
     membership = await lock_membership(session, community, user_id)
     if role is not Role.ORGANIZER:
         await require_successor(session, community, user_id)
+    previous_role = get_role(await get_staff_roles(session, community_id), user_id)
     if community.parent_id is not None:
         inherited_role = get_role(await get_staff_roles(session, community.parent_id), user_id)
         if not role.includes(inherited_role):
@@ -64,6 +85,9 @@ async def change_role(
             )
 
     await assign_role(session, membership, role)
+    if not previous_role.includes(role):
+        kind = PROMOTION_KINDS[role]
+        await notify_member(session, kind, community_id, user_id=user_id, actor_id=actor.id)
 
 
 async def end_membership_with_effects(
@@ -108,13 +132,16 @@ async def add_sub_community_member(
             ErrorCode.NOT_PARENT_MEMBER, f"user_id={user_id} is not a member of the parent"
         )
 
-    await start_membership(session, community, user_id)
+    if await start_memberships(session, community, [user_id]):
+        kind = NotificationKind.ADDED_TO_SUB_COMMUNITY
+        await notify_member(session, kind, community_id, user_id=user_id, actor_id=actor.id)
 
 
 async def join_sub_community(session: AsyncSession, *, actor: Actor, community_id: UUID) -> None:
     community = await get_listed_community(session, actor, community_id)
     if actor.is_member(community_id):
         return
+    await lock_community(session, community)
     if not can_join(actor, community):
         raise ForbiddenError(ErrorCode.FORBIDDEN, "isOpen=true or role=organizer is required")
     parent = await session.get_one(Community, community.parent_id)

@@ -7,10 +7,12 @@ from convoca.models.users import Language
 
 
 class SignInCode(Base):
+    """One e-mailed code. The usable codes of an address have the same `failed_attempt_count`."""
+
     __tablename__ = "sign_in_codes"
 
     email: Mapped[str] = mapped_column(primary_key=True)
-    code_hash: Mapped[str]
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
     locale: Mapped[Language]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]

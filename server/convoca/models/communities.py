@@ -55,9 +55,18 @@ class Community(Versioned, Base):
     invite_code: Mapped[str | None] = mapped_column(unique=True)
     invite_expires_at: Mapped[datetime | None]
     requires_approval: Mapped[bool] = mapped_column(default=False)
+    join_question: Mapped[str] = mapped_column(default="")
 
     # Sub-communities only: members of the parent can join without an organizer.
     is_open: Mapped[bool] = mapped_column(default=False)
+    # calendar_feed_enabled follows the parent's until an organizer changes it here.
+    inherits_calendar_feed: Mapped[bool] = mapped_column(default=True)
+    # Equal in the communities that were archived together.
+    archived_at: Mapped[datetime | None]
+
+    @property
+    def is_archived(self) -> bool:
+        return self.archived_at is not None
 
     @property
     def lineage_ids(self) -> set[UUID]:
@@ -97,4 +106,7 @@ class JoinRequest(Base):
 
     community_id: Mapped[CommunityId] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    # The community's join_question at the time of the request.
+    question: Mapped[str] = mapped_column(default="")
+    answer: Mapped[str] = mapped_column(default="")
     created_at: Mapped[CreationTime]

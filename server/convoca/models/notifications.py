@@ -74,6 +74,8 @@ class Notification(Base):
     kind: Mapped[NotificationKind]
     ref_id: Mapped[UUID]
     post_id: Mapped[UUID | None]
+    # Set only for a recipient who is not a member, and so must not learn of a later rename.
+    community_name: Mapped[str | None]
     # Above 1 for a batch, whose ref_id and created_at are those of its latest item.
     item_count: Mapped[int] = mapped_column(server_default="1")
     created_at: Mapped[CreationTime]

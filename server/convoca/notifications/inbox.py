@@ -31,7 +31,7 @@ async def list_notifications(
     statement = (
         select(
             Notification,
-            Community.name,
+            func.coalesce(Notification.community_name, Community.name).label("visible_name"),
             TARGET_TITLE.label("title"),
             REPLY_AUTHOR_NAME.label("author_name"),
         )

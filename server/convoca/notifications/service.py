@@ -8,7 +8,6 @@ from sqlalchemy import (
     Uuid,
     and_,
     case,
-    delete,
     func,
     insert,
     literal,
@@ -146,11 +145,21 @@ async def count_opted_out_recipients(
     return result.scalar_one()
 
 
-async def delete_unread_notifications(
-    session: AsyncSession, kind: NotificationKind, ref_id: UUID, *, user_ids: RecipientIds
+async def notify_non_member(
+    session: AsyncSession, kind: NotificationKind, community: Community, user_id: UUID
 ) -> None:
-    await session.execute(
-        delete(Notification)
-        .filter_by(kind=kind, ref_id=ref_id, read_at=None)
-        .where(Notification.user_id.in_(user_ids))
+    now = get_current_time()
+    session.add(
+        Notification(
+            user_id=user_id,
+            community_id=community.id,
+            community_name=community.name,
+            kind=kind,
+            ref_id=community.id,
+            created_at=now,
+            push_due_at=now,
+        )
+    )
+    await publish_event(
+        session, RealtimeEventType.NOTIFICATION_CREATED, community.id, community.id, user_id=user_id
     )

@@ -1,6 +1,6 @@
 """A notification stores ids only. Its title is read from the target, so hiding takes effect."""
 
-from sqlalchemy import and_, case, exists, select
+from sqlalchemy import and_, case, exists, or_, select
 
 from convoca.authorization.filters import match_membership
 from convoca.models.announcements import Announcement, AnnouncementStatus
@@ -35,5 +35,8 @@ TARGET_TITLE = case(
 
 IS_VISIBLE = and_(
     TARGET_TITLE.is_not(None),
-    exists().where(match_membership(Notification.user_id, Notification.community_id)),
+    or_(
+        Notification.community_name.is_not(None),
+        exists().where(match_membership(Notification.user_id, Notification.community_id)),
+    ),
 )

@@ -12,10 +12,16 @@ from convoca.core.locks import lock_row
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.memberships.join_requests import delete_all_join_requests
-from convoca.memberships.service import assign_role, end_membership_with_effects, is_last_organizer
+from convoca.memberships.service import (
+    assign_role,
+    end_membership_with_effects,
+    is_last_organizer,
+    notify_member,
+)
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
 from convoca.models.moderation import ModerationAction, Report, TargetType
+from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.privacy.schemas import DeletionPreview, Succession
 from convoca.users.schemas import summarize_user
@@ -72,6 +78,8 @@ async def appoint_successor(
             ErrorCode.INVALID_INPUT, f"successorIds[{community_id}] must be another member"
         )
     await assign_role(session, membership, Role.ORGANIZER)
+    kind = NotificationKind.APPOINTED_SUCCESSOR
+    await notify_member(session, kind, community_id, user_id=membership.user_id, actor_id=user_id)
 
 
 async def request_deletion(

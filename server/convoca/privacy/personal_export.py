@@ -53,9 +53,12 @@ def select_personal_records(user_id: UUID) -> Sections:
         )
         .join(Community, Community.id == Membership.community_id)
         .where(Membership.user_id == user_id),
-        "joinRequests": select(JoinRequest.community_id, JoinRequest.created_at).filter_by(
-            user_id=user_id
-        ),
+        "joinRequests": select(
+            JoinRequest.community_id,
+            JoinRequest.question,
+            JoinRequest.answer,
+            JoinRequest.created_at,
+        ).filter_by(user_id=user_id),
         "acknowledgements": select(
             acknowledgements.c.announcement_id,
             acknowledgements.c.acknowledged_version.label("version"),

@@ -1,3 +1,4 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -6,12 +7,21 @@ from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
 from convoca.core.text import normalize_search_text
 from convoca.models.users import Language, User
 
+NameTag = Annotated[
+    str | None,
+    Field(
+        description="Tells apart people with the same name. Only in lists of people.",
+        exclude_if=lambda name_tag: name_tag is None,
+    ),
+]
+
 
 class UserSummary(ResponseModel):
     """What other members see of a user. It never includes the e-mail address."""
 
     id: UUID
     display_name: str
+    name_tag: NameTag = None
 
 
 class Profile(ResponseModel):

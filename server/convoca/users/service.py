@@ -7,6 +7,7 @@ from convoca.core.locks import lock_row
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Membership
 from convoca.models.users import User
+from convoca.users.display_names import require_unreserved_name
 from convoca.users.schemas import ProfileUpdate
 
 
@@ -28,6 +29,7 @@ async def update_profile(session: AsyncSession, *, user: User, request: ProfileU
     if request.locale is not None:
         user.locale = request.locale
     if request.display_name is not None:
+        require_unreserved_name(request.display_name)
         await set_display_name(session, user, request.display_name)
 
 

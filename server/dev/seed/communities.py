@@ -105,6 +105,8 @@ async def seed_communities(session: AsyncSession) -> None:
 
     oak_school = await seed_root_community(session, OAK_SCHOOL, "R3WH9TCN")
     oak_school.requires_approval = True
-    for name, age_hours in zip(users.APPLICANTS, (50, 6), strict=True):
+    oak_school.join_question = "Which class is your child in?"
+    answers = ("Second grade, with Ms. Alvarez", "Our twins start kindergarten in February")
+    for name, answer, age_hours in zip(users.APPLICANTS, answers, (50, 6), strict=True):
         with backdate_clock(hours=age_hours):
-            await create_join_request(session, oak_school, derive_id(name))
+            await create_join_request(session, oak_school, derive_id(name), answer)

@@ -85,6 +85,15 @@ class Scenario:
     async def create_community_id(self):
         return self.community.id
 
+    async def create_community_name(self):
+        return uuid4().hex
+
+    async def create_empty_community_id(self):
+        name = await self.create_community_name()
+        empty_community = await self.factory.create_sub_community(self.community, name=name)
+        await self.factory.add_member(empty_community, self.member)
+        return empty_community.id
+
     async def create_root_id(self):
         return self.root.id
 

@@ -23,8 +23,15 @@ export function CreateCommunityForm({ heading }: { heading: ReactNode }) {
     draftKey: 'community:new',
     schema: COMMUNITY_SCHEMA,
     defaultValues: { ...NEW_COMMUNITY_VALUES, language: appLanguage },
-    async onSubmit({ name, description, language, requiresApproval }, id) {
-      await createCommunity({ id, name, description, language, requiresApproval }).unwrap();
+    async onSubmit({ name, description, language, requiresApproval, joinQuestion }, id) {
+      await createCommunity({
+        id,
+        name,
+        description,
+        language,
+        requiresApproval,
+        joinQuestion,
+      }).unwrap();
       showSuccessToast(t('communities.created', { name }));
       navigation.popTo('Tabs', { screen: 'Home' });
     },
