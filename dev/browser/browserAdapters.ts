@@ -5,6 +5,14 @@ import { copyText } from '../../src/utils/clipboard';
 import { getDevApiUrl } from '../apiUrl';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 
+declare global {
+  namespace Intl {
+    interface Locale {
+      getWeekInfo(): { firstDay: number };
+    }
+  }
+}
+
 const TOKEN_KEY = 'dev.token';
 const DIRECTION_KEY = 'dev.direction';
 
@@ -85,6 +93,8 @@ export function createBrowserAdapters(): Adapters {
       },
     },
     DateTimePicker: BrowserDateTimePicker,
+    // Intl counts from 1 for Monday.
+    getFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
     openSocket: openWebSocket,
     subscribeToLinks: subscribeToQueryLink,
   };

@@ -1,3 +1,4 @@
+import { getCalendars, Weekday } from 'expo-localization';
 import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { deviceFilePicker } from './filePicker';
@@ -20,6 +21,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     push: devicePushRegistration,
     layoutDirection: deviceLayoutDirection,
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+    getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     openSocket: openWebSocket,
     subscribeToLinks: subscribeToDeviceLinks,
   };

@@ -60,6 +60,8 @@ export interface Adapters {
   push: PushRegistration;
   layoutDirection: LayoutDirection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** The first day of the device's week, from 0 for Sunday. */
+  getFirstWeekday(): number;
   openSocket(url: string, firstMessage: string, handlers: SocketHandlers): Unsubscribe;
   /** Also reports the link that launched the app. */
   subscribeToLinks(onLink: (url: string) => void): Unsubscribe;

@@ -69,7 +69,7 @@ export const eventsApi = baseApi.injectEndpoints({
       query: ({ eventId, answer }) => ({
         method: 'PUT',
         url: `/events/${eventId}/rsvp`,
-        data: { answer },
+        data: { answer, utcOffsetMinutes: getUtcOffsetMinutes() },
       }),
       invalidatesTags: (_result, _error, { eventId }) => getEventTags(eventId),
     }),

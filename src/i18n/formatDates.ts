@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { getLastDate } from '../utils/dates';
 import { capitalizeFirstLetter } from '../utils/text';
 import { formatIntlDate } from './intl';
 import { i18n } from './index';
@@ -42,7 +43,9 @@ export function formatDateTime(date: DateInput): string {
 }
 
 export function formatTimeRange(start: DateInput, end: DateInput): string {
-  const formatEndpoint = dayjs(start).isSame(end, 'day') ? formatShortTime : formatDateTime;
+  const formatEndpoint = dayjs(start).isSame(getLastDate(end), 'day')
+    ? formatShortTime
+    : formatDateTime;
   return `${formatEndpoint(start)} – ${formatEndpoint(end)}`;
 }
 

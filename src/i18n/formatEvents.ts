@@ -1,5 +1,6 @@
 import type { EventSummary } from '../api/schema';
-import { formatShortDate, formatTimeRange } from './formatDates';
+import { formatCalendarDate, getLastDate } from '../utils/dates';
+import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from './formatDates';
 import { joinDetails } from './joinDetails';
 import { i18n } from './index';
 
@@ -9,4 +10,23 @@ export function formatEventTime({ startDate, endDate, startsAt, endsAt }: EventS
     i18n.t('events.allDay'),
     startDate !== endDate && `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`,
   );
+}
+
+/** Names each date once. A timed event of several days has a line for its start and for its end. */
+export function listScheduleLines(event: EventSummary): { date: string; time: string }[] {
+  const { startDate, endDate, startsAt, endsAt } = event;
+  if (startDate && endDate) {
+    const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+    return [{ date: dates.map(formatLongDate).join(' – '), time: i18n.t('events.allDay') }];
+  }
+  if (formatCalendarDate(startsAt) === getLastDate(endsAt)) {
+    return [{ date: formatLongDate(startsAt), time: formatTimeRange(startsAt, endsAt) }];
+  }
+  return [
+    {
+      date: formatLongDate(startsAt),
+      time: joinDetails(i18n.t('events.starts'), formatTime(startsAt)),
+    },
+    { date: formatLongDate(endsAt), time: joinDetails(i18n.t('events.ends'), formatTime(endsAt)) },
+  ];
 }

@@ -4,6 +4,11 @@ export function formatCalendarDate(date: dayjs.ConfigType): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
+/** A span that ends at midnight does not include the day that starts then. */
+export function getLastDate(endsAt: dayjs.ConfigType): string {
+  return formatCalendarDate(dayjs(endsAt).subtract(1, 'second'));
+}
+
 export function getUtcOffsetMinutes(): number {
   return -new Date().getTimezoneOffset();
 }

@@ -1,15 +1,19 @@
 import dayjs from 'dayjs';
-import type { EventSummary } from '../api/schema';
-import { formatCalendarDate } from './dates';
+import type { EventDetail, EventSummary } from '../api/schema';
+import { formatCalendarDate, getLastDate } from './dates';
 
 export function isEventFull({ capacity, goingCount }: EventSummary): boolean {
   return capacity !== null && goingCount >= capacity;
 }
 
+/** `hasEnded` waits for the last time zone, but an all-day event ends at the viewer's midnight. */
+export function hasEndedLocally({ hasEnded, endDate }: EventDetail): boolean {
+  return hasEnded || (endDate !== null && dayjs().isAfter(endDate, 'day'));
+}
+
 /** `date` is YYYY-MM-DD in the device's time zone. */
 export function occursOnDate(event: EventSummary, date: string): boolean {
   const firstDate = event.startDate ?? formatCalendarDate(event.startsAt);
-  // An event that ends at midnight does not occur on the day that starts then.
-  const lastDate = event.endDate ?? formatCalendarDate(dayjs(event.endsAt).subtract(1, 'second'));
+  const lastDate = event.endDate ?? getLastDate(event.endsAt);
   return firstDate <= date && date <= lastDate;
 }

@@ -51,6 +51,7 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
     },
     layoutDirection: { isRtl, applyDirection: jest.fn() },
     DateTimePicker: FakeDateTimePicker,
+    getFirstWeekday: jest.fn(() => 0),
     openSocket: socket.open,
     subscribeToLinks: links.subscribe,
   } satisfies Adapters;

@@ -26,6 +26,20 @@ describe('the month view', () => {
     );
   });
 
+  it.each([
+    [0, 'SMTWTFS'],
+    [1, 'MTWTFSS'],
+    [6, 'SSMTWTF'],
+  ])("starts the week on the device's weekday %i", async (firstWeekday, expectedHeader) => {
+    const { adapters } = await renderCalendar([]);
+    adapters.getFirstWeekday.mockReturnValue(firstWeekday);
+
+    await pressControl('Next month');
+
+    const labels = screen.getAllByText(/^[SMTWF]$/, { includeHiddenElements: true });
+    expect(labels.flatMap((label) => label.children).join('')).toBe(expectedHeader);
+  });
+
   it('marks the events of every page', async () => {
     server
       .onGet('/communities/elm/events')

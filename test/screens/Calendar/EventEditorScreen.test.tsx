@@ -54,6 +54,26 @@ describe('a new event', () => {
     expect(screen.getByText('Mar 20, 8:30 PM')).toBeOnTheScreen();
   });
 
+  it('makes one day of an evening that ends at midnight', async () => {
+    await pickDateTime(/^Ends: /, '2027-01-16T00:00');
+    await setSwitch('All day', true);
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
+      { startDate: '2027-01-15', endDate: '2027-01-15' },
+    ]);
+  });
+
+  it('restores an end at midnight when All day is switched off again', async () => {
+    await pickDateTime(/^Ends: /, '2027-01-16T00:00');
+    await setSwitch('All day', true);
+
+    await setSwitch('All day', false);
+
+    expect(screen.getByText('Jan 16, 12:00 AM')).toBeOnTheScreen();
+  });
+
   it('rejects an end before the start', async () => {
     await pickDateTime(/^Ends: /, '2027-01-15T18:00');
 

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
-import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import type { EventSummary } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
@@ -10,6 +9,7 @@ import { Tile } from '../../../components/graphics/Tile';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
+import { useAdapters } from '../../../context/AdaptersContext';
 import { formatDateParts, formatLongDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { formatCalendarDate } from '../../../utils/dates';
@@ -41,11 +41,11 @@ function DayCell({ date, state, marking, onPress }: DayCellProps) {
         marking?.marked && t('events.hasEvents'),
       )}
       aria-selected={marking?.selected}
-      hitSlop={5}
+      hitSlop={{ left: 4, right: 4 }}
       style={styles.day}
       onPress={() => onPress?.(date)}
     >
-      <Tile isRound size={36} background={colors.tile}>
+      <Tile isRound size={38} background={colors.tile}>
         <AppText
           variant={marking?.selected ? 'label' : 'body'}
           color={colors.text}
@@ -53,8 +53,12 @@ function DayCell({ date, state, marking, onPress }: DayCellProps) {
         >
           {date.day}
         </AppText>
+        {marking?.marked && (
+          <View style={styles.dot}>
+            <Tile isRound size={5} background={marking.selected ? 'onAccent' : 'green'} />
+          </View>
+        )}
       </Tile>
-      <Tile isRound size={5} background={marking?.marked ? 'green' : 'surface'} />
     </Touchable>
   );
 }
@@ -84,8 +88,7 @@ type MonthGridProps = {
 
 export function MonthGrid({ events, selectedDate, onSelectDate }: MonthGridProps) {
   const { t } = useTranslation();
-  // expo-localization counts weekdays from 1 for Sunday, and the calendar from 0.
-  const firstDay = (useCalendars()[0].firstWeekday ?? 2) - 1;
+  const firstDay = useAdapters().getFirstWeekday();
   const monthStart = dayjs(selectedDate).startOf('month');
   const dates = Array.from({ length: monthStart.daysInMonth() }, (_, index) =>
     formatCalendarDate(monthStart.add(index, 'day')),
@@ -138,5 +141,6 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 const styles = StyleSheet.create({
   card: { padding: 4 },
   weekdays: { paddingBottom: 4 },
-  day: { alignItems: 'center', gap: 1 },
+  day: { paddingVertical: 4 },
+  dot: { position: 'absolute', bottom: 4 },
 });

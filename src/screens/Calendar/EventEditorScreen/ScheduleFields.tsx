@@ -5,12 +5,12 @@ import { FormDateTimeField } from '../../../components/forms/FormFields';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/layout/Card';
-import { formatCalendarDate, moveSpan } from '../../../utils/dates';
+import { formatCalendarDate, getLastDate, moveSpan } from '../../../utils/dates';
 import type { EventValues } from './eventForm';
 
-/** Returns the instant on `date` that has the same local time of day as `instant`. */
-function moveToDate(instant: string, date: string): string {
-  return dayjs(`${date}T${dayjs(instant).format('HH:mm')}`).toISOString();
+/** Moves `instant` by the days from `oldDate` to `newDate`, and keeps its local time of day. */
+function moveToDate(instant: string, oldDate: string, newDate: string): string {
+  return dayjs(instant).add(dayjs(newDate).diff(oldDate, 'day'), 'day').toISOString();
 }
 
 export function ScheduleFields({ form }: { form: UseFormReturn<EventValues> }) {
@@ -27,10 +27,10 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventValues> }) {
   function setAllDay(isAllDay: boolean) {
     if (isAllDay) {
       setValue('startDate', formatCalendarDate(startsAt));
-      setValue('endDate', formatCalendarDate(endsAt));
+      setValue('endDate', getLastDate(endsAt));
     } else {
-      setValue('startsAt', moveToDate(startsAt, startDate));
-      setValue('endsAt', moveToDate(endsAt, endDate));
+      setValue('startsAt', moveToDate(startsAt, formatCalendarDate(startsAt), startDate));
+      setValue('endsAt', moveToDate(endsAt, getLastDate(endsAt), endDate));
     }
     setValue('allDay', isAllDay);
     validateEnd();

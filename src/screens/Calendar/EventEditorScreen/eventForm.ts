@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
 import type { EventCreate } from '../../../api/schema';
 import { i18n } from '../../../i18n';
-import { buildEveningSpan, formatCalendarDate } from '../../../utils/dates';
+import { buildEveningSpan, formatCalendarDate, getLastDate } from '../../../utils/dates';
 import {
   addFieldError,
   buildOptionalNumberSchema,
@@ -53,6 +53,6 @@ export function buildEventValues(
     startsAt,
     endsAt,
     startDate: content.startDate ?? formatCalendarDate(startsAt),
-    endDate: content.endDate ?? formatCalendarDate(endsAt),
+    endDate: content.endDate ?? getLastDate(endsAt),
   };
 }

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useCancelEventMutation, useGetEventQuery } from '../../../api/events';
 import type { EventDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
-import { IconButton } from '../../../components/buttons/IconButton';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
-import { DateTile, IconTile } from '../../../components/graphics/Tile';
-import { RowGroup } from '../../../components/layout/Card';
+import { DateTile } from '../../../components/graphics/Tile';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
-import { ListRow } from '../../../components/layout/ListRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
@@ -21,9 +18,8 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
-import { formatLongDate } from '../../../i18n/formatDates';
-import { formatEventTime } from '../../../i18n/formatEvents';
-import { copyText } from '../../../utils/clipboard';
+import { hasEndedLocally } from '../../../utils/events';
+import { EventFacts } from './EventFacts';
 import { RsvpSection } from './RsvpSection';
 
 function EventMenu({ event }: { event: EventDetail }) {
@@ -106,7 +102,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           <EventMenu event={event} />
         </Header>
       }
-      footer={<ExportButtons event={event} />}
+      footer={!isCancelled && <ExportButtons event={event} />}
     >
       <ScrollBody onRefresh={query.refetch}>
         <Row>
@@ -119,30 +115,10 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
         {isCancelled && (
           <Notice icon="calendar-remove-outline" tone="red" message={t('errors.event_cancelled')} />
         )}
-        {!isCancelled && event.hasEnded && (
+        {!isCancelled && hasEndedLocally(event) && (
           <Notice icon="history" tone="neutral" message={t('errors.event_ended')} />
         )}
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon="clock-outline" tone="green" />}
-            title={formatLongDate(start)}
-            subtitle={formatEventTime(event)}
-          />
-          {event.location !== '' && (
-            <ListRow
-              leading={<IconTile icon="map-marker-outline" tone="green" />}
-              title={event.location}
-              accessory={
-                <IconButton
-                  icon="content-copy"
-                  color="neutral"
-                  label={t('common.copyText')}
-                  onPress={() => copyText(event.location)}
-                />
-              }
-            />
-          )}
-        </RowGroup>
+        <EventFacts event={event} />
         {event.description !== '' && (
           <UserText hasLinks selectable>
             {event.description}

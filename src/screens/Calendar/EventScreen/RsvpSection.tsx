@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
 import { itemQueued, refusedRsvpDismissed, selectQueuedRsvp } from '../../../reducers/outbox';
-import { isEventFull } from '../../../utils/events';
+import { hasEndedLocally, isEventFull } from '../../../utils/events';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 import { RSVP_CHOICES } from '../rsvpChoices';
 
@@ -53,7 +53,7 @@ export function RsvpSection({ event }: { event: EventDetail }) {
   const dispatch = useAppDispatch();
   const queuedRsvp = useAppSelector((state) => selectQueuedRsvp(state, event.id));
   const pendingAnswer = queuedRsvp?.failureCode ? undefined : queuedRsvp?.answer;
-  const isClosed = event.status === 'cancelled' || event.hasEnded;
+  const isClosed = event.status === 'cancelled' || hasEndedLocally(event);
 
   // A refusal that this screen has shown does not stay in the outbox.
   useEffect(() => () => void dispatch(refusedRsvpDismissed(event.id)), [dispatch, event.id]);
