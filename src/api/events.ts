@@ -10,7 +10,6 @@ import type {
   PageEventSummary,
   PageUserSummary,
   RsvpAnswer,
-  RsvpRequest,
 } from './schema';
 
 type EventFilter = {
@@ -65,7 +64,7 @@ export const eventsApi = baseApi.injectEndpoints({
       query: (id) => ({ method: 'POST', url: `/events/${id}/cancel` }),
       invalidatesTags: (_result, _error, id) => getEventTags(id),
     }),
-    setRsvp: build.mutation<EventSummary, RsvpRequest & { eventId: string }>({
+    setRsvp: build.mutation<EventSummary, { eventId: string; answer: RsvpAnswer }>({
       query: ({ eventId, answer }) => ({
         method: 'PUT',
         url: `/events/${eventId}/rsvp`,
