@@ -34,6 +34,7 @@ class NotificationKind(StrEnum):
     ANNOUNCEMENT_REMINDER = auto()
     POLL_OPENED = auto()
     POLL_REMINDER = auto()
+    POLL_ADDENDUM_PUBLISHED = auto()
     POLL_CLOSED = auto()
     POLL_CANCELLED = auto()
     POLL_OUTCOME_PUBLISHED = auto()

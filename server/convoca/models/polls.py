@@ -87,7 +87,7 @@ class Poll(ThreadSubject, Base):
     remind_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
 
-    # Incremented when an edit changes what voters are asked or promised.
+    # Incremented when an edit or addendum changes what voters are asked or promised.
     revision: Mapped[int] = mapped_column(default=1)
     lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
     eligible_count: Mapped[int] = mapped_column(default=0)

@@ -28,6 +28,7 @@ KINDS_BY_REF_TYPE = {
     RefType.POLL: [
         NotificationKind.POLL_OPENED,
         NotificationKind.POLL_REMINDER,
+        NotificationKind.POLL_ADDENDUM_PUBLISHED,
         NotificationKind.POLL_CLOSED,
         NotificationKind.POLL_CANCELLED,
         NotificationKind.POLL_OUTCOME_PUBLISHED,

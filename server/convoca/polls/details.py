@@ -1,21 +1,57 @@
+from collections import defaultdict
+from hashlib import sha256
 from uuid import UUID
 
+from sqlalchemy import Nullable, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_ids
 from convoca.models.communities import Role
-from convoca.models.polls import PollStatus
+from convoca.models.polls import Poll, PollAddendum, PollStatus
 from convoca.models.users import User
 from convoca.polls.access import PollView, get_poll_view
-from convoca.polls.kinds.registry import CONFIG_ADAPTER
+from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER
-from convoca.polls.schemas import PollDetail, PollOutcome
+from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome
 from convoca.polls.snapshots import get_final_results
 from convoca.users.schemas import UserSummary, summarize_user
 
 
-def build_detail(actor: Actor, view: PollView) -> PollDetail:
+def build_lot(poll: Poll) -> PollLot | None:
+    is_counted = poll.status in (PollStatus.OPEN, PollStatus.CLOSED)
+    if not is_counted or not get_kind_definition(poll.kind).draws_lots:
+        return None
+    return PollLot(
+        seed_hash=sha256(poll.lot_seed.encode()).hexdigest(),
+        seed=poll.lot_seed if poll.status is PollStatus.CLOSED else None,
+    )
+
+
+async def list_addenda_by_poll_id(
+    session: AsyncSession, poll_ids: list[UUID]
+) -> defaultdict[UUID, list[Addendum]]:
+    rows = await session.execute(
+        select(PollAddendum, Nullable(User))
+        .outerjoin(User)
+        .where(match_ids(PollAddendum.poll_id, poll_ids))
+        .order_by(PollAddendum.created_at)
+    )
+    addenda = defaultdict(list)
+    for addendum, author in rows:
+        addenda[addendum.poll_id].append(
+            Addendum(
+                id=addendum.id,
+                text=addendum.text,
+                author=summarize_user(author),
+                published_at=addendum.created_at,
+            )
+        )
+    return addenda
+
+
+def build_detail(actor: Actor, view: PollView, addenda: list[Addendum]) -> PollDetail:
     poll = view.poll
     return PollDetail(
         id=poll.id,
@@ -32,6 +68,8 @@ def build_detail(actor: Actor, view: PollView) -> PollDetail:
         has_voted=view.participation.has_voted,
         can_vote=view.can_vote,
         description=poll.description,
+        addenda=addenda,
+        lot=build_lot(poll),
         options=OPTIONS_ADAPTER.validate_python(poll.options),
         config=CONFIG_ADAPTER.validate_python(poll.config),
         quorum_percent=poll.quorum_percent,
@@ -40,6 +78,7 @@ def build_detail(actor: Actor, view: PollView) -> PollDetail:
         thread_id=poll.thread_id,
         can_manage=actor.has_role(poll.community_id, Role.ORGANIZER),
         ended_early=poll.ended_early,
+        ended_by_operator=poll.ended_by_operator,
     )
 
 
@@ -50,7 +89,8 @@ async def find_user_summary(session: AsyncSession, user_id: UUID | None) -> User
 async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -> PollDetail:
     """Return the poll with its final results and outcome, but never with live results."""
     poll = view.poll
-    detail = build_detail(actor, view)
+    addenda = await list_addenda_by_poll_id(session, [poll.id])
+    detail = build_detail(actor, view, addenda[poll.id])
     detail.ended_by = await find_user_summary(session, poll.ended_by_id)
     if poll.status is PollStatus.CLOSED:
         detail.results = await get_final_results(session, poll)

@@ -56,7 +56,8 @@ class LiveResultsCache:
                 # Read before the answers, so that it includes no ballot that they lack.
                 submission_count = await get_submission_count(session, poll.id)
                 answers = await list_answers(session, self.key_store, poll)
-                entry.results = build_results(poll, build_snapshot(poll, answers))
+                # A lot drawn now would tell voters who wins a tie at the close.
+                entry.results = build_results(poll, build_snapshot(poll, answers, lot_seed=None))
                 entry.submission_count = submission_count
             return entry.results
 

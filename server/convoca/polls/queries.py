@@ -11,7 +11,7 @@ from convoca.core.pagination import Page, fetch_page
 from convoca.models.base import inline_enum
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
 from convoca.polls.access import PollView, build_poll_view, select_poll_views
-from convoca.polls.details import build_detail
+from convoca.polls.details import build_detail, list_addenda_by_poll_id
 from convoca.polls.lifecycle import sync_community_polls
 from convoca.polls.schemas import PollDetail, PollListQuery, PollPhase, PollSummary
 
@@ -82,4 +82,6 @@ async def list_polls_awaiting_vote(
         .order_by(Poll.opens_at.desc())
         .limit(limit)
     )
-    return [build_detail(actor, build_poll_view(*row)) for row in rows]
+    views = [build_poll_view(*row) for row in rows]
+    addenda = await list_addenda_by_poll_id(session, [view.poll.id for view in views])
+    return [build_detail(actor, view, addenda[view.poll.id]) for view in views]

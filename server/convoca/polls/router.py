@@ -9,10 +9,11 @@ from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.downloads import build_download_response
 from convoca.core.pagination import Page, PageQuery
-from convoca.polls import ballot_csv, ballots, comments, details, queries, results, service
+from convoca.polls import addenda, ballot_csv, ballots, comments, details, queries, results, service
 from convoca.polls.access import SyncedPollView
 from convoca.polls.live_results import AppLiveResultsCache
 from convoca.polls.schemas import (
+    AddendumCreate,
     BallotRequest,
     CommentQuery,
     NamedVote,
@@ -75,6 +76,21 @@ async def update_poll(
     request: PollContent,
 ) -> PollDetail:
     await service.update_poll(
+        session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
+    )
+    return await details.reload_poll_detail(session, cache, actor, poll_id)
+
+
+@router.post("/polls/{poll_id}/addenda", status_code=HTTPStatus.CREATED)
+async def publish_addendum(
+    session: DatabaseSession,
+    key_store: AppBallotKeyStore,
+    cache: AppLiveResultsCache,
+    actor: CurrentActor,
+    poll_id: UUID,
+    request: AddendumCreate,
+) -> PollDetail:
+    await addenda.publish_addendum(
         session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
     )
     return await details.reload_poll_detail(session, cache, actor, poll_id)

@@ -16,7 +16,7 @@ from convoca.users.schemas import UserSummary
 
 
 class PollTerms(RequestModel):
-    """What voters are asked and promised. The first ballot locks all of it."""
+    """What voters are asked and promised. The first ballot locks it, and the description."""
 
     kind: PollKind
     question: SingleLine = Field(min_length=1, max_length=200)
@@ -89,6 +89,10 @@ class OutcomeRequest(RequestModel):
     text: MultiLine = Field(min_length=1, max_length=2000)
 
 
+class AddendumCreate(IdempotentRequest):
+    text: MultiLine = Field(min_length=1, max_length=2000)
+
+
 class OwnBallot(ResponseModel):
     answer: Answer | None = Field(
         description="Null before voting and after an anonymous poll ends."
@@ -118,6 +122,18 @@ class PollOutcome(ResponseModel):
     published_at: datetime
 
 
+class Addendum(ResponseModel):
+    id: UUID
+    text: str
+    author: UserSummary | None
+    published_at: datetime
+
+
+class PollLot(ResponseModel):
+    seed_hash: str = Field(description="SHA-256 of the seed's text, in hexadecimal.")
+    seed: str | None = Field(description="Null until the poll has closed.")
+
+
 class PollSummary(ResponseModel):
     id: UUID
     community_id: UUID
@@ -136,6 +152,8 @@ class PollSummary(ResponseModel):
 
 class PollDetail(PollSummary):
     description: str
+    addenda: list[Addendum] = Field(description="Oldest first.")
+    lot: PollLot | None = Field(description="Null before the opening, and in a kind without lots.")
     options: list[PollOption]
     config: PollConfig
     quorum_percent: int | None
@@ -144,6 +162,7 @@ class PollDetail(PollSummary):
     thread_id: UUID
     can_manage: bool
     ended_early: bool
+    ended_by_operator: bool
     ended_by: UserSummary | None = None
     outcome: PollOutcome | None = None
     results: PollResults | None = Field(default=None, description="Null while they are hidden.")

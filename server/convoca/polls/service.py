@@ -138,14 +138,15 @@ async def update_poll(
     )
     await require_not_muted(session, actor, poll.community_id)
 
-    if not has_same_terms(poll, request):
+    has_new_terms = not has_same_terms(poll, request)
+    if has_new_terms or request.description != poll.description:
         if poll.ballot_count > 0:
             raise ConflictError(
-                ErrorCode.POLL_LOCKED,
-                "after the first ballot, only description and closesAt can change",
+                ErrorCode.POLL_LOCKED, "after the first ballot, only closesAt can change"
             )
-        apply_terms(poll, request)
         poll.revision += 1
+    if has_new_terms:
+        apply_terms(poll, request)
         await rename_thread(session, poll.thread_id, poll.question)
     apply_description_and_schedule(poll, request)
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)

@@ -15,18 +15,18 @@ class Snapshot(BaseModel, frozen=True, from_attributes=True):
     tally: Tally
 
 
-def build_snapshot(poll: Poll, answers: list[StoredAnswer]) -> Snapshot:
+def build_snapshot(poll: Poll, answers: list[StoredAnswer], *, lot_seed: str | None) -> Snapshot:
     config = CONFIG_ADAPTER.validate_python(poll.config)
     return Snapshot(
         ballot_count=len(answers),
-        tally=tally_answers(config, poll.option_ids, answers, poll.lot_seed),
+        tally=tally_answers(config, poll.option_ids, answers, lot_seed),
     )
 
 
 async def store_final_snapshot(
     session: AsyncSession, poll: Poll, answers: list[StoredAnswer]
 ) -> None:
-    snapshot = build_snapshot(poll, answers)
+    snapshot = build_snapshot(poll, answers, lot_seed=poll.lot_seed)
     await session.execute(
         insert(TallySnapshot).values(
             poll_id=poll.id, ballot_count=snapshot.ballot_count, tally=snapshot.tally.model_dump()

@@ -11,7 +11,7 @@ from convoca.models.events import Event, Rsvp
 from convoca.models.files import File
 from convoca.models.moderation import Appeal, Report
 from convoca.models.notifications import NotificationPreference, QuietHours
-from convoca.models.polls import Ballot, Poll
+from convoca.models.polls import Ballot, Poll, PollAddendum
 from convoca.models.users import User
 from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, render_export
 from convoca.users.schemas import Profile
@@ -72,6 +72,9 @@ def select_personal_records(user_id: UUID) -> Sections:
         )
         .join(Poll)
         .where(Ballot.voter_id == user_id, ~Poll.anonymous),
+        "pollAddenda": select(
+            PollAddendum.poll_id, PollAddendum.text, PollAddendum.created_at
+        ).filter_by(author_id=user_id),
         "rsvps": select(Rsvp.event_id, Rsvp.answer, Rsvp.answered_at).filter_by(user_id=user_id),
         "reports": select(
             Report.target_type, Report.reason, Report.note, Report.created_at

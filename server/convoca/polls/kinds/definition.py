@@ -22,7 +22,8 @@ class TallyInput(Generic[ConfigT]):
     option_ids: list[str]
     # `model_dump()` results that passed validation when cast. Parsing them again would be slow.
     answers: Sequence[dict[str, Any]]
-    lot_seed: str
+    # None while the poll is open.
+    lot_seed: str | None
 
     def list_values(self, field_name: str) -> list[Any]:
         return [answer[field_name] for answer in self.answers]
@@ -31,6 +32,7 @@ class TallyInput(Generic[ConfigT]):
 class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
     """All that the rest of the server knows about a poll kind."""
 
+    draws_lots = False
     has_option_comments = False
     # Of each free text in an answer. Encrypted ballots are padded to hold it.
     max_comment_length = 0

@@ -20,6 +20,8 @@ class RankedAnswer(RequestModel):
 
 
 class RankedKind(PollKindDefinition[RankedConfig, RankedAnswer, RankedTally]):
+    draws_lots = True
+
     def check_options(self, options: list[OptionContent], config: RankedConfig) -> None:
         require_labels(options)
 
@@ -29,7 +31,7 @@ class RankedKind(PollKindDefinition[RankedConfig, RankedAnswer, RankedTally]):
         check_selection(answer.option_ids, option_ids, min_count=1)
 
     def tally_answers(self, poll: TallyInput[RankedConfig]) -> RankedTally:
-        draw_lot = partial(draw_seeded_lot, poll.lot_seed)
+        draw_lot = None if poll.lot_seed is None else partial(draw_seeded_lot, poll.lot_seed)
         return tally_instant_runoff(poll.option_ids, poll.list_values("option_ids"), draw_lot)
 
     def list_csv_cells(self, answer: RankedAnswer, option_ids: list[str]) -> list[Cell]:

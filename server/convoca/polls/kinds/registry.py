@@ -129,7 +129,10 @@ def check_answer(poll: Poll, answer: Answer) -> None:
 
 
 def tally_answers(
-    config: PollConfig, option_ids: list[str], answers: Sequence[dict[str, Any]], lot_seed: str
+    config: PollConfig,
+    option_ids: list[str],
+    answers: Sequence[dict[str, Any]],
+    lot_seed: str | None,
 ) -> Tally:
     definition = get_kind_definition(PollKind(config.kind))
     return definition.tally_answers(TallyInput(config, option_ids, answers, lot_seed))

@@ -28,6 +28,10 @@ class RankedTally(TallyBase):
     kind: Literal["ranked"] = "ranked"
     winner_id: str | None
     rounds: list[Round]
+    tied_ids: list[str] = Field(
+        default_factory=list,
+        description="While the poll is open, the count stops where these options need a lot.",
+    )
 
     def remove_decision(self) -> Self:
         return self.model_copy(update={"winner_id": None})
@@ -55,24 +59,33 @@ def list_lowest_count_ids(option_ids: Sequence[str], vote_counts: dict[str, int]
     return [option_id for option_id in option_ids if vote_counts[option_id] == lowest_count]
 
 
-def choose_elimination(rounds: list[Round], draw_lot: DrawLot) -> tuple[str, TieBreak | None]:
-    """Choose the weakest option of the last round. Earlier rounds, latest first, break a tie."""
+def list_elimination_candidates(rounds: list[Round]) -> tuple[list[str], TieBreak | None]:
+    """List the last round's lowest options. Earlier rounds, latest first, break a tie."""
     vote_counts = rounds[-1].vote_counts
     tied_ids = list_lowest_count_ids(list(vote_counts), vote_counts)
     if len(tied_ids) == 1:
-        return tied_ids[0], None
+        return tied_ids, None
 
     candidate_ids = tied_ids
     for round_number in range(len(rounds) - 1, 0, -1):
         candidate_ids = list_lowest_count_ids(candidate_ids, rounds[round_number - 1].vote_counts)
         if len(candidate_ids) == 1:
-            return candidate_ids[0], TieBreak(tied_ids=tied_ids, round_number=round_number)
-    return draw_lot(candidate_ids), TieBreak(tied_ids=candidate_ids, round_number=None)
+            return candidate_ids, TieBreak(tied_ids=tied_ids, round_number=round_number)
+    return candidate_ids, TieBreak(tied_ids=candidate_ids, round_number=None)
+
+
+def can_lowest_options_survive(vote_counts: dict[str, int]) -> bool:
+    """Return False if they together trail the next option, so that all lose in any order."""
+    lowest_count = min(vote_counts.values())
+    lowest_total = sum(count for count in vote_counts.values() if count == lowest_count)
+    higher_counts = [count for count in vote_counts.values() if count > lowest_count]
+    return lowest_total >= min(higher_counts, default=0)
 
 
 def tally_instant_runoff(
-    option_ids: Sequence[str], rankings: Sequence[Sequence[str]], draw_lot: DrawLot
+    option_ids: Sequence[str], rankings: Sequence[Sequence[str]], draw_lot: DrawLot | None
 ) -> RankedTally:
+    """Without `draw_lot`, stop at the first tie in which a lot decides which option survives."""
     ballots_by_option: BallotsByOption = {option_id: [] for option_id in option_ids}
     transfer_ballots(rankings, ballots_by_option)
 
@@ -91,6 +104,15 @@ def tally_instant_runoff(
             if 2 * vote_count > continuing_count:
                 return RankedTally(winner_id=option_id, rounds=rounds)
 
-        eliminated_id, current_round.tie_break = choose_elimination(rounds, draw_lot)
+        candidate_ids, tie_break = list_elimination_candidates(rounds)
+        if len(candidate_ids) == 1:
+            eliminated_id = candidate_ids[0]
+        elif draw_lot is not None:
+            eliminated_id = draw_lot(candidate_ids)
+        elif can_lowest_options_survive(vote_counts):
+            return RankedTally(winner_id=None, rounds=rounds, tied_ids=candidate_ids)
+        else:
+            eliminated_id, tie_break = candidate_ids[0], None
+        current_round.tie_break = tie_break
         current_round.eliminated_id = eliminated_id
         transfer_ballots(ballots_by_option.pop(eliminated_id), ballots_by_option)
