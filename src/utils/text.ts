@@ -1,9 +1,13 @@
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
-const LETTER = /\p{L}/u;
+const LETTER_OR_DIRECTION_MARK = /[\p{L}\u200e\u200f]/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
-const RTL_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-/** A link keeps balanced parentheses, and leaves the closing punctuation to its sentence. */
-const LINK = /(https?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))+(?<![.,;:!?'"\]،؛؟»“”’…]))/i;
+const RTL_CHARACTER = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+/**
+ * A link ends at a space, an emoji or a direction mark. It keeps balanced parentheses, and leaves
+ * the closing punctuation to its sentence.
+ */
+const LINK =
+  /(https?:\/\/(?:[^\s<>()«»“”\p{So}\p{Extended_Pictographic}\p{Bidi_Control}\u200b\u2060]|\([^\s<>()]*\))+(?<![.,;:!?'"`*~\]،؛؟’…\p{Cf}]))/iu;
 
 export function convertDigitsToAscii(text: string): string {
   // Both Arabic digit blocks start at a multiple of 16.
@@ -15,7 +19,7 @@ export function capitalizeFirstLetter(text: string): string {
 }
 
 export function isRtlText(text: string): boolean {
-  return RTL_CHARACTER.test(LETTER.exec(text)?.[0] ?? '');
+  return RTL_CHARACTER.test(LETTER_OR_DIRECTION_MARK.exec(text)?.[0] ?? '');
 }
 
 export function getInitials(name: string): string {

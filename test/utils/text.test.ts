@@ -96,6 +96,25 @@ describe('splitLinks', () => {
     expect(listLinks(text)).toEqual(['https://example.org/a']);
   });
 
+  it.each([
+    ['a right-to-left mark', 'https://example.org/a\u200fشكرًا'],
+    ['a zero-width space', 'https://example.org/a\u200b'],
+    ['an emoji', 'https://example.org/a👍🏽thanks'],
+    ['a flag', 'https://example.org/a🇲🇽'],
+    ['a full stop and an emoji', 'https://example.org/a.❤️'],
+    ['asterisks', '**https://example.org/a**'],
+  ])('ends a link before %s', (_description, text) => {
+    expect(listLinks(text)).toEqual(['https://example.org/a']);
+  });
+
+  it.each([
+    'https://example.org/*/a_',
+    'https://example.org/Жильцы',
+    'https://example.org/اجاره\u200cنامه',
+  ])('keeps all of "%s"', (text) => {
+    expect(listLinks(text)).toEqual([text]);
+  });
+
   it.each(['https://example.org/Rent_(law)', '(see https://example.org/Rent_(law)).'])(
     'keeps the balanced parentheses of "%s"',
     (text) => {

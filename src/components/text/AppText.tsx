@@ -1,7 +1,8 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/themes';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { isRtlText } from '../../utils/text';
 
 // React Native swaps left and right in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
@@ -14,6 +15,12 @@ export type AppTextProps = TextProps & {
   /** Takes the remaining width of a row. */
   fill?: boolean;
 };
+
+/** A text is truncated at the end of its paragraph's direction, which must therefore be its own. */
+function getTruncationStyle({ numberOfLines, children }: TextProps): TextStyle | undefined {
+  if (numberOfLines === undefined || typeof children !== 'string') return undefined;
+  return { writingDirection: isRtlText(children) ? 'rtl' : 'ltr' };
+}
 
 export function AppText({
   variant = 'body',
@@ -33,6 +40,7 @@ export function AppText({
         TEXT_STYLES[variant],
         fill ? styles.fill : styles.shrink,
         { color: colors[color], textAlign: TEXT_ALIGNMENTS[align] },
+        getTruncationStyle(textProps),
         style,
       ]}
       {...textProps}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useListThreadsInfiniteQuery } from '../../api/discussions';
 import { flattenPages } from '../../api/paging';
 import type { ThreadSummary } from '../../api/schema';
@@ -6,6 +7,7 @@ import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { OutboxCard } from '../../components/content/OutboxCard';
 import { Badge } from '../../components/graphics/Badge';
 import { IconTile } from '../../components/graphics/Tile';
+import { Row } from '../../components/layout/Flex';
 import { ListRow } from '../../components/layout/ListRow';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
@@ -19,6 +21,21 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { selectOutbox } from '../../reducers/outbox';
 import { SUBJECT_ICONS } from './subjectIcons';
 
+/** Separate texts, because in one paragraph an excerpt of the other direction loses its start. */
+function LatestPost({ authorName, excerpt }: { authorName: string; excerpt: string }) {
+  return (
+    <Row gap={4}>
+      <Caption numberOfLines={1} style={styles.unshrunk}>
+        {authorName}
+      </Caption>
+      <Caption aria-hidden style={styles.unshrunk}>
+        ·
+      </Caption>
+      <Caption numberOfLines={1}>{excerpt}</Caption>
+    </Row>
+  );
+}
+
 function ThreadRow({ thread }: { thread: ThreadSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -31,9 +48,10 @@ function ThreadRow({ thread }: { thread: ThreadSummary }) {
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       {latestExcerpt !== null && (
-        <Caption numberOfLines={1}>
-          {joinDetails(thread.latestAuthorName ?? t('members.deleted'), latestExcerpt)}
-        </Caption>
+        <LatestPost
+          authorName={thread.latestAuthorName ?? t('members.deleted')}
+          excerpt={latestExcerpt}
+        />
       )}
       <Caption>
         {joinDetails(
@@ -81,3 +99,7 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  unshrunk: { flexShrink: 0, maxWidth: '45%' },
+});

@@ -13,8 +13,23 @@ it('shows the unread count and the latest reply of a thread', async () => {
   await renderCommunityTab('Discussions');
 
   expect(screen.getByText('3 new')).toBeOnTheScreen();
-  expect(screen.getByText('Dana Reyes · Mine is cold too.')).toBeOnTheScreen();
+  expect(screen.getByText('Mine is cold too.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['Mine is cold too.', 'ltr'],
+  ['شقتي باردة أيضًا.', 'rtl'],
+] as const)(
+  'truncates the preview "%s" in its own direction',
+  async (latestExcerpt, writingDirection) => {
+    const thread = buildThreadSummary({ latestExcerpt, latestAuthorName: 'أمل خوري' });
+    server.onGet(THREADS_URL).reply(200, buildPage([thread]));
+
+    await renderCommunityTab('Discussions');
+
+    expect(screen.getByText(latestExcerpt)).toHaveStyle({ writingDirection });
+  },
+);
 
 it('labels a thread whose title was erased', async () => {
   server.onGet(THREADS_URL).reply(200, buildPage([buildThreadSummary({ title: '' })]));
