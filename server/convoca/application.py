@@ -28,9 +28,9 @@ from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
 from convoca.realtime.listener import run_listener
 from convoca.realtime.router import router as realtime_router
-from convoca.realtime.router import webhooks
 from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
+from convoca.socket_messages import define_counter_builders, webhooks
 from convoca.users.router import router as users_router
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -90,7 +90,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
     app.state.live_results_cache = LiveResultsCache(adapters.ballot_key_store)
-    app.state.hub = Hub()
+    app.state.hub = Hub(define_counter_builders(app.state.live_results_cache))
 
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(PrivacyHeadersMiddleware)

@@ -39,10 +39,16 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
       return getAnnouncementTags(message.refId);
     case 'file.updated':
       return ['Files', 'Dashboard', 'Notifications'];
+    case 'members.changed':
     case 'community.updated':
       return ['Communities', 'Members'];
     case 'notification.created':
       return ['Notifications', 'Moderation', 'JoinRequests'];
+    case 'join_requests.changed':
+      return ['JoinRequests'];
+    case 'moderation.changed':
+      return ['Moderation'];
+    case 'profile.updated':
     case 'access.changed':
     case 'ready':
       return TAG_TYPES;

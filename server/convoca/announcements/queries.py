@@ -63,11 +63,14 @@ def is_reminder_interval_over(announcement: Announcement) -> bool:
     return reminded_at is None or reminded_at + REMINDER_INTERVAL <= get_current_time()
 
 
+def can_see_progress(actor: Actor, announcement: Announcement) -> bool:
+    return announcement.requires_ack and actor.has_role(announcement.community_id, Role.ORGANIZER)
+
+
 def build_summary(
     actor: Actor, announcement: Announcement, is_seen: bool | None, acknowledged_at: datetime | None
 ) -> AnnouncementSummary:
-    is_organizer = actor.has_role(announcement.community_id, Role.ORGANIZER)
-    shows_progress = is_organizer and announcement.requires_ack
+    shows_progress = can_see_progress(actor, announcement)
     return AnnouncementSummary(
         id=announcement.id,
         version=announcement.version,

@@ -13,7 +13,7 @@ from convoca.auth.schemas import CodeRequest
 from convoca.authorization.rate_limits import CODES_PER_EMAIL, CODES_PER_IP_ADDRESS, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, UnauthenticatedError
-from convoca.models.auth import SignInCode, UserSession
+from convoca.models.auth import DeletedAccountSession, SignInCode, UserSession
 from convoca.models.users import Language, User
 
 CODE_LENGTH = 8
@@ -108,10 +108,18 @@ async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
 
 async def revoke_all_credentials(session: AsyncSession, *, user: User) -> None:
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
-    await session.execute(delete(UserSession).where(UserSession.user_id == user.id))
+    rows = await session.execute(
+        delete(UserSession)
+        .where(UserSession.user_id == user.id)
+        .returning(UserSession.id, UserSession.expires_at)
+    )
+    session.add_all(DeletedAccountSession(id=row.id, expires_at=row.expires_at) for row in rows)
 
 
 async def delete_expired_credentials(session: AsyncSession) -> None:
     now = get_current_time()
     await session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
     await session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+    await session.execute(
+        delete(DeletedAccountSession).where(DeletedAccountSession.expires_at <= now)
+    )

@@ -1,31 +1,37 @@
-from collections.abc import Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.archives import is_writing_request
+from convoca.authorization.filters import match_ids
 from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import DatabaseSession
 from convoca.core.errors import ErrorCode, UnauthenticatedError
-from convoca.models.auth import UserSession
+from convoca.models.auth import DeletedAccountSession, UserSession
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.users import User
+
+MEMBERSHIP_COLUMNS = (
+    Membership.role,
+    Membership.community_id,
+    Community.parent_id,
+    Community.root_id,
+    Community.archived_at,
+)
+# A user_id, followed by MEMBERSHIP_COLUMNS.
+MembershipRow = Row[UUID, Role, UUID, UUID | None, UUID, datetime | None]
 
 # Prebuilt, because every request runs one of these two, and building it costs more than running it.
 SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 SESSION_MEMBERSHIPS = (
-    select(
-        UserSession.user_id,
-        Membership.role,
-        Membership.community_id,
-        Community.parent_id,
-        Community.root_id,
-        Community.archived_at,
-    )
+    select(UserSession.user_id, *MEMBERSHIP_COLUMNS)
     .outerjoin(
         Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
     )
@@ -71,11 +77,7 @@ class Actor:
         return any(self.has_role(community_id, role) for community_id in community.lineage_ids)
 
 
-async def load_actor(session: AsyncSession, session_id: UUID, *, is_writing: bool = True) -> Actor:
-    rows = (await session.execute(SESSION_MEMBERSHIPS, {"session_id": session_id})).all()
-    if not rows:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
-
+def build_actor(user_id: UUID, rows: Sequence[MembershipRow], *, is_writing: bool) -> Actor:
     assigned_roles = {row.community_id: row.role for row in rows}
     roles = {}
     for row in rows:
@@ -83,11 +85,46 @@ async def load_actor(session: AsyncSession, session_id: UUID, *, is_writing: boo
         if role := get_highest_role(map(assigned_roles.get, lineage_ids)):
             roles[row.community_id] = role
     return Actor(
-        id=rows[0].user_id,
+        id=user_id,
         roles=roles,
         archived_community_ids=frozenset(row.community_id for row in rows if row.archived_at),
         is_writing=is_writing,
     )
+
+
+async def build_revocation_error(session: AsyncSession, session_id: UUID) -> UnauthenticatedError:
+    if await session.get(DeletedAccountSession, session_id):
+        return UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, "the account has been deleted")
+    return UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
+
+
+async def load_actor(session: AsyncSession, session_id: UUID, *, is_writing: bool = True) -> Actor:
+    rows = (await session.execute(SESSION_MEMBERSHIPS, {"session_id": session_id})).all()
+    if not rows:
+        raise await build_revocation_error(session, session_id)
+    return build_actor(rows[0].user_id, rows, is_writing=is_writing)
+
+
+async def load_member_actors(
+    session: AsyncSession, *, user_ids: Collection[UUID], root_ids: Collection[UUID]
+) -> dict[UUID, Actor]:
+    """Load those of `user_ids` who are members of `root_ids`, with their roles in those trees."""
+    rows = await session.execute(
+        select(Membership.user_id, *MEMBERSHIP_COLUMNS)
+        .join(Community, Community.id == Membership.community_id)
+        .where(
+            match_ids(Membership.user_id, user_ids),
+            match_ids(Community.root_id, root_ids),
+            Membership.ended_at.is_(None),
+        )
+    )
+    rows_by_user_id = defaultdict(list)
+    for row in rows:
+        rows_by_user_id[row.user_id].append(row)
+    return {
+        user_id: build_actor(user_id, user_rows, is_writing=False)
+        for user_id, user_rows in rows_by_user_id.items()
+    }
 
 
 async def get_current_actor(
@@ -99,7 +136,7 @@ async def get_current_actor(
 async def get_current_user(session_id: ClaimedSessionId, session: DatabaseSession) -> User:
     user = await session.scalar(SESSION_USER, {"session_id": session_id})
     if user is None:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "the session has been revoked")
+        raise await build_revocation_error(session, session_id)
     return user
 
 

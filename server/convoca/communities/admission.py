@@ -6,6 +6,7 @@ from convoca.communities.members import start_memberships
 from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
+from convoca.realtime.publisher import publish_join_requests_change
 
 APPLICANT_WAS_REMOVED = exists().where(
     Membership.community_id == JoinRequest.community_id,
@@ -28,6 +29,7 @@ async def admit_applicants(
     )
     applicant_ids = result.all()
     await start_memberships(session, community, applicant_ids)
+    await publish_join_requests_change(session, community.id)
     await create_notifications(
         session,
         NotificationKind.JOIN_APPROVED,

@@ -16,7 +16,7 @@ from convoca.core.locks import LockScope, acquire_lock
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.users import User
-from convoca.realtime.publisher import publish_access_change
+from convoca.realtime.publisher import publish_access_change, publish_members_change
 
 
 async def lock_memberships(session: AsyncSession, community: Community) -> None:
@@ -107,6 +107,7 @@ async def start_memberships(
     )
     for membership in memberships:
         await publish_access_change(session, community.id, membership.user_id)
+    await publish_members_change(session, community.lineage_ids)
     return [membership.user_id for membership in memberships]
 
 
@@ -135,4 +136,5 @@ async def end_memberships(session: AsyncSession, community: Community, user_id: 
         .values(member_count=Community.member_count - 1)
     )
     await publish_access_change(session, community.id, user_id)
+    await publish_members_change(session, {*community.lineage_ids, *community_ids})
     return community_ids

@@ -46,21 +46,26 @@ def can_have_sub_communities(community: Community) -> bool:
     return community.parent_id in (None, community.root_id)
 
 
+def can_see_details(actor: Actor, community: Community) -> bool:
+    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
+    return actor.is_member(community.id) or community.is_open or is_moderator
+
+
 def build_community_response(
     actor: Actor, community: Community, *, was_removed: bool = False
 ) -> CommunityResponse:
     is_organizer = actor.has_inherited_role(community, Role.ORGANIZER)
     is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
-    can_see_details = actor.is_member(community.id) or community.is_open or is_moderator
+    shows_details = can_see_details(actor, community)
     return CommunityResponse(
         id=community.id,
         version=community.version,
         parent_id=community.parent_id,
         root_id=community.root_id,
         name=community.name,
-        description=community.description if can_see_details else "",
+        description=community.description if shows_details else "",
         language=community.language,
-        member_count=community.member_count if can_see_details else None,
+        member_count=community.member_count if shows_details else None,
         requires_approval=community.requires_approval,
         join_question=community.join_question,
         is_open=community.is_open,

@@ -8,6 +8,7 @@ class ErrorCode(StrEnum):
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
     UNAUTHENTICATED = auto()
+    ACCOUNT_DELETED = auto()
     FORBIDDEN = auto()
     NOT_FOUND = auto()
     INVALID_INPUT = auto()

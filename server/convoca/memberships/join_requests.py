@@ -15,7 +15,7 @@ from convoca.models.communities import Community, JoinRequest, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.notifications.service import create_notifications, notify_non_member
-from convoca.realtime.publisher import publish_access_change
+from convoca.realtime.publisher import publish_access_change, publish_join_requests_change
 from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_member
 
@@ -80,6 +80,7 @@ async def create_join_request(
         actor_id=user_id,
         recipient_ids=select_role_holder_ids(community, Role.ORGANIZER),
     )
+    await publish_join_requests_change(session, community.id)
 
 
 async def delete_join_request(session: AsyncSession, community_id: UUID, user_id: UUID) -> bool:
@@ -89,11 +90,18 @@ async def delete_join_request(session: AsyncSession, community_id: UUID, user_id
         .filter_by(community_id=community_id, user_id=user_id)
         .returning(JoinRequest.user_id)
     )
-    return deleted_user_id is not None
+    if deleted_user_id is None:
+        return False
+    await publish_join_requests_change(session, community_id)
+    return True
 
 
 async def delete_all_join_requests(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(JoinRequest).filter_by(user_id=user_id))
+    community_ids = await session.scalars(
+        delete(JoinRequest).filter_by(user_id=user_id).returning(JoinRequest.community_id)
+    )
+    for community_id in community_ids.all():
+        await publish_join_requests_change(session, community_id)
 
 
 async def approve_join_requests(

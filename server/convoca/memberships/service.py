@@ -25,7 +25,7 @@ from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
-from convoca.realtime.publisher import publish_access_change
+from convoca.realtime.publisher import publish_access_change, publish_members_change
 
 PROMOTION_KINDS = {
     Role.MODERATOR: NotificationKind.PROMOTED_TO_MODERATOR,
@@ -67,6 +67,7 @@ async def require_successor(session: AsyncSession, community: Community, user_id
 async def assign_role(session: AsyncSession, membership: Membership, role: Role) -> None:
     membership.role = role
     await publish_access_change(session, membership.community_id, membership.user_id)
+    await publish_members_change(session, [membership.community_id])
 
 
 async def change_role(
@@ -166,3 +167,4 @@ async def set_directory_entry_hidden(
         .filter_by(community_id=community_id, user_id=user_id)
         .values(is_hidden=is_hidden)
     )
+    await publish_members_change(session, [community_id])

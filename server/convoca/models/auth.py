@@ -27,6 +27,15 @@ class UserSession(Base):
     expires_at: Mapped[datetime]
 
 
+class DeletedAccountSession(Base):
+    """Tells the holder of a token that its account is deleted. It does not name the account."""
+
+    __tablename__ = "deleted_account_sessions"
+
+    id: Mapped[PrimaryKey]
+    expires_at: Mapped[datetime]
+
+
 class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"
 

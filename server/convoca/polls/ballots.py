@@ -90,7 +90,9 @@ async def cast_ballot(
         await mark_poll_notifications_read(session, actor=actor, poll_id=poll_id)
 
     await save_ballot(session, key_store, poll, actor.id, request.answer)
-    await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll_id)
+    # Without live results, an event for a changed ballot would reveal only the time of the change.
+    if not participation.has_voted or poll.live_results:
+        await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll_id)
     return OwnBallot(answer=request.answer)
 
 

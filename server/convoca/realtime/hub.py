@@ -1,33 +1,45 @@
 import asyncio
-from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Awaitable, Callable, Collection, Mapping
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, exists, literal, select
+from sqlalchemy import Select, select
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.filters import match_membership
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
+from convoca.core.logs import log_error_without_message
 from convoca.models.auth import UserSession
-from convoca.models.notifications import Notification
-from convoca.realtime.schemas import Envelope, ReadyMessage, RealtimeEvent
+from convoca.realtime.audience import Audience, load_audiences
+from convoca.realtime.schemas import (
+    Delivery,
+    Envelope,
+    ReadyMessage,
+    RealtimeEvent,
+    RealtimeEventType,
+)
+
+# Loads the counts of an event's ref_id, and assigns them to the actors who may see them.
+CounterBuilder = Callable[[AsyncSession, UUID, Collection[Actor]], Awaitable[list[Delivery]]]
+CounterBuilders = Mapping[RealtimeEventType, CounterBuilder]
 
 READY_MESSAGE = ReadyMessage().model_dump_json()
 
 
 @dataclass(eq=False)
 class Subscriber:
-    """One socket's outgoing messages. A message that is already queued is not queued again."""
+    """One socket's outgoing messages. A newer message replaces the queued one of its event."""
 
     user_id: UUID
     session_id: UUID
     is_revoked: bool = False
-    queued_messages: dict[str, None] = field(default_factory=dict)
+    queued_messages: dict[RealtimeEvent | None, str] = field(default_factory=dict)
     has_changed: asyncio.Event = field(default_factory=asyncio.Event)
 
-    def enqueue_message(self, message: str) -> None:
-        self.queued_messages[message] = None
+    def enqueue_message(self, message: str, event: RealtimeEvent | None = None) -> None:
+        self.queued_messages[event] = message
         self.has_changed.set()
 
     def mark_revoked(self) -> None:
@@ -37,43 +49,22 @@ class Subscriber:
     async def dequeue_messages(self) -> list[str]:
         await self.has_changed.wait()
         self.has_changed.clear()
-        messages, self.queued_messages = list(self.queued_messages), {}
+        messages, self.queued_messages = list(self.queued_messages.values()), {}
         return messages
 
 
 def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
     return select(UserSession.id).where(
-        UserSession.id == any_(literal(list(session_ids), ARRAY(Uuid))),
+        match_ids(UserSession.id, session_ids),
         UserSession.expires_at > get_current_time(),
     )
-
-
-async def list_audience_session_ids(
-    session: AsyncSession, envelope: Envelope, session_ids: Collection[UUID]
-) -> set[UUID]:
-    """Return those of `session_ids` that are active and may receive `envelope` right now."""
-    statement = select_active_session_ids(session_ids)
-    if envelope.user_id:
-        statement = statement.where(UserSession.user_id == envelope.user_id)
-    else:
-        statement = statement.where(
-            exists().where(match_membership(UserSession.user_id, envelope.event.community_id))
-        )
-    if envelope.notified_at:
-        statement = statement.where(
-            exists().where(
-                Notification.user_id == UserSession.user_id,
-                Notification.created_at == envelope.notified_at,
-                Notification.ref_id == envelope.event.ref_id,
-            )
-        )
-    return set(await session.scalars(statement))
 
 
 class Hub:
     """The open sockets of one worker."""
 
-    def __init__(self) -> None:
+    def __init__(self, counter_builders: CounterBuilders) -> None:
+        self.counter_builders = counter_builders
         self.subscribers: set[Subscriber] = set()
 
     def count_user_sockets(self, user_id: UUID) -> int:
@@ -91,18 +82,32 @@ class Hub:
             if subscriber.session_id in revoked_ids:
                 subscriber.mark_revoked()
 
+    async def build_deliveries(
+        self, session: AsyncSession, event: RealtimeEvent, audience: Audience
+    ) -> list[Delivery]:
+        if event.type not in self.counter_builders:
+            return [Delivery(event, set(audience))]
+        try:
+            return await self.counter_builders[event.type](session, event.ref_id, audience.values())
+        except SQLAlchemyError:
+            # The listener reconnects, and then tells every client to refetch.
+            raise
+        except Exception as error:
+            log_error_without_message(f"Event {event.type} for ref_id={event.ref_id}", error)
+            return []
+
+    def enqueue_delivery(self, event: RealtimeEvent, delivery: Delivery) -> None:
+        message = delivery.message.model_dump_json(by_alias=True)
+        for subscriber in self.subscribers:
+            if subscriber.user_id in delivery.user_ids and not subscriber.is_revoked:
+                subscriber.enqueue_message(message, event)
+
     async def deliver_envelopes(
         self, session: AsyncSession, envelopes: Collection[Envelope]
     ) -> None:
-        session_ids = {subscriber.session_id for subscriber in self.subscribers}
-        # Several envelopes can carry the same event to overlapping audiences.
-        audiences: defaultdict[RealtimeEvent, set[UUID]] = defaultdict(set)
-        for envelope in envelopes:
-            audience = await list_audience_session_ids(session, envelope, session_ids)
-            audiences[envelope.event].update(audience)
-
-        for event, audience in audiences.items():
-            message = event.model_dump_json(by_alias=True)
-            for subscriber in self.subscribers:
-                if subscriber.session_id in audience:
-                    subscriber.enqueue_message(message)
+        if not envelopes:
+            return
+        user_ids = {subscriber.user_id for subscriber in self.subscribers}
+        for event, audience in (await load_audiences(session, envelopes, user_ids)).items():
+            for delivery in await self.build_deliveries(session, event, audience):
+                self.enqueue_delivery(event, delivery)

@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from itertools import count
 
 import asyncpg
 
@@ -10,32 +11,48 @@ from convoca.realtime.schemas import Envelope
 
 logger = logging.getLogger(__name__)
 
-# Equal events within one interval are delivered once, however many members caused them.
-COALESCING_INTERVAL_SECONDS = 1.0
+# Equal events within one tick are delivered once, however many members caused them.
+MIN_TICK_SECONDS = 0.2
+MAX_TICK_SECONDS = 0.8
+TICK_SECONDS_PER_SOCKET = 0.0002
+# Counts are loaded, and the connection is checked, only on every full tick.
+TICKS_PER_FULL_TICK = 5
 RECONNECT_DELAY_SECONDS = 1.0
 HEALTH_CHECK_TIMEOUT_SECONDS = 10.0
 
 
+def get_tick_seconds(socket_count: int) -> float:
+    return min(max(socket_count * TICK_SECONDS_PER_SOCKET, MIN_TICK_SECONDS), MAX_TICK_SECONDS)
+
+
 async def relay_events(database_url: str, session_factory: SessionFactory, hub: Hub) -> None:
     """Relay NOTIFY payloads to `hub` until the database connection fails."""
-    payloads: dict[str, None] = {}
+    pending_envelopes: dict[str, Envelope] = {}
 
     def record_payload(_connection: object, _pid: int, _channel: str, payload: object) -> None:
-        payloads[str(payload)] = None
+        pending_envelopes[str(payload)] = Envelope.model_validate_json(str(payload))
+
+    def dequeue_envelopes(*, includes_counters: bool) -> list[Envelope]:
+        return [
+            pending_envelopes.pop(payload)
+            for payload, envelope in list(pending_envelopes.items())
+            if includes_counters or envelope.event.type not in hub.counter_builders
+        ]
 
     connection = await asyncpg.connect(database_url)
     try:
         await connection.add_listener(NOTIFY_CHANNEL, record_payload)
         hub.broadcast_ready()
-        while True:
-            await asyncio.sleep(COALESCING_INTERVAL_SECONDS)
-            await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
-            envelopes = [Envelope.model_validate_json(payload) for payload in payloads]
-            payloads.clear()
-            if hub.subscribers:
+        for tick_index in count():
+            await asyncio.sleep(get_tick_seconds(len(hub.subscribers)))
+            is_full_tick = tick_index % TICKS_PER_FULL_TICK == 0
+            if is_full_tick:
+                await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
+            envelopes = dequeue_envelopes(includes_counters=is_full_tick)
+            if hub.subscribers and (envelopes or is_full_tick):
                 async with session_factory() as session:
-                    await hub.deliver_envelopes(session, envelopes)
                     await hub.close_revoked_sockets(session)
+                    await hub.deliver_envelopes(session, envelopes)
     finally:
         connection.terminate()
 

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -13,15 +14,18 @@ NOTIFY = text("SELECT pg_notify(:channel, :payload)")
 async def publish_event(
     session: AsyncSession,
     event_type: RealtimeEventType,
-    community_id: UUID,
+    community_id: UUID | None,
     ref_id: UUID,
     *,
     user_id: UUID | None = None,
     notified_at: datetime | None = None,
+    excluded_user_id: UUID | None = None,
 ) -> None:
     """Queue an event for all workers. PostgreSQL delivers it only if the transaction commits."""
     event = RealtimeEvent(type=event_type, community_id=community_id, ref_id=ref_id)
-    envelope = Envelope(event=event, user_id=user_id, notified_at=notified_at)
+    envelope = Envelope(
+        event=event, user_id=user_id, notified_at=notified_at, excluded_user_id=excluded_user_id
+    )
     await session.execute(
         NOTIFY, {"channel": NOTIFY_CHANNEL, "payload": envelope.model_dump_json()}
     )
@@ -31,4 +35,15 @@ async def publish_access_change(session: AsyncSession, community_id: UUID, user_
     """Tell one user that their membership, role or mute in `community_id` has changed."""
     await publish_event(
         session, RealtimeEventType.ACCESS_CHANGED, community_id, community_id, user_id=user_id
+    )
+
+
+async def publish_members_change(session: AsyncSession, community_ids: Iterable[UUID]) -> None:
+    for community_id in community_ids:
+        await publish_event(session, RealtimeEventType.MEMBERS_CHANGED, community_id, community_id)
+
+
+async def publish_join_requests_change(session: AsyncSession, community_id: UUID) -> None:
+    await publish_event(
+        session, RealtimeEventType.JOIN_REQUESTS_CHANGED, community_id, community_id
     )

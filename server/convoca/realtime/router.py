@@ -12,19 +12,12 @@ from convoca.core.database import AppSessionFactory, SessionFactory
 from convoca.core.errors import UnauthenticatedError
 from convoca.core.settings import AppSettings, Settings
 from convoca.realtime.hub import READY_MESSAGE, Hub, Subscriber
-from convoca.realtime.schemas import AuthenticationMessage, ReadyMessage, RealtimeEvent
+from convoca.realtime.schemas import AuthenticationMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_SOCKETS_PER_USER = 10
 
 router = APIRouter()
-# OpenAPI cannot describe a WebSocket, so its message types are published as a webhook.
-webhooks = APIRouter()
-
-
-@webhooks.post("socket", response_model=RealtimeEvent | ReadyMessage)
-def exchange_socket_messages(message: AuthenticationMessage) -> None:
-    """On the WebSocket `/socket`, the client sends one message and then only receives."""
 
 
 async def receive_token(websocket: WebSocket) -> str:

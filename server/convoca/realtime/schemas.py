@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Literal
@@ -23,6 +24,10 @@ class RealtimeEventType(StrEnum):
     COMMUNITY_UPDATED = "community.updated"
     NOTIFICATION_CREATED = "notification.created"
     ACCESS_CHANGED = "access.changed"
+    MEMBERS_CHANGED = "members.changed"
+    JOIN_REQUESTS_CHANGED = "join_requests.changed"
+    MODERATION_CHANGED = "moderation.changed"
+    PROFILE_UPDATED = "profile.updated"
 
 
 class RealtimeEvent(ResponseModel):
@@ -31,8 +36,23 @@ class RealtimeEvent(ResponseModel):
     model_config = ConfigDict(frozen=True)
 
     type: RealtimeEventType
+    community_id: UUID | None = Field(description="Null for profile.updated.")
+    ref_id: UUID
+
+
+class CounterEvent(ResponseModel):
+    """Carries the current counts, so that a client needs no refetch."""
+
     community_id: UUID
     ref_id: UUID
+
+
+@dataclass(frozen=True)
+class Delivery:
+    """One message, which is serialized once for all of its recipients."""
+
+    message: RealtimeEvent | CounterEvent
+    user_ids: set[UUID]
 
 
 class ReadyMessage(ResponseModel):
@@ -55,3 +75,4 @@ class Envelope(BaseModel):
     user_id: UUID | None = None
     # Only the members who received a notification with this created_at.
     notified_at: datetime | None = None
+    excluded_user_id: UUID | None = None

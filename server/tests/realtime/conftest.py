@@ -52,6 +52,11 @@ class SocketClient:
     async def drain_event_types(self):
         return [event["type"] for event in await self.drain_events()]
 
+    async def drain_last_event(self, event_type):
+        """Return the latest event of `event_type`, or None."""
+        events = [event for event in await self.drain_events() if event["type"] == event_type]
+        return events[-1] if events else None
+
 
 @asynccontextmanager
 async def run_worker(settings, adapters):
@@ -77,7 +82,9 @@ async def run_worker(settings, adapters):
 async def worker(settings, shared_app):
     """A running instance without jobs. `client` calls another instance on the same database."""
     with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setattr("convoca.realtime.listener.COALESCING_INTERVAL_SECONDS", 0.02)
+        monkeypatch.setattr("convoca.realtime.listener.MIN_TICK_SECONDS", 0.02)
+        # Otherwise the sentinel of drain_events would overtake the counter events.
+        monkeypatch.setattr("convoca.realtime.listener.TICKS_PER_FULL_TICK", 1)
         monkeypatch.setattr("convoca.realtime.listener.RECONNECT_DELAY_SECONDS", 0.02)
         monkeypatch.setattr("convoca.application.run_scheduler", lambda *_: nullcontext())
         async with run_worker(settings, shared_app.state.adapters) as worker:

@@ -1,0 +1,65 @@
+from collections.abc import Collection
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_ids
+from convoca.core.schemas import ResponseModel
+from convoca.models.polls import EligibleVoter, Poll
+from convoca.polls.access import build_poll_view
+from convoca.polls.live_results import LiveResultsCache
+from convoca.polls.schemas import PollResults
+from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+
+
+class Turnout(ResponseModel):
+    ballot_count: int
+    eligible_count: int
+
+
+class PollCountsEvent(CounterEvent):
+    type: Literal[RealtimeEventType.POLL_UPDATED] = RealtimeEventType.POLL_UPDATED
+    counts: Turnout
+    results: PollResults | None = Field(description="The live results of a named poll, if visible.")
+
+
+async def list_result_viewer_ids(
+    session: AsyncSession, poll: Poll, user_ids: Collection[UUID]
+) -> set[UUID]:
+    voters = await session.execute(
+        select(EligibleVoter.user_id, EligibleVoter.has_voted).where(
+            EligibleVoter.poll_id == poll.id, match_ids(EligibleVoter.user_id, user_ids)
+        )
+    )
+    return {
+        voter.user_id
+        for voter in voters
+        if build_poll_view(poll, is_eligible=True, has_voted=voter.has_voted).can_see_live_results
+    }
+
+
+async def build_poll_deliveries(
+    session: AsyncSession, poll_id: UUID, actors: Collection[Actor], *, cache: LiveResultsCache
+) -> list[Delivery]:
+    poll = await session.get(Poll, poll_id)
+    if poll is None:
+        return []
+    user_ids = {actor.id for actor in actors}
+    turnout_event = PollCountsEvent(
+        community_id=poll.community_id,
+        ref_id=poll_id,
+        counts=Turnout.model_validate(poll),
+        results=None,
+    )
+    # A tally that follows each ballot would tie that ballot's answer to its time.
+    viewer_ids = set() if poll.anonymous else await list_result_viewer_ids(session, poll, user_ids)
+    if not viewer_ids:
+        return [Delivery(turnout_event, user_ids)]
+
+    results = await cache.load_results(session, poll)
+    results_event = turnout_event.model_copy(update={"results": results})
+    return [Delivery(turnout_event, user_ids - viewer_ids), Delivery(results_event, viewer_ids)]

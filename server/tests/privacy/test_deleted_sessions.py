@@ -1,0 +1,36 @@
+import pytest
+from sqlalchemy import func, select
+
+from convoca.models.auth import DeletedAccountSession
+
+
+@pytest.mark.parametrize("path", ["/me", "/dashboard"])
+async def test_token_of_an_erased_account_gets_account_deleted(
+    client, run_job, member, request_deletion, path
+):
+    await request_deletion(member)
+    await run_job("erase_users")
+
+    response = await client.get(path, auth=member)
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+async def test_token_of_a_signed_out_session_gets_unauthenticated(client, member):
+    await client.post("/auth/sign-out", auth=member)
+
+    response = await client.get("/me", auth=member)
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+
+
+async def test_session_id_of_a_deleted_account_is_erased_when_its_token_expires(
+    session_factory, clock, run_job, member, request_deletion
+):
+    await request_deletion(member)
+
+    clock.advance_time(days=181)
+    await run_job("delete_expired_credentials")
+
+    async with session_factory() as session:
+        assert await session.scalar(select(func.count(DeletedAccountSession.id))) == 0
