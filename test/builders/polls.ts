@@ -11,6 +11,7 @@ export function buildPoll(overrides: Partial<PollDetail> = {}): PollDetail {
   return {
     id: 'repairs',
     communityId: 'elm',
+    author: { id: 'omar', displayName: 'Omar Haddad' },
     threadId: 'repairs-thread',
     kind: config.kind,
     config,

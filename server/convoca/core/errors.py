@@ -37,6 +37,7 @@ class ErrorCode(StrEnum):
     POLL_CLOSED = auto()
     POLL_CANCELLED = auto()
     POLL_NOT_CLOSED = auto()
+    POLL_HAS_EVENT = auto()
     POLL_LOCKED = auto()
     POLL_CHANGED = auto()
     NOT_ELIGIBLE = auto()

@@ -168,6 +168,7 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         no_count=event.no_count,
         my_answer=await find_answer(session, event_id=event_id, user_id=actor.id),
         description=event.description,
+        poll_id=event.poll_id,
         thread_id=event.thread_id,
         reply_count=event.reply_count,
         has_ended=has_ended(event),

@@ -53,7 +53,9 @@ class EventContent(RequestModel):
 
 
 class EventCreate(EventContent, IdempotentRequest):
-    pass
+    poll_id: UUID | None = Field(
+        default=None, description="A closed poll of the same community that has no scheduled event."
+    )
 
 
 class EventUpdate(EventContent, VersionedRequest):
@@ -96,6 +98,7 @@ class EventSummary(ResponseModel):
 
 class EventDetail(EventSummary):
     description: str
+    poll_id: UUID | None = None
     thread_id: UUID
     reply_count: int
     has_ended: bool

@@ -41,6 +41,10 @@ class Event(ThreadSubject, Base):
     ends_at: Mapped[datetime]
     all_day: Mapped[bool] = mapped_column(default=False)
     capacity: Mapped[int | None]
+    # The poll that this event was created from.
+    poll_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("polls.id", ondelete="SET NULL"), index=True
+    )
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.SCHEDULED)
     going_count: Mapped[int] = mapped_column(default=0)
     maybe_count: Mapped[int] = mapped_column(default=0)

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
 from convoca.models.communities import Role
+from convoca.models.events import Event, EventStatus
 from convoca.models.polls import Poll, PollAddendum, PollStatus
 from convoca.models.users import User
 from convoca.polls.access import PollView, get_poll_view
@@ -16,7 +17,7 @@ from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome
 from convoca.polls.snapshots import get_final_results
-from convoca.users.schemas import UserSummary, summarize_user
+from convoca.users.schemas import summarize_user
 
 
 def build_lot(poll: Poll) -> PollLot | None:
@@ -51,7 +52,9 @@ async def list_addenda_by_poll_id(
     return addenda
 
 
-def build_detail(actor: Actor, view: PollView, addenda: list[Addendum]) -> PollDetail:
+def build_detail(
+    actor: Actor, view: PollView, author: User | None, addenda: list[Addendum]
+) -> PollDetail:
     poll = view.poll
     return PollDetail(
         id=poll.id,
@@ -67,6 +70,7 @@ def build_detail(actor: Actor, view: PollView, addenda: list[Addendum]) -> PollD
         reply_count=poll.reply_count,
         has_voted=view.participation.has_voted,
         can_vote=view.can_vote,
+        author=summarize_user(author),
         description=poll.description,
         addenda=addenda,
         lot=build_lot(poll),
@@ -82,22 +86,29 @@ def build_detail(actor: Actor, view: PollView, addenda: list[Addendum]) -> PollD
     )
 
 
-async def find_user_summary(session: AsyncSession, user_id: UUID | None) -> UserSummary | None:
-    return summarize_user(await session.get(User, user_id)) if user_id else None
+async def get_credited_users(session: AsyncSession, poll: Poll) -> dict[UUID | None, User]:
+    """Return, by id, those who wrote the poll, ended it and wrote its outcome."""
+    user_ids = [poll.author_id, poll.ended_by_id, poll.outcome_author_id]
+    users = await session.scalars(select(User).where(User.id.in_(user_ids)))
+    return {user.id: user for user in users}
 
 
 async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -> PollDetail:
     """Return the poll with its final results and outcome, but never with live results."""
     poll = view.poll
     addenda = await list_addenda_by_poll_id(session, [poll.id])
-    detail = build_detail(actor, view, addenda[poll.id])
-    detail.ended_by = await find_user_summary(session, poll.ended_by_id)
+    users = await get_credited_users(session, poll)
+    detail = build_detail(actor, view, users.get(poll.author_id), addenda[poll.id])
+    detail.ended_by = summarize_user(users.get(poll.ended_by_id))
     if poll.status is PollStatus.CLOSED:
         detail.results = await get_final_results(session, poll)
+        detail.event_id = await session.scalar(
+            select(Event.id).filter_by(poll_id=poll.id, status=EventStatus.SCHEDULED)
+        )
     if poll.outcome_text and poll.outcome_published_at:
         detail.outcome = PollOutcome(
             text=poll.outcome_text,
-            author=await find_user_summary(session, poll.outcome_author_id),
+            author=summarize_user(users.get(poll.outcome_author_id)),
             published_at=poll.outcome_published_at,
         )
     return detail

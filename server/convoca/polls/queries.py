@@ -10,6 +10,7 @@ from convoca.core.clock import get_current_time
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.base import inline_enum
 from convoca.models.polls import EligibleVoter, Poll, PollStatus
+from convoca.models.users import User
 from convoca.polls.access import PollView, build_poll_view, select_poll_views
 from convoca.polls.details import build_detail, list_addenda_by_poll_id
 from convoca.polls.lifecycle import sync_community_polls
@@ -70,8 +71,10 @@ async def list_polls_awaiting_vote(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[PollDetail]:
     """Return details rather than summaries, so that the app can open these polls offline."""
-    rows = await session.execute(
+    result = await session.execute(
         select_poll_views(actor.id)
+        .add_columns(User)
+        .outerjoin(User, User.id == Poll.author_id)
         .where(
             match_ids(Poll.community_id, community_ids),
             Poll.status == inline_enum(PollStatus.OPEN),
@@ -82,6 +85,9 @@ async def list_polls_awaiting_vote(
         .order_by(Poll.opens_at.desc())
         .limit(limit)
     )
-    views = [build_poll_view(*row) for row in rows]
-    addenda = await list_addenda_by_poll_id(session, [view.poll.id for view in views])
-    return [build_detail(actor, view, addenda[view.poll.id]) for view in views]
+    rows = result.all()
+    addenda = await list_addenda_by_poll_id(session, [row.Poll.id for row in rows])
+    return [
+        build_detail(actor, build_poll_view(poll, is_eligible, has_voted), author, addenda[poll.id])
+        for poll, is_eligible, has_voted, author in rows
+    ]

@@ -130,7 +130,12 @@ async def publish_outcome(
     request: OutcomeRequest,
 ) -> PollDetail:
     await service.publish_outcome(
-        session, key_store=key_store, actor=actor, poll_id=poll_id, text=request.text
+        session,
+        key_store=key_store,
+        actor=actor,
+        poll_id=poll_id,
+        text=request.text,
+        notify_again=request.notify_again,
     )
     return await details.reload_poll_detail(session, cache, actor, poll_id)
 

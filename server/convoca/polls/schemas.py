@@ -87,6 +87,9 @@ class BallotRequest(RequestModel):
 
 class OutcomeRequest(RequestModel):
     text: MultiLine = Field(min_length=1, max_length=2000)
+    notify_again: bool = Field(
+        default=False, description="Notifies members of an edit. The first outcome always does."
+    )
 
 
 class AddendumCreate(IdempotentRequest):
@@ -151,6 +154,7 @@ class PollSummary(ResponseModel):
 
 
 class PollDetail(PollSummary):
+    author: UserSummary | None
     description: str
     addenda: list[Addendum] = Field(description="Oldest first.")
     lot: PollLot | None = Field(description="Null before the opening, and in a kind without lots.")
@@ -165,4 +169,5 @@ class PollDetail(PollSummary):
     ended_by_operator: bool
     ended_by: UserSummary | None = None
     outcome: PollOutcome | None = None
+    event_id: UUID | None = Field(default=None, description="The scheduled event created from it.")
     results: PollResults | None = Field(default=None, description="Null while they are hidden.")

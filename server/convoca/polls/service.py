@@ -186,16 +186,28 @@ async def cancel_poll_as_operator(
 
 
 async def publish_outcome(
-    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, text: str
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    poll_id: UUID,
+    text: str,
+    notify_again: bool = False,
 ) -> None:
     poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.CLOSED)
     await require_not_muted(session, actor, poll.community_id)
     if text == poll.outcome_text:
         return
 
+    is_first_outcome = poll.outcome_text is None
     poll.outcome_text = text
     poll.outcome_author_id = actor.id
     poll.outcome_published_at = get_current_time()
-    await notify_poll_change(
-        session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
-    )
+    if is_first_outcome or notify_again:
+        await notify_poll_change(
+            session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
+        )
+    else:
+        await publish_event(
+            session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id
+        )

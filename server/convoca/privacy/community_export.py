@@ -119,6 +119,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Event.all_day,
             Event.status,
             Event.going_count,
+            Event.poll_id,
         ).where(Event.community_id.in_(community_ids)),
         "files": select(
             File.id,

@@ -132,3 +132,16 @@ async def test_upcoming_poll_can_be_discussed(factory, upcoming_poll, member):
     await factory.create_post(upcoming_poll.body["threadId"], member)
 
     assert (await upcoming_poll.get_json())["replyCount"] == 1
+
+
+async def test_date_slots_are_listed_in_chronological_order(create_poll):
+    options = [{"date": "2030-06-03"}, {"date": "2030-06-17"}, {"date": "2030-06-10"}]
+
+    poll = await create_poll("date", options=options)
+
+    dates = [option["date"] for option in poll.body["options"]]
+    assert dates == ["2030-06-03", "2030-06-10", "2030-06-17"]
+
+
+async def test_poll_names_its_author(poll, member):
+    assert (await poll.get_json(account=member))["author"]["displayName"] == "Dana Reyes"

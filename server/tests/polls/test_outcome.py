@@ -3,8 +3,8 @@ import pytest
 from tests.polls.support import get_error
 
 
-async def send_outcome(poll, text):
-    return await poll.send_request("PUT", "/outcome", json={"text": text})
+async def send_outcome(poll, text, **fields):
+    return await poll.send_request("PUT", "/outcome", json={"text": text, **fields})
 
 
 @pytest.fixture
@@ -30,6 +30,25 @@ async def test_repeating_an_outcome_notifies_once(factory, closed_poll, member):
 
     kinds = await factory.list_notification_kinds(member)
     assert kinds == ["poll_outcome_published", "poll_closed", "poll_opened"]
+
+
+@pytest.mark.parametrize(("fields", "expected_count"), [({}, 1), ({"notifyAgain": True}, 2)])
+async def test_edit_notifies_only_on_request(factory, closed_poll, member, fields, expected_count):
+    await send_outcome(closed_poll, "We write on Mondya.")
+
+    await send_outcome(closed_poll, "We write on Monday.", **fields)
+
+    kinds = await factory.list_notification_kinds(member)
+    assert kinds.count("poll_outcome_published") == expected_count
+
+
+async def test_edit_publishes_a_socket_event(closed_poll, drain_events):
+    await send_outcome(closed_poll, "We write on Mondya.")
+    await drain_events()
+
+    await send_outcome(closed_poll, "We write on Monday.")
+
+    assert [event["type"] for event in await drain_events()] == ["poll.status_changed"]
 
 
 async def test_blank_outcome_is_rejected(closed_poll):

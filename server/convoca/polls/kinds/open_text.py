@@ -3,7 +3,7 @@ from typing import Literal
 from pydantic import Field
 from sqlalchemy import ColumnElement
 
-from convoca.core.schemas import RequestModel
+from convoca.core.schemas import MultiLine, RequestModel
 from convoca.models.polls import Ballot
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import require_no_options
@@ -19,7 +19,7 @@ class OpenTextConfig(RequestModel):
 
 class OpenTextAnswer(RequestModel):
     kind: Literal["open_text"]
-    text: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
+    text: MultiLine = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
 
 
 class OpenTextTally(TallyBase):
