@@ -35,7 +35,9 @@ def run_server(monkeypatch):
     return run_mock
 
 
-@pytest.mark.parametrize("name", ["SECRET_KEY", "DATABASE_URL", "PUBLIC_URL", "SMTP_HOST"])
+@pytest.mark.parametrize(
+    "name", ["SECRET_KEY", "DATABASE_URL", "PUBLIC_URL", "BALLOT_KEY_DIRECTORY", "SMTP_HOST"]
+)
 def test_startup_names_a_missing_variable(environment, name):
     del environment[name]
 
@@ -50,6 +52,7 @@ def test_startup_names_a_missing_variable(environment, name):
         ("SECRET_KEY", "changeme" * 8, "SECRET_KEY.* at least 32 random characters"),
         ("PUBLIC_URL", "http://convoca.example", "PUBLIC_URL.* must start with https://"),
         ("PUSH_GATEWAY_URL", "http://push.invalid", "PUSH_GATEWAY_URL.* must start with https://"),
+        ("BALLOT_KEY_DIRECTORY", "files/keys", "must not contain BALLOT_KEY_DIRECTORY"),
         ("SMTP_SECURITY", "none", "SMTP_SECURITY.* remote SMTP_HOST=smtp.invalid"),
         ("SMTP_FROM_ADDRESS", "Convoca", "SMTP_FROM_ADDRESS"),
     ],

@@ -100,6 +100,7 @@ async def test_early_end_rewrites_the_ballot_without_its_id_voter_or_times(
     assert str(row.pop("poll_id")) == anonymous_poll.id
     assert row == {
         "answer": {"kind": "open_text", "text": "Withhold the rent"},
+        "encrypted_answer": None,
         "voter_id": None,
         "cast_at": None,
         "updated_at": None,

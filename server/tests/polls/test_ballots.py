@@ -1,3 +1,5 @@
+from sqlalchemy import text
+
 from tests.polls.support import get_error
 from tests.support.factory import format_time_from_now
 
@@ -123,3 +125,12 @@ async def test_leaving_and_rejoining_gives_no_second_ballot(factory, community, 
     await poll.cast_ballot(member)
 
     assert (await poll.get_json("/results", member))["ballotCount"] == 1
+
+
+async def test_ballot_does_not_update_the_row_of_the_poll(factory, poll, member):
+    select_row_version = text("SELECT xmin::text FROM polls")
+    row_version = (await factory.execute_statement(select_row_version)).scalar_one()
+
+    await poll.cast_ballot(member)
+
+    assert (await factory.execute_statement(select_row_version)).scalar_one() == row_version

@@ -6,6 +6,7 @@ from tests.support.factory import format_time_from_now
 TERM_CHANGES = {
     "kind": {"kind": "approval", "config": {}},
     "question": {"question": "Which repair comes last?"},
+    "description": {"description": "$2,000 every year"},
     "option labels": {"options": [{"label": "A"}, {"label": "B"}, {"label": "D"}]},
     "option order": {"options": [{"label": "B"}, {"label": "A"}, {"label": "C"}]},
     "config": {"config": {"max": 3}},
@@ -35,11 +36,11 @@ async def test_first_ballot_locks_the_terms(create_poll, organizer, changes):
 
 
 @pytest.mark.parametrize("kind", KINDS)
-async def test_locked_poll_accepts_a_new_description_and_closing_time(create_poll, organizer, kind):
+async def test_locked_poll_accepts_a_later_closing_time(create_poll, organizer, kind):
     poll = await create_poll(kind, quorumPercent=50)
     await poll.cast_ballot(organizer)
     detail = await poll.get_json()
-    changes = {"description": "Extended by request.", "closesAt": "2130-01-01T00:00:00Z"}
+    changes = {"closesAt": "2130-01-01T00:00:00Z"}
 
     await poll.send_edit(**changes)
 
@@ -63,7 +64,7 @@ async def test_closing_time_cannot_move_earlier_after_the_first_ballot(poll, mem
 async def test_locked_poll_accepts_an_unchanged_closing_time(poll, member):
     await poll.cast_ballot(member)
 
-    response = await poll.send_edit(description="Quotes are in the files.")
+    response = await poll.send_edit()
 
     assert response.status_code == 200
 

@@ -54,6 +54,7 @@ async def create_poll_activity(factory, community, account):
     poll = await factory.create_poll(community, "open_text", labels=())
     await factory.cast_ballot(poll, account, text="The roof")
     path = f"/polls/{poll['id']}"
+    await factory.send_request("POST", f"{path}/addenda", account, json={"text": "One each."})
     await factory.send_request("POST", f"{path}/close", account)
     await factory.send_request("PUT", f"{path}/outcome", account, json={"text": "Roof first."})
     return [path, f"{path}/votes", f"{path}/comments", f"{path}/ballots.csv"]

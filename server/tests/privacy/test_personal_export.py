@@ -25,6 +25,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "polls": 2,
         "ballots": 1,
         "events": 1,
+        "pollAddenda": 1,
         "rsvps": 1,
         "files": 1,
         "reports": 1,

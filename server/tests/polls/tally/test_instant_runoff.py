@@ -80,3 +80,16 @@ def test_seeded_lot_is_uniform_across_seeds():
     counts = Counter(draw_seeded_lot(str(seed), ["A", "B", "C"]) for seed in range(3000))
 
     assert counts == pytest.approx({"A": 1000, "B": 1000, "C": 1000}, abs=100)
+
+
+def test_count_without_a_lot_stops_at_a_tie_for_the_lowest_count():
+    tally = tally_rankings("ABC", draw_lot=None, A=3, BC=2, CB=2)
+
+    assert (tally.winner_id, tally.tied_ids, len(tally.rounds)) == (None, ["B", "C"], 1)
+
+
+def test_count_without_a_lot_eliminates_tied_options_that_lose_in_any_order():
+    tally = tally_rankings("ABCDEF", draw_lot=None, A=4, B=3, CB=1, DB=1)
+
+    assert (tally.winner_id, tally.tied_ids) == ("B", [])
+    assert not any(tally_round.tie_break for tally_round in tally.rounds)
