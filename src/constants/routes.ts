@@ -60,6 +60,7 @@ export type RootStackParams = {
   CalendarFeed: InCommunity;
 
   File: { fileId: string };
+  Directory: InCommunity & { directoryId: string };
 
   Report: ReportTarget;
   Moderation: InCommunity & { initialSection?: 'reports' | 'appeals' };

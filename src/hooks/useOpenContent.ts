@@ -5,7 +5,7 @@ import { usePushScreen } from './usePushScreen';
 export function useOpenContent() {
   const pushScreen = usePushScreen();
 
-  return function openContent(type: SearchResultType, id: string): void {
+  return function openContent(type: Exclude<SearchResultType, 'directory'>, id: string): void {
     switch (type) {
       case 'announcement':
         return pushScreen('Announcement', { announcementId: id });

@@ -21,6 +21,7 @@ import { SubCommunitiesScreen } from '../screens/Communities/SubCommunitiesScree
 import { SubCommunityEditorScreen } from '../screens/Communities/SubCommunityEditorScreen';
 import { ThreadEditorScreen } from '../screens/Discussions/ThreadEditorScreen';
 import { ThreadScreen } from '../screens/Discussions/ThreadScreen/ThreadScreen';
+import { DirectoryScreen } from '../screens/Files/DirectoryScreen';
 import { FileScreen } from '../screens/Files/FileScreen';
 import { AddMembersScreen } from '../screens/Members/AddMembersScreen';
 import { InviteScreen } from '../screens/Members/InviteScreen';
@@ -92,6 +93,7 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="Attendees" component={AttendeesScreen} />
     <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <Stack.Screen name="File" component={FileScreen} />
+    <Stack.Screen name="Directory" component={DirectoryScreen} />
     <Stack.Screen name="Moderation" component={ModerationScreen} />
     <Stack.Screen name="Decisions" component={DecisionsScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

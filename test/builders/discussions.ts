@@ -14,7 +14,15 @@ const THREAD_FIELDS = {
 } as const;
 
 export function buildThread(overrides: Partial<ThreadDetail> = {}): ThreadDetail {
-  return { ...THREAD_FIELDS, firstUnreadPostId: null, mute: null, ...overrides };
+  return {
+    ...THREAD_FIELDS,
+    firstUnreadPostId: null,
+    unreadPostIds: [],
+    lastPostId: 'reply',
+    canEditTitle: false,
+    mute: null,
+    ...overrides,
+  };
 }
 
 export function buildThreadSummary(overrides: Partial<ThreadSummary> = {}): ThreadSummary {

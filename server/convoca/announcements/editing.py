@@ -16,7 +16,7 @@ from convoca.authorization.filters import select_member_ids
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
-from convoca.core.text import normalize_search_text
+from convoca.core.search_text import build_search_text
 from convoca.discussions.subject_threads import rename_thread
 from convoca.files.attachments import add_attachments, list_attachment_ids
 from convoca.files.deletion import delete_files
@@ -52,7 +52,7 @@ async def apply_text_change(
 ) -> None:
     announcement.title = change.title
     announcement.body = change.body
-    announcement.search_text = normalize_search_text(change.title, change.body)
+    announcement.search_text = build_search_text(change.title, change.body)
     announcement.edited_at = get_current_time()
     announcement.text_version = None
     announcement.outdated_acknowledgement_count = announcement.acknowledged_count

@@ -12,7 +12,7 @@ from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.core.text import normalize_search_text
+from convoca.core.search_text import build_search_text
 from convoca.discussions import subject_threads
 from convoca.files.attachments import add_attachments
 from convoca.files.deletion import delete_files
@@ -76,7 +76,7 @@ async def create_announcement(
         community_id=community_id,
         author_id=actor.id,
         thread_id=thread_id,
-        search_text=normalize_search_text(request.title, request.body),
+        search_text=build_search_text(request.title, request.body),
     )
     session.add(announcement)
     await add_attachments(session, actor, announcement, request.attachment_ids)

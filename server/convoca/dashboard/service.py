@@ -12,7 +12,7 @@ from convoca.dashboard.schemas import (
     Dashboard,
     DashboardQuery,
 )
-from convoca.discussions.threads import list_unread_threads
+from convoca.discussions.thread_lists import list_unread_threads
 from convoca.events.queries import list_upcoming_events
 from convoca.files.queries import list_unseen_files
 from convoca.polls.queries import list_polls_awaiting_vote

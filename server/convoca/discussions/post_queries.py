@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -47,17 +47,26 @@ async def get_post_in_thread(session: AsyncSession, thread_id: UUID, post_id: UU
     return post
 
 
-async def find_earlier_page(
-    session: AsyncSession, first_post: Post, limit: int
-) -> EarlierPage | None:
-    result = await session.scalars(
-        select(Post.id)
-        .where(Post.thread_id == first_post.thread_id, Post.sort_path < first_post.sort_path)
+def select_posts_before(post: Post, limit: int) -> Select[UUID, str]:
+    """Select the `limit` posts that are displayed directly before `post`, the nearest first."""
+    return (
+        select(Post.id, Post.sort_path)
+        .where(Post.thread_id == post.thread_id, Post.sort_path < post.sort_path)
         .order_by(Post.sort_path.desc())
         .limit(limit)
     )
-    post_ids = result.all()
-    return EarlierPage(from_post_id=post_ids[-1], limit=len(post_ids)) if post_ids else None
+
+
+async def find_start_path(session: AsyncSession, post: Post, leading_count: int) -> str:
+    rows = (await session.execute(select_posts_before(post, leading_count))).all()
+    return rows[-1].sort_path if rows else post.sort_path
+
+
+async def find_earlier_page(
+    session: AsyncSession, first_post: Post, limit: int
+) -> EarlierPage | None:
+    rows = (await session.execute(select_posts_before(first_post, limit))).all()
+    return EarlierPage(from_post_id=rows[-1].id, limit=len(rows)) if rows else None
 
 
 async def list_posts(
@@ -66,17 +75,20 @@ async def list_posts(
     thread = await get_content(session, actor, Thread, thread_id)
 
     statement = select(Post).where(Post.thread_id == thread_id)
-    earlier_page = None
     if query.from_post_id is not None:
-        first_post = await get_post_in_thread(session, thread_id, query.from_post_id)
-        statement = statement.where(Post.sort_path >= first_post.sort_path)
-        if query.cursor is None:
-            earlier_page = await find_earlier_page(session, first_post, query.limit)
+        from_post = await get_post_in_thread(session, thread_id, query.from_post_id)
+        start_path = await find_start_path(session, from_post, query.leading_count)
+        statement = statement.where(Post.sort_path >= start_path)
     result = await fetch_page(session, statement, query, sort_keys=[Post.sort_path])
+    posts = [post for (post,) in result.rows]
+
+    earlier_page = None
+    if posts and query.from_post_id is not None and query.cursor is None:
+        earlier_page = await find_earlier_page(session, posts[0], query.limit)
 
     staff_roles = await get_staff_roles(session, thread.community_id)
     items = [
         build_post_response(actor, thread, post, get_role(staff_roles, post.author_id))
-        for (post,) in result.rows
+        for post in posts
     ]
     return PostPage(items=items, next_cursor=result.next_cursor, earlier_page=earlier_page)

@@ -8,7 +8,7 @@ from convoca.authorization.actor import CurrentActor
 from convoca.authorization.mutes import Mute
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
-from convoca.discussions import post_queries, service, threads
+from convoca.discussions import post_queries, read_state, service, thread_lists, threads
 from convoca.discussions.schemas import (
     PostCreate,
     PostListQuery,
@@ -19,6 +19,7 @@ from convoca.discussions.schemas import (
     ThreadCreate,
     ThreadDetail,
     ThreadSummary,
+    ThreadUpdate,
 )
 
 router = APIRouter(tags=["discussions"])
@@ -28,7 +29,9 @@ router = APIRouter(tags=["discussions"])
 async def list_threads(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
 ) -> Page[ThreadSummary]:
-    return await threads.list_threads(session, actor=actor, community_id=community_id, page=page)
+    return await thread_lists.list_threads(
+        session, actor=actor, community_id=community_id, page=page
+    )
 
 
 @router.post("/communities/{community_id}/threads", status_code=HTTPStatus.CREATED)
@@ -53,13 +56,19 @@ async def get_thread(
     return await threads.get_thread(session, actor=actor, thread_id=thread_id)
 
 
+@router.patch("/threads/{thread_id}")
+async def edit_thread(
+    session: DatabaseSession, actor: CurrentActor, thread_id: UUID, request: ThreadUpdate
+) -> ThreadDetail:
+    await threads.edit_title(session, actor=actor, thread_id=thread_id, title=request.title)
+    return await threads.get_thread(session, actor=actor, thread_id=thread_id)
+
+
 @router.put("/threads/{thread_id}/read-marker", status_code=HTTPStatus.NO_CONTENT)
 async def mark_thread_read(
     session: DatabaseSession, actor: CurrentActor, thread_id: UUID, request: ReadMarkerUpdate
 ) -> None:
-    await threads.mark_thread_read(
-        session, actor=actor, thread_id=thread_id, last_post_number=request.last_post_number
-    )
+    await read_state.mark_thread_read(session, actor=actor, thread_id=thread_id, request=request)
 
 
 @router.get("/threads/{thread_id}/posts")

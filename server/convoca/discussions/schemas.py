@@ -6,18 +6,25 @@ from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.mutes import Mute
-from convoca.core.pagination import Page, PageRequest
+from convoca.core.pagination import MAX_PAGE_SIZE, Page, PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.models.communities import Role
 from convoca.models.discussions import PostStatus, SubjectType
 from convoca.users.schemas import UserSummary
 
+MAX_UNREAD_POST_IDS = 1000
+
+ThreadTitle = Annotated[SingleLine, Field(min_length=1, max_length=120)]
 PostBody = Annotated[MultiLine, Field(min_length=1, max_length=5000)]
 
 
 class ThreadCreate(IdempotentRequest):
-    title: SingleLine = Field(min_length=1, max_length=120)
+    title: ThreadTitle
     body: PostBody
+
+
+class ThreadUpdate(RequestModel):
+    title: ThreadTitle
 
 
 class PostCreate(IdempotentRequest):
@@ -31,10 +38,16 @@ class PostUpdate(RequestModel):
 
 class PostListQuery(PageRequest):
     from_post_id: UUID | None = Field(default=None, description="Skip the posts before this one.")
+    leading_count: int = Field(
+        default=0, ge=0, le=MAX_PAGE_SIZE, description="Start this many posts before fromPostId."
+    )
 
 
 class ReadMarkerUpdate(RequestModel):
-    last_post_number: int = Field(ge=0)
+    post_ids: list[UUID] = Field(default_factory=list, max_length=MAX_UNREAD_POST_IDS)
+    last_post_number: int | None = Field(
+        default=None, ge=0, description="Also marks every post up to this number as read."
+    )
 
 
 class ThreadBase(ResponseModel):
@@ -49,13 +62,18 @@ class ThreadBase(ResponseModel):
 
 
 class ThreadSummary(ThreadBase):
-    unread_count: int = Field(description="At most 100.")
+    unread_count: int
     latest_excerpt: str | None
     latest_author_name: str | None
 
 
 class ThreadDetail(ThreadBase):
     first_unread_post_id: UUID | None
+    unread_post_ids: list[UUID] = Field(
+        description=f"The first {MAX_UNREAD_POST_IDS}, in display order."
+    )
+    last_post_id: UUID | None = Field(description="The last in display order.")
+    can_edit_title: bool
     mute: Mute | None = Field(description="The viewer's mute, which disables the composer.")
 
 

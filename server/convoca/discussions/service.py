@@ -10,7 +10,8 @@ from convoca.authorization.permissions import get_content, require_membership
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, POSTS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from convoca.core.text import normalize_search_text
+from convoca.core.locks import add_row_lock
+from convoca.core.search_text import build_search_text
 from convoca.discussions.post_queries import build_post_response, get_post_in_thread
 from convoca.discussions.schemas import PostCreate, PostResponse, ThreadCreate
 from convoca.models.discussions import Post, PostStatus, SubjectType, Thread
@@ -38,7 +39,7 @@ def build_post(
         parent_id=parent.id if parent else None,
         author_id=author_id,
         body=body,
-        search_text=normalize_search_text(body),
+        search_text=build_search_text(body),
         is_root=is_root,
         depth=parent.depth + 1 if parent else 0,
         number=thread.last_post_number,
@@ -68,7 +69,7 @@ async def create_thread(
         id=request.id,
         community_id=community_id,
         title=request.title,
-        search_text=normalize_search_text(request.title),
+        search_text=build_search_text(request.title),
         subject_type=SubjectType.GENERAL,
     )
     session.add(thread)
@@ -144,7 +145,7 @@ async def edit_post(
 
     if body != post.body:
         post.body = body
-        post.search_text = normalize_search_text(body)
+        post.search_text = build_search_text(body)
         post.edited_at = get_current_time()
     await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
     return build_post_response(actor, thread, post, actor.roles[thread.community_id])
@@ -157,17 +158,19 @@ async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> 
 
     post.status = PostStatus.DELETED
     post.body = post.search_text = ""
-    if post.is_root:
-        thread.title = thread.search_text = ""
-    else:
+    if not post.is_root:
         thread.reply_count -= 1
+    elif thread.reply_count == 0:
+        thread.title = thread.search_text = ""
     await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
 
 
 async def set_post_hidden(session: AsyncSession, post_id: UUID, *, is_hidden: bool) -> None:
-    post = await session.get_one(Post, post_id)
-    thread = await session.get_one(Thread, post.thread_id, with_for_update={"key_share": True})
-    await session.refresh(post)
+    thread_of_post = select(Thread).join(Post).where(Post.id == post_id)
+    thread = await session.scalar(add_row_lock(thread_of_post, Thread))
+    if thread is None:
+        raise NotFoundError
+    post = await session.get_one(Post, post_id, populate_existing=True)
     if post.status is PostStatus.DELETED:
         return
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.text import normalize_search_text
+from convoca.core.search_text import build_search_text
 from convoca.models.discussions import SubjectType, Thread
 
 
@@ -20,7 +20,7 @@ async def create_subject_thread(
     thread = Thread(
         community_id=community_id,
         title=title,
-        search_text=normalize_search_text(title),
+        search_text=build_search_text(title),
         subject_type=subject_type,
         subject_id=subject_id,
     )
@@ -33,7 +33,7 @@ async def rename_thread(session: AsyncSession, thread_id: UUID, title: str) -> N
     await session.execute(
         update(Thread)
         .where(Thread.id == thread_id)
-        .values(title=title, search_text=normalize_search_text(title))
+        .values(title=title, search_text=build_search_text(title))
     )
 
 

@@ -12,7 +12,7 @@ from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attemp
 from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
 from convoca.core.locks import add_row_lock
-from convoca.core.text import normalize_search_text
+from convoca.core.search_text import build_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
 from convoca.events.poll_links import lock_poll_without_event, publish_link_change
 from convoca.events.queries import has_ended, require_scheduled
@@ -47,7 +47,7 @@ def apply_content(event: Event, content: EventContent) -> None:
     event.location = content.location
     event.description = content.description
     event.capacity = content.capacity
-    event.search_text = normalize_search_text(content.title, content.location, content.description)
+    event.search_text = build_search_text(content.title, content.location, content.description)
 
 
 async def notify_attendees(

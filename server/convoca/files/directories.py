@@ -11,7 +11,8 @@ from convoca.authorization.permissions import get_content, require_membership
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.communities.queries import can_upload
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
-from convoca.core.text import build_comparison_key, normalize_search_text
+from convoca.core.search_text import build_search_text
+from convoca.core.text import build_comparison_key
 from convoca.files.paths import (
     MAX_DIRECTORY_DEPTH,
     adopt_existing_spelling,
@@ -77,7 +78,12 @@ async def create_missing_directories(
     for ancestor_path in list_path_lineage(stored_path):
         await session.execute(
             insert(Directory)
-            .values(community_id=community_id, path=ancestor_path, created_by=actor.id)
+            .values(
+                community_id=community_id,
+                path=ancestor_path,
+                search_text=build_search_text(PurePosixPath(ancestor_path).name),
+                created_by=actor.id,
+            )
             .on_conflict_do_nothing()
         )
     return stored_path
@@ -130,6 +136,7 @@ async def move_directory(
     require_unused_path(path, other_paths)
     path = adopt_existing_spelling(path, other_paths)
 
+    directory.search_text = build_search_text(PurePosixPath(path).name)
     for moved_directory in await session.scalars(
         select(Directory).where(
             Directory.community_id == community_id, match_subtree(Directory.path, old_path)
@@ -154,7 +161,7 @@ async def move_directory(
 def set_file_location(file: File, *, directory_path: str | None, name: str) -> None:
     file.directory_path = directory_path
     file.name = name
-    file.search_text = normalize_search_text(name)
+    file.search_text = build_search_text(name)
     file.sort_key = build_file_sort_key(name)
 
 

@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ForeignKey, Index, Text, UniqueConstraint, case, select
+from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, Range
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
@@ -15,6 +16,7 @@ from convoca.models.base import (
     UserId,
     Versioned,
 )
+from convoca.models.search import Searchable
 from convoca.models.users import User
 
 
@@ -31,7 +33,7 @@ class PostStatus(StrEnum):
     DELETED = auto()
 
 
-class Thread(Base):
+class Thread(Searchable, Base):
     __tablename__ = "threads"
     __table_args__ = (
         Index(None, "community_id", "last_activity_at", "id"),
@@ -41,9 +43,8 @@ class Thread(Base):
 
     id: Mapped[PrimaryKey]
     community_id: Mapped[CommunityId]
-    # Empty after the root post has been deleted.
+    # Empty if the root post was deleted while the thread had no replies.
     title: Mapped[str]
-    search_text: Mapped[str] = mapped_column(deferred=True)
     subject_type: Mapped[SubjectType]
     subject_id: Mapped[UUID | None]
     # True while the subject, or the root post of a general thread, is hidden by moderation.
@@ -63,7 +64,7 @@ class Thread(Base):
         return case((cls.is_title_hidden, ""), else_=cls.title)
 
 
-class ThreadSubject(Versioned):
+class ThreadSubject(Searchable, Versioned):
     """Columns that announcements, polls and events share."""
 
     id: Mapped[PrimaryKey]
@@ -72,7 +73,6 @@ class ThreadSubject(Versioned):
     thread_id: Mapped[UUID] = mapped_column(
         ForeignKey("threads.id", ondelete="CASCADE"), unique=True
     )
-    search_text: Mapped[str] = mapped_column(deferred=True)
 
     @declared_attr
     @classmethod
@@ -83,17 +83,12 @@ class ThreadSubject(Versioned):
         )
 
 
-class Post(Base):
+class Post(Searchable, Base):
     __tablename__ = "posts"
     __table_args__ = (
         UniqueConstraint("thread_id", "number"),
         Index(None, "thread_id", "sort_path"),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryKey]
@@ -103,7 +98,6 @@ class Post(Base):
     )
     author_id: Mapped[AttributedUserId] = mapped_column(index=True)
     body: Mapped[str]
-    search_text: Mapped[str] = mapped_column(deferred=True)
     is_root: Mapped[bool] = mapped_column(default=False)
     depth: Mapped[int]
     # Position in the thread in order of arrival, starting at 1.
@@ -124,4 +118,7 @@ class ThreadReadMarker(Base):
     thread_id: Mapped[UUID] = mapped_column(
         ForeignKey("threads.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+    # Every post up to this number is read.
     last_post_number: Mapped[int]
+    # The numbers of other read posts. A thread is not displayed in the order of its numbers.
+    read_numbers: Mapped[list[Range[int]]] = mapped_column(INT4MULTIRANGE, server_default="{}")

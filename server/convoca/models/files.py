@@ -12,10 +12,11 @@ from convoca.models.base import (
     PrimaryKey,
     UserId,
 )
+from convoca.models.search import Searchable
 from convoca.models.users import User
 
 
-class File(Base):
+class File(Searchable, Base):
     __tablename__ = "files"
     __table_args__ = (
         UniqueConstraint("community_id", "directory_path", "name"),
@@ -33,7 +34,6 @@ class File(Base):
         ForeignKey("announcements.id", ondelete="CASCADE"), index=True
     )
     name: Mapped[str]
-    search_text: Mapped[str] = mapped_column(deferred=True)
     sort_key: Mapped[str] = mapped_column(Text(collation="C"), deferred=True)
     mime: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
@@ -44,7 +44,7 @@ class File(Base):
     uploader: Mapped[User | None] = relationship(lazy="joined")
 
 
-class Directory(Base):
+class Directory(Searchable, Base):
     """A directory of the file store. The root directory, "/", has no row."""
 
     __tablename__ = "directories"
@@ -54,6 +54,7 @@ class Directory(Base):
     community_id: Mapped[CommunityId]
     path: Mapped[str]
     created_by: Mapped[AttributedUserId]
+    created_at: Mapped[CreationTime]
 
 
 class FileView(Base):

@@ -97,6 +97,16 @@ async def mark_all_read(session: AsyncSession, *, actor: Actor, ref_id: UUID | N
     await session.execute(statement if ref_id is None else statement.filter_by(ref_id=ref_id))
 
 
+async def mark_post_notifications_read(
+    session: AsyncSession, *, actor: Actor, post_ids: list[UUID]
+) -> None:
+    await session.execute(
+        build_unread_update(actor)
+        .where(Notification.post_id.in_(post_ids))
+        .values(read_at=get_current_time())
+    )
+
+
 async def mark_poll_notifications_read(
     session: AsyncSession, *, actor: Actor, poll_id: UUID
 ) -> None:

@@ -11,7 +11,7 @@ from convoca.authorization.permissions import get_content, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
-from convoca.core.text import normalize_search_text
+from convoca.core.search_text import build_search_text
 from convoca.discussions.subject_threads import create_subject_thread, rename_thread
 from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
@@ -77,7 +77,7 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
         poll.remind_at = choose_reminder_time(poll.opens_at, poll.closes_at)
     poll.description = content.description
     labels = [option.label for option in content.options]
-    poll.search_text = normalize_search_text(content.question, content.description, *labels)
+    poll.search_text = build_search_text(content.question, content.description, *labels)
 
 
 async def create_poll(

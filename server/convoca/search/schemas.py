@@ -14,10 +14,16 @@ class SearchResultType(StrEnum):
     THREAD = auto()
     EVENT = auto()
     FILE = auto()
+    DIRECTORY = auto()
 
 
 class SearchQuery(PageRequest):
     query: str = Field(min_length=1, max_length=100)
+
+
+class ExcerptSegment(ResponseModel):
+    text: str
+    is_match: bool
 
 
 class SearchResult(ResponseModel):
@@ -26,3 +32,5 @@ class SearchResult(ResponseModel):
     community_id: UUID
     title: str
     created_at: datetime
+    excerpt: list[ExcerptSegment] = Field(description="The text around the first matching word.")
+    post_id: UUID | None = Field(description="The first matching post of a thread.")

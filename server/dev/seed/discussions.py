@@ -4,9 +4,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.discussions.schemas import PostCreate, ThreadCreate
+from convoca.discussions.read_state import mark_thread_read
+from convoca.discussions.schemas import PostCreate, ReadMarkerUpdate, ThreadCreate
 from convoca.discussions.service import create_post, create_thread, delete_post, edit_post
-from convoca.discussions.threads import mark_thread_read
 from convoca.models.polls import Poll
 from dev.seed.clock import backdate_clock
 from dev.seed.communities import BUILDING_A, ELM_STREET, REPAIRS_TEAM, CommunitySeed
@@ -125,7 +125,10 @@ async def seed_read_markers(
 ) -> None:
     for actor in community.list_test_logins():
         await mark_thread_read(
-            session, actor=actor, thread_id=thread_id, last_post_number=read_count
+            session,
+            actor=actor,
+            thread_id=thread_id,
+            request=ReadMarkerUpdate(last_post_number=read_count),
         )
 
 

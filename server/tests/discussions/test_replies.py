@@ -181,3 +181,14 @@ async def test_from_post_id_outside_the_thread_is_rejected(
     response = await client.get(posts_path, params={"fromPostId": foreign_post_id}, auth=member)
 
     assert response.status_code == 404
+
+
+async def test_leading_count_adds_the_posts_above_from_post_id(
+    factory, thread_id, posts_path, member
+):
+    posts = [await factory.create_post(thread_id, member, body) for body in "ABC"]
+
+    page = await factory.get_json(posts_path, member, fromPostId=posts[2]["id"], leadingCount=1)
+
+    assert [post["body"] for post in page["items"]] == ["B", "C"]
+    assert page["earlierPage"] == {"fromPostId": thread_id, "limit": 2}

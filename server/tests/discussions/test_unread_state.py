@@ -1,4 +1,7 @@
 import pytest
+from sqlalchemy import insert
+
+from convoca.models.discussions import Post
 
 
 @pytest.fixture
@@ -16,6 +19,68 @@ def list_unread_counts(factory, threads_path):
         return [thread["unreadCount"] for thread in await factory.list_items(threads_path, account)]
 
     return list_counts
+
+
+@pytest.fixture
+def mark_posts_read(factory, thread_id):
+    async def put_read_marker(account, *post_ids):
+        path = f"/threads/{thread_id}/read-marker"
+        await factory.send_request("PUT", path, account, json={"postIds": post_ids})
+
+    return put_read_marker
+
+
+async def test_only_the_reported_posts_become_read(
+    factory, thread_id, organizer, member, mark_posts_read
+):
+    post_ids = [(await factory.create_post(thread_id, organizer))["id"] for _ in range(4)]
+
+    await mark_posts_read(member, post_ids[3])
+    await mark_posts_read(member, thread_id, post_ids[1])
+
+    thread = await factory.get_json(f"/threads/{thread_id}", member)
+    assert thread["unreadPostIds"] == [post_ids[0], post_ids[2]]
+
+
+async def test_post_of_another_thread_marks_nothing_as_read(
+    factory, community, member, mark_posts_read, list_unread_counts
+):
+    other_thread = await factory.create_thread(community)
+
+    await mark_posts_read(member, other_thread["id"])
+
+    assert await list_unread_counts(member) == [1, 1]
+
+
+async def test_unread_count_has_no_upper_limit(factory, thread_id, member, list_unread_counts):
+    post = {"thread_id": thread_id, "body": "Yes", "search_text": "yes", "depth": 1}
+    posts = [post | {"number": number, "sort_path": str(number)} for number in range(2, 201)]
+
+    await factory.execute_statement(insert(Post).values(posts))
+
+    assert await list_unread_counts(member) == [200]
+
+
+async def test_last_post_is_the_last_in_display_order(factory, thread_id, organizer):
+    first_reply = await factory.create_post(thread_id, organizer)
+    second_reply = await factory.create_post(thread_id, organizer)
+    await factory.create_post(thread_id, organizer, parentId=first_reply["id"])
+
+    thread = await factory.get_json(f"/threads/{thread_id}", organizer)
+
+    assert thread["lastPostId"] == second_reply["id"]
+
+
+async def test_reading_one_of_two_replies_reads_only_its_notification(
+    factory, thread_id, organizer, member, mark_posts_read
+):
+    unread_post = await factory.create_post(thread_id, member)
+    read_post = await factory.create_post(thread_id, member)
+
+    await mark_posts_read(organizer, read_post["id"])
+
+    notifications = await factory.list_items("/notifications", organizer)
+    assert [item["postId"] for item in notifications if not item["readAt"]] == [unread_post["id"]]
 
 
 async def test_unread_posts_are_counted_per_thread(

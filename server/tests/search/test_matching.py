@@ -41,9 +41,24 @@ async def test_bodies_and_descriptions_match(factory, community, search_communit
         ("Отчёт за год", "отчет"),
         ("اِجْتِمَاع", "اجتماع"),
         ("Budget 2027", "٢٠٢٧"),
-        ("Rent up 5%", "%"),
-        ("form_a", "_"),
-        ("Tenants' rights", "'"),
+        ("Rent up 5%", "5%"),
+        ("Tenants' rights", "tenant's"),
+        ("The heating bill", '"heating bill"'),
+        ("The heating bill", "“heating bill”"),
+        ("The heating bill", "«heating bill»"),
+        ("The heating bill", "'heating bill'"),
+        ("The heating bill", "heated bills"),
+        ("The heating bill", "hea"),
+        ("The heating bill", "!(heating | bill:*) & \\"),
+        ("Sin calefacción", "¿calefacción?"),
+        ("La reparación", "reparaciones"),
+        ("Panne d’ascenseur", "l’ascenseur"),
+        ("Porte réparée", "réparer"),
+        ("Собрание жильцов", "жильцы"),
+        ("Новый лифт", "новая"),
+        ("سكان العمارة", "السكان"),
+        ("إشعار للسكان", "سكان"),
+        ("اجتماع السكان", "الس"),
     ],
 )
 async def test_query_finds_only_the_matching_title(
@@ -96,6 +111,33 @@ async def test_attachment_name_finds_its_announcement(factory, community, search
     assert await search_community("lease") == [("announcement", "Sign this")]
 
 
+async def test_post_of_one_very_long_word_is_found(factory, community, search_community):
+    await factory.create_thread(community, title="Lift", body="я" * 5000)
+
+    assert await search_community("яяя") == [("thread", "Lift")]
+
+
+async def test_directory_is_found_by_its_own_name(factory, community, search_community):
+    await factory.upload_file(community, directoryPath="/Leases/Signed")
+
+    assert await search_community("lease") == [("directory", "Leases")]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_results"), [("leases", []), ("contract", [("directory", "Contracts")])]
+)
+async def test_renamed_directory_is_found_only_by_its_new_name(
+    factory, community, organizer, search_community, query, expected_results
+):
+    await factory.upload_file(community, directoryPath="/Leases")
+    store = await factory.get_json(f"/communities/{community.id}/file-store", organizer)
+    path = f"/directories/{store['directories'][0]['id']}"
+
+    await factory.send_request("PATCH", path, organizer, json={"path": "/Contracts"})
+
+    assert await search_community(query) == expected_results
+
+
 async def test_edit_replaces_the_searchable_text(
     client, factory, community, organizer, search_community
 ):
@@ -110,7 +152,7 @@ async def test_edit_replaces_the_searchable_text(
 
 
 @pytest.mark.parametrize(
-    "query", ["\N{ARABIC TATWEEL}", "\N{ARABIC FATHA}", "\N{RIGHT-TO-LEFT MARK}"]
+    "query", ["%", "_", "'", "\N{ARABIC TATWEEL}", "\N{ARABIC FATHA}", "\N{RIGHT-TO-LEFT MARK}"]
 )
 async def test_query_of_ignored_characters_finds_nothing(
     factory, community, search_community, query

@@ -164,12 +164,17 @@ describe('search', () => {
     communityId: 'elm',
     title: 'Rent strike',
     createdAt: '2027-01-08T13:00:00Z',
+    excerpt: [
+      { text: 'Withhold the ', isMatch: false },
+      { text: 'rent', isMatch: true },
+    ],
+    postId: null,
   };
 
-  async function openSearch() {
+  async function openSearch(result = RESULT) {
     server
       .onGet('/communities/elm/search')
-      .reply(({ params }) => [200, buildPage(params.query === 'rent' ? [RESULT] : [])]);
+      .reply(({ params }) => [200, buildPage(params.query === 'rent' ? [result] : [])]);
     const app = await renderCommunity(buildCommunity());
     await pressControl('Search');
     return app;
@@ -185,6 +190,26 @@ describe('search', () => {
       name: 'Poll',
       params: { pollId: 'strike' },
     });
+  });
+
+  it('quotes the text that matches', async () => {
+    await openSearch();
+
+    await typeText('Search', 'rent');
+
+    expect(await screen.findByText('Withhold the rent')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['thread', 'reply', { name: 'Thread', params: { threadId: 'strike', postId: 'reply' } }],
+    ['directory', null, { name: 'Directory', params: { directoryId: 'strike' } }],
+  ] as const)('opens a %s result at its match', async (type, postId, expectedRoute) => {
+    const { navigation } = await openSearch({ ...RESULT, type, postId });
+    await typeText('Search', 'rent');
+
+    await pressControl(/Rent strike/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
   });
 
   it('says when nothing matches', async () => {

@@ -46,13 +46,15 @@ function FileRow({ file }: { file: FileMetadata }) {
   );
 }
 
-export function FileListScreen({ community }: CommunityTabProps) {
+type FileListScreenProps = CommunityTabProps & { initialDirectoryId?: string };
+
+export function FileListScreen({ community, initialDirectoryId }: FileListScreenProps) {
   const { t } = useTranslation();
-  const [requestedPath, setRequestedPath] = useState(ROOT_PATH);
+  const [directoryId, setDirectoryId] = useState(initialDirectoryId);
   const storeQuery = useGetFileStoreQuery(community.id);
   const directories = storeQuery.currentData?.directories ?? [];
-  // Falls back to the root when someone else moves or deletes the open directory.
-  const directory = directories.find(({ path }) => path === requestedPath);
+  // Falls back to the root when someone else deletes the open directory.
+  const directory = directories.find(({ id }) => id === directoryId);
   const location = { communityId: community.id, directoryPath: directory?.path ?? ROOT_PATH };
   const subdirectories = directories.filter(
     ({ parentPath }) => parentPath === location.directoryPath,
@@ -61,7 +63,8 @@ export function FileListScreen({ community }: CommunityTabProps) {
   const { uploads, startUploads, retryUpload, cancelUpload } = useUploads();
   const mute = useActiveMute(community.id);
   const canUpload = community.canUpload && !mute;
-  const openParent = directory && (() => setRequestedPath(directory.parentPath));
+  const parent = directories.find(({ path }) => path === directory?.parentPath);
+  const openParent = directory && (() => setDirectoryId(parent?.id));
   useHardwareBack(useIsFocused() ? openParent : undefined);
 
   const header = (
@@ -93,7 +96,7 @@ export function FileListScreen({ community }: CommunityTabProps) {
             key={subdirectory.id}
             communityId={community.id}
             directory={subdirectory}
-            onOpen={() => setRequestedPath(subdirectory.path)}
+            onOpen={() => setDirectoryId(subdirectory.id)}
           />
         ))}
       </RowGroup>

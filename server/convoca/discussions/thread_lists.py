@@ -1,0 +1,94 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_ids
+from convoca.authorization.permissions import require_membership
+from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.core.text import EXCERPT_LENGTH, build_excerpt
+from convoca.discussions.read_state import (
+    IS_UNREAD_POST,
+    IS_VISIBLE_POST,
+    LAST_READ_NUMBER,
+    select_threads_with_marker,
+)
+from convoca.discussions.schemas import ThreadSummary
+from convoca.models.communities import Membership
+from convoca.models.discussions import Post, Thread
+from convoca.models.users import User
+
+
+def select_summaries(
+    user_id: UUID, post_condition: ColumnElement[bool]
+) -> Select[Thread, int, str, str | None]:
+    """Select the threads with a post that meets `post_condition`, quoting the latest such post."""
+    latest_post = (
+        select(Post.body, Post.author_id)
+        .where(post_condition)
+        .correlate_except(Post)
+        .order_by(Post.number.desc())
+        .limit(1)
+        .lateral()
+    )
+    unread_count = select(func.count(Post.id)).where(IS_UNREAD_POST).correlate_except(Post)
+    author_name = select(User.display_name).where(User.id == latest_post.c.author_id)
+    return (
+        select_threads_with_marker(user_id)
+        .join_from(Thread, latest_post, true())
+        .add_columns(
+            unread_count.label("unread_count"),
+            func.left(latest_post.c.body, EXCERPT_LENGTH).label("excerpt"),
+            author_name.label("author_name"),
+        )
+    )
+
+
+def build_summary(
+    thread: Thread, unread_count: int, excerpt: str, author_name: str | None
+) -> ThreadSummary:
+    return ThreadSummary(
+        id=thread.id,
+        community_id=thread.community_id,
+        title=thread.visible_title,
+        subject_type=thread.subject_type,
+        subject_id=thread.subject_id,
+        reply_count=thread.reply_count,
+        last_post_number=thread.last_post_number,
+        last_activity_at=thread.last_activity_at,
+        unread_count=unread_count,
+        latest_excerpt=build_excerpt(excerpt),
+        latest_author_name=author_name,
+    )
+
+
+async def list_threads(
+    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+) -> Page[ThreadSummary]:
+    require_membership(actor, community_id)
+    statement = select_summaries(actor.id, IS_VISIBLE_POST).where(
+        Thread.community_id == community_id
+    )
+    result = await fetch_page(
+        session, statement, page, sort_keys=[Thread.last_activity_at, Thread.id], descending=True
+    )
+    return Page(items=[build_summary(*row) for row in result.rows], next_cursor=result.next_cursor)
+
+
+async def list_unread_threads(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
+) -> list[ThreadSummary]:
+    rows = await session.execute(
+        select_summaries(actor.id, IS_UNREAD_POST)
+        .where(
+            match_ids(Thread.community_id, community_ids),
+            Thread.last_activity_at > since,
+            Thread.last_activity_at > Membership.joined_at,
+            Thread.last_post_number > LAST_READ_NUMBER,
+        )
+        .order_by(Thread.last_activity_at.desc())
+        .limit(limit)
+    )
+    return [build_summary(*row) for row in rows]

@@ -1,0 +1,155 @@
+"""One statement per result type. All select the columns of `Match`."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import (
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    case,
+    cast,
+    func,
+    literal,
+    null,
+    select,
+)
+from sqlalchemy.dialects.postgresql import TSVECTOR
+
+from convoca.announcements.queries import IS_PUBLISHED
+from convoca.discussions.read_state import IS_VISIBLE_POST
+from convoca.models.announcements import Announcement
+from convoca.models.discussions import Post, SubjectType, Thread
+from convoca.models.events import Event
+from convoca.models.files import Directory, File
+from convoca.models.polls import Poll
+from convoca.search.schemas import SearchResultType
+from convoca.search.words import SearchTerms, match_vector
+
+
+class Match(NamedTuple):
+    type: str
+    id: UUID
+    community_id: UUID
+    title: str
+    created_at: datetime
+    text: str
+    post_id: UUID | None
+
+
+MatchSelect = Select[str, UUID, UUID, str, datetime, str, UUID]
+
+NO_POST_ID = cast(null(), Uuid())
+
+
+def select_matches(
+    result_type: SearchResultType,
+    model: type[Announcement | Directory | Event | File | Poll | Thread],
+    *,
+    title: SQLColumnExpression[str],
+    created_at: SQLColumnExpression[datetime],
+    texts: list[SQLColumnExpression[str]],
+    post_id: SQLColumnExpression[UUID] = NO_POST_ID,
+) -> MatchSelect:
+    """`texts` are the item's texts other than `title`, from which the excerpt is taken."""
+    return select(
+        literal(result_type.value).label("type"),
+        model.id,
+        model.community_id,
+        title.label("title"),
+        created_at.label("created_at"),
+        func.concat_ws(" · ", null(), *(func.nullif(text, "") for text in texts)).label("text"),
+        post_id.label("post_id"),
+    )
+
+
+def select_announcement_matches(terms: SearchTerms) -> MatchSelect:
+    attachment_names = select(File.name).where(
+        File.announcement_id == Announcement.id,
+        ~File.is_hidden,
+        match_vector(File.search_vector, terms.every_word),
+    )
+    return select_matches(
+        SearchResultType.ANNOUNCEMENT,
+        Announcement,
+        title=Announcement.title,
+        created_at=Announcement.published_at,
+        texts=[Announcement.body, attachment_names.limit(1).scalar_subquery()],
+    ).where(
+        IS_PUBLISHED,
+        match_vector(Announcement.search_vector, terms.every_word) | attachment_names.exists(),
+    )
+
+
+def select_poll_matches(terms: SearchTerms) -> MatchSelect:
+    option = func.jsonb_array_elements(Poll.options).column_valued()
+    labels = select(func.string_agg(func.nullif(option.op("->>")("label"), ""), " · ", type_=Text))
+    return select_matches(
+        SearchResultType.POLL,
+        Poll,
+        title=Poll.question,
+        created_at=Poll.created_at,
+        texts=[Poll.description, labels.scalar_subquery()],
+    ).where(match_vector(Poll.search_vector, terms.every_word))
+
+
+def select_event_matches(terms: SearchTerms) -> MatchSelect:
+    return select_matches(
+        SearchResultType.EVENT,
+        Event,
+        title=Event.title,
+        created_at=Event.created_at,
+        texts=[Event.location, Event.description],
+    ).where(match_vector(Event.search_vector, terms.every_word))
+
+
+def select_file_matches(terms: SearchTerms) -> MatchSelect:
+    return select_matches(
+        SearchResultType.FILE, File, title=File.name, created_at=File.created_at, texts=[]
+    ).where(
+        File.directory_path.is_not(None),
+        ~File.is_hidden,
+        match_vector(File.search_vector, terms.every_word),
+    )
+
+
+def select_directory_matches(terms: SearchTerms) -> MatchSelect:
+    return select_matches(
+        SearchResultType.DIRECTORY,
+        Directory,
+        title=func.split_part(Directory.path, "/", -1),
+        created_at=Directory.created_at,
+        texts=[],
+    ).where(match_vector(Directory.search_vector, terms.every_word))
+
+
+def select_thread_matches(terms: SearchTerms) -> list[MatchSelect]:
+    """Select the threads whose title and one post together contain every word.
+
+    The two statements are disjoint. The second covers most threads and can use the posts' index.
+    """
+    # The title of a poll's, event's or announcement's thread already matches through its subject.
+    has_own_title = (Thread.subject_type == SubjectType.GENERAL) & ~Thread.is_title_hidden
+    title_vector = case((has_own_title, Thread.search_vector), else_=cast("", TSVECTOR))
+    has_word_in_title = has_own_title & match_vector(Thread.search_vector, terms.any_word)
+
+    posts = select(Post.id).where(IS_VISIBLE_POST)
+    matches_alone = posts.where(match_vector(Post.search_vector, terms.every_word))
+    matches_with_title = posts.where(
+        match_vector(func.tsvector_concat(title_vector, Post.search_vector), terms.every_word)
+    )
+    first_match = matches_with_title.order_by(Post.sort_path).limit(1)
+    threads = select_matches(
+        SearchResultType.THREAD,
+        Thread,
+        title=Thread.visible_title,
+        created_at=Thread.created_at,
+        texts=[first_match.with_only_columns(Post.body).scalar_subquery()],
+        post_id=first_match.scalar_subquery(),
+    )
+    return [
+        threads.where(has_word_in_title, matches_with_title.exists()),
+        threads.where(~has_word_in_title, matches_alone.exists()),
+    ]
