@@ -139,8 +139,8 @@ async def get_announcement(
         thread_id=announcement.thread_id,
         reply_count=announcement.reply_count,
         is_own=announcement.author_id == actor.id,
-        can_manage=is_organizer,
-        can_remind=is_organizer
+        can_manage=actor.can_publish(announcement.community_id),
+        can_remind=actor.can_publish(announcement.community_id)
         and announcement.status is AnnouncementStatus.PUBLISHED
         and announcement.requires_ack
         and is_reminder_interval_over(announcement),

@@ -27,6 +27,7 @@ from convoca.notifications.inbox import mark_all_read
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
+from convoca.users.display_names import assign_name_tags
 
 
 def require_acknowledgement_requested(announcement: Announcement) -> None:
@@ -120,6 +121,7 @@ async def list_recipients(
         Recipient(id=user_id, display_name=name or "", sub_community_ids=sub_community_ids[user_id])
         for user_id, name in result.rows
     ]
+    await assign_name_tags(session, community.id, items)
     return Page(items=items, next_cursor=result.next_cursor)
 
 

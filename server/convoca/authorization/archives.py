@@ -6,6 +6,7 @@ from fastapi import Request
 ROUTES_ALLOWED_IN_ARCHIVE = {
     # The member's own reading state and settings.
     "PUT /announcements/{announcement_id}/seen",
+    "PUT /files/seen",
     "PUT /threads/{thread_id}/read-marker",
     "PUT /communities/{community_id}/notification-preferences/{category}",
     "POST /communities/{community_id}/calendar-feed",
@@ -15,6 +16,7 @@ ROUTES_ALLOWED_IN_ARCHIVE = {
     "DELETE /communities/{community_id}",
     "PUT /communities/{community_id}/archive",
     "DELETE /communities/{community_id}/archive",
+    "POST /communities/{community_id}/join",
     "PUT /communities/{community_id}/members/{user_id}",
     "PATCH /communities/{community_id}/members/{user_id}",
     "DELETE /communities/{community_id}/members/{user_id}",

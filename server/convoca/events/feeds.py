@@ -3,17 +3,17 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership
+from convoca.authorization.filters import match_membership, select_subtree_ids
 from convoca.authorization.permissions import require_membership
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
-from convoca.events.ical import render_community_calendar
+from convoca.events.ical import render_calendar
 from convoca.models.base import build_upsert
 from convoca.models.communities import Community, Membership
-from convoca.models.events import CalendarFeed
+from convoca.models.events import CalendarFeed, Event
 
 
 async def find_feed_token(session: AsyncSession, *, actor: Actor, community_id: UUID) -> str | None:
@@ -44,13 +44,27 @@ async def revoke_feeds(session: AsyncSession, user_id: UUID, community_ids: list
     )
 
 
-async def render_feed(session: AsyncSession, *, token: str) -> bytes:
-    community_id = await session.scalar(
-        select(Community.id)
-        .join(CalendarFeed)
-        .join(Membership, match_membership(CalendarFeed.user_id, Community.id))
-        .where(CalendarFeed.token == token, Community.calendar_feed_enabled)
+def select_feed_communities(feed: CalendarFeed) -> Select[Community]:
+    """Select the owner's communities in the feed's subtree that allow subscriptions."""
+    return (
+        select(Community)
+        .join(Membership, match_membership(feed.user_id, Community.id))
+        .where(
+            Community.id.in_(select_subtree_ids(feed.community_id)), Community.calendar_feed_enabled
+        )
     )
-    if community_id is None:
+
+
+async def render_feed(session: AsyncSession, *, token: str) -> bytes:
+    feed = await session.scalar(select(CalendarFeed).filter_by(token=token))
+    if feed is None:
         raise NotFoundError
-    return await render_community_calendar(session, community_id)
+    communities = await session.scalars(select_feed_communities(feed))
+    names_by_id = {community.id: community.name for community in communities}
+    if feed.community_id not in names_by_id:
+        raise NotFoundError
+
+    events = await session.scalars(
+        select(Event).where(Event.community_id.in_(names_by_id)).order_by(Event.starts_at)
+    )
+    return render_calendar(events, name=names_by_id[feed.community_id])

@@ -18,9 +18,9 @@ from convoca.events.schemas import (
     EventListQuery,
     EventSummary,
 )
-from convoca.models.communities import Role
 from convoca.models.events import Event, EventStatus, Rsvp, RsvpAnswer
 from convoca.models.users import User
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import UserSummary, summarize_member
 
 UPCOMING_PERIOD = timedelta(days=7)
@@ -129,7 +129,7 @@ async def list_upcoming_events(
 async def list_attendees(
     session: AsyncSession, *, actor: Actor, event_id: UUID, query: AttendeeQuery
 ) -> Page[UserSummary]:
-    await get_content(session, actor, Event, event_id)
+    event = await get_content(session, actor, Event, event_id)
     statement = (
         select(User)
         .join(Rsvp)
@@ -140,9 +140,9 @@ async def list_attendees(
         )
     )
     result = await fetch_page(session, statement, query, sort_keys=[Rsvp.answered_at, Rsvp.user_id])
-    return Page(
-        items=[summarize_member(user) for (user,) in result.rows], next_cursor=result.next_cursor
-    )
+    attendees = [summarize_member(user) for (user,) in result.rows]
+    await assign_name_tags(session, event.community_id, attendees)
+    return Page(items=attendees, next_cursor=result.next_cursor)
 
 
 async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> EventDetail:
@@ -172,6 +172,6 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         thread_id=event.thread_id,
         reply_count=event.reply_count,
         has_ended=has_ended(event),
-        can_manage=actor.has_role(event.community_id, Role.ORGANIZER),
+        can_manage=actor.can_publish(event.community_id),
         first_attendees=attendees.items,
     )

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership, select_member_ids
+from convoca.authorization.permissions import require_membership
 from convoca.authorization.rate_limits import RSVP_CHANGES_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
@@ -37,6 +38,7 @@ async def lock_membership_and_event(session: AsyncSession, actor: Actor, event_i
     event = await session.scalar(add_row_lock(statement, Membership, Event))
     if event is None:
         raise NotFoundError
+    require_membership(actor, event.community_id)
     return event
 
 

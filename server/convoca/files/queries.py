@@ -31,6 +31,8 @@ def match_restricted_files(actor: Actor, community_id: UUID) -> ColumnElement[bo
 
 
 def can_manage_entry(actor: Actor, community_id: UUID, creator_id: UUID | None) -> bool:
+    if actor.is_archived(community_id):
+        return False
     return creator_id == actor.id or actor.has_role(community_id, Role.ORGANIZER)
 
 

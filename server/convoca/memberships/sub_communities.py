@@ -34,7 +34,7 @@ async def lock_subtree(session: AsyncSession, community_id: UUID) -> list[UUID]:
 
 async def publish_tree_change(session: AsyncSession, community: Community) -> None:
     await publish_event(
-        session, RealtimeEventType.COMMUNITY_UPDATED, community.root_id, community.id
+        session, RealtimeEventType.COMMUNITY_UPDATED, community.root_id, community.root_id
     )
 
 

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
-from convoca.models.communities import Role
 from convoca.models.events import Event, EventStatus
 from convoca.models.polls import Poll, PollAddendum, PollStatus
 from convoca.models.users import User
@@ -80,7 +79,7 @@ def build_detail(
         live_results=poll.live_results,
         revision=poll.revision,
         thread_id=poll.thread_id,
-        can_manage=actor.has_role(poll.community_id, Role.ORGANIZER),
+        can_manage=actor.can_publish(poll.community_id),
         ended_early=poll.ended_early,
         ended_by_operator=poll.ended_by_operator,
     )

@@ -10,6 +10,7 @@ from convoca.polls.kinds.registry import ANSWER_ADAPTER
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.schemas import NamedVote, PollResults
 from convoca.polls.snapshots import get_final_results
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_user
 
 
@@ -45,4 +46,5 @@ async def list_named_votes(
         NamedVote(voter=summarize_user(voter), answer=ANSWER_ADAPTER.validate_python(answer))
         for answer, voter in result.rows
     ]
+    await assign_name_tags(session, poll.community_id, [item.voter for item in items if item.voter])
     return Page(items=items, next_cursor=result.next_cursor)

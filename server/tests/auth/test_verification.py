@@ -90,13 +90,44 @@ async def test_new_code_works_after_the_previous_one_was_locked(request_code, ve
     assert response.status_code == 200
 
 
-async def test_new_code_invalidates_the_previous_one(request_code, verify_code):
-    previous_code = await request_code()
+async def test_earlier_code_stays_valid_after_a_resend(request_code, verify_code):
+    earlier_code = await request_code()
     await request_code()
 
-    response = await verify_code(previous_code)
+    assert (await verify_code(earlier_code)).status_code == 200
 
-    assert response.json()["code"] == "invalid_code"
+
+async def test_resend_does_not_extend_an_earlier_code(clock, request_code, verify_code):
+    earlier_code = await request_code()
+    clock.advance_time(minutes=9)
+    await request_code()
+    clock.advance_time(minutes=1)
+
+    assert (await verify_code(earlier_code)).status_code == 401
+
+
+async def test_sign_in_consumes_every_code_of_the_address(request_code, verify_code):
+    earlier_code = await request_code()
+    await verify_code(await request_code())
+
+    assert (await verify_code(earlier_code)).status_code == 401
+
+
+async def test_codes_share_one_attempt_limit(request_code, verify_code):
+    codes = []
+    for failure_count in (3, 2):
+        codes.append(await request_code())
+        await asyncio.gather(*(verify_code("wrong") for _ in range(failure_count)))
+
+    assert [(await verify_code(code)).status_code for code in codes] == [401, 401]
+
+
+async def test_resend_does_not_unlock_an_earlier_code(request_code, verify_code):
+    locked_code = await request_code()
+    await asyncio.gather(*(verify_code("wrong") for _ in range(5)))
+    await request_code()
+
+    assert (await verify_code(locked_code)).status_code == 401
 
 
 async def test_code_is_rejected_for_another_address(request_code, verify_code):

@@ -96,3 +96,49 @@ async def test_rejoining_does_not_restore_the_link(client, factory, feed_url, co
     await factory.add_member(community, member)
 
     assert (await client.get(feed_url)).status_code == 404
+
+
+async def create_sub_community_with_event(factory, parent, name, account):
+    sub_community = await factory.create_sub_community(parent, name=name)
+    await factory.add_member(sub_community, account)
+    await factory.create_event(sub_community, title=f"{name} meeting")
+    return sub_community
+
+
+async def list_feed_titles(client, feed_url):
+    calendar = vobject.readOne((await client.get(feed_url)).text)
+    return [component.summary.value for component in calendar.contents.get("vevent", [])]
+
+
+async def test_link_includes_only_the_sub_communities_of_its_owner(
+    client, factory, path, community, organizer, member
+):
+    building = await create_sub_community_with_event(factory, community, "Building A", member)
+    await create_sub_community_with_event(factory, building, "Floor 1", member)
+    await create_sub_community_with_event(factory, community, "Committee", organizer)
+    await set_feed_enabled(factory, community, is_enabled=True)
+
+    feed = await factory.send_request("POST", path, member)
+
+    assert await list_feed_titles(client, feed["url"]) == ["Building A meeting", "Floor 1 meeting"]
+
+
+async def test_link_follows_later_membership_changes(client, factory, feed_url, community, member):
+    building = await create_sub_community_with_event(factory, community, "Building A", member)
+    await create_sub_community_with_event(factory, community, "Building B", member)
+
+    await factory.remove_member(building, member)
+
+    assert await list_feed_titles(client, feed_url) == ["Building B meeting"]
+
+
+async def test_parent_setting_does_not_override_a_sub_community_that_disabled_links(
+    client, factory, feed_url, community, member
+):
+    committee = await create_sub_community_with_event(factory, community, "Committee", member)
+    await set_feed_enabled(factory, committee, is_enabled=False)
+
+    await set_feed_enabled(factory, community, is_enabled=False)
+    await set_feed_enabled(factory, community, is_enabled=True)
+
+    assert await list_feed_titles(client, feed_url) == []

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from convoca.auth.service import create_user_session
 from convoca.authorization.tokens import encode_session_token
 from convoca.core.clock import get_current_time
+from convoca.models.notifications import Notification
 from convoca.models.users import User
 
 
@@ -91,8 +92,11 @@ class Factory:
         )
         return CommunityFixture(body["id"], parent.organizer, parent=parent)
 
+    async def delete_notifications(self, account, kind):
+        await self.execute_statement(delete(Notification).filter_by(user_id=account.id, kind=kind))
+
     async def add_member(self, community, account):
-        """Add `account` to `community` and its ancestors."""
+        """Add `account` to `community` and its ancestors, without leaving a notification."""
         if community.parent is None:
             await self.send_request("POST", f"/invites/{community.invite_code}/accept", account)
             return
@@ -100,6 +104,7 @@ class Factory:
         await self.send_request(
             "PUT", f"/communities/{community.id}/members/{account.id}", community.organizer
         )
+        await self.delete_notifications(account, "added_to_sub_community")
 
     async def create_member(self, community, *, name="Sam Okafor", role="member", **fields):
         account = await self.create_account(name, **fields)
@@ -107,6 +112,7 @@ class Factory:
         if role != "member":
             path = f"/communities/{community.id}/members/{account.id}"
             await self.send_request("PATCH", path, community.organizer, json={"role": role})
+            await self.delete_notifications(account, f"promoted_to_{role}")
         return account
 
     async def create_members(self, community, count):
