@@ -31,6 +31,7 @@ export function buildReportedItem(overrides: Partial<ReportedItem> = {}): Report
     reasons: ['spam'],
     notes: [],
     canMute: true,
+    dismissalRestoresTarget: false,
     ...overrides,
   };
 }
@@ -43,10 +44,14 @@ export function buildAction(overrides: Partial<ActionResponse> = {}): ActionResp
     moderator: { id: 'omar', displayName: 'Omar Haddad' },
     isAutomatic: false,
     isOwnCase: false,
+    isSuperseded: false,
+    reason: null,
     until: null,
+    otherMute: null,
     createdAt: '2027-01-08T14:00:00Z',
     reversedAt: null,
     appeal: null,
+    appealRestriction: null,
     canAppeal: false,
     canReverse: false,
     canUpholdAppeal: false,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -12,29 +12,31 @@ from convoca.core.schemas import ResponseModel
 from convoca.models.communities import Community
 from convoca.models.moderation import ActionType, ModerationAction
 
-LONGEST_ACTIVE_MUTE = (
-    select(ModerationAction.id.label("action_id"), ModerationAction.until)
-    .join(Community, match_lineage(ModerationAction.community_id))
-    .where(
-        Community.id == bindparam("community_id"),
-        ModerationAction.affected_user_id == bindparam("user_id"),
-        ModerationAction.action == ActionType.MUTE,
-        ModerationAction.reversed_at.is_(None),
-        ModerationAction.until > bindparam("now"),
-    )
-    .order_by(ModerationAction.until.desc())
-    .limit(1)
-)
-
 
 class Mute(ResponseModel):
     action_id: UUID
     until: datetime
 
 
+def match_active_mute() -> ColumnElement[bool]:
+    """Match the mutes in force in the query's `Community` row: its own and its ancestors'."""
+    return and_(
+        match_lineage(ModerationAction.community_id),
+        ModerationAction.action == ActionType.MUTE,
+        ModerationAction.reversed_at.is_(None),
+        ~ModerationAction.is_superseded,
+        ModerationAction.until > get_current_time(),
+    )
+
+
 async def find_active_mute(session: AsyncSession, actor: Actor, community_id: UUID) -> Mute | None:
-    parameters = {"community_id": community_id, "user_id": actor.id, "now": get_current_time()}
-    row = (await session.execute(LONGEST_ACTIVE_MUTE, parameters)).first()
+    result = await session.execute(
+        select(ModerationAction.id.label("action_id"), ModerationAction.until)
+        .join(Community, match_active_mute())
+        .where(Community.id == community_id, ModerationAction.affected_user_id == actor.id)
+        .order_by(ModerationAction.until.desc())
+    )
+    row = result.first()
     return Mute.model_validate(row) if row else None
 
 

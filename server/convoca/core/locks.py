@@ -18,7 +18,7 @@ class LockScope(IntEnum):
     MEMBERSHIPS = 1
     FILE_STORE = 2
     POLL = 3
-    MODERATION_TARGET = 4
+    MODERATION = 4
     CLIENT_ID = 5
 
 

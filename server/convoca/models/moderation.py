@@ -103,11 +103,13 @@ class ModerationAction(Base):
     moderator_id: Mapped[AttributedUserId]
     action: Mapped[ActionType]
     target_type: Mapped[TargetType]
-    target_id: Mapped[UUID]
+    target_id: Mapped[UUID] = mapped_column(index=True)
     affected_user_id: Mapped[AttributedUserId] = mapped_column(index=True)
     is_automatic: Mapped[bool] = mapped_column(default=False)
     is_own_case: Mapped[bool] = mapped_column(default=False)
-    # A moderator's hide has replaced this automatic one.
+    # Hides only. It is shown to the affected user.
+    reason: Mapped[ReportReason | None]
+    # A moderator's hide has replaced this automatic one, or a later mute has replaced this mute.
     is_superseded: Mapped[bool] = mapped_column(default=False)
     until: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
@@ -129,9 +131,12 @@ class ModerationAction(Base):
         return self.action in (ActionType.HIDE, ActionType.MUTE) and self.reversed_at is None
 
     @property
+    def is_upheld(self) -> bool:
+        return self.appeal is not None and self.appeal.status is AppealStatus.UPHELD
+
+    @property
     def awaits_review(self) -> bool:
-        is_upheld = self.appeal is not None and self.appeal.status is AppealStatus.UPHELD
-        return self.is_automatic and not is_upheld
+        return self.is_automatic and not self.is_upheld
 
     @property
     def pending_appeal(self) -> Appeal | None:

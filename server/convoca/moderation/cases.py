@@ -1,10 +1,10 @@
-"""A case is one target with its reports and actions. Its lock serializes all changes to them."""
+"""A case is one target with its reports and actions."""
 
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -15,7 +15,13 @@ from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.memberships.service import is_last_organizer
 from convoca.models.communities import Community, Membership, Role
-from convoca.models.moderation import ActionType, ModerationAction, Report, ReportStatus
+from convoca.models.moderation import (
+    ActionType,
+    ModerationAction,
+    Report,
+    ReportReason,
+    ReportStatus,
+)
 from convoca.models.notifications import NotificationKind
 from convoca.moderation.reported_texts import erase_reported_texts
 from convoca.moderation.schemas import Target
@@ -33,7 +39,8 @@ class Case:
 
 
 async def lock_case(session: AsyncSession, community: Community, key: TargetKey) -> Case:
-    await acquire_lock(session, LockScope.MODERATION_TARGET, key.target_id)
+    # One lock per community, because a mute in one case replaces the mute of another case.
+    await acquire_lock(session, LockScope.MODERATION, community.id)
     if target := await find_target(session, key):
         return Case(key, community, target, target.author.id if target.author else None)
 
@@ -64,6 +71,7 @@ async def record_action(
     action_type: ActionType,
     *,
     moderator_id: UUID | None,
+    reason: ReportReason | None = None,
     duration: timedelta | None = None,
 ) -> ModerationAction:
     """Add an action to the history. `moderator_id=None` records an automatic one."""
@@ -75,12 +83,28 @@ async def record_action(
         affected_user_id=case.affected_user_id,
         is_automatic=moderator_id is None,
         is_own_case=moderator_id is not None and moderator_id == case.affected_user_id,
+        reason=reason,
         until=now + duration if duration else None,
         created_at=now,
     )
     session.add(action)
     await session.flush()
     return action
+
+
+def supersede_action(action: ModerationAction, replacement: ModerationAction) -> None:
+    action.is_superseded = True
+    if action.pending_appeal is not None:
+        action.pending_appeal.action_id = replacement.id
+
+
+async def find_most_reported_reason(session: AsyncSession, case: Case) -> ReportReason | None:
+    return await session.scalar(
+        select(Report.reason)
+        .filter_by(**case.key._asdict(), status=ReportStatus.OPEN)
+        .group_by(Report.reason)
+        .order_by(func.count().desc(), Report.reason)
+    )
 
 
 async def close_reports(session: AsyncSession, case: Case, status: ReportStatus) -> int:

@@ -9,9 +9,17 @@ from convoca.authorization.actor import Actor
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction, TargetType
 from convoca.moderation.appeals import can_decide_appeal
-from convoca.moderation.queue import QueueScope, load_queue_scope
+from convoca.moderation.mutes import MemberKey, load_active_mutes
 from convoca.moderation.reported_texts import TextCopy, add_reported_text, load_text_copies
-from convoca.moderation.schemas import ActionResponse, AppealResponse, OwnActionQuery, Target
+from convoca.moderation.schemas import (
+    ActionResponse,
+    AppealResponse,
+    AppealRestriction,
+    CommunityMute,
+    OwnActionQuery,
+    Target,
+)
+from convoca.moderation.scope import QueueScope, load_queue_scope
 from convoca.moderation.targets import TargetKey, get_target_key, load_targets
 from convoca.users.schemas import summarize_user
 
@@ -43,18 +51,45 @@ def find_action_target(
     return add_reported_text(targets[key], earlier_copies)
 
 
-def build_action_response(
-    scope: QueueScope, action: ModerationAction, target: Target | None
-) -> ActionResponse:
-    def can_decide(status: AppealStatus) -> bool:
-        return scope.can_decide(action) and can_decide_appeal(
-            scope.actor, scope.communities[action.community_id], action, status
-        )
+def find_appeal_restriction(
+    scope: QueueScope, action: ModerationAction
+) -> AppealRestriction | None:
+    community = scope.communities[action.community_id]
+    if not scope.can_decide(action):
+        return AppealRestriction.OWN_CASE
+    if not can_decide_appeal(scope.actor, community, action, AppealStatus.REVERSED):
+        return AppealRestriction.OWN_DECISION
+    if not can_decide_appeal(scope.actor, community, action, AppealStatus.UPHELD):
+        return AppealRestriction.UPHOLDING_REQUIRES_ORGANIZER
+    return None
 
+
+async def load_other_mutes(
+    session: AsyncSession, actions: list[ModerationAction]
+) -> dict[UUID, CommunityMute | None]:
+    """Map the id of each mute in `actions` to the longest other one that applies to its member."""
+    keys = {
+        action.id: MemberKey(action.community_id, action.affected_user_id)
+        for action in actions
+        if action.action is ActionType.MUTE and action.affected_user_id is not None
+    }
+    mutes = await load_active_mutes(session, keys.values())
+    return {
+        action_id: next((mute for mute in mutes[key] if mute.action_id != action_id), None)
+        for action_id, key in keys.items()
+    }
+
+
+def build_action_response(
+    scope: QueueScope,
+    action: ModerationAction,
+    target: Target | None,
+    other_mute: CommunityMute | None,
+) -> ActionResponse:
     is_moderator_view = action.community_id in scope.communities
     is_affected = action.affected_user_id == scope.actor.id
-    has_pending_appeal = action.pending_appeal is not None
-    may_reverse = can_decide(AppealStatus.UPHELD) if action.appeal else scope.can_decide(action)
+    awaits_decision = is_moderator_view and action.pending_appeal is not None
+    restriction = find_appeal_restriction(scope, action) if awaits_decision else None
     return ActionResponse(
         id=action.id,
         community_id=action.community_id,
@@ -66,14 +101,19 @@ def build_action_response(
         moderator=summarize_user(action.moderator) if is_moderator_view else None,
         is_automatic=action.is_automatic,
         is_own_case=action.is_own_case,
+        is_superseded=action.is_superseded,
+        reason=action.reason,
         until=action.until,
+        other_mute=other_mute,
         created_at=action.created_at,
         reversed_at=action.reversed_at,
         appeal=AppealResponse.model_validate(action.appeal) if action.appeal else None,
+        appeal_restriction=restriction,
         can_appeal=is_affected and action.is_reversible and action.appeal is None,
-        can_reverse=action.is_reversible and may_reverse,
-        can_uphold_appeal=has_pending_appeal and may_reverse,
-        can_reverse_appeal=has_pending_appeal and can_decide(AppealStatus.REVERSED),
+        can_reverse=scope.can_reverse(action),
+        can_uphold_appeal=awaits_decision and restriction is None,
+        can_reverse_appeal=awaits_decision
+        and restriction in (None, AppealRestriction.UPHOLDING_REQUIRES_ORGANIZER),
     )
 
 
@@ -90,8 +130,11 @@ async def fetch_actions(
     actions = [action for (action,) in result.rows]
     targets = await load_targets(session, map(get_target_key, actions))
     copies = await load_text_copies(session, targets)
+    other_mutes = await load_other_mutes(session, actions)
     items = [
-        build_action_response(scope, action, find_action_target(action, targets, copies))
+        build_action_response(
+            scope, action, find_action_target(action, targets, copies), other_mutes.get(action.id)
+        )
         for action in actions
     ]
     return Page(items=items, next_cursor=result.next_cursor)

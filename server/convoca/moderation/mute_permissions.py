@@ -1,32 +1,30 @@
 """A moderator cannot mute an organizer."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_any_id
+from convoca.authorization.filters import match_ids
 from convoca.models.base import inline_enum
 from convoca.models.communities import Community, Membership, Role
 
-ORGANIZED_COMMUNITIES = (
-    select(Membership.user_id, Community)
-    .join(Community, Community.id == Membership.community_id)
-    .where(
-        match_any_id(Membership.user_id, "user_ids"),
-        Membership.role == inline_enum(Role.ORGANIZER),
-        Membership.ended_at.is_(None),
-    )
-)
-
 
 async def load_organized_communities(
-    session: AsyncSession, user_ids: Iterable[UUID]
+    session: AsyncSession, user_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[Community]]:
-    rows = await session.execute(ORGANIZED_COMMUNITIES, {"user_ids": list(user_ids)})
+    rows = await session.execute(
+        select(Membership.user_id, Community)
+        .join(Community, Community.id == Membership.community_id)
+        .where(
+            match_ids(Membership.user_id, user_ids),
+            Membership.role == inline_enum(Role.ORGANIZER),
+            Membership.ended_at.is_(None),
+        )
+    )
     communities = defaultdict(list)
     for user_id, community in rows:
         communities[user_id].append(community)

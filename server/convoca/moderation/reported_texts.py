@@ -8,7 +8,7 @@ from typing import NamedTuple
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.filters import match_any_id
+from convoca.authorization.filters import match_ids
 from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.moderation.schemas import ReportedText, Target
 from convoca.moderation.targets import TARGET_QUERIES, TargetKey
@@ -21,13 +21,6 @@ TEXT_COLUMNS = (
     Report.reported_title,
     Report.reported_body,
 )
-DISTINCT_REPORTED_TEXTS = (
-    select(*TEXT_COLUMNS, func.min(Report.created_at))
-    .where(match_any_id(Report.target_id, "target_ids"), HAS_REPORTED_TEXT)
-    .group_by(*TEXT_COLUMNS)
-    .order_by(func.min(Report.created_at))
-)
-TEXTS_OF_OPEN_REPORTS = DISTINCT_REPORTED_TEXTS.where(Report.status == ReportStatus.OPEN)
 
 
 class TextCopy(NamedTuple):
@@ -49,14 +42,19 @@ async def load_text_copies(
     session: AsyncSession, keys: Iterable[TargetKey], *, open_only: bool = False
 ) -> defaultdict[TargetKey, list[TextCopy]]:
     """Map each target to its distinct reported texts, earliest first."""
-    rows = await session.execute(
-        TEXTS_OF_OPEN_REPORTS if open_only else DISTINCT_REPORTED_TEXTS,
-        {"target_ids": [key.target_id for key in keys]},
+    reported_at = func.min(Report.created_at).label("reported_at")
+    statement = (
+        select(*TEXT_COLUMNS, reported_at)
+        .where(match_ids(Report.target_id, [key.target_id for key in keys]), HAS_REPORTED_TEXT)
+        .group_by(*TEXT_COLUMNS)
+        .order_by(reported_at)
     )
+    if open_only:
+        statement = statement.where(Report.status == ReportStatus.OPEN)
     copies = defaultdict(list)
-    for community_id, target_type, target_id, title, body, reported_at in rows:
-        key = TargetKey(community_id, target_type, target_id)
-        copies[key].append(TextCopy(title, body or "", reported_at))
+    for row in await session.execute(statement):
+        key = TargetKey(row.community_id, row.target_type, row.target_id)
+        copies[key].append(TextCopy(row.reported_title, row.reported_body, row.reported_at))
     return copies
 
 
@@ -80,5 +78,5 @@ async def erase_reported_texts(session: AsyncSession, *conditions: ColumnElement
 
 async def erase_texts_of_deleted_targets(session: AsyncSession) -> None:
     for target_type, query in TARGET_QUERIES.items():
-        target = query.where(query.selected_columns[0] == Report.target_id).correlate(Report)
+        target = query.where(query.selected_columns.target_id == Report.target_id).correlate(Report)
         await erase_reported_texts(session, Report.target_type == target_type, ~target.exists())

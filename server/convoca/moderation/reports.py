@@ -6,27 +6,15 @@ from convoca.authorization.permissions import require_membership
 from convoca.authorization.rate_limits import REPORTS_PER_USER, consume_attempt
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.models.communities import Community
-from convoca.models.moderation import ActionType, Report, ReportStatus
+from convoca.models.moderation import Report, ReportStatus
 from convoca.models.notifications import NotificationKind
-from convoca.moderation.cases import (
-    Case,
-    lock_case,
-    notify_affected_user,
-    notify_moderators,
-    record_action,
-)
+from convoca.moderation.cases import lock_case, notify_moderators
+from convoca.moderation.hides import hide_automatically
 from convoca.moderation.reported_texts import copy_reported_text
 from convoca.moderation.schemas import ReportCreate
-from convoca.moderation.targets import get_target_key, set_target_hidden
+from convoca.moderation.targets import get_target_key
 
 AUTO_HIDE_REPORT_COUNT = 3
-
-
-async def hide_automatically(session: AsyncSession, case: Case) -> None:
-    await set_target_hidden(session, case.key, is_hidden=True)
-    action = await record_action(session, case, ActionType.HIDE, moderator_id=None)
-    await notify_affected_user(session, action, NotificationKind.CONTENT_HIDDEN, actor_id=None)
-    await notify_moderators(session, case, NotificationKind.CONTENT_AUTO_HIDDEN, actor_id=None)
 
 
 async def create_report(session: AsyncSession, *, actor: Actor, request: ReportCreate) -> Report:

@@ -8,13 +8,14 @@ from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.models.moderation import AppealStatus
-from convoca.moderation import actions, appeals, history, queue, reports
+from convoca.moderation import actions, appeals, history, mutes, queue, reports
 from convoca.moderation.schemas import (
     ActionCreate,
     ActionResponse,
     AppealCreate,
     AppealDecision,
     AppealResponse,
+    MemberMutes,
     OwnActionQuery,
     QueueCounts,
     ReportCreate,
@@ -63,6 +64,15 @@ async def count_queue_items(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID
 ) -> QueueCounts:
     return await queue.count_queue_items(session, actor=actor, community_id=community_id)
+
+
+@router.get("/communities/{community_id}/members/{user_id}/mutes")
+async def get_member_mutes(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, user_id: UUID
+) -> MemberMutes:
+    return await mutes.get_member_mutes(
+        session, actor=actor, community_id=community_id, user_id=user_id
+    )
 
 
 @router.get("/me/moderation-actions")

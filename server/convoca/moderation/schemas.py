@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from typing import Literal
 from uuid import UUID
 
@@ -30,6 +31,9 @@ class ReportCreate(TargetReference):
 class ActionCreate(TargetReference):
     action: Literal["dismiss", "hide", "mute"]
     mute_days: Literal[1, 7, 30] = 1
+    reason: ReportReason | None = Field(
+        default=None, description="For a hide. Defaults to the most frequent reason of the reports."
+    )
 
 
 class AppealCreate(RequestModel):
@@ -79,9 +83,10 @@ class ReportedItem(ResponseModel):
     target: Target | None = Field(description="Null if it has been deleted.")
     affected_user: UserSummary | None
     reporter_count: int
-    reasons: list[ReportReason]
+    reasons: list[ReportReason] = Field(description="The most frequent first.")
     notes: list[str]
     can_mute: bool
+    dismissal_restores_target: bool
 
 
 class AppealResponse(ResponseModel):
@@ -90,6 +95,26 @@ class AppealResponse(ResponseModel):
     status: AppealStatus
     created_at: datetime
     decided_at: datetime | None
+
+
+class AppealRestriction(StrEnum):
+    """Why a moderator cannot take one or both decisions on a pending appeal."""
+
+    OWN_CASE = auto()
+    OWN_DECISION = auto()
+    UPHOLDING_REQUIRES_ORGANIZER = auto()
+
+
+class CommunityMute(ResponseModel):
+    action_id: UUID
+    community_id: UUID = Field(description="Where it was imposed. It also applies below.")
+    until: datetime
+
+
+class MemberMutes(ResponseModel):
+    mute: CommunityMute | None = Field(description="The mute imposed in this community.")
+    inherited_mute: CommunityMute | None = Field(description="The longest mute in an ancestor.")
+    can_unmute: bool
 
 
 class ActionResponse(ResponseModel):
@@ -103,10 +128,16 @@ class ActionResponse(ResponseModel):
     moderator: UserSummary | None = Field(description="Null for a viewer who is not a moderator.")
     is_automatic: bool
     is_own_case: bool = Field(description="A sole organizer decided a case about themselves.")
+    is_superseded: bool = Field(description="A later hide or mute has replaced it.")
+    reason: ReportReason | None
     until: datetime | None
+    other_mute: CommunityMute | None = Field(
+        description="A mute that applies whatever becomes of this one."
+    )
     created_at: datetime
     reversed_at: datetime | None
     appeal: AppealResponse | None
+    appeal_restriction: AppealRestriction | None
     can_appeal: bool
     can_reverse: bool
     can_uphold_appeal: bool

@@ -14,7 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.service import set_announcement_hidden
-from convoca.authorization.filters import match_any_id
+from convoca.authorization.filters import match_ids
 from convoca.discussions.service import set_post_hidden
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.service import set_file_hidden
@@ -35,49 +35,50 @@ class TargetKey(NamedTuple):
     target_id: UUID
 
 
-# Columns: id, community_id, title, body, created_at, is_hidden, user.
 TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
     TargetType.POST: select(
-        Post.id,
+        Post.id.label("target_id"),
         Thread.community_id,
-        case((Post.is_root, Thread.title), else_=Thread.visible_title),
+        case((Post.is_root, Thread.title), else_=Thread.visible_title).label("title"),
         Post.body,
-        Post.created_at,
-        Post.status == PostStatus.HIDDEN,
+        Post.created_at.label("added_at"),
+        (Post.status == PostStatus.HIDDEN).label("is_hidden"),
         User,
     )
     .join(Thread, Thread.id == Post.thread_id)
     .outerjoin(Post.author)
     .where(Post.status != PostStatus.DELETED),
     TargetType.ANNOUNCEMENT: select(
-        Announcement.id,
+        Announcement.id.label("target_id"),
         Announcement.community_id,
         Announcement.title,
         Announcement.body,
-        Announcement.published_at,
-        Announcement.status == AnnouncementStatus.HIDDEN,
+        Announcement.published_at.label("added_at"),
+        (Announcement.status == AnnouncementStatus.HIDDEN).label("is_hidden"),
         User,
     ).outerjoin(Announcement.author),
     TargetType.FILE: select(
-        File.id, File.community_id, File.name, literal(""), File.created_at, File.is_hidden, User
+        File.id.label("target_id"),
+        File.community_id,
+        File.name.label("title"),
+        literal("").label("body"),
+        File.created_at.label("added_at"),
+        File.is_hidden,
+        User,
     )
     .outerjoin(File.uploader)
     .where(~IS_UNUSED_ATTACHMENT),
     TargetType.USER: select(
-        Membership.user_id,
+        Membership.user_id.label("target_id"),
         Membership.community_id,
-        literal(""),
-        literal(""),
-        Membership.joined_at,
+        literal("").label("title"),
+        literal("").label("body"),
+        Membership.joined_at.label("added_at"),
         Membership.is_hidden,
         User,
     )
     .join(User, User.id == Membership.user_id)
     .where(Membership.ended_at.is_(None)),
-}
-TARGETS_BY_IDS = {
-    target_type: query.where(match_any_id(query.selected_columns[0], "target_ids"))
-    for target_type, query in TARGET_QUERIES.items()
 }
 
 
@@ -93,17 +94,18 @@ async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict
 
     targets = {}
     for target_type, target_ids in ids_by_type.items():
-        rows = await session.execute(TARGETS_BY_IDS[target_type], {"target_ids": list(target_ids)})
-        for target_id, community_id, title, body, created_at, is_hidden, user in rows:
-            targets[TargetKey(community_id, target_type, target_id)] = Target(
+        query = TARGET_QUERIES[target_type]
+        statement = query.where(match_ids(query.selected_columns.target_id, target_ids))
+        for row in await session.execute(statement):
+            targets[TargetKey(row.community_id, target_type, row.target_id)] = Target(
                 type=target_type,
-                id=target_id,
-                community_id=community_id,
-                author=summarize_user(user),
-                title=title,
-                body=body,
-                created_at=created_at,
-                is_hidden=is_hidden,
+                id=row.target_id,
+                community_id=row.community_id,
+                author=summarize_user(row.User),
+                title=row.title,
+                body=row.body,
+                created_at=row.added_at,
+                is_hidden=row.is_hidden,
                 reported_text=None,
             )
     return targets

@@ -104,6 +104,17 @@ async def test_queue_says_which_decisions_the_viewer_may_take(
     assert [action["canReverseAppeal"] for action in actions] == [True, True, False]
 
 
+async def test_queue_says_why_the_viewer_cannot_decide(
+    moderation, appealed_id, organizer, moderator, other_moderator
+):
+    viewers = [organizer, other_moderator, moderator]
+
+    actions = [(await moderation.list_items("appeals", viewer))[0] for viewer in viewers]
+
+    restrictions = [action["appealRestriction"] for action in actions]
+    assert restrictions == [None, "upholding_requires_organizer", "own_decision"]
+
+
 async def test_one_of_two_concurrent_decisions_applies(moderation, appealed_id, organizer):
     responses = await asyncio.gather(
         moderation.send_decision(organizer, appealed_id, "upheld"),

@@ -46,3 +46,31 @@ async def test_one_reversal_restores_the_content(
     await moderation.send_reversal(moderator, hide_id)
 
     assert (await get_post())["status"] == "visible"
+
+
+async def test_mute_confirms_the_hide_against_a_later_dismissal(
+    moderation, automatic_id, post_target, moderator, get_post
+):
+    await moderation.create_action(moderator, "mute", post_target)
+    await moderation.create_reports(post_target, 1)
+
+    await moderation.create_action(moderator, "dismiss", post_target)
+
+    assert (await get_post())["status"] == "hidden"
+
+
+async def test_queue_says_that_a_dismissal_restores_an_automatic_hide(moderation, automatic_id):
+    (item,) = await moderation.list_items("reports")
+
+    assert item["dismissalRestoresTarget"] is True
+
+
+async def test_queue_says_that_a_dismissal_keeps_a_confirmed_hide(
+    moderation, automatic_id, post_target, moderator
+):
+    await moderation.create_action(moderator, "hide", post_target)
+    await moderation.create_reports(post_target, 1)
+
+    (item,) = await moderation.list_items("reports")
+
+    assert item["dismissalRestoresTarget"] is False

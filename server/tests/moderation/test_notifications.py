@@ -103,3 +103,22 @@ async def test_appeal_decision_notifies_the_appellant(
     await moderation.send_decision(organizer, action_id, status)
 
     assert await factory.list_notification_kinds(member) == [expected_kind, "content_hidden"]
+
+
+@pytest.fixture
+async def dismissed_deleted_post(client, moderation, post_target, member, moderator):
+    await moderation.create_automatic_hide(post_target)
+    await client.delete(f"/posts/{post_target[1]}", auth=member)
+    await moderation.create_action(moderator, "dismiss", post_target)
+
+
+async def test_dismissal_of_a_deleted_post_announces_no_restoration(
+    factory, dismissed_deleted_post, member
+):
+    assert await factory.list_notification_kinds(member) == ["content_hidden"]
+
+
+async def test_dismissal_of_a_deleted_post_records_no_restoration(
+    moderation, dismissed_deleted_post
+):
+    assert [action["action"] for action in await moderation.list_history()] == ["dismiss", "hide"]

@@ -1,8 +1,5 @@
 import pytest
 
-from convoca.core.clock import get_current_time
-from convoca.models.moderation import ModerationAction
-
 
 async def test_reports_of_one_target_form_one_item(moderation, post_target, reader, moderator):
     await moderation.send_report(reader, post_target, reason="private_info", note="A phone number")
@@ -134,13 +131,13 @@ async def test_history_quotes_a_hidden_target_to_the_moderator_of_the_parent(
 
 
 async def test_appeal_of_an_expired_mute_quotes_its_target_to_the_moderator_of_the_parent(
-    moderation, factory, building, member, moderator
+    moderation, factory, clock, building, member, moderator
 ):
     post_id = (await factory.create_thread(building, member))["id"]
     await factory.moderate_target(building, "mute", "post", post_id)
     (mute,) = await moderation.list_history()
     await moderation.send_appeal(member, mute["id"])
-    await factory.update_row(ModerationAction, mute["id"], until=get_current_time())
+    clock.advance_time(days=1)
 
     (action,) = await moderation.list_items("appeals", moderator)
 
