@@ -23,6 +23,7 @@ export const accountApi = baseApi.injectEndpoints({
     revokeSession: build.mutation<void, void>({
       query: () => ({ method: 'POST', url: '/auth/sign-out', timeout: 5000 }),
     }),
+    getProfile: build.query<Profile, void>({ query: () => '/me', providesTags: ['Profile'] }),
     updateProfile: build.mutation<Profile, ProfileUpdate>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
     }),

@@ -31,6 +31,7 @@ export const announcementsApi = baseApi.injectEndpoints({
       providesTags: (announcement, _error, id) => [
         { type: 'Announcement', id },
         { type: 'Thread', id: announcement?.threadId },
+        announcement?.outdatedAcknowledgementCount ? { type: 'Recipients', id } : null,
         'Files',
       ],
     }),
@@ -44,7 +45,11 @@ export const announcementsApi = baseApi.injectEndpoints({
         url: `/announcements/${id}/recipients`,
         params: { acknowledged, cursor },
       }),
-      providesTags: (_page, _error, { id }) => [{ type: 'Announcement', id }],
+      providesTags: (_page, _error, { id }) => [
+        { type: 'Announcement', id },
+        { type: 'Recipients', id },
+        'Members',
+      ],
     }),
     createAnnouncement: build.mutation<
       AnnouncementDetail,

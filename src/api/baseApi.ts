@@ -30,6 +30,8 @@ export const TAG_TYPES = [
   'PollCounts',
   'Polls',
   'Preferences',
+  'Profile',
+  'Recipients',
   'Thread',
   'Threads',
 ] as const;

@@ -7,8 +7,9 @@ import {
   serverLost,
   serverReached,
 } from '../reducers/connectivity';
-import { selectToken, sessionExpired } from '../reducers/session';
-import type { ApiFailure, FailureCode } from '../utils/errors';
+import { selectToken, sessionExpired, signedOut } from '../reducers/session';
+import { type ApiFailure, describeFailure, type FailureCode } from '../utils/errors';
+import { showErrorToast } from '../utils/feedback';
 import type { ErrorResponse } from './schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -67,6 +68,10 @@ export async function sendRequest<Data>(
     const isCurrentToken = token !== null && token === selectToken(getState());
     if (failureCode === 'offline' && !config.signal?.aborted) dispatch(serverLost());
     if (failureCode === 'unauthenticated' && isCurrentToken) dispatch(sessionExpired());
+    if (failureCode === 'account_deleted' && isCurrentToken) {
+      dispatch(signedOut());
+      showErrorToast(describeFailure(failureCode));
+    }
     return { error: { failureCode } };
   }
 }

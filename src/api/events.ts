@@ -12,7 +12,7 @@ import type {
   RsvpAnswer,
 } from './schema';
 
-type EventFilter = {
+export type EventFilter = {
   communityId: string;
   endsAfter?: string;
   startsBefore?: string;
@@ -70,7 +70,10 @@ export const eventsApi = baseApi.injectEndpoints({
         url: `/events/${eventId}/rsvp`,
         data: { answer, utcOffsetMinutes: getUtcOffsetMinutes() },
       }),
-      invalidatesTags: (_result, _error, { eventId }) => getEventTags(eventId),
+      invalidatesTags: (_result, _error, { eventId }) => [
+        ...getEventTags(eventId),
+        'Notifications',
+      ],
     }),
     getCalendarFeed: build.query<CalendarFeedResponse, string>({
       query: (communityId) => `/communities/${communityId}/calendar-feed`,

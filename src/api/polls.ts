@@ -28,9 +28,9 @@ const getResultTags = (id: string): Tag[] => [
 export const showsTurnoutOnBallot = (poll: PollDetail) =>
   poll.canManage || poll.quorumPercent !== null;
 
-/** A screen without counts needs no refetch when other members vote. */
-const showsCounts = (poll: PollDetail) =>
-  poll.hasVoted || !poll.canVote || showsTurnoutOnBallot(poll);
+/** The socket carries every count of a poll except these. */
+const hasLiveAnonymousResults = (poll: PollDetail) =>
+  poll.anonymous && poll.status === 'open' && Boolean(poll.results);
 
 export const pollsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -51,7 +51,7 @@ export const pollsApi = baseApi.injectEndpoints({
       providesTags: (poll, _error, id) => [
         { type: 'Poll', id },
         { type: 'Thread', id: poll?.threadId },
-        poll && showsCounts(poll) ? { type: 'PollCounts', id } : null,
+        poll && hasLiveAnonymousResults(poll) ? { type: 'PollCounts', id } : null,
       ],
     }),
     getOwnBallot: build.query<OwnBallot, string>({
@@ -102,8 +102,10 @@ export const pollsApi = baseApi.injectEndpoints({
     castBallot: build.mutation<OwnBallot, BallotRequest & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
       // After a success, removeVotedPoll updates the dashboard.
-      invalidatesTags: (_result, error, { id }) =>
-        getPollTags(id).filter((tag) => error || tag !== 'Dashboard'),
+      invalidatesTags: (_result, error, { id }) => [
+        ...getPollTags(id).filter((tag) => error || tag !== 'Dashboard'),
+        'Notifications',
+      ],
       // A slow or failed refetch must not leave the previous vote, or none, on the screen.
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);

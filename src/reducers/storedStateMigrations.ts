@@ -25,7 +25,11 @@ type StoredStateVersion1 = {
 export type VersionedStoredState = StoredStateVersion1 | StoredState;
 
 function migrateToVersion2(stored: StoredStateVersion1): StoredState {
-  return { ...stored, version: 2 };
+  return {
+    ...stored,
+    version: 2,
+    preferences: { ...stored.preferences, syncedLanguage: stored.profile?.locale ?? null },
+  };
 }
 
 /** Converts the state that any release has stored to the current version. */

@@ -9,6 +9,7 @@ import { LIMITS } from '../api/limits';
 import { selectOfflineResponse } from '../api/offlineCache';
 import { pollsApi } from '../api/polls';
 import type { Dashboard } from '../api/schema';
+import { copyDetailsToLists } from './cachedRows';
 import { runThunk } from './effects';
 import { serveOfflineResponses } from './offlineResponses';
 
@@ -54,6 +55,7 @@ function* removeVotedPoll(pollId: string): SagaIterator {
 
 export function* maintainCache(): SagaIterator {
   yield fork(serveOfflineResponses);
+  yield fork(copyDetailsToLists);
   yield takeEvery(dashboardLoaded, cacheDashboardPolls);
   yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
   yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta }) =>

@@ -30,9 +30,10 @@ import { maintainCache } from './cache';
 import { watchConnectivity } from './connectivity';
 import { dispatchDeviceEvents } from './deviceEvents';
 import { runIsolated } from './effects';
-import { applyLanguage, syncProfile } from './language';
+import { applyLanguage } from './language';
 import { deliverOutbox } from './outbox';
 import { loadStorage, persistChanges } from './persistence';
+import { syncProfile } from './profile';
 import { registerForPush } from './push';
 import { maintainSocket } from './socket';
 

@@ -18,7 +18,7 @@ export function buildStoredState(overrides: Partial<StoredState> = {}): StoredSt
     version: 2,
     drafts: {},
     outbox: [],
-    preferences: { language: null, pushPermission: 'undetermined' },
+    preferences: { language: null, syncedLanguage: 'en', pushPermission: 'undetermined' },
     profile: MARIA,
     inviteCode: null,
     ...overrides,

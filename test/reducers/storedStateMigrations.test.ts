@@ -54,10 +54,14 @@ describe('a state of version 1', () => {
     ]);
   });
 
-  it('keeps the preferences', async () => {
+  it('keeps the preferences, with the language still to be sent', async () => {
     const { preferences } = await loadStoredJson(VERSION_1_JSON);
 
-    expect(preferences).toEqual({ language: 'es', pushPermission: 'granted' });
+    expect(preferences).toEqual({
+      language: 'es',
+      syncedLanguage: 'en',
+      pushPermission: 'granted',
+    });
   });
 
   it('keeps the profile', async () => {

@@ -1,0 +1,87 @@
+import { isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
+import type { SagaIterator } from 'redux-saga';
+import { call, takeEvery } from 'redux-saga/effects';
+import { announcementsApi } from '../api/announcements';
+import { updateResponses } from '../api/cacheUpdates';
+import { type EventFilter, eventsApi } from '../api/events';
+import { flattenPages, type Page } from '../api/paging';
+import { pollsApi } from '../api/polls';
+import type { AnnouncementSummary, EventSummary, PollSummary } from '../api/schema';
+import { runThunk } from './effects';
+
+type Pages<Row> = { pages: Page<Row>[] };
+
+const { getAnnouncement, listAnnouncements } = announcementsApi.endpoints;
+const { getEvent, listEvents, createEvent, updateEvent, cancelEvent, setRsvp } =
+  eventsApi.endpoints;
+const { getPoll, listPolls } = pollsApi.endpoints;
+
+const eventReceived = isAnyOf(
+  getEvent.matchFulfilled,
+  createEvent.matchFulfilled,
+  updateEvent.matchFulfilled,
+  cancelEvent.matchFulfilled,
+  setRsvp.matchFulfilled,
+);
+
+/** Copies only the fields that the row has, so that a list does not grow by the detail's texts. */
+function updateRow<Row extends { id: string }>(list: Pages<Row>, detail: Row): Row | undefined {
+  const row = flattenPages(list).find(({ id }) => id === detail.id);
+  for (const key in row) row[key] = detail[key];
+  return row;
+}
+
+const getStart = (event: EventSummary) => dayjs(event.startDate ?? event.startsAt);
+const getEnd = ({ endDate, endsAt }: EventSummary) =>
+  endDate ? dayjs(endDate).add(1, 'day') : dayjs(endsAt);
+
+function compareEvents(first: EventSummary, second: EventSummary): number {
+  return getStart(first).diff(getStart(second)) || (first.id < second.id ? -1 : 1);
+}
+
+function matchesFilter(event: EventSummary, filter: EventFilter): boolean {
+  return (
+    event.communityId === filter.communityId &&
+    getEnd(event).isAfter(filter.endsAfter ?? dayjs()) &&
+    (!filter.startsBefore || getStart(event).isBefore(filter.startsBefore))
+  );
+}
+
+/** Adds, moves or removes the event's row, as its dates require. */
+function positionEvent(list: Pages<EventSummary>, filter: EventFilter, event: EventSummary) {
+  const row = updateRow(list, event);
+  const previousPage = list.pages.find(({ items }) => items.some(({ id }) => id === event.id));
+  if (previousPage) previousPage.items = previousPage.items.filter(({ id }) => id !== event.id);
+  if (!matchesFilter(event, filter)) return;
+
+  const page = list.pages.find(
+    ({ items, nextCursor }) => !nextCursor || items.some((item) => compareEvents(event, item) < 0),
+  );
+  const targetPage = page ?? previousPage;
+  if (targetPage) targetPage.items = [...targetPage.items, row ?? event].sort(compareEvents);
+}
+
+function* updateEventLists({ payload }: PayloadAction<EventSummary>): SagaIterator {
+  const update = updateResponses(listEvents, (list, filter) =>
+    positionEvent(list, filter, payload),
+  );
+  yield call(runThunk, update);
+}
+
+function* updatePollLists({ payload }: PayloadAction<PollSummary>): SagaIterator {
+  const update = updateResponses(listPolls, (list) => updateRow(list, payload));
+  yield call(runThunk, update);
+}
+
+function* updateAnnouncementLists({ payload }: PayloadAction<AnnouncementSummary>): SagaIterator {
+  const update = updateResponses(listAnnouncements, (list) => updateRow(list, payload));
+  yield call(runThunk, update);
+}
+
+/** A list that no screen shows is not refetched, and would contradict a newer detail offline. */
+export function* copyDetailsToLists(): SagaIterator {
+  yield takeEvery(eventReceived, updateEventLists);
+  yield takeEvery(getPoll.matchFulfilled, updatePollLists);
+  yield takeEvery(getAnnouncement.matchFulfilled, updateAnnouncementLists);
+}

@@ -1,0 +1,105 @@
+import type { Channel, SagaIterator } from 'redux-saga';
+import { all, call, flush, take } from 'redux-saga/effects';
+import { announcementsApi } from '../api/announcements';
+import { baseApi } from '../api/baseApi';
+import { updateResponses } from '../api/cacheUpdates';
+import { communitiesApi } from '../api/communities';
+import { dashboardApi } from '../api/dashboard';
+import { eventsApi } from '../api/events';
+import { flattenPages } from '../api/paging';
+import { pollsApi } from '../api/polls';
+import type {
+  AcknowledgementCountsEvent,
+  AnnouncementSummary,
+  CommunityResponse,
+  EventSummary,
+  MemberCountsEvent,
+  PollCountsEvent,
+  PollDetail,
+  PollSummary,
+  RsvpCountsEvent,
+} from '../api/schema';
+import { runThunk } from './effects';
+
+export type CounterEvent =
+  AcknowledgementCountsEvent | MemberCountsEvent | PollCountsEvent | RsvpCountsEvent;
+
+const { getAnnouncement, listAnnouncements } = announcementsApi.endpoints;
+const { listCommunities } = communitiesApi.endpoints;
+const { getDashboard } = dashboardApi.endpoints;
+const { getEvent, listEvents } = eventsApi.endpoints;
+const { getPoll, listPolls } = pollsApi.endpoints;
+
+function buildAnnouncementUpdates({ refId, counts }: AcknowledgementCountsEvent) {
+  function updateRow(announcement: AnnouncementSummary) {
+    if (announcement.id === refId && announcement.progress) announcement.progress = counts;
+  }
+  return [
+    updateResponses(getAnnouncement, updateRow),
+    updateResponses(listAnnouncements, (data) => flattenPages(data).forEach(updateRow)),
+    updateResponses(getDashboard, ({ announcements }) => announcements.forEach(updateRow)),
+  ];
+}
+
+function buildCommunityUpdates({ refId, counts }: MemberCountsEvent) {
+  function updateRow(community: CommunityResponse) {
+    if (community.id === refId) Object.assign(community, counts);
+  }
+  return [updateResponses(listCommunities, (communities) => communities.forEach(updateRow))];
+}
+
+function buildPollUpdates({ refId, counts, results }: PollCountsEvent) {
+  function updateRow(poll: PollSummary) {
+    if (poll.id === refId) Object.assign(poll, counts);
+  }
+  function updateDetail(poll: PollDetail) {
+    updateRow(poll);
+    // Live results that arrive late must not replace the final ones.
+    if (poll.id === refId && poll.status === 'open' && poll.hasVoted && results) {
+      poll.results = results;
+    }
+  }
+  return [
+    updateResponses(getPoll, updateDetail),
+    updateResponses(listPolls, (data) => flattenPages(data).forEach(updateRow)),
+    updateResponses(getDashboard, ({ polls }) => polls.forEach(updateRow)),
+  ];
+}
+
+function buildEventUpdates({ refId, counts }: RsvpCountsEvent) {
+  function updateRow(event: EventSummary) {
+    if (event.id === refId) Object.assign(event, counts);
+  }
+  return [
+    updateResponses(getEvent, updateRow),
+    updateResponses(listEvents, (data) => flattenPages(data).forEach(updateRow)),
+    updateResponses(getDashboard, ({ events }) => events.forEach(updateRow)),
+  ];
+}
+
+function buildCacheUpdates(event: CounterEvent): ReturnType<typeof updateResponses>[] {
+  switch (event.type) {
+    case 'acknowledgement.created':
+      return buildAnnouncementUpdates(event);
+    case 'members.changed':
+      return buildCommunityUpdates(event);
+    case 'poll.updated':
+      return buildPollUpdates(event);
+    case 'rsvp.changed':
+      return buildEventUpdates(event);
+    default:
+      // A newer server can send a counter that this release does not know.
+      event satisfies never;
+      return [];
+  }
+}
+
+/** Writes the counts of each event into every cached row of its item. */
+export function* applyCounterEvents(events: Channel<CounterEvent>): SagaIterator {
+  while (true) {
+    const batch: CounterEvent[] = [yield take(events), ...(yield flush(events))];
+    // A running query may have read older counts, and would overwrite these.
+    yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
+    for (const update of batch.flatMap(buildCacheUpdates)) yield call(runThunk, update);
+  }
+}
