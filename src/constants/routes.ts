@@ -52,6 +52,7 @@ export type RootStackParams = {
   Event: { eventId: string };
   EventEditor: InCommunity & {
     eventId?: string;
+    pollId?: string;
     /** The poll slot from which `initialContent` comes. It has a draft of its own. */
     sourceId?: string;
     initialContent?: Partial<EventCreate>;

@@ -11,8 +11,12 @@ export function formatDateParts(date: DateInput, options: Intl.DateTimeFormatOpt
   return formatIntlDate(i18n.language, dayjs(date).toDate(), options);
 }
 
+export function isCurrentYear(date: DateInput): boolean {
+  return dayjs().isSame(date, 'year');
+}
+
 function getYearOption(date: DateInput): Intl.DateTimeFormatOptions {
-  return dayjs().isSame(dayjs(date), 'year') ? {} : { year: 'numeric' };
+  return isCurrentYear(date) ? {} : { year: 'numeric' };
 }
 
 function preventLineBreaks(text: string): string {

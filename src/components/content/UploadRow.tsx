@@ -49,7 +49,7 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps) {
           <Column fill>
             <ProgressBar share={progress} />
           </Column>
-          <Caption>{formatPercent(progress)}</Caption>
+          <Caption>{formatPercent(Math.floor(progress * 100) / 100)}</Caption>
         </Row>
       )}
       {canRetry && <TextLink label={t('common.retry')} onPress={() => onRetry(upload)} />}

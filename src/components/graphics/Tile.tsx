@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TonedIcon } from '../../constants/icons';
-import { formatDateParts } from '../../i18n/formatDates';
+import { formatDateParts, isCurrentYear } from '../../i18n/formatDates';
 import type { ColorName, Tone } from '../../theme/colors';
 import { useColors } from '../../theme/themes';
 import { FONTS } from '../../theme/typography';
@@ -29,14 +29,30 @@ export function IconTile({ icon, tone }: TonedIcon) {
 }
 
 export function DateTile({ date, tone = 'green' }: { date: string; tone?: Tone }) {
+  const hasYear = !isCurrentYear(date);
   return (
     <Tile background={`${tone}Container`} size={48}>
-      <AppText variant="tab" color={tone} allowFontScaling={false} style={styles.month}>
+      <AppText
+        variant="tab"
+        color={tone}
+        allowFontScaling={false}
+        style={[styles.month, hasYear && styles.compactLine]}
+      >
         {formatDateParts(date, { month: 'short' })}
       </AppText>
-      <AppText variant="title" color={tone} allowFontScaling={false} style={styles.day}>
+      <AppText
+        variant="title"
+        color={tone}
+        allowFontScaling={false}
+        style={[styles.day, hasYear && styles.compactDay]}
+      >
         {dayjs(date).date()}
       </AppText>
+      {hasYear && (
+        <AppText variant="tab" color={tone} allowFontScaling={false} style={styles.compactLine}>
+          {dayjs(date).year()}
+        </AppText>
+      )}
     </Tile>
   );
 }
@@ -45,4 +61,6 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   month: { textTransform: 'uppercase' },
   day: { fontFamily: FONTS.semibold, fontSize: 19, lineHeight: 21 },
+  compactLine: { fontSize: 10, lineHeight: 13 },
+  compactDay: { fontSize: 16, lineHeight: 17 },
 });

@@ -3,14 +3,18 @@ import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
 import { useGetPollQuery, usePublishOutcomeMutation } from '../../api/polls';
 import { EditorScreen } from '../../components/forms/EditorScreen';
-import { FormTextField } from '../../components/forms/FormFields';
+import { FormSwitch, FormTextField } from '../../components/forms/FormFields';
+import { RowGroup } from '../../components/layout/Card';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 
-const SCHEMA = z.object({ text: buildTextSchema(LIMITS.OutcomeRequest.text) });
+const SCHEMA = z.object({
+  text: buildTextSchema(LIMITS.OutcomeRequest.text),
+  notifyAgain: z.boolean(),
+});
 
 export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcome'>) {
   const { t } = useTranslation();
@@ -20,7 +24,7 @@ export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcom
   const form = useDraftForm({
     draftKey: `outcome:${pollId}`,
     schema: SCHEMA,
-    defaultValues: { text },
+    defaultValues: { text, notifyAgain: false },
     async onSubmit(values) {
       await publishOutcome({ id: pollId, ...values }).unwrap();
       closeScreen(navigation);
@@ -34,10 +38,20 @@ export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcom
         control={form.control}
         name="text"
         label={t('common.message')}
-        hint={t('results.outcomeHint')}
+        hint={poll?.outcome ? undefined : t('results.outcomeHint')}
         multiline
         autoFocus
       />
+      {poll?.outcome && (
+        <RowGroup>
+          <FormSwitch
+            control={form.control}
+            name="notifyAgain"
+            label={t('results.notifyAgain')}
+            hint={t('results.notifyAgainHint')}
+          />
+        </RowGroup>
+      )}
     </EditorScreen>
   );
 }

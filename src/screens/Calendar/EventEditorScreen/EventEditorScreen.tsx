@@ -11,7 +11,7 @@ import { ScheduleFields } from './ScheduleFields';
 
 export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const { t } = useTranslation();
-  const { communityId, eventId, sourceId, initialContent } = route.params;
+  const { communityId, eventId, pollId, sourceId, initialContent } = route.params;
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
 
@@ -28,7 +28,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
         await updateEvent({ id: eventId, ...content }).unwrap();
         closeScreen(navigation);
       } else {
-        await createEvent({ id, ...content }).unwrap();
+        await createEvent({ id, pollId, ...content }).unwrap();
         replaceScreen(navigation, 'Event', { eventId: id });
       }
     },
@@ -49,7 +49,7 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
         icon="map-marker-outline"
         label={t('events.location')}
       />
-      {!eventId && (
+      {!eventId && !pollId && (
         <FormScopeField
           control={control}
           name="communityId"

@@ -58,6 +58,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventValues> }) {
       </RowGroup>
       <DateTimeField
         mode={mode}
+        warnsIfPast
         label={t('events.starts')}
         value={allDay ? startDate : startsAt}
         onChange={moveStart}

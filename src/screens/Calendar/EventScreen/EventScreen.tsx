@@ -20,6 +20,7 @@ import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
+import { PollLink } from './PollLink';
 import { RsvpSection } from './RsvpSection';
 
 function EventMenu({ event }: { event: EventDetail }) {
@@ -125,6 +126,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           </UserText>
         )}
         <RsvpSection event={event} />
+        {event.pollId && <PollLink pollId={event.pollId} />}
         <DiscussionLink threadId={event.threadId} replyCount={event.replyCount} />
       </ScrollBody>
     </Screen>

@@ -5,7 +5,11 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
+import { useCommunity } from '../../../hooks/useCommunities';
+import { formatUserName } from '../../../i18n/formatNames';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
 import { PollMenu } from './PollMenu';
 
@@ -17,6 +21,7 @@ type PollLayoutProps = PropsWithChildren<{
 }>;
 
 export function PollLayout({ poll, title, footer, onRefresh, children }: PollLayoutProps) {
+  const community = useCommunity(poll.communityId);
   return (
     <Screen
       header={
@@ -30,6 +35,7 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
         <Column gap={8}>
           <PollBadges poll={poll} />
           <UserText variant="headline">{poll.question}</UserText>
+          <Caption>{joinDetails(formatUserName(poll.author), community?.name)}</Caption>
           <Row>
             <PollDeadline poll={poll} hasTime />
           </Row>

@@ -12,6 +12,7 @@ import type { Answer } from '../ballots/ballotDraft';
 import { getKindDefinition } from '../kinds';
 import { formatOption } from '../pollOptions';
 import { CountLinks } from './CountLinks';
+import { EventLink } from './EventLink';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
@@ -82,6 +83,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       }
     >
       <StatusNotice poll={poll} />
+      {poll.eventId && <EventLink eventId={poll.eventId} />}
       {results && <ResultView poll={poll} results={results} ownAnswer={shownAnswer} />}
       {!results && !poll.hasVoted && (
         <RowGroup>

@@ -73,6 +73,12 @@ it('shows the turnout but no votes while the results are hidden', async () => {
   expect(screen.queryByText('Who voted for what')).not.toBeOnTheScreen();
 });
 
+it('names the author and the community', async () => {
+  await renderPoll(buildPoll());
+
+  expect(screen.getByText('Omar Haddad · Elm St Tenants')).toBeOnTheScreen();
+});
+
 it('explains the tally method', async () => {
   await renderPoll(buildClosedPoll(RESULTS));
 
@@ -181,9 +187,23 @@ describe('outcome', () => {
     await pressControl('Publish');
 
     expect(listRequestBodies('put', '/polls/repairs/outcome')).toEqual([
-      { text: 'We call the plumber.' },
+      { text: 'We call the plumber.', notifyAgain: false },
     ]);
     expect(screen.getByText('We call the plumber.')).toBeOnTheScreen();
+  });
+
+  it('notifies members of an edit on request', async () => {
+    server.onPut('/polls/repairs/outcome').reply(200, {});
+    await renderPoll(buildClosedPoll(RESULTS, { canManage: true, outcome: OUTCOME }));
+    await pressControl('Edit');
+    await typeText('Message', 'We call the roofer.');
+    await pressControl('Notify members of this change', 'switch');
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('put', '/polls/repairs/outcome')).toMatchObject([
+      { notifyAgain: true },
+    ]);
   });
 
   it('opens in the editor with its current text', async () => {

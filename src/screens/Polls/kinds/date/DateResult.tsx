@@ -31,6 +31,7 @@ function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOpt
       onPress={() =>
         navigation.navigate('EventEditor', {
           communityId: poll.communityId,
+          pollId: poll.id,
           sourceId: option.id,
           initialContent,
         })
@@ -41,6 +42,7 @@ function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOpt
 
 export function DateResult({ poll, tally, rows }: ChartProps<'date'>) {
   const { t } = useTranslation();
+  const canCreateEvent = poll.canManage && poll.status === 'closed' && !poll.eventId;
 
   function renderSlot(
     { optionId, yesCount, maybeCount, noCount }: SlotAvailability,
@@ -64,9 +66,7 @@ export function DateResult({ poll, tally, rows }: ChartProps<'date'>) {
           ]}
         />
         <Caption>{rows[index]?.valueText}</Caption>
-        {isBest && poll.canManage && poll.status === 'closed' && (
-          <CreateEventButton poll={poll} option={option} />
-        )}
+        {isBest && canCreateEvent && <CreateEventButton poll={poll} option={option} />}
       </OptionPanel>
     );
   }

@@ -29,6 +29,7 @@ function SlotField({ control, index, label }: PollFieldsProps & { index: number;
         mode="date"
         label={label}
         error={error}
+        warnsIfPast
         value={formatCalendarDate(slot.startsAt)}
         onChange={(date) => onChange(buildEveningSpan(date))}
       />
@@ -40,6 +41,7 @@ function SlotField({ control, index, label }: PollFieldsProps & { index: number;
         mode="datetime"
         label={label}
         error={error}
+        warnsIfPast
         value={slot.startsAt}
         onChange={(startsAt) => onChange(moveSpan(slot, startsAt))}
       />
