@@ -7,10 +7,10 @@ import type {
   PageNamedVote,
   PagePollComment,
   PagePollSummary,
-  PollContent,
   PollCreate,
   PollDetail,
   PollPhase,
+  PollUpdate,
 } from './schema';
 
 export const getPollTags = (id: string): Tag[] => [
@@ -87,7 +87,7 @@ export const pollsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Polls', 'Dashboard'],
     }),
-    updatePoll: build.mutation<PollDetail, PollContent & { id: string }>({
+    updatePoll: build.mutation<PollDetail, PollUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}`, data }),
       invalidatesTags: (_result, _error, { id }) => getPollTags(id),
     }),

@@ -10,6 +10,7 @@ export function buildPoll(overrides: Partial<PollDetail> = {}): PollDetail {
   const { config = { kind: 'single_choice' } } = overrides;
   return {
     id: 'repairs',
+    version: 1,
     communityId: 'elm',
     author: { id: 'omar', displayName: 'Omar Haddad' },
     threadId: 'repairs-thread',

@@ -57,6 +57,7 @@ def build_detail(
     poll = view.poll
     return PollDetail(
         id=poll.id,
+        version=poll.version,
         community_id=poll.community_id,
         kind=poll.kind,
         question=poll.question,

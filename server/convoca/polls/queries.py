@@ -27,6 +27,7 @@ def build_summary(view: PollView) -> PollSummary:
     poll = view.poll
     return PollSummary(
         id=poll.id,
+        version=poll.version,
         community_id=poll.community_id,
         kind=poll.kind,
         question=poll.question,

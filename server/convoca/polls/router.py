@@ -20,12 +20,12 @@ from convoca.polls.schemas import (
     OutcomeRequest,
     OwnBallot,
     PollComment,
-    PollContent,
     PollCreate,
     PollDetail,
     PollListQuery,
     PollResults,
     PollSummary,
+    PollUpdate,
 )
 
 router = APIRouter(tags=["polls"])
@@ -73,7 +73,7 @@ async def update_poll(
     cache: AppLiveResultsCache,
     actor: CurrentActor,
     poll_id: UUID,
-    request: PollContent,
+    request: PollUpdate,
 ) -> PollDetail:
     await service.update_poll(
         session, key_store=key_store, actor=actor, poll_id=poll_id, request=request

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
+from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.core.text import build_comparison_key
@@ -64,6 +65,10 @@ class PollCreate(PollContent, IdempotentRequest):
     pass
 
 
+class PollUpdate(PollContent, VersionedRequest):
+    pass
+
+
 class PollPhase(StrEnum):
     OPEN = auto()
     UPCOMING = auto()
@@ -85,7 +90,7 @@ class BallotRequest(RequestModel):
     )
 
 
-class OutcomeRequest(RequestModel):
+class OutcomeRequest(VersionedRequest):
     text: MultiLine = Field(min_length=1, max_length=2000)
     notify_again: bool = Field(
         default=False, description="Notifies members of an edit. The first outcome always does."
@@ -139,6 +144,7 @@ class PollLot(ResponseModel):
 
 class PollSummary(ResponseModel):
     id: UUID
+    version: int
     community_id: UUID
     kind: PollKind
     question: str

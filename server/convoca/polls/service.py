@@ -9,6 +9,7 @@ from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from convoca.core.search_text import build_search_text
@@ -27,7 +28,7 @@ from convoca.polls.lifecycle import (
     sync_poll_status,
 )
 from convoca.polls.reminders import choose_reminder_time
-from convoca.polls.schemas import PollContent, PollCreate, PollTerms
+from convoca.polls.schemas import PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -131,13 +132,14 @@ async def update_poll(
     key_store: BallotKeyStore,
     actor: Actor,
     poll_id: UUID,
-    request: PollContent,
+    request: PollUpdate,
 ) -> None:
     poll = await lock_managed_poll(
         session, key_store, actor, poll_id, PollStatus.DRAFT, PollStatus.OPEN
     )
     await require_not_muted(session, actor, poll.community_id)
 
+    increment_version(poll, request.expected_version)
     has_new_terms = not has_same_terms(poll, request)
     if has_new_terms or request.description != poll.description:
         if poll.ballot_count > 0:
@@ -196,11 +198,12 @@ async def publish_outcome(
 ) -> None:
     poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.CLOSED)
     await require_not_muted(session, actor, poll.community_id)
-    if text == poll.outcome_text:
+    increment_version(poll, request.expected_version)
+    if request.text == poll.outcome_text:
         return
 
     is_first_outcome = poll.outcome_text is None
-    poll.outcome_text = text
+    poll.outcome_text = request.text
     poll.outcome_author_id = actor.id
     poll.outcome_published_at = get_current_time()
     if is_first_outcome or notify_again:

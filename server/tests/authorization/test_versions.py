@@ -16,7 +16,7 @@ class Item:
     body: dict
 
 
-@pytest.fixture(params=["announcements", "events", "communities"])
+@pytest.fixture(params=["announcements", "polls", "events", "communities"])
 async def item(request, factory, community, organizer):
     start_time, end_time = format_time_from_now(days=3), format_time_from_now(days=4)
     collection, method, text_field, other_fields = {

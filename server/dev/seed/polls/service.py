@@ -9,7 +9,7 @@ from convoca.models.polls import Poll
 from convoca.polls.ballots import cast_ballot
 from convoca.polls.lifecycle import sync_poll_status
 from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
-from convoca.polls.schemas import BallotRequest
+from convoca.polls.schemas import BallotRequest, OutcomeRequest
 from convoca.polls.service import cancel_poll, create_poll, publish_outcome
 from dev.seed.clock import backdate_clock
 from dev.seed.polls.definition import PollSeed, build_answer_fields
@@ -59,7 +59,7 @@ async def seed_closed_poll(
                 key_store=key_store,
                 actor=seed.community.organizer,
                 poll_id=poll.id,
-                text=seed.outcome,
+                request=OutcomeRequest(text=seed.outcome),
             )
 
 

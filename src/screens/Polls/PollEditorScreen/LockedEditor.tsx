@@ -17,7 +17,7 @@ type LockedEditorProps = { poll: PollDetail; draftKey: string };
 
 function buildSchema(poll: PollDetail) {
   return z.object({
-    description: buildTextSchema(LIMITS.PollContent.description),
+    description: buildTextSchema(LIMITS.PollCreate.description),
     closesAt: z
       .string()
       .refine(

@@ -1,9 +1,9 @@
-import type { PollContent } from '../../../api/schema';
+import type { PollUpdate } from '../../../api/schema';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 
-export function buildPollContent(values: PollValues): PollContent {
+export function buildPollContent(values: PollValues): PollUpdate {
   const { kind, question, description, anonymous, liveResults, closesAt } = values;
   const { editor } = getKindDefinition(kind);
   return {

@@ -7,7 +7,7 @@ import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 
 export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) => {
-  const limits = LIMITS.PollContent;
+  const limits = LIMITS.PollCreate;
   const closesAt = dayjs(values.closesAt);
   const opensInPast = values.opensLater && dayjs().isAfter(values.opensAt);
   const isScheduleValid =

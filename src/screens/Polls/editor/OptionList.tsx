@@ -35,7 +35,7 @@ export function OptionList({ keys, renderFields, onAdd, onRemove }: OptionListPr
           </Row>
         );
       })}
-      {keys.length < LIMITS.PollContent.options.maxItems && (
+      {keys.length < LIMITS.PollCreate.options.maxItems && (
         <Button
           isCompact
           variant="tonal"
