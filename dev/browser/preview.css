@@ -12,6 +12,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A post's long-press gesture does not stop a finger from scrolling the thread. */
+[role='article'] {
+  touch-action: pan-y !important;
+}
+
 /* A multiline input grows with its text. */
 textarea {
   field-sizing: content;

@@ -8,12 +8,14 @@ import type {
   PostPage,
   PostResponse,
   PostUpdate,
-  ReadMarkerUpdate,
   ThreadCreate,
   ThreadDetail,
+  ThreadUpdate,
 } from './schema';
 
-const POST_PAGE_SIZE = 50;
+export const POST_PAGE_SIZE = 50;
+/** A list that opens at a post also loads this many posts above it. */
+const LEADING_POST_COUNT = 20;
 
 export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
 
@@ -46,7 +48,10 @@ export const discussionsApi = baseApi.injectEndpoints({
       },
       query: ({ queryArg: { threadId, fromPostId }, pageParam }) => ({
         url: `/threads/${threadId}/posts`,
-        params: { limit: POST_PAGE_SIZE, ...(pageParam ?? { fromPostId }) },
+        params: {
+          limit: POST_PAGE_SIZE,
+          ...(pageParam ?? { fromPostId, leadingCount: LEADING_POST_COUNT }),
+        },
       }),
       providesTags: (_page, _error, { threadId }) => [{ type: 'Thread', id: threadId }],
     }),
@@ -58,13 +63,23 @@ export const discussionsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Threads'],
     }),
-    markThreadRead: build.mutation<void, ReadMarkerUpdate & InThread>({
+    editThread: build.mutation<ThreadDetail, ThreadUpdate & { id: string }>({
+      query: ({ id, title }) => ({ method: 'PATCH', url: `/threads/${id}`, data: { title } }),
+      invalidatesTags: (_result, _error, { id }) => getThreadTags(id),
+    }),
+    markPostsRead: build.mutation<void, InThread & { postIds: string[] }>({
       query: ({ threadId, ...data }) => ({
         method: 'PUT',
         url: `/threads/${threadId}/read-marker`,
         data,
       }),
-      invalidatesTags: ['Threads', 'Dashboard', 'Notifications'],
+      onQueryStarted({ threadId, postIds }, { dispatch }) {
+        dispatch(
+          discussionsApi.util.updateQueryData('getThread', threadId, (thread) => {
+            thread.unreadPostIds = thread.unreadPostIds.filter((id) => !postIds.includes(id));
+          }),
+        );
+      },
     }),
     createPost: build.mutation<PostResponse, PostCreate & InThread>({
       query: ({ threadId, id, body, parentId }) => ({
@@ -91,7 +106,7 @@ export const {
   useGetThreadQuery,
   useListPostsInfiniteQuery,
   useCreateThreadMutation,
-  useMarkThreadReadMutation,
+  useEditThreadMutation,
   useEditPostMutation,
   useDeletePostMutation,
 } = discussionsApi;

@@ -48,6 +48,7 @@ export type RootStackParams = {
 
   Thread: { threadId: string; postId?: string };
   ThreadEditor: InCommunity;
+  ThreadTitle: { threadId: string };
 
   Event: { eventId: string };
   EventEditor: InCommunity & {

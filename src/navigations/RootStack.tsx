@@ -21,6 +21,7 @@ import { SubCommunitiesScreen } from '../screens/Communities/SubCommunitiesScree
 import { SubCommunityEditorScreen } from '../screens/Communities/SubCommunityEditorScreen';
 import { ThreadEditorScreen } from '../screens/Discussions/ThreadEditorScreen';
 import { ThreadScreen } from '../screens/Discussions/ThreadScreen/ThreadScreen';
+import { ThreadTitleScreen } from '../screens/Discussions/ThreadTitleScreen';
 import { DirectoryScreen } from '../screens/Files/DirectoryScreen';
 import { FileScreen } from '../screens/Files/FileScreen';
 import { AddMembersScreen } from '../screens/Members/AddMembersScreen';
@@ -63,6 +64,7 @@ const EDITOR_SCREENS = (
     <Stack.Screen name="PollEditor" component={PollEditorScreen} />
     <Stack.Screen name="PollOutcome" component={PollOutcomeScreen} />
     <Stack.Screen name="ThreadEditor" component={ThreadEditorScreen} />
+    <Stack.Screen name="ThreadTitle" component={ThreadTitleScreen} />
     <Stack.Screen name="EventEditor" component={EventEditorScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="Appeal" component={AppealScreen} />

@@ -2,7 +2,7 @@ import { createAction, createSelector, type StateFromReducersMapObject } from '@
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
 import { linksSlice, selectInviteCode } from './links';
-import { outboxSlice, selectOutbox } from './outbox';
+import { outboxSlice, selectOutboxEntries } from './outbox';
 import { preferencesSlice } from './preferences';
 import { selectProfile, sessionSlice } from './session';
 
@@ -22,7 +22,7 @@ export const selectStoredState = createSelector(
   [
     (state: ClientState) => state.drafts,
     (state: ClientState) => state.preferences,
-    selectOutbox,
+    selectOutboxEntries,
     selectProfile,
     selectInviteCode,
   ],

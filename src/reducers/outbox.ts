@@ -1,37 +1,53 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RsvpAnswer } from '../api/schema';
 import type { FailureCode } from '../utils/errors';
 import { signedOut } from './session';
 
 type QueuedItemBase = {
   id: string;
+  /** The title of the thread or event that the item answers. */
+  subjectTitle?: string;
   /** Set when the server has refused the item. It then waits for the user to retry or discard. */
   failureCode?: FailureCode;
 };
 
-export type QueuedPost = QueuedItemBase & {
+/** The server may already have a message whose response was lost, so its changes are sent too. */
+type QueuedMessage = QueuedItemBase & { body: string; isEdited?: boolean };
+
+export type QueuedPost = QueuedMessage & {
   kind: 'post';
   threadId: string;
   parentId: string | null;
-  body: string;
 };
-type QueuedThread = QueuedItemBase & {
-  kind: 'thread';
-  communityId: string;
-  title: string;
-  body: string;
-};
-export type QueuedRsvp = QueuedItemBase & {
-  kind: 'rsvp';
-  eventId: string;
-  answer: RsvpAnswer;
-};
+type QueuedThread = QueuedMessage & { kind: 'thread'; communityId: string; title: string };
+export type QueuedRsvp = QueuedItemBase & { kind: 'rsvp'; eventId: string; answer: RsvpAnswer };
 export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 
-const initialState: OutboxItem[] = [];
+/** Replaces a waiting message that the user discarded. It is never shown. */
+type QueuedDeletion = QueuedItemBase & { kind: 'deletion'; threadId: string };
+export type OutboxEntry = OutboxItem | QueuedDeletion;
 
-function isRsvpForEvent(item: OutboxItem, eventId: string): item is QueuedRsvp {
-  return item.kind === 'rsvp' && item.eventId === eventId;
+const initialState: OutboxEntry[] = [];
+
+/** Returns the id of the thread or event within which entries keep their order. */
+export function getSubjectId(entry: OutboxEntry): string {
+  switch (entry.kind) {
+    case 'post':
+    case 'deletion':
+      return entry.threadId;
+    case 'thread':
+      return entry.id;
+    case 'rsvp':
+      return entry.eventId;
+  }
+}
+
+function isRsvpForEvent(entry: OutboxEntry, eventId: string): entry is QueuedRsvp {
+  return entry.kind === 'rsvp' && entry.eventId === eventId;
+}
+
+function findEntry(entries: OutboxEntry[], entryId: string): OutboxEntry | undefined {
+  return entries.find(({ id }) => id === entryId);
 }
 
 export const outboxSlice = createSlice({
@@ -39,31 +55,64 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     itemQueued(state, { payload }: PayloadAction<OutboxItem>) {
-      const isSuperseded = (item: OutboxItem) =>
-        payload.kind === 'rsvp' && isRsvpForEvent(item, payload.eventId);
-      return [...state.filter((item) => !isSuperseded(item)), payload];
+      const isSuperseded = (entry: OutboxEntry) =>
+        payload.kind === 'rsvp' && isRsvpForEvent(entry, payload.eventId);
+      return [...state.filter((entry) => !isSuperseded(entry)), payload];
     },
     itemRefused(state, { payload }: PayloadAction<{ id: string; failureCode: FailureCode }>) {
-      const item = state.find(({ id }) => id === payload.id);
-      if (item) item.failureCode = payload.failureCode;
+      const entry = findEntry(state, payload.id);
+      if (!entry) return;
+      entry.failureCode = payload.failureCode;
+      // A former member keeps their own text, and nothing of the community's.
+      if (payload.failureCode === 'not_found') delete entry.subjectTitle;
     },
     itemRetried(state, { payload: itemId }: PayloadAction<string>) {
-      delete state.find(({ id }) => id === itemId)?.failureCode;
+      delete findEntry(state, itemId)?.failureCode;
+    },
+    queuedPostEdited(state, { payload }: PayloadAction<{ id: string; body: string }>) {
+      const entry = findEntry(state, payload.id);
+      if (entry?.kind !== 'post') return;
+      entry.body = payload.body;
+      entry.isEdited = true;
+      delete entry.failureCode;
+    },
+    // Takes the whole item, which can be delivered while the user confirms.
+    itemDiscarded(state, { payload: item }: PayloadAction<OutboxItem>) {
+      const otherEntries = state.filter(({ id }) => id !== item.id);
+      if (item.kind === 'rsvp' || item.failureCode) return otherEntries;
+      return [...otherEntries, { kind: 'deletion', id: item.id, threadId: getSubjectId(item) }];
     },
     itemRemoved: (state, { payload: itemId }: PayloadAction<string>) =>
       state.filter(({ id }) => id !== itemId),
-    refusedRsvpDismissed: (state, { payload: eventId }: PayloadAction<string>) =>
-      state.filter((item) => !(isRsvpForEvent(item, eventId) && item.failureCode)),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
-    selectOutbox: (state) => state,
-    selectNextPendingItem: (state) => state.find((item) => !item.failureCode),
+    selectOutboxEntries: (state) => state,
+    selectOutboxEntry: findEntry,
+    selectOutbox: createSelector([(state: OutboxEntry[]) => state], (entries) =>
+      entries.filter((entry) => entry.kind !== 'deletion'),
+    ),
+    selectNextPendingEntry: (state, skippedSubjectIds: string[]) =>
+      state.find((entry) => !entry.failureCode && !skippedSubjectIds.includes(getSubjectId(entry))),
+    selectRefusedCount: (state) => state.filter(({ failureCode }) => failureCode).length,
     selectQueuedRsvp: (state, eventId: string) =>
-      state.find((item) => isRsvpForEvent(item, eventId)),
+      state.find((entry) => isRsvpForEvent(entry, eventId)),
   },
 });
 
-export const { itemQueued, itemRefused, itemRetried, itemRemoved, refusedRsvpDismissed } =
-  outboxSlice.actions;
-export const { selectOutbox, selectNextPendingItem, selectQueuedRsvp } = outboxSlice.selectors;
+export const {
+  itemQueued,
+  itemRefused,
+  itemRetried,
+  queuedPostEdited,
+  itemDiscarded,
+  itemRemoved,
+} = outboxSlice.actions;
+export const {
+  selectOutboxEntries,
+  selectOutboxEntry,
+  selectOutbox,
+  selectNextPendingEntry,
+  selectRefusedCount,
+  selectQueuedRsvp,
+} = outboxSlice.selectors;

@@ -1,65 +1,101 @@
 import type { SagaIterator } from 'redux-saga';
-import { all, call, put, select, take } from 'redux-saga/effects';
+import { all, call, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
 import { discussionsApi } from '../api/discussions';
 import { eventsApi } from '../api/events';
 import { networkChanged, selectIsOnline, serverReached } from '../reducers/connectivity';
 import {
+  getSubjectId,
+  itemDiscarded,
   itemQueued,
   itemRefused,
   itemRemoved,
   itemRetried,
-  type OutboxItem,
-  selectNextPendingItem,
+  type OutboxEntry,
+  queuedPostEdited,
+  selectNextPendingEntry,
+  selectOutboxEntry,
 } from '../reducers/outbox';
-import { describeFailure, type FailureCode, isApiFailure } from '../utils/errors';
+import { describeFailure, type FailureCode, getFailureCode } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
 import { runThunk, waitBeforeRetry } from './effects';
 
-const TRANSIENT_FAILURE_CODES: FailureCode[] = ['offline', 'rate_limited', 'unauthenticated'];
+const TRANSIENT_FAILURE_CODES: FailureCode[] = [
+  'offline',
+  'internal_error',
+  'rate_limited',
+  'unauthenticated',
+];
+const USER_ACTION_TYPES = [
+  itemQueued.type,
+  itemRetried.type,
+  queuedPostEdited.type,
+  itemDiscarded.type,
+];
+const UNTRACKED = { track: false };
 
-function createDeliveryThunk(item: OutboxItem) {
-  switch (item.kind) {
-    case 'post':
-      return discussionsApi.endpoints.createPost.initiate(item, { track: false });
-    case 'thread':
-      return discussionsApi.endpoints.createThread.initiate(item, { track: false });
+function listRequestThunks(entry: OutboxEntry) {
+  const { createPost, editPost, deletePost, createThread, editThread } = discussionsApi.endpoints;
+  switch (entry.kind) {
+    case 'post': {
+      const creation = createPost.initiate(entry, UNTRACKED);
+      return entry.isEdited ? [creation, editPost.initiate(entry, UNTRACKED)] : [creation];
+    }
+    case 'thread': {
+      const creation = createThread.initiate(entry, UNTRACKED);
+      if (!entry.isEdited) return [creation];
+      const bodyEdit = editPost.initiate({ ...entry, threadId: entry.id }, UNTRACKED);
+      return [creation, editThread.initiate(entry, UNTRACKED), bodyEdit];
+    }
     case 'rsvp':
-      return eventsApi.endpoints.setRsvp.initiate(item, { track: false });
+      return [eventsApi.endpoints.setRsvp.initiate(entry, UNTRACKED)];
+    case 'deletion':
+      return [deletePost.initiate(entry, UNTRACKED)];
   }
 }
 
-/** Sends one item. Returns false if it must be sent again later. */
-function* deliverItem(item: OutboxItem): SagaIterator<boolean> {
-  const { error }: { error?: unknown } = yield call(runThunk, createDeliveryThunk(item));
-  if (!error) {
+function* sendRequests(entry: OutboxEntry): SagaIterator<FailureCode | undefined> {
+  for (const thunk of listRequestThunks(entry)) {
+    const { error }: { error?: unknown } = yield call(runThunk, thunk);
+    if (error) return getFailureCode(error);
     // The pending item stays on screen until the refetch has brought its confirmed version.
     yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
-    yield put(itemRemoved(item.id));
-    return true;
   }
+  return undefined;
+}
 
-  // A cache purge aborts the request, with an error that has no failure code.
-  if (!isApiFailure(error) || TRANSIENT_FAILURE_CODES.includes(error.failureCode)) return false;
-  const { failureCode } = error;
-  yield put(itemRefused({ id: item.id, failureCode }));
-  showErrorToast(describeFailure(failureCode));
+/** Sends one entry. Returns false if it must be sent again after a delay. */
+function* deliverEntry(entry: OutboxEntry): SagaIterator<boolean> {
+  const failureCode: FailureCode | undefined = yield call(sendRequests, entry);
+  const wasChangedMeanwhile = entry !== (yield select(selectOutboxEntry, entry.id));
+  if (wasChangedMeanwhile) return true;
+  if (failureCode && TRANSIENT_FAILURE_CODES.includes(failureCode)) return false;
+
+  // A deletion is refused if the server never received the message.
+  if (failureCode && entry.kind !== 'deletion') {
+    yield put(itemRefused({ id: entry.id, failureCode }));
+    showErrorToast(describeFailure(failureCode));
+  } else {
+    yield put(itemRemoved(entry.id));
+  }
   return true;
 }
 
-/** Sends queued items in order. The server applies a repeated item once. */
+/** Sends the entries in order. One that keeps failing delays only its own thread or event. */
 export function* deliverOutbox(): SagaIterator {
   let attemptIndex = 0;
+  let failedSubjectIds: string[] = [];
   while (true) {
-    const item: OutboxItem | undefined = yield select(selectNextPendingItem);
-    const isOnline: boolean = yield select(selectIsOnline);
-    if (!item || !isOnline) {
-      yield take([itemQueued.type, itemRetried.type, networkChanged.type, serverReached.type]);
-    } else if (yield call(deliverItem, item)) {
-      attemptIndex = 0;
-    } else {
-      yield call(waitBeforeRetry, attemptIndex);
+    const entry: OutboxEntry | undefined = yield select(selectNextPendingEntry, failedSubjectIds);
+    if (entry && (yield select(selectIsOnline))) {
+      if (!(yield call(deliverEntry, entry))) failedSubjectIds.push(getSubjectId(entry));
+    } else if (failedSubjectIds.length > 0) {
+      yield race([call(waitBeforeRetry, attemptIndex), take(USER_ACTION_TYPES)]);
       attemptIndex += 1;
+      failedSubjectIds = [];
+    } else {
+      if (!entry) attemptIndex = 0;
+      yield take([...USER_ACTION_TYPES, networkChanged.type, serverReached.type]);
     }
   }
 }

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import type { RsvpAnswer } from '../../src/api/schema';
-import { itemQueued, itemRetried, type QueuedRsvp } from '../../src/reducers/outbox';
+import {
+  itemQueued,
+  itemRetried,
+  queuedPostEdited,
+  type QueuedRsvp,
+} from '../../src/reducers/outbox';
 import { buildQueuedPost } from '../builders/discussions';
 import { restartApp } from '../support/device';
 import { setNetworkConnected } from '../support/fakeNetwork';
@@ -52,6 +57,7 @@ it('repeats the id of a post whose response was lost before a restart', async ()
 });
 
 it.each([
+  [500, 'internal_error'],
   [503, 'service_unavailable'],
   [429, 'rate_limited'],
 ])('retries after status %d before it sends the next post', async (status, code) => {
@@ -62,6 +68,31 @@ it.each([
   await advanceTime(1000);
 
   expect(listSentIds()).toEqual(['first', 'first', 'second']);
+});
+
+it('does not let a post that keeps failing delay another thread or event', async () => {
+  server.onPost(POSTS_URL).reply(500, { code: 'internal_error' });
+  server.onPut('/events/meeting/rsvp').reply(200, {});
+
+  const { store } = await renderScreen('Tabs', undefined, {
+    outbox: [FIRST_POST, buildRsvp('going')],
+  });
+  await advanceTime();
+
+  expect(store.getState().outbox).toEqual([FIRST_POST]);
+});
+
+it('sends an edit that was made while the post was being sent', async () => {
+  server
+    .onPost(POSTS_URL)
+    .reply(() => new Promise((resolve) => setTimeout(resolve, 5000, [201, {}])));
+  server.onPatch('/posts/first').reply(200, {});
+  const { store } = await renderScreen('Tabs', undefined, { outbox: [FIRST_POST] });
+
+  act(() => void store.dispatch(queuedPostEdited({ id: 'first', body: 'No heat in 4B.' })));
+  await advanceTime(11_000);
+
+  expect(listRequestBodies('patch', '/posts/first')).toEqual([{ body: 'No heat in 4B.' }]);
 });
 
 describe('when the server refuses the first post', () => {

@@ -1,36 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { eventsApi } from '../../api/events';
-import type { OutboxItem, QueuedRsvp } from '../../reducers/outbox';
+import { useOpenContent } from '../../hooks/useOpenContent';
+import {
+  getSubjectId,
+  type OutboxItem,
+  type QueuedPost,
+  type QueuedRsvp,
+} from '../../reducers/outbox';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../graphics/Icon';
 import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Flex';
 import { AppText, Caption } from '../text/AppText';
 import { UserText } from '../text/UserText';
 import { OutboxStatus } from './OutboxStatus';
 
-function RsvpContent({ rsvp }: { rsvp: QueuedRsvp }) {
+function SubjectLink({ item }: { item: QueuedPost | QueuedRsvp }) {
   const { t } = useTranslation();
-  // Read from the cache, so that the title is purged together with a lost membership.
-  const { currentData: event } = eventsApi.endpoints.getEvent.useQueryState(rsvp.eventId);
+  const openContent = useOpenContent();
+  const type = item.kind === 'rsvp' ? 'event' : 'thread';
   return (
-    <>
-      <Caption>{event?.title ?? t('contentTypes.event')}</Caption>
-      <AppText>{t(`events.answers.${rsvp.answer}`)}</AppText>
-    </>
+    <Touchable hitSlop={12} onPress={() => openContent(type, getSubjectId(item))}>
+      <Row>
+        <Column gap={2} fill>
+          <Caption>{t(`contentTypes.${type}`)}</Caption>
+          {item.subjectTitle ? <AppText variant="label">{item.subjectTitle}</AppText> : null}
+        </Column>
+        <Icon name="chevron-right" color="neutral" />
+      </Row>
+    </Touchable>
   );
 }
 
 export function OutboxCard({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
   return (
-    <Card gap={2}>
-      {item.kind === 'rsvp' ? (
-        <RsvpContent rsvp={item} />
+    <Card gap={6}>
+      {item.kind === 'thread' ? (
+        <Column gap={2}>
+          <Caption>{t('contentTypes.thread')}</Caption>
+          <UserText variant="label">{item.title}</UserText>
+        </Column>
       ) : (
-        <>
-          <Caption>{t(`contentTypes.${item.kind}`)}</Caption>
-          {item.kind === 'thread' && <UserText variant="label">{item.title}</UserText>}
-          <UserText>{item.body}</UserText>
-        </>
+        <SubjectLink item={item} />
       )}
+      <UserText>{item.kind === 'rsvp' ? t(`events.answers.${item.answer}`) : item.body}</UserText>
       <OutboxStatus item={item} />
     </Card>
   );

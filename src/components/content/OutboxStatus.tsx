@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../reducers/connectivity';
-import { itemRemoved, itemRetried, type OutboxItem } from '../../reducers/outbox';
+import { itemDiscarded, itemRetried, type OutboxItem } from '../../reducers/outbox';
 import { copyText } from '../../utils/clipboard';
 import { describeFailure } from '../../utils/errors';
 import { TextLink } from '../buttons/TextLink';
@@ -11,37 +11,47 @@ import { Icon } from '../graphics/Icon';
 import { Column, Row } from '../layout/Flex';
 import { Caption } from '../text/AppText';
 
-/** Says that an item is waiting, or why it was refused and what the user can do about it. */
-export function OutboxStatus({ item }: { item: OutboxItem }) {
+function PendingLabel() {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  return (
+    <Row gap={6}>
+      <Icon name="clock-outline" color="neutral" size={15} />
+      <Caption>{isOnline ? t('outbox.sending') : t('outbox.waiting')}</Caption>
+    </Row>
+  );
+}
+
+/** Says that an item is waiting or why it was refused, and what the user can do about it. */
+export function OutboxStatus({ item, onEdit }: { item: OutboxItem; onEdit?(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
-  const removeItem = () => dispatch(itemRemoved(item.id));
-  const discardItem = useConfirmedAction(
+  const { failureCode } = item;
+  const discardItem = () => dispatch(itemDiscarded(item));
+  const discardMessage = useConfirmedAction(
     {
       title: t('outbox.discardTitle'),
       message: t('drafts.discardMessage'),
       confirmLabel: t('outbox.discard'),
     },
-    removeItem,
+    discardItem,
   );
 
-  if (!item.failureCode) {
-    return (
-      <Row gap={6} style={styles.status}>
-        <Icon name="clock-outline" color="neutral" size={15} />
-        <Caption>{isOnline ? t('outbox.sending') : t('outbox.waiting')}</Caption>
-      </Row>
-    );
-  }
   return (
     <Column gap={0} style={styles.status}>
-      <Caption color="red">
-        {t('outbox.refused', { reason: describeFailure(item.failureCode) })}
-      </Caption>
+      {failureCode ? (
+        <Caption color="red">
+          {t('outbox.refused', { reason: describeFailure(failureCode) })}
+        </Caption>
+      ) : (
+        <PendingLabel />
+      )}
       <Row wrap gap={0} style={styles.actions}>
-        <TextLink label={t('common.retry')} onPress={() => dispatch(itemRetried(item.id))} />
-        {item.kind !== 'rsvp' && (
+        {failureCode && (
+          <TextLink label={t('common.retry')} onPress={() => dispatch(itemRetried(item.id))} />
+        )}
+        {onEdit && <TextLink label={t('common.edit')} onPress={onEdit} />}
+        {failureCode && item.kind !== 'rsvp' && (
           <TextLink
             label={t('common.copyText')}
             onPress={() =>
@@ -49,11 +59,13 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
             }
           />
         )}
-        <TextLink
-          color="red"
-          label={t('outbox.discard')}
-          onPress={item.kind === 'rsvp' ? removeItem : discardItem.run}
-        />
+        {(failureCode || item.kind !== 'rsvp') && (
+          <TextLink
+            color="red"
+            label={t('outbox.discard')}
+            onPress={item.kind === 'rsvp' ? discardItem : discardMessage.run}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -8,6 +8,7 @@ import { TapGuardScope } from '../../context/TapGuardContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
+import { RefusedItemsBanner } from '../states/RefusedItemsBanner';
 
 type ScreenFrameProps = PropsWithChildren<{
   header: ReactNode;
@@ -36,6 +37,7 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
       >
         {header}
         <OfflineBanner />
+        {hasTabBar && <RefusedItemsBanner />}
         <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
           <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </View>

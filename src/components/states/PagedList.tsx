@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,10 @@ export type PagedQuery = QueryProgress & {
   fetchNextPage(): unknown;
 };
 
-type PagedListProps<Item> = {
+type PagedListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'viewabilityConfig' | 'onViewableItemsChanged'
+> & {
   query: PagedQuery;
   items: Item[];
   getKey(item: Item, index: number): string;
@@ -52,6 +55,8 @@ export function PagedList<Item>({
   header,
   keepsScrollPosition,
   listRef,
+  viewabilityConfig,
+  onViewableItemsChanged,
 }: PagedListProps<Item>) {
   const refresh = useAction(async () => query.refetch());
   const fallback = <QueryFallback query={query} skeleton={layout === 'cards' ? 'cards' : 'rows'} />;
@@ -91,6 +96,8 @@ export function PagedList<Item>({
       onRefresh={refresh.run}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
+      viewabilityConfig={viewabilityConfig}
+      onViewableItemsChanged={onViewableItemsChanged}
     />
   );
 }

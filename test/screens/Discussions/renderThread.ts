@@ -10,15 +10,24 @@ export const MUTED_THREAD = buildThread({
 });
 export const POSTS_URL = '/threads/boiler/posts';
 
+export function buildReplies(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    buildPost({ id: `post-${index + 1}`, body: `Post ${index + 1}` }),
+  );
+}
+
 /** Serves the root post and `replies` in pages. An accepted reply is appended to `replies`. */
-export function serveThread(replies: PostResponse[], thread = buildThread()) {
+export function serveThread(
+  replies: PostResponse[],
+  thread = buildThread({ lastPostNumber: replies.length + 1 }),
+) {
   server.onGet('/threads/boiler').reply(200, thread);
   server.onPut('/threads/boiler/read-marker').reply(204, '');
-  server.onGet(POSTS_URL).reply(({ params: { cursor, fromPostId, limit } }) => {
+  server.onGet(POSTS_URL).reply(({ params: { cursor, fromPostId, leadingCount = 0, limit } }) => {
     const posts = [buildRootPost(), ...replies];
     const findPostIndex = (postId = 'boiler') => posts.findIndex(({ id }) => id === postId);
     if (findPostIndex(fromPostId) === -1) return [404, { code: 'not_found' }];
-    const startIndex = Math.max(findPostIndex(fromPostId), findPostIndex(cursor));
+    const startIndex = Math.max(findPostIndex(fromPostId) - leadingCount, findPostIndex(cursor));
     const endIndex = startIndex + limit;
     const earlierPosts = cursor ? [] : posts.slice(0, startIndex).slice(-limit);
     const earlierPage = earlierPosts[0]

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EventDetail, RsvpAnswer } from '../../../api/schema';
@@ -16,7 +15,7 @@ import { SectionTitle } from '../../../components/text/SectionTitle';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
-import { itemQueued, refusedRsvpDismissed, selectQueuedRsvp } from '../../../reducers/outbox';
+import { itemQueued, selectQueuedRsvp } from '../../../reducers/outbox';
 import { hasEndedLocally, isEventFull } from '../../../utils/events';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 import { RSVP_CHOICES } from '../rsvpChoices';
@@ -55,12 +54,17 @@ export function RsvpSection({ event }: { event: EventDetail }) {
   const pendingAnswer = queuedRsvp?.failureCode ? undefined : queuedRsvp?.answer;
   const isClosed = event.status === 'cancelled' || hasEndedLocally(event);
 
-  // A refusal that this screen has shown does not stay in the outbox.
-  useEffect(() => () => void dispatch(refusedRsvpDismissed(event.id)), [dispatch, event.id]);
-
   function queueAnswer(answer: RsvpAnswer) {
     playConfirmationHaptic();
-    dispatch(itemQueued({ kind: 'rsvp', id: randomUUID(), eventId: event.id, answer }));
+    dispatch(
+      itemQueued({
+        kind: 'rsvp',
+        id: randomUUID(),
+        eventId: event.id,
+        subjectTitle: event.title,
+        answer,
+      }),
+    );
   }
 
   return (

@@ -14,8 +14,8 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Caption } from '../../../components/text/AppText';
 import type { IconName } from '../../../constants/icons';
 import { useAction } from '../../../hooks/useAction';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { itemQueued } from '../../../reducers/outbox';
+import { useAppStore } from '../../../hooks/useStore';
+import { itemQueued, queuedPostEdited, selectOutboxEntry } from '../../../reducers/outbox';
 import { findLengthError } from '../../../utils/validation';
 import { useComposerDrafts } from './composerDrafts';
 
@@ -32,9 +32,7 @@ function ComposerMode({
   return (
     <Row gap={8}>
       <Icon name={icon} color="primary" size={18} />
-      <Caption fill numberOfLines={1}>
-        {label}
-      </Caption>
+      <Caption fill>{label}</Caption>
       <TextLink label={t('common.cancel')} onPress={onCancel} />
     </Row>
   );
@@ -42,7 +40,7 @@ function ComposerMode({
 
 export function Composer({ thread }: { thread: ThreadDetail }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const inputRef = useRef<TextInput>(null);
   const [editPost] = useEditPostMutation();
   const { reply, edit } = useComposerDrafts(thread.id);
@@ -57,7 +55,9 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
   }, [editedPostId, parent?.id]);
 
   const send = useAction(async () => {
-    if (editedPostId) {
+    if (editedPostId && selectOutboxEntry(getState(), editedPostId)?.kind === 'post') {
+      dispatch(queuedPostEdited({ id: editedPostId, body: body.trim() }));
+    } else if (editedPostId) {
       await editPost({ id: editedPostId, threadId: thread.id, body }).unwrap();
     } else {
       // The root post of a general thread has the thread's id.
@@ -67,6 +67,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
           kind: 'post',
           id: randomUUID(),
           threadId: thread.id,
+          subjectTitle: thread.title,
           parentId: parent?.id ?? rootPostId,
           body: body.trim(),
         }),

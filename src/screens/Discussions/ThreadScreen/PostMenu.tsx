@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDeletePostMutation } from '../../../api/discussions';
+import type { PostResponse, ThreadDetail } from '../../../api/schema';
 import { Avatar } from '../../../components/graphics/Avatar';
 import { Row } from '../../../components/layout/Flex';
 import { Quote } from '../../../components/layout/Quote';
@@ -12,9 +13,15 @@ import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useHideAction } from '../../../hooks/useHideAction';
 import { copyText } from '../../../utils/clipboard';
 import { useComposerActions } from './composerDrafts';
-import type { PostViewProps } from './PostView';
 
-export function PostMenu({ thread, post, onClose }: PostViewProps & { onClose(): void }) {
+type PostMenuProps = { thread: ThreadDetail; post: PostResponse; onClose(): void };
+
+function getDeletionMessageKey(thread: ThreadDetail, post: PostResponse) {
+  if (!post.isRoot) return 'discussions.deleteMessage';
+  return thread.replyCount > 0 ? 'discussions.deleteRootMessage' : 'discussions.deleteOnlyMessage';
+}
+
+export function PostMenu({ thread, post, onClose }: PostMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const community = useCommunity(thread.communityId);
@@ -31,7 +38,7 @@ export function PostMenu({ thread, post, onClose }: PostViewProps & { onClose():
   const deletion = useConfirmedAction(
     {
       title: t('discussions.deleteTitle'),
-      message: t('discussions.deleteMessage'),
+      message: t(getDeletionMessageKey(thread, post)),
       confirmLabel: t('common.delete'),
     },
     () => deletePost({ id: post.id, threadId: thread.id }).unwrap(),

@@ -14,11 +14,12 @@ import { Caption } from '../../../components/text/AppText';
 import { formatAge } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { useColors } from '../../../theme/themes';
 import { useComposerActions } from './composerDrafts';
 import { MessageLayout } from './MessageLayout';
 import { PostMenu } from './PostMenu';
 
-export type PostViewProps = { thread: ThreadDetail; post: PostResponse };
+type PostViewProps = { thread: ThreadDetail; post: PostResponse; isNew: boolean };
 
 function Placeholder({ status }: { status: PostStatus }) {
   const { t } = useTranslation();
@@ -34,8 +35,9 @@ function Placeholder({ status }: { status: PostStatus }) {
   );
 }
 
-export function PostView({ thread, post }: PostViewProps) {
+export function PostView({ thread, post, isNew }: PostViewProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { startReply } = useComposerActions(thread.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const longPress = useMemo(
@@ -54,12 +56,20 @@ export function PostView({ thread, post }: PostViewProps) {
       <Caption>
         {joinDetails(formatAge(post.createdAt), post.editedAt && t('common.edited'))}
       </Caption>
+      {isNew && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('discussions.newPost')}
+          style={[styles.newDot, { backgroundColor: colors.primary }]}
+        />
+      )}
     </>
   );
 
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View collapsable={false}>
+    <GestureDetector gesture={longPress}>
+      <View role="article" collapsable={false}>
         <MessageLayout
           avatarName={post.author?.displayName}
           name={post.isOwn ? t('common.you') : formatUserName(post.author)}
@@ -98,4 +108,5 @@ export function PostView({ thread, post }: PostViewProps) {
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: 6 },
+  newDot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -47,6 +47,7 @@ export function useComposerActions(threadId: string) {
   return {
     startReply: ({ id, author }: PostResponse) =>
       openDraft(getReplyKey(threadId), { parent: { id, authorName: formatUserName(author) } }),
-    startEdit: ({ id, body }: PostResponse) => openDraft(editKey, { postId: id, body: body ?? '' }),
+    startEdit: ({ id, body }: Pick<PostResponse, 'id' | 'body'>) =>
+      openDraft(editKey, { postId: id, body: body ?? '' }),
   };
 }

@@ -1,38 +1,47 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { baseApi } from '../../../api/baseApi';
-import { useListPostsInfiniteQuery } from '../../../api/discussions';
+import { discussionsApi, useListPostsInfiniteQuery } from '../../../api/discussions';
 import { flattenPages } from '../../../api/paging';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { type QueuedPost, selectOutbox } from '../../../reducers/outbox';
-import { mergeQueuedPosts } from './threadItems';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { selectIsOnline } from '../../../reducers/connectivity';
+import { selectOutbox, selectOutboxEntry } from '../../../reducers/outbox';
+import { describeFailure } from '../../../utils/errors';
+import { showErrorToast } from '../../../utils/feedback';
+import { listQueuedPosts, mergeQueuedPosts } from './threadItems';
+import type { ListPosition } from './useInitialPosition';
+import { useOwnReplyListener } from './useOwnReplyListener';
 
-/** Lists the posts and queued replies of a thread, and loads the focused post if it is missing. */
-export function useThreadItems(threadId: string, initialPostId?: string) {
-  const dispatch = useAppDispatch();
-  const [fromPostId, setFromPostId] = useState<string>();
-  const [focusedPostId, setFocusedPostId] = useState(initialPostId);
+/** Lists the posts around the current position, with the thread's queued replies. */
+export function useThreadItems(threadId: string, initialPosition: ListPosition) {
+  const { dispatch, getState } = useAppStore();
+  const [requestedPosition, setRequestedPosition] = useState<ListPosition>();
+  const position = requestedPosition ?? initialPosition;
+  const { fromPostId } = position;
   const query = useListPostsInfiniteQuery({ threadId, fromPostId });
-  const queuedPosts = useAppSelector(selectOutbox).filter(
-    (item): item is QueuedPost => item.kind === 'post' && item.threadId === threadId,
+  const { currentData, hasNextPage } = query;
+  const outbox = useAppSelector(selectOutbox);
+  const items = useMemo(
+    () =>
+      mergeQueuedPosts(flattenPages(currentData), listQueuedPosts(outbox, threadId), hasNextPage),
+    [currentData, hasNextPage, outbox, threadId],
   );
-  const items = mergeQueuedPosts(flattenPages(query.currentData), queuedPosts, query.hasNextPage);
-  const focusedItem = items.find(({ id }) => id === focusedPostId);
 
-  // A reply takes the focus when it is sent or retried.
-  const pendingPostId = queuedPosts.filter(({ failureCode }) => !failureCode).at(-1)?.id;
-  const [previousPendingPostId, setPreviousPendingPostId] = useState(pendingPostId);
-  if (pendingPostId !== previousPendingPostId) {
-    setPreviousPendingPostId(pendingPostId);
-    if (pendingPostId) setFocusedPostId(pendingPostId);
+  /** Reads the store, which can be ahead of the rendered `items`. */
+  function isInLoadedPages(postId: string): boolean {
+    const list = discussionsApi.endpoints.listPosts.select({ threadId, fromPostId })(getState());
+    const isWholeThread = list.data !== undefined && !list.hasNextPage && !list.hasPreviousPage;
+    return isWholeThread || flattenPages(list.data).some(({ id }) => id === postId);
   }
-  // A refused reply can be discarded, and the server would reject its id as fromPostId.
-  if (focusedItem?.queued?.failureCode) setFocusedPostId(pendingPostId);
 
-  // A post outside the loaded pages is reached by restarting the list at that post.
-  const hasUnloadedPosts =
-    query.isSuccess && !query.isFetching && (query.hasNextPage || query.hasPreviousPage);
-  if (focusedPostId && !focusedItem && hasUnloadedPosts && fromPostId !== focusedPostId) {
-    setFromPostId(focusedPostId);
+  function restartList(postId?: string) {
+    if (selectIsOnline(getState())) setRequestedPosition({ fromPostId: postId, postId });
+    else showErrorToast(describeFailure('offline'));
+  }
+
+  function showPost(postId: string) {
+    const isListed = selectOutboxEntry(getState(), postId) || isInLoadedPages(postId);
+    if (isListed) setRequestedPosition({ fromPostId, postId });
+    else restartList(postId);
   }
 
   async function loadEarlierPosts() {
@@ -41,17 +50,6 @@ export function useThreadItems(threadId: string, initialPostId?: string) {
     await query.fetchPreviousPage().unwrap();
   }
 
-  function showFromStart() {
-    setFocusedPostId(undefined);
-    setFromPostId(undefined);
-  }
-
-  return {
-    query,
-    items,
-    focusedItem,
-    focusPost: setFocusedPostId,
-    loadEarlierPosts,
-    showFromStart,
-  };
+  useOwnReplyListener(threadId, showPost);
+  return { query, items, position, showPost, loadEarlierPosts, showFromStart: () => restartList() };
 }

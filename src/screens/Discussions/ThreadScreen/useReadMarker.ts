@@ -1,0 +1,49 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { baseApi } from '../../../api/baseApi';
+import { discussionsApi } from '../../../api/discussions';
+import { LIMITS } from '../../../api/limits';
+import { useAppStore } from '../../../hooks/useStore';
+import { selectIsOnline } from '../../../reducers/connectivity';
+
+const SEND_INTERVAL_MS = 2000;
+
+/** Collects the posts that were on screen, and sends them at intervals and when the user leaves. */
+export function useReadMarker(threadId: string) {
+  const { dispatch, getState } = useAppStore();
+  const [readPostIds, setReadPostIds] = useState<ReadonlySet<string>>(new Set());
+  const unsentPostIds = useRef<string[]>([]);
+
+  useFocusEffect(
+    useCallback(() => {
+      async function sendReadPosts() {
+        if (unsentPostIds.current.length === 0 || !selectIsOnline(getState())) return;
+        const postIds = unsentPostIds.current.splice(0, LIMITS.ReadMarkerUpdate.postIds.maxItems);
+        const { error } = await dispatch(
+          discussionsApi.endpoints.markPostsRead.initiate({ threadId, postIds }, { track: false }),
+        );
+        if (error) unsentPostIds.current.push(...postIds);
+      }
+
+      async function refreshUnreadCounts() {
+        await Promise.all([sendReadPosts(), ...dispatch(baseApi.util.getRunningMutationsThunk())]);
+        dispatch(baseApi.util.invalidateTags(['Threads', 'Dashboard', 'Notifications']));
+      }
+
+      const timer = setInterval(sendReadPosts, SEND_INTERVAL_MS);
+      return () => {
+        clearInterval(timer);
+        void refreshUnreadCounts();
+      };
+    }, [dispatch, getState, threadId]),
+  );
+
+  function markPostsRead(postIds: string[]) {
+    const addedIds = postIds.filter((id) => !readPostIds.has(id));
+    if (addedIds.length === 0) return;
+    unsentPostIds.current.push(...addedIds);
+    setReadPostIds((earlierIds) => new Set([...earlierIds, ...addedIds]));
+  }
+
+  return { readPostIds, markPostsRead };
+}
