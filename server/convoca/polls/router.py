@@ -130,12 +130,7 @@ async def publish_outcome(
     request: OutcomeRequest,
 ) -> PollDetail:
     await service.publish_outcome(
-        session,
-        key_store=key_store,
-        actor=actor,
-        poll_id=poll_id,
-        text=request.text,
-        notify_again=request.notify_again,
+        session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
     )
     return await details.reload_poll_detail(session, cache, actor, poll_id)
 

@@ -28,7 +28,7 @@ from convoca.polls.lifecycle import (
     sync_poll_status,
 )
 from convoca.polls.reminders import choose_reminder_time
-from convoca.polls.schemas import PollContent, PollCreate, PollTerms, PollUpdate
+from convoca.polls.schemas import OutcomeRequest, PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -193,8 +193,7 @@ async def publish_outcome(
     key_store: BallotKeyStore,
     actor: Actor,
     poll_id: UUID,
-    text: str,
-    notify_again: bool = False,
+    request: OutcomeRequest,
 ) -> None:
     poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.CLOSED)
     await require_not_muted(session, actor, poll.community_id)
@@ -206,7 +205,7 @@ async def publish_outcome(
     poll.outcome_text = request.text
     poll.outcome_author_id = actor.id
     poll.outcome_published_at = get_current_time()
-    if is_first_outcome or notify_again:
+    if is_first_outcome or request.notify_again:
         await notify_poll_change(
             session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
         )
