@@ -3,31 +3,17 @@ import { LATIN_KEYBOARD } from '../../constants/keyboards';
 import { useIsRtl } from '../../context/AdaptersContext';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
-import { convertDigitsToAscii } from '../../utils/text';
+import { CODE_LENGTH, type CodeKind, normalizeCode } from '../../utils/codes';
 import { AppText } from '../text/AppText';
 import { FieldFrame } from './FieldFrame';
 
-export const CODE_LENGTH = 8;
-const CYRILLIC_HOMOGLYPHS = 'АСЕНКМРТХУ';
-const LATIN_HOMOGLYPHS = 'ACEHKMPTXY';
-
 type CodeInputProps = {
   label: string;
-  kind: 'digits' | 'letters';
+  kind: CodeKind;
   value: string;
   error?: string;
   onChange(code: string): void;
 };
-
-export function normalizeCode(text: string, kind: CodeInputProps['kind']): string {
-  // A pasted invitation holds the code at the end of its link.
-  const code = /\/invite\/(\w+)/.exec(text)?.[1] ?? convertDigitsToAscii(text);
-  return code
-    .toUpperCase()
-    .replace(/[А-Я]/g, (letter) => LATIN_HOMOGLYPHS[CYRILLIC_HOMOGLYPHS.indexOf(letter)] ?? '')
-    .replace(kind === 'digits' ? /\D/g : /[^A-Z0-9]/g, '')
-    .slice(0, CODE_LENGTH);
-}
 
 /** Eight boxes drawn under one invisible input, which keeps pasting and autofill working. */
 export function CodeInput({ label, kind, value, error, onChange }: CodeInputProps) {

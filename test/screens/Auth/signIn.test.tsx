@@ -14,10 +14,16 @@ import {
 
 const UNREACHABLE_MESSAGE = "We couldn't reach the server. Check your connection and try again.";
 const RATE_LIMIT_MESSAGE = 'Too many codes were requested. Try again in 15 minutes.';
+const NEW_CODE_MESSAGE = 'Too many wrong tries. You need a new code.';
 
 async function requestCode(email = 'maria@example.org') {
   await typeText('E-mail address', email);
   await pressControl('Send code');
+}
+
+async function typeWrongCodes(count: number) {
+  server.onPost('/auth/verify').reply(401, { code: 'invalid_code' });
+  for (let index = 0; index < count; index += 1) await typeText('Sign-in code', '11111111');
 }
 
 beforeEach(() => {
@@ -134,6 +140,50 @@ describe('the code step', () => {
     await typeText('Sign-in code', '0');
 
     expect(screen.queryByText('Code not valid')).not.toBeOnTheScreen();
+  });
+
+  it('returns after a restart', async () => {
+    await restartApp(createFakeAdapters());
+
+    await typeText('Sign-in code', '04561298');
+
+    expect(listRequestBodies('post', '/auth/verify')).toEqual([
+      { email: 'maria@example.org', code: '04561298' },
+    ]);
+  });
+
+  it('does not return after the code has expired', async () => {
+    jest.setSystemTime(Date.now() + 600_000);
+
+    await restartApp(createFakeAdapters());
+
+    expect(screen.queryByLabelText('Sign-in code')).not.toBeOnTheScreen();
+  });
+
+  it('asks for a new code after five wrong tries, also across a restart', async () => {
+    await typeWrongCodes(4);
+    await restartApp(createFakeAdapters());
+
+    await typeWrongCodes(1);
+
+    expect(screen.getByText(NEW_CODE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('counts wrong tries from zero after that new code', async () => {
+    await typeWrongCodes(5);
+    await pressControl('Send a new code');
+
+    await typeWrongCodes(1);
+
+    expect(screen.getByText('Code not valid')).toBeOnTheScreen();
+  });
+
+  it('leads from the help back to the address', async () => {
+    await pressControl("Didn't get the e-mail?");
+
+    await pressControl('Change the address');
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('maria@example.org');
   });
 
   it('keeps the code for a retry after a timeout', async () => {

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectLanguage } from '../../../reducers/preferences';
 import { showErrorToast, showSuccessToast } from '../../../utils/feedback';
 import { describeSignInError } from '../describeSignInError';
+import { useSignInProgress } from '../useSignInProgress';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -16,10 +17,10 @@ export function ResendButton({ email, onResent }: { email: string; onResent(): v
   const { t } = useTranslation();
   const locale = useAppSelector(selectLanguage);
   const [requestCode] = useRequestCodeMutation();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
+  const { codeSentAt, needsNewCode, recordSentCode } = useSignInProgress();
+  const [now, setNow] = useState(Date.now);
   // Derived from the clock, because timers are suspended while the user is in the mail app.
-  const secondsLeft = RESEND_DELAY_SECONDS - dayjs(now).diff(sentAt, 'second');
+  const secondsLeft = RESEND_DELAY_SECONDS - dayjs(now).diff(codeSentAt ?? 0, 'second');
 
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
@@ -29,14 +30,19 @@ export function ResendButton({ email, onResent }: { email: string; onResent(): v
   const resend = useAction(async () => {
     const { error } = await requestCode({ email, locale });
     if (error) return showErrorToast(describeSignInError(error));
-    setSentAt(Date.now());
+    recordSentCode(email);
     showSuccessToast(t('auth.codeResent'));
     onResent();
   });
 
-  if (secondsLeft <= 0) {
+  if (needsNewCode || secondsLeft <= 0) {
     return (
-      <Button variant="text" label={t('auth.resend')} isBusy={resend.isBusy} onPress={resend.run} />
+      <Button
+        variant={needsNewCode ? 'filled' : 'text'}
+        label={t('auth.resend')}
+        isBusy={resend.isBusy}
+        onPress={resend.run}
+      />
     );
   }
   const time = `0:${String(secondsLeft).padStart(2, '0')}`;

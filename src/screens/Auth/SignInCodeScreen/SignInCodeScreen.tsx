@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVerifyCodeMutation } from '../../../api/account';
 import { Button } from '../../../components/buttons/Button';
-import { CODE_LENGTH, CodeInput } from '../../../components/inputs/CodeInput';
+import { CodeInput } from '../../../components/inputs/CodeInput';
 import { Column } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
@@ -11,8 +11,11 @@ import { AppText } from '../../../components/text/AppText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+import { CODE_LENGTH } from '../../../utils/codes';
 import { getFailureCode } from '../../../utils/errors';
 import { describeSignInError } from '../describeSignInError';
+import { useSignInProgress } from '../useSignInProgress';
+import { DeliveryHelp } from './DeliveryHelp';
 import { ResendButton } from './ResendButton';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
@@ -21,13 +24,16 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { signIn } = useSession();
   const [code, setCode] = useState(route.params.code ?? '');
   const [verifyCode, { error, reset: clearError }] = useVerifyCodeMutation();
+  const { needsNewCode, recordWrongCode } = useSignInProgress();
   const isComplete = code.length === CODE_LENGTH;
 
   const verify = useAction(async () => {
     const result = await verifyCode({ email, code });
     if (result.data) await signIn(result.data);
+    if (getFailureCode(result.error) !== 'invalid_code') return;
+    recordWrongCode();
     // A full input ignores typing, so a rejected code is cleared.
-    else if (getFailureCode(result.error) === 'invalid_code') setCode('');
+    setCode('');
   });
 
   function changeCode(newCode: string) {
@@ -62,10 +68,11 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
           kind="digits"
           label={t('auth.code')}
           value={code}
-          error={error && describeSignInError(error)}
+          error={needsNewCode ? t('auth.needsNewCode') : error && describeSignInError(error)}
           onChange={changeCode}
         />
         <ResendButton email={email} onResent={() => changeCode('')} />
+        <DeliveryHelp email={email} />
       </ScrollBody>
     </Screen>
   );

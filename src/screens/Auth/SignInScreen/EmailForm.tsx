@@ -8,29 +8,26 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
-import { useDraft } from '../../../hooks/useDraft';
 import { useAppSelector } from '../../../hooks/useStore';
-import { SIGN_IN_DRAFT_KEY } from '../../../reducers/drafts';
 import { selectInviteCode } from '../../../reducers/links';
 import { selectLanguage } from '../../../reducers/preferences';
-import { selectProfile } from '../../../reducers/session';
 import { GAP } from '../../../theme/metrics';
 import { getFailureCode } from '../../../utils/errors';
 import { describeSignInError } from '../describeSignInError';
+import { useSignInProgress } from '../useSignInProgress';
 
 export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const { t } = useTranslation();
   const locale = useAppSelector(selectLanguage);
-  const previousEmail = useAppSelector(selectProfile)?.email;
   const hasInvite = useAppSelector(selectInviteCode) !== null;
-  // Choosing Arabic on this screen reloads the app.
-  const draft = useDraft(SIGN_IN_DRAFT_KEY, { email: previousEmail ?? '' });
-  const { email } = draft.values;
+  const { email, isAwaitingCode, changeEmail, recordSentCode } = useSignInProgress();
   const [requestCode, { error }] = useRequestCodeMutation();
 
   const sendCode = useAction(async () => {
     const result = await requestCode({ email: email.trim(), locale });
-    if (!result.error) onContinue(email.trim());
+    if (result.error) return;
+    recordSentCode(email.trim());
+    onContinue(email.trim());
   });
 
   return (
@@ -51,12 +48,12 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onChangeText={(text) => draft.update({ email: text })}
+        onChangeText={changeEmail}
         onSubmitEditing={() => sendCode.run()}
       />
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
-      {/* The latest code stays valid while new ones are refused. */}
-      {getFailureCode(error) === 'rate_limited' && (
+      {/* Earlier codes stay valid while new ones are refused. */}
+      {(isAwaitingCode || getFailureCode(error) === 'rate_limited') && (
         <Button
           variant="text"
           label={t('auth.haveCode')}

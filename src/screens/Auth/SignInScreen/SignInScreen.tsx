@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectSignInLink, signInLinkHandled } from '../../../reducers/links';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
+import { useSignInProgress } from '../useSignInProgress';
 import { BrandPanel } from './BrandPanel';
 import { EmailForm } from './EmailForm';
 
@@ -19,6 +20,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const dispatch = useAppDispatch();
   const signInLink = useAppSelector(selectSignInLink);
+  const progress = useSignInProgress();
+
+  const resumeCodeEntry = useEffectEvent(() => {
+    if (progress.isAwaitingCode) navigation.navigate('SignInCode', { email: progress.email });
+  });
+  useEffect(() => resumeCodeEntry(), []);
 
   useEffect(() => {
     if (!signInLink) return;

@@ -6,7 +6,7 @@ import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../../api/mem
 import type { Invite } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { PendingRequestList } from '../../../components/content/PendingRequestList';
-import { CODE_LENGTH, CodeInput } from '../../../components/inputs/CodeInput';
+import { CodeInput } from '../../../components/inputs/CodeInput';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -14,6 +14,7 @@ import { AppText } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { i18n } from '../../../i18n';
+import { CODE_LENGTH } from '../../../utils/codes';
 import { describeFailure, getFailureCode } from '../../../utils/errors';
 import { replaceScreen } from '../../../utils/navigation';
 import { InvitePreview } from './InvitePreview';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { normalizeCode } from '../../../components/inputs/CodeInput';
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { AppText } from '../../../components/text/AppText';
 import type { ScreenProps } from '../../../constants/routes';
+import { normalizeCode } from '../../../utils/codes';
 import { CreateCommunityForm } from './CreateCommunityForm';
 import { JoinForm } from './JoinForm';
 
