@@ -1,6 +1,7 @@
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
+  AddendumCreate,
   BallotRequest,
   OutcomeRequest,
   OwnBallot,
@@ -91,6 +92,10 @@ export const pollsApi = baseApi.injectEndpoints({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}`, data }),
       invalidatesTags: (_result, _error, { id }) => getPollTags(id),
     }),
+    publishAddendum: build.mutation<PollDetail, AddendumCreate & { pollId: string }>({
+      query: ({ pollId, ...data }) => ({ method: 'POST', url: `/polls/${pollId}/addenda`, data }),
+      invalidatesTags: (_result, _error, { pollId }) => getPollTags(pollId),
+    }),
     endPoll: build.mutation<PollDetail, { id: string; action: 'close' | 'cancel' }>({
       query: ({ id, action }) => ({ method: 'POST', url: `/polls/${id}/${action}` }),
       invalidatesTags: (_result, _error, { id }) => getPollTags(id),
@@ -126,6 +131,7 @@ export const {
   useListPollCommentsInfiniteQuery,
   useCreatePollMutation,
   useUpdatePollMutation,
+  usePublishAddendumMutation,
   useEndPollMutation,
   usePublishOutcomeMutation,
   useCastBallotMutation,

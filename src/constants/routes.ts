@@ -44,6 +44,7 @@ export type RootStackParams = {
   PollEditor: InCommunity & { poll?: PollDetail };
   PollVotes: { pollId: string };
   PollComments: { pollId: string; optionId?: string; heading: string; isAnonymous: boolean };
+  PollAddendum: { pollId: string };
   PollOutcome: { pollId: string; text: string };
 
   Thread: { threadId: string; postId?: string };

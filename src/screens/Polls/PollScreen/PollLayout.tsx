@@ -11,6 +11,7 @@ import { useCommunity } from '../../../hooks/useCommunities';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
+import { AddendumCard } from './AddendumCard';
 import { PollMenu } from './PollMenu';
 
 type PollLayoutProps = PropsWithChildren<{
@@ -41,6 +42,9 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
           </Row>
         </Column>
         {poll.description !== '' && <UserText hasLinks>{poll.description}</UserText>}
+        {poll.addenda.map((addendum) => (
+          <AddendumCard key={addendum.id} addendum={addendum} />
+        ))}
         {children}
         <DiscussionLink threadId={poll.threadId} replyCount={poll.replyCount} />
       </ScrollBody>

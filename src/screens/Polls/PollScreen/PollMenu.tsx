@@ -54,6 +54,12 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
           label: t('common.edit'),
           onPress: () => navigation.navigate('PollEditor', { communityId: poll.communityId, poll }),
         },
+        isEditable &&
+          poll.ballotCount > 0 && {
+            icon: 'note-plus-outline',
+            label: t('addenda.add'),
+            onPress: () => navigation.navigate('PollAddendum', { pollId: id }),
+          },
         canManage &&
           status === 'open' && {
             icon: 'flag-checkered',

@@ -34,7 +34,16 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
     case 'draft':
       return <Notice icon="clock-outline" tone="amber" message={t('polls.upcomingNotice')} />;
     case 'cancelled':
-      return <Notice icon="cancel" tone="red" message={t('polls.cancelledBy', endedByParams)} />;
+      return (
+        <Notice
+          icon="cancel"
+          tone="red"
+          message={t(
+            poll.endedByOperator ? 'polls.cancelledByOperator' : 'polls.cancelledBy',
+            endedByParams,
+          )}
+        />
+      );
     case 'closed':
       if (poll.hasVoted && !poll.endedEarly) return null;
       return (

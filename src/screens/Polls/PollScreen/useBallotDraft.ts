@@ -10,21 +10,26 @@ const getDraftKey = (pollId: string) => `ballot:${pollId}`;
 
 /** The draft of an anonymous ballot stays in component state, and so never reaches the disk. */
 export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
-  const initialDraft = { revision: poll.revision, values: convertToDraft(ownAnswer) };
+  const terms = { revision: poll.revision, optionsKey: poll.options.map(({ id }) => id).join() };
+  const initialDraft = { ...terms, values: convertToDraft(ownAnswer) };
   const storedDraft = useDraft(getDraftKey(poll.id), initialDraft);
   const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
   // A change that was never submitted must not pass for the recorded vote.
   const draft = editedDraft ?? (poll.hasVoted ? initialDraft : storedDraft.values);
   const isOutdated = draft.revision !== poll.revision;
-  // Each revision has new option ids, so only the text still applies.
-  const values = isOutdated ? { ...initialDraft.values, text: draft.values.text } : draft.values;
+  // A changed question gets new option ids, after which only the text still applies.
+  const hasSameOptions = poll.options.length > 0 && draft.optionsKey === terms.optionsKey;
+  const values =
+    isOutdated && !hasSameOptions
+      ? { ...initialDraft.values, text: draft.values.text }
+      : draft.values;
 
   function differsFromInitial(otherValues: BallotDraft) {
     return JSON.stringify(otherValues) !== JSON.stringify(initialDraft.values);
   }
 
   function update(changes: Partial<BallotDraft>) {
-    const newDraft = { revision: poll.revision, values: { ...values, ...changes } };
+    const newDraft = { ...terms, values: { ...values, ...changes } };
     setEditedDraft(newDraft);
     if (!poll.anonymous) storedDraft.update(newDraft);
   }

@@ -6,6 +6,7 @@ import type { AnswerResult } from '../ballots/answerParts';
 import type { Answer, BallotDraft } from '../ballots/ballotDraft';
 import type { OptionEditor } from '../editor/optionEditors';
 import type { PollFieldsProps, PollValues } from '../editor/pollValues';
+import type { LotDraw } from '../lots';
 import type { ResultRow } from '../results/resultRows';
 import type { Verdict } from '../results/verdicts';
 
@@ -53,6 +54,7 @@ export type ResultDefinition<Kind extends PollKind> = {
   /** Whether the chart marks the viewer's answer, which then needs no card of its own. */
   marksAnswer?: (answer: AnswerOf<Kind>) => boolean;
   listRows: (poll: PollOf<Kind>, results: ResultsOf<Kind>) => ResultRow[];
+  listLotDraws?: (results: ResultsOf<Kind>) => LotDraw[];
   /** Called only if there is at least one ballot. */
   buildVerdict: (poll: PollOf<Kind>, results: ResultsOf<Kind>, rows: ResultRow[]) => Verdict;
 };

@@ -1,10 +1,13 @@
-import type { PollDetail, Round } from '../../../../api/schema';
+import type { PollDetail, RankedTally, Round } from '../../../../api/schema';
 import { Card } from '../../../../components/layout/Card';
+import { Notice } from '../../../../components/states/Notice';
 import { Caption } from '../../../../components/text/AppText';
 import { i18n } from '../../../../i18n';
+import { joinDetails } from '../../../../i18n/joinDetails';
 import { getOptionLabel } from '../../pollOptions';
 import { BarChart } from '../../results/BarChart';
 import type { ChartProps } from '../definition';
+import { getDecidingRound } from './rounds';
 import { RoundsTable } from './RoundsTable';
 
 function describeTieBreak(
@@ -18,12 +21,24 @@ function describeTieBreak(
   return i18n.t('results.outByRound', { ...values, earlierRound: tieBreak.roundNumber });
 }
 
+function describeLiveTie(
+  poll: PollDetail,
+  { rounds, tiedIds = [] }: RankedTally,
+): string | undefined {
+  if (tiedIds.length === 0) return undefined;
+  const names = joinDetails(...tiedIds.map((id) => getOptionLabel(poll, id)));
+  const areAllTied = tiedIds.length === Object.keys(getDecidingRound(rounds).voteCounts).length;
+  return i18n.t(areAllTied ? 'lots.liveTie' : 'lots.liveTieForLast', { names });
+}
+
 export function RankedResult({ poll, tally, rows }: ChartProps<'ranked'>) {
   const tieBreakNotes = tally.rounds.flatMap(
     (round, index) => describeTieBreak(poll, round, index + 1) ?? [],
   );
+  const liveTie = describeLiveTie(poll, tally);
   return (
     <>
+      {liveTie !== undefined && <Notice icon="scale-balance" tone="amber" message={liveTie} />}
       <BarChart rows={rows} winnerIds={[tally.winnerId]} markerShare={0.5} />
       <Card>
         <RoundsTable poll={poll} tally={tally} />

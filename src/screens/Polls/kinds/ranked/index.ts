@@ -9,7 +9,7 @@ import { formatVotes, listCountRows } from '../../results/resultRows';
 import type { PollKindDefinition } from '../definition';
 import { RankedBallot } from './RankedBallot';
 import { RankedResult } from './RankedResult';
-import { getDecidingRound } from './rounds';
+import { getDecidingRound, listLotDraws } from './rounds';
 
 function describeRankedWin({ rounds }: RankedTally): string {
   const { voteCounts, tieBreak } = getDecidingRound(rounds);
@@ -40,6 +40,7 @@ export const rankedKind: PollKindDefinition<'ranked'> = {
       const { voteCounts } = getDecidingRound(tally.rounds);
       return listCountRows(poll, voteCounts, sumNumbers(Object.values(voteCounts)), formatVotes);
     },
+    listLotDraws: ({ tally }) => listLotDraws(tally.rounds),
     buildVerdict: (poll, { tally }) => ({
       style: 'winner',
       title: getOptionLabel(poll, tally.winnerId ?? ''),
