@@ -54,7 +54,11 @@ export const eventsApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/events`,
         data,
       }),
-      invalidatesTags: ['Events', 'Dashboard'],
+      invalidatesTags: (_result, _error, { pollId }) => [
+        'Events',
+        'Dashboard',
+        pollId ? { type: 'Poll', id: pollId } : null,
+      ],
     }),
     updateEvent: build.mutation<EventDetail, EventUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/events/${id}`, data }),
@@ -62,7 +66,10 @@ export const eventsApi = baseApi.injectEndpoints({
     }),
     cancelEvent: build.mutation<EventDetail, string>({
       query: (id) => ({ method: 'POST', url: `/events/${id}/cancel` }),
-      invalidatesTags: (_result, _error, id) => getEventTags(id),
+      invalidatesTags: (event, _error, id) => [
+        ...getEventTags(id),
+        event?.pollId ? { type: 'Poll', id: event.pollId } : null,
+      ],
     }),
     setRsvp: build.mutation<EventSummary, { eventId: string; answer: RsvpAnswer }>({
       query: ({ eventId, answer }) => ({
