@@ -39,6 +39,17 @@ export const communitiesApi = baseApi.injectEndpoints({
       query: (id) => ({ method: 'POST', url: `/communities/${id}/invite-code` }),
       invalidatesTags: ['Communities'],
     }),
+    setCommunityArchived: build.mutation<void, { id: string; isArchived: boolean }>({
+      query: ({ id, isArchived }) => ({
+        method: isArchived ? 'PUT' : 'DELETE',
+        url: `/communities/${id}/archive`,
+      }),
+      invalidatesTags: ['Communities', 'Dashboard', 'Files'],
+    }),
+    deleteSubCommunity: build.mutation<void, string>({
+      query: (id) => ({ method: 'DELETE', url: `/communities/${id}` }),
+      invalidatesTags: ['Communities'],
+    }),
     searchCommunity: build.infiniteQuery<
       PageSearchResult,
       { communityId: string; query: string },
@@ -63,5 +74,7 @@ export const {
   useCreateSubCommunityMutation,
   useUpdateCommunityMutation,
   useReplaceInviteCodeMutation,
+  useSetCommunityArchivedMutation,
+  useDeleteSubCommunityMutation,
   useSearchCommunityInfiniteQuery,
 } = communitiesApi;

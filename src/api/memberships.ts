@@ -1,6 +1,14 @@
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
-import type { Invite, PageJoinRequestResponse, PageMember, RoleUpdate } from './schema';
+import type {
+  BulkApproval,
+  BulkApprovalResult,
+  Invite,
+  InviteAcceptance,
+  PageJoinRequestResponse,
+  PageMember,
+  RoleUpdate,
+} from './schema';
 
 type MemberKey = { communityId: string; userId: string };
 type MemberFilter = { communityId: string; query?: string; staffOnly?: boolean; limit?: number };
@@ -16,8 +24,8 @@ export const membershipsApi = baseApi.injectEndpoints({
       query: (code) => `/invites/${code}`,
       keepUnusedDataFor: 0,
     }),
-    acceptInvite: build.mutation<Invite, string>({
-      query: (code) => ({ method: 'POST', url: `/invites/${code}/accept` }),
+    acceptInvite: build.mutation<Invite, InviteAcceptance & { code: string }>({
+      query: ({ code, ...data }) => ({ method: 'POST', url: `/invites/${code}/accept`, data }),
       invalidatesTags: MEMBERSHIP_TAGS,
     }),
     joinSubCommunity: build.mutation<void, string>({
@@ -59,6 +67,16 @@ export const membershipsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: MEMBERSHIP_TAGS,
     }),
+    approveJoinRequests: build.mutation<BulkApprovalResult, BulkApproval & { communityId: string }>(
+      {
+        query: ({ communityId, ...data }) => ({
+          method: 'POST',
+          url: `/communities/${communityId}/join-requests/approve`,
+          data,
+        }),
+        invalidatesTags: MEMBERSHIP_TAGS,
+      },
+    ),
     listOwnJoinRequests: build.query<PageJoinRequestResponse, void>({
       query: () => '/me/join-requests',
       providesTags: ['JoinRequests'],
@@ -80,6 +98,7 @@ export const {
   useRemoveMemberMutation,
   useListJoinRequestsInfiniteQuery,
   useDecideJoinRequestMutation,
+  useApproveJoinRequestsMutation,
   useListOwnJoinRequestsQuery,
   useWithdrawJoinRequestMutation,
 } = membershipsApi;

@@ -1,5 +1,6 @@
 import { selectCommunitiesResult } from '../api/communities';
 import type { CommunityResponse } from '../api/schema';
+import { formatCommunityName } from '../i18n/formatNames';
 import { useAppSelector } from './useStore';
 
 const NO_COMMUNITIES: CommunityResponse[] = [];
@@ -31,13 +32,33 @@ export function useCommunityTree(communityId: string): CommunityResponse[] {
   return root ? listSubtree(communities, root) : [];
 }
 
-/** Returns the highest community in the tree below which the user may add a sub-community. */
+/** Returns the nearest community below which the user may add a sub-community. */
 export function useDefaultParent(communityId: string): CommunityResponse | undefined {
-  return useCommunityTree(communityId).find(({ canAddSubCommunity }) => canAddSubCommunity);
+  const community = useCommunity(communityId);
+  const parent = useCommunity(community?.parentId ?? undefined);
+  const tree = useCommunityTree(communityId);
+  return [community, parent, ...tree].find((candidate) => candidate?.canAddSubCommunity);
+}
+
+export function useIsArchived(communityId: string | undefined): boolean {
+  return useCommunity(communityId)?.isArchived ?? false;
+}
+
+/** Returns a function that names a community so that it cannot be taken for another. */
+export function useFormatCommunityName(): (community: CommunityResponse) => string {
+  const communities = useCommunities();
+  return (community) => formatCommunityName(community, communities);
+}
+
+export function useCommunityLabel(communityId: string | undefined): string | undefined {
+  const community = useCommunity(communityId);
+  const formatName = useFormatCommunityName();
+  return community && formatName(community);
 }
 
 export function useCommunityNames(communityIds: string[]): string[] {
+  const formatName = useFormatCommunityName();
   return useCommunities()
-    .filter(({ id }) => communityIds.includes(id))
-    .map(({ name }) => name);
+    .filter(({ id, isArchived }) => communityIds.includes(id) && !isArchived)
+    .map(formatName);
 }

@@ -1,9 +1,24 @@
-import type { UserSummary } from '../api/schema';
+import type { CommunityResponse, UserSummary } from '../api/schema';
 import { i18n } from './index';
 
-export function formatUserName(user: Pick<UserSummary, 'displayName'> | null | undefined): string {
+export type NamedUser = Pick<UserSummary, 'displayName' | 'nameTag'>;
+
+export function formatUserName(user: NamedUser | null | undefined): string {
   if (!user) return i18n.t('members.deleted');
-  return user.displayName || i18n.t('roles.member');
+  const name = user.displayName || i18n.t('roles.member');
+  return user.nameTag ? `${name} #${user.nameTag}` : name;
+}
+
+/** Puts the parent's name before a name that another of `communities` has too. */
+export function formatCommunityName(
+  { id, name, parentId }: CommunityResponse,
+  communities: CommunityResponse[],
+): string {
+  const parent = communities.find((other) => other.id === parentId);
+  const isAmbiguous = communities.some(
+    (other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase(),
+  );
+  return parent && isAmbiguous ? `${formatCommunityName(parent, communities)} › ${name}` : name;
 }
 
 export function formatThreadTitle(title: string): string {

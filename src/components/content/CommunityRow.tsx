@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CommunityResponse } from '../../api/schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatCommunityName } from '../../hooks/useCommunities';
 import { joinDetails } from '../../i18n/joinDetails';
 import { CommunityAvatar } from '../graphics/Avatar';
 import { IconTile } from '../graphics/Tile';
@@ -12,24 +13,26 @@ type CommunityRowProps = { community: CommunityResponse; isIndented?: boolean };
 export function CommunityRow({ community, isIndented }: CommunityRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, name, memberCount, role, parentId } = community;
+  const formatName = useFormatCommunityName();
+  const { id, name, memberCount, role, parentId, isArchived } = community;
   // A removed member cannot rejoin an open sub-community.
   const isOpen = community.isOpen && community.canJoin;
   const accessLabel = isOpen ? t('communities.open') : t('communities.closed');
+  const accessIcon = role || isOpen ? 'account-multiple-outline' : 'lock-outline';
   return (
     <View style={isIndented && styles.indented}>
       <ListRow
         leading={
           parentId ? (
             <IconTile
-              icon={role || isOpen ? 'account-multiple-outline' : 'lock-outline'}
-              tone={role ? 'primary' : 'neutral'}
+              icon={isArchived ? 'archive-outline' : accessIcon}
+              tone={role && !isArchived ? 'primary' : 'neutral'}
             />
           ) : (
             <CommunityAvatar name={name} />
           )
         }
-        title={name}
+        title={formatName(community)}
         subtitle={joinDetails(
           memberCount !== null && t('members.count', { count: memberCount }),
           role ? t(`roles.${role}`) : accessLabel,

@@ -1,12 +1,11 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
-import type { UserSummary } from '../../api/schema';
-import { formatUserName } from '../../i18n/formatNames';
+import { formatUserName, type NamedUser } from '../../i18n/formatNames';
 import { Avatar } from '../graphics/Avatar';
 import { Column, Row } from '../layout/Flex';
 import { ListRow } from '../layout/ListRow';
 import { AppText, Caption } from '../text/AppText';
 
-type Person = Pick<UserSummary, 'displayName'> | null;
+type Person = NamedUser | null;
 type PersonRowProps = Omit<ComponentProps<typeof ListRow>, 'title'> & { user: Person };
 
 export function PersonRow({ user, ...rowProps }: PersonRowProps) {

@@ -26,6 +26,16 @@ const CHECK_ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
 } as const;
 
+export function CheckIcon({ role, isChecked }: Pick<ChoiceCardProps, 'role' | 'isChecked'>) {
+  return (
+    <Icon
+      name={CHECK_ICONS[role][isChecked ? 'checked' : 'unchecked']}
+      color={isChecked ? 'primary' : 'neutral'}
+      size={24}
+    />
+  );
+}
+
 export function ChoiceCard({ label, hint, role, isChecked, isDisabled, onPress }: ChoiceCardProps) {
   return (
     <SelectableCard
@@ -35,11 +45,7 @@ export function ChoiceCard({ label, hint, role, isChecked, isDisabled, onPress }
       style={styles.card}
       onPress={onPress}
     >
-      <Icon
-        name={CHECK_ICONS[role][isChecked ? 'checked' : 'unchecked']}
-        color={isChecked ? 'primary' : 'neutral'}
-        size={24}
-      />
+      <CheckIcon role={role} isChecked={isChecked} />
       <Column gap={0} fill>
         <AppText variant="label">{label}</AppText>
         {hint !== undefined && <Caption>{hint}</Caption>}

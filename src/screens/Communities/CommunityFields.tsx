@@ -10,6 +10,7 @@ import type { CommunityValues } from './communityForm';
 export function CommunityFields({ control }: { control: Control<CommunityValues> }) {
   const { t } = useTranslation();
   const isRoot = useWatch({ control, name: 'parentId' }) === null;
+  const requiresApproval = useWatch({ control, name: 'requiresApproval' });
   const { value: language, onChange: setLanguage } = useController({
     control,
     name: 'language',
@@ -54,6 +55,14 @@ export function CommunityFields({ control }: { control: Control<CommunityValues>
           />
         )}
       </RowGroup>
+      {isRoot && requiresApproval && (
+        <FormTextField
+          control={control}
+          name="joinQuestion"
+          label={t('communities.joinQuestion')}
+          hint={t('communities.joinQuestionHint')}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunityTree, useRootCommunities } from '../../hooks/useCommunities';
 
 function JoinedTree({ rootId }: { rootId: string }) {
-  const joinedCommunities = useCommunityTree(rootId).filter(({ role }) => role !== null);
+  const joinedCommunities = useCommunityTree(rootId).filter(
+    ({ role, isArchived }) => role !== null && !isArchived,
+  );
   return (
     <RowGroup>
       {joinedCommunities.map((community) => (

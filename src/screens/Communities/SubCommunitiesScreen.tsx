@@ -8,6 +8,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
+import { SectionTitle } from '../../components/text/SectionTitle';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunityTree, useDefaultParent } from '../../hooks/useCommunities';
@@ -18,6 +19,8 @@ function SubCommunityList({ community }: CommunityTabProps) {
   const { refetch } = useListCommunitiesQuery();
   const parent = useDefaultParent(community.id);
   const subCommunities = useCommunityTree(community.id).slice(1);
+  const archived = subCommunities.filter(({ isArchived }) => isArchived);
+  const active = subCommunities.filter(({ isArchived }) => !isArchived);
 
   return (
     <Screen
@@ -34,12 +37,18 @@ function SubCommunityList({ community }: CommunityTabProps) {
     >
       <ScrollBody onRefresh={refetch}>
         <RowGroup>
-          {subCommunities.map((subCommunity) => (
+          {active.map((subCommunity) => (
             <CommunityRow
               key={subCommunity.id}
               community={subCommunity}
               isIndented={subCommunity.parentId !== subCommunity.rootId}
             />
+          ))}
+        </RowGroup>
+        {archived.length > 0 && <SectionTitle title={t('archive.section')} />}
+        <RowGroup>
+          {archived.map((subCommunity) => (
+            <CommunityRow key={subCommunity.id} community={subCommunity} />
           ))}
         </RowGroup>
         {subCommunities.length === 0 && (

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { CommunityAvatar } from '../../../components/graphics/Avatar';
 import { AddChip, ChipRow } from '../../../components/inputs/ChipRow';
 import { Column, Row } from '../../../components/layout/Flex';
@@ -9,8 +11,13 @@ import { Screen } from '../../../components/layout/Screen';
 import { AppText, Caption } from '../../../components/text/AppText';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCommunityTree, useDefaultParent } from '../../../hooks/useCommunities';
+import {
+  useCommunityTree,
+  useDefaultParent,
+  useFormatCommunityName,
+} from '../../../hooks/useCommunities';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { CommunityMenu } from './CommunityMenu';
 import { NonMemberPanel } from './NonMemberPanel';
 
@@ -29,10 +36,13 @@ export function CommunityHomeScreen({
   const isNarrow = useIsNarrow();
   const isMember = community.role !== null;
   const defaultParent = useDefaultParent(community.id);
-  const chips = useCommunityTree(community.id).map(({ id, name, parentId }) => ({
-    value: id,
-    label: parentId ? name : t('communities.everyone'),
-  }));
+  const formatName = useFormatCommunityName();
+  const chips = useCommunityTree(community.id)
+    .filter(({ id, isArchived }) => !isArchived || id === community.id)
+    .map((listed) => ({
+      value: listed.id,
+      label: listed.parentId ? formatName(listed) : t('communities.everyone'),
+    }));
 
   const header = (
     <>
@@ -41,7 +51,7 @@ export function CommunityHomeScreen({
           {!isNarrow && <CommunityAvatar name={community.name} size={38} />}
           <Column gap={0} fill>
             <AppText variant="title" role="heading" numberOfLines={1}>
-              {community.name}
+              {formatName(community)}
             </AppText>
             {community.memberCount !== null && (
               <Caption numberOfLines={1}>
@@ -71,6 +81,11 @@ export function CommunityHomeScreen({
           )}
         </ChipRow>
       )}
+      {community.isArchived && (
+        <View style={styles.notice}>
+          <ArchivedNotice />
+        </View>
+      )}
     </>
   );
 
@@ -80,3 +95,7 @@ export function CommunityHomeScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+});

@@ -4,11 +4,13 @@ import { MenuButton } from '../../../components/overlays/ActionSheet';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveCommunity } from './useLeaveCommunity';
+import { useSubCommunityActions } from './useSubCommunityActions';
 
 export function CommunityMenu({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const leave = useLeaveCommunity(community);
+  const subCommunity = useSubCommunityActions(community);
   const { currentData: counts } = useGetQueueCountsQuery(community.id, {
     skip: !community.canModerate,
   });
@@ -18,7 +20,7 @@ export function CommunityMenu({ community }: CommunityTabProps) {
 
   return (
     <MenuButton
-      isBusy={leave.isBusy}
+      isBusy={leave.isBusy || subCommunity.isBusy}
       actions={[
         managesRoot && {
           icon: 'account-plus-outline',
@@ -52,6 +54,7 @@ export function CommunityMenu({ community }: CommunityTabProps) {
           label: t('communities.settings'),
           onPress: () => navigation.navigate('CommunitySettings', params),
         },
+        ...subCommunity.actions,
         isMember && {
           icon: 'logout',
           label: t('communities.leave'),

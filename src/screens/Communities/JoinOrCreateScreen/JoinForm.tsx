@@ -1,23 +1,29 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { LIMITS } from '../../../api/limits';
 import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../../api/memberships';
 import type { Invite } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { PendingRequestList } from '../../../components/content/PendingRequestList';
 import { CodeInput } from '../../../components/inputs/CodeInput';
+import { TextField } from '../../../components/inputs/TextField';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { AppText } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDraft } from '../../../hooks/useDraft';
 import { i18n } from '../../../i18n';
 import { CODE_LENGTH } from '../../../utils/codes';
 import { describeFailure, getFailureCode } from '../../../utils/errors';
 import { replaceScreen } from '../../../utils/navigation';
+import { findLengthError } from '../../../utils/validation';
 import { InvitePreview } from './InvitePreview';
+
+const ANSWER_LIMITS = { ...LIMITS.InviteAcceptance.answer, minLength: 1 };
 
 type JoinFormProps = { heading: ReactNode; code: string; onChangeCode(code: string): void };
 
@@ -41,6 +47,11 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
     refetch,
   } = usePreviewInviteQuery(code, { skip: !isComplete });
   const [acceptInvite] = useAcceptInviteMutation();
+  const draft = useDraft(`joinAnswer:${invite?.id}`, { answer: '' });
+  const { answer } = draft.values;
+  const [hasFailedValidation, setHasFailedValidation] = useState(false);
+  const question = invite?.status === 'not_member' ? invite.joinQuestion : '';
+  const answerError = question ? findLengthError(answer, ANSWER_LIMITS) : undefined;
   const failureCode = isComplete && error && !isFetching ? getFailureCode(error) : undefined;
 
   useEffect(() => {
@@ -48,9 +59,12 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   }, [invite]);
 
   const join = useAction(async () => {
-    if (!invite) return;
+    setHasFailedValidation(answerError !== undefined);
+    if (!invite || answerError) return;
     const { id: communityId, name } = invite;
-    const { status } = invite.status === 'not_member' ? await acceptInvite(code).unwrap() : invite;
+    const { status } =
+      invite.status === 'not_member' ? await acceptInvite({ code, answer }).unwrap() : invite;
+    draft.clear();
     if (status === 'pending') {
       replaceScreen(navigation, 'AwaitingApproval', { communityId, communityName: name });
     } else {
@@ -87,6 +101,15 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
           <InvitePreview invite={invite} />
         ) : (
           isFetching && <ActivityIndicator aria-label={t('states.loading')} />
+        )}
+        {question !== '' && (
+          <TextField
+            label={question}
+            hint={t('join.answerHint')}
+            value={answer}
+            error={hasFailedValidation ? answerError : undefined}
+            onChangeText={(text) => draft.update({ answer: text })}
+          />
         )}
         {code === '' && <PendingRequestList />}
       </ScrollBody>

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useSession } from '../../../context/SessionContext';
 import { useCommunityNames } from '../../../hooks/useCommunities';
+import { formatShortDate } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { type MemberSheetName, MemberSheets } from './MemberSheets';
@@ -23,7 +24,11 @@ export function MemberRow({ community, member }: CommunityTabProps & { member: M
       <ListRow
         leading={<Avatar name={member.displayName} />}
         title={member.userId === profile?.id ? t('members.you', { name }) : name}
-        subtitle={joinDetails(member.isHidden && t('moderation.hidden'), ...subCommunityNames)}
+        subtitle={joinDetails(
+          member.isHidden && t('moderation.hidden'),
+          member.nameTag && t('members.joined', { date: formatShortDate(member.joinedAt) }),
+          ...subCommunityNames,
+        )}
         badge={member.role !== 'member' && <RoleBadge role={member.role} />}
         onPress={() => setOpenSheet('details')}
       />

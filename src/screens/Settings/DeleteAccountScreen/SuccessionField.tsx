@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListMembersInfiniteQuery } from '../../../api/memberships';
 import { flattenPages } from '../../../api/paging';
 import type { Succession, UserSummary } from '../../../api/schema';
+import { Button } from '../../../components/buttons/Button';
 import { ChoiceCard } from '../../../components/inputs/ChoiceList';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { FieldButton } from '../../../components/inputs/SelectField';
@@ -34,16 +35,24 @@ function SuccessorSearch({ succession, successor, onChange }: SuccessionFieldPro
       <SearchField label={t('members.search')} onSearch={setSearchText} />
       {!query.currentData && <QueryFallback query={query} skeleton="rows" />}
       {query.currentData && candidates.length === 0 && <NoMatchesState />}
-      {candidates.map(({ userId: id, displayName, role }) => (
+      {candidates.map(({ userId: id, displayName, nameTag, role }) => (
         <ChoiceCard
           key={id}
           role="radio"
-          label={displayName}
+          label={formatUserName({ displayName, nameTag })}
           hint={t(`roles.${role}`)}
           isChecked={id === successor?.id}
-          onPress={() => onChange({ id, displayName })}
+          onPress={() => onChange({ id, displayName, nameTag })}
         />
       ))}
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('common.loadMore')}
+          isBusy={query.isFetching}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </>
   );
 }
