@@ -135,6 +135,14 @@ describe('date slots', () => {
     ]);
   });
 
+  it('warns about a slot in the past', async () => {
+    await startPoll('Date poll');
+
+    await pickDateTime(/^Option 2:/, '2027-01-07T19:00');
+
+    expect(screen.getByText('This is in the past.')).toBeOnTheScreen();
+  });
+
   it('marks a duplicate slot', async () => {
     await startPoll('Date poll');
     await pickDateTime(/^Option 2:/, '2027-01-15T19:00');
