@@ -1,20 +1,15 @@
 import asyncio
 import logging
-from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 
 from convoca import scheduler
 from convoca.application import create_app, run_background_tasks
-from convoca.core.clock import get_current_time
 from convoca.core.jobs import BatchJob, ItemJob
 from convoca.models.auth import RateLimitCounter, UserSession
-from convoca.models.events import Event
-from convoca.models.files import File
 from convoca.models.notifications import Notification
-from convoca.models.polls import Poll
 from convoca.models.users import User
 from tests.support.factory import format_time_from_now
 
@@ -38,37 +33,37 @@ async def count_rows(factory, model):
     return (await factory.execute_statement(select(func.count()).select_from(model))).scalar_one()
 
 
-async def test_poll_opens_once(factory, community, member, run_on_two_workers):
-    poll = await factory.create_poll(community, opensAt=format_time_from_now(days=1))
-    await factory.update_row(Poll, poll["id"], opens_at=get_current_time())
+async def test_poll_opens_once(clock, factory, community, member, run_on_two_workers):
+    await factory.create_poll(community, opensAt=format_time_from_now(days=1))
+    clock.advance_time(days=1)
 
     await run_on_two_workers("sync_polls")
 
     assert await factory.list_notification_kinds(member) == ["poll_opened"]
 
 
-async def test_poll_closes_once(factory, community, member, run_on_two_workers):
-    poll = await factory.create_poll(community)
-    await factory.update_row(Poll, poll["id"], closes_at=get_current_time())
+async def test_poll_closes_once(clock, factory, community, member, run_on_two_workers):
+    await factory.create_poll(community)
+    clock.advance_time(days=7)
 
     await run_on_two_workers("sync_polls")
 
     assert await factory.list_notification_kinds(member) == ["poll_closed", "poll_opened"]
 
 
-async def test_poll_reminder_is_sent_once(factory, community, member, run_on_two_workers):
-    poll = await factory.create_poll(community)
-    await factory.update_row(Poll, poll["id"], remind_at=get_current_time())
+async def test_poll_reminder_is_sent_once(clock, factory, community, member, run_on_two_workers):
+    await factory.create_poll(community)
+    clock.advance_time(days=6)
 
     await run_on_two_workers("send_poll_reminders")
 
     assert await factory.list_notification_kinds(member) == ["poll_reminder", "poll_opened"]
 
 
-async def test_event_reminder_is_sent_once(factory, community, member, run_on_two_workers):
+async def test_event_reminder_is_sent_once(clock, factory, community, member, run_on_two_workers):
     event = await factory.create_event(community)
     await factory.set_rsvp(event, member)
-    await factory.update_row(Event, event["id"], remind_at=get_current_time())
+    clock.advance_time(days=2)
 
     await run_on_two_workers("send_event_reminders")
 
@@ -113,10 +108,10 @@ async def test_stored_bytes_are_deleted_once(
 
 
 async def test_unused_attachment_is_deleted_once(
-    factory, adapters, community, run_job, run_on_two_workers
+    clock, factory, adapters, community, run_job, run_on_two_workers
 ):
-    file = await factory.upload_file(community, isAttachment=True)
-    await factory.update_row(File, file["id"], created_at=get_current_time() - timedelta(days=60))
+    await factory.upload_file(community, isAttachment=True)
+    clock.advance_time(days=60)
     adapters.file_storage.delete = AsyncMock()
 
     await run_on_two_workers("delete_unused_attachments")
@@ -130,9 +125,9 @@ async def test_unused_attachment_is_deleted_once(
     [("delete_expired_credentials", UserSession), ("delete_expired_counters", RateLimitCounter)],
 )
 async def test_only_expired_rows_are_deleted(
-    factory, community, run_on_two_workers, job_name, model
+    clock, factory, community, run_on_two_workers, job_name, model
 ):
-    await factory.execute_statement(update(model).values(expires_at=get_current_time()))
+    clock.advance_time(days=180)
     await factory.create_community()
 
     await run_on_two_workers(job_name)
@@ -142,11 +137,10 @@ async def test_only_expired_rows_are_deleted(
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(179, 1), (181, 0)])
 async def test_notifications_are_deleted_after_180_days(
-    factory, community, member, run_on_two_workers, age_days, expected_count
+    clock, factory, community, member, run_on_two_workers, age_days, expected_count
 ):
     await factory.create_event(community)
-    created_at = get_current_time() - timedelta(days=age_days)
-    await factory.execute_statement(update(Notification).values(created_at=created_at))
+    clock.advance_time(days=age_days)
 
     await run_on_two_workers("delete_old_notifications")
 

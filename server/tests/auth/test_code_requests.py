@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import select, update
@@ -67,12 +66,11 @@ async def test_rate_limited_request_keeps_the_latest_code_valid(client, request_
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(14, 429), (15, 200)])
 async def test_address_limit_resets_after_fifteen_minutes(
-    client, factory, request_code, elapsed_minutes, expected_status
+    clock, client, request_code, elapsed_minutes, expected_status
 ):
     for _ in range(5):
         await request_code()
-    expires_at = RateLimitCounter.expires_at - timedelta(minutes=elapsed_minutes)
-    await factory.execute_statement(update(RateLimitCounter).values(expires_at=expires_at))
+    clock.advance_time(minutes=elapsed_minutes)
 
     response = await post_code_request(client)
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 from jwt.utils import base64url_encode
 from pydantic import SecretStr
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from convoca.auth.service import delete_expired_credentials
 from convoca.authorization.tokens import encode_session_token
@@ -81,16 +81,24 @@ async def test_malformed_authorization_header_is_rejected(client, header):
     assert response.json()["code"] == "unauthenticated"
 
 
-@pytest.mark.parametrize("model", [SignInCode, UserSession])
+@pytest.mark.parametrize(
+    ("model", "lifetime_minutes"), [(SignInCode, 10), (UserSession, 180 * 24 * 60)]
+)
 @pytest.mark.parametrize(("remaining_minutes", "expected_row_count"), [(1, 1), (-1, 0)])
 async def test_cleanup_deletes_only_expired_credentials(
-    session_factory, account, request_code, model, remaining_minutes, expected_row_count
+    clock,
+    session_factory,
+    account,
+    request_code,
+    model,
+    lifetime_minutes,
+    remaining_minutes,
+    expected_row_count,
 ):
     await request_code()
-    expires_at = get_current_time() + timedelta(minutes=remaining_minutes)
-    async with session_factory() as session:
-        await session.execute(update(model).values(expires_at=expires_at))
+    clock.advance_time(minutes=lifetime_minutes - remaining_minutes)
 
+    async with session_factory() as session:
         await delete_expired_credentials(session)
 
         assert len((await session.scalars(select(model))).all()) == expected_row_count

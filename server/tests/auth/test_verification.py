@@ -1,8 +1,7 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from convoca.models.auth import SignInCode
 
@@ -49,12 +48,10 @@ async def test_code_is_normalized_and_keeps_its_leading_zero(
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(9, 200), (10, 401)])
 async def test_code_expires_after_ten_minutes(
-    factory, request_code, verify_code, age_minutes, expected_status
+    clock, request_code, verify_code, age_minutes, expected_status
 ):
     code = await request_code()
-    await factory.execute_statement(
-        update(SignInCode).values(expires_at=SignInCode.expires_at - timedelta(minutes=age_minutes))
-    )
+    clock.advance_time(minutes=age_minutes)
 
     response = await verify_code(code)
 

@@ -1,5 +1,3 @@
-from datetime import datetime
-
 import pytest
 
 UTC_OFFSETS = {"+14:00": 840, "+13:00": 780, "+05:30": 330, "+00:00": 0, "-08:00": -480}
@@ -80,11 +78,9 @@ async def test_all_day_event_ignores_the_times_sent_with_it(factory, community):
     [("2027-03-10T23:59:00-12:00", False), ("2027-03-11T00:00:00-12:00", True)],
 )
 async def test_all_day_event_ends_when_its_date_has_ended_everywhere(
-    monkeypatch, factory, all_day_event, organizer, current_time, expected_has_ended
+    clock, factory, all_day_event, organizer, current_time, expected_has_ended
 ):
-    monkeypatch.setattr(
-        "convoca.events.queries.get_current_time", lambda: datetime.fromisoformat(current_time)
-    )
+    clock.set_time(current_time)
 
     detail = await factory.get_json(f"/events/{all_day_event['id']}", organizer)
 

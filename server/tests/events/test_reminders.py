@@ -1,23 +1,17 @@
 import asyncio
-from datetime import datetime
 
 import pytest
 
 
-@pytest.fixture
-def set_clock(monkeypatch):
-    def set_current_time(time):
-        monkeypatch.setattr(
-            "convoca.events.service.get_current_time", lambda: datetime.fromisoformat(time)
-        )
-
-    return set_current_time
+@pytest.fixture(autouse=True)
+def start_shortly_before_the_event(clock):
+    clock.set_time("2099-03-01T00:00Z")
 
 
 @pytest.fixture
-def run_job_at(run_job, set_clock):
+def run_job_at(clock, run_job):
     async def run_reminder_job(time):
-        set_clock(time)
+        clock.set_time(time)
         await run_job("send_event_reminders")
 
     return run_reminder_job
@@ -67,9 +61,9 @@ async def test_concurrent_and_later_jobs_remind_once(factory, run_job_at, attend
     ("time", "expected_count"), [("2099-03-10T16:59Z", 0), ("2099-03-10T17:00Z", 1)]
 )
 async def test_event_created_on_the_same_day_reminds_one_hour_before(
-    factory, set_clock, run_job_at, community, member, time, expected_count
+    clock, factory, run_job_at, community, member, time, expected_count
 ):
-    set_clock("2099-03-10T09:00Z")
+    clock.set_time("2099-03-10T09:00Z")
     event = await factory.create_event(
         community, startsAt="2099-03-10T18:00:00Z", endsAt="2099-03-10T20:00:00Z"
     )

@@ -1,10 +1,6 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-
-from convoca.core.clock import get_current_time
-from convoca.models.files import File
 
 CONTENT = {"title": "Water off Tuesday", "body": "See the notice."}
 
@@ -149,14 +145,12 @@ async def test_unpublished_attachment_can_be_deleted(client, attachment, organiz
 
 @pytest.mark.usefixtures("announcement")
 async def test_job_deletes_only_attachments_unused_for_30_days(
-    factory, run_job, read_stored_files, community, attachment
+    clock, factory, run_job, read_stored_files, community, attachment
 ):
-    tree_file = await factory.upload_file(community, content=b"Statutes")
-    unused_attachment = await factory.upload_file(community, content=b"Unused", isAttachment=True)
+    await factory.upload_file(community, content=b"Statutes")
+    await factory.upload_file(community, content=b"Unused", isAttachment=True)
+    clock.advance_time(days=31)
     await factory.upload_file(community, content=b"Recent", isAttachment=True)
-    created_at = get_current_time() - timedelta(days=31)
-    for file in (attachment, tree_file, unused_attachment):
-        await factory.update_row(File, file["id"], created_at=created_at)
 
     await run_job("delete_unused_attachments")
     await run_job("delete_stored_bytes")

@@ -7,16 +7,6 @@ from convoca.models.files import StorageDeletion
 
 
 @pytest.fixture
-def advance_clock(monkeypatch):
-    def set_future_time():
-        monkeypatch.setattr(
-            "convoca.files.deletion.get_current_time", lambda: datetime(2099, 1, 1, tzinfo=UTC)
-        )
-
-    return set_future_time
-
-
-@pytest.fixture
 async def undeletable_path(adapters, session_factory):
     """The path of a due deletion that fails, because the path is a directory."""
     path = adapters.file_storage.get_path("0")
@@ -34,11 +24,11 @@ async def test_deleted_file_is_unavailable_at_once(client, list_file_names, file
 
 
 async def test_job_deletes_the_bytes_of_only_the_deleted_file(
-    client, run_job, advance_clock, post_file, read_stored_files, file, organizer
+    clock, client, run_job, post_file, read_stored_files, file, organizer
 ):
     await post_file(content=b"Statutes")
     await client.delete(f"/files/{file['id']}", auth=organizer)
-    advance_clock()
+    clock.advance_time(days=2)
 
     await run_job("delete_stored_bytes")
 
@@ -69,12 +59,12 @@ async def test_failed_deletion_does_not_block_the_others(
 
 
 async def test_failed_deletion_is_retried_later(
-    run_job, advance_clock, read_stored_files, undeletable_path
+    clock, run_job, read_stored_files, undeletable_path
 ):
     await run_job("delete_stored_bytes")
     undeletable_path.rmdir()
     undeletable_path.write_bytes(b"Minutes")
-    advance_clock()
+    clock.advance_time(days=2)
 
     await run_job("delete_stored_bytes")
 

@@ -1,8 +1,5 @@
 import pytest
 
-from convoca.core.clock import get_current_time
-from convoca.models.moderation import ModerationAction
-
 
 @pytest.fixture
 async def hidden_file(factory, community, uploader, member):
@@ -141,10 +138,10 @@ async def test_parent_moderator_loses_access_when_the_hide_is_reversed(
 
 
 async def test_parent_moderator_loses_access_when_the_mute_expires(
-    client, factory, reported_building_file, decide_report, moderator
+    clock, client, reported_building_file, decide_report, moderator
 ):
-    action_id = await decide_report("mute")
-    await factory.update_row(ModerationAction, action_id, until=get_current_time())
+    await decide_report("mute")
+    clock.advance_time(days=30)
 
     response = await client.get(f"/files/{reported_building_file['id']}", auth=moderator)
 

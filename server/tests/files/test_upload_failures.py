@@ -3,10 +3,6 @@ from unittest.mock import AsyncMock, Mock
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
-
-from convoca.core.clock import get_current_time
-from convoca.models.files import StorageDeletion
 
 DISK_FULL = OSError(errno.ENOSPC, "No space left on device")
 
@@ -73,13 +69,13 @@ async def test_database_failure_stores_nothing(post_file, read_stored_files, lis
 
 @pytest.mark.usefixtures("fail_registration")
 async def test_job_deletes_the_bytes_that_a_failed_upload_could_not_delete(
-    monkeypatch, adapters, factory, run_job, post_file, read_stored_files
+    clock, monkeypatch, adapters, run_job, post_file, read_stored_files
 ):
     with monkeypatch.context() as patch:
         patch.setattr(adapters.file_storage, "delete", AsyncMock(side_effect=OSError))
         await post_file()
     contents_before_job = read_stored_files()
-    await factory.execute_statement(update(StorageDeletion).values(due_at=get_current_time()))
+    clock.advance_time(days=1)
 
     await run_job("delete_stored_bytes")
 

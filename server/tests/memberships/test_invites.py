@@ -60,8 +60,8 @@ async def test_unknown_code_is_rejected(client, child, non_member, code):
     assert (response.status_code, response.json()["code"]) == (404, "invalid_code")
 
 
-async def test_expired_code_is_rejected(factory, community, non_member, accept_invite):
-    await factory.update_row(Community, community.id, invite_expires_at=get_current_time())
+async def test_expired_code_is_rejected(clock, community, non_member, accept_invite):
+    clock.advance_time(days=30)
 
     response = await accept_invite(community, non_member)
 
@@ -76,9 +76,9 @@ async def test_replacement_invalidates_the_old_code(client, community, organizer
     assert (old_response.status_code, new_response.status_code) == (404, 200)
 
 
-async def test_replacement_is_valid_for_30_days(client, factory, community, organizer):
+async def test_replacement_is_valid_for_30_days(clock, client, community, organizer):
+    clock.advance_time(days=30)
     expired_at = get_current_time()
-    await factory.update_row(Community, community.id, invite_expires_at=expired_at)
 
     response = await client.post(f"/communities/{community.id}/invite-code", auth=organizer)
 

@@ -1,10 +1,8 @@
 import pytest
 from sqlalchemy import select
 
-from convoca.core.clock import get_current_time
 from convoca.core.locks import LockScope
 from convoca.models.communities import Community
-from convoca.models.events import Event
 from tests.support.factory import format_time_from_now
 from tests.support.locking import send_queued_requests
 
@@ -51,10 +49,10 @@ async def test_future_rsvp_in_a_sub_community_is_released(
     assert (await factory.get_json(f"/events/{event['id']}", organizer))["goingCount"] == 0
 
 
-async def test_past_rsvp_remains(factory, community, organizer, member):
+async def test_past_rsvp_remains(clock, factory, community, organizer, member):
     event = await factory.create_event(community, startsAt=format_time_from_now(hours=-2))
     await factory.set_rsvp(event, member)
-    await factory.update_row(Event, event["id"], ends_at=get_current_time())
+    clock.advance_time(days=4)
 
     await factory.remove_member(community, member)
 

@@ -1,21 +1,12 @@
 import asyncio
 import json
-from datetime import timedelta
 
 import asyncpg
 import pytest
-from sqlalchemy import update
 
-from convoca.models.communities import Membership
-from convoca.models.polls import Poll
 from convoca.realtime.publisher import NOTIFY_CHANNEL
 from tests.polls.support import FIELDS_BY_KIND, PollDriver
 from tests.support.factory import format_time_from_now
-
-TIME_COLUMNS = {
-    Poll: [Poll.opens_at, Poll.closes_at, Poll.remind_at],
-    Membership: [Membership.joined_at, Membership.ended_at],
-}
 
 
 @pytest.fixture
@@ -52,18 +43,6 @@ async def poll(create_poll, member):
 async def upcoming_poll(create_poll, member):
     """A single-choice poll that opens in 1 day and closes in 7 days."""
     return await create_poll(opensAt=format_time_from_now(days=1))
-
-
-@pytest.fixture
-def advance_time(factory):
-    """Simulate downtime: move poll and membership times into the past, and run no job."""
-
-    async def shift_timestamps(**offset):
-        for model, columns in TIME_COLUMNS.items():
-            values = {column: column - timedelta(**offset) for column in columns}
-            await factory.execute_statement(update(model).values(values))
-
-    return shift_timestamps
 
 
 @pytest.fixture

@@ -31,9 +31,9 @@ async def test_live_text_answers_are_sorted_by_content_without_authors(anonymous
 
 
 @pytest.mark.parametrize("days", [0, 7], ids=["open", "closed"])
-async def test_votes_are_never_listed(anonymous_poll, organizer, advance_time, days):
+async def test_votes_are_never_listed(clock, anonymous_poll, organizer, days):
     await anonymous_poll.cast_ballot(organizer)
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     response = await anonymous_poll.send_request("GET", "/votes")
 
@@ -42,10 +42,10 @@ async def test_votes_are_never_listed(anonymous_poll, organizer, advance_time, d
 
 @pytest.mark.parametrize("days", [0, 7], ids=["open", "closed"])
 async def test_no_response_names_the_voter(
-    factory, community, anonymous_poll, organizer, member, advance_time, days
+    clock, factory, community, anonymous_poll, organizer, member, days
 ):
     await anonymous_poll.cast_ballot(organizer)
-    await advance_time(days=days)
+    clock.advance_time(days=days)
     paths = [anonymous_poll.path + suffix for suffix in ("", "/results", "/comments")]
     paths += [f"/communities/{community.id}/polls", "/dashboard", "/notifications"]
 
@@ -64,11 +64,11 @@ async def test_ballot_publishes_only_the_poll_id(anonymous_poll, community, memb
 
 
 async def test_only_the_close_is_pushed_and_it_names_no_voter(
-    factory, anonymous_poll, organizer, member, adapters, advance_time, run_job
+    clock, factory, anonymous_poll, organizer, member, adapters, run_job
 ):
     device = {"token": "organizer-phone", "platform": "ios"}
     await factory.send_request("PUT", "/me/device-token", organizer, json=device)
-    await advance_time(days=7)
+    clock.advance_time(days=7)
 
     await run_job("sync_polls")
     await run_job("dispatch_pushes")
@@ -108,9 +108,9 @@ async def test_early_end_rewrites_the_ballot_without_its_id_voter_or_times(
 
 
 async def test_scheduled_close_keeps_participation_and_unlinks_the_answer(
-    anonymous_poll, member, advance_time, run_job
+    clock, anonymous_poll, member, run_job
 ):
-    await advance_time(days=7)
+    clock.advance_time(days=7)
 
     await run_job("sync_polls")
 

@@ -1,7 +1,6 @@
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
-from convoca.core.clock import get_current_time
 from convoca.models.auth import RateLimitCounter
 from tests.polls.support import get_error
 
@@ -25,8 +24,8 @@ async def test_change_after_the_last_allowed_one_is_rejected(poll, limited_voter
     assert (await poll.get_json("/ballot", limited_voter))["answer"]["optionId"] == "A"
 
 
-async def test_change_is_accepted_again_after_the_window(factory, poll, limited_voter):
-    await factory.execute_statement(update(RateLimitCounter).values(expires_at=get_current_time()))
+async def test_change_is_accepted_again_after_the_window(clock, poll, limited_voter):
+    clock.advance_time(minutes=1)
 
     response = await poll.send_ballot(limited_voter, optionId="B")
 

@@ -48,10 +48,10 @@ async def test_member_who_joined_after_the_opening_is_not_shown_as_eligible(
 
 
 async def test_member_who_joined_before_a_scheduled_opening_can_vote(
-    factory, community, upcoming_poll, advance_time
+    clock, factory, community, upcoming_poll
 ):
     new_member = await factory.create_member(community)
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     response = await upcoming_poll.send_ballot(new_member)
 
@@ -59,9 +59,9 @@ async def test_member_who_joined_before_a_scheduled_opening_can_vote(
 
 
 async def test_member_who_joined_after_an_unprocessed_opening_cannot_vote(
-    factory, community, upcoming_poll, advance_time
+    clock, factory, community, upcoming_poll
 ):
-    await advance_time(days=2)
+    clock.advance_time(days=2)
     later_member = await factory.create_member(community)
 
     response = await upcoming_poll.send_ballot(later_member)
@@ -70,9 +70,9 @@ async def test_member_who_joined_after_an_unprocessed_opening_cannot_vote(
 
 
 async def test_member_removed_after_an_unprocessed_opening_counts_as_eligible(
-    factory, community, upcoming_poll, member, advance_time
+    clock, factory, community, upcoming_poll, member
 ):
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     await factory.remove_member(community, member)
 
@@ -80,11 +80,11 @@ async def test_member_removed_after_an_unprocessed_opening_counts_as_eligible(
 
 
 async def test_member_removed_before_the_opening_does_not_count_as_eligible(
-    factory, community, upcoming_poll, member, advance_time
+    clock, factory, community, upcoming_poll, member
 ):
     await factory.remove_member(community, member)
 
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     assert (await upcoming_poll.get_json())["eligibleCount"] == 1
 

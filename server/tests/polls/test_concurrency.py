@@ -119,9 +119,9 @@ async def test_edit_queued_after_the_first_ballot_is_refused(poll, member, run_i
 
 @pytest.mark.parametrize(("days", "expected_kind"), [(2, "poll_opened"), (8, "poll_closed")])
 async def test_two_workers_and_a_request_change_the_status_once(
-    factory, upcoming_poll, member, advance_time, run_job, run_in_lock_order, days, expected_kind
+    clock, factory, upcoming_poll, member, run_job, run_in_lock_order, days, expected_kind
 ):
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     await run_in_lock_order(
         upcoming_poll, run_job("sync_polls"), run_job("sync_polls"), upcoming_poll.get_json()
@@ -131,9 +131,9 @@ async def test_two_workers_and_a_request_change_the_status_once(
 
 
 async def test_ballots_racing_the_opening_are_accepted(
-    upcoming_poll, organizer, member, advance_time, run_in_lock_order
+    clock, upcoming_poll, organizer, member, run_in_lock_order
 ):
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     responses = await run_in_lock_order(
         upcoming_poll, upcoming_poll.send_ballot(organizer), upcoming_poll.send_ballot(member)

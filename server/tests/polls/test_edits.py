@@ -99,10 +99,10 @@ async def test_clearing_the_opening_time_opens_the_edited_poll(upcoming_poll):
     assert (detail["status"], detail["question"], detail["eligibleCount"]) == ("open", "Roof?", 2)
 
 
-async def test_postponed_poll_stays_a_draft_at_its_former_opening_time(upcoming_poll, advance_time):
+async def test_postponed_poll_stays_a_draft_at_its_former_opening_time(clock, upcoming_poll):
     await upcoming_poll.send_edit(opensAt=format_time_from_now(days=3))
 
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     assert (await upcoming_poll.get_json())["status"] == "draft"
 

@@ -39,10 +39,8 @@ async def test_opening_time_passing_during_a_request_does_not_make_the_voter_ine
     assert get_error(response) == (409, "poll_not_open")
 
 
-async def test_ballot_after_the_closing_time_is_refused_without_the_scheduler(
-    poll, member, advance_time
-):
-    await advance_time(days=7)
+async def test_ballot_after_the_closing_time_is_refused_without_the_scheduler(clock, poll, member):
+    clock.advance_time(days=7)
 
     response = await poll.send_ballot(member)
 
@@ -51,9 +49,9 @@ async def test_ballot_after_the_closing_time_is_refused_without_the_scheduler(
 
 @pytest.mark.parametrize(("days", "expected_status"), [(1, "open"), (7, "closed")])
 async def test_request_applies_the_schedule_after_downtime(
-    upcoming_poll, advance_time, days, expected_status
+    clock, upcoming_poll, days, expected_status
 ):
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     detail = await upcoming_poll.get_json()
 
@@ -65,9 +63,9 @@ async def test_request_applies_the_schedule_after_downtime(
     [(0, ["open", "draft"]), (1, ["open", "open"]), (7, ["closed", "closed"])],
 )
 async def test_scheduler_updates_every_due_poll(
-    factory, poll, upcoming_poll, advance_time, run_job, days, expected_statuses
+    clock, factory, poll, upcoming_poll, run_job, days, expected_statuses
 ):
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     await run_job("sync_polls")
 
@@ -75,8 +73,8 @@ async def test_scheduler_updates_every_due_poll(
     assert result.scalars().all() == expected_statuses
 
 
-async def test_scheduled_close_is_not_attributed(poll, advance_time):
-    await advance_time(days=8)
+async def test_scheduled_close_is_not_attributed(clock, poll):
+    clock.advance_time(days=8)
 
     detail = await poll.get_json()
 
@@ -125,8 +123,8 @@ async def test_ended_poll_refuses_every_change(poll, member, action, expected_co
     assert list(map(get_error, responses)) == [(409, expected_code)] * 4
 
 
-async def test_poll_past_its_closing_time_cannot_be_cancelled_or_extended(poll, advance_time):
-    await advance_time(days=8)
+async def test_poll_past_its_closing_time_cannot_be_cancelled_or_extended(clock, poll):
+    clock.advance_time(days=8)
 
     responses = [await poll.send_request("POST", "/cancel"), await poll.send_edit()]
 
@@ -139,9 +137,9 @@ async def test_upcoming_poll_cannot_be_closed(upcoming_poll):
     assert get_error(response) == (409, "poll_not_open")
 
 
-async def test_cancelled_upcoming_poll_never_opens(upcoming_poll, advance_time, run_job):
+async def test_cancelled_upcoming_poll_never_opens(clock, upcoming_poll, run_job):
     await upcoming_poll.end_poll("cancel")
-    await advance_time(days=2)
+    clock.advance_time(days=2)
 
     await run_job("sync_polls")
 

@@ -27,9 +27,9 @@ async def polls_in_every_status(create_poll, member):
     ],
 )
 async def test_list_filters_by_the_phase_at_the_current_time(
-    factory, polls_in_every_status, list_path, member, advance_time, days, phase, expected_questions
+    clock, factory, polls_in_every_status, list_path, member, days, phase, expected_questions
 ):
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     items = await factory.list_items(list_path, member, phase=phase)
 
@@ -60,9 +60,9 @@ async def test_list_shows_each_viewer_their_own_participation(
     [(0, ["Closes later", "Closes sooner"]), (2, ["Scheduled", "Closes later"])],
 )
 async def test_dashboard_lists_the_currently_open_polls_newest_first(
-    factory, polls_in_every_status, member, advance_time, days, expected_questions
+    clock, factory, polls_in_every_status, member, days, expected_questions
 ):
-    await advance_time(days=days)
+    clock.advance_time(days=days)
 
     dashboard = await factory.get_json("/dashboard", member)
 

@@ -50,14 +50,14 @@ async def test_result_below_quorum_has_counts_and_no_winner(
 
 
 async def test_poll_without_eligible_voters_does_not_reach_its_quorum(
-    factory, community, create_poll, organizer, advance_time
+    clock, factory, community, create_poll, organizer
 ):
     building = await factory.create_sub_community(community)
     poll = await create_poll(
         community=building, quorumPercent=50, opensAt=format_time_from_now(days=1)
     )
     await factory.remove_member(building, organizer)
-    await advance_time(days=8)
+    clock.advance_time(days=8)
     await factory.add_member(building, organizer)
 
     results = await poll.get_json("/results")

@@ -62,10 +62,8 @@ async def test_every_member_sees_the_results_after_the_close(factory, community,
     assert (await hidden_poll.get_json(account=later_member))["results"]["ballotCount"] == 2
 
 
-async def test_results_are_visible_after_the_closing_time_without_the_scheduler(
-    hidden_poll, advance_time
-):
-    await advance_time(days=7)
+async def test_results_are_visible_after_the_closing_time_without_the_scheduler(clock, hidden_poll):
+    clock.advance_time(days=7)
 
     assert (await hidden_poll.get_json("/results"))["ballotCount"] == 2
 

@@ -95,9 +95,9 @@ async def test_poll_with_the_id_of_a_deleted_poll_has_its_own_live_result(
     assert (await poll.get_json("/results"))["tally"]["winnerIds"] == ["C"]
 
 
-async def test_counts_are_stored_at_the_close(factory, poll, member, advance_time, run_job):
+async def test_counts_are_stored_at_the_close(clock, factory, poll, member, run_job):
     await poll.cast_ballot(member, optionId="B")
-    await advance_time(days=7)
+    clock.advance_time(days=7)
     await run_job("sync_polls")
 
     await factory.execute_statement(delete(Ballot))

@@ -1,8 +1,5 @@
 import pytest
 
-from convoca.core.clock import get_current_time
-from convoca.models.polls import Poll
-
 
 @pytest.fixture
 def export_records(factory, community, organizer):
@@ -74,10 +71,10 @@ async def test_closed_named_poll_has_results_and_ballots(factory, community, exp
 
 
 async def test_poll_past_its_closing_time_is_exported_as_closed(
-    factory, create_voted_poll, export_records
+    clock, create_voted_poll, export_records
 ):
-    poll = await create_voted_poll()
-    await factory.update_row(Poll, poll["id"], closes_at=get_current_time())
+    await create_voted_poll()
+    clock.advance_time(days=7)
 
     export = await export_records()
 

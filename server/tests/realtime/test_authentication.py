@@ -3,11 +3,7 @@ from unittest.mock import AsyncMock
 
 import pytest
 from asyncpg import CannotConnectNowError
-from sqlalchemy import update
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-
-from convoca.core.clock import get_current_time
-from convoca.models.auth import UserSession
 
 
 async def test_token_in_the_first_message_is_answered_with_ready(open_socket, member):
@@ -61,10 +57,10 @@ async def test_revoking_the_session_closes_its_open_socket(factory, open_socket,
     assert await socket.receive_close_code() == 1008
 
 
-async def test_session_expiry_closes_its_open_socket(factory, open_socket, member):
+async def test_session_expiry_closes_its_open_socket(clock, open_socket, member):
     socket = await open_socket(member)
 
-    await factory.execute_statement(update(UserSession).values(expires_at=get_current_time()))
+    clock.advance_time(days=180)
 
     assert await socket.receive_close_code() == 1008
 
