@@ -41,7 +41,7 @@ export const moderationApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/reports`,
         params: { cursor },
       }),
-      providesTags: ['Moderation'],
+      providesTags: ['Moderation', 'Announcements', 'Files', 'Members'],
     }),
     listActions: build.infiniteQuery<
       PageActionResponse,

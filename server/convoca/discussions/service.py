@@ -24,6 +24,17 @@ MAX_DEPTH = 3
 PATH_SEGMENT_LENGTH = 7
 
 
+async def publish_thread_change(
+    session: AsyncSession, event_type: RealtimeEventType, thread: Thread
+) -> None:
+    await publish_event(session, event_type, thread.community_id, thread.id)
+    # A poll's counts include its replies.
+    if thread.subject_type is SubjectType.POLL and thread.subject_id is not None:
+        await publish_event(
+            session, RealtimeEventType.POLL_UPDATED, thread.community_id, thread.subject_id
+        )
+
+
 def build_post(
     thread: Thread, *, post_id: UUID, author_id: UUID, body: str, parent: Post | None
 ) -> Post:
@@ -77,7 +88,7 @@ async def create_thread(
     session.add(
         build_post(thread, post_id=thread.id, author_id=actor.id, body=request.body, parent=None)
     )
-    await publish_event(session, RealtimeEventType.POST_CREATED, community_id, thread.id)
+    await publish_thread_change(session, RealtimeEventType.POST_CREATED, thread)
 
 
 async def resolve_parent(
@@ -117,7 +128,7 @@ async def create_post(
         recipient_ids=select(Post.author_id).where(Post.thread_id == thread_id),
         post_id=post.id,
     )
-    await publish_event(session, RealtimeEventType.POST_CREATED, thread.community_id, thread_id)
+    await publish_thread_change(session, RealtimeEventType.POST_CREATED, thread)
     await session.refresh(post)
     return build_post_response(actor, thread, post, role)
 
@@ -147,7 +158,7 @@ async def edit_post(
         post.body = body
         post.search_text = build_search_text(body)
         post.edited_at = get_current_time()
-    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
+    await publish_thread_change(session, RealtimeEventType.POST_UPDATED, thread)
     return build_post_response(actor, thread, post, actor.roles[thread.community_id])
 
 
@@ -162,7 +173,7 @@ async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> 
         thread.reply_count -= 1
     elif thread.reply_count == 0:
         thread.title = thread.search_text = ""
-    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
+    await publish_thread_change(session, RealtimeEventType.POST_UPDATED, thread)
 
 
 async def set_post_hidden(session: AsyncSession, post_id: UUID, *, is_hidden: bool) -> None:
@@ -177,4 +188,4 @@ async def set_post_hidden(session: AsyncSession, post_id: UUID, *, is_hidden: bo
     post.status = PostStatus.HIDDEN if is_hidden else PostStatus.VISIBLE
     if post.is_root:
         thread.is_title_hidden = is_hidden
-    await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread.id)
+    await publish_thread_change(session, RealtimeEventType.POST_UPDATED, thread)

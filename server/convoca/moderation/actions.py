@@ -20,6 +20,7 @@ from convoca.moderation.cases import (
     close_reports,
     lock_case_for_decision,
     notify_affected_user,
+    publish_case_change,
     record_action,
 )
 from convoca.moderation.hides import find_active_hide, hide_target
@@ -90,6 +91,7 @@ async def create_action(session: AsyncSession, *, actor: Actor, request: ActionC
             await hide_target(session, actor, case, request.reason)
         case "mute":
             await mute_author(session, actor, case, timedelta(days=request.mute_days))
+    await publish_case_change(session, case)
 
 
 async def lock_action_for_decision(
@@ -110,3 +112,4 @@ async def reverse_action(session: AsyncSession, *, actor: Actor, action_id: UUID
         raise ForbiddenError(ErrorCode.FORBIDDEN, "an appealed action requires role=organizer")
 
     await undo_action_and_notify(session, actor, case, action)
+    await publish_case_change(session, case)

@@ -14,6 +14,7 @@ from convoca.moderation.cases import (
     lock_case,
     notify_affected_user,
     notify_moderators,
+    publish_case_change,
 )
 from convoca.moderation.targets import get_target_key
 
@@ -43,6 +44,7 @@ async def create_appeal(
     appeal = Appeal(action_id=action_id, user_id=actor.id, text=text)
     session.add(appeal)
     await notify_moderators(session, case, NotificationKind.APPEAL_FILED, actor_id=actor.id)
+    await publish_case_change(session, case)
     return appeal
 
 
@@ -68,3 +70,4 @@ async def decide_appeal(
             await close_reports(session, case, ReportStatus.ACTIONED)
         kind = NotificationKind.APPEAL_UPHELD
     await notify_affected_user(session, action, kind, actor_id=actor.id)
+    await publish_case_change(session, case)

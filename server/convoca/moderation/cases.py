@@ -27,6 +27,8 @@ from convoca.moderation.reported_texts import erase_reported_texts
 from convoca.moderation.schemas import Target
 from convoca.moderation.targets import TargetKey, find_target
 from convoca.notifications.service import create_notifications
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
 
 
 @dataclass(frozen=True)
@@ -120,13 +122,30 @@ async def close_reports(session: AsyncSession, case: Case, status: ReportStatus)
     return len(report_ids)
 
 
+async def find_excluded_user_id(session: AsyncSession, case: Case) -> UUID | None:
+    """Return the affected user, unless they are the sole organizer and so decide the case."""
+    user_id = case.affected_user_id
+    if user_id is None or await is_last_organizer(session, case.community, user_id):
+        return None
+    return user_id
+
+
+async def publish_case_change(session: AsyncSession, case: Case) -> None:
+    await publish_event(
+        session,
+        RealtimeEventType.MODERATION_CHANGED,
+        case.community.id,
+        case.community.id,
+        excluded_user_id=await find_excluded_user_id(session, case),
+    )
+
+
 async def notify_moderators(
     session: AsyncSession, case: Case, kind: NotificationKind, *, actor_id: UUID | None
 ) -> None:
     moderator_ids = select_role_holder_ids(case.community, Role.MODERATOR)
-    affected_id = case.affected_user_id
-    if affected_id and not await is_last_organizer(session, case.community, affected_id):
-        moderator_ids = moderator_ids.where(Membership.user_id != affected_id)
+    if excluded_id := await find_excluded_user_id(session, case):
+        moderator_ids = moderator_ids.where(Membership.user_id != excluded_id)
     # Sent in the root, because an ancestor's moderator need not be in the case's community.
     await create_notifications(
         session,

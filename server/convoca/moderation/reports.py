@@ -8,7 +8,7 @@ from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.models.communities import Community
 from convoca.models.moderation import Report, ReportStatus
 from convoca.models.notifications import NotificationKind
-from convoca.moderation.cases import lock_case, notify_moderators
+from convoca.moderation.cases import lock_case, notify_moderators, publish_case_change
 from convoca.moderation.hides import hide_automatically
 from convoca.moderation.reported_texts import copy_reported_text
 from convoca.moderation.schemas import ReportCreate
@@ -40,4 +40,5 @@ async def create_report(session: AsyncSession, *, actor: Actor, request: ReportC
         await hide_automatically(session, case)
     else:
         await notify_moderators(session, case, NotificationKind.REPORT_FILED, actor_id=actor.id)
+    await publish_case_change(session, case)
     return report

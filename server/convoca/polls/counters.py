@@ -16,14 +16,15 @@ from convoca.polls.schemas import PollResults
 from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
 
 
-class Turnout(ResponseModel):
+class PollCounts(ResponseModel):
     ballot_count: int
     eligible_count: int
+    reply_count: int
 
 
 class PollCountsEvent(CounterEvent):
     type: Literal[RealtimeEventType.POLL_UPDATED] = RealtimeEventType.POLL_UPDATED
-    counts: Turnout
+    counts: PollCounts
     results: PollResults | None = Field(description="The live results of a named poll, if visible.")
 
 
@@ -49,17 +50,17 @@ async def build_poll_deliveries(
     if poll is None:
         return []
     user_ids = {actor.id for actor in actors}
-    turnout_event = PollCountsEvent(
+    counts_event = PollCountsEvent(
         community_id=poll.community_id,
         ref_id=poll_id,
-        counts=Turnout.model_validate(poll),
+        counts=PollCounts.model_validate(poll),
         results=None,
     )
     # A tally that follows each ballot would tie that ballot's answer to its time.
     viewer_ids = set() if poll.anonymous else await list_result_viewer_ids(session, poll, user_ids)
     if not viewer_ids:
-        return [Delivery(turnout_event, user_ids)]
+        return [Delivery(counts_event, user_ids)]
 
     results = await cache.load_results(session, poll)
-    results_event = turnout_event.model_copy(update={"results": results})
-    return [Delivery(turnout_event, user_ids - viewer_ids), Delivery(results_event, viewer_ids)]
+    results_event = counts_event.model_copy(update={"results": results})
+    return [Delivery(counts_event, user_ids - viewer_ids), Delivery(results_event, viewer_ids)]

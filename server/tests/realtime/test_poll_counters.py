@@ -27,7 +27,7 @@ async def test_anonymous_ballot_sends_only_the_turnout(
             "type": "poll.updated",
             "communityId": community.id,
             "refId": poll["id"],
-            "counts": {"ballotCount": 2, "eligibleCount": 2},
+            "counts": {"ballotCount": 2, "eligibleCount": 2, "replyCount": 0},
             "results": None,
         }
     ]
@@ -79,6 +79,17 @@ async def test_voter_receives_no_results_when_live_results_are_off(
     await cast_vote(poll, member)
 
     assert (await socket.drain_last_event("poll.updated"))["results"] is None
+
+
+async def test_reply_to_a_poll_sends_its_reply_count(
+    factory, open_socket, community, organizer, member
+):
+    poll = await factory.create_poll(community)
+    socket = await open_socket(organizer)
+
+    await factory.create_post(poll["threadId"], member)
+
+    assert (await socket.drain_last_event("poll.updated"))["counts"]["replyCount"] == 1
 
 
 async def test_failing_count_does_not_interrupt_other_events(
