@@ -7,6 +7,7 @@ import type {
   AnnouncementUpdate,
   PageAnnouncementSummary,
   PageRecipient,
+  ReminderReach,
 } from './schema';
 
 export const getAnnouncementTags = (id: string): Tag[] => [
@@ -78,6 +79,10 @@ export const announcementsApi = baseApi.injectEndpoints({
       query: (id) => ({ method: 'PUT', url: `/announcements/${id}/acknowledgement` }),
       invalidatesTags: (_result, _error, id) => getAnnouncementTags(id),
     }),
+    getReminderReach: build.query<ReminderReach, string>({
+      query: (id) => `/announcements/${id}/reminder-reach`,
+      providesTags: (_reach, _error, id) => [{ type: 'Announcement', id }],
+    }),
     sendReminder: build.mutation<void, string>({
       query: (id) => ({ method: 'POST', url: `/announcements/${id}/reminder` }),
       invalidatesTags: (_result, _error, id) => [{ type: 'Announcement', id }],
@@ -94,5 +99,6 @@ export const {
   useDeleteAnnouncementMutation,
   useMarkAnnouncementSeenMutation,
   useAcknowledgeAnnouncementMutation,
+  useGetReminderReachQuery,
   useSendReminderMutation,
 } = announcementsApi;

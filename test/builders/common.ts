@@ -26,7 +26,18 @@ export function buildStoredState(overrides: Partial<StoredState> = {}): StoredSt
 }
 
 export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
-  return { announcements: [], polls: [], events: [], files: [], threads: [], ...overrides };
+  return {
+    reviews: [],
+    announcements: [],
+    earlierAnnouncementIds: [],
+    earlierAnnouncementCount: 0,
+    unlistedTaskCount: 0,
+    polls: [],
+    events: [],
+    files: [],
+    threads: [],
+    ...overrides,
+  };
 }
 
 /** A root community as an ordinary member sees it. */

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Nullable, Select, and_, case, or_, select
+from sqlalchemy import ColumnElement, Nullable, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -11,7 +11,6 @@ from convoca.announcements.schemas import (
     AnnouncementSummary,
 )
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
@@ -34,10 +33,13 @@ from convoca.users.schemas import summarize_user
 
 REMINDER_INTERVAL = timedelta(days=1)
 IS_PUBLISHED = Announcement.status == AnnouncementStatus.PUBLISHED
-IS_PENDING = case(
-    (Announcement.requires_ack, AnnouncementReceipt.acknowledged_at.is_(None)),
-    else_=~AnnouncementReceipt.is_seen,
-)
+
+
+def match_receipt(user_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        AnnouncementReceipt.announcement_id == Announcement.id,
+        AnnouncementReceipt.user_id == user_id,
+    )
 
 
 def select_announcements_with_receipt(
@@ -48,13 +50,7 @@ def select_announcements_with_receipt(
             Announcement, Nullable(AnnouncementReceipt.is_seen), AnnouncementReceipt.acknowledged_at
         )
         .options(defer(Announcement.reply_count))
-        .outerjoin(
-            AnnouncementReceipt,
-            and_(
-                AnnouncementReceipt.announcement_id == Announcement.id,
-                AnnouncementReceipt.user_id == user_id,
-            ),
-        )
+        .outerjoin(AnnouncementReceipt, match_receipt(user_id))
     )
 
 
@@ -171,16 +167,3 @@ async def list_announcements(
     )
     items = [build_summary(actor, *row) for row in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)
-
-
-async def list_pending_announcements(
-    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
-) -> list[AnnouncementSummary]:
-    """List the unacknowledged announcements, then the unseen ones that need no acknowledgement."""
-    rows = await session.execute(
-        select_announcements_with_receipt(actor.id)
-        .where(match_ids(Announcement.community_id, community_ids), IS_PUBLISHED, IS_PENDING)
-        .order_by(Announcement.requires_ack.desc(), Announcement.published_at.desc())
-        .limit(limit)
-    )
-    return [build_summary(actor, *row) for row in rows]

@@ -9,7 +9,7 @@ from convoca.announcements.queries import (
     get_visible_announcement,
     is_reminder_interval_over,
 )
-from convoca.announcements.schemas import Acknowledgement, Recipient, RecipientQuery
+from convoca.announcements.schemas import Acknowledgement, Recipient, RecipientQuery, ReminderReach
 from convoca.announcements.service import lock_managed_announcement, require_published
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
@@ -24,7 +24,7 @@ from convoca.models.communities import Community, Membership, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.notifications.inbox import mark_all_read
-from convoca.notifications.service import create_notifications
+from convoca.notifications.service import count_opted_out_recipients, create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 from convoca.users.display_names import assign_name_tags
@@ -143,3 +143,19 @@ async def send_reminder(session: AsyncSession, *, actor: Actor, announcement_id:
         actor_id=actor.id,
         recipient_ids=select_recipient_ids(announcement_id, acknowledged=False),
     )
+
+
+async def get_reminder_reach(
+    session: AsyncSession, *, actor: Actor, announcement_id: UUID
+) -> ReminderReach:
+    announcement = await get_visible_announcement(session, actor, announcement_id)
+    require_role(actor, announcement.community_id, Role.ORGANIZER)
+
+    opted_out_count = await count_opted_out_recipients(
+        session,
+        NotificationKind.ANNOUNCEMENT_REMINDER,
+        announcement.community_id,
+        actor_id=actor.id,
+        recipient_ids=select_recipient_ids(announcement_id, acknowledged=False),
+    )
+    return ReminderReach(opted_out_count=opted_out_count)

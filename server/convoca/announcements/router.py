@@ -15,6 +15,7 @@ from convoca.announcements.schemas import (
     AnnouncementVersionResponse,
     Recipient,
     RecipientQuery,
+    ReminderReach,
 )
 from convoca.authorization.actor import CurrentActor
 from convoca.authorization.versions import VersionedRequest
@@ -132,3 +133,10 @@ async def send_announcement_reminder(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
 ) -> None:
     await receipts.send_reminder(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.get("/announcements/{announcement_id}/reminder-reach")
+async def get_reminder_reach(
+    session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
+) -> ReminderReach:
+    return await receipts.get_reminder_reach(session, actor=actor, announcement_id=announcement_id)

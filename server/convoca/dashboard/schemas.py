@@ -1,3 +1,4 @@
+from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field
@@ -19,8 +20,32 @@ class DashboardQuery(RequestModel):
     utc_offset_minutes: UtcOffsetMinutes = 0
 
 
+class ReviewKind(StrEnum):
+    JOIN_REQUESTS = auto()
+    REPORTS = auto()
+    APPEALS = auto()
+
+
+class ReviewQueue(ResponseModel):
+    """Items that wait for the viewer's decision, in a community and those below it."""
+
+    kind: ReviewKind
+    community_id: UUID
+    item_count: int
+
+
 class Dashboard(ResponseModel):
-    announcements: list[AnnouncementSummary] = Field(max_length=TASK_SECTION_LIMIT)
+    reviews: list[ReviewQueue]
+    announcements: list[AnnouncementSummary] = Field(
+        description="The unacknowledged ones, the unseen ones, then those from before joining."
+    )
+    earlier_announcement_ids: list[UUID] = Field(
+        description="Those of `announcements` that were published before the viewer joined."
+    )
+    earlier_announcement_count: int = Field(description="Includes those that are not listed.")
+    unlisted_task_count: int = Field(
+        description="Other unacknowledged announcements, and polls, beyond their lists' limits."
+    )
     polls: list[PollDetail] = Field(max_length=TASK_SECTION_LIMIT)
     events: list[EventSummary] = Field(max_length=TASK_SECTION_LIMIT)
     files: list[FileMetadata] = Field(max_length=ACTIVITY_SECTION_LIMIT)

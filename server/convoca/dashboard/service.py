@@ -2,10 +2,11 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.announcements.queries import list_pending_announcements
 from convoca.authorization.actor import Actor
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.core.clock import get_current_time
+from convoca.dashboard.announcements import Group, load_pending_announcements
+from convoca.dashboard.reviews import list_review_queues
 from convoca.dashboard.schemas import (
     ACTIVITY_SECTION_LIMIT,
     TASK_SECTION_LIMIT,
@@ -15,7 +16,7 @@ from convoca.dashboard.schemas import (
 from convoca.discussions.thread_lists import list_unread_threads
 from convoca.events.queries import list_upcoming_events
 from convoca.files.queries import list_unseen_files
-from convoca.polls.queries import list_polls_awaiting_vote
+from convoca.polls.queries import count_polls_awaiting_vote, list_polls_awaiting_vote
 
 ACTIVITY_PERIOD = timedelta(days=14)
 
@@ -26,13 +27,26 @@ async def get_dashboard(session: AsyncSession, *, actor: Actor, query: Dashboard
         community_ids = await list_joined_subtree_ids(session, actor, query.community_id)
     since = get_current_time() - ACTIVITY_PERIOD
 
+    announcements = await load_pending_announcements(
+        session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
+    )
+    polls = await list_polls_awaiting_vote(
+        session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
+    )
+    poll_count = len(polls)
+    if poll_count == TASK_SECTION_LIMIT:
+        poll_count = await count_polls_awaiting_vote(
+            session, actor=actor, community_ids=community_ids
+        )
+    task_counts = [announcements.counts[Group.UNACKNOWLEDGED], poll_count]
+
     return Dashboard(
-        announcements=await list_pending_announcements(
-            session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
-        ),
-        polls=await list_polls_awaiting_vote(
-            session, actor=actor, community_ids=community_ids, limit=TASK_SECTION_LIMIT
-        ),
+        reviews=await list_review_queues(session, actor=actor, community_ids=community_ids),
+        announcements=announcements.items,
+        earlier_announcement_ids=announcements.earlier_ids,
+        earlier_announcement_count=announcements.counts[Group.EARLIER],
+        unlisted_task_count=sum(max(count - TASK_SECTION_LIMIT, 0) for count in task_counts),
+        polls=polls,
         events=await list_upcoming_events(
             session,
             actor=actor,

@@ -119,6 +119,7 @@ async def list_upcoming_events(
             Event.status == EventStatus.SCHEDULED,
             match_ending_after(now, utc_offset_minutes),
             viewer_start < now + UPCOMING_PERIOD,
+            Rsvp.answer.is_distinct_from(RsvpAnswer.NO),
         )
         .order_by(viewer_start)
         .limit(limit)

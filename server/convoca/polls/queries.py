@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -68,21 +69,33 @@ async def sync_and_list_polls(
     return Page(items=items, next_cursor=result.next_cursor)
 
 
+def select_polls_awaiting_vote(
+    user_id: UUID, community_ids: list[UUID]
+) -> Select[Poll, bool, bool]:
+    return select_poll_views(user_id).where(
+        match_ids(Poll.community_id, community_ids),
+        Poll.status == inline_enum(PollStatus.OPEN),
+        # Excludes a poll whose close has failed.
+        Poll.closes_at > get_current_time(),
+        ~EligibleVoter.has_voted,
+    )
+
+
+async def count_polls_awaiting_vote(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID]
+) -> int:
+    polls = select_polls_awaiting_vote(actor.id, community_ids).subquery()
+    return (await session.execute(select(func.count()).select_from(polls))).scalar_one()
+
+
 async def list_polls_awaiting_vote(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[PollDetail]:
     """Return details rather than summaries, so that the app can open these polls offline."""
     result = await session.execute(
-        select_poll_views(actor.id)
+        select_polls_awaiting_vote(actor.id, community_ids)
         .add_columns(User)
         .outerjoin(User, User.id == Poll.author_id)
-        .where(
-            match_ids(Poll.community_id, community_ids),
-            Poll.status == inline_enum(PollStatus.OPEN),
-            # Excludes a poll whose close has failed.
-            Poll.closes_at > get_current_time(),
-            ~EligibleVoter.has_voted,
-        )
         .order_by(Poll.opens_at.desc())
         .limit(limit)
     )

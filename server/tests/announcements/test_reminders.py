@@ -65,3 +65,15 @@ async def test_reminder_is_rejected_when_no_acknowledgement_was_requested(
     response = await client.post(f"/announcements/{announcement['id']}/reminder", auth=organizer)
 
     assert response.json()["code"] == "acknowledgement_not_required"
+
+
+@pytest.mark.parametrize(("channel", "expected_count"), [("inapp", 0), ("off", 1)])
+async def test_reach_counts_the_recipients_whose_channel_is_off(
+    factory, community, path, organizer, member, channel, expected_count
+):
+    preference_path = f"/communities/{community.id}/notification-preferences/announcements"
+    await factory.send_request("PUT", preference_path, member, json={"channel": channel})
+
+    reach = await factory.get_json(f"{path}/reminder-reach", organizer)
+
+    assert reach == {"optedOutCount": expected_count}

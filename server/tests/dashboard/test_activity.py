@@ -1,12 +1,4 @@
-from datetime import timedelta
-
 import pytest
-from sqlalchemy import update
-
-from convoca.core.clock import get_current_time
-from convoca.models.communities import Membership
-from convoca.models.discussions import Thread
-from convoca.models.files import File
 
 
 @pytest.fixture
@@ -120,12 +112,10 @@ async def test_activity_from_before_joining_is_absent(factory, community, file, 
 
 
 @pytest.mark.parametrize(("age_days", "expected_counts"), [(13, (1, 1)), (15, (0, 0))])
-async def test_activity_is_new_for_14_days(factory, member, file, reply, age_days, expected_counts):
-    created_at = get_current_time() - timedelta(days=age_days)
-    joined_at = created_at - timedelta(days=1)
-    await factory.execute_statement(update(Membership).values(joined_at=joined_at))
-    await factory.update_row(File, file["id"], created_at=created_at)
-    await factory.update_row(Thread, reply["threadId"], last_activity_at=created_at)
+async def test_activity_is_new_for_14_days(
+    factory, clock, member, file, reply, age_days, expected_counts
+):
+    clock.advance_time(days=age_days)
 
     dashboard = await factory.get_json("/dashboard", member)
 

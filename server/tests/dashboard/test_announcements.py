@@ -69,3 +69,34 @@ async def test_hidden_announcement_is_absent(
     await factory.moderate_target(community, "hide", "announcement", hidden_id, moderator)
 
     assert await list_titles("announcements", member) == ["Optional"]
+
+
+@pytest.fixture
+async def backlog(factory, community, member, monkeypatch):
+    """Three unacknowledged announcements, with a limit of one."""
+    monkeypatch.setattr("convoca.dashboard.service.TASK_SECTION_LIMIT", 1)
+    return [await factory.create_announcement(community, title="Old") for _ in range(3)]
+
+
+async def test_announcements_beyond_the_limit_are_counted(factory, member, backlog):
+    assert (await factory.get_json("/dashboard", member))["unlistedTaskCount"] == 2
+
+
+async def test_backlog_does_not_displace_new_announcements(
+    factory, community, backlog, list_titles
+):
+    later_member = await factory.create_member(community)
+
+    await factory.create_announcement(community, title="Optional", requiresAck=False)
+    await factory.create_announcement(community, title="Required")
+
+    assert await list_titles("announcements", later_member) == ["Required", "Optional", "Old"]
+
+
+async def test_announcements_from_before_joining_are_marked_and_counted(
+    factory, community, backlog
+):
+    dashboard = await factory.get_json("/dashboard", await factory.create_member(community))
+
+    assert dashboard["earlierAnnouncementIds"] == [backlog[2]["id"]]
+    assert (dashboard["earlierAnnouncementCount"], dashboard["unlistedTaskCount"]) == (3, 0)

@@ -1,9 +1,5 @@
-from datetime import timedelta
-
 import pytest
 
-from convoca.core.clock import get_current_time
-from convoca.models.events import Event
 from tests.support.factory import format_time_from_now
 
 
@@ -15,33 +11,31 @@ async def test_events_are_ordered_by_start(factory, community, member, list_titl
 
 
 @pytest.mark.parametrize(
-    ("start_hours", "expected_titles"),
-    [(-3, []), (-1, ["Meeting"]), (167, ["Meeting"]), (169, [])],
+    ("elapsed_hours", "expected_titles"),
+    [(31, []), (33, ["Meeting"]), (201, ["Meeting"]), (203, [])],
 )
 async def test_event_is_listed_from_7_days_before_its_start_until_its_end(
-    factory, community, member, list_titles, start_hours, expected_titles
+    factory, clock, community, member, list_titles, elapsed_hours, expected_titles
 ):
-    event = await factory.create_event(community, title="Meeting")
-    starts_at = get_current_time() + timedelta(hours=start_hours)
+    starts_at, ends_at = format_time_from_now(hours=200), format_time_from_now(hours=202)
+    await factory.create_event(community, title="Meeting", startsAt=starts_at, endsAt=ends_at)
 
-    await factory.update_row(
-        Event, event["id"], starts_at=starts_at, ends_at=starts_at + timedelta(hours=2)
-    )
+    clock.advance_time(hours=elapsed_hours)
 
     assert await list_titles("events", member) == expected_titles
 
 
 @pytest.mark.parametrize(
-    ("end_hours", "utc_offset_minutes", "expected_titles"), [(-4, -480, ["Fair"]), (4, 780, [])]
+    ("instant", "utc_offset_minutes", "expected_titles"),
+    [("2027-01-11T04:00Z", -480, ["Fair"]), ("2027-01-10T20:00Z", 780, [])],
 )
 async def test_all_day_event_ends_at_the_viewers_midnight(
-    factory, community, member, list_titles, end_hours, utc_offset_minutes, expected_titles
+    factory, clock, community, member, list_titles, instant, utc_offset_minutes, expected_titles
 ):
-    event = await factory.create_event(community, title="Fair")
-    ends_at = get_current_time() + timedelta(hours=end_hours)
-    await factory.update_row(
-        Event, event["id"], all_day=True, starts_at=ends_at - timedelta(days=1), ends_at=ends_at
-    )
+    clock.set_time("2027-01-09T12:00Z")
+    event = {"title": "Fair", "allDay": True, "startDate": "2027-01-10", "endDate": "2027-01-10"}
+    await factory.create_content(community, "events", event)
+    clock.set_time(instant)
 
     titles = await list_titles("events", member, utcOffsetMinutes=utc_offset_minutes)
 
@@ -64,3 +58,9 @@ async def test_cancelled_event_is_absent(client, factory, community, organizer, 
     await client.post(f"/events/{event['id']}/cancel", auth=organizer)
 
     assert await list_titles("events", organizer) == []
+
+
+async def test_declined_event_is_absent(factory, community, member, list_titles):
+    await factory.set_rsvp(await factory.create_event(community), member, "no")
+
+    assert await list_titles("events", member) == []

@@ -1,7 +1,5 @@
 import pytest
 
-from convoca.core.clock import get_current_time
-from convoca.models.polls import Poll
 from tests.support.factory import format_time_from_now
 
 
@@ -58,26 +56,34 @@ async def test_upcoming_poll_is_absent(member, upcoming_poll, list_titles):
 
 
 async def test_poll_appears_at_its_opening_time_without_the_scheduler(
-    factory, member, upcoming_poll, list_titles
+    clock, member, upcoming_poll, list_titles
 ):
-    await factory.update_row(Poll, upcoming_poll["id"], opens_at=get_current_time())
+    clock.advance_time(days=1)
 
     assert await list_titles("polls", member) == ["Later?"]
 
 
 async def test_poll_leaves_at_its_closing_time_without_the_scheduler(
-    factory, member, poll, list_titles
+    clock, member, poll, list_titles
 ):
-    await factory.update_row(Poll, poll["id"], closes_at=get_current_time())
+    clock.set_time(poll["closesAt"])
 
     assert await list_titles("polls", member) == []
 
 
 async def test_overdue_poll_does_not_displace_an_open_one(
-    factory, community, member, poll, list_titles, monkeypatch
+    factory, clock, community, member, poll, list_titles, monkeypatch
 ):
     monkeypatch.setattr("convoca.dashboard.service.TASK_SECTION_LIMIT", 1)
-    overdue_poll = await factory.create_poll(community)
-    await factory.update_row(Poll, overdue_poll["id"], closes_at=get_current_time())
+    await factory.create_poll(community, closesAt=format_time_from_now(days=1))
+
+    clock.advance_time(days=1)
 
     assert await list_titles("polls", member) == ["Strike?"]
+
+
+async def test_polls_beyond_the_limit_are_counted(factory, community, member, poll, monkeypatch):
+    monkeypatch.setattr("convoca.dashboard.service.TASK_SECTION_LIMIT", 1)
+    await factory.create_poll(community)
+
+    assert (await factory.get_json("/dashboard", member))["unlistedTaskCount"] == 1

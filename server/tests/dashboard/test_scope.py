@@ -1,4 +1,10 @@
-EMPTY_DASHBOARD = {"announcements": [], "polls": [], "events": [], "files": [], "threads": []}
+SECTIONS = ["announcements", "polls", "events", "files", "threads"]
+EMPTY_DASHBOARD = {name: [] for name in SECTIONS} | {
+    "reviews": [],
+    "earlierAnnouncementIds": [],
+    "earlierAnnouncementCount": 0,
+    "unlistedTaskCount": 0,
+}
 
 
 async def fill_every_section(factory, community):
@@ -10,7 +16,7 @@ async def fill_every_section(factory, community):
 
 
 def get_community_ids(dashboard):
-    return {name: {item["communityId"] for item in items} for name, items in dashboard.items()}
+    return {name: {item["communityId"] for item in dashboard[name]} for name in SECTIONS}
 
 
 async def test_dashboard_of_a_new_community_is_empty(factory, organizer):
@@ -25,9 +31,7 @@ async def test_dashboard_spans_all_of_the_viewers_communities(factory, community
 
     dashboard = await factory.get_json("/dashboard", member)
 
-    assert get_community_ids(dashboard) == {
-        name: {community.id, other.id} for name in EMPTY_DASHBOARD
-    }
+    assert get_community_ids(dashboard) == {name: {community.id, other.id} for name in SECTIONS}
 
 
 async def test_community_filter_keeps_only_its_subtree(factory, community, member):
@@ -38,7 +42,7 @@ async def test_community_filter_keeps_only_its_subtree(factory, community, membe
 
     dashboard = await factory.get_json("/dashboard", member, communityId=community.id)
 
-    assert get_community_ids(dashboard) == {name: {child.id} for name in EMPTY_DASHBOARD}
+    assert get_community_ids(dashboard) == {name: {child.id} for name in SECTIONS}
 
 
 async def test_filter_by_another_community_is_not_found(client, factory, member):

@@ -19,7 +19,9 @@ function renderBadge(event: EventSummary, t: TFunction) {
   return null;
 }
 
-export function EventRow({ event }: { event: EventSummary }) {
+type EventRowProps = { event: EventSummary; communityName?: string };
+
+export function EventRow({ event, communityName }: EventRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const lastsFullDay = event.allDay || dayjs(event.endsAt).diff(event.startsAt, 'day') > 0;
@@ -35,7 +37,7 @@ export function EventRow({ event }: { event: EventSummary }) {
         />
       }
       title={event.title}
-      subtitle={joinDetails(time, event.location)}
+      subtitle={joinDetails(communityName, time, event.location)}
       badge={renderBadge(event, t)}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />

@@ -17,6 +17,8 @@ type ListRowProps = PropsWithChildren<{
   trailing?: ReactNode;
   /** A control beside the row, with its own touch target. */
   accessory?: ReactNode;
+  /** For a row that shows or hides the rows below it. */
+  isExpanded?: boolean;
   onPress?(): void;
 }>;
 
@@ -27,6 +29,7 @@ export function ListRow({
   badge,
   trailing,
   accessory,
+  isExpanded,
   onPress,
   children,
 }: ListRowProps) {
@@ -54,7 +57,7 @@ export function ListRow({
   return (
     <Row gap={4} style={accessory ? styles.withAccessory : null}>
       {onPress ? (
-        <Touchable style={rowStyle} onPress={onPress}>
+        <Touchable aria-expanded={isExpanded} style={rowStyle} onPress={onPress}>
           {content}
         </Touchable>
       ) : (

@@ -2,11 +2,13 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
   AnnouncementSummary,
+  EventSummary,
   FileMetadata,
   PollSummary,
   ThreadSummary,
 } from '../../api/schema';
 import { ButtonFace } from '../../components/buttons/Button';
+import { EventRow } from '../../components/content/EventRow';
 import { Badge } from '../../components/graphics/Badge';
 import { IconTile } from '../../components/graphics/Tile';
 import { Card } from '../../components/layout/Card';
@@ -26,10 +28,10 @@ import { POLL_KINDS } from '../Polls/kinds';
 type DashboardRowProps = TonedIcon &
   Pick<ComponentProps<typeof ListRow>, 'title' | 'badge' | 'onPress'> & {
     communityId: string;
-    detail: string;
+    detail?: string;
   };
 
-function DashboardRow({ icon, tone, communityId, detail, ...rowProps }: DashboardRowProps) {
+export function DashboardRow({ icon, tone, communityId, detail, ...rowProps }: DashboardRowProps) {
   const community = useCommunity(communityId);
   return (
     <ListRow
@@ -91,6 +93,10 @@ export function PendingPollRow({ poll }: { poll: PollSummary }) {
       onPress={() => navigation.navigate('Poll', { pollId: poll.id })}
     />
   );
+}
+
+export function UpcomingEventRow({ event }: { event: EventSummary }) {
+  return <EventRow event={event} communityName={useCommunity(event.communityId)?.name} />;
 }
 
 export function NewFileRow({ file }: { file: FileMetadata }) {

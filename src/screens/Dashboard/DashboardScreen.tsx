@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetDashboardQuery } from '../../api/dashboard';
+import type { Dashboard } from '../../api/schema';
 import { Touchable } from '../../components/buttons/Touchable';
 import { CommunityRow } from '../../components/content/CommunityRow';
 import { Avatar } from '../../components/graphics/Avatar';
@@ -16,6 +17,10 @@ import { CommunitySwitcher } from './CommunitySwitcher';
 import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardSections } from './DashboardSections';
 
+function hasItems({ reviews, announcements, polls, events, files, threads }: Dashboard): boolean {
+  return [reviews, announcements, polls, events, files, threads].some((items) => items.length > 0);
+}
+
 export function DashboardScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -26,8 +31,7 @@ export function DashboardScreen() {
 
   function renderContent() {
     const dashboard = query.currentData;
-    const hasItems = dashboard && Object.values(dashboard).some((items) => items.length > 0);
-    if (hasItems) return <DashboardSections dashboard={dashboard} />;
+    if (dashboard && hasItems(dashboard)) return <DashboardSections dashboard={dashboard} />;
     if (!isEmptinessConfirmed(query)) return <QueryFallback query={query} skeleton="cards" />;
     return <DashboardEmptyState selectedCommunity={community} />;
   }

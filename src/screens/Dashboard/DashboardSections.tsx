@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Dashboard } from '../../api/schema';
-import { EventRow } from '../../components/content/EventRow';
+import type { AnnouncementSummary, Dashboard } from '../../api/schema';
 import { RowGroup } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { SectionTitle } from '../../components/text/SectionTitle';
@@ -12,7 +11,10 @@ import {
   NewRepliesRow,
   PendingPollRow,
   PinnedAnnouncementCard,
+  UpcomingEventRow,
 } from './DashboardItems';
+import { EarlierAnnouncements } from './EarlierAnnouncements';
+import { ReviewRow } from './ReviewRow';
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   if (Children.count(children) === 0) return null;
@@ -40,15 +42,27 @@ function listActivityRows({ files, threads }: Dashboard): ReactElement[] {
 
 export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
-  const pinnedAnnouncements = dashboard.announcements.filter(({ requiresAck }) => requiresAck);
-  const otherAnnouncements = dashboard.announcements.filter(({ requiresAck }) => !requiresAck);
-  const taskCount = pinnedAnnouncements.length + dashboard.polls.length;
+  const isEarlier = ({ id }: AnnouncementSummary) => dashboard.earlierAnnouncementIds.includes(id);
+  const newAnnouncements = dashboard.announcements.filter((item) => !isEarlier(item));
+  const pinnedAnnouncements = newAnnouncements.filter(({ requiresAck }) => requiresAck);
+  const otherAnnouncements = newAnnouncements.filter(({ requiresAck }) => !requiresAck);
+  const taskCount =
+    dashboard.reviews.length +
+    pinnedAnnouncements.length +
+    dashboard.polls.length +
+    dashboard.earlierAnnouncementCount +
+    dashboard.unlistedTaskCount;
 
   return (
     <>
       <AppText variant="display">
         {taskCount > 0 ? t('dashboard.taskCount', { count: taskCount }) : t('dashboard.noTasks')}
       </AppText>
+      <RowGroup>
+        {dashboard.reviews.map((review) => (
+          <ReviewRow key={`${review.kind}:${review.communityId}`} review={review} />
+        ))}
+      </RowGroup>
       {pinnedAnnouncements.map((announcement) => (
         <PinnedAnnouncementCard key={announcement.id} announcement={announcement} />
       ))}
@@ -62,9 +76,13 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
           <NewAnnouncementRow key={announcement.id} announcement={announcement} />
         ))}
       </Section>
+      <EarlierAnnouncements
+        announcements={dashboard.announcements.filter(isEarlier)}
+        totalCount={dashboard.earlierAnnouncementCount}
+      />
       <Section title={t('dashboard.events')}>
         {dashboard.events.map((event) => (
-          <EventRow key={event.id} event={event} />
+          <UpcomingEventRow key={event.id} event={event} />
         ))}
       </Section>
       <Section title={t('dashboard.activity')}>{listActivityRows(dashboard)}</Section>

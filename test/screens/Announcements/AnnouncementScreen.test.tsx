@@ -129,6 +129,16 @@ describe('as an organizer', () => {
     expect(listRequestBodies('post', '/announcements/water/reminder')).toHaveLength(1);
   });
 
+  it('says how many did not get the reminder', async () => {
+    server.onGet('/announcements/water/reminder-reach').reply(200, { optedOutCount: 3 });
+
+    await renderAnnouncement({ progress: PROGRESS, canRemind: false });
+
+    expect(
+      await screen.findByText("3 people have alerts off and didn't get it."),
+    ).toBeOnTheScreen();
+  });
+
   it('offers no reminder when only the viewer has not acknowledged', async () => {
     server.onGet(RECIPIENTS_URL).reply(200, buildPage([buildRecipient(MARIA)]));
 

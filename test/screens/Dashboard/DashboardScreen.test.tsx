@@ -56,6 +56,14 @@ describe('with new items', () => {
     ]);
   });
 
+  it("names an event's community", async () => {
+    await renderScreen('Tabs');
+
+    expect(screen.getByRole('button', { name: /General meeting/ })).toHaveTextContent(
+      /Elm St Tenants/,
+    );
+  });
+
   it('shows the time left in a poll that closes within a day', async () => {
     await renderScreen('Tabs');
 
@@ -84,6 +92,54 @@ describe('with new items', () => {
     await pullToRefresh();
 
     expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+  });
+});
+
+describe('with announcements from before joining', () => {
+  beforeEach(() => {
+    const dashboard = buildDashboard({
+      announcements: [
+        buildAnnouncement(),
+        buildAnnouncement({ id: 'rules', title: 'House rules' }),
+      ],
+      earlierAnnouncementIds: ['rules'],
+      earlierAnnouncementCount: 25,
+      unlistedTaskCount: 4,
+    });
+    server.onGet('/dashboard').reply(200, dashboard);
+    return renderScreen('Tabs');
+  });
+
+  it('counts the tasks that are not listed', () => {
+    expect(screen.getByRole('heading', { name: '30 things need you' })).toBeOnTheScreen();
+  });
+
+  it('folds them into one row', () => {
+    expect(screen.getByText('25 announcements to confirm')).toBeOnTheScreen();
+    expect(screen.queryByText('House rules')).not.toBeOnTheScreen();
+  });
+
+  it('lists them after a press', async () => {
+    await pressControl(/From before you joined/);
+
+    expect(screen.getByText('House rules')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['join_requests', /12 people asked to join/, 'JoinRequests', {}],
+  ['reports', /12 reports are waiting/, 'Moderation', { initialSection: 'reports' }],
+  ['appeals', /12 appeals are waiting/, 'Moderation', { initialSection: 'appeals' }],
+] as const)('opens the waiting %s', async (kind, title, name, params) => {
+  const reviews = [{ kind, communityId: 'elm', itemCount: 12 }];
+  server.onGet('/dashboard').reply(200, buildDashboard({ reviews }));
+  const { navigation } = await renderScreen('Tabs');
+
+  await pressControl(title);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name,
+    params: { communityId: 'elm', ...params },
   });
 });
 

@@ -1,13 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import {
+  useGetReminderReachQuery,
   useListRecipientsInfiniteQuery,
   useSendReminderMutation,
 } from '../../../api/announcements';
 import { flattenPages } from '../../../api/paging';
 import type { AnnouncementDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/states/Notice';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
+
+function OptedOutNotice({ announcementId }: { announcementId: string }) {
+  const { t } = useTranslation();
+  const count = useGetReminderReachQuery(announcementId).currentData?.optedOutCount ?? 0;
+  if (count === 0) return null;
+  return (
+    <Notice
+      icon="bell-off-outline"
+      tone="amber"
+      message={t('announcements.optedOutCount', { count })}
+    />
+  );
+}
 
 /** A reminder reaches only other current members, whom `progress` does not count separately. */
 export function ReminderButton({ announcement }: { announcement: AnnouncementDetail }) {
@@ -23,14 +38,17 @@ export function ReminderButton({ announcement }: { announcement: AnnouncementDet
 
   if (count === 0) return null;
   return (
-    <Button
-      isCompact
-      variant="tonal"
-      icon="bell-ring-outline"
-      label={announcement.canRemind ? label : t('announcements.reminded')}
-      isDisabled={!announcement.canRemind}
-      isBusy={remind.isBusy}
-      onPress={remind.run}
-    />
+    <>
+      <Button
+        isCompact
+        variant="tonal"
+        icon="bell-ring-outline"
+        label={announcement.canRemind ? label : t('announcements.reminded')}
+        isDisabled={!announcement.canRemind}
+        isBusy={remind.isBusy}
+        onPress={remind.run}
+      />
+      {!announcement.canRemind && <OptedOutNotice announcementId={announcement.id} />}
+    </>
   );
 }
