@@ -168,7 +168,8 @@ class Ballot(Base):
     answer: Mapped[StoredAnswer | None] = mapped_column(JSONB(none_as_null=True))
     # Replaces `answer` while an anonymous poll is open.
     encrypted_answer: Mapped[bytes | None]
-    # These three columns are NULL after an anonymous poll has ended.
+    # NULL after an anonymous poll has ended.
     voter_id: Mapped[AttributedUserId]
+    # Both times are NULL in an anonymous poll.
     cast_at: Mapped[datetime | None]
     updated_at: Mapped[datetime | None]

@@ -1,6 +1,7 @@
 """An anonymous poll has a key from its first ballot until its close or cancellation commits."""
 
 import asyncio
+import logging
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Select, Uuid, func, literal, select
@@ -10,6 +11,8 @@ from convoca.adapters.ballot_key_store import KEY_SIZE_BYTES, BallotKeyStore
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.polls import Poll, PollStatus
+
+logger = logging.getLogger(__name__)
 
 
 class BallotKeyMissingError(ConflictError):
@@ -24,6 +27,7 @@ class BallotKeyMissingError(ConflictError):
 async def get_key(key_store: BallotKeyStore, poll_id: UUID) -> bytes:
     key = await asyncio.to_thread(key_store.find_key, poll_id)
     if key is None or len(key) != KEY_SIZE_BYTES:
+        logger.error("BALLOT_KEY_DIRECTORY has no valid key for poll_id=%s", poll_id)
         raise BallotKeyMissingError(poll_id)
     return key
 

@@ -25,17 +25,20 @@ async def save_answer(
     voter_id: UUID,
     answer: StoredAnswer,
 ) -> None:
-    now = get_current_time()
-    changes: dict[str, object] = {"updated_at": now}
+    statement = insert(Ballot).values(poll_id=poll.id, voter_id=voter_id)
+    changes: dict[str, object]
     if poll.has_encrypted_ballots:
         cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
-        changes["encrypted_answer"] = cipher.encrypt_answer(answer)
+        # No time is stored, because it could be matched to a change in the live results.
+        changes = {"encrypted_answer": cipher.encrypt_answer(answer)}
     else:
-        changes["answer"] = answer
+        now = get_current_time()
+        statement = statement.values(cast_at=now)
+        changes = {"answer": answer, "updated_at": now}
     await session.execute(
-        insert(Ballot)
-        .values(poll_id=poll.id, voter_id=voter_id, cast_at=now, **changes)
-        .on_conflict_do_update(index_elements=["poll_id", "voter_id"], set_=changes)
+        statement.values(changes).on_conflict_do_update(
+            index_elements=["poll_id", "voter_id"], set_=changes
+        )
     )
 
 

@@ -84,7 +84,10 @@ def encrypt_ballots(poll_id: UUID, padded_size: int) -> None:
         size = padded_size * ceil(len(plaintext) / padded_size)
         nonce = token_bytes(12)
         connection.execute(
-            sa.text("UPDATE ballots SET answer = NULL, encrypted_answer = :value WHERE id = :id"),
+            sa.text(
+                "UPDATE ballots SET encrypted_answer = :value, answer = NULL, cast_at = NULL,"
+                " updated_at = NULL WHERE id = :id"
+            ),
             {"id": ballot.id, "value": nonce + aes_gcm.encrypt(nonce, plaintext.ljust(size), None)},
         )
 

@@ -25,7 +25,7 @@ async def test_database_holds_no_readable_answer_while_the_poll_is_open(
     await poll.cast_ballot(organizer, text="Withhold the rent")
 
     row = (await factory.execute_statement(select(Ballot.__table__))).one()
-    assert row.answer is None
+    assert (row.answer, row.cast_at, row.updated_at) == (None, None, None)
     assert b"Withhold" not in row.encrypted_answer
 
 
