@@ -1,6 +1,11 @@
 import { createFilePicker } from '../../src/adapters/filePicker';
 import { openWebSocket } from '../../src/adapters/socket';
-import type { Adapters, FileSharing, PushRegistration } from '../../src/adapters/types';
+import type {
+  Adapters,
+  FileSharing,
+  PushRegistration,
+  TokenStorage,
+} from '../../src/adapters/types';
 import { copyText } from '../../src/utils/clipboard';
 import { getDevApiUrl } from '../apiUrl';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -13,8 +18,15 @@ declare global {
   }
 }
 
-const TOKEN_KEY = 'dev.token';
 const DIRECTION_KEY = 'dev.direction';
+
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
 function saveBlob(name: string, blob: Blob): void {
   const anchor = document.createElement('a');
@@ -77,11 +89,8 @@ export function createBrowserAdapters(): Adapters {
   return {
     // The exported preview is served by the development API itself.
     apiUrl: __DEV__ ? getDevApiUrl() : location.origin,
-    tokenStorage: {
-      readToken: async () => localStorage.getItem(TOKEN_KEY),
-      writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStorage: createTokenStorage('dev.token'),
+    endedSessionStorage: createTokenStorage('dev.endedSessionToken'),
     fileSharing: browserFileSharing,
     filePicker: browserFilePicker,
     push: browserPushRegistration,

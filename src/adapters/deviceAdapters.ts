@@ -8,14 +8,15 @@ import { deviceLayoutDirection } from './layoutDirection';
 import { subscribeToDeviceLinks } from './links';
 import { devicePushRegistration, enableForegroundPushes } from './pushRegistration';
 import { openWebSocket } from './socket';
-import { secureTokenStorage } from './tokenStorage';
+import { createSecureTokenStorage } from './tokenStorage';
 import type { Adapters } from './types';
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
   enableForegroundPushes();
   return {
     apiUrl,
-    tokenStorage: secureTokenStorage,
+    tokenStorage: createSecureTokenStorage('convoca.sessionToken'),
+    endedSessionStorage: createSecureTokenStorage('convoca.endedSessionToken'),
     fileSharing: deviceFileSharing,
     filePicker: deviceFilePicker,
     push: devicePushRegistration,

@@ -55,6 +55,8 @@ export type DateTimePickerProps = {
 export interface Adapters {
   apiUrl: string;
   tokenStorage: TokenStorage;
+  /** Holds the token of a sign-out that has not reached the server yet. */
+  endedSessionStorage: TokenStorage;
   fileSharing: FileSharing;
   filePicker: FilePicker;
   push: PushRegistration;

@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { buildAuthorizationHeaders } from './client';
 import type {
   CodeRequest,
   CodeRequestResponse,
@@ -20,8 +21,14 @@ export const accountApi = baseApi.injectEndpoints({
     verifyCode: build.mutation<SignInResponse, CodeVerification>({
       query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
     }),
-    revokeSession: build.mutation<void, void>({
-      query: () => ({ method: 'POST', url: '/auth/sign-out', timeout: 5000 }),
+    revokeSession: build.mutation<void, string>({
+      query: (token) => ({
+        method: 'POST',
+        url: '/auth/sign-out',
+        headers: buildAuthorizationHeaders(token),
+        // A 401 means that `token` has expired. It must not end the current session.
+        validateStatus: (status) => status === 204 || status === 401,
+      }),
     }),
     getProfile: build.query<Profile, void>({ query: () => '/me', providesTags: ['Profile'] }),
     updateProfile: build.mutation<Profile, ProfileUpdate>({

@@ -58,7 +58,7 @@ export async function sendRequest<Data>(
   if (!selectHasNetwork(getState())) return { error: { failureCode: 'offline' } };
 
   const token = selectToken(getState());
-  const headers = { ...config.headers, ...buildAuthorizationHeaders(token) };
+  const headers = { ...buildAuthorizationHeaders(token), ...config.headers };
   try {
     const { data } = await httpClient.request<Data>({ ...config, baseURL: apiUrl, headers });
     if (!selectIsServerReachable(getState())) dispatch(serverReached());

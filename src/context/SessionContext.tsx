@@ -1,5 +1,4 @@
 import { createContext, type PropsWithChildren, useContext, useMemo } from 'react';
-import { accountApi } from '../api/account';
 import type { Profile, SignInResponse } from '../api/schema';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectProfile, selectToken, signedIn, signedOut } from '../reducers/session';
@@ -9,7 +8,7 @@ type Session = {
   /** Null while signed out. */
   profile: Profile | null;
   signIn(response: SignInResponse): Promise<void>;
-  signOut(): Promise<void>;
+  signOut(): void;
 };
 
 const SessionContext = createContext<Session | null>(null);
@@ -29,8 +28,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
         await tokenStorage.writeToken(response.token);
         dispatch(signedIn(response));
       },
-      async signOut() {
-        await dispatch(accountApi.endpoints.revokeSession.initiate());
+      signOut() {
         dispatch(signedOut());
       },
     }),

@@ -35,6 +35,7 @@ import { deliverOutbox } from './outbox';
 import { loadStorage, persistChanges } from './persistence';
 import { syncProfile } from './profile';
 import { registerForPush } from './push';
+import { resumeRevocation, revokeSession } from './revocation';
 import { maintainSocket } from './socket';
 
 function* explainIgnoredSignInLink({ payload: link }: PayloadAction<AppLink>): SagaIterator {
@@ -76,13 +77,16 @@ export function* runRootSaga(adapters: Adapters): SagaIterator {
   yield fork(runIsolated, persistChanges);
   yield fork(runIsolated, watchConnectivity);
   yield fork(runIsolated, () => dispatchDeviceEvents(adapters));
+  yield fork(runIsolated, () => resumeRevocation(adapters));
   yield takeLatest(languageChosen.type, applyCurrentLanguage);
   yield put(sessionRestored((yield call(runIsolated, adapters.tokenStorage.readToken)) ?? null));
 
   while (true) {
-    if (yield select(selectToken)) yield call(runUntilSessionEnds, adapters);
+    const token: string | null = yield select(selectToken);
+    if (token) yield call(runUntilSessionEnds, adapters);
     // This also runs on a start without a token, when the previous user's data can still be stored.
     yield fork(clearSessionData, adapters);
+    if (token) yield fork(runIsolated, () => revokeSession(adapters, token));
     yield take(signedIn.type);
   }
 }

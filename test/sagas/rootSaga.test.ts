@@ -79,12 +79,59 @@ describe('an expired session', () => {
 });
 
 describe('sign-out', () => {
+  const listRevocations = () =>
+    server.history.post
+      .filter(({ url }) => url === '/auth/sign-out')
+      .map(({ headers }) => headers?.Authorization);
+
+  async function signOutOffline() {
+    await renderScreen('Tabs', undefined, { adapters });
+    await setOnline(false);
+    await signOut();
+  }
+
+  beforeEach(() => {
+    server.onPost('/auth/sign-out').reply(204);
+  });
+
   it('revokes the session on the server', async () => {
     await renderScreen('Tabs');
 
     await signOut();
 
-    expect(listRequestBodies('post', '/auth/sign-out')).toHaveLength(1);
+    expect(listRevocations()).toEqual(['Bearer token-1']);
+  });
+
+  it('revokes it at the next connection, also after a restart', async () => {
+    await signOutOffline();
+    await restartApp(adapters);
+
+    await setOnline(true);
+
+    expect(listRevocations()).toEqual(['Bearer token-1']);
+    expect(await adapters.endedSessionStorage.readToken()).toBeNull();
+  });
+
+  it('keeps the unrevoked token only in the secure store', async () => {
+    await signOutOffline();
+
+    await advanceTime(2000);
+
+    expect(await dumpStorage()).not.toContain('token-1');
+  });
+
+  it('keeps the next session when the earlier token has expired', async () => {
+    server.onPost('/auth/sign-out').reply(500);
+    const { store } = await renderScreen('Tabs', undefined, { adapters });
+    await signOut();
+    await signInAs(LUC);
+    server.onPost('/auth/sign-out').reply(401, { code: 'unauthenticated' });
+    server.resetHistory();
+
+    await foregroundApp();
+
+    expect(listRevocations()).toEqual(['Bearer token-1']);
+    expect(store.getState().session.token).toBe('token-2');
   });
 
   it.each([true, false])('leaves nothing on the device when isOnline is %s', async (isOnline) => {

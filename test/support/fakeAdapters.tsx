@@ -19,6 +19,14 @@ function createEmitter<Value>() {
   };
 }
 
+function createTokenStorage(token: string | null) {
+  return {
+    readToken: async () => token,
+    writeToken: async (newToken: string) => void (token = newToken),
+    deleteToken: async () => void (token = null),
+  };
+}
+
 export function createFakeAdapters({ token = null as string | null, isRtl = false } = {}) {
   const socket = createFakeSocket();
   const links = createEmitter<string>();
@@ -26,11 +34,8 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
 
   const adapters = {
     apiUrl: 'https://convoca.example',
-    tokenStorage: {
-      readToken: async () => token,
-      writeToken: async (newToken: string) => void (token = newToken),
-      deleteToken: async () => void (token = null),
-    },
+    tokenStorage: createTokenStorage(token),
+    endedSessionStorage: createTokenStorage(null),
     fileSharing: {
       shareText: jest.fn(),
       shareBytes: jest.fn(),
