@@ -25,7 +25,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<RootTabParams> | undefined;
 
   JoinOrCreate: { code?: string } | undefined;
-  AwaitingApproval: InCommunity & { communityName: string };
+  AwaitingApproval: InCommunity;
   Community: InCommunity & { initialTab?: CommunityTabName };
   CommunitySettings: InCommunity;
   SubCommunities: InCommunity;

@@ -29,6 +29,8 @@ function getRoute(target: NotificationTarget): Route {
       return ['Decisions', { refId }];
     case 'community':
       return ['Community', { communityId: refId }];
+    case 'own_join_request':
+      return ['AwaitingApproval', { communityId: refId }];
     case 'join_requests':
       return ['JoinRequests', { communityId: refId }];
     case 'reports':

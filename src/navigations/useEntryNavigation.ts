@@ -16,6 +16,7 @@ const REF_TYPES: { [Type in RefType]: Type } = {
   file: 'file',
   moderation_action: 'moderation_action',
   community: 'community',
+  own_join_request: 'own_join_request',
   join_requests: 'join_requests',
   reports: 'reports',
   appeals: 'appeals',

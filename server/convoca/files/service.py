@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.mutes import require_not_muted
-from convoca.authorization.permissions import get_content
+from convoca.authorization.permissions import get_content, require_membership
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
 from convoca.files.deletion import delete_files
 from convoca.files.directories import (
@@ -25,6 +25,7 @@ from convoca.notifications.inbox import mark_file_notifications_read
 
 async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) -> File:
     file = await get_readable_file(session, actor=actor, file_id=file_id)
+    require_membership(actor, file.community_id)
     if not can_manage_entry(actor, file.community_id, file.uploader_id):
         raise ForbiddenError(ErrorCode.FORBIDDEN, "only the uploader or an organizer may change it")
     await lock_file_store(session, await session.get_one(Community, file.community_id))

@@ -13,6 +13,8 @@ class RefType(StrEnum):
     FILE = auto()
     MODERATION_ACTION = auto()
     COMMUNITY = auto()
+    # The recipient's request to join the community that refId names.
+    OWN_JOIN_REQUEST = auto()
     # A community's lists. Their refId is the id of the community.
     JOIN_REQUESTS = auto()
     REPORTS = auto()
@@ -43,12 +45,12 @@ KINDS_BY_REF_TYPE = {
     RefType.FILE: [NotificationKind.FILE_UPLOADED],
     RefType.COMMUNITY: [
         NotificationKind.JOIN_APPROVED,
-        NotificationKind.JOIN_DECLINED,
         NotificationKind.ADDED_TO_SUB_COMMUNITY,
         NotificationKind.PROMOTED_TO_MODERATOR,
         NotificationKind.PROMOTED_TO_ORGANIZER,
         NotificationKind.APPOINTED_SUCCESSOR,
     ],
+    RefType.OWN_JOIN_REQUEST: [NotificationKind.JOIN_DECLINED],
     RefType.JOIN_REQUESTS: [NotificationKind.JOIN_REQUESTED],
     RefType.REPORTS: [NotificationKind.REPORT_FILED, NotificationKind.CONTENT_AUTO_HIDDEN],
     RefType.APPEALS: [NotificationKind.APPEAL_FILED],
@@ -75,6 +77,7 @@ CATEGORIES_BY_REF_TYPE = {
     RefType.MODERATION_ACTION: NotificationCategory.MODERATION,
     # No preference applies to notifications about membership.
     RefType.COMMUNITY: None,
+    RefType.OWN_JOIN_REQUEST: None,
     RefType.JOIN_REQUESTS: None,
 }
 # These arrive in bursts. A new item is added to the recipient's recent unread notification.

@@ -24,7 +24,7 @@ async def test_update_changes_only_the_given_field(client, factory, path, organi
 
     await client.patch(path, json=change, auth=organizer)
 
-    assert await factory.get_json(path, organizer) == original | change
+    assert await factory.get_json(path, organizer) == original | change | {"version": 2}
 
 
 async def test_description_can_be_cleared(client, path, organizer):

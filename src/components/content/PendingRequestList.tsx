@@ -17,7 +17,7 @@ export function PendingRequestList() {
           leading={<IconTile icon="clock-outline" tone="amber" />}
           title={communityName}
           subtitle={t('join.awaitingTitle')}
-          onPress={() => navigation.navigate('AwaitingApproval', { communityId, communityName })}
+          onPress={() => navigation.navigate('AwaitingApproval', { communityId })}
         />
       ))}
     </RowGroup>

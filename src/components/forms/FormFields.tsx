@@ -5,7 +5,7 @@ import {
   useController,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCommunityTree } from '../../hooks/useCommunities';
+import { useCommunityTree, useFormatCommunityName } from '../../hooks/useCommunities';
 import { DateTimeField, type DateTimeFieldProps } from '../inputs/DateTimeField';
 import { SelectField } from '../inputs/SelectField';
 import { SwitchRow, type SwitchRowProps } from '../inputs/SwitchRow';
@@ -82,14 +82,16 @@ export function FormScopeField<Values extends FieldValues>({
 }: FieldBinding<Values, string> & ScopeFieldProps) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name }).field;
+  const formatName = useFormatCommunityName();
   const choices = useCommunityTree(communityId)
+    .filter((community) => !community.isArchived)
     .filter((community) =>
       requiredRole === 'organizer' ? community.canPublish : community.role !== null,
     )
     .filter((community) => !lockReason || community.id === value)
     .map((community) => ({
       value: community.id,
-      label: community.name,
+      label: formatName(community),
       hint: t('members.count', { count: community.memberCount ?? 0 }),
     }));
   return (

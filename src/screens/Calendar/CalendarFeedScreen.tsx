@@ -17,9 +17,27 @@ import { AppText } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunity, useCommunityNames, useCommunityTree } from '../../hooks/useCommunities';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { joinDetails } from '../../i18n/joinDetails';
 import { copyText } from '../../utils/clipboard';
+
+function OmittedCommunitiesNotice({ communityId }: { communityId: string }) {
+  const { t } = useTranslation();
+  const omittedIds = useCommunityTree(communityId)
+    .filter(({ parentId, rootId }) => parentId === communityId || rootId === communityId)
+    .filter(({ role, calendarFeedEnabled }) => role !== null && !calendarFeedEnabled)
+    .map(({ id }) => id);
+  const names = joinDetails(...useCommunityNames(omittedIds));
+  if (names === '') return null;
+  return (
+    <Notice
+      icon="information-outline"
+      tone="blue"
+      message={t('communities.omittedFromFeed', { names })}
+    />
+  );
+}
 
 function FeedLink({ communityId, url }: { communityId: string; url: string }) {
   const { t } = useTranslation();
@@ -45,6 +63,7 @@ function FeedLink({ communityId, url }: { communityId: string; url: string }) {
         </Quote>
         <Button icon="content-copy" label={t('calendarFeed.copy')} onPress={() => copyText(url)} />
       </Card>
+      <OmittedCommunitiesNotice communityId={communityId} />
       <Notice icon="key-outline" tone="amber" message={t('calendarFeed.warning')} />
       <Button variant="danger" label={confirmLabel} onPress={revoke.run} />
     </>

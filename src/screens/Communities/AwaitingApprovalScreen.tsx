@@ -15,7 +15,7 @@ import { closeScreen } from '../../utils/navigation';
 
 export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'AwaitingApproval'>) {
   const { t } = useTranslation();
-  const { communityId, communityName } = route.params;
+  const { communityId } = route.params;
   const isFocused = useIsFocused();
   const isApproved = useCommunity(communityId) !== undefined;
   const communitiesQuery = useListCommunitiesQuery();
@@ -24,8 +24,8 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
   const isSettled = [query, communitiesQuery].every(
     ({ isSuccess, isFetching }) => isSuccess && !isFetching,
   );
-  const isDeclined =
-    isSettled && !query.data?.items.some((request) => request.communityId === communityId);
+  const request = query.data?.items.find((item) => item.communityId === communityId);
+  const isDeclined = isSettled && !request;
 
   useEffect(() => {
     // replace() acts on the focused route, which a link or a push may have opened above this one.
@@ -45,7 +45,7 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
   );
 
   return (
-    <Screen header={<Header title={communityName} />}>
+    <Screen header={<Header title={request?.communityName} />}>
       <ScrollBody onRefresh={() => Promise.all([communitiesQuery.refetch(), query.refetch()])}>
         {isDeclined ? (
           <EmptyState

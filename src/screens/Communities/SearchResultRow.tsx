@@ -5,7 +5,7 @@ import { IconTile } from '../../components/graphics/Tile';
 import { ListRow } from '../../components/layout/ListRow';
 import { Caption } from '../../components/text/AppText';
 import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunityLabel } from '../../hooks/useCommunities';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { usePushScreen } from '../../hooks/usePushScreen';
 import { formatAge } from '../../i18n/formatDates';
@@ -43,7 +43,7 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
   const openContent = useOpenContent();
   const pushScreen = usePushScreen();
   const { type, id, title, excerpt, postId, communityId, createdAt } = result;
-  const community = useCommunity(communityId);
+  const communityLabel = useCommunityLabel(communityId);
 
   function openResult() {
     if (type === 'directory') pushScreen('Directory', { communityId, directoryId: id });
@@ -59,7 +59,7 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
     >
       {excerpt.length > 0 && <Excerpt segments={excerpt} />}
       <Caption>
-        {joinDetails(t(`contentTypes.${type}`), community?.name, formatAge(createdAt))}
+        {joinDetails(t(`contentTypes.${type}`), communityLabel, formatAge(createdAt))}
       </Caption>
     </ListRow>
   );

@@ -92,10 +92,12 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
         header={queuedCards.length > 0 && queuedCards}
         empty={queuedCards.length > 0 ? null : emptyState}
       />
-      <FloatingButton
-        label={t('discussions.new')}
-        onPress={() => navigation.navigate('ThreadEditor', { communityId: community.id })}
-      />
+      {!community.isArchived && (
+        <FloatingButton
+          label={t('discussions.new')}
+          onPress={() => navigation.navigate('ThreadEditor', { communityId: community.id })}
+        />
+      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { FallbackScreen } from '../../components/states/QueryFallback';
 import { AppText, Caption } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunityLabel } from '../../hooks/useCommunities';
 import { useFileDownload } from '../../hooks/useDownloads';
 import { formatDateTime } from '../../i18n/formatDates';
 import { formatFileSize } from '../../i18n/formatNumbers';
@@ -28,7 +28,7 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
   const { fileId } = route.params;
   const query = useGetFileQuery(fileId);
   const file = query.currentData;
-  const community = useCommunity(file?.communityId);
+  const communityLabel = useCommunityLabel(file?.communityId);
   const download = useFileDownload(fileId);
   const [markSeen] = useMarkFilesSeenMutation();
 
@@ -71,7 +71,7 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
           <ListRow
             leading={<IconTile icon="folder" tone="amber" />}
             title={file.directoryPath?.slice(1) || t('tabs.files')}
-            subtitle={community?.name}
+            subtitle={communityLabel}
           />
         </RowGroup>
       </ScrollBody>

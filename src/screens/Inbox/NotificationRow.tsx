@@ -12,6 +12,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { Caption } from '../../components/text/AppText';
 import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
 import { useAction } from '../../hooks/useAction';
+import { useCommunityLabel } from '../../hooks/useCommunities';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { formatAge } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -21,6 +22,7 @@ import { useColors } from '../../theme/themes';
 const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   join_requested: { icon: 'account-clock-outline', tone: 'primary' },
   join_approved: { icon: 'account-check-outline', tone: 'green' },
+  join_declined: { icon: 'account-cancel-outline', tone: 'neutral' },
   poll_closed: { icon: 'poll', tone: 'primary' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
   report_filed: { icon: 'flag-outline', tone: 'red' },
@@ -63,6 +65,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
   const openNotification = useOpenNotification();
   const [markNotificationRead] = useMarkNotificationReadMutation();
   const { id, title, communityName, createdAt } = notification;
+  const communityLabel = useCommunityLabel(notification.communityId) ?? communityName;
   const isUnread = notification.readAt === null;
   const summary = formatSummary(notification, t);
 
@@ -88,7 +91,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       }
       onPress={() => openNotification(notification)}
     >
-      <Caption>{joinDetails(communityName, formatAge(createdAt))}</Caption>
+      <Caption>{joinDetails(communityLabel, formatAge(createdAt))}</Caption>
     </ListRow>
   );
 

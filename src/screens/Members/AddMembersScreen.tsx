@@ -14,7 +14,7 @@ import { NoMatchesState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunityLabel } from '../../hooks/useCommunities';
 import { formatUserName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 
@@ -52,13 +52,13 @@ function CandidateRow({ communityId, member }: { communityId: string; member: Me
 export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'>) {
   const { t } = useTranslation();
   const { communityId, parentId } = route.params;
-  const community = useCommunity(communityId);
+  const communityLabel = useCommunityLabel(communityId);
   const [searchText, setSearchText] = useState('');
   const query = useListMembersInfiniteQuery({ communityId: parentId, query: searchText });
 
   return (
     <Screen
-      header={<Header title={joinDetails(t('members.add'), community?.name)} />}
+      header={<Header title={joinDetails(t('members.add'), communityLabel)} />}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       <PagedList

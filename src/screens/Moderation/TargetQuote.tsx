@@ -8,7 +8,7 @@ import { Quote } from '../../components/layout/Quote';
 import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunity, useFormatCommunityName } from '../../hooks/useCommunities';
 import { formatAge } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
 
@@ -42,10 +42,11 @@ function FileLink({ target: { id, title } }: { target: Target }) {
 export function TargetQuote({ target, targetType, affectedUser, communityId }: TargetQuoteProps) {
   const { t } = useTranslation();
   const community = useCommunity(communityId);
+  const formatName = useFormatCommunityName();
   const threadTitle = targetType === 'post' && target?.title;
   const detail = joinDetails(
     threadTitle || t(`contentTypes.${targetType}`),
-    community?.parentId && community.name,
+    community?.parentId && formatName(community),
     targetType !== 'user' && target && formatAge(target.createdAt),
   );
 

@@ -65,7 +65,7 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
       {isListComplete && recipients.length < totalCount && (
         <Caption>{t('announcements.formerRecipients')}</Caption>
       )}
-      {pendingCount > 0 && announcement.status === 'published' && (
+      {pendingCount > 0 && announcement.canManage && announcement.status === 'published' && (
         <ReminderButton announcement={announcement} />
       )}
     </Card>

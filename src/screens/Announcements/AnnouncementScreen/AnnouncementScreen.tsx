@@ -7,6 +7,7 @@ import {
 } from '../../../api/announcements';
 import type { AnnouncementDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
+import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { Byline } from '../../../components/content/PersonRow';
@@ -19,7 +20,7 @@ import { FallbackScreen } from '../../../components/states/QueryFallback';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
-import { useCommunity } from '../../../hooks/useCommunities';
+import { useCommunityLabel, useIsArchived } from '../../../hooks/useCommunities';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatAge, formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -32,6 +33,7 @@ type AcknowledgementFooterProps = { announcement: AnnouncementDetail; isFetching
 
 function AcknowledgementFooter({ announcement, isFetching }: AcknowledgementFooterProps) {
   const { t } = useTranslation();
+  const isArchived = useIsArchived(announcement.communityId);
   const [acknowledgeAnnouncement, { isSuccess }] = useAcknowledgeAnnouncementMutation();
   const acknowledge = useAction(async () => {
     await acknowledgeAnnouncement(announcement.id).unwrap();
@@ -49,6 +51,7 @@ function AcknowledgementFooter({ announcement, isFetching }: AcknowledgementFoot
       />
     );
   }
+  if (isArchived) return <ArchivedNotice />;
   return (
     <Button
       icon="check"
@@ -64,7 +67,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
   const { announcementId } = route.params;
   const query = useGetAnnouncementQuery(announcementId);
   const announcement = query.currentData;
-  const community = useCommunity(announcement?.communityId);
+  const communityLabel = useCommunityLabel(announcement?.communityId);
   const [markSeen] = useMarkAnnouncementSeenMutation();
   const isNarrow = useIsNarrow();
   const isUnseen = announcement?.isSeen === false;
@@ -96,7 +99,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
         <Byline
           user={announcement.author}
           detail={joinDetails(
-            community?.name,
+            communityLabel,
             formatAge(announcement.publishedAt),
             announcement.editedAt && t('common.edited'),
           )}

@@ -15,7 +15,7 @@ import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCommunity } from '../../../hooks/useCommunities';
+import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
 import { hasEndedLocally } from '../../../utils/events';
@@ -63,7 +63,7 @@ function EventMenu({ event }: { event: EventDetail }) {
 
 function ExportButtons({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
-  const communityName = useCommunity(event.communityId)?.name ?? '';
+  const communityName = useCommunityLabel(event.communityId) ?? '';
   const exportEvent = useExport(`/events/${event.id}/ics`, event.title, 'ics');
   const exportAll = useExport(`/communities/${event.communityId}/ics`, communityName, 'ics');
   return (
@@ -90,7 +90,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useGetEventQuery(route.params.eventId);
   const event = query.currentData;
-  const community = useCommunity(event?.communityId);
+  const communityLabel = useCommunityLabel(event?.communityId);
 
   if (!event) return <FallbackScreen title={t('contentTypes.event')} query={query} />;
   const start = event.startDate ?? event.startsAt;
@@ -110,7 +110,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           <DateTile date={start} tone={isCancelled ? 'neutral' : 'green'} />
           <Column gap={0} fill>
             <UserText variant="headline">{event.title}</UserText>
-            <Caption>{community?.name}</Caption>
+            <Caption>{communityLabel}</Caption>
           </Column>
         </Row>
         {isCancelled && (

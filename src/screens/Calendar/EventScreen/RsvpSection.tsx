@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EventDetail, RsvpAnswer } from '../../../api/schema';
+import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { OutboxStatus } from '../../../components/content/OutboxStatus';
 import { Avatar } from '../../../components/graphics/Avatar';
 import { Badge } from '../../../components/graphics/Badge';
@@ -13,6 +14,7 @@ import { Row, SpreadRow } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsArchived } from '../../../hooks/useCommunities';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
 import { itemQueued, selectQueuedRsvp } from '../../../reducers/outbox';
@@ -52,7 +54,8 @@ export function RsvpSection({ event }: { event: EventDetail }) {
   const dispatch = useAppDispatch();
   const queuedRsvp = useAppSelector((state) => selectQueuedRsvp(state, event.id));
   const pendingAnswer = queuedRsvp?.failureCode ? undefined : queuedRsvp?.answer;
-  const isClosed = event.status === 'cancelled' || hasEndedLocally(event);
+  const isArchived = useIsArchived(event.communityId);
+  const isClosed = isArchived || event.status === 'cancelled' || hasEndedLocally(event);
 
   function queueAnswer(answer: RsvpAnswer) {
     playConfirmationHaptic();
@@ -69,6 +72,7 @@ export function RsvpSection({ event }: { event: EventDetail }) {
 
   return (
     <>
+      {isArchived && <ArchivedNotice />}
       {!isClosed && <SectionTitle title={t('events.rsvpQuestion')} />}
       <AnswerTileRow>
         {RSVP_CHOICES.map(({ answer, countField, icon, tone }) => (

@@ -61,12 +61,12 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   const join = useAction(async () => {
     setHasFailedValidation(answerError !== undefined);
     if (!invite || answerError) return;
-    const { id: communityId, name } = invite;
+    const communityId = invite.id;
     const { status } =
       invite.status === 'not_member' ? await acceptInvite({ code, answer }).unwrap() : invite;
     draft.clear();
     if (status === 'pending') {
-      replaceScreen(navigation, 'AwaitingApproval', { communityId, communityName: name });
+      replaceScreen(navigation, 'AwaitingApproval', { communityId });
     } else {
       replaceScreen(navigation, 'Community', { communityId });
     }

@@ -33,6 +33,7 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
     targetId: post.id,
   };
   const body = post.body ?? '';
+  const canWrite = !thread.mute && !community?.isArchived;
   const isVisible = post.status === 'visible';
 
   const deletion = useConfirmedAction(
@@ -46,14 +47,14 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
   const hide = useHideAction(target);
 
   const actions: MenuActions = [
-    !thread.mute && {
+    canWrite && {
       icon: 'reply-outline',
       label: t('discussions.reply'),
       onPress: () => startReply(post),
     },
     post.isOwn &&
       isVisible &&
-      !thread.mute && {
+      canWrite && {
         icon: 'pencil-outline',
         label: t('common.edit'),
         onPress: () => startEdit(post),
@@ -72,12 +73,13 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
         isDestructive: true,
         onPress: hide.run,
       },
-    post.isOwn && {
-      icon: 'trash-can-outline',
-      label: t('common.delete'),
-      isDestructive: true,
-      onPress: deletion.run,
-    },
+    post.isOwn &&
+      !community?.isArchived && {
+        icon: 'trash-can-outline',
+        label: t('common.delete'),
+        isDestructive: true,
+        onPress: deletion.run,
+      },
   ];
 
   return (

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/graphics/Icon';
 import { Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
+import { useIsArchived } from '../../../hooks/useCommunities';
 import { formatAge } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -39,6 +40,7 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { startReply } = useComposerActions(thread.id);
+  const isArchived = useIsArchived(thread.communityId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const longPress = useMemo(
     () =>
@@ -82,7 +84,7 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
             </View>
           )}
           <Row gap={20}>
-            {!thread.mute && (
+            {!thread.mute && !isArchived && (
               <TextLink
                 color="neutral"
                 label={t('discussions.reply')}

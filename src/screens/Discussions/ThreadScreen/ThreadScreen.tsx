@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useGetThreadQuery } from '../../../api/discussions';
+import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
+import { useIsArchived } from '../../../hooks/useCommunities';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
 
@@ -13,6 +15,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const { threadId, postId } = route.params;
   const query = useGetThreadQuery(threadId);
   const thread = query.currentData;
+  const isArchived = useIsArchived(thread?.communityId);
   const title = t('contentTypes.thread');
 
   if (!thread) return <FallbackScreen title={title} query={query} />;
@@ -21,6 +24,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
       <MenuButton
         actions={[
           thread.canEditTitle &&
+            !isArchived &&
             !thread.mute && {
               icon: 'pencil-outline',
               label: t('discussions.editTitle'),
@@ -32,7 +36,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   );
 
   return (
-    <Screen header={header} footer={<Composer thread={thread} />}>
+    <Screen header={header} footer={isArchived ? <ArchivedNotice /> : <Composer thread={thread} />}>
       <PostList key={`${threadId}/${postId}`} thread={thread} linkedPostId={postId} />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
-import { useCommunity } from '../../../hooks/useCommunities';
+import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
@@ -22,7 +22,7 @@ type PollLayoutProps = PropsWithChildren<{
 }>;
 
 export function PollLayout({ poll, title, footer, onRefresh, children }: PollLayoutProps) {
-  const community = useCommunity(poll.communityId);
+  const communityLabel = useCommunityLabel(poll.communityId);
   return (
     <Screen
       header={
@@ -36,7 +36,7 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
         <Column gap={8}>
           <PollBadges poll={poll} />
           <UserText variant="headline">{poll.question}</UserText>
-          <Caption>{joinDetails(formatUserName(poll.author), community?.name)}</Caption>
+          <Caption>{joinDetails(formatUserName(poll.author), communityLabel)}</Caption>
           <Row>
             <PollDeadline poll={poll} hasTime />
           </Row>
