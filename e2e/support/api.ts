@@ -16,5 +16,6 @@ export function createApiClient(request: APIRequestContext, token?: string) {
     post: <Body>(path: string, data?: object) => sendRequest<Body>('POST', path, data),
     put: <Body>(path: string, data?: object) => sendRequest<Body>('PUT', path, data),
     patch: <Body>(path: string, data?: object) => sendRequest<Body>('PATCH', path, data),
+    delete: (path: string) => sendRequest<null>('DELETE', path),
   };
 }
