@@ -61,7 +61,8 @@ export const moderationApi = baseApi.injectEndpoints({
         url: '/me/moderation-actions',
         params: { refId, cursor },
       }),
-      providesTags: ['Moderation'],
+      // Every decision about the user creates an alert.
+      providesTags: ['Moderation', 'Notifications'],
     }),
     createAction: build.mutation<void, Omit<ActionCreate, 'muteDays'> & Partial<ActionCreate>>({
       query: (data) => ({ method: 'POST', url: '/moderation-actions', data }),

@@ -8,6 +8,7 @@ import { type EventFilter, eventsApi } from '../api/events';
 import { flattenPages, type Page } from '../api/paging';
 import { pollsApi } from '../api/polls';
 import type { AnnouncementSummary, EventSummary, PollSummary } from '../api/schema';
+import { getLocalEnd, getLocalStart } from '../utils/events';
 import { runThunk } from './effects';
 
 type Pages<Row> = { pages: Page<Row>[] };
@@ -32,19 +33,15 @@ function updateRow<Row extends { id: string }>(list: Pages<Row>, detail: Row): R
   return row;
 }
 
-const getStart = (event: EventSummary) => dayjs(event.startDate ?? event.startsAt);
-const getEnd = ({ endDate, endsAt }: EventSummary) =>
-  endDate ? dayjs(endDate).add(1, 'day') : dayjs(endsAt);
-
 function compareEvents(first: EventSummary, second: EventSummary): number {
-  return getStart(first).diff(getStart(second)) || (first.id < second.id ? -1 : 1);
+  return getLocalStart(first).diff(getLocalStart(second)) || (first.id < second.id ? -1 : 1);
 }
 
 function matchesFilter(event: EventSummary, filter: EventFilter): boolean {
   return (
     event.communityId === filter.communityId &&
-    getEnd(event).isAfter(filter.endsAfter ?? dayjs()) &&
-    (!filter.startsBefore || getStart(event).isBefore(filter.startsBefore))
+    getLocalEnd(event).isAfter(filter.endsAfter ?? dayjs()) &&
+    (!filter.startsBefore || getLocalStart(event).isBefore(filter.startsBefore))
   );
 }
 

@@ -48,7 +48,7 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'community.updated':
       return ['Communities', 'Members'];
     case 'notification.created':
-      return ['Notifications', 'Moderation', 'JoinRequests'];
+      return ['Notifications'];
     case 'join_requests.changed':
       return ['JoinRequests'];
     case 'moderation.changed':

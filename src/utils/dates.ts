@@ -14,7 +14,7 @@ export function getUtcOffsetMinutes(): number {
 }
 
 export function isWithinNextDay(instant: string): boolean {
-  return dayjs(instant).diff(dayjs(), 'hour') < 24;
+  return dayjs().isBefore(instant) && dayjs(instant).diff(dayjs(), 'hour') < 24;
 }
 
 export type TimeSpan = { startsAt: string; endsAt: string };

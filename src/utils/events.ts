@@ -17,3 +17,12 @@ export function occursOnDate(event: EventSummary, date: string): boolean {
   const lastDate = event.endDate ?? getLastDate(event.endsAt);
   return firstDate <= date && date <= lastDate;
 }
+
+/** An all-day event starts and ends at the viewer's midnight. */
+export function getLocalStart({ startDate, startsAt }: EventSummary): dayjs.Dayjs {
+  return dayjs(startDate ?? startsAt);
+}
+
+export function getLocalEnd({ endDate, endsAt }: EventSummary): dayjs.Dayjs {
+  return endDate ? dayjs(endDate).add(1, 'day') : dayjs(endsAt);
+}

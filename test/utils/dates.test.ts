@@ -19,6 +19,7 @@ it('returns a negative UTC offset west of UTC', () => {
 });
 
 it.each([
+  ['2027-01-08T14:59:59Z', false],
   ['2027-01-09T14:59:59Z', true],
   ['2027-01-09T15:00:00Z', false],
 ])('tells whether %s is less than 24 hours away', (instant, expected) => {

@@ -13,6 +13,8 @@ import { isEmptinessConfirmed, QueryFallback } from '../../components/states/Que
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
+import { useOfflineClock } from '../../hooks/useOfflineClock';
+import { getLocalEnd } from '../../utils/events';
 import { CommunitySwitcher } from './CommunitySwitcher';
 import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardSections } from './DashboardSections';
@@ -28,9 +30,14 @@ export function DashboardScreen() {
   const [selectedId, setSelectedId] = useState<string>();
   const community = useCommunity(selectedId);
   const query = useGetDashboardQuery({ communityId: community?.id });
+  const { hasPassedOffline } = useOfflineClock();
+  const dashboard = query.currentData && {
+    ...query.currentData,
+    polls: query.currentData.polls.filter(({ closesAt }) => !hasPassedOffline(closesAt)),
+    events: query.currentData.events.filter((event) => !hasPassedOffline(getLocalEnd(event))),
+  };
 
   function renderContent() {
-    const dashboard = query.currentData;
     if (dashboard && hasItems(dashboard)) return <DashboardSections dashboard={dashboard} />;
     if (!isEmptinessConfirmed(query)) return <QueryFallback query={query} skeleton="cards" />;
     return <DashboardEmptyState selectedCommunity={community} />;

@@ -1,18 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import type { PollSummary } from '../../api/schema';
+import type { PollStatus, PollSummary } from '../../api/schema';
 import { Badge } from '../../components/graphics/Badge';
 import { Row } from '../../components/layout/Flex';
 import { Caption } from '../../components/text/AppText';
+import { useOfflineClock } from '../../hooks/useOfflineClock';
 import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/formatDates';
 import { isWithinNextDay } from '../../utils/dates';
 import { POLL_KINDS } from './kinds';
 
+/** Offline, a stored poll counts as closed once its closing time has passed. */
+export function usePollStatus({ status, closesAt }: PollSummary): PollStatus {
+  const { hasPassedOffline } = useOfflineClock();
+  return status !== 'cancelled' && hasPassedOffline(closesAt) ? 'closed' : status;
+}
+
 export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
   const { t } = useTranslation();
+  const status = usePollStatus(poll);
   const formatDate = hasTime ? formatDateTime : formatShortDate;
   const closesLabel = t('polls.closes', { date: formatDate(poll.closesAt) });
 
-  switch (poll.status) {
+  switch (status) {
     case 'draft':
       return <Caption>{t('polls.opens', { date: formatDate(poll.opensAt) })}</Caption>;
     case 'cancelled':

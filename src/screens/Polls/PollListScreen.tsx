@@ -18,13 +18,14 @@ import type { CommunityTabProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
-import { PollBadges, PollDeadline } from './PollBadges';
+import { PollBadges, PollDeadline, usePollStatus } from './PollBadges';
 
 const PHASES: PollPhase[] = ['open', 'upcoming', 'ended'];
 
 function PollCard({ poll }: { poll: PollSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOpen = usePollStatus(poll) === 'open';
   const hasTurnout = poll.eligibleCount > 0;
   const details = joinDetails(
     hasTurnout && t('polls.turnout', poll),
@@ -41,14 +42,16 @@ function PollCard({ poll }: { poll: PollSummary }) {
       {hasTurnout && (
         <ProgressBar
           share={getShare(poll.ballotCount, poll.eligibleCount)}
-          color={poll.status === 'open' ? 'primary' : 'neutral'}
+          color={isOpen ? 'primary' : 'neutral'}
         />
       )}
       {details !== '' && (
         <Row>
           <Caption fill>{details}</Caption>
           {poll.hasVoted && <Badge tone="green" icon="check" label={t('polls.youVoted')} />}
-          {poll.canVote && !poll.hasVoted && <ButtonFace isCompact label={t('polls.vote')} />}
+          {isOpen && poll.canVote && !poll.hasVoted && (
+            <ButtonFace isCompact label={t('polls.vote')} />
+          )}
         </Row>
       )}
     </Card>
