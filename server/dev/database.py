@@ -43,7 +43,9 @@ async def connect_to_server() -> AsyncIterator[asyncpg.Connection]:
         await connection.close()
 
 
-def upgrade_schema(connection: Connection, revision: str, key_store: BallotKeyStore | None) -> None:
+def upgrade_schema(
+    connection: Connection, revision: str, key_store: BallotKeyStore | None = None
+) -> None:
     attributes = {"connection": connection, "ballot_key_store": key_store}
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes=attributes)
     command.upgrade(config, revision)
