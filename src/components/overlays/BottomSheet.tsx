@@ -1,9 +1,13 @@
+import DraggableSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OpenSheetContext } from '../../context/OpenSheetContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -13,14 +17,30 @@ import { GuardedTouchable } from '../buttons/GuardedTouchable';
 import { AppText } from '../text/AppText';
 
 const ENTER_DURATION_MS = 180;
+const ANIMATION_CONFIG = { duration: ENTER_DURATION_MS };
 
 type BottomSheetProps = PropsWithChildren<{ title?: string; onClose(): void }>;
+
+// The library's own handle and background have English accessibility labels.
+function Handle() {
+  const colors = useColors();
+  return (
+    <View testID="sheet-handle" style={[styles.handle, { backgroundColor: colors.outline }]} />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const colors = useColors();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
 
 /** Open while it is mounted. Its content renders in a portal, outside the navigation context. */
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only for its own text input, so the content grows instead.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const changeOpenCount = useContext(OpenSheetContext);
   useHardwareBack(onClose);
 
@@ -31,32 +51,34 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        role="dialog"
-        aria-modal
-        style={[styles.overlay, { paddingTop: insets.top + 40 }]}
-      >
+      <View role="dialog" aria-modal style={styles.fill} onAccessibilityEscape={onClose}>
         <Animated.View
           entering={FadeIn.duration(ENTER_DURATION_MS)}
           style={StyleSheet.absoluteFill}
         >
           <GuardedTouchable
             aria-label={t('common.close')}
-            style={[styles.overlay, { backgroundColor: colors.scrim }]}
+            style={[styles.fill, { backgroundColor: colors.scrim }]}
             onPress={onClose}
           />
         </Animated.View>
-        <Animated.View
-          entering={FadeInDown.duration(ENTER_DURATION_MS)}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
+        <DraggableSheet
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={Background}
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          handleComponent={Handle}
+          topInset={insets.top + 40}
+          onClose={onClose}
         >
-          <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-          <ScrollView
+          <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: insets.bottom + SCREEN_MARGIN },
+              { paddingBottom: Math.max(insets.bottom, keyboardHeight) + SCREEN_MARGIN },
             ]}
           >
             {title !== undefined && (
@@ -65,16 +87,23 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
               </AppText>
             )}
             {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+          </BottomSheetScrollView>
+        </DraggableSheet>
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, justifyContent: 'flex-end' },
-  sheet: { flexShrink: 1, borderTopStartRadius: RADIUS.sheet, borderTopEndRadius: RADIUS.sheet },
-  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 10, borderRadius: 2 },
-  content: { gap: GAP, padding: SCREEN_MARGIN },
+  fill: { flex: 1 },
+  background: { borderTopStartRadius: RADIUS.sheet, borderTopEndRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    marginBottom: 16,
+    borderRadius: 2,
+  },
+  content: { gap: GAP, paddingTop: 2, paddingHorizontal: SCREEN_MARGIN },
 });
