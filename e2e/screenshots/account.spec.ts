@@ -34,6 +34,7 @@ captureScreens(
     await fillField(t('invites.code'), 'AAAA2222');
     await captureScreen('account-invalid-invite');
     await fillField(t('invites.code'), 'R3WH9TCN');
+    await fillField('Which class is your child in?', 'Third grade');
     await captureScreen('account-join');
     await pressControl(t('join.ask'));
     await captureScreen('account-awaiting-approval');

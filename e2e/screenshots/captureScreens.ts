@@ -63,7 +63,7 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       page.getByRole('textbox', { name, exact: true }).fill(text),
 
     async signIn(userName: string, expectedElement = page.getByRole('tablist')) {
-      // Another worker can replace the seeded user's code before this page has used it.
+      // Another worker's sign-in can consume the seeded user's code before this page has used it.
       await expect(async () => {
         await openSignInLink(page, { email: `${userName}@example.org` });
         await expectedElement.waitFor({ timeout: 10_000 });

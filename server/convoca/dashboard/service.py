@@ -1,4 +1,5 @@
 from datetime import timedelta
+from itertools import filterfalse
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,6 +26,7 @@ async def get_dashboard(session: AsyncSession, *, actor: Actor, query: Dashboard
     community_ids = actor.community_ids
     if query.community_id is not None:
         community_ids = await list_joined_subtree_ids(session, actor, query.community_id)
+    community_ids = list(filterfalse(actor.is_archived, community_ids))
     since = get_current_time() - ACTIVITY_PERIOD
 
     announcements = await load_pending_announcements(

@@ -18,7 +18,7 @@ import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommunity } from '../../hooks/useCommunities';
+import { useCommunityLabel } from '../../hooks/useCommunities';
 import { formatAge, formatTimeLeft } from '../../i18n/formatDates';
 import { formatThreadTitle } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -32,11 +32,11 @@ type DashboardRowProps = TonedIcon &
   };
 
 export function DashboardRow({ icon, tone, communityId, detail, ...rowProps }: DashboardRowProps) {
-  const community = useCommunity(communityId);
+  const communityLabel = useCommunityLabel(communityId);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      subtitle={joinDetails(community?.name, detail)}
+      subtitle={joinDetails(communityLabel, detail)}
       {...rowProps}
     />
   );
@@ -45,7 +45,7 @@ export function DashboardRow({ icon, tone, communityId, detail, ...rowProps }: D
 export function PinnedAnnouncementCard({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const community = useCommunity(announcement.communityId);
+  const communityLabel = useCommunityLabel(announcement.communityId);
   return (
     <Card
       gap={8}
@@ -53,7 +53,7 @@ export function PinnedAnnouncementCard({ announcement }: { announcement: Announc
     >
       <SpreadRow>
         <Badge {...FEATURE_ICONS.announcements} label={t('announcements.pleaseConfirm')} />
-        <Caption>{joinDetails(community?.name, formatAge(announcement.publishedAt))}</Caption>
+        <Caption>{joinDetails(communityLabel, formatAge(announcement.publishedAt))}</Caption>
       </SpreadRow>
       <UserText variant="title">{announcement.title}</UserText>
       <UserText color="neutral" numberOfLines={2}>
@@ -96,7 +96,7 @@ export function PendingPollRow({ poll }: { poll: PollSummary }) {
 }
 
 export function UpcomingEventRow({ event }: { event: EventSummary }) {
-  return <EventRow event={event} communityName={useCommunity(event.communityId)?.name} />;
+  return <EventRow event={event} communityName={useCommunityLabel(event.communityId)} />;
 }
 
 export function NewFileRow({ file }: { file: FileMetadata }) {

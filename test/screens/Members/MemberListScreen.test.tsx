@@ -26,6 +26,15 @@ function renderMembers(community: CommunityResponse) {
 
 beforeEach(() => serveMembers(buildMember({ subCommunityIds: ['building-a'] }), ORGANIZER));
 
+it('tells apart two members with the same name', async () => {
+  serveMembers(buildMember({ nameTag: 'BDGH' }), buildMember({ userId: 'other', nameTag: 'XZMN' }));
+
+  await renderMembers(buildCommunity());
+
+  expect(await screen.findByText('Omar Haddad #BDGH')).toBeOnTheScreen();
+  expect(screen.getByText('Omar Haddad #XZMN')).toBeOnTheScreen();
+});
+
 describe('the directory', () => {
   beforeEach(() => renderMembers(buildCommunity()));
 

@@ -102,6 +102,20 @@ describe('data deletion', () => {
     expect(listRequestBodies('post', DELETION_URL)).toEqual([{ successorIds: { elm: 'omar' } }]);
   });
 
+  it('offers successors beyond the first page', async () => {
+    const firstPage = buildPage([buildMember()], 'next');
+    const secondPage = buildPage([buildMember({ userId: 'zoe', displayName: 'Zoë Lambert' })]);
+    server
+      .onGet('/communities/elm/members')
+      .reply(({ params }) => [200, params.cursor ? secondPage : firstPage]);
+    await renderDeletion();
+    await pressControl('New organizer of Elm St Tenants: Dana Reyes');
+
+    await pressControl('Load more');
+
+    expect(screen.getByRole('radio', { name: /Zoë Lambert/ })).toBeOnTheScreen();
+  });
+
   it('names in the confirmation a community that will be deleted too', async () => {
     await renderDeletion(null);
 
