@@ -93,6 +93,7 @@ export const announcementsApi = baseApi.injectEndpoints({
 export const {
   useListAnnouncementsInfiniteQuery,
   useGetAnnouncementQuery,
+  useLazyGetAnnouncementQuery,
   useListRecipientsInfiniteQuery,
   useCreateAnnouncementMutation,
   useUpdateAnnouncementMutation,

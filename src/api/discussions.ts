@@ -104,6 +104,7 @@ export const {
   useListThreadsInfiniteQuery,
   useGetOwnMuteQuery,
   useGetThreadQuery,
+  useLazyGetThreadQuery,
   useListPostsInfiniteQuery,
   useCreateThreadMutation,
   useEditThreadMutation,

@@ -106,6 +106,7 @@ export const eventsApi = baseApi.injectEndpoints({
 export const {
   useListEventsInfiniteQuery,
   useGetEventQuery,
+  useLazyGetEventQuery,
   useListAttendeesInfiniteQuery,
   useCreateEventMutation,
   useUpdateEventMutation,

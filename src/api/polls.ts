@@ -126,6 +126,7 @@ export const pollsApi = baseApi.injectEndpoints({
 export const {
   useListPollsInfiniteQuery,
   useGetPollQuery,
+  useLazyGetPollQuery,
   useGetOwnBallotQuery,
   useListNamedVotesInfiniteQuery,
   useListPollCommentsInfiniteQuery,

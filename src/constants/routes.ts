@@ -1,13 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type {
-  ActionResponse,
-  AnnouncementDetail,
-  CommunityResponse,
-  EventCreate,
-  PollDetail,
-  ReportCreate,
-} from '../api/schema';
+import type { ActionResponse, CommunityResponse, ReportCreate } from '../api/schema';
 
 export type RootTabParams = Record<'Home' | 'Communities' | 'Inbox' | 'Settings', undefined>;
 
@@ -37,28 +30,25 @@ export type RootStackParams = {
   Search: InCommunity;
 
   Announcement: { announcementId: string };
-  AnnouncementEditor: InCommunity & { announcement?: AnnouncementDetail };
+  AnnouncementEditor: InCommunity | { announcementId: string };
   Recipients: { announcementId: string; acknowledged: boolean };
 
   Poll: { pollId: string };
-  PollEditor: InCommunity & { poll?: PollDetail };
+  PollEditor: InCommunity | { pollId: string };
   PollVotes: { pollId: string };
   PollComments: { pollId: string; optionId?: string; heading: string; isAnonymous: boolean };
   PollAddendum: { pollId: string };
-  PollOutcome: { pollId: string; text: string };
+  PollOutcome: { pollId: string };
 
   Thread: { threadId: string; postId?: string };
   ThreadEditor: InCommunity;
   ThreadTitle: { threadId: string };
 
   Event: { eventId: string };
-  EventEditor: InCommunity & {
-    eventId?: string;
-    pollId?: string;
-    /** The poll slot from which `initialContent` comes. It has a draft of its own. */
-    sourceId?: string;
-    initialContent?: Partial<EventCreate>;
-  };
+  EventEditor:
+    | (InCommunity & { startDate?: string })
+    | { eventId: string }
+    | { pollId: string; optionId: string };
   Attendees: { eventId: string };
   CalendarFeed: InCommunity;
 

@@ -1,65 +1,115 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { draftDeleted, draftSaved, selectDraft } from '../reducers/drafts';
 import { showErrorToast } from '../utils/feedback';
+import { isEqualJson, listChangedNames, pickValues } from '../utils/merge';
 import { type AsyncAction, useAction } from './useAction';
+import type { ConflictChoice } from './useMergedSave';
 import { useAppStore } from './useStore';
+
+type DraftHistory = {
+  /** The same for every attempt to submit the draft, so that a retry creates no duplicate. */
+  requestId: string;
+  baseValues: FieldValues;
+  sentValues: FieldValues[];
+};
+
+type FormDraft = DraftHistory & { values: FieldValues };
 
 type DraftFormOptions<Values extends FieldValues> = {
   draftKey: string;
   schema: z.ZodType<Values, Values>;
-  defaultValues: NoInfer<DefaultValues<Values>>;
-  /** `requestId` repeats while the values are unchanged, so that a retry creates no duplicate. */
-  onSubmit(values: Values, requestId: string): Promise<unknown>;
+  defaultValues: NoInfer<Values | DefaultValues<Values>>;
+  /** Chooses the fields that the draft holds. By default these are the changed ones. */
+  listDraftNames?(changedNames: string[]): string[];
+  /** Returning `cancelled` keeps the draft. */
+  onSubmit(values: Values, history: DraftHistory): Promise<'cancelled' | void>;
 };
 
-/** The form's values, stored with the `requestId` under which they are submitted. */
-type FormDraft = { requestId?: string };
+export type DraftControls = {
+  submit: AsyncAction;
+  isRestored: boolean;
+  discardDraft(): void;
+  conflictChoice?: ConflictChoice;
+  /** Set once the draft is known to be published. It makes the next submit create another item. */
+  detachFromPublished?(): void;
+};
 
-export type DraftControls = { submit: AsyncAction; isRestored: boolean; discardDraft(): void };
+export type DraftForm<Values extends FieldValues> = UseFormReturn<Values, unknown, Values> &
+  DraftControls;
+
+function buildHistory(defaultValues: FieldValues, draft: Partial<FormDraft> = {}): DraftHistory {
+  const { requestId = randomUUID(), values = {}, baseValues, sentValues = [] } = draft;
+  const unchangedNames = Object.keys(defaultValues).filter((name) => !(name in values));
+  return {
+    requestId,
+    baseValues: { ...pickValues(defaultValues, unchangedNames), ...baseValues },
+    sentValues,
+  };
+}
 
 /** A form whose values survive Back, a refusal and a restart, until `onSubmit` succeeds. */
 export function useDraftForm<Values extends FieldValues>({
   draftKey,
   schema,
   defaultValues,
+  listDraftNames = (changedNames) => changedNames,
   onSubmit,
-}: DraftFormOptions<Values>): UseFormReturn<Values, unknown, Values> & DraftControls {
+}: DraftFormOptions<Values>) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const [restoredDraft, setRestoredDraft] = useState<FormDraft | undefined>(() =>
+  const [restoredDraft, setRestoredDraft] = useState<Partial<FormDraft> | undefined>(() =>
     selectDraft(store.getState(), draftKey),
   );
-  const { requestId: restoredRequestId, ...restoredValues } = restoredDraft ?? {};
-  const [defaultJson] = useState(() => JSON.stringify(defaultValues));
+  const [initialHistory] = useState(() => buildHistory(defaultValues, restoredDraft));
+  const history = useRef(initialHistory);
   const form = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
-    defaultValues: { ...defaultValues, ...restoredValues },
+    // TypeScript cannot resolve the conditional type DefaultValues for a type parameter.
+    defaultValues: { ...defaultValues, ...restoredDraft?.values } as DefaultValues<Values>,
   });
-  const requestId = useRef(restoredRequestId);
 
+  function storeDraft(historyChanges?: Partial<DraftHistory>) {
+    history.current = { ...history.current, ...historyChanges };
+    const { baseValues, sentValues } = history.current;
+    const changedNames = listChangedNames(form.getValues(), baseValues);
+    const names = listDraftNames(changedNames);
+    const draft: FormDraft = {
+      ...history.current,
+      values: pickValues(form.getValues(), names),
+      baseValues: pickValues(baseValues, names),
+    };
+    const isEmpty = changedNames.length === 0 && sentValues.length === 0;
+    store.dispatch(isEmpty ? draftDeleted(draftKey) : draftSaved({ key: draftKey, values: draft }));
+  }
+
+  const storeChangedValues = useEffectEvent(() => storeDraft());
   useEffect(() => {
-    let savedJson = JSON.stringify(form.getValues());
+    let storedJson = JSON.stringify(form.getValues());
     return form.subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (JSON.stringify(values) === savedJson) return;
-        savedJson = JSON.stringify(values);
-        requestId.current = randomUUID();
-        const draft = { key: draftKey, values: { ...values, requestId: requestId.current } };
-        store.dispatch(savedJson === defaultJson ? draftDeleted(draftKey) : draftSaved(draft));
+        if (JSON.stringify(values) === storedJson) return;
+        storedJson = JSON.stringify(values);
+        storeChangedValues();
       },
     });
-  }, [defaultJson, draftKey, form, store]);
+  }, [form]);
 
   async function submitValues(values: Values) {
-    requestId.current ??= randomUUID();
-    await onSubmit(values, requestId.current);
-    store.dispatch(draftDeleted(draftKey));
+    const earlierHistory = history.current;
+    const names = listDraftNames(listChangedNames(values, earlierHistory.baseValues));
+    const attempt = pickValues(values, names);
+    const otherAttempts = earlierHistory.sentValues.filter((sent) => !isEqualJson(sent, attempt));
+    storeDraft({ sentValues: [...otherAttempts, attempt] });
+
+    const result = await onSubmit(values, earlierHistory);
+    if (result === 'cancelled') storeDraft(earlierHistory);
+    else store.dispatch(draftDeleted(draftKey));
   }
 
   const submit = useAction(() =>
@@ -67,10 +117,23 @@ export function useDraftForm<Values extends FieldValues>({
   );
 
   function discardDraft() {
+    history.current = buildHistory(defaultValues);
     form.reset(defaultValues);
     store.dispatch(draftDeleted(draftKey));
     setRestoredDraft(undefined);
   }
 
-  return { ...form, submit, isRestored: restoredDraft !== undefined, discardDraft };
+  function renewRequestId(): string {
+    storeDraft({ requestId: randomUUID() });
+    return history.current.requestId;
+  }
+
+  return {
+    ...form,
+    submit,
+    isRestored: restoredDraft !== undefined,
+    discardDraft,
+    renewRequestId,
+    getHistory: () => history.current,
+  };
 }

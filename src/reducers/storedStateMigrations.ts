@@ -24,10 +24,45 @@ type StoredStateVersion1 = {
 
 export type VersionedStoredState = StoredStateVersion1 | StoredState;
 
+type FormDraftVersion1 = {
+  requestId?: string;
+  attachments?: { id: string }[];
+  initialAttachmentIds?: string[];
+};
+
+const FORM_DRAFT_KEY_VERSION_1 =
+  /^(announcement|appeal|community|displayName|event|outcome|poll|quietHours|report|subCommunity|thread)(:|$)/;
+
+/**
+ * Version 1 held every field, and not the values from which the user started. The new draft has no
+ * `baseValues`, so a save asks about each field that differs from the server's.
+ */
+function migrateFormDraft(draft: FormDraftVersion1): object {
+  const { requestId, attachments, initialAttachmentIds = [], ...otherValues } = draft;
+  const attachmentChanges = attachments && {
+    addedAttachments: attachments.filter(({ id }) => !initialAttachmentIds.includes(id)),
+    removedAttachmentIds: initialAttachmentIds.filter(
+      (initialId) => !attachments.some(({ id }) => id === initialId),
+    ),
+  };
+  const values = { ...otherValues, ...attachmentChanges };
+  return { requestId, values, baseValues: {}, sentValues: [values] };
+}
+
+function migrateDrafts(drafts: StoredStateVersion1['drafts']): StoredState['drafts'] {
+  return Object.fromEntries(
+    Object.entries(drafts).map(([key, draft]) => [
+      key,
+      FORM_DRAFT_KEY_VERSION_1.test(key) ? migrateFormDraft(draft) : draft,
+    ]),
+  );
+}
+
 function migrateToVersion2(stored: StoredStateVersion1): StoredState {
   return {
     ...stored,
     version: 2,
+    drafts: migrateDrafts(stored.drafts),
     preferences: { ...stored.preferences, syncedLanguage: stored.profile?.locale ?? null },
   };
 }

@@ -34,7 +34,12 @@ describe('a state of version 1', () => {
 
     expect(drafts).toEqual({
       'reply:boiler': { body: 'Count me in', parent: { id: 'first', authorName: 'Dana' } },
-      'thread:elm': { title: 'Rent strike', body: 'Who is in?', requestId: 'request-1' },
+      'thread:elm': {
+        requestId: 'request-1',
+        values: { title: 'Rent strike', body: 'Who is in?' },
+        baseValues: {},
+        sentValues: [{ title: 'Rent strike', body: 'Who is in?' }],
+      },
     });
   });
 

@@ -7,6 +7,7 @@ import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Notice } from '../states/Notice';
+import { ConflictSheet } from './ConflictSheet';
 
 type EditorScreenProps = PropsWithChildren<{
   title: string;
@@ -23,6 +24,17 @@ export function DraftNotice({ form }: { form: DraftControls }) {
     form.discardDraft,
   );
 
+  if (form.detachFromPublished) {
+    return (
+      <Notice
+        icon="check-circle-outline"
+        tone="amber"
+        message={t('drafts.published')}
+        actionLabel={t('drafts.createAnother')}
+        onAction={form.detachFromPublished}
+      />
+    );
+  }
   if (!form.isRestored) return null;
   return (
     <Notice
@@ -58,6 +70,7 @@ export function EditorScreen({
         <DraftNotice form={form} />
         {children}
       </ScrollBody>
+      {form.conflictChoice && <ConflictSheet {...form.conflictChoice} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../theme/metrics';
 import { Icon } from '../graphics/Icon';
@@ -19,6 +20,7 @@ type ChoiceCardProps = {
   isChecked: boolean;
   isDisabled?: boolean;
   onPress(): void;
+  children?: ReactNode;
 };
 
 const CHECK_ICONS = {
@@ -36,7 +38,15 @@ export function CheckIcon({ role, isChecked }: Pick<ChoiceCardProps, 'role' | 'i
   );
 }
 
-export function ChoiceCard({ label, hint, role, isChecked, isDisabled, onPress }: ChoiceCardProps) {
+export function ChoiceCard({
+  label,
+  hint,
+  role,
+  isChecked,
+  isDisabled,
+  onPress,
+  children,
+}: ChoiceCardProps) {
   return (
     <SelectableCard
       role={role}
@@ -49,6 +59,7 @@ export function ChoiceCard({ label, hint, role, isChecked, isDisabled, onPress }
       <Column gap={0} fill>
         <AppText variant="label">{label}</AppText>
         {hint !== undefined && <Caption>{hint}</Caption>}
+        {children}
       </Column>
     </SelectableCard>
   );

@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateCommunityMutation } from '../../api/communities';
 import { Button } from '../../components/buttons/Button';
 import { CommunityLoader } from '../../components/content/CommunityLoader';
 import { EditorScreen } from '../../components/forms/EditorScreen';
@@ -9,28 +7,21 @@ import { RowGroup } from '../../components/layout/Card';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExport } from '../../hooks/useDownloads';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { showSuccessToast } from '../../utils/feedback';
 import { closeScreen } from '../../utils/navigation';
 import { CommunityFields } from './CommunityFields';
-import { COMMUNITY_SCHEMA, pickChangedValues, pickFormValues } from './communityForm';
+import { useCommunityResource } from './useCommunityResource';
 
 function CommunitySettingsForm({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [updateCommunity] = useUpdateCommunityMutation();
   const exportRecords = useExport(`/communities/${community.id}/export`, community.name, 'json');
-  const [initialValues] = useState(() => pickFormValues(community));
-  const form = useDraftForm({
+  const form = useEditForm({
     draftKey: `community:${community.id}`,
-    schema: COMMUNITY_SCHEMA,
-    defaultValues: initialValues,
-    async onSubmit(values) {
-      // Sending an untouched field would revert another organizer's change to it.
-      await updateCommunity({
-        id: community.id,
-        ...pickChangedValues(values, initialValues),
-      }).unwrap();
+    resource: useCommunityResource(),
+    item: community,
+    onSaved() {
       showSuccessToast(t('common.saved'));
       closeScreen(navigation);
     },

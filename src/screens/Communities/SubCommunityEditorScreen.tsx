@@ -1,14 +1,14 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateSubCommunityMutation } from '../../api/communities';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { SelectField } from '../../components/inputs/SelectField';
 import type { ScreenProps } from '../../constants/routes';
 import { useCommunityTree } from '../../hooks/useCommunities';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useCreateForm } from '../../hooks/useCreateForm';
 import { replaceScreen } from '../../utils/navigation';
 import { CommunityFields } from './CommunityFields';
-import { COMMUNITY_SCHEMA, NEW_COMMUNITY_VALUES } from './communityForm';
+import { NEW_COMMUNITY_VALUES } from './communityForm';
+import { useCommunityResource } from './useCommunityResource';
 
 export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'SubCommunityEditor'>) {
   const { t } = useTranslation();
@@ -16,16 +16,15 @@ export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'Sub
   const parentChoices = useCommunityTree(communityId)
     .filter(({ canAddSubCommunity }) => canAddSubCommunity)
     .map(({ id, name }) => ({ value: id, label: name }));
-  const [createSubCommunity] = useCreateSubCommunityMutation();
-  const form = useDraftForm({
+  const form = useCreateForm({
     draftKey: `subCommunity:${communityId}`,
-    schema: COMMUNITY_SCHEMA,
+    resource: useCommunityResource(),
     defaultValues: { ...NEW_COMMUNITY_VALUES, parentId: communityId },
-    async onSubmit({ name, description, isOpen, ...values }, id) {
-      const parentId = values.parentId ?? communityId;
-      await createSubCommunity({ id, parentId, name, description, isOpen }).unwrap();
-      replaceScreen(navigation, 'AddMembers', { communityId: id, parentId });
-    },
+    onCreated: ({ id, parentId }) =>
+      replaceScreen(navigation, 'AddMembers', {
+        communityId: id,
+        parentId: parentId ?? communityId,
+      }),
   });
   const { value: selectedParentId, onChange: selectParent } = useController({
     control: form.control,

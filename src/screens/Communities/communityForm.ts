@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
-import { LANGUAGES } from '../../i18n/languages';
+import type { CommunityResponse } from '../../api/schema';
+import { i18n } from '../../i18n';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
+import { type MergeFields, pickValues } from '../../utils/merge';
 import { buildTextSchema } from '../../utils/validation';
 
 export const COMMUNITY_SCHEMA = z.object({
@@ -29,20 +32,39 @@ export const NEW_COMMUNITY_VALUES: CommunityValues = {
   calendarFeedEnabled: false,
 };
 
-const FIELD_NAMES = COMMUNITY_SCHEMA.keyof().options;
-
 /** Omits the other properties of a community, so that a draft never stores its invite code. */
-export function pickFormValues(
-  values: CommunityValues,
-  fieldNames = FIELD_NAMES,
-): Partial<CommunityValues> {
-  return Object.fromEntries(fieldNames.map((name) => [name, values[name]]));
+export function buildCommunityValues(community: CommunityResponse): CommunityValues {
+  return { ...NEW_COMMUNITY_VALUES, ...pickValues(community, Object.keys(NEW_COMMUNITY_VALUES)) };
 }
 
-export function pickChangedValues(
-  values: CommunityValues,
-  initialValues: Partial<CommunityValues>,
-): Partial<CommunityValues> {
-  const changedNames = FIELD_NAMES.filter((name) => values[name] !== initialValues[name]);
-  return pickFormValues(values, changedNames);
+export function buildCommunityMergeFields(): MergeFields<CommunityValues> {
+  return {
+    parentId: null,
+    name: { label: i18n.t('common.name'), formatValue: ({ name }) => name },
+    description: {
+      label: i18n.t('common.optionalDescription'),
+      formatValue: ({ description }) => description,
+    },
+    language: {
+      label: i18n.t('communities.language'),
+      formatValue: ({ language }) => LANGUAGE_NAMES[language],
+    },
+    requiresApproval: {
+      label: i18n.t('communities.requiresApproval'),
+      formatValue: ({ requiresApproval }) => requiresApproval,
+    },
+    joinQuestion: {
+      label: i18n.t('communities.joinQuestion'),
+      formatValue: ({ joinQuestion }) => joinQuestion,
+    },
+    isOpen: { label: i18n.t('communities.open'), formatValue: ({ isOpen }) => isOpen },
+    membersCanUpload: {
+      label: i18n.t('communities.membersCanUpload'),
+      formatValue: ({ membersCanUpload }) => membersCanUpload,
+    },
+    calendarFeedEnabled: {
+      label: i18n.t('communities.calendarFeed'),
+      formatValue: ({ calendarFeedEnabled }) => calendarFeedEnabled,
+    },
+  };
 }

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
-import { useGetPollQuery, usePublishOutcomeMutation } from '../../api/polls';
+import { useGetPollQuery, useLazyGetPollQuery, usePublishOutcomeMutation } from '../../api/polls';
+import type { PollDetail } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormSwitch, FormTextField } from '../../components/forms/FormFields';
 import { RowGroup } from '../../components/layout/Card';
+import { FallbackScreen } from '../../components/states/QueryFallback';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEditForm } from '../../hooks/useEditForm';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 
@@ -16,24 +19,31 @@ const SCHEMA = z.object({
   notifyAgain: z.boolean(),
 });
 
-export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcome'>) {
+function OutcomeForm({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
-  const { pollId, text } = route.params;
-  const { currentData: poll } = useGetPollQuery(pollId);
+  const navigation = useAppNavigation();
+  const [getPoll] = useLazyGetPollQuery();
   const [publishOutcome] = usePublishOutcomeMutation();
-  const form = useDraftForm({
-    draftKey: `outcome:${pollId}`,
-    schema: SCHEMA,
-    defaultValues: { text, notifyAgain: false },
-    async onSubmit(values) {
-      await publishOutcome({ id: pollId, ...values }).unwrap();
-      closeScreen(navigation);
+  const form = useEditForm({
+    draftKey: `outcome:${poll.id}`,
+    resource: {
+      schema: SCHEMA,
+      mergeFields: {
+        text: { label: t('results.outcome'), formatValue: ({ text }) => text },
+        notifyAgain: null,
+      },
+      buildValues: ({ outcome }) => ({ text: outcome?.text ?? '', notifyAgain: false }),
+      fetchItem: (id) => getPoll(id).unwrap(),
+      updateItem: ({ id, version }, values) =>
+        publishOutcome({ id, expectedVersion: version, ...values }).unwrap(),
     },
+    item: poll,
+    onSaved: () => closeScreen(navigation),
   });
 
   return (
     <EditorScreen title={t('results.outcome')} submitLabel={t('common.publish')} form={form}>
-      {poll && <UserText variant="headline">{poll.question}</UserText>}
+      <UserText variant="headline">{poll.question}</UserText>
       <FormTextField
         control={form.control}
         name="text"
@@ -54,4 +64,10 @@ export function PollOutcomeScreen({ route, navigation }: ScreenProps<'PollOutcom
       )}
     </EditorScreen>
   );
+}
+
+export function PollOutcomeScreen({ route }: ScreenProps<'PollOutcome'>) {
+  const query = useGetPollQuery(route.params.pollId);
+  if (!query.currentData) return <FallbackScreen query={query} />;
+  return <OutcomeForm poll={query.currentData} />;
 }

@@ -117,10 +117,8 @@ it('disables Publish while an attachment uploads', async () => {
 
 it('requests acknowledgement again with an edit', async () => {
   server.onPut('/announcements/water').reply(200, buildAnnouncement());
-  await renderScreen('AnnouncementEditor', {
-    communityId: 'elm',
-    announcement: buildAnnouncement(),
-  });
+  server.onGet('/announcements/water').reply(200, buildAnnouncement());
+  await renderScreen('AnnouncementEditor', { announcementId: 'water' });
   await setSwitch('Ask everyone to confirm again', true);
 
   await pressControl('Save');
@@ -134,7 +132,8 @@ it('sends only the attachment that an edit removed', async () => {
   const attachments = [buildFile(), buildFile({ id: 'lease', name: 'Lease.pdf' })];
   const announcement = buildAnnouncement({ attachments });
   server.onPut('/announcements/water').reply(200, announcement);
-  await renderScreen('AnnouncementEditor', { communityId: 'elm', announcement });
+  server.onGet('/announcements/water').reply(200, announcement);
+  await renderScreen('AnnouncementEditor', { announcementId: 'water' });
   await pressControl('Remove Lease.pdf');
 
   await pressControl('Save');
@@ -142,4 +141,12 @@ it('sends only the attachment that an edit removed', async () => {
   expect(listRequestBodies('put', '/announcements/water')).toMatchObject([
     { attachmentIds: [], removedAttachmentIds: ['lease'] },
   ]);
+});
+
+it('says that confirmed versions stay readable', async () => {
+  server.onGet('/announcements/water').reply(200, buildAnnouncement());
+
+  await renderScreen('AnnouncementEditor', { announcementId: 'water' });
+
+  expect(screen.getByText(/^Members can still read every version/)).toBeOnTheScreen();
 });

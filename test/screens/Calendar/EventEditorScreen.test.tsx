@@ -115,11 +115,8 @@ describe('a new event', () => {
 
 it('keeps the dates of an all-day event through an edit', async () => {
   server.onPut('/events/meeting').reply(200, buildAllDayEvent());
-  await renderScreen('EventEditor', {
-    communityId: 'elm',
-    eventId: 'meeting',
-    initialContent: buildAllDayEvent(),
-  });
+  server.onGet('/events/meeting').reply(200, buildAllDayEvent());
+  await renderScreen('EventEditor', { eventId: 'meeting' });
   await typeText('Place (optional)', 'Courtyard');
 
   await pressControl('Save');

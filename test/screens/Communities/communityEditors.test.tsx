@@ -22,7 +22,9 @@ describe('community settings', () => {
     await setSwitch(label, true);
     await pressControl('Save');
 
-    expect(listRequestBodies('patch', '/communities/elm')).toEqual([expectedBody]);
+    expect(listRequestBodies('patch', '/communities/elm')).toEqual([
+      { ...expectedBody, expectedVersion: 1 },
+    ]);
   });
 
   it('keeps the invite code out of the draft', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../../adapters/types';
 import { useDeleteFileMutation } from '../../../api/files';
 import { LIMITS } from '../../../api/limits';
+import type { FileMetadata } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { FileTile } from '../../../components/content/FileTile';
@@ -21,18 +22,22 @@ const MAX_ATTACHMENT_COUNT = LIMITS.AnnouncementCreate.attachmentIds.maxItems;
 
 type AttachmentsFieldProps = {
   control: Control<AnnouncementValues>;
+  savedAttachments: FileMetadata[];
   uploader: ReturnType<typeof useUploads>;
 };
 
-export function AttachmentsField({ control, uploader }: AttachmentsFieldProps) {
+export function AttachmentsField({ control, savedAttachments, uploader }: AttachmentsFieldProps) {
   const { t } = useTranslation();
   const { filePicker } = useAdapters();
   const [deleteFile] = useDeleteFileMutation();
-  const [communityId, initialAttachmentIds] = useWatch({
-    control,
-    name: ['communityId', 'initialAttachmentIds'],
-  });
-  const { value: attachments, onChange } = useController({ control, name: 'attachments' }).field;
+  const communityId = useWatch({ control, name: 'communityId' });
+  const { field: addedFiles } = useController({ control, name: 'addedAttachments' });
+  const { field: removedIds } = useController({ control, name: 'removedAttachmentIds' });
+  const isSaved = (fileId: string) => savedAttachments.some(({ id }) => id === fileId);
+  const attachments = [
+    ...savedAttachments.filter(({ id }) => !removedIds.value.includes(id)),
+    ...addedFiles.value.filter(({ id }) => !isSaved(id)),
+  ];
 
   const attach = useAction(async (pickFiles: () => Promise<PickedFile[]>) => {
     const files = await pickFiles();
@@ -44,9 +49,11 @@ export function AttachmentsField({ control, uploader }: AttachmentsFieldProps) {
   });
 
   function removeAttachment(fileId: string) {
-    onChange(attachments.filter(({ id }) => id !== fileId));
+    addedFiles.onChange(addedFiles.value.filter(({ id }) => id !== fileId));
+    // A request whose response was lost may have attached an added file.
+    removedIds.onChange([...removedIds.value, fileId]);
     // An unpublished attachment would count toward the quota until it expires.
-    if (!initialAttachmentIds.includes(fileId)) void deleteFile(fileId);
+    if (!isSaved(fileId)) void deleteFile(fileId);
   }
 
   return (

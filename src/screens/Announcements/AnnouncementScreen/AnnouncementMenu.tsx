@@ -31,7 +31,7 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
           announcement.status === 'published' && {
             icon: 'pencil-outline',
             label: t('common.edit'),
-            onPress: () => navigation.navigate('AnnouncementEditor', { communityId, announcement }),
+            onPress: () => navigation.navigate('AnnouncementEditor', { announcementId: id }),
           },
         {
           icon: 'content-copy',

@@ -111,10 +111,7 @@ export function CalendarScreen({ community }: CommunityTabProps) {
 
   function openEditor() {
     const startDate = view === 'month' && selectedDate > today ? selectedDate : undefined;
-    navigation.navigate('EventEditor', {
-      communityId: community.id,
-      initialContent: { startDate },
-    });
+    navigation.navigate('EventEditor', { communityId: community.id, startDate });
   }
 
   const viewSwitch = (

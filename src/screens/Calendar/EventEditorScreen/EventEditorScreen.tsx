@@ -1,74 +1,63 @@
-import { useTranslation } from 'react-i18next';
-import { useCreateEventMutation, useUpdateEventMutation } from '../../../api/events';
-import { EditorScreen } from '../../../components/forms/EditorScreen';
-import { FormScopeField, FormTextField } from '../../../components/forms/FormFields';
+import { useGetEventQuery } from '../../../api/events';
+import { useGetPollQuery } from '../../../api/polls';
+import type { EventDetail } from '../../../api/schema';
+import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCreateForm } from '../../../hooks/useCreateForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
-import { parseNonNegativeInteger } from '../../../utils/numbers';
-import { buildEventValues, EVENT_SCHEMA } from './eventForm';
-import { ScheduleFields } from './ScheduleFields';
+import { EventEditor } from './EventEditor';
+import { buildEventValues, type EventValues } from './eventForm';
+import { useEventResource } from './useEventResource';
 
-export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
-  const { t } = useTranslation();
-  const { communityId, eventId, pollId, sourceId, initialContent } = route.params;
-  const [createEvent] = useCreateEventMutation();
-  const [updateEvent] = useUpdateEventMutation();
+type CreateFormProps = { draftKey: string; defaultValues: EventValues; pollId?: string };
 
-  const form = useDraftForm({
-    draftKey: `event:${eventId ?? sourceId ?? communityId}`,
-    schema: EVENT_SCHEMA,
-    defaultValues: buildEventValues(communityId, initialContent),
-    async onSubmit(values, id) {
-      const content = {
-        ...values,
-        capacity: parseNonNegativeInteger(values.capacity).value ?? null,
-      };
-      if (eventId) {
-        await updateEvent({ id: eventId, ...content }).unwrap();
-        closeScreen(navigation);
-      } else {
-        await createEvent({ id, pollId, ...content }).unwrap();
-        replaceScreen(navigation, 'Event', { eventId: id });
-      }
-    },
+function CreateForm({ draftKey, defaultValues, pollId }: CreateFormProps) {
+  const navigation = useAppNavigation();
+  const form = useCreateForm({
+    draftKey,
+    resource: useEventResource(pollId),
+    defaultValues,
+    onCreated: ({ id }) => replaceScreen(navigation, 'Event', { eventId: id }),
   });
-  const { control } = form;
+  return <EventEditor isNew form={form} hasScopeField={!pollId} />;
+}
 
+/** Creates an event at one slot of a date poll. Each slot has a draft of its own. */
+function SlotFormLoader({ pollId, optionId }: { pollId: string; optionId: string }) {
+  const query = useGetPollQuery(pollId);
+  const poll = query.currentData;
+  if (!poll) return <FallbackScreen query={query} />;
+
+  const { date, startsAt, endsAt } = poll.options.find(({ id }) => id === optionId) ?? {};
+  const schedule = { allDay: Boolean(date), startDate: date, endDate: date, startsAt, endsAt };
+  const defaultValues = buildEventValues(poll.communityId, schedule);
   return (
-    <EditorScreen
-      title={eventId ? t('events.edit') : t('events.new')}
-      submitLabel={eventId ? t('common.save') : t('common.publish')}
-      form={form}
-    >
-      <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
-      <ScheduleFields form={form} />
-      <FormTextField
-        control={control}
-        name="location"
-        icon="map-marker-outline"
-        label={t('events.location')}
-      />
-      {!eventId && !pollId && (
-        <FormScopeField
-          control={control}
-          name="communityId"
-          communityId={communityId}
-          requiredRole="organizer"
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="capacity"
-        label={t('events.capacity')}
-        inputMode="numeric"
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('common.optionalDescription')}
-        multiline
-      />
-    </EditorScreen>
+    <CreateForm draftKey={`event:${optionId}`} defaultValues={defaultValues} pollId={pollId} />
   );
+}
+
+function EditForm({ event }: { event: EventDetail }) {
+  const navigation = useAppNavigation();
+  const form = useEditForm({
+    draftKey: `event:${event.id}`,
+    resource: useEventResource(),
+    item: event,
+    onSaved: () => closeScreen(navigation),
+  });
+  return <EventEditor form={form} />;
+}
+
+function EditFormLoader({ eventId }: { eventId: string }) {
+  const query = useGetEventQuery(eventId);
+  if (!query.currentData) return <FallbackScreen query={query} />;
+  return <EditForm event={query.currentData} />;
+}
+
+export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>) {
+  if ('eventId' in params) return <EditFormLoader {...params} />;
+  if ('pollId' in params) return <SlotFormLoader {...params} />;
+  const defaultValues = buildEventValues(params.communityId, { startDate: params.startDate });
+  return <CreateForm draftKey={`event:${params.communityId}`} defaultValues={defaultValues} />;
 }

@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
 import type { EventCreate } from '../../../api/schema';
 import { i18n } from '../../../i18n';
+import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { buildEveningSpan, formatCalendarDate, getLastDate } from '../../../utils/dates';
+import type { MergeFields } from '../../../utils/merge';
 import {
   addFieldError,
   buildOptionalNumberSchema,
@@ -54,5 +57,30 @@ export function buildEventValues(
     endsAt,
     startDate: content.startDate ?? formatCalendarDate(startsAt),
     endDate: content.endDate ?? getLastDate(endsAt),
+  };
+}
+
+function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventValues): string {
+  if (!allDay) return `${formatDateTime(startsAt)} – ${formatDateTime(endsAt)}`;
+  const dateRange = `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+  return joinDetails(i18n.t('events.allDay'), dateRange);
+}
+
+export function buildEventMergeFields(): MergeFields<EventValues> {
+  const schedule = { label: i18n.t('events.schedule'), formatValue: formatSchedule };
+  return {
+    communityId: null,
+    title: { label: i18n.t('common.title'), formatValue: ({ title }) => title },
+    location: { label: i18n.t('events.location'), formatValue: ({ location }) => location },
+    description: {
+      label: i18n.t('common.optionalDescription'),
+      formatValue: ({ description }) => description,
+    },
+    capacity: { label: i18n.t('events.capacity'), formatValue: ({ capacity }) => capacity },
+    allDay: schedule,
+    startsAt: schedule,
+    endsAt: schedule,
+    startDate: schedule,
+    endDate: schedule,
   };
 }

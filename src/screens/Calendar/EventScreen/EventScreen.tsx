@@ -43,12 +43,7 @@ function EventMenu({ event }: { event: EventDetail }) {
         {
           icon: 'pencil-outline',
           label: t('common.edit'),
-          onPress: () =>
-            navigation.navigate('EventEditor', {
-              communityId: event.communityId,
-              eventId: event.id,
-              initialContent: event,
-            }),
+          onPress: () => navigation.navigate('EventEditor', { eventId: event.id }),
         },
         {
           icon: 'calendar-remove-outline',

@@ -1,37 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreateCommunityMutation } from '../../../api/communities';
 import { Button } from '../../../components/buttons/Button';
+import { ConflictSheet } from '../../../components/forms/ConflictSheet';
 import { DraftNotice } from '../../../components/forms/EditorScreen';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectLanguage } from '../../../reducers/preferences';
 import { showSuccessToast } from '../../../utils/feedback';
 import { CommunityFields } from '../CommunityFields';
-import { COMMUNITY_SCHEMA, NEW_COMMUNITY_VALUES } from '../communityForm';
+import { NEW_COMMUNITY_VALUES } from '../communityForm';
+import { useCommunityResource } from '../useCommunityResource';
 
 export function CreateCommunityForm({ heading }: { heading: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const appLanguage = useAppSelector(selectLanguage);
-  const [createCommunity] = useCreateCommunityMutation();
-  const form = useDraftForm({
+  const form = useCreateForm({
     draftKey: 'community:new',
-    schema: COMMUNITY_SCHEMA,
+    resource: useCommunityResource(),
     defaultValues: { ...NEW_COMMUNITY_VALUES, language: appLanguage },
-    async onSubmit({ name, description, language, requiresApproval, joinQuestion }, id) {
-      await createCommunity({
-        id,
-        name,
-        description,
-        language,
-        requiresApproval,
-        joinQuestion,
-      }).unwrap();
+    onCreated(_community, { name }) {
       showSuccessToast(t('communities.created', { name }));
       navigation.popTo('Tabs', { screen: 'Home' });
     },
@@ -53,6 +45,7 @@ export function CreateCommunityForm({ heading }: { heading: ReactNode }) {
         <DraftNotice form={form} />
         <CommunityFields control={form.control} />
       </ScrollBody>
+      {form.conflictChoice && <ConflictSheet {...form.conflictChoice} />}
     </Screen>
   );
 }

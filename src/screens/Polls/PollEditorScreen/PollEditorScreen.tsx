@@ -1,50 +1,54 @@
 import { useEffect } from 'react';
-import { useCreatePollMutation, useUpdatePollMutation } from '../../../api/polls';
+import { useGetPollQuery } from '../../../api/polls';
+import type { PollDetail } from '../../../api/schema';
+import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCreateForm } from '../../../hooks/useCreateForm';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildNewPollValues } from '../editor/pollValues';
-import { buildPollContent } from './buildPollContent';
-import { convertToPollValues } from './convertToPollValues';
 import { LockedEditor } from './LockedEditor';
-import { POLL_SCHEMA } from './pollSchema';
 import { SteppedForm } from './SteppedForm';
+import { usePollResource } from './usePollResource';
 
-type UnlockedEditorProps = ScreenProps<'PollEditor'> & { draftKey: string };
+function CreateForm({ communityId }: { communityId: string }) {
+  const navigation = useAppNavigation();
+  const form = useCreateForm({
+    draftKey: `poll:${communityId}`,
+    resource: usePollResource(),
+    defaultValues: buildNewPollValues(communityId),
+    onCreated: ({ id }) => replaceScreen(navigation, 'Poll', { pollId: id }),
+  });
+  return <SteppedForm form={form} />;
+}
 
-function UnlockedEditor({ route, navigation, draftKey }: UnlockedEditorProps) {
-  const { communityId, poll } = route.params;
-  const [createPoll] = useCreatePollMutation();
-  const [updatePoll] = useUpdatePollMutation();
-
-  const form = useDraftForm({
+function UnlockedEditor({ poll, draftKey }: { poll: PollDetail; draftKey: string }) {
+  const navigation = useAppNavigation();
+  const form = useEditForm({
     draftKey,
-    schema: POLL_SCHEMA,
-    defaultValues: poll ? convertToPollValues(poll) : buildNewPollValues(communityId),
-    async onSubmit(values, id) {
-      const content = buildPollContent(values);
-      if (poll) {
-        await updatePoll({ id: poll.id, ...content }).unwrap();
-        closeScreen(navigation);
-      } else {
-        await createPoll({ id, communityId: values.communityId, ...content }).unwrap();
-        replaceScreen(navigation, 'Poll', { pollId: id });
-      }
-    },
+    resource: usePollResource(),
+    item: poll,
+    onSaved: () => closeScreen(navigation),
   });
   const { setValue } = form;
 
-  // A restored draft can predate the opening, after which the opensLater switch is hidden.
+  // A draft can predate the opening, after which the opensLater switch is hidden.
   useEffect(() => {
-    if (poll?.status === 'open') setValue('opensLater', false);
-  }, [poll, setValue]);
+    if (poll.status === 'open') setValue('opensLater', false);
+  }, [poll.status, setValue]);
 
   return <SteppedForm form={form} poll={poll} />;
 }
 
-export function PollEditorScreen(props: ScreenProps<'PollEditor'>) {
-  const { communityId, poll } = props.route.params;
-  const draftKey = `poll:${poll?.id ?? communityId}`;
-  if (poll && poll.ballotCount > 0) return <LockedEditor poll={poll} draftKey={draftKey} />;
-  return <UnlockedEditor {...props} draftKey={draftKey} />;
+function EditFormLoader({ pollId }: { pollId: string }) {
+  const query = useGetPollQuery(pollId);
+  const poll = query.currentData;
+  if (!poll) return <FallbackScreen query={query} />;
+  const Editor = poll.ballotCount > 0 ? LockedEditor : UnlockedEditor;
+  return <Editor poll={poll} draftKey={`poll:${pollId}`} />;
+}
+
+export function PollEditorScreen({ route: { params } }: ScreenProps<'PollEditor'>) {
+  return 'pollId' in params ? <EditFormLoader {...params} /> : <CreateForm {...params} />;
 }

@@ -2,6 +2,7 @@ import { type ComponentType, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ConflictSheet } from '../../../components/forms/ConflictSheet';
 import { DraftNotice } from '../../../components/forms/EditorScreen';
 import { Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
@@ -80,6 +81,7 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
         {stepIndex < STEPS.length - 1 && <DraftNotice form={form} />}
         {step && <step.Fields form={form} poll={poll} onComplete={showNextStep} />}
       </ScrollBody>
+      {form.conflictChoice && <ConflictSheet {...form.conflictChoice} />}
     </Screen>
   );
 }

@@ -15,8 +15,7 @@ export function OutcomeCard({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { outcome, canManage } = poll;
-  const openEditor = () =>
-    navigation.navigate('PollOutcome', { pollId: poll.id, text: outcome?.text ?? '' });
+  const openEditor = () => navigation.navigate('PollOutcome', { pollId: poll.id });
 
   if (!outcome) {
     return (

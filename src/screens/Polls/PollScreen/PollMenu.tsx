@@ -52,7 +52,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
         isEditable && {
           icon: 'pencil-outline',
           label: t('common.edit'),
-          onPress: () => navigation.navigate('PollEditor', { communityId: poll.communityId, poll }),
+          onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
         },
         isEditable &&
           poll.ballotCount > 0 && {

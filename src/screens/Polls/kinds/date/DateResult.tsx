@@ -14,28 +14,13 @@ import { SlotLabel } from './SlotLabel';
 function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOption }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { date, startsAt, endsAt } = option;
-  const initialContent = {
-    allDay: Boolean(date),
-    startDate: date,
-    endDate: date,
-    startsAt,
-    endsAt,
-  };
   return (
     <Button
       isCompact
       variant="tonal"
       icon="calendar-plus"
       label={t('events.create')}
-      onPress={() =>
-        navigation.navigate('EventEditor', {
-          communityId: poll.communityId,
-          pollId: poll.id,
-          sourceId: option.id,
-          initialContent,
-        })
-      }
+      onPress={() => navigation.navigate('EventEditor', { pollId: poll.id, optionId: option.id })}
     />
   );
 }

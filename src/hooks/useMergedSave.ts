@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { getFailureCode } from '../utils/errors';
+import {
+  type Conflict,
+  type Edit,
+  type MergeFields,
+  mergeValues,
+  pickValues,
+} from '../utils/merge';
+
+/** An item that only its author edits has no `version`. */
+export type EditableItem = { id: string; version?: number };
+
+/** How one type of item maps to a form and to its endpoints. */
+export type UpdatableResource<Values extends FieldValues, Item extends EditableItem> = {
+  schema: z.ZodType<Values, Values>;
+  mergeFields: MergeFields<Values>;
+  buildValues(item: Item): Values;
+  fetchItem(id: string): Promise<Item>;
+  /** Sends `item.version` as `expectedVersion`. */
+  updateItem(item: Item, values: Values, requestId: string): Promise<unknown>;
+};
+
+export type ConflictChoice = {
+  conflicts: Conflict[];
+  /** Takes the conflicts in which the saved value stays, or null to cancel the save. */
+  resolve(declinedConflicts: Conflict[] | null): void;
+};
+
+/** Saves an edit on top of other organizers' edits, and asks where both changed one field. */
+export function useMergedSave<Values extends FieldValues, Item extends EditableItem>(
+  resource: UpdatableResource<Values, Item>,
+) {
+  const [conflictChoice, setConflictChoice] = useState<ConflictChoice>();
+
+  async function resolveValues(edit: Edit<Values>, savedValues: Values): Promise<Values | null> {
+    const { values, conflicts } = mergeValues(resource.mergeFields, edit, savedValues);
+    if (conflicts.length === 0) return values;
+
+    const declinedConflicts = await new Promise<Conflict[] | null>((resolve) =>
+      setConflictChoice({ conflicts, resolve }),
+    );
+    setConflictChoice(undefined);
+    if (!declinedConflicts) return null;
+    const declinedNames = declinedConflicts.flatMap(({ names }) => names);
+    return { ...values, ...pickValues(savedValues, declinedNames) };
+  }
+
+  /** Resolves with false if the user cancels. */
+  async function saveEdit(item: Item, edit: Edit<Values>, requestId: string): Promise<boolean> {
+    const savedValues = resource.buildValues(item);
+    const values = await resolveValues(edit, savedValues);
+    if (!values) return false;
+    try {
+      await resource.updateItem(item, values, requestId);
+      return true;
+    } catch (error) {
+      if (getFailureCode(error) !== 'version_conflict') throw error;
+      const latestItem = await resource.fetchItem(item.id);
+      if (latestItem.version === item.version) throw error;
+      return saveEdit(latestItem, { ...edit, values, baseValues: savedValues }, requestId);
+    }
+  }
+
+  return { saveEdit, conflictChoice };
+}

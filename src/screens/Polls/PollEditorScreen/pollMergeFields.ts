@@ -1,0 +1,70 @@
+import { i18n } from '../../../i18n';
+import { formatDateTime } from '../../../i18n/formatDates';
+import type { MergeField, MergeFields } from '../../../utils/merge';
+import type { PollValues } from '../editor/pollValues';
+import { getKindDefinition } from '../kinds';
+import { formatOption } from '../pollOptions';
+import { buildPollContent } from './buildPollContent';
+
+function getBallotTerms(values: PollValues) {
+  const { config, options = [] } = buildPollContent(values);
+  return { config, labels: options.map(formatOption) };
+}
+
+function formatBallotTerms(values: PollValues): string {
+  const { config, labels } = getBallotTerms(values);
+  const configText = getKindDefinition(values.kind).ballot.describeConfig?.(config);
+  return [i18n.t(`pollKinds.${values.kind}.name`), configText, ...labels]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function buildClosingTimeField(): MergeField<{ closesAt: string }> {
+  return {
+    label: i18n.t('pollEditor.closesAt'),
+    formatValue: ({ closesAt }) => formatDateTime(closesAt),
+  };
+}
+
+export function buildPollMergeFields(): MergeFields<PollValues> {
+  // The kind, its options and its config are valid only together.
+  const ballotTerms = {
+    label: i18n.t('pollEditor.ballotTerms'),
+    formatValue: formatBallotTerms,
+    getContent: getBallotTerms,
+  };
+  const opening: MergeField<PollValues> = {
+    label: i18n.t('pollEditor.opensLater'),
+    formatValue: ({ opensLater, opensAt }) => opensLater && formatDateTime(opensAt),
+  };
+  return {
+    communityId: null,
+    question: { label: i18n.t('pollEditor.question'), formatValue: ({ question }) => question },
+    description: {
+      label: i18n.t('common.optionalDescription'),
+      formatValue: ({ description }) => description,
+    },
+    kind: ballotTerms,
+    options: ballotTerms,
+    slots: ballotTerms,
+    hasAllDaySlots: ballotTerms,
+    maxChoices: ballotTerms,
+    budgetTotal: ballotTerms,
+    unit: ballotTerms,
+    minimum: ballotTerms,
+    maximum: ballotTerms,
+    threshold: ballotTerms,
+    quorumPercent: {
+      label: i18n.t('pollEditor.quorum'),
+      formatValue: ({ quorumPercent }) => quorumPercent && `${quorumPercent}%`,
+    },
+    anonymous: { label: i18n.t('pollEditor.anonymous'), formatValue: ({ anonymous }) => anonymous },
+    liveResults: {
+      label: i18n.t('pollEditor.liveResults'),
+      formatValue: ({ liveResults }) => liveResults,
+    },
+    opensLater: opening,
+    opensAt: opening,
+    closesAt: buildClosingTimeField(),
+  };
+}

@@ -1,0 +1,29 @@
+import {
+  useCreatePollMutation,
+  useLazyGetPollQuery,
+  useUpdatePollMutation,
+} from '../../../api/polls';
+import type { PollDetail } from '../../../api/schema';
+import type { CreatableResource } from '../../../hooks/useCreateForm';
+import type { PollValues } from '../editor/pollValues';
+import { buildPollContent } from './buildPollContent';
+import { convertToPollValues } from './convertToPollValues';
+import { buildPollMergeFields } from './pollMergeFields';
+import { POLL_SCHEMA } from './pollSchema';
+
+export function usePollResource(): CreatableResource<PollValues, PollDetail> {
+  const [getPoll] = useLazyGetPollQuery();
+  const [createPoll] = useCreatePollMutation();
+  const [updatePoll] = useUpdatePollMutation();
+  return {
+    schema: POLL_SCHEMA,
+    mergeFields: buildPollMergeFields(),
+    buildValues: convertToPollValues,
+    getScopeId: ({ communityId }) => communityId,
+    fetchItem: (id) => getPoll(id).unwrap(),
+    createItem: (id, values) =>
+      createPoll({ id, communityId: values.communityId, ...buildPollContent(values) }).unwrap(),
+    updateItem: ({ id, version }, values) =>
+      updatePoll({ id, expectedVersion: version, ...buildPollContent(values) }).unwrap(),
+  };
+}
