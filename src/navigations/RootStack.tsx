@@ -32,6 +32,7 @@ import { AppealScreen } from '../screens/Moderation/AppealScreen';
 import { DecisionsScreen } from '../screens/Moderation/DecisionsScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen/ModerationScreen';
 import { ReportScreen } from '../screens/Moderation/ReportScreen';
+import { PollAddendumScreen } from '../screens/Polls/PollAddendumScreen';
 import { PollCommentsScreen } from '../screens/Polls/PollCommentsScreen';
 import { PollEditorScreen } from '../screens/Polls/PollEditorScreen/PollEditorScreen';
 import { PollOutcomeScreen } from '../screens/Polls/PollOutcomeScreen';
@@ -62,6 +63,7 @@ const EDITOR_SCREENS = (
     <Stack.Screen name="SubCommunityEditor" component={SubCommunityEditorScreen} />
     <Stack.Screen name="AnnouncementEditor" component={AnnouncementEditorScreen} />
     <Stack.Screen name="PollEditor" component={PollEditorScreen} />
+    <Stack.Screen name="PollAddendum" component={PollAddendumScreen} />
     <Stack.Screen name="PollOutcome" component={PollOutcomeScreen} />
     <Stack.Screen name="ThreadEditor" component={ThreadEditorScreen} />
     <Stack.Screen name="ThreadTitle" component={ThreadTitleScreen} />

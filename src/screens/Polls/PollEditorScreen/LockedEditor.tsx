@@ -1,15 +1,25 @@
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useLazyGetPollQuery, useUpdatePollMutation } from '../../../api/polls';
 import type { PollDetail } from '../../../api/schema';
+import { TextLink } from '../../../components/buttons/TextLink';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormDateTimeField } from '../../../components/forms/FormFields';
+import { Card } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
+import { Caption } from '../../../components/text/AppText';
+import { UserText } from '../../../components/text/UserText';
+import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useEditForm } from '../../../hooks/useEditForm';
+import { useAppStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
-import { closeScreen } from '../../../utils/navigation';
+import { selectDraft } from '../../../reducers/drafts';
+import { copyText } from '../../../utils/clipboard';
+import { closeScreen, replaceScreen } from '../../../utils/navigation';
+import type { PollValues } from '../editor/pollValues';
 import { buildClosingTimeField } from './pollMergeFields';
 
 type LockedEditorProps = { poll: PollDetail; draftKey: string };
@@ -29,6 +39,26 @@ function getLockedTerms(poll: PollDetail) {
   const { kind, question, description, config, quorumPercent, anonymous, liveResults } = poll;
   const options = poll.options.map(({ id: _id, ...content }) => content);
   return { kind, question, description, options, config, quorumPercent, anonymous, liveResults };
+}
+
+/** Keeps a description readable that was typed before the first ballot locked it. */
+function UnsavedDescription({ draftKey }: { draftKey: string }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const [draft] = useState<{ values?: Partial<PollValues> } | undefined>(() =>
+    selectDraft(store.getState(), draftKey),
+  );
+  const description = draft?.values?.description;
+  const copy = useAction(copyText);
+
+  if (!description) return null;
+  return (
+    <Card gap={6}>
+      <Caption variant="captionStrong">{t('addenda.unsavedDescription')}</Caption>
+      <UserText>{description}</UserText>
+      <TextLink label={t('common.copyText')} onPress={() => copy.run(description)} />
+    </Card>
+  );
 }
 
 /** After the first ballot, only a later closing time can be saved. */
@@ -58,7 +88,14 @@ export function LockedEditor({ poll, draftKey }: LockedEditorProps) {
 
   return (
     <EditorScreen title={t('polls.edit')} submitLabel={t('common.save')} form={form}>
-      <Notice icon="lock-outline" tone="amber" message={t('errors.poll_locked')} />
+      <Notice
+        icon="lock-outline"
+        tone="amber"
+        message={t('errors.poll_locked')}
+        actionLabel={t('addenda.add')}
+        onAction={() => replaceScreen(navigation, 'PollAddendum', { pollId: poll.id })}
+      />
+      <UnsavedDescription draftKey={draftKey} />
       <FormDateTimeField
         control={form.control}
         name="closesAt"

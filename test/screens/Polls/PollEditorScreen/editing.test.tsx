@@ -121,6 +121,23 @@ describe('after the first ballot', () => {
     });
   });
 
+  it('offers an addendum', async () => {
+    await renderEditor({ ballotCount: 1 });
+
+    await pressControl('Add an addendum');
+
+    expect(screen.getByText(/^It appears below the description/)).toBeOnTheScreen();
+  });
+
+  it('shows a description that was being typed when the ballot arrived', async () => {
+    const { adapters } = await renderEditor();
+    await typeText('Description (optional)', 'Quotes are in Files.');
+
+    await emitPollChange(adapters, buildPoll({ canManage: true, ballotCount: 1 }));
+
+    expect(screen.getByText('Quotes are in Files.')).toBeOnTheScreen();
+  });
+
   it('rejects an earlier closing time', async () => {
     await renderEditor({ ballotCount: 1 });
 
