@@ -45,18 +45,16 @@ const browserFileSharing: FileSharing = {
   deleteLocalFiles: () => {},
 };
 
-const browserFilePicker = createFilePicker(async ({ uri, name }) => {
-  const blob = await (await fetch(uri)).blob();
-  return {
-    name,
-    sizeBytes: blob.size,
-    buildFormData() {
-      const formData = new FormData();
-      // React Native percent-encodes the file name in the same way.
-      formData.append('file', blob, encodeURIComponent(name));
-      return formData;
-    },
-  };
+const readBlob = async (uri: string) => (await fetch(uri)).blob();
+
+const browserFilePicker = createFilePicker({
+  getSizeBytes: async (uri) => (await readBlob(uri)).size,
+  async buildFormData({ uri, name }) {
+    const formData = new FormData();
+    // React Native percent-encodes the file name in the same way.
+    formData.append('file', await readBlob(uri), encodeURIComponent(name));
+    return formData;
+  },
 });
 
 /** Opening the preview with `?push=denied` stands in for a denied permission. */

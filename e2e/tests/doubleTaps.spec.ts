@@ -112,7 +112,11 @@ test('a double tap on Keep the decision decides one appeal', async ({
 }) => {
   for (const body of ['Buy watches', 'Buy shoes']) {
     const thread = await createThread(member, community, { body });
-    await createModerationAction(organizer, { ...buildRootPostTarget(thread), action: 'hide' });
+    await createModerationAction(organizer, {
+      ...buildRootPostTarget(thread),
+      action: 'hide',
+      muteDays: 1,
+    });
   }
   const actionsPath = `/communities/${community.id}/moderation-actions`;
   for (const { id } of (await organizer.api.get<PageActionResponse>(actionsPath)).items) {

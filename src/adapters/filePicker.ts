@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { FilePicker, PickedFile } from './types';
 
-type LocalFile = { uri: string; name: string; type: string };
+type LocalFile = Omit<PickedFile, 'sizeBytes'>;
 
 declare global {
   interface FormData {
@@ -13,21 +13,34 @@ declare global {
   }
 }
 
-const JPEG_QUALITY = 0.9;
+const JPEG_ENCODING = { format: SaveFormat.JPEG, compress: 0.9, extension: 'jpg' };
+const PNG_ENCODING = { format: SaveFormat.PNG, compress: 1, extension: 'png' };
+/** JPEG would turn the transparent pixels of these formats black. */
+const ALPHA_FORMAT = /(png|gif|webp|avif|tiff?)$/i;
 
 /** Encodes the pixels again, which drops the location and all other metadata. */
 async function removeMetadata(photo: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+  const mayHaveAlpha = ALPHA_FORMAT.test(photo.mimeType ?? photo.uri);
+  const { format, compress, extension } = mayHaveAlpha ? PNG_ENCODING : JPEG_ENCODING;
   const context = ImageManipulator.manipulate(photo.uri);
   const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const { uri } = await image.saveAsync({ format, compress });
   image.release();
   context.release();
   const baseName = (photo.fileName ?? 'photo').replace(/\.\w+$/, '');
-  return { uri, name: `${baseName}.jpg`, type: 'image/jpeg' };
+  return { uri, name: `${baseName}.${extension}`, type: `image/${format}` };
 }
 
-export function createFilePicker(openFile: (file: LocalFile) => Promise<PickedFile>): FilePicker {
+type FileAccess = Pick<FilePicker, 'buildFormData'> & {
+  getSizeBytes(uri: string): Promise<number>;
+};
+
+export function createFilePicker({ getSizeBytes, buildFormData }: FileAccess): FilePicker {
+  const addSize = async (file: LocalFile) => ({ ...file, sizeBytes: await getSizeBytes(file.uri) });
+
   return {
+    buildFormData,
+
     async pickDocuments() {
       const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
       const files = (assets ?? []).map(({ uri, name, mimeType }) => ({
@@ -35,7 +48,7 @@ export function createFilePicker(openFile: (file: LocalFile) => Promise<PickedFi
         name,
         type: mimeType || 'application/octet-stream',
       }));
-      return Promise.all(files.map(openFile));
+      return Promise.all(files.map(addSize));
     },
 
     async pickPhotos() {
@@ -44,18 +57,17 @@ export function createFilePicker(openFile: (file: LocalFile) => Promise<PickedFi
       });
       const files = [];
       // One at a time, because a decoded photo takes tens of megabytes.
-      for (const photo of assets ?? []) files.push(await openFile(await removeMetadata(photo)));
+      for (const photo of assets ?? []) files.push(await addSize(await removeMetadata(photo)));
       return files;
     },
   };
 }
 
-export const deviceFilePicker = createFilePicker(async (file) => ({
-  name: file.name,
-  sizeBytes: new File(file.uri).size,
-  buildFormData() {
+export const deviceFilePicker = createFilePicker({
+  getSizeBytes: async (uri) => new File(uri).size,
+  async buildFormData({ uri, name, type }) {
     const formData = new FormData();
-    formData.append('file', file);
+    formData.append('file', { uri, name, type });
     return formData;
   },
-}));
+});

@@ -19,11 +19,12 @@ export interface FileSharing {
   deleteLocalFiles(): void;
 }
 
-export type PickedFile = { name: string; sizeBytes: number; buildFormData(): FormData };
+export type PickedFile = { uri: string; name: string; type: string; sizeBytes: number };
 
 export interface FilePicker {
   pickDocuments(): Promise<PickedFile[]>;
   pickPhotos(): Promise<PickedFile[]>;
+  buildFormData(file: PickedFile): Promise<FormData>;
 }
 
 export interface PushRegistration {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -31,6 +31,7 @@ type DraftFormOptions<Values extends FieldValues> = {
 };
 
 export type DraftControls = {
+  draftKey: string;
   submit: AsyncAction;
   isRestored: boolean;
   discardDraft(): void;
@@ -88,7 +89,8 @@ export function useDraftForm<Values extends FieldValues>({
   }
 
   const storeChangedValues = useEffectEvent(() => storeDraft());
-  useEffect(() => {
+  // A layout effect, so that it also sees a value that a child sets in its first effect.
+  useLayoutEffect(() => {
     let storedJson = JSON.stringify(form.getValues());
     return form.subscribe({
       formState: { values: true },
@@ -130,6 +132,7 @@ export function useDraftForm<Values extends FieldValues>({
 
   return {
     ...form,
+    draftKey,
     submit,
     isRestored: restoredDraft !== undefined,
     discardDraft,

@@ -5,12 +5,14 @@ import { linksSlice, selectInviteCode } from './links';
 import { outboxSlice, selectOutboxEntries } from './outbox';
 import { preferencesSlice } from './preferences';
 import { selectProfile, sessionSlice } from './session';
+import { selectUploads, uploadsSlice } from './uploads';
 
 export const clientReducers = {
   session: sessionSlice.reducer,
   connectivity: connectivitySlice.reducer,
   drafts: draftsSlice.reducer,
   outbox: outboxSlice.reducer,
+  uploads: uploadsSlice.reducer,
   preferences: preferencesSlice.reducer,
   links: linksSlice.reducer,
 };
@@ -23,14 +25,16 @@ export const selectStoredState = createSelector(
     (state: ClientState) => state.drafts,
     (state: ClientState) => state.preferences,
     selectOutboxEntries,
+    selectUploads,
     selectProfile,
     selectInviteCode,
   ],
-  (drafts, preferences, outbox, profile, inviteCode) => ({
+  (drafts, preferences, outbox, uploads, profile, inviteCode) => ({
     version: 2 as const,
     drafts,
     preferences,
     outbox,
+    uploads,
     profile,
     inviteCode,
   }),
@@ -49,6 +53,7 @@ export function applyStoredState<State extends ClientState>(
     drafts: stored.drafts,
     preferences: stored.preferences,
     outbox: stored.outbox,
+    uploads: { ...state.uploads, items: stored.uploads },
     session: { ...state.session, profile: stored.profile },
     links: { ...state.links, inviteCode: stored.inviteCode },
   };

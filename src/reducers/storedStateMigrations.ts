@@ -62,6 +62,7 @@ function migrateToVersion2(stored: StoredStateVersion1): StoredState {
   return {
     ...stored,
     version: 2,
+    uploads: [],
     drafts: migrateDrafts(stored.drafts),
     preferences: { ...stored.preferences, syncedLanguage: stored.profile?.locale ?? null },
   };

@@ -37,6 +37,7 @@ import { syncProfile } from './profile';
 import { registerForPush } from './push';
 import { resumeRevocation, revokeSession } from './revocation';
 import { maintainSocket } from './socket';
+import { deliverUploads } from './uploads';
 
 function* explainIgnoredSignInLink({ payload: link }: PayloadAction<AppLink>): SagaIterator {
   const profile: ReturnType<typeof selectProfile> = yield select(selectProfile);
@@ -51,6 +52,7 @@ function* runSignedInTasks(adapters: Adapters): SagaIterator {
   yield fork(runIsolated, () => maintainSocket(adapters));
   yield fork(runIsolated, () => registerForPush(adapters));
   yield fork(runIsolated, deliverOutbox);
+  yield fork(runIsolated, deliverUploads);
   yield takeEvery(linkOpened.match, explainIgnoredSignInLink);
 }
 

@@ -9,9 +9,15 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {
-  const image = { saveAsync: async () => ({ uri: 'file:///encoded.jpg' }), release: jest.fn() };
+  const image = {
+    saveAsync: async ({ format = '' }) => ({ uri: `file:///encoded.${format}` }),
+    release: jest.fn(),
+  };
   const context = { renderAsync: async () => image, release: jest.fn() };
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: { manipulate: () => context },
+  };
 });
 
 describe('fileSharing', () => {
@@ -48,31 +54,39 @@ describe('fileSharing', () => {
 });
 
 describe('filePicker', () => {
+  const filePicker = createFilePicker({ getSizeBytes: async () => 10, buildFormData: jest.fn() });
+
   it('returns no documents when the picker is cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await createFilePicker(jest.fn()).pickDocuments()).toEqual([]);
+    expect(await filePicker.pickDocuments()).toEqual([]);
   });
 
   it('gives a document without a MIME type the generic one', async () => {
     const assets = [{ uri: 'file:///notes', name: 'notes', lastModified: 0 }];
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-    const openFile = jest.fn();
 
-    await createFilePicker(openFile).pickDocuments();
-
-    expect(openFile.mock.lastCall[0].type).toBe('application/octet-stream');
+    expect(await filePicker.pickDocuments()).toMatchObject([{ type: 'application/octet-stream' }]);
   });
 
   it('opens a re-encoded JPEG instead of the original photo', async () => {
     const assets = [{ uri: 'file:///original.heic', fileName: 'Leak.HEIC', width: 4, height: 3 }];
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-    const openFile = jest.fn();
 
-    await createFilePicker(openFile).pickPhotos();
-
-    expect(openFile.mock.calls).toEqual([
-      [{ uri: 'file:///encoded.jpg', name: 'Leak.jpg', type: 'image/jpeg' }],
+    expect(await filePicker.pickPhotos()).toEqual([
+      { uri: 'file:///encoded.jpeg', name: 'Leak.jpg', type: 'image/jpeg', sizeBytes: 10 },
     ]);
   });
+
+  it.each(['image/png', 'image/gif', 'image/webp'])(
+    'keeps the transparency of %s in a PNG',
+    async (mimeType) => {
+      const assets = [{ uri: 'file:///original', fileName: 'Logo', mimeType, width: 4, height: 3 }];
+      jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+      expect(await filePicker.pickPhotos()).toEqual([
+        { uri: 'file:///encoded.png', name: 'Logo.png', type: 'image/png', sizeBytes: 10 },
+      ]);
+    },
+  );
 });

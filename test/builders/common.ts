@@ -18,6 +18,7 @@ export function buildStoredState(overrides: Partial<StoredState> = {}): StoredSt
     version: 2,
     drafts: {},
     outbox: [],
+    uploads: [],
     preferences: { language: null, syncedLanguage: 'en', pushPermission: 'undetermined' },
     profile: MARIA,
     inviteCode: null,

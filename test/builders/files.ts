@@ -39,7 +39,8 @@ export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile
   return {
     name: 'Bylaws.pdf',
     sizeBytes: 2 * 1024 ** 2,
-    buildFormData: () => new FormData(),
+    uri: 'file:///bylaws.pdf',
+    type: 'application/pdf',
     ...overrides,
   };
 }

@@ -69,6 +69,12 @@ describe('a state of version 1', () => {
     });
   });
 
+  it('starts without uploads', async () => {
+    const { uploads } = await loadStoredJson(VERSION_1_JSON);
+
+    expect(uploads.items).toEqual([]);
+  });
+
   it('keeps the profile', async () => {
     const { session } = await loadStoredJson(VERSION_1_JSON);
 

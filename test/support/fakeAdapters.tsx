@@ -45,6 +45,7 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
     filePicker: {
       pickDocuments: jest.fn(async (): Promise<PickedFile[]> => []),
       pickPhotos: jest.fn(async (): Promise<PickedFile[]> => []),
+      buildFormData: async () => new FormData(),
     },
     push: {
       hasPermission: jest.fn(async (): Promise<boolean> => true),

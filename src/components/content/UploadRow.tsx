@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { Upload } from '../../hooks/useUploads';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { formatPercent } from '../../i18n/formatNumbers';
+import {
+  selectUploadProgress,
+  type Upload,
+  uploadRemoved,
+  uploadRetried,
+} from '../../reducers/uploads';
 import { describeFailure, type FailureCode } from '../../utils/errors';
 import { IconButton } from '../buttons/IconButton';
 import { TextLink } from '../buttons/TextLink';
@@ -17,15 +23,11 @@ const PERMANENT_FAILURE_CODES: FailureCode[] = [
   'executable_file',
 ];
 
-type UploadRowProps = {
-  upload: Upload;
-  onRetry(upload: Upload): void;
-  onCancel(upload: Upload): void;
-};
-
-export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps) {
+export function UploadRow({ upload: { id, file, failureCode } }: { upload: Upload }) {
   const { t } = useTranslation();
-  const { file, failureCode, progress } = upload;
+  const dispatch = useAppDispatch();
+  const progress = useAppSelector(selectUploadProgress);
+  const share = progress?.id === id ? progress.share : 0;
   const canRetry = failureCode !== undefined && !PERMANENT_FAILURE_CODES.includes(failureCode);
 
   return (
@@ -39,7 +41,11 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps) {
         )
       }
       accessory={
-        <IconButton icon="close" label={t('files.cancelUpload')} onPress={() => onCancel(upload)} />
+        <IconButton
+          icon="close"
+          label={t('files.cancelUpload')}
+          onPress={() => dispatch(uploadRemoved(id))}
+        />
       }
     >
       {failureCode ? (
@@ -47,12 +53,14 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps) {
       ) : (
         <Row>
           <Column fill>
-            <ProgressBar share={progress} />
+            <ProgressBar share={share} />
           </Column>
-          <Caption>{formatPercent(Math.floor(progress * 100) / 100)}</Caption>
+          <Caption>{formatPercent(share)}</Caption>
         </Row>
       )}
-      {canRetry && <TextLink label={t('common.retry')} onPress={() => onRetry(upload)} />}
+      {canRetry && (
+        <TextLink label={t('common.retry')} onPress={() => dispatch(uploadRetried(id))} />
+      )}
     </ListRow>
   );
 }

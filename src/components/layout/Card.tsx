@@ -1,6 +1,7 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { TapGuardScope } from '../../context/TapGuardContext';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Touchable } from '../buttons/Touchable';
@@ -33,10 +34,10 @@ export function RowGroup({ children }: PropsWithChildren) {
   return (
     <Card gap={0} style={styles.group}>
       {rows.map((row, index) => (
-        <Fragment key={row.key}>
+        <TapGuardScope key={row.key} layoutKey={`${index},${rows.length}`}>
           {index > 0 && <Divider style={styles.divider} />}
           {row}
-        </Fragment>
+        </TapGuardScope>
       ))}
     </Card>
   );

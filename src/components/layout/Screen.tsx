@@ -8,6 +8,7 @@ import { TapGuardScope } from '../../context/TapGuardContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
+import { UploadBanner } from '../states/UploadBanner';
 import { RefusedItemsBanner } from '../states/RefusedItemsBanner';
 
 type ScreenFrameProps = PropsWithChildren<{
@@ -23,12 +24,13 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [contentTop, setContentTop] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   return (
-    <TapGuardScope layoutKey={`${isFocused},${isKeyboardVisible}`}>
+    <TapGuardScope layoutKey={`${isFocused},${isKeyboardVisible},${contentTop}`}>
       <KeyboardAvoidingView
         behavior="padding"
         enabled={!hasTabBar}
@@ -37,8 +39,12 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
       >
         {header}
         <OfflineBanner />
+        <UploadBanner />
         {hasTabBar && <RefusedItemsBanner />}
-        <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
+        <View
+          style={[styles.fill, !footer && { paddingBottom: bottomInset }]}
+          onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
+        >
           <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </View>
         {footer ? (

@@ -7,9 +7,15 @@ import { Icon } from '../graphics/Icon';
 import { Column, Row } from '../layout/Flex';
 import { Caption } from '../text/AppText';
 
-type NoticeProps = TonedIcon & { message: string; actionLabel?: string; onAction?(): void };
+type NoticeProps = TonedIcon & {
+  message: string;
+  /** For a notice that is pressable as a whole. */
+  hasChevron?: boolean;
+  actionLabel?: string;
+  onAction?(): void;
+};
 
-export function Notice({ icon, tone, message, actionLabel, onAction }: NoticeProps) {
+export function Notice({ icon, tone, message, hasChevron, actionLabel, onAction }: NoticeProps) {
   const colors = useColors();
   return (
     <Row gap={10} style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
@@ -20,6 +26,7 @@ export function Notice({ icon, tone, message, actionLabel, onAction }: NoticePro
           <TextLink label={actionLabel} onPress={onAction} />
         )}
       </Column>
+      {hasChevron && <Icon name="chevron-right" color={tone} size={20} />}
     </Row>
   );
 }

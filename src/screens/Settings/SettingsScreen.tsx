@@ -23,11 +23,15 @@ import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { selectDraftCount } from '../../reducers/drafts';
 import { selectOutbox } from '../../reducers/outbox';
 import { selectLanguage } from '../../reducers/preferences';
+import { selectUnfinishedUploads } from '../../reducers/uploads';
 
 function useSignOutAction() {
   const { t } = useTranslation();
   const { signOut } = useSession();
-  const count = useAppSelector(selectOutbox).length + useAppSelector(selectDraftCount);
+  const count =
+    useAppSelector(selectOutbox).length +
+    useAppSelector(selectUnfinishedUploads).length +
+    useAppSelector(selectDraftCount);
   const message = count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage');
   return useConfirmedAction(
     { title: t('settings.signOutTitle'), message, confirmLabel: t('settings.signOut') },

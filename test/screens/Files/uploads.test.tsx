@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signedIn, signedOut } from '../../../src/reducers/session';
 import { buildManagedCommunity, buildPage, MARIA } from '../../builders/common';
-import { buildFile, buildFileStore, buildPickedFile } from '../../builders/files';
+import { buildDirectory, buildFile, buildFileStore, buildPickedFile } from '../../builders/files';
+import { restartApp } from '../../support/device';
+import { createFakeAdapters } from '../../support/fakeAdapters';
 import { replyAfter, server } from '../../support/fakeServer';
 import { advanceTime, pressControl, setOnline, waitForTapGuard } from '../../support/renderApp';
 import { renderCommunityTab } from '../../support/renderCommunityTab';
@@ -53,6 +55,19 @@ describe('during an upload', () => {
     expect(screen.getByText('40%')).toBeOnTheScreen();
   });
 
+  it('shows the progress on another screen', async () => {
+    await pressControl('Back');
+
+    expect(screen.getByText('Uploading 1 file · 40%')).toBeOnTheScreen();
+  });
+
+  it('sends the same upload again after a restart', async () => {
+    await restartApp(createFakeAdapters({ token: 'token-1' }));
+
+    const uploadIds = listUploadRequests().map(({ params }) => params.id);
+    expect(uploadIds).toEqual([expect.any(String), uploadIds[0]]);
+  });
+
   it('aborts the request and removes the row on Cancel', async () => {
     await pressControl('Cancel upload');
 
@@ -74,12 +89,38 @@ describe('after a dropped connection', () => {
     expect(screen.getByLabelText('Options for Bylaws.pdf')).toBeOnTheScreen();
   });
 
+  it('offers Retry on another screen', async () => {
+    await pressControl('Back');
+    await pressControl('1 upload failed');
+
+    await pressControl('Retry');
+
+    expect(listUploadRequests()).toHaveLength(2);
+    expect(screen.queryByText('Uploads')).not.toBeOnTheScreen();
+  });
+
   it('repeats the upload id, so that the server stores one copy', async () => {
     await pressControl('Retry');
 
     const uploadIds = listUploadRequests().map(({ params }) => params.id);
     expect(uploadIds).toEqual([expect.any(String), uploadIds[0]]);
   });
+});
+
+it("sends the open directory's id, which a rename does not change", async () => {
+  acceptUploads();
+  server
+    .onGet('/communities/elm/file-store')
+    .reply(200, buildFileStore({ directories: [buildDirectory()] }));
+  server.onGet(FILES_URL).reply(200, buildPage([]));
+  const { adapters } = await renderCommunityTab('Files', buildManagedCommunity());
+  adapters.filePicker.pickDocuments.mockResolvedValue([buildPickedFile()]);
+  await pressControl(/^Minutes/);
+
+  await pressControl('Upload');
+  await pressControl('Choose files');
+
+  expect(listUploadRequests()[0]?.params.directoryId).toBe('minutes');
 });
 
 it('rejects a file over 50 MB without sending it', async () => {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementDetail } from '../../../api/schema';
@@ -6,10 +5,8 @@ import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormScopeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
-import { useConfirm } from '../../../context/ConfirmContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { DraftForm } from '../../../hooks/useDraftForm';
-import { useUploads } from '../../../hooks/useUploads';
+import { useDraftUploads } from '../../../hooks/useDraftUploads';
 import type { AnnouncementValues } from './announcementForm';
 import { AttachmentsField } from './AttachmentsField';
 
@@ -20,10 +17,8 @@ type AnnouncementEditorProps = {
 
 export function AnnouncementEditor({ form, announcement }: AnnouncementEditorProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const { control } = form;
-  const uploader = useUploads((file) =>
+  const uploader = useDraftUploads(form.draftKey, (file) =>
     form.setValue('addedAttachments', [...form.getValues('addedAttachments'), file]),
   );
   const [communityId, requiresAck, attachments] = useWatch({
@@ -32,18 +27,6 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
   });
   const mayBeAcknowledged = announcement?.requiresAck || announcement?.hasAcknowledgedVersions;
   const hasFiles = attachments.length + uploader.uploads.length > 0;
-
-  // The draft holds only the attachments whose upload has finished.
-  usePreventRemove(uploader.uploads.length > 0, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('announcements.uploadPendingTitle'),
-      message: t('announcements.uploadPendingMessage'),
-      confirmLabel: t('announcements.closeAnyway'),
-    });
-    if (!isConfirmed) return;
-    uploader.uploads.forEach(uploader.cancelUpload);
-    navigation.dispatch(data.action);
-  });
 
   return (
     <EditorScreen

@@ -13,7 +13,7 @@ import { Row } from '../../../components/layout/Flex';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
-import { useUploads } from '../../../hooks/useUploads';
+import { useDraftUploads } from '../../../hooks/useDraftUploads';
 import { formatFileSize } from '../../../i18n/formatNumbers';
 import { showErrorToast } from '../../../utils/feedback';
 import type { AnnouncementValues } from './announcementForm';
@@ -23,7 +23,7 @@ const MAX_ATTACHMENT_COUNT = LIMITS.AnnouncementCreate.attachmentIds.maxItems;
 type AttachmentsFieldProps = {
   control: Control<AnnouncementValues>;
   savedAttachments: FileMetadata[];
-  uploader: ReturnType<typeof useUploads>;
+  uploader: ReturnType<typeof useDraftUploads>;
 };
 
 export function AttachmentsField({ control, savedAttachments, uploader }: AttachmentsFieldProps) {
@@ -75,12 +75,7 @@ export function AttachmentsField({ control, savedAttachments, uploader }: Attach
           />
         ))}
         {uploader.uploads.map((upload) => (
-          <UploadRow
-            key={upload.id}
-            upload={upload}
-            onRetry={uploader.retryUpload}
-            onCancel={uploader.cancelUpload}
-          />
+          <UploadRow key={upload.id} upload={upload} />
         ))}
       </RowGroup>
       <Row wrap gap={8}>

@@ -16,11 +16,12 @@ import type { CommunityTabProps } from '../../../constants/routes';
 import { useActiveMute } from '../../../hooks/useActiveMute';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import { useUploads } from '../../../hooks/useUploads';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { formatShortDate } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { formatFileSize } from '../../../i18n/formatNumbers';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { selectUploads, uploadsQueued } from '../../../reducers/uploads';
 import { FileMenu } from '../FileMenu';
 import { ROOT_PATH } from '../paths';
 import { DirectoryHeading } from './DirectoryHeading';
@@ -60,7 +61,11 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
     ({ parentPath }) => parentPath === location.directoryPath,
   );
   const query = useListFilesInfiniteQuery(location);
-  const { uploads, startUploads, retryUpload, cancelUpload } = useUploads();
+  const dispatch = useAppDispatch();
+  const uploads = useAppSelector(selectUploads).filter(
+    ({ draftKey, destination: { communityId, directoryId } }) =>
+      !draftKey && communityId === community.id && directoryId === directory?.id,
+  );
   const mute = useActiveMute(community.id);
   const canUpload = community.canUpload && !mute;
   const parent = directories.find(({ path }) => path === directory?.parentPath);
@@ -79,12 +84,7 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
       {community.canUpload && mute && <MuteNotice mute={mute} />}
       <RowGroup>
         {uploads.map((upload) => (
-          <UploadRow
-            key={upload.id}
-            upload={upload}
-            onRetry={retryUpload}
-            onCancel={cancelUpload}
-          />
+          <UploadRow key={upload.id} upload={upload} />
         ))}
       </RowGroup>
       {query.currentData && !storeQuery.currentData && (
@@ -124,7 +124,13 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
           )
         }
       />
-      {canUpload && <UploadButton onPicked={(files) => startUploads(files, location)} />}
+      {canUpload && (
+        <UploadButton
+          onPicked={(files) =>
+            dispatch(uploadsQueued(files, { ...location, directoryId: directory?.id }))
+          }
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,53 @@
+import type { Action } from '@reduxjs/toolkit';
+import type { SagaIterator } from 'redux-saga';
+import { call, put, race, select, take } from 'redux-saga/effects';
+import { baseApi } from '../api/baseApi';
+import type { FileMetadata } from '../api/schema';
+import { createUploadThunk } from '../api/uploads';
+import {
+  selectNextUpload,
+  type Upload,
+  uploadFailed,
+  uploadFinished,
+  uploadRemoved,
+  uploadRetried,
+  uploadsQueued,
+} from '../reducers/uploads';
+import { describeError, getFailureCode } from '../utils/errors';
+import { showErrorToast } from '../utils/feedback';
+import { runThunk } from './effects';
+
+function* sendUpload(upload: Upload): SagaIterator {
+  const abortController = new AbortController();
+  try {
+    const { id, name, sizeBytes }: FileMetadata = yield call(
+      runThunk,
+      createUploadThunk(upload, abortController.signal),
+    );
+    yield put(baseApi.util.invalidateTags(['Files']));
+    yield put(
+      upload.draftKey
+        ? uploadFinished({ id: upload.id, result: { id, name, sizeBytes } })
+        : uploadRemoved(upload.id),
+    );
+  } catch (error) {
+    yield put(uploadFailed({ id: upload.id, failureCode: getFailureCode(error) }));
+    showErrorToast(`${upload.file.name}\n${describeError(error)}`);
+  } finally {
+    abortController.abort();
+  }
+}
+
+/** Sends one file at a time, because Android allows the app only five requests to a host. */
+export function* deliverUploads(): SagaIterator {
+  while (true) {
+    const upload: Upload | undefined = yield select(selectNextUpload);
+    if (upload) {
+      const isRemoval = (action: Action) =>
+        uploadRemoved.match(action) && action.payload === upload.id;
+      yield race([call(sendUpload, upload), take(isRemoval)]);
+    } else {
+      yield take([uploadsQueued.type, uploadRetried.type]);
+    }
+  }
+}
