@@ -5,8 +5,8 @@ import type {
   BallotRequest,
   OutcomeRequest,
   OwnBallot,
-  PageNamedVote,
-  PagePollComment,
+  NamedVotePage,
+  CommentPage,
   PagePollSummary,
   PollCreate,
   PollDetail,
@@ -60,7 +60,7 @@ export const pollsApi = baseApi.injectEndpoints({
       providesTags: (_ballot, _error, id) => [{ type: 'Ballot', id }],
       keepUnusedDataFor: 0,
     }),
-    listNamedVotes: build.infiniteQuery<PageNamedVote, string, Cursor>({
+    listNamedVotes: build.infiniteQuery<NamedVotePage, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: id, pageParam: cursor }) => ({
         url: `/polls/${id}/votes`,
@@ -68,11 +68,7 @@ export const pollsApi = baseApi.injectEndpoints({
       }),
       providesTags: (_page, _error, id) => getResultTags(id),
     }),
-    listPollComments: build.infiniteQuery<
-      PagePollComment,
-      { id: string; optionId?: string },
-      Cursor
-    >({
+    listPollComments: build.infiniteQuery<CommentPage, { id: string; optionId?: string }, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: { id, optionId }, pageParam: cursor }) => ({
         url: `/polls/${id}/comments`,

@@ -21,6 +21,7 @@ ROUTES_ALLOWED_IN_ARCHIVE = {
     "PATCH /communities/{community_id}/members/{user_id}",
     "DELETE /communities/{community_id}/members/{user_id}",
     # Moderation, because the content stays visible.
+    "POST /polls/{poll_id}/comment-targets",
     "POST /reports",
     "POST /moderation-actions",
     "POST /moderation-actions/{action_id}/reverse",

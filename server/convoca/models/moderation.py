@@ -22,6 +22,7 @@ class TargetType(StrEnum):
     ANNOUNCEMENT = auto()
     FILE = auto()
     USER = auto()
+    COMMENT = auto()
 
 
 class ActionType(StrEnum):
@@ -50,6 +51,19 @@ class AppealStatus(StrEnum):
     PENDING = auto()
     UPHELD = auto()
     REVERSED = auto()
+
+
+class CommentTarget(Base):
+    """An open-text answer or feedback comment, identified by its text and never by a ballot."""
+
+    __tablename__ = "comment_targets"
+
+    # A hash of poll_id and the text.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id", ondelete="CASCADE"), index=True)
+    # NULL while the poll's ballots are encrypted.
+    text: Mapped[str | None]
+    is_hidden: Mapped[bool] = mapped_column(default=False)
 
 
 class Report(Base):

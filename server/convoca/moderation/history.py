@@ -5,10 +5,12 @@ from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.moderation import ActionType, Appeal, AppealStatus, ModerationAction, TargetType
 from convoca.moderation.appeals import can_decide_appeal
+from convoca.moderation.comments import assign_encrypted_bodies
 from convoca.moderation.mutes import MemberKey, load_active_mutes
 from convoca.moderation.reported_texts import TextCopy, add_reported_text, load_text_copies
 from convoca.moderation.schemas import (
@@ -141,11 +143,19 @@ async def fetch_actions(
 
 
 async def list_actions(
-    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    community_id: UUID,
+    page: PageRequest,
 ) -> Page[ActionResponse]:
     scope = await load_queue_scope(session, actor, community_id)
     statement = select(ModerationAction).where(ModerationAction.community_id.in_(scope.communities))
-    return await fetch_actions(session, scope, page, statement)
+    actions = await fetch_actions(session, scope, page, statement)
+    targets = [action.target for action in actions.items if action.target]
+    await assign_encrypted_bodies(session, key_store, targets)
+    return actions
 
 
 async def list_appealed_actions(

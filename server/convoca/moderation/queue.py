@@ -8,6 +8,7 @@ from sqlalchemy import Nullable, Select, and_, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.moderation import (
@@ -20,6 +21,7 @@ from convoca.models.moderation import (
     TargetType,
 )
 from convoca.models.users import User
+from convoca.moderation.comments import assign_encrypted_bodies
 from convoca.moderation.hides import load_active_hides
 from convoca.moderation.mute_permissions import can_mute, load_organized_communities
 from convoca.moderation.reported_texts import add_reported_text, load_text_copies
@@ -94,7 +96,12 @@ async def list_unreviewed_hide_keys(
 
 
 async def list_reported_items(
-    session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    community_id: UUID,
+    page: PageRequest,
 ) -> Page[ReportedItem]:
     scope = await load_queue_scope(session, actor, community_id)
     sort_keys = [Report.created_at, Report.id]
@@ -104,6 +111,7 @@ async def list_reported_items(
     cases = [OpenCase(*row) for row in result.rows]
 
     targets = await load_reported_targets(session, [case.key for case in cases])
+    await assign_encrypted_bodies(session, key_store, targets.values())
     unreviewed_hide_keys = await list_unreviewed_hide_keys(session, targets)
     organized_communities = await load_organized_communities(
         session, [case.affected_user.id for case in cases if case.affected_user]

@@ -30,7 +30,8 @@ class TextCopy(NamedTuple):
 
 
 def copy_reported_text(report: Report, target: Target) -> None:
-    if target.type is TargetType.USER:
+    # A comment is identified by its text, so an edit cannot change it.
+    if target.type in (TargetType.USER, TargetType.COMMENT):
         return
     report.reported_body = target.body
     # A post's title is its thread's, which can be hidden or deleted while the post remains.

@@ -4,17 +4,20 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.models.moderation import AppealStatus
-from convoca.moderation import actions, appeals, history, mutes, queue, reports
+from convoca.moderation import actions, appeals, comments, history, mutes, queue, reports
 from convoca.moderation.schemas import (
     ActionCreate,
     ActionResponse,
     AppealCreate,
     AppealDecision,
     AppealResponse,
+    CommentTargetCreate,
+    CommentTargetResponse,
     MemberMutes,
     OwnActionQuery,
     QueueCounts,
@@ -22,6 +25,7 @@ from convoca.moderation.schemas import (
     ReportedItem,
     ReportResponse,
 )
+from convoca.polls.access import SyncedPollView
 
 router = APIRouter(tags=["moderation"])
 
@@ -34,12 +38,28 @@ async def create_report(
     return ReportResponse.model_validate(report)
 
 
+@router.post("/polls/{poll_id}/comment-targets")
+async def register_comment_target(
+    session: DatabaseSession,
+    key_store: AppBallotKeyStore,
+    view: SyncedPollView,
+    request: CommentTargetCreate,
+) -> CommentTargetResponse:
+    return await comments.register_comment(
+        session, key_store=key_store, view=view, text=request.text
+    )
+
+
 @router.get("/communities/{community_id}/reports")
 async def list_reported_items(
-    session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
+    session: DatabaseSession,
+    key_store: AppBallotKeyStore,
+    actor: CurrentActor,
+    community_id: UUID,
+    page: PageQuery,
 ) -> Page[ReportedItem]:
     return await queue.list_reported_items(
-        session, actor=actor, community_id=community_id, page=page
+        session, key_store=key_store, actor=actor, community_id=community_id, page=page
     )
 
 
@@ -54,9 +74,15 @@ async def list_appealed_actions(
 
 @router.get("/communities/{community_id}/moderation-actions")
 async def list_moderation_actions(
-    session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
+    session: DatabaseSession,
+    key_store: AppBallotKeyStore,
+    actor: CurrentActor,
+    community_id: UUID,
+    page: PageQuery,
 ) -> Page[ActionResponse]:
-    return await history.list_actions(session, actor=actor, community_id=community_id, page=page)
+    return await history.list_actions(
+        session, key_store=key_store, actor=actor, community_id=community_id, page=page
+    )
 
 
 @router.get("/communities/{community_id}/moderation-counts")

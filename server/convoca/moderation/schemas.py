@@ -14,6 +14,7 @@ from convoca.models.moderation import (
     ReportStatus,
     TargetType,
 )
+from convoca.polls.kinds.open_text import MAX_TEXT_LENGTH
 from convoca.users.schemas import UserSummary
 
 
@@ -34,6 +35,14 @@ class ActionCreate(TargetReference):
     reason: ReportReason | None = Field(
         default=None, description="For a hide. Defaults to the most frequent reason of the reports."
     )
+
+
+class CommentTargetCreate(RequestModel):
+    text: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
+
+
+class CommentTargetResponse(ResponseModel):
+    target_id: UUID = Field(description="For a report or an action with targetType=comment.")
 
 
 class AppealCreate(RequestModel):
@@ -60,7 +69,7 @@ class Target(ResponseModel):
     id: UUID
     community_id: UUID
     author: UserSummary | None = Field(description="The author, uploader or reported user.")
-    title: str = Field(description="Title of the thread or announcement, or the file's name.")
+    title: str = Field(description="The title, file name or poll question.")
     body: str
     created_at: datetime
     is_hidden: bool

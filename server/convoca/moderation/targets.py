@@ -1,4 +1,4 @@
-"""Reads and hides the four kinds of reportable item through one interface."""
+"""Reads and hides every kind of reportable item through one interface."""
 
 from collections import defaultdict
 from collections.abc import Iterable
@@ -8,7 +8,9 @@ from uuid import UUID
 from sqlalchemy import (
     Select,
     case,
+    func,
     literal,
+    null,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -23,9 +25,11 @@ from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.models.files import File
-from convoca.models.moderation import ModerationAction, TargetType
+from convoca.models.moderation import CommentTarget, ModerationAction, TargetType
+from convoca.models.polls import Poll
 from convoca.models.users import User
 from convoca.moderation.schemas import Target, TargetReference
+from convoca.polls.comment_targets import set_comment_hidden
 from convoca.users.schemas import summarize_user
 
 
@@ -79,6 +83,16 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
     )
     .join(User, User.id == Membership.user_id)
     .where(Membership.ended_at.is_(None)),
+    # Neither an author nor the time of a ballot, in a named poll too.
+    TargetType.COMMENT: select(
+        CommentTarget.id.label("target_id"),
+        Poll.community_id,
+        Poll.question.label("title"),
+        func.coalesce(CommentTarget.text, "").label("body"),
+        Poll.opens_at.label("added_at"),
+        CommentTarget.is_hidden,
+        null().label("User"),
+    ).join_from(CommentTarget, Poll),
 }
 
 
@@ -124,6 +138,8 @@ async def set_target_hidden(session: AsyncSession, key: TargetKey, *, is_hidden:
             await set_announcement_hidden(session, key.target_id, is_hidden=is_hidden)
         case TargetType.FILE if target_exists:
             await set_file_hidden(session, key.target_id, is_hidden=is_hidden)
+        case TargetType.COMMENT if target_exists:
+            await set_comment_hidden(session, key.target_id, is_hidden=is_hidden)
         case TargetType.USER:
             # Also applies to a former member, whose entry keeps its state if they rejoin.
             await set_directory_entry_hidden(

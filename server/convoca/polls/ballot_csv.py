@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
+from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
 from convoca.polls.kinds.definition import Cell
-from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, get_kind_definition
+from convoca.polls.kinds.registry import Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
 from convoca.polls.options import OptionContent
 
@@ -50,11 +51,12 @@ def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
 async def render_ballot_csv(session: AsyncSession, *, poll: Poll) -> str:
     require_status(poll, PollStatus.CLOSED)
 
+    hidden_texts = await list_hidden_texts(session, poll)
     ballots = await session.execute(
         select(Ballot.answer, User.display_name).outerjoin(User).where(Ballot.poll_id == poll.id)
     )
     rows = [
-        build_row(poll, ANSWER_ADAPTER.validate_python(answer), voter_name or "")
+        build_row(poll, parse_and_redact_answer(answer, hidden_texts), voter_name or "")
         for answer, voter_name in ballots
     ]
     rows.sort(key=lambda row: [str(cell) for cell in row])

@@ -4,14 +4,15 @@ from sqlalchemy import ARRAY, Integer, Nullable, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
-from convoca.core.pagination import Page, fetch_page
+from convoca.core.pagination import fetch_page
 from convoca.models.polls import SORT_PREFIX_LENGTH, Ballot, Poll
 from convoca.models.users import User
 from convoca.polls.access import PollView
 from convoca.polls.ballot_storage import list_answers
+from convoca.polls.comment_targets import derive_target_id, list_hidden_targets, list_hidden_texts
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, get_kind_definition
 from convoca.polls.results import require_visible_results
-from convoca.polls.schemas import CommentQuery, PollComment
+from convoca.polls.schemas import CommentPage, CommentQuery, PollComment
 from convoca.users.schemas import summarize_user
 
 
@@ -26,8 +27,10 @@ async def list_comment_texts(
 
 async def list_decrypted_comments(
     session: AsyncSession, key_store: BallotKeyStore, poll: Poll, query: CommentQuery
-) -> Page[PollComment]:
-    texts = await list_comment_texts(session, key_store, poll, query.option_id)
+) -> CommentPage:
+    hidden_ids = {target.id for target in await list_hidden_targets(session, poll)}
+    all_texts = await list_comment_texts(session, key_store, poll, query.option_id)
+    texts = [text for text in all_texts if derive_target_id(poll, text) not in hidden_ids]
     # PostgreSQL receives only the texts, and sorts them with the same collation as stored ones.
     text = func.unnest(literal(texts, ARRAY(Text)), type_=Text).column_valued()
     comments = select(
@@ -40,18 +43,21 @@ async def list_decrypted_comments(
     ]
     result = await fetch_page(session, select(comments.c.text), query, sort_keys=sort_keys)
     items = [PollComment(text=comment, author=None) for (comment,) in result.rows]
-    return Page(items=items, next_cursor=result.next_cursor)
+    return CommentPage(
+        items=items, next_cursor=result.next_cursor, has_hidden_texts=bool(hidden_ids)
+    )
 
 
 async def list_plaintext_comments(
     session: AsyncSession, poll: Poll, query: CommentQuery
-) -> Page[PollComment]:
+) -> CommentPage:
+    hidden_texts = await list_hidden_texts(session, poll)
     text = get_kind_definition(poll.kind).build_comment_column(query.option_id)
     statement = (
         select(text, Nullable(User))
         .select_from(Ballot)
         .outerjoin(User)
-        .where(Ballot.poll_id == poll.id, text != "")
+        .where(Ballot.poll_id == poll.id, text != "", text.not_in(hidden_texts))
     )
     # A plain ballot id in the cursor would link one anonymous voter's comments on several options.
     tie_breaker = func.md5(func.concat(Ballot.id, query.option_id, text), type_=Text)
@@ -61,12 +67,14 @@ async def list_plaintext_comments(
         PollComment(text=comment, author=None if poll.anonymous else summarize_user(author))
         for comment, author in result.rows
     ]
-    return Page(items=items, next_cursor=result.next_cursor)
+    return CommentPage(
+        items=items, next_cursor=result.next_cursor, has_hidden_texts=bool(hidden_texts)
+    )
 
 
 async def list_comments(
     session: AsyncSession, *, key_store: BallotKeyStore, view: PollView, query: CommentQuery
-) -> Page[PollComment]:
+) -> CommentPage:
     require_visible_results(view)
     if view.poll.has_encrypted_ballots:
         return await list_decrypted_comments(session, key_store, view.poll, query)

@@ -22,6 +22,7 @@ from convoca.notifications.service import create_notifications
 from convoca.polls.ballot_changes import delete_ballot_change_counters
 from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unused
 from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
+from convoca.polls.comment_targets import store_target_texts
 from convoca.polls.snapshots import store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -85,6 +86,7 @@ async def unlink_voters(
     session: AsyncSession, key_store: BallotKeyStore, poll: Poll, answers: list[StoredAnswer]
 ) -> None:
     await replace_with_unlinked_ballots(session, poll, answers)
+    await store_target_texts(session, poll, answers)
     await delete_ballot_change_counters(session, poll.id)
     # A rollback restores the encrypted ballots, which then still need the key.
     call_after_commit(

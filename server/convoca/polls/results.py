@@ -2,16 +2,19 @@ from sqlalchemy import Nullable, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.core.pagination import PageRequest, fetch_page
 from convoca.models.polls import Ballot, PollStatus
 from convoca.models.users import User
 from convoca.polls.access import PollView
-from convoca.polls.kinds.registry import ANSWER_ADAPTER
+from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
 from convoca.polls.live_results import LiveResultsCache
-from convoca.polls.schemas import NamedVote, PollResults
+from convoca.polls.schemas import NamedVote, NamedVotePage, PollResults
 from convoca.polls.snapshots import get_final_results
 from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_user
+
+# Stands for a hidden text in every language.
+OMISSION_MARK = "[…]"
 
 
 def require_visible_results(view: PollView) -> None:
@@ -32,7 +35,7 @@ async def get_results(
 
 async def list_named_votes(
     session: AsyncSession, *, view: PollView, page: PageRequest
-) -> Page[NamedVote]:
+) -> NamedVotePage:
     require_visible_results(view)
     poll = view.poll
     if poll.anonymous:
@@ -42,9 +45,15 @@ async def list_named_votes(
         select(Ballot.answer, Nullable(User)).outerjoin(User).where(Ballot.poll_id == poll.id)
     )
     result = await fetch_page(session, statement, page, sort_keys=[Ballot.cast_at, Ballot.id])
+    hidden_texts = await list_hidden_texts(session, poll)
     items = [
-        NamedVote(voter=summarize_user(voter), answer=ANSWER_ADAPTER.validate_python(answer))
+        NamedVote(
+            voter=summarize_user(voter),
+            answer=parse_and_redact_answer(answer, hidden_texts, OMISSION_MARK),
+        )
         for answer, voter in result.rows
     ]
     await assign_name_tags(session, poll.community_id, [item.voter for item in items if item.voter])
-    return Page(items=items, next_cursor=result.next_cursor)
+    return NamedVotePage(
+        items=items, next_cursor=result.next_cursor, has_hidden_texts=bool(hidden_texts)
+    )

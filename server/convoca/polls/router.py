@@ -15,11 +15,11 @@ from convoca.polls.live_results import AppLiveResultsCache
 from convoca.polls.schemas import (
     AddendumCreate,
     BallotRequest,
+    CommentPage,
     CommentQuery,
-    NamedVote,
+    NamedVotePage,
     OutcomeRequest,
     OwnBallot,
-    PollComment,
     PollCreate,
     PollDetail,
     PollListQuery,
@@ -168,7 +168,7 @@ async def get_results(
 @router.get("/polls/{poll_id}/votes")
 async def list_named_votes(
     session: DatabaseSession, view: SyncedPollView, page: PageQuery
-) -> Page[NamedVote]:
+) -> NamedVotePage:
     return await results.list_named_votes(session, view=view, page=page)
 
 
@@ -178,7 +178,7 @@ async def list_poll_comments(
     key_store: AppBallotKeyStore,
     view: SyncedPollView,
     query: Annotated[CommentQuery, Query()],
-) -> Page[PollComment]:
+) -> CommentPage:
     return await comments.list_comments(session, key_store=key_store, view=view, query=query)
 
 

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
-from convoca.core.pagination import PageRequest
+from convoca.core.pagination import Page, PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
@@ -115,6 +115,14 @@ class NamedVote(ResponseModel):
 class PollComment(ResponseModel):
     text: str
     author: UserSummary | None = Field(description="Always null in an anonymous poll.")
+
+
+class NamedVotePage(Page[NamedVote]):
+    has_hidden_texts: bool = Field(description="Moderation has replaced texts in this poll.")
+
+
+class CommentPage(Page[PollComment]):
+    has_hidden_texts: bool = Field(description="Moderation has removed texts from this poll.")
 
 
 class PollResults(ResponseModel):

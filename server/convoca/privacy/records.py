@@ -6,13 +6,14 @@ from typing import Any
 from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Dialect, Select, TypeDecorator, type_coerce
+from sqlalchemy import Dialect, Select, TypeDecorator, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.models.moderation import CommentTarget
 from convoca.models.polls import Ballot, Poll
-from convoca.polls.kinds.registry import ANSWER_ADAPTER
+from convoca.polls.comment_targets import parse_and_redact_answer
 from convoca.polls.options import OPTIONS_ADAPTER
 
 EXPORT_FORMAT_VERSION = 1
@@ -34,7 +35,26 @@ class ParsedJson(TypeDecorator[object]):
         return self.adapter.validate_python(value)
 
 
-BALLOT_ANSWER = type_coerce(Ballot.answer, ParsedJson(ANSWER_ADAPTER))
+class RedactedAnswer(TypeDecorator[object]):
+    """Reads an [answer, hidden texts] pair as the answer's API model, without those texts."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def process_result_value(self, value: list[Any] | None, dialect: Dialect) -> object:
+        assert value is not None
+        answer, hidden_texts = value
+        return parse_and_redact_answer(answer, hidden_texts or [])
+
+
+HIDDEN_TEXTS = (
+    select(func.array_agg(CommentTarget.text))
+    .where(CommentTarget.poll_id == Ballot.poll_id, CommentTarget.is_hidden)
+    .scalar_subquery()
+)
+BALLOT_ANSWER = func.jsonb_build_array(Ballot.answer, HIDDEN_TEXTS, type_=RedactedAnswer()).label(
+    "answer"
+)
 POLL_OPTIONS = type_coerce(Poll.options, ParsedJson(OPTIONS_ADAPTER))
 
 

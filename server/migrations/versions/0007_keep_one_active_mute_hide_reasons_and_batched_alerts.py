@@ -1,4 +1,4 @@
-"""Keep one active mute, hide reasons and batched alerts"""
+"""Keep one active mute, and add hide reasons, comment targets and batched alerts"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -58,6 +58,18 @@ def upgrade() -> None:
     )
     op.add_column("moderation_actions", sa.Column("reason", sa.String(length=40), nullable=True))
     op.create_index("ix_moderation_actions_target_id", "moderation_actions", ["target_id"])
+    op.create_table(
+        "comment_targets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name="fk_comment_targets_poll_id", ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name="pk_comment_targets"),
+    )
+    op.create_index("ix_comment_targets_poll_id", "comment_targets", ["poll_id"])
     op.execute(COPY_REPORT_REASONS)
     op.execute(MOVE_PENDING_APPEALS)
     op.execute(SUPERSEDE_MUTES)

@@ -125,6 +125,8 @@ class Scenario:
 
     async def create_closed_poll_id(self):
         poll_id = await self.create_poll_id()
+        poll = {"id": poll_id, "kind": "open_text"}
+        await self.factory.cast_ballot(poll, self.community.organizer, text="Roof")
         await self.send_as_organizer("POST", f"/polls/{poll_id}/close")
         return poll_id
 

@@ -44,10 +44,11 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
   const community = useCommunity(communityId);
   const formatName = useFormatCommunityName();
   const threadTitle = targetType === 'post' && target?.title;
+  const hasAge = targetType !== 'user' && targetType !== 'comment';
   const detail = joinDetails(
     threadTitle || t(`contentTypes.${targetType}`),
     community?.parentId && formatName(community),
-    targetType !== 'user' && target && formatAge(target.createdAt),
+    hasAge && target && formatAge(target.createdAt),
   );
 
   function renderContent() {
@@ -57,7 +58,11 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
 
   return (
     <Quote>
-      <Byline user={affectedUser} detail={detail} />
+      {targetType === 'comment' ? (
+        <Caption>{detail}</Caption>
+      ) : (
+        <Byline user={affectedUser} detail={detail} />
+      )}
       {target?.reportedText && (
         <>
           <Caption color="red">{t('moderation.asReported')}</Caption>

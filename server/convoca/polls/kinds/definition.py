@@ -61,6 +61,10 @@ class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
         """Return the answer's free texts by option id. The key is "" in a kind without options."""
         return {}
 
+    def set_comment(self, answer: AnswerT, option_id: str, text: str) -> None:
+        """Replace one of the texts that `get_comments` returns."""
+        raise KeyError(option_id)
+
     def build_comment_column(self, option_id: str) -> ColumnElement[str]:
         """Return the SQL for a ballot's free text about the option."""
         return literal("")

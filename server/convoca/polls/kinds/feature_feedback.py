@@ -89,6 +89,9 @@ class FeedbackKind(PollKindDefinition[FeedbackConfig, FeedbackAnswer, FeedbackTa
     def get_comments(self, answer: FeedbackAnswer) -> dict[str, str]:
         return {option_id: feedback.comment for option_id, feedback in answer.feedback.items()}
 
+    def set_comment(self, answer: FeedbackAnswer, option_id: str, text: str) -> None:
+        answer.feedback[option_id].comment = text
+
     def build_comment_column(self, option_id: str) -> ColumnElement[str]:
         column: ColumnElement[str] = Ballot.answer["feedback"][option_id]["comment"].astext
         return column

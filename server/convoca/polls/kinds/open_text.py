@@ -48,6 +48,9 @@ class OpenTextKind(PollKindDefinition[OpenTextConfig, OpenTextAnswer, OpenTextTa
     def get_comments(self, answer: OpenTextAnswer) -> dict[str, str]:
         return {"": answer.text}
 
+    def set_comment(self, answer: OpenTextAnswer, option_id: str, text: str) -> None:
+        answer.text = text
+
     def build_comment_column(self, option_id: str) -> ColumnElement[str]:
         column: ColumnElement[str] = Ballot.answer["text"].astext
         return column
