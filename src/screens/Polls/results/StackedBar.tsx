@@ -1,30 +1,16 @@
-import type { PropsWithChildren } from 'react';
 import { Rect } from 'react-native-svg';
 import { ChartCanvas, formatSvgPercent } from '../../../components/graphics/ChartCanvas';
 import { useColors } from '../../../theme/themes';
 import { type Segment, stackSegments } from './segments';
 
-type StackedBarProps = PropsWithChildren<{
-  segments: Segment[];
-  offset?: number;
-  hasTrack?: boolean;
-  height?: number;
-}>;
+type StackedBarProps = { segments: Segment[]; height?: number };
 
-export function StackedBar({
-  segments,
-  offset,
-  hasTrack = true,
-  height = 10,
-  children,
-}: StackedBarProps) {
+export function StackedBar({ segments, height = 10 }: StackedBarProps) {
   const colors = useColors();
   return (
     <ChartCanvas height={height}>
-      {hasTrack && (
-        <Rect y={1} width="100%" height={height - 2} rx={5} fill={colors.neutralContainer} />
-      )}
-      {stackSegments(segments, offset).map(({ start, share, color, opacity }, index) => (
+      <Rect y={1} width="100%" height={height - 2} rx={5} fill={colors.neutralContainer} />
+      {stackSegments(segments).map(({ start, share, color, opacity }, index) => (
         <Rect
           key={index}
           x={formatSvgPercent(start)}
@@ -37,7 +23,6 @@ export function StackedBar({
           strokeWidth={2}
         />
       ))}
-      {children}
     </ChartCanvas>
   );
 }
