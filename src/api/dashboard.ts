@@ -9,7 +9,7 @@ export const dashboardApi = baseApi.injectEndpoints({
         url: '/dashboard',
         params: { communityId, utcOffsetMinutes: getUtcOffsetMinutes() },
       }),
-      providesTags: ['Dashboard', 'JoinRequests', 'Moderation'],
+      providesTags: ['Dashboard'],
     }),
   }),
 });

@@ -5,6 +5,9 @@ import type {
   AppealCreate,
   AppealDecision,
   AppealResponse,
+  CommentTargetCreate,
+  CommentTargetResponse,
+  MemberMutes,
   PageActionResponse,
   PageReportedItem,
   QueueCounts,
@@ -20,6 +23,7 @@ const MODERATED_TAGS: Tag[] = [
   'Announcement',
   'Announcements',
   'Files',
+  'Poll',
   'Members',
   'Dashboard',
   'Notifications',
@@ -30,6 +34,20 @@ export const moderationApi = baseApi.injectEndpoints({
     createReport: build.mutation<ReportResponse, ReportCreate>({
       query: (data) => ({ method: 'POST', url: '/reports', data }),
       invalidatesTags: MODERATED_TAGS,
+    }),
+    registerCommentTarget: build.mutation<
+      CommentTargetResponse,
+      CommentTargetCreate & { pollId: string }
+    >({
+      query: ({ pollId, ...data }) => ({
+        method: 'POST',
+        url: `/polls/${pollId}/comment-targets`,
+        data,
+      }),
+    }),
+    getMemberMutes: build.query<MemberMutes, { communityId: string; userId: string }>({
+      query: ({ communityId, userId }) => `/communities/${communityId}/members/${userId}/mutes`,
+      providesTags: ['Moderation'],
     }),
     getQueueCounts: build.query<QueueCounts, string>({
       query: (communityId) => `/communities/${communityId}/moderation-counts`,
@@ -93,6 +111,8 @@ export const moderationApi = baseApi.injectEndpoints({
 
 export const {
   useCreateReportMutation,
+  useRegisterCommentTargetMutation,
+  useGetMemberMutesQuery,
   useGetQueueCountsQuery,
   useListReportedItemsInfiniteQuery,
   useListActionsInfiniteQuery,

@@ -36,7 +36,7 @@ export type RootStackParams = {
   Poll: { pollId: string };
   PollEditor: InCommunity | { pollId: string };
   PollVotes: { pollId: string };
-  PollComments: { pollId: string; optionId?: string; heading: string; isAnonymous: boolean };
+  PollComments: { pollId: string; optionId?: string };
   PollAddendum: { pollId: string };
   PollOutcome: { pollId: string };
 
@@ -56,6 +56,7 @@ export type RootStackParams = {
   Directory: InCommunity & { directoryId: string };
 
   Report: ReportTarget;
+  Hide: ReportTarget;
   Moderation: InCommunity & { initialSection?: 'reports' | 'appeals' };
   Decisions: { refId: string } | undefined;
   Appeal: { action: ActionResponse };

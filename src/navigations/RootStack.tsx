@@ -30,6 +30,7 @@ import { JoinRequestsScreen } from '../screens/Members/JoinRequestsScreen';
 import { MemberDirectoryScreen } from '../screens/Members/MemberDirectoryScreen';
 import { AppealScreen } from '../screens/Moderation/AppealScreen';
 import { DecisionsScreen } from '../screens/Moderation/DecisionsScreen';
+import { HideScreen } from '../screens/Moderation/HideScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen/ModerationScreen';
 import { ReportScreen } from '../screens/Moderation/ReportScreen';
 import { PollAddendumScreen } from '../screens/Polls/PollAddendumScreen';
@@ -69,6 +70,7 @@ const EDITOR_SCREENS = (
     <Stack.Screen name="ThreadTitle" component={ThreadTitleScreen} />
     <Stack.Screen name="EventEditor" component={EventEditorScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Hide" component={HideScreen} />
     <Stack.Screen name="Appeal" component={AppealScreen} />
     <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
     <Stack.Screen name="QuietHours" component={QuietHoursScreen} />

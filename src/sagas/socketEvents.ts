@@ -50,9 +50,9 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'notification.created':
       return ['Notifications'];
     case 'join_requests.changed':
-      return ['JoinRequests'];
+      return ['JoinRequests', 'Dashboard'];
     case 'moderation.changed':
-      return ['Moderation'];
+      return ['Moderation', 'Dashboard'];
     case 'profile.updated':
       return ['Profile'];
     case 'access.changed':

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useDecideAppealMutation, useReverseActionMutation } from '../../api/moderation';
-import type { ActionResponse, ActionType, AppealDecision, AppealStatus } from '../../api/schema';
+import type { ActionResponse, ActionType, AppealDecision } from '../../api/schema';
 import { Button } from '../../components/buttons/Button';
+import { OtherMuteNotice } from '../../components/content/OtherMuteNotice';
 import { Badge } from '../../components/graphics/Badge';
 import { Card } from '../../components/layout/Card';
 import { Row, SpreadRow } from '../../components/layout/Flex';
 import { Notice } from '../../components/states/Notice';
-import { Caption } from '../../components/text/AppText';
-import { UserText } from '../../components/text/UserText';
+import { AppText, Caption } from '../../components/text/AppText';
 import type { TonedIcon } from '../../constants/icons';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatAge, formatDateTime, formatShortDate } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinDetails';
-import type { Tone } from '../../theme/colors';
 import { showSuccessToast } from '../../utils/feedback';
+import { AppealDetails } from './AppealDetails';
 import { TargetQuote } from './TargetQuote';
 
 const ACTION_ICONS: Record<ActionType, TonedIcon> = {
@@ -23,11 +23,6 @@ const ACTION_ICONS: Record<ActionType, TonedIcon> = {
   restore: { icon: 'eye-outline', tone: 'green' },
   unmute: { icon: 'volume-high', tone: 'green' },
   dismiss: { icon: 'flag-off-outline', tone: 'neutral' },
-};
-const APPEAL_TONES: Record<AppealStatus, Tone> = {
-  pending: 'amber',
-  upheld: 'red',
-  reversed: 'green',
 };
 
 function ActionButtons({ action }: { action: ActionResponse }) {
@@ -42,6 +37,7 @@ function ActionButtons({ action }: { action: ActionResponse }) {
   });
   const reverse = useAction(() => reverseAction(action.id).unwrap());
   const reverseLabel = action.action === 'mute' ? t('moderation.unmute') : t('moderation.restore');
+  const isHideOfDeletedTarget = action.action === 'hide' && !action.target;
 
   if (action.canReverseAppeal) {
     return (
@@ -59,14 +55,14 @@ function ActionButtons({ action }: { action: ActionResponse }) {
         <Button
           fill
           isCompact
-          label={reverseLabel}
+          label={isHideOfDeletedTarget ? t('appeals.accept') : reverseLabel}
           isBusy={pendingStatus === 'reversed'}
           onPress={() => decide.run('reversed')}
         />
       </Row>
     );
   }
-  if (action.canReverse) {
+  if (action.canReverse && !isHideOfDeletedTarget) {
     return (
       <Button
         isCompact
@@ -93,7 +89,9 @@ export function ActionSummary({ action }: { action: ActionResponse }) {
   const { t } = useTranslation();
   const details = joinDetails(
     action.isAutomatic ? t('moderation.automatic') : action.moderator?.displayName,
-    action.until && t('moderation.until', { date: formatDateTime(action.until) }),
+    action.isSuperseded
+      ? t('moderation.superseded')
+      : action.until && t('moderation.until', { date: formatDateTime(action.until) }),
     action.reversedAt && t('moderation.reversedAt', { date: formatShortDate(action.reversedAt) }),
   );
   return (
@@ -103,6 +101,11 @@ export function ActionSummary({ action }: { action: ActionResponse }) {
         <Caption>{formatAge(action.createdAt)}</Caption>
       </SpreadRow>
       <TargetQuote {...action} />
+      {action.reason && (
+        <AppText variant="label">
+          {t('moderation.reason', { reason: t(`reports.reasons.${action.reason}`) })}
+        </AppText>
+      )}
       {details !== '' && <Caption>{details}</Caption>}
       {action.isOwnCase && (
         <Notice icon="alert-outline" tone="amber" message={t('moderation.ownCase')} />
@@ -112,19 +115,11 @@ export function ActionSummary({ action }: { action: ActionResponse }) {
 }
 
 export function ActionCard({ action }: { action: ActionResponse }) {
-  const { t } = useTranslation();
-  const { appeal } = action;
   return (
     <Card>
       <ActionSummary action={action} />
-      {appeal && (
-        <Notice
-          icon="scale-balance"
-          tone={APPEAL_TONES[appeal.status]}
-          message={t(`appeals.statuses.${appeal.status}`)}
-        />
-      )}
-      {appeal && <UserText>{appeal.text}</UserText>}
+      <AppealDetails action={action} />
+      {action.otherMute && <OtherMuteNotice mute={action.otherMute} />}
       <ActionButtons action={action} />
     </Card>
   );

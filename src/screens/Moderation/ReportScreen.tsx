@@ -3,25 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
 import { useCreateReportMutation } from '../../api/moderation';
-import type { ReportReason } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
-import { ChoiceList } from '../../components/inputs/ChoiceList';
 import { Notice } from '../../components/states/Notice';
-import { AppText } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../utils/feedback';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
+import { ReasonList, REASONS } from './ReasonList';
 
-const REASONS = [
-  'spam',
-  'abuse',
-  'off_topic',
-  'private_info',
-  'other',
-] as const satisfies ReportReason[];
 const SCHEMA = z.object({
   reason: z.enum(REASONS),
   note: buildTextSchema(LIMITS.ReportCreate.note),
@@ -52,12 +43,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
       isSubmitDisabled={!reason}
       form={form}
     >
-      <AppText variant="headline">{t('reports.question')}</AppText>
-      <ChoiceList<ReportReason>
-        choices={REASONS.map((value) => ({ value, label: t(`reports.reasons.${value}`) }))}
-        value={reason}
-        onChange={setReason}
-      />
+      <ReasonList value={reason} onChange={setReason} />
       <FormTextField control={form.control} name="note" label={t('reports.note')} multiline />
       <Notice icon="incognito" tone="blue" message={t('reports.anonymous')} />
     </EditorScreen>

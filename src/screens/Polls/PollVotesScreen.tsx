@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { flattenPages } from '../../api/paging';
 import { useGetPollQuery, useListNamedVotesInfiniteQuery } from '../../api/polls';
 import { PersonRow } from '../../components/content/PersonRow';
+import { Column } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/states/PagedList';
@@ -10,6 +11,7 @@ import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { formatAnswer } from './answers';
+import { HiddenTextsNotice } from './results/HiddenTextsNotice';
 import { NoVotesState } from './results/NoVotesState';
 
 export function PollVotesScreen({ route }: ScreenProps<'PollVotes'>) {
@@ -31,7 +33,12 @@ export function PollVotesScreen({ route }: ScreenProps<'PollVotes'>) {
             <Caption>{formatAnswer(poll, answer)}</Caption>
           </PersonRow>
         )}
-        header={<UserText variant="title">{poll.question}</UserText>}
+        header={
+          <Column>
+            <UserText variant="title">{poll.question}</UserText>
+            <HiddenTextsNotice pages={query.currentData?.pages} />
+          </Column>
+        }
         empty={<NoVotesState />}
       />
     </Screen>

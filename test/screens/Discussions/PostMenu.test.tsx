@@ -76,16 +76,17 @@ describe("on another member's post", () => {
     });
   });
 
-  it('lets a moderator hide it after confirming', async () => {
+  it('lets a moderator hide it with a reason', async () => {
     server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
     server.onPost('/moderation-actions').reply(204, '');
     await renderThread();
     await selectPostAction('Hide');
+    await pressControl('Abuse', 'radio');
 
     await pressControl('Hide');
 
     expect(listRequestBodies('post', '/moderation-actions')).toMatchObject([
-      { action: 'hide', targetId: 'reply' },
+      { action: 'hide', targetId: 'reply', reason: 'abuse' },
     ]);
   });
 });

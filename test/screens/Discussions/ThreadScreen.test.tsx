@@ -125,6 +125,18 @@ describe('the composer', () => {
     expect(screen.getByText('You are muted until Jan 15, 3:00 PM')).toBeOnTheScreen();
   });
 
+  it('unlocks when the mute ends', async () => {
+    serveThread([], {
+      ...MUTED_THREAD,
+      mute: { actionId: 'action', until: '2027-01-08T15:01:00Z' },
+    });
+    await renderThread();
+
+    await advanceTime(61_000);
+
+    expect(getComposer()).toBeEnabled();
+  });
+
   it('does not re-render the posts during typing', async () => {
     const renderItem = jest.spyOn(postViewModule, 'PostView');
     await renderThread();

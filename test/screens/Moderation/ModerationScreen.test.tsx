@@ -51,6 +51,12 @@ describe('reports', () => {
     });
   });
 
+  it('says that Dismiss will show a hidden post again', async () => {
+    await renderReports({ dismissalRestoresTarget: true });
+
+    expect(screen.getByText('Dismiss will show this to members again.')).toBeOnTheScreen();
+  });
+
   it('dismisses a report', async () => {
     await renderReports();
 
@@ -172,7 +178,12 @@ describe('history', () => {
     await pressControl('History', 'radio');
   }
 
-  it.each([
+  it.each<[string, Partial<ActionResponse>]>([
+    ['Omar Haddad · Replaced by a later decision', { isSuperseded: true }],
+    [
+      'Only an organizer can decline an appeal.',
+      { appeal: buildAppeal(), appealRestriction: 'upholding_requires_organizer' },
+    ],
     ['Automatic, after three reports', { isAutomatic: true }],
     ['The only organizer decided this case about themselves.', { isOwnCase: true }],
     ['Omar Haddad · Undone Jan 8', { reversedAt: '2027-01-08T14:30:00Z' }],
@@ -182,11 +193,17 @@ describe('history', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('offers no restoration of deleted content', async () => {
+    await renderHistory({ target: null, canReverse: true });
+
+    expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
+  });
+
   it('ends a mute early', async () => {
     server.onPost('/moderation-actions/action/reverse').reply(204, '');
     await renderHistory({ action: 'mute', until: '2027-01-15T20:00:00Z', canReverse: true });
 
-    await pressControl('End the mute');
+    await pressControl('Unmute');
 
     expect(listRequestBodies('post', '/moderation-actions/action/reverse')).toHaveLength(1);
   });

@@ -52,6 +52,36 @@ function renderDecisions(overrides: Partial<ActionResponse>) {
 }
 
 describe('DecisionsScreen', () => {
+  it('gives the reason for a hide', async () => {
+    await renderDecisions({ reason: 'private_info' });
+
+    expect(screen.getByText('Reason: Private info')).toBeOnTheScreen();
+  });
+
+  it('does not say that an undone decision stands', async () => {
+    const appeal = buildAppeal({ status: 'upheld' });
+
+    await renderDecisions({ appeal, reversedAt: '2027-01-08T14:45:00Z' });
+
+    expect(
+      screen.getByText('Appeal declined, but the decision was changed later.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the mute that remains after an accepted appeal', async () => {
+    const otherMute = { actionId: 'other', communityId: 'elm', until: '2027-01-15T20:00:00Z' };
+
+    await renderDecisions({
+      action: 'mute',
+      appeal: buildAppeal({ status: 'reversed' }),
+      otherMute,
+    });
+
+    expect(
+      screen.getByText('A mute in Elm St Tenants still applies until Jan 15, 3:00 PM.'),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ['pending', 'Appeal waiting for a decision'],
     ['upheld', 'Appeal declined. The decision stands.'],

@@ -10,7 +10,6 @@ import type { ReportTarget } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { useHideAction } from '../../../hooks/useHideAction';
 import { copyText } from '../../../utils/clipboard';
 import { useComposerActions } from './composerDrafts';
 
@@ -44,7 +43,6 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
     },
     () => deletePost({ id: post.id, threadId: thread.id }).unwrap(),
   );
-  const hide = useHideAction(target);
 
   const actions: MenuActions = [
     canWrite && {
@@ -71,7 +69,7 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
         icon: 'eye-off-outline',
         label: t('moderation.hide'),
         isDestructive: true,
-        onPress: hide.run,
+        onPress: () => navigation.navigate('Hide', target),
       },
     post.isOwn &&
       !community?.isArchived && {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetThreadQuery } from '../../../api/discussions';
 import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
@@ -6,6 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
+import { useUnexpiredMute } from '../../../hooks/useActiveMute';
 import { useIsArchived } from '../../../hooks/useCommunities';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
@@ -14,7 +16,9 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
   const { threadId, postId } = route.params;
   const query = useGetThreadQuery(threadId);
-  const thread = query.currentData;
+  const { currentData } = query;
+  const mute = useUnexpiredMute(currentData?.mute);
+  const thread = useMemo(() => currentData && { ...currentData, mute }, [currentData, mute]);
   const isArchived = useIsArchived(thread?.communityId);
   const title = t('contentTypes.thread');
 

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import type { Member, Role } from '../../../api/schema';
 import { MuteSheet } from '../../../components/content/MuteSheet';
+import { OtherMuteNotice } from '../../../components/content/OtherMuteNotice';
 import { Byline } from '../../../components/content/PersonRow';
 import { Badge } from '../../../components/graphics/Badge';
 import { Row } from '../../../components/layout/Flex';
 import { ActionSheet, type MenuActions } from '../../../components/overlays/ActionSheet';
 import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
+import { Notice } from '../../../components/states/Notice';
 import type { CommunityTabProps, ReportTarget } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatShortDate } from '../../../i18n/formatDates';
+import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useMemberActions } from './useMemberActions';
+import { useMemberMutes } from './useMemberMutes';
 
 const ROLES: Role[] = ['member', 'moderator', 'organizer'];
 
@@ -33,6 +36,12 @@ export function MemberSheets({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isSelf, assignRole, remove } = useMemberActions(community, member);
+  const {
+    mute,
+    inheritedMute,
+    canUnmute = false,
+    unmute,
+  } = useMemberMutes(community, member.userId);
   const target: ReportTarget = {
     communityId: community.id,
     targetType: 'user',
@@ -65,6 +74,12 @@ export function MemberSheets({
       label: t('members.changeRole'),
       onPress: () => onChangeSheet('role'),
     },
+    canUnmute &&
+      !!mute && {
+        icon: 'volume-high',
+        label: t('moderation.unmute'),
+        onPress: () => unmute.run(mute.actionId),
+      },
     !isSelf &&
       canMute && {
         icon: 'volume-off',
@@ -101,6 +116,14 @@ export function MemberSheets({
           ))}
         </Row>
       )}
+      {mute && (
+        <Notice
+          icon="volume-off"
+          tone="red"
+          message={t('moderation.mutedUntil', { date: formatDateTime(mute.until) })}
+        />
+      )}
+      {inheritedMute && <OtherMuteNotice mute={inheritedMute} />}
     </ActionSheet>
   );
 }

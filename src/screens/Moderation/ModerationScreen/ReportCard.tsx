@@ -8,10 +8,12 @@ import { Badge } from '../../../components/graphics/Badge';
 import { Icon } from '../../../components/graphics/Icon';
 import { Card } from '../../../components/layout/Card';
 import { Row, SpreadRow } from '../../../components/layout/Flex';
+import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
-import { useHideAction } from '../../../hooks/useHideAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { showSuccessToast } from '../../../utils/feedback';
+import { describeHideEffect } from '../describeHideEffect';
 import { TargetQuote } from '../TargetQuote';
 
 export function ReportCard({ item }: { item: ReportedItem }) {
@@ -21,11 +23,19 @@ export function ReportCard({ item }: { item: ReportedItem }) {
   const { communityId, targetType, targetId } = item;
   const target = { communityId, targetType, targetId };
 
-  const hide = useHideAction(target);
-  const dismiss = useAction(async () => {
-    await createAction({ ...target, action: 'dismiss' }).unwrap();
-    showSuccessToast(t('moderation.actions.dismiss'));
-  });
+  async function decideCase(action: 'hide' | 'dismiss') {
+    await createAction({ ...target, action }).unwrap();
+    showSuccessToast(t(`moderation.actions.${action}`));
+  }
+  const dismiss = useAction(() => decideCase('dismiss'));
+  const hide = useConfirmedAction(
+    {
+      title: t('moderation.hideTitle'),
+      message: describeHideEffect(targetType),
+      confirmLabel: t('moderation.hide'),
+    },
+    () => decideCase('hide'),
+  );
 
   return (
     <Card>
@@ -45,6 +55,9 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           <Caption fill>{note}</Caption>
         </Row>
       ))}
+      {item.dismissalRestoresTarget && (
+        <Notice icon="eye-outline" tone="blue" message={t('moderation.dismissalRestores')} />
+      )}
       <Row wrap gap={8}>
         <Button
           fill

@@ -53,14 +53,7 @@ export function FeedbackResult({ poll, tally, rows }: ChartProps<'feature_feedba
               {commentCount > 0 && (
                 <TextLink
                   label={t('results.commentCount', { count: commentCount })}
-                  onPress={() =>
-                    navigation.navigate('PollComments', {
-                      pollId: poll.id,
-                      isAnonymous: poll.anonymous,
-                      optionId,
-                      heading: label,
-                    })
-                  }
+                  onPress={() => navigation.navigate('PollComments', { pollId: poll.id, optionId })}
                 />
               )}
             </SpreadRow>

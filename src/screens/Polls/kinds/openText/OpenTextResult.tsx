@@ -5,6 +5,7 @@ import { Button } from '../../../../components/buttons/Button';
 import { QueryFallback } from '../../../../components/states/QueryFallback';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { CommentCard } from '../../results/CommentCard';
+import { HiddenTextsNotice } from '../../results/HiddenTextsNotice';
 import type { ChartProps } from '../definition';
 
 const PREVIEW_COUNT = 3;
@@ -19,19 +20,14 @@ export function OpenTextResult({ poll }: ChartProps<'open_text'>) {
   return (
     <>
       {answers.slice(0, PREVIEW_COUNT).map((answer, index) => (
-        <CommentCard key={index} comment={answer} isAnonymous={poll.anonymous} />
+        <CommentCard key={index} poll={poll} comment={answer} />
       ))}
+      <HiddenTextsNotice pages={query.currentData.pages} />
       {answers.length > PREVIEW_COUNT && (
         <Button
           variant="tonal"
           label={t('common.seeAll')}
-          onPress={() =>
-            navigation.navigate('PollComments', {
-              pollId: poll.id,
-              isAnonymous: poll.anonymous,
-              heading: poll.question,
-            })
-          }
+          onPress={() => navigation.navigate('PollComments', { pollId: poll.id })}
         />
       )}
     </>
