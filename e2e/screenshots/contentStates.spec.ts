@@ -11,7 +11,11 @@ const ANNOUNCEMENT_STATES: Record<string, Partial<AnnouncementDetail>> = {
 };
 
 const EVENT_STATES: Record<string, Partial<EventDetail>> = {
-  'several-days': { endsAt: dayjs().add(9, 'day').startOf('hour').toISOString() },
+  'several-days': {
+    endsAt: dayjs().add(9, 'day').startOf('hour').toISOString(),
+    location:
+      'Community room, 42 Elm Street. Enter through the courtyard, take the rear stairs and ring twice. Online: https://meet.example.org/elm-street',
+  },
   past: { hasEnded: true },
   'full-and-going': { capacity: 24, myAnswer: 'going' },
 };
@@ -77,7 +81,17 @@ captureScreens(
 
 captureScreens(
   'upload states',
-  async ({ page, t, signIn, openCommunity, pressExactButton, failRequests, captureScreen }) => {
+  async ({
+    page,
+    t,
+    signIn,
+    openCommunity,
+    pressExactButton,
+    failRequests,
+    captureScreen,
+    goBack,
+    pressControl,
+  }) => {
     async function uploadFile(name: string) {
       await pressExactButton(t('files.upload'));
       await pickFiles(page, t('files.chooseFiles'), buildPdf(name));
@@ -88,11 +102,14 @@ captureScreens(
     for (const [name, code] of Object.entries(UPLOAD_FAILURES)) {
       await failRequests(/\/files\?id=/, 409, code);
       await uploadFile(name);
-      await page.getByText(t(`errors.${code}`)).waitFor();
+      await page.getByText(t(`errors.${code}`), { exact: true }).waitFor();
     }
     await page.route(/\/files\?id=/, () => {});
     await uploadFile('Rent ledger.pdf');
     await captureScreen('files-uploading');
+    await goBack();
+    await pressControl(t('files.failedUploads', { count: 3 }));
+    await captureScreen('files-uploads-sheet');
     // Otherwise the file would be stored when the route is removed.
     await pressExactButton(t('files.cancelUpload'));
   },

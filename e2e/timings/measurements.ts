@@ -1,9 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const CACHE_WRITE_DELAY_MS = 4_000;
 
 /** Returns the milliseconds from a click on `control` to the first frame that shows `text`. */
-export function timeClick(control: Locator, text: string): Promise<number> {
+export async function timeClick(control: Locator, text: string): Promise<number> {
+  await expect(control).toBeEnabled();
   return control.evaluate(async (element: HTMLElement, expectedText) => {
     const startTime = performance.now();
     element.click();
