@@ -52,7 +52,9 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
   );
 
   function renderContent() {
-    if (!target) return <Caption>{t('errors.not_found')}</Caption>;
+    // A comment has no body after its voter has replaced it in an anonymous poll.
+    if (!target || (targetType === 'comment' && target.body === ''))
+      return <Caption>{t('errors.not_found')}</Caption>;
     return targetType === 'file' ? <FileLink target={target} /> : <TargetText {...target} />;
   }
 
