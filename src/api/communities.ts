@@ -33,7 +33,7 @@ export const communitiesApi = baseApi.injectEndpoints({
     }),
     updateCommunity: build.mutation<CommunityResponse, CommunityUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/communities/${id}`, data }),
-      invalidatesTags: ['Communities'],
+      invalidatesTags: ['Communities', 'JoinRequests', 'Members', 'Dashboard'],
     }),
     replaceInviteCode: build.mutation<CommunityResponse, string>({
       query: (id) => ({ method: 'POST', url: `/communities/${id}/invite-code` }),

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../context/ConfirmContext';
+import { formatCommunityName } from '../i18n/formatNames';
 import { selectIsOnline } from '../reducers/connectivity';
 import { getFailureCode } from '../utils/errors';
 import { listChangedNames } from '../utils/merge';
@@ -63,7 +64,8 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
   async function confirmScope(scopeId: string | null, values: Values): Promise<boolean> {
     if (scopeId === resource.getScopeId(values)) return true;
     setIsPublished(true);
-    const name = communities.find(({ id }) => id === scopeId)?.name;
+    const scope = communities.find(({ id }) => id === scopeId);
+    const name = scope && formatCommunityName(scope, communities);
     return confirm({
       title: t('drafts.otherScopeTitle', { name }),
       message: t('drafts.otherScopeMessage'),
@@ -82,6 +84,7 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
   const form = useDraftForm({
     draftKey,
     schema: resource.schema,
+    fieldsByFailure: resource.fieldsByFailure,
     defaultValues,
     // A default such as a date can differ when the draft is restored.
     listDraftNames: () => Object.keys(defaultValues),

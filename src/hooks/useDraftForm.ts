@@ -1,10 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { draftDeleted, draftSaved, selectDraft } from '../reducers/drafts';
+import { describeError, type FailureCode, getFailureCode } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
 import { isEqualJson, listChangedNames, pickValues } from '../utils/merge';
 import { type AsyncAction, useAction } from './useAction';
@@ -24,6 +31,8 @@ type DraftFormOptions<Values extends FieldValues> = {
   draftKey: string;
   schema: z.ZodType<Values, Values>;
   defaultValues: NoInfer<Values | DefaultValues<Values>>;
+  /** Names the field beside which a refusal by the server is shown. */
+  fieldsByFailure?: Partial<Record<FailureCode, Path<Values>>>;
   /** Chooses the fields that the draft holds. By default these are the changed ones. */
   listDraftNames?(changedNames: string[]): string[];
   /** Returning `cancelled` keeps the draft. */
@@ -58,6 +67,7 @@ export function useDraftForm<Values extends FieldValues>({
   draftKey,
   schema,
   defaultValues,
+  fieldsByFailure,
   listDraftNames = (changedNames) => changedNames,
   onSubmit,
 }: DraftFormOptions<Values>) {
@@ -114,8 +124,17 @@ export function useDraftForm<Values extends FieldValues>({
     else store.dispatch(draftDeleted(draftKey));
   }
 
+  const showValidationToast = () => showErrorToast(t('validation.checkFields'));
+
+  function showFieldFailure(error: unknown) {
+    const fieldName = fieldsByFailure?.[getFailureCode(error)];
+    if (!fieldName) throw error;
+    form.setError(fieldName, { message: describeError(error) }, { shouldFocus: true });
+    showValidationToast();
+  }
+
   const submit = useAction(() =>
-    form.handleSubmit(submitValues, () => showErrorToast(t('validation.checkFields')))(),
+    form.handleSubmit(submitValues, showValidationToast)().catch(showFieldFailure),
   );
 
   function discardDraft() {

@@ -21,6 +21,7 @@ export function useEditForm<Values extends FieldValues, Item extends EditableIte
   const form = useDraftForm({
     draftKey,
     schema: resource.schema,
+    fieldsByFailure: resource.fieldsByFailure,
     defaultValues: resource.buildValues(item),
     listDraftNames: (changedNames) => addRelatedNames(resource.mergeFields, changedNames),
     async onSubmit(values, { requestId, baseValues, sentValues }) {

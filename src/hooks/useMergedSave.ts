@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import type { z } from 'zod';
-import { getFailureCode } from '../utils/errors';
+import { type FailureCode, getFailureCode } from '../utils/errors';
 import {
   type Conflict,
   type Edit,
@@ -16,6 +16,7 @@ export type EditableItem = { id: string; version?: number };
 /** How one type of item maps to a form and to its endpoints. */
 export type UpdatableResource<Values extends FieldValues, Item extends EditableItem> = {
   schema: z.ZodType<Values, Values>;
+  fieldsByFailure?: Partial<Record<FailureCode, Path<Values>>>;
   mergeFields: MergeFields<Values>;
   buildValues(item: Item): Values;
   fetchItem(id: string): Promise<Item>;

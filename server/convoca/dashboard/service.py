@@ -23,10 +23,11 @@ ACTIVITY_PERIOD = timedelta(days=14)
 
 
 async def get_dashboard(session: AsyncSession, *, actor: Actor, query: DashboardQuery) -> Dashboard:
-    community_ids = actor.community_ids
+    joined_ids = actor.community_ids
     if query.community_id is not None:
-        community_ids = await list_joined_subtree_ids(session, actor, query.community_id)
-    community_ids = list(filterfalse(actor.is_archived, community_ids))
+        joined_ids = await list_joined_subtree_ids(session, actor, query.community_id)
+    # An archive has no tasks for its members, but its reports still need a decision.
+    community_ids = list(filterfalse(actor.is_archived, joined_ids))
     since = get_current_time() - ACTIVITY_PERIOD
 
     announcements = await load_pending_announcements(
@@ -43,7 +44,7 @@ async def get_dashboard(session: AsyncSession, *, actor: Actor, query: Dashboard
     task_counts = [announcements.counts[Group.UNACKNOWLEDGED], poll_count]
 
     return Dashboard(
-        reviews=await list_review_queues(session, actor=actor, community_ids=community_ids),
+        reviews=await list_review_queues(session, actor=actor, community_ids=joined_ids),
         announcements=announcements.items,
         earlier_announcement_ids=announcements.earlier_ids,
         earlier_announcement_count=announcements.counts[Group.EARLIER],

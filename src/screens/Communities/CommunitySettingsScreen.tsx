@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { CommunityLoader } from '../../components/content/CommunityLoader';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormSwitch } from '../../components/forms/FormFields';
 import { RowGroup } from '../../components/layout/Card';
+import { Notice } from '../../components/states/Notice';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExport } from '../../hooks/useDownloads';
@@ -26,10 +28,14 @@ function CommunitySettingsForm({ community }: CommunityTabProps) {
       closeScreen(navigation);
     },
   });
+  const requiresApproval = useWatch({ control: form.control, name: 'requiresApproval' });
 
   return (
     <EditorScreen title={t('communities.settings')} submitLabel={t('common.save')} form={form}>
       <CommunityFields control={form.control} />
+      {community.requiresApproval && !requiresApproval && (
+        <Notice icon="account-check-outline" tone="amber" message={t('communities.admitWaiting')} />
+      )}
       <RowGroup>
         <FormSwitch
           control={form.control}
@@ -43,7 +49,7 @@ function CommunitySettingsForm({ community }: CommunityTabProps) {
           hint={t('communities.calendarFeedHint')}
         />
       </RowGroup>
-      {community.canPublish && (
+      {community.role === 'organizer' && (
         <Button
           variant="tonal"
           icon="tray-arrow-down"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { SelectField } from '../../components/inputs/SelectField';
 import type { ScreenProps } from '../../constants/routes';
-import { useCommunityTree } from '../../hooks/useCommunities';
+import { useCommunityTree, useFormatCommunityName } from '../../hooks/useCommunities';
 import { useCreateForm } from '../../hooks/useCreateForm';
 import { replaceScreen } from '../../utils/navigation';
 import { CommunityFields } from './CommunityFields';
@@ -13,9 +13,10 @@ import { useCommunityResource } from './useCommunityResource';
 export function SubCommunityEditorScreen({ route, navigation }: ScreenProps<'SubCommunityEditor'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
+  const formatName = useFormatCommunityName();
   const parentChoices = useCommunityTree(communityId)
     .filter(({ canAddSubCommunity }) => canAddSubCommunity)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map((parent) => ({ value: parent.id, label: formatName(parent) }));
   const form = useCreateForm({
     draftKey: `subCommunity:${communityId}`,
     resource: useCommunityResource(),

@@ -22,6 +22,7 @@ export function useCommunityResource(): CreatableResource<CommunityValues, Commu
   const [updateCommunity] = useUpdateCommunityMutation();
   return {
     schema: COMMUNITY_SCHEMA,
+    fieldsByFailure: { community_name_taken: 'name' },
     mergeFields: buildCommunityMergeFields(),
     buildValues: buildCommunityValues,
     getScopeId: ({ parentId }) => parentId,

@@ -13,6 +13,7 @@ export function useDisplayNameForm(onSaved?: () => void) {
   return useDraftForm({
     draftKey: 'displayName',
     schema: SCHEMA,
+    fieldsByFailure: { reserved_name: 'displayName' },
     defaultValues: { displayName: profile?.displayName ?? '' },
     async onSubmit(values) {
       await updateProfile(values).unwrap();

@@ -7,7 +7,7 @@ import { buildPost } from '../../builders/discussions';
 import { buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressSheetButton } from '../../support/openSheet';
-import { pressControl, renderScreen } from '../../support/renderApp';
+import { pressControl, renderScreen, typeText } from '../../support/renderApp';
 import { renderThread, serveThread } from '../Discussions/renderThread';
 
 const ARCHIVE_URL = '/communities/a/archive';
@@ -65,6 +65,18 @@ it.each([
   await pressControl('New sub-community');
 
   expect(screen.getByRole('button', { name: `Part of: ${expectedParent}` })).toBeOnTheScreen();
+});
+
+it('highlights the name field when a sibling has that name', async () => {
+  serveCommunities(ROOT, BUILDING_A);
+  server.onPost('/communities/elm/sub-communities').reply(409, { code: 'community_name_taken' });
+  await renderScreen('SubCommunityEditor', { communityId: 'elm' });
+  await typeText('Name', 'Building A');
+
+  await pressControl('Create');
+
+  expect(screen.getByText(/already has this name/)).toBeOnTheScreen();
+  expect(screen.getByText('Check the highlighted fields')).toBeOnTheScreen();
 });
 
 describe('the menu', () => {

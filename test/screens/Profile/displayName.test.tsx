@@ -30,6 +30,15 @@ describe('a new user', () => {
     expect(screen.getByText('Use at least 2 characters')).toBeOnTheScreen();
   });
 
+  it('is told that a name is reserved', async () => {
+    server.onPatch('/me').reply(422, { code: 'reserved_name' });
+
+    await typeText('Your name', 'Deleted member');
+    await pressControl('Continue');
+
+    expect(screen.getByText(/mistake this name for someone else/)).toBeOnTheScreen();
+  });
+
   it('can go back to sign in with another address', async () => {
     await pressControl('Back');
 
