@@ -3,11 +3,15 @@ import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   Acknowledgement,
   AnnouncementCreate,
+  AnnouncementDeletion,
   AnnouncementDetail,
   AnnouncementUpdate,
+  PageAnnouncementDeletion,
   PageAnnouncementSummary,
+  PageAnnouncementVersionResponse,
   PageRecipient,
   ReminderReach,
+  VersionedRequest,
 } from './schema';
 
 export const getAnnouncementTags = (id: string): Tag[] => [
@@ -52,6 +56,25 @@ export const announcementsApi = baseApi.injectEndpoints({
         'Members',
       ],
     }),
+    listAnnouncementVersions: build.infiniteQuery<PageAnnouncementVersionResponse, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: id, pageParam: cursor }) => ({
+        url: `/announcements/${id}/versions`,
+        params: { cursor },
+      }),
+      providesTags: (_page, _error, id) => [{ type: 'Announcement', id }],
+    }),
+    listDeletedAnnouncements: build.infiniteQuery<PageAnnouncementDeletion, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: communityId, pageParam: cursor }) => ({
+        url: `/communities/${communityId}/deleted-announcements`,
+        params: { cursor },
+      }),
+      providesTags: ['Announcements'],
+    }),
+    getDeletedAnnouncement: build.query<AnnouncementDeletion, string>({
+      query: (id) => `/deleted-announcements/${id}`,
+    }),
     createAnnouncement: build.mutation<
       AnnouncementDetail,
       AnnouncementCreate & { communityId: string }
@@ -75,9 +98,13 @@ export const announcementsApi = baseApi.injectEndpoints({
       query: (id) => ({ method: 'PUT', url: `/announcements/${id}/seen` }),
       invalidatesTags: (_result, _error, id) => getAnnouncementTags(id),
     }),
-    acknowledgeAnnouncement: build.mutation<Acknowledgement, string>({
-      query: (id) => ({ method: 'PUT', url: `/announcements/${id}/acknowledgement` }),
-      invalidatesTags: (_result, _error, id) => getAnnouncementTags(id),
+    acknowledgeAnnouncement: build.mutation<Acknowledgement, VersionedRequest & { id: string }>({
+      query: ({ id, ...data }) => ({
+        method: 'PUT',
+        url: `/announcements/${id}/acknowledgement`,
+        data,
+      }),
+      invalidatesTags: (_result, _error, { id }) => getAnnouncementTags(id),
     }),
     getReminderReach: build.query<ReminderReach, string>({
       query: (id) => `/announcements/${id}/reminder-reach`,
@@ -95,6 +122,9 @@ export const {
   useGetAnnouncementQuery,
   useLazyGetAnnouncementQuery,
   useListRecipientsInfiniteQuery,
+  useListAnnouncementVersionsInfiniteQuery,
+  useListDeletedAnnouncementsInfiniteQuery,
+  useGetDeletedAnnouncementQuery,
   useCreateAnnouncementMutation,
   useUpdateAnnouncementMutation,
   useDeleteAnnouncementMutation,

@@ -66,6 +66,10 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(listAnnouncements, listArgumentIds),
   keepOffline(getAnnouncement, listDetailIds),
   keepOffline(listRecipients, (_data, { id }, findParentIds) => findParentIds(getAnnouncement, id)),
+  keepOffline(announcementsApi.endpoints.listAnnouncementVersions, (_data, id, findParentIds) =>
+    findParentIds(getAnnouncement, id),
+  ),
+  keepOffline(announcementsApi.endpoints.listDeletedAnnouncements, listArgumentIds),
   keepOffline(listPolls, listFilterIds),
   keepOffline(getPoll, listDetailIds, { redactData: redactLiveAnonymousResults }),
   keepOffline(listNamedVotes, (_data, id, findParentIds) => findParentIds(getPoll, id)),

@@ -31,6 +31,8 @@ export type RootStackParams = {
 
   Announcement: { announcementId: string };
   AnnouncementEditor: InCommunity | { announcementId: string };
+  AnnouncementVersions: { announcementId: string };
+  DeletedAnnouncements: InCommunity;
   Recipients: { announcementId: string; acknowledged: boolean };
 
   Poll: { pollId: string };

@@ -6,6 +6,8 @@ import type { RootStackParams } from '../constants/routes';
 import { useSession } from '../context/SessionContext';
 import { AnnouncementEditorScreen } from '../screens/Announcements/AnnouncementEditorScreen/AnnouncementEditorScreen';
 import { AnnouncementScreen } from '../screens/Announcements/AnnouncementScreen/AnnouncementScreen';
+import { AnnouncementVersionsScreen } from '../screens/Announcements/AnnouncementVersionsScreen';
+import { DeletedAnnouncementsScreen } from '../screens/Announcements/DeletedAnnouncementsScreen';
 import { RecipientsScreen } from '../screens/Announcements/RecipientsScreen';
 import { SignInCodeScreen } from '../screens/Auth/SignInCodeScreen/SignInCodeScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen/SignInScreen';
@@ -90,6 +92,8 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
     <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+    <Stack.Screen name="AnnouncementVersions" component={AnnouncementVersionsScreen} />
+    <Stack.Screen name="DeletedAnnouncements" component={DeletedAnnouncementsScreen} />
     <Stack.Screen name="Recipients" component={RecipientsScreen} />
     <Stack.Screen name="Poll" component={PollScreen} />
     <Stack.Screen name="PollVotes" component={PollVotesScreen} />

@@ -28,6 +28,8 @@ type PagedListProps<Item> = Pick<
   layout: 'rows' | 'cards' | 'plain';
   empty: ReactElement | null;
   header?: ReactNode;
+  /** Shown below the last page. */
+  footer?: ReactElement;
   /** Keeps the visible items in position when others are inserted above them. */
   keepsScrollPosition?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
@@ -37,7 +39,6 @@ const Separator = () => <View style={styles.separator} />;
 
 function NextPageIndicator({ query }: { query: PagedQuery }) {
   const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
   if (query.isFetching) {
     return <ActivityIndicator aria-label={t('states.loading')} style={styles.indicator} />;
   }
@@ -53,6 +54,7 @@ export function PagedList<Item>({
   layout,
   empty,
   header,
+  footer,
   keepsScrollPosition,
   listRef,
   viewabilityConfig,
@@ -87,7 +89,7 @@ export function PagedList<Item>({
       ItemSeparatorComponent={layout === 'cards' ? Separator : null}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
-      ListFooterComponent={<NextPageIndicator query={query} />}
+      ListFooterComponent={query.hasNextPage ? <NextPageIndicator query={query} /> : footer}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}

@@ -18,6 +18,7 @@ import { formatAge } from '../../i18n/formatDates';
 import { formatUserName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
+import { DeletedAnnouncementsLink } from './DeletedAnnouncementsLink';
 
 function StatusBadge({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation();
@@ -88,6 +89,7 @@ export function AnnouncementListScreen({ community }: CommunityTabProps) {
         items={flattenPages(query.currentData)}
         getKey={(announcement) => announcement.id}
         renderItem={(announcement) => <AnnouncementCard announcement={announcement} />}
+        footer={<DeletedAnnouncementsLink communityId={community.id} />}
         empty={
           <EmptyState
             {...FEATURE_ICONS.announcements}

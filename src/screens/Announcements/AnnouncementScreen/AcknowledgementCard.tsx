@@ -40,6 +40,7 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
   const recipients = flattenPages(query.currentData);
   const totalCount = acknowledged ? progress.acknowledgedCount : pendingCount;
   const isListComplete = query.isSuccess && !query.isFetching && !query.hasNextPage;
+  const outdatedCount = announcement.outdatedAcknowledgementCount ?? 0;
   const share = getShare(progress.acknowledgedCount, progress.recipientCount);
 
   return (
@@ -49,6 +50,9 @@ export function AcknowledgementCard({ announcement, progress }: AcknowledgementC
         <Caption>{formatPercent(share)}</Caption>
       </SpreadRow>
       <ProgressBar color="green" share={share} />
+      {outdatedCount > 0 && (
+        <Caption>{t('announcements.outdatedCount', { count: outdatedCount })}</Caption>
+      )}
       <RecipientFilter progress={progress} acknowledged={acknowledged} onChange={setAcknowledged} />
       {query.error && !query.currentData && <FieldError message={describeError(query.error)} />}
       {recipients.slice(0, PREVIEW_COUNT).map((recipient) => (

@@ -16,7 +16,6 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Notice } from '../../../components/states/Notice';
-import { FallbackScreen } from '../../../components/states/QueryFallback';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
@@ -26,6 +25,7 @@ import { formatAge, formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 import { AcknowledgementCard } from './AcknowledgementCard';
+import { AnnouncementFallback } from './AnnouncementFallback';
 import { AnnouncementMenu } from './AnnouncementMenu';
 import { Attachment } from './Attachment';
 
@@ -36,24 +36,32 @@ function AcknowledgementFooter({ announcement, isFetching }: AcknowledgementFoot
   const isArchived = useIsArchived(announcement.communityId);
   const [acknowledgeAnnouncement, { isSuccess }] = useAcknowledgeAnnouncementMutation();
   const acknowledge = useAction(async () => {
-    await acknowledgeAnnouncement(announcement.id).unwrap();
+    await acknowledgeAnnouncement({
+      id: announcement.id,
+      expectedVersion: announcement.version,
+    }).unwrap();
     playConfirmationHaptic();
   });
 
   if (announcement.acknowledgedAt) {
+    const date = formatDateTime(announcement.acknowledgedAt);
     return (
       <Notice
         icon="check-circle"
         tone="green"
-        message={t('announcements.confirmedAt', {
-          date: formatDateTime(announcement.acknowledgedAt),
-        })}
+        message={
+          announcement.isAcknowledgementOutdated
+            ? t('announcements.confirmedEarlierAt', { date })
+            : t('announcements.confirmedAt', { date })
+        }
       />
     );
   }
   if (isArchived) return <ArchivedNotice />;
   return (
     <Button
+      // The new button ignores a tap that was meant for the previous text.
+      key={announcement.version}
       icon="check"
       label={t('announcements.acknowledge')}
       isBusy={acknowledge.isBusy || (isSuccess && isFetching)}
@@ -62,7 +70,7 @@ function AcknowledgementFooter({ announcement, isFetching }: AcknowledgementFoot
   );
 }
 
-export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
+export function AnnouncementScreen({ route, navigation }: ScreenProps<'Announcement'>) {
   const { t } = useTranslation();
   const { announcementId } = route.params;
   const query = useGetAnnouncementQuery(announcementId);
@@ -77,7 +85,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
     if (isUnseen) void markSeen(announcementId);
   }, [announcementId, isUnseen, markSeen]);
 
-  if (!announcement) return <FallbackScreen title={title} query={query} />;
+  if (!announcement) return <AnnouncementFallback announcementId={announcementId} query={query} />;
   return (
     <Screen
       header={
@@ -112,6 +120,15 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
         {announcement.attachments.map((file) => (
           <Attachment key={file.id} file={file} />
         ))}
+        {announcement.hasEarlierVersions && (
+          <Notice
+            icon="history"
+            tone="amber"
+            message={t('announcements.changedAfterConfirmation')}
+            actionLabel={t('announcements.readVersions')}
+            onAction={() => navigation.navigate('AnnouncementVersions', { announcementId })}
+          />
+        )}
         {announcement.progress && (
           <AcknowledgementCard announcement={announcement} progress={announcement.progress} />
         )}
