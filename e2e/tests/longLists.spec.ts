@@ -18,15 +18,16 @@ test('earlier replies load above the reply that an alert opened', async ({
   await createPost(organizer, thread, { body: 'It is repaired.', parentId: thread.id });
   await signIn(page, member);
   await getTab(page, 'Inbox').click();
+  // Posts are marked as read only once the list has finished scrolling to the reply.
+  const readMarkerRequest = page.waitForRequest(/\/read-marker$/);
   await openItem(page, 'Reply from Olga Ortiz');
-  await expect(getText(page, 'It is repaired.')).toBeVisible();
-  // FlashList does not keep the position during the 200 ms after it has scrolled to an item.
-  await page.waitForTimeout(1000);
+  await readMarkerRequest;
+  await expect(getText(page, 'It is repaired.')).toBeInViewport();
 
   await pressButton(page, 'Show earlier replies');
 
-  await expect(getText(page, 'Reply 70')).toBeVisible();
-  await expect(getText(page, 'It is repaired.')).toBeInViewport();
+  await expect(getText(page, 'Reply 50')).toBeVisible();
+  await expect(getText(page, 'Reply 51')).toBeInViewport();
 });
 
 test('a ranked option dragged to the edge scrolls the ballot', async ({

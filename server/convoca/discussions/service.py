@@ -171,8 +171,9 @@ async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> 
     post.body = post.search_text = ""
     if not post.is_root:
         thread.reply_count -= 1
-    elif thread.reply_count == 0:
+    elif thread.reply_count == 0 or thread.is_title_hidden:
         thread.title = thread.search_text = ""
+        thread.is_title_hidden = False
     await publish_thread_change(session, RealtimeEventType.POST_UPDATED, thread)
 
 

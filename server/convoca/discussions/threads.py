@@ -25,7 +25,7 @@ from convoca.realtime.schemas import RealtimeEventType
 def can_edit_title(actor: Actor, thread: Thread, root_author_id: UUID | None) -> bool:
     if thread.subject_type is not SubjectType.GENERAL or thread.is_title_hidden:
         return False
-    return root_author_id == actor.id or actor.has_role(thread.community_id, Role.ORGANIZER)
+    return root_author_id == actor.id or actor.has_role(thread.community_id, Role.MODERATOR)
 
 
 async def get_own_mute(session: AsyncSession, *, actor: Actor, community_id: UUID) -> Mute | None:

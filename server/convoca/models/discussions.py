@@ -43,7 +43,7 @@ class Thread(Searchable, Base):
 
     id: Mapped[PrimaryKey]
     community_id: Mapped[CommunityId]
-    # Empty if the root post was deleted while the thread had no replies.
+    # Empty if the root post was deleted while it was hidden or had no replies.
     title: Mapped[str]
     subject_type: Mapped[SubjectType]
     subject_id: Mapped[UUID | None]

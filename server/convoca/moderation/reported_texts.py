@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_ids
+from convoca.models.discussions import Thread
 from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.moderation.schemas import ReportedText, Target
 from convoca.moderation.targets import TARGET_QUERIES, TargetKey
@@ -34,8 +35,10 @@ def copy_reported_text(report: Report, target: Target) -> None:
     if target.type in (TargetType.USER, TargetType.COMMENT):
         return
     report.reported_body = target.body
-    # A post's title is its thread's, which can be hidden or deleted while the post remains.
-    if target.type is not TargetType.POST:
+    if target.type is TargetType.POST:
+        # Only a root post, which has its thread's id, owns the title.
+        report.reported_title = select(Thread.title).filter_by(id=target.id).scalar_subquery()
+    else:
         report.reported_title = target.title
 
 

@@ -18,8 +18,8 @@ async def test_author_edits_the_title(member, edit_title):
     assert (await edit_title(member)).json()["title"] == "Radiator"
 
 
-async def test_organizer_edits_the_title_of_another_author(organizer, edit_title):
-    assert (await edit_title(organizer)).json()["title"] == "Radiator"
+async def test_moderator_edits_the_title_of_another_author(moderator, edit_title):
+    assert (await edit_title(moderator)).json()["title"] == "Radiator"
 
 
 async def test_edited_title_is_searchable(factory, community, member, edit_title):
@@ -57,3 +57,25 @@ async def test_deleting_the_only_post_erases_the_title(client, factory, thread_i
     await client.delete(f"/posts/{thread_id}", auth=member)
 
     assert (await factory.get_json(f"/threads/{thread_id}", member))["title"] == ""
+
+
+async def test_deleting_a_hidden_root_post_erases_the_title(
+    client, factory, community, thread_id, organizer, member
+):
+    await factory.create_post(thread_id, organizer)
+    await factory.moderate_target(community, "hide", "post", thread_id)
+
+    await client.delete(f"/posts/{thread_id}", auth=member)
+
+    assert (await factory.get_json(f"/threads/{thread_id}", member))["title"] == ""
+
+
+async def test_report_of_the_root_post_keeps_the_title_from_before_an_edit(
+    factory, community, thread_id, organizer, member, edit_title
+):
+    await factory.create_report(community, organizer, "post", thread_id)
+
+    await edit_title(member)
+
+    (item,) = await factory.list_items(f"/communities/{community.id}/reports", organizer)
+    assert item["target"]["reportedText"]["title"] == "Boilr"

@@ -4,8 +4,6 @@ import { discussionsApi } from '../../../api/discussions';
 import type { PostResponse, ThreadDetail } from '../../../api/schema';
 import { useAppDispatch } from '../../../hooks/useStore';
 
-const MAX_RESPONSE_AGE_SECONDS = 1;
-
 /** A post is new if it was unread on opening or arrived later. It stays so until the screen closes. */
 export function useNewPosts(thread: ThreadDetail) {
   const dispatch = useAppDispatch();
@@ -13,7 +11,7 @@ export function useNewPosts(thread: ThreadDetail) {
 
   // The screen can open from the cache, whose read state the first response then replaces.
   useEffect(() => {
-    const options = { subscribe: false, forceRefetch: MAX_RESPONSE_AGE_SECONDS };
+    const options = { subscribe: false, forceRefetch: true };
     void dispatch(discussionsApi.endpoints.getThread.initiate(thread.id, options)).then(
       ({ data }) => data && setThreadAtOpening(data),
     );

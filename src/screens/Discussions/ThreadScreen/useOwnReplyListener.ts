@@ -22,8 +22,9 @@ export function useOwnReplyListener(threadId: string, onProgress: (postId: strin
       if (pendingId === previousId) return;
       if (pendingId) return reportProgress(pendingId);
       // A reply that was refused or discarded still has an entry.
-      if (previousId && !selectOutboxEntry(store.getState(), previousId))
+      if (previousId && !selectOutboxEntry(store.getState(), previousId)) {
         reportProgress(previousId);
+      }
     });
   }, [store, threadId]);
 }
