@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ActionResponse, CommunityResponse, ReportCreate } from '../api/schema';
+import type { CommunityResponse, ReportCreate } from '../api/schema';
 
 export type RootTabParams = Record<'Home' | 'Communities' | 'Inbox' | 'Settings', undefined>;
 
@@ -61,7 +61,7 @@ export type RootStackParams = {
   Hide: ReportTarget;
   Moderation: InCommunity & { initialSection?: 'reports' | 'appeals' };
   Decisions: { refId: string } | undefined;
-  Appeal: { action: ActionResponse };
+  Appeal: { actionId: string };
 
   DisplayName: undefined;
   NotificationSettings: undefined;

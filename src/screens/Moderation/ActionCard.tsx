@@ -78,7 +78,7 @@ function ActionButtons({ action }: { action: ActionResponse }) {
       <Button
         isCompact
         label={t('appeals.appeal')}
-        onPress={() => navigation.navigate('Appeal', { action })}
+        onPress={() => navigation.navigate('Appeal', { actionId: action.id })}
       />
     );
   }

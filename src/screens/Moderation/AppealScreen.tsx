@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
-import { useCreateAppealMutation } from '../../api/moderation';
+import { useCreateAppealMutation, useListOwnActionsInfiniteQuery } from '../../api/moderation';
+import { flattenPages } from '../../api/paging';
+import type { ActionResponse } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
 import { Card } from '../../components/layout/Card';
+import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
@@ -13,9 +17,9 @@ import { ActionSummary } from './ActionCard';
 
 const SCHEMA = z.object({ text: buildTextSchema(LIMITS.AppealCreate.text) });
 
-export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
+function AppealForm({ action }: { action: ActionResponse }) {
   const { t } = useTranslation();
-  const { action } = route.params;
+  const navigation = useAppNavigation();
   const [createAppeal] = useCreateAppealMutation();
   const form = useDraftForm({
     draftKey: `appeal:${action.id}`,
@@ -41,4 +45,13 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
       />
     </EditorScreen>
   );
+}
+
+export function AppealScreen({ route }: ScreenProps<'Appeal'>) {
+  const query = useListOwnActionsInfiniteQuery({ refId: route.params.actionId });
+  const [action] = flattenPages(query.currentData);
+  if (action) return <AppealForm action={action} />;
+
+  const error = query.currentData ? { failureCode: 'not_found' } : query.error;
+  return <FallbackScreen query={{ ...query, error }} />;
 }
