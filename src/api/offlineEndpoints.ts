@@ -10,7 +10,7 @@ import { moderationApi } from './moderation';
 import { notificationsApi } from './notifications';
 import { flattenPages, type Page } from './paging';
 import { pollsApi } from './polls';
-import type { Dashboard, PollDetail } from './schema';
+import type { Dashboard, NotificationResponse, PollDetail } from './schema';
 
 type OfflineOptions<Data> = {
   /** Other screens open through this response, so the size limit excludes it last. */
@@ -54,6 +54,13 @@ const listRowIds = (data: { pages: Page<InCommunity>[] }) =>
 const listDashboardIds = ({ announcements, polls, events, files, threads }: Dashboard) =>
   [...announcements, ...polls, ...events, ...files, ...threads].flatMap(listDetailIds);
 
+/** A declined applicant is alerted about a community that they never joined. */
+function listNotificationIds(data: { pages: Page<NotificationResponse>[] }): string[] {
+  return flattenPages(data)
+    .filter(({ kind }) => kind !== 'join_declined')
+    .flatMap(listDetailIds);
+}
+
 /** A live tally that was fetched just after an early ballot would reveal that ballot. */
 function redactLiveAnonymousResults(poll: PollDetail): PollDetail {
   return poll.anonymous && poll.status === 'open' ? { ...poll, results: null } : poll;
@@ -88,11 +95,10 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(membershipsApi.endpoints.listMembers, listFilterIds),
   keepOffline(membershipsApi.endpoints.listJoinRequests, listArgumentIds),
   keepOffline(membershipsApi.endpoints.listOwnJoinRequests, listNoIds),
+  // The moderation queue and history are absent, because they can quote an anonymous answer.
   keepOffline(moderationApi.endpoints.getQueueCounts, listArgumentIds),
-  keepOffline(moderationApi.endpoints.listReportedItems, listRowIds),
-  keepOffline(moderationApi.endpoints.listActions, listRowIds),
   keepOffline(moderationApi.endpoints.listOwnActions, listRowIds),
-  keepOffline(notificationsApi.endpoints.listNotifications, listRowIds),
+  keepOffline(notificationsApi.endpoints.listNotifications, listNotificationIds),
   keepOffline(notificationsApi.endpoints.getUnreadCount, listNoIds),
   keepOffline(notificationsApi.endpoints.listPreferences, listArgumentIds),
   keepOffline(notificationsApi.endpoints.getQuietHours, listNoIds),

@@ -1,8 +1,11 @@
 import { communitiesApi } from '../../src/api/communities';
+import { moderationApi } from '../../src/api/moderation';
+import { notificationsApi } from '../../src/api/notifications';
 import { listStorableResponses } from '../../src/api/offlineCache';
 import { pollsApi } from '../../src/api/polls';
 import { type AppStore, createStore } from '../../src/store';
 import { buildCommunity, buildPage } from '../builders/common';
+import { buildNotification } from '../builders/notifications';
 import { buildPoll } from '../builders/polls';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { server } from '../support/fakeServer';
@@ -55,4 +58,22 @@ it("never stores the user's ballot", async () => {
   await store.dispatch(pollsApi.endpoints.getOwnBallot.initiate('repairs')).unwrap();
 
   expect(listStoredQueries()).toEqual([]);
+});
+
+it('never stores reported items, which can quote an anonymous answer', async () => {
+  server.onGet('/communities/elm/reports').reply(200, buildPage([]));
+
+  await store.dispatch(moderationApi.endpoints.listReportedItems.initiate('elm')).unwrap();
+
+  expect(listStoredQueries()).toEqual([]);
+});
+
+it('stores an inbox with an alert from a community that declined the user', async () => {
+  const notification = buildNotification({ kind: 'join_declined', communityId: 'oak' });
+  server.onGet('/notifications').reply(200, buildPage([notification]));
+  await store.dispatch(communitiesApi.endpoints.listCommunities.initiate());
+
+  await store.dispatch(notificationsApi.endpoints.listNotifications.initiate());
+
+  expect(listStoredQueries()).toContainEqual(['listNotifications', undefined]);
 });

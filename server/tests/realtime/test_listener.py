@@ -2,7 +2,10 @@ import asyncio
 from contextlib import asynccontextmanager
 from unittest.mock import patch
 
+import pytest
 from sqlalchemy import text
+
+from convoca.realtime.listener import get_tick_seconds
 
 TIMEOUT_SECONDS = 10
 # The listener's connection runs no statements but LISTEN and its health check.
@@ -65,6 +68,24 @@ async def test_replies_and_their_notifications_within_one_interval_are_coalesced
             await factory.create_post(thread["id"], organizer)
 
     assert sorted(await socket.drain_event_types()) == ["notification.created", "post.created"]
+
+
+async def test_counter_event_waits_for_a_full_tick_while_content_does_not(
+    factory, open_socket, community, member, monkeypatch
+):
+    event = await factory.create_event(community)
+    socket = await open_socket(member)
+    monkeypatch.setattr("convoca.realtime.listener.TICKS_PER_FULL_TICK", 1_000_000)
+
+    await factory.set_rsvp(event, member)
+    await factory.create_thread(community)
+
+    assert await socket.drain_event_types() == ["post.created"]
+
+
+@pytest.mark.parametrize(("socket_count", "expected_seconds"), [(1, 0.2), (2500, 0.5), (9000, 0.8)])
+def test_tick_grows_with_the_socket_count(socket_count, expected_seconds):
+    assert get_tick_seconds(socket_count) == expected_seconds
 
 
 async def test_terminated_listener_sends_ready_and_resumes_delivery(
