@@ -91,7 +91,7 @@ describe('sign-out', () => {
   }
 
   beforeEach(() => {
-    server.onPost('/auth/sign-out').reply(204);
+    server.onPost('/auth/sign-out').reply(204, '');
   });
 
   it('revokes the session on the server', async () => {

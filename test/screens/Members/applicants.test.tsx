@@ -89,6 +89,7 @@ it("opens a declined applicant's alert", async () => {
     refType: 'own_join_request',
     refId: 'oak',
     title: '',
+    readAt: '2027-01-08T14:00:00Z',
   });
   server.onGet('/notifications').reply(200, buildPage([alert]));
   server.onGet('/me/join-requests').reply(200, buildPage([]));
