@@ -190,3 +190,14 @@ async def test_opening_a_file_marks_its_notification_read(client, factory, commu
     await client.put("/files/seen", json={"fileIds": [file["id"]]}, auth=member)
 
     assert await count_unread(factory, member) == 0
+
+
+async def test_voting_marks_the_notification_read_without_recording_the_time(
+    factory, community, member
+):
+    poll = await factory.create_poll(community, anonymous=True)
+
+    await factory.cast_ballot(poll, member, optionId=poll["options"][0]["id"])
+
+    [item] = await factory.list_items("/notifications", member)
+    assert item["readAt"] == item["createdAt"]

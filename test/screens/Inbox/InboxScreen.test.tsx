@@ -51,11 +51,11 @@ it.each<[Partial<NotificationResponse>, string]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it.each<[Partial<NotificationResponse>, string, object]>([
+it.each<[Partial<NotificationResponse>, string, object | undefined]>([
   [{ refType: 'announcement' }, 'Announcement', { announcementId: 'target' }],
   [{ refType: 'thread', postId: 'reply' }, 'Thread', { threadId: 'target', postId: 'reply' }],
   [{ refType: 'file' }, 'File', { fileId: 'target' }],
-  [{ refType: 'file', itemCount: 40 }, 'Community', { communityId: 'elm', initialTab: 'Files' }],
+  [{ refType: 'file', itemCount: 40 }, 'Files', undefined],
 ])('opens %j in the %s screen', async (overrides, name, params) => {
   const { navigation } = await renderInbox(buildNotification({ ...overrides, refId: 'target' }));
 
