@@ -17,6 +17,7 @@ from convoca.authorization.permissions import require_role
 from convoca.authorization.versions import require_version
 from convoca.communities.queries import list_sub_community_ids
 from convoca.core.clock import get_current_time
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.announcements import Announcement, AnnouncementReceipt
@@ -114,7 +115,7 @@ async def list_recipients(
         session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
     )
 
-    community = await session.get_one(Community, announcement.community_id)
+    community = await get_deletable_row(session, Community, announcement.community_id)
     user_ids = [user_id for user_id, _ in result.rows]
     sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
     items = [

@@ -12,6 +12,7 @@ from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.errors import ConflictError, ErrorCode
+from convoca.core.locks import prevent_deletion
 from convoca.core.search_text import build_search_text
 from convoca.discussions import subject_threads
 from convoca.files.attachments import add_attachments
@@ -129,7 +130,7 @@ async def delete_announcement(
 async def set_announcement_hidden(
     session: AsyncSession, announcement_id: UUID, *, is_hidden: bool
 ) -> None:
-    announcement = await session.get_one(Announcement, announcement_id)
+    announcement = await prevent_deletion(session, Announcement, announcement_id)
     announcement.status = AnnouncementStatus.HIDDEN if is_hidden else AnnouncementStatus.PUBLISHED
     await subject_threads.set_title_hidden(session, announcement.thread_id, is_hidden=is_hidden)
     await publish_announcement_change(session, announcement)

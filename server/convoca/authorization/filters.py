@@ -11,7 +11,6 @@ from sqlalchemy import (
     Uuid,
     and_,
     any_,
-    bindparam,
     literal,
     or_,
     select,
@@ -22,11 +21,6 @@ from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 
 IdExpression = UUID | SQLColumnExpression[UUID]
-
-
-def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
-    """Match a bound list of ids. Unlike IN, the SQL is the same for lists of any length."""
-    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:

@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
-from typing import Annotated
+from typing import Annotated, TypeVar
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
@@ -10,10 +11,12 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from convoca.core.errors import NotFoundError
 from convoca.core.logs import log_error_without_message
 from convoca.core.settings import DatabaseSettings
 from convoca.core.transaction_queue import TransactionQueue
 
+RowT = TypeVar("RowT")
 SessionFactory = async_sessionmaker[AsyncSession]
 AFTER_COMMIT_INFO_KEY = "after_commit_callbacks"
 
@@ -40,6 +43,14 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 
 
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def get_deletable_row(session: AsyncSession, model: type[RowT], row_id: UUID) -> RowT:
+    """Load a row that another request can delete after this one has learned its id."""
+    row = await session.get(model, row_id)
+    if row is None:
+        raise NotFoundError
+    return row
 
 
 def call_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[None]]) -> None:

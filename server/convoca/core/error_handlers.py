@@ -5,13 +5,12 @@ from asyncpg import CannotConnectNowError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError, NoResultFound
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from convoca.core.errors import ApiError, ErrorCode, NotFoundError
+from convoca.core.errors import ApiError, ErrorCode
 from convoca.core.logs import get_sqlstate, log_error_without_message
 from convoca.core.schemas import ResponseModel
 
@@ -23,7 +22,6 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
 }
 MAX_REPORTED_VALIDATION_ERRORS = 5
-FOREIGN_KEY_VIOLATION = "23503"
 # SQLSTATE classes: connection exception, transaction rollback, insufficient resources, shutdown.
 RETRYABLE_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 CONNECTION_ERRORS = (
@@ -82,17 +80,10 @@ async def handle_unavailable_database(_: Request, error: Exception) -> JSONRespo
     )
 
 
-async def handle_concurrent_deletion(request: Request, _error: Exception) -> JSONResponse:
-    """Respond to a request whose rows another request deleted after it had found them."""
-    return await handle_api_error(request, NotFoundError())
-
-
 async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
     sqlstate = get_sqlstate(error)
     if error.connection_invalidated or sqlstate.startswith(RETRYABLE_SQLSTATE_CLASSES):
         return await handle_unavailable_database(request, error)
-    if sqlstate == FOREIGN_KEY_VIOLATION:
-        return await handle_concurrent_deletion(request, error)
 
     log_error_without_message("Request", error)
     return await handle_unexpected_error(request, error)
@@ -104,8 +95,6 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     app.exception_handler(DBAPIError)(handle_database_error)
-    app.exception_handler(NoResultFound)(handle_concurrent_deletion)
-    app.exception_handler(StaleDataError)(handle_concurrent_deletion)
     for error_class in CONNECTION_ERRORS:
         app.exception_handler(error_class)(handle_unavailable_database)
     app.exception_handler(Exception)(handle_unexpected_error)

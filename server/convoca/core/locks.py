@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import Select, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.errors import NotFoundError
+
 EXCLUSIVE_LOCK = text("SELECT pg_advisory_xact_lock(:scope, :key)")
 SHARED_LOCK = text("SELECT pg_advisory_xact_lock_shared(:scope, :key)")
 
@@ -46,3 +48,16 @@ def add_row_lock(
 async def lock_row(session: AsyncSession, model: type[RowT], row_id: UUID) -> RowT | None:
     """Lock and reload a row. Return None if it does not exist, or was deleted during the wait."""
     return await session.scalar(add_row_lock(select(model).filter_by(id=row_id), model))
+
+
+def add_deletion_lock(statement: Select[*ColumnTs], model: type[Any]) -> Select[*ColumnTs]:
+    """Add FOR KEY SHARE, which blocks a deletion of the selected rows but not an update."""
+    return statement.with_for_update(of=model, read=True, key_share=True)
+
+
+async def prevent_deletion(session: AsyncSession, model: type[RowT], row_id: UUID) -> RowT:
+    """Keep a row that a write depends on. Raise NotFoundError if it has just been deleted."""
+    row = await session.scalar(add_deletion_lock(select(model).filter_by(id=row_id), model))
+    if row is None:
+        raise NotFoundError
+    return row

@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import BindParameter, ColumnElement, Integer, Select, bindparam, literal, tuple_
+from sqlalchemy import BindParameter, ColumnElement, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -17,8 +17,6 @@ from convoca.core.schemas import UNSTORABLE_CHARACTER, RequestModel, ResponseMod
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
-# Rendered into the SQL, because a cached plan for `LIMIT $1` is chosen for a tenth of all rows.
-LITERAL_LIMIT = bindparam("limit", type_=Integer, literal_execute=True)
 
 ItemT = TypeVar("ItemT")
 ColumnTs = TypeVarTuple("ColumnTs")

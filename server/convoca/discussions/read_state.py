@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, match_membership
 from convoca.authorization.permissions import get_content
+from convoca.core.locks import prevent_deletion
 from convoca.discussions.schemas import ReadMarkerUpdate
 from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
@@ -80,6 +81,7 @@ async def mark_thread_read(
 ) -> None:
     thread = await get_content(session, actor, Thread, thread_id)
 
+    await prevent_deletion(session, Thread, thread_id)
     await save_read_posts(session, actor, thread, request)
     await mark_post_notifications_read(session, actor=actor, post_ids=request.post_ids)
     unread_post_ids = select_unread_post_ids(thread_id=thread_id, user_id=actor.id)

@@ -10,10 +10,11 @@ from convoca.authorization.permissions import get_content, require_membership
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, POSTS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from convoca.core.locks import add_row_lock
+from convoca.core.locks import add_row_lock, prevent_deletion
 from convoca.core.search_text import build_search_text
 from convoca.discussions.post_queries import build_post_response, get_post_in_thread
 from convoca.discussions.schemas import PostCreate, PostResponse, ThreadCreate
+from convoca.models.communities import Community
 from convoca.models.discussions import Post, PostStatus, SubjectType, Thread
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
@@ -76,6 +77,7 @@ async def create_thread(
     await require_not_muted(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
 
+    await prevent_deletion(session, Community, community_id)
     thread = Thread(
         id=request.id,
         community_id=community_id,

@@ -5,7 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.locks import prevent_deletion
 from convoca.core.search_text import build_search_text
+from convoca.models.communities import Community
 from convoca.models.discussions import SubjectType, Thread
 
 
@@ -17,6 +19,7 @@ async def create_subject_thread(
     community_id: UUID,
     title: str,
 ) -> UUID:
+    await prevent_deletion(session, Community, community_id)
     thread = Thread(
         community_id=community_id,
         title=title,

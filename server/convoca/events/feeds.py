@@ -10,6 +10,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership, select_subtree_ids
 from convoca.authorization.permissions import require_membership
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
+from convoca.core.locks import prevent_deletion
 from convoca.events.ical import render_calendar
 from convoca.models.base import build_upsert
 from convoca.models.communities import Community, Membership
@@ -25,7 +26,7 @@ async def find_feed_token(session: AsyncSession, *, actor: Actor, community_id: 
 async def create_feed_token(session: AsyncSession, *, actor: Actor, community_id: UUID) -> str:
     """Create the actor's link. Their earlier link for this community stops working."""
     require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
+    community = await prevent_deletion(session, Community, community_id)
     if not community.calendar_feed_enabled:
         raise ConflictError(ErrorCode.CALENDAR_FEED_DISABLED, "calendarFeedEnabled is false")
 

@@ -6,6 +6,7 @@ import icalendar
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.database import get_deletable_row
 from convoca.models.communities import Community
 from convoca.models.events import Event, EventStatus
 
@@ -55,7 +56,7 @@ def render_calendar(events: Iterable[Event], *, name: str | None = None) -> byte
 
 
 async def render_community_calendar(session: AsyncSession, community_id: UUID) -> bytes:
-    community = await session.get_one(Community, community_id)
+    community = await get_deletable_row(session, Community, community_id)
     events = await session.scalars(
         select(Event).where(Event.community_id == community_id).order_by(Event.starts_at)
     )

@@ -10,6 +10,7 @@ from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_membership
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.communities.queries import can_upload
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
 from convoca.core.search_text import build_search_text
 from convoca.core.text import build_comparison_key
@@ -59,7 +60,7 @@ async def publish_file_store_change(session: AsyncSession, community_id: UUID) -
 
 async def authorize_upload(session: AsyncSession, actor: Actor, community_id: UUID) -> Community:
     require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
+    community = await get_deletable_row(session, Community, community_id)
     if not can_upload(actor, community):
         raise ForbiddenError(ErrorCode.FORBIDDEN, "role=organizer or membersCanUpload is required")
     await require_not_muted(session, actor, community_id)
@@ -112,7 +113,9 @@ async def lock_managed_directory(
     directory = await get_content(session, actor, Directory, directory_id)
     if not can_manage_entry(actor, directory.community_id, directory.created_by):
         raise ForbiddenError(ErrorCode.FORBIDDEN, "only the creator or an organizer may change it")
-    await lock_file_store(session, await session.get_one(Community, directory.community_id))
+    await lock_file_store(
+        session, await get_deletable_row(session, Community, directory.community_id)
+    )
     return await get_content(session, actor, Directory, directory_id, for_update=True)
 
 

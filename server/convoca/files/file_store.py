@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_membership
+from convoca.core.database import get_deletable_row
 from convoca.core.text import build_natural_sort_key
 from convoca.files.paths import list_path_lineage
 from convoca.files.queries import can_manage_entry, match_restricted_files, match_visible_files
@@ -65,7 +66,7 @@ async def list_directories(
 
 async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: UUID) -> FileStore:
     require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
+    community = await get_deletable_row(session, Community, community_id)
     return FileStore(
         directories=await list_directories(session, actor, community_id),
         used_bytes=await get_used_bytes(session, community),

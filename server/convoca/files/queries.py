@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, match_membership
 from convoca.authorization.permissions import can_see_hidden_content, require_membership
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
@@ -58,7 +59,7 @@ def build_file_metadata(actor: Actor, file: File) -> FileMetadata:
 
 
 async def can_review_reported_file(session: AsyncSession, actor: Actor, file: File) -> bool:
-    community = await session.get_one(Community, file.community_id)
+    community = await get_deletable_row(session, Community, file.community_id)
     if not actor.has_inherited_role(community, Role.MODERATOR):
         return False
     target = {"community_id": community.id, "target_type": TargetType.FILE, "target_id": file.id}
@@ -71,7 +72,7 @@ async def can_review_reported_file(session: AsyncSession, actor: Actor, file: Fi
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
     if file.announcement_id is None:
         return file.uploader_id == actor.id
-    announcement = await session.get_one(Announcement, file.announcement_id)
+    announcement = await get_deletable_row(session, Announcement, file.announcement_id)
     return announcement.status is AnnouncementStatus.PUBLISHED or can_see_hidden_content(
         actor, file.community_id, announcement.author_id
     )

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import select_subtree_ids
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.locks import LockScope, acquire_lock, prevent_deletion
 from convoca.models.communities import Community
 from convoca.models.files import File
 
@@ -13,6 +13,7 @@ QUOTA_BYTES = 5 * 1024**3
 async def lock_file_store(session: AsyncSession, community: Community) -> None:
     """Serialize the quota, name and directory checks of the tree that contains `community`."""
     await acquire_lock(session, LockScope.FILE_STORE, community.root_id)
+    await prevent_deletion(session, Community, community.id)
 
 
 async def get_used_bytes(session: AsyncSession, community: Community) -> int:

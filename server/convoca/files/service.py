@@ -7,7 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import get_content, require_membership
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
+from convoca.core.locks import add_deletion_lock, prevent_deletion
 from convoca.files.deletion import delete_files
 from convoca.files.directories import (
     create_missing_directories,
@@ -28,7 +30,7 @@ async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) 
     require_membership(actor, file.community_id)
     if not can_manage_entry(actor, file.community_id, file.uploader_id):
         raise ForbiddenError(ErrorCode.FORBIDDEN, "only the uploader or an organizer may change it")
-    await lock_file_store(session, await session.get_one(Community, file.community_id))
+    await lock_file_store(session, await get_deletable_row(session, Community, file.community_id))
     return await get_content(session, actor, File, file_id, for_update=True)
 
 
@@ -72,7 +74,7 @@ async def delete_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> 
 
 
 async def set_file_hidden(session: AsyncSession, file_id: UUID, *, is_hidden: bool) -> None:
-    file = await session.get_one(File, file_id)
+    file = await prevent_deletion(session, File, file_id)
     file.is_hidden = is_hidden
     await publish_file_store_change(session, file.community_id)
 
@@ -82,6 +84,8 @@ async def mark_files_seen(session: AsyncSession, *, actor: Actor, file_ids: list
         File.id.in_(file_ids), File.community_id.in_(actor.community_ids)
     )
     await session.execute(
-        insert(FileView).from_select(["user_id", "file_id"], views).on_conflict_do_nothing()
+        insert(FileView)
+        .from_select(["user_id", "file_id"], add_deletion_lock(views, File))
+        .on_conflict_do_nothing()
     )
     await mark_file_notifications_read(session, actor=actor, file_ids=file_ids)

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import get_content
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.models.communities import Community, Role
 from convoca.models.moderation import Appeal, AppealStatus, ModerationAction, ReportStatus
@@ -33,7 +34,7 @@ async def create_appeal(
     action = await get_content(session, actor, ModerationAction, action_id)
     if action.affected_user_id != actor.id:
         raise NotFoundError
-    community = await session.get_one(Community, action.community_id)
+    community = await get_deletable_row(session, Community, action.community_id)
     case = await lock_case(session, community, get_target_key(action))
     await session.refresh(action)
     if action.appeal is not None:

@@ -12,7 +12,7 @@ from convoca.authorization.filters import select_role_holder_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
-from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.locks import LockScope, acquire_lock, prevent_deletion
 from convoca.memberships.service import is_last_organizer
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.moderation import (
@@ -43,6 +43,7 @@ class Case:
 async def lock_case(session: AsyncSession, community: Community, key: TargetKey) -> Case:
     # One lock per community, because a mute in one case replaces the mute of another case.
     await acquire_lock(session, LockScope.MODERATION, community.id)
+    await prevent_deletion(session, Community, community.id)
     if target := await find_target(session, key):
         return Case(key, community, target, target.author.id if target.author else None)
 

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_membership
 from convoca.authorization.rate_limits import REPORTS_PER_USER, consume_attempt
+from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.models.communities import Community
 from convoca.models.moderation import Report, ReportStatus
@@ -20,7 +21,7 @@ AUTO_HIDE_REPORT_COUNT = 3
 async def create_report(session: AsyncSession, *, actor: Actor, request: ReportCreate) -> Report:
     require_membership(actor, request.community_id)
     await consume_attempt(session, REPORTS_PER_USER, actor.id)
-    community = await session.get_one(Community, request.community_id)
+    community = await get_deletable_row(session, Community, request.community_id)
     case = await lock_case(session, community, get_target_key(request))
     if case.target is None:
         raise NotFoundError

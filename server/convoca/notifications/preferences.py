@@ -6,7 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
+from convoca.core.database import get_deletable_row
+from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page
+from convoca.models.auth import UserSession
 from convoca.models.base import build_upsert
 from convoca.models.communities import Community
 from convoca.models.notifications import (
@@ -24,7 +27,7 @@ async def list_preferences(
     session: AsyncSession, *, actor: Actor, community_id: UUID
 ) -> Page[PreferenceResponse]:
     require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
+    community = await get_deletable_row(session, Community, community_id)
     preferences = await session.scalars(
         select(NotificationPreference).filter_by(user_id=actor.id, community_id=community.root_id)
     )
@@ -47,7 +50,7 @@ async def set_preference(
     channel: NotificationChannel,
 ) -> None:
     require_membership(actor, community_id)
-    community = await session.get_one(Community, community_id)
+    community = await prevent_deletion(session, Community, community_id)
     await session.execute(
         build_upsert(
             NotificationPreference,
@@ -76,6 +79,7 @@ async def set_quiet_window(
 async def register_device_token(
     session: AsyncSession, *, session_id: UUID, request: DeviceTokenUpdate
 ) -> None:
+    await prevent_deletion(session, UserSession, session_id)
     # An earlier session on the same phone, possibly another user's, must stop receiving pushes.
     await session.execute(delete(DeviceToken).where(DeviceToken.token == request.token))
     await session.execute(

@@ -1,10 +1,12 @@
 import socket
+from uuid import uuid4
 
 import httpx
 import pytest
 from sqlalchemy import text
 
 from convoca.application import create_app
+from convoca.models.users import User
 
 
 def create_client(app):
@@ -86,6 +88,32 @@ async def test_database_error_is_logged_without_its_values(
 
     assert "sqlstate='22P02'" in caplog.text
     assert organizer.email not in caplog.text
+
+
+async def test_unexpectedly_missing_row_is_a_server_error(app, organizer, patch_profile_update):
+    async def load_missing_user(session, **_kwargs):
+        await session.get_one(User, uuid4())
+
+    patch_profile_update(load_missing_user)
+
+    async with create_client(app) as client:
+        response = await client.patch("/me", json={}, auth=organizer)
+
+    assert response.status_code == 500
+
+
+async def test_foreign_key_violation_is_a_logged_server_error(
+    caplog, client, organizer, patch_profile_update
+):
+    async def refer_to_missing_user(session, **_kwargs):
+        await session.execute(text("UPDATE user_sessions SET user_id = gen_random_uuid()"))
+
+    patch_profile_update(refer_to_missing_user)
+
+    response = await client.patch("/me", json={}, auth=organizer)
+
+    assert response.status_code == 500
+    assert "sqlstate='23503'" in caplog.text
 
 
 async def test_failed_commit_is_not_reported_as_success(

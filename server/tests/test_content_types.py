@@ -1,0 +1,64 @@
+"""A new content model fails here until search, alerts, moderation, exports and erasure cover it."""
+
+import pytest
+from sqlalchemy import event
+
+from convoca.models.base import Base
+from convoca.moderation.targets import TARGET_QUERIES
+from convoca.notifications.visibility import TITLE_QUERIES
+
+CONTENT_TABLES = [table for table in Base.metadata.sorted_tables if "search_text" in table.columns]
+EXEMPTIONS = {
+    ("alerts", "directories"): "Only its files cause alerts.",
+    ("moderation", "directories"): "Organizers rename or delete it.",
+    ("moderation", "events"): "Only organizers write it, and any of them can cancel it.",
+    ("personal export", "directories"): "It is the community's structure.",
+}
+
+
+@pytest.fixture
+def record_sql(app, factory, organizer):
+    async def record_sql_of_request(path, **params):
+        statements = []
+
+        def append_statement(statement, **_arguments):
+            statements.append(statement)
+
+        listener = (app.state.engine.sync_engine, "before_cursor_execute", append_statement)
+        event.listen(*listener, named=True)
+        await factory.get_json(path, organizer, **params)
+        event.remove(*listener)
+        return " ".join(statements)
+
+    return record_sql_of_request
+
+
+async def test_every_feature_reads_every_content_type(community, record_sql):
+    sql_by_feature = {
+        "search": await record_sql(f"/communities/{community.id}/search", query="roof"),
+        "alerts": " ".join(map(str, TITLE_QUERIES.values())),
+        "moderation": " ".join(map(str, TARGET_QUERIES.values())),
+        "community export": await record_sql(f"/communities/{community.id}/export"),
+        "personal export": await record_sql("/me/export"),
+    }
+
+    omissions = {
+        (feature, table.name)
+        for feature, sql in sql_by_feature.items()
+        for table in CONTENT_TABLES
+        if f" {table.name}." not in sql
+    }
+
+    assert omissions == set(EXEMPTIONS)
+
+
+def test_erasure_removes_every_reference_to_a_user():
+    unhandled_columns = [
+        str(foreign_key.parent)
+        for table in Base.metadata.sorted_tables
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table.name == "users"
+        and foreign_key.ondelete not in ("CASCADE", "SET NULL")
+    ]
+
+    assert unhandled_columns == []
