@@ -48,11 +48,11 @@ function OutcomeForm({ poll }: { poll: PollDetail }) {
         control={form.control}
         name="text"
         label={t('common.message')}
-        hint={poll?.outcome ? undefined : t('results.outcomeHint')}
+        hint={poll.outcome ? undefined : t('results.outcomeHint')}
         multiline
         autoFocus
       />
-      {poll?.outcome && (
+      {poll.outcome && (
         <RowGroup>
           <FormSwitch
             control={form.control}

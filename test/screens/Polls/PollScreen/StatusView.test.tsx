@@ -8,7 +8,7 @@ import {
   buildPollOfKind,
 } from '../../../builders/polls';
 import { listRequestBodies, server } from '../../../support/fakeServer';
-import { pressControl, typeText } from '../../../support/renderApp';
+import { pressControl, setSwitch, typeText } from '../../../support/renderApp';
 import { servePoll, renderPoll } from '../renderPoll';
 
 const RESULTS = buildPluralityResults();
@@ -187,7 +187,7 @@ describe('outcome', () => {
     await pressControl('Publish');
 
     expect(listRequestBodies('put', '/polls/repairs/outcome')).toEqual([
-      { text: 'We call the plumber.', notifyAgain: false },
+      { text: 'We call the plumber.', notifyAgain: false, expectedVersion: 1 },
     ]);
     expect(screen.getByText('We call the plumber.')).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ describe('outcome', () => {
     await renderPoll(buildClosedPoll(RESULTS, { canManage: true, outcome: OUTCOME }));
     await pressControl('Edit');
     await typeText('Message', 'We call the roofer.');
-    await pressControl('Notify members of this change', 'switch');
+    await setSwitch('Notify members of this change', true);
 
     await pressControl('Publish');
 
