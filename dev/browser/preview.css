@@ -52,3 +52,8 @@ textarea {
     border-radius: 28px;
   }
 }
+
+/* A browser would scroll an opening sheet's container to reveal its focused field. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}

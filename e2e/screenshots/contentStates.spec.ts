@@ -102,13 +102,13 @@ captureScreens(
     for (const [name, code] of Object.entries(UPLOAD_FAILURES)) {
       await failRequests(/\/files\?id=/, 409, code);
       await uploadFile(name);
-      await page.getByText(t(`errors.${code}`), { exact: true }).waitFor();
+      await page.getByText(t(`errors.${code}`)).waitFor();
     }
     await page.route(/\/files\?id=/, () => {});
     await uploadFile('Rent ledger.pdf');
     await captureScreen('files-uploading');
     await goBack();
-    await pressControl(t('files.failedUploads', { count: 3 }));
+    await pressControl(t('files.activeUploads', { count: 1 }));
     await captureScreen('files-uploads-sheet');
     // Otherwise the file would be stored when the route is removed.
     await pressExactButton(t('files.cancelUpload'));

@@ -1,4 +1,5 @@
 import type { Action } from '@reduxjs/toolkit';
+import { AccessibilityInfo } from 'react-native';
 import type { SagaIterator } from 'redux-saga';
 import { call, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
@@ -14,7 +15,6 @@ import {
   uploadsQueued,
 } from '../reducers/uploads';
 import { describeError, getFailureCode } from '../utils/errors';
-import { showErrorToast } from '../utils/feedback';
 import { runThunk } from './effects';
 
 function* sendUpload(upload: Upload): SagaIterator {
@@ -32,7 +32,7 @@ function* sendUpload(upload: Upload): SagaIterator {
     );
   } catch (error) {
     yield put(uploadFailed({ id: upload.id, failureCode: getFailureCode(error) }));
-    showErrorToast(`${upload.file.name}\n${describeError(error)}`);
+    AccessibilityInfo.announceForAccessibility(`${upload.file.name}: ${describeError(error)}`);
   } finally {
     abortController.abort();
   }
