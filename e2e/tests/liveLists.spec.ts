@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getButton, getTab, getText, selectMenuAction } from '../support/controls';
 import {
   buildRootPostTarget,
@@ -12,7 +12,7 @@ import {
   sendRsvp,
 } from '../support/factories';
 import { test } from '../support/fixtures';
-import { openCommunityTab, openItem, openItemAs, signIn } from '../support/navigation';
+import { openCommunityTab, openItemAs, signIn } from '../support/navigation';
 
 const expectWithin5Seconds = expect.configure({ timeout: 5000 });
 

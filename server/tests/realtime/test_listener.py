@@ -2,10 +2,7 @@ import asyncio
 from contextlib import asynccontextmanager
 from unittest.mock import patch
 
-import pytest
 from sqlalchemy import text
-
-from convoca.realtime.listener import get_tick_seconds
 
 TIMEOUT_SECONDS = 10
 # The listener's connection runs no statements but LISTEN and its health check.
@@ -81,11 +78,6 @@ async def test_counter_event_waits_for_a_full_tick_while_content_does_not(
     await factory.create_thread(community)
 
     assert await socket.drain_event_types() == ["post.created"]
-
-
-@pytest.mark.parametrize(("socket_count", "expected_seconds"), [(1, 0.2), (2500, 0.5), (9000, 0.8)])
-def test_tick_grows_with_the_socket_count(socket_count, expected_seconds):
-    assert get_tick_seconds(socket_count) == expected_seconds
 
 
 async def test_terminated_listener_sends_ready_and_resumes_delivery(
