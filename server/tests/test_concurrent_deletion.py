@@ -1,10 +1,12 @@
 """A request that has passed authorization gets 404 if its subject is deleted before it writes."""
 
 import asyncio
+from uuid import UUID
 
 import pytest
 from sqlalchemy import delete
 
+from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.communities import Community
 from convoca.models.discussions import Thread
 from tests.authorization.matrix import MATRIX_ROWS
@@ -14,6 +16,8 @@ from tests.support.locking import wait_until_blocked_or_done
 WRITING_ROWS = [
     row for row in MATRIX_ROWS if row.method != "GET" and row.expected_statuses["non_member"] == 404
 ]
+# A poll is deleted only with its root community, which by then has no other member.
+COMMUNITY_ROWS = [row for row in WRITING_ROWS if not row.path.startswith("/polls")]
 THREAD_ROWS = [
     row for row in WRITING_ROWS if row.path.startswith(("/announcements", "/threads", "/posts"))
 ]
@@ -27,6 +31,7 @@ def send_during_deletion(client, factory, community):
         request = await Scenario(factory, building, member).build_request(row)
         caller = community.organizer if row.expected_statuses["organizer"] < 300 else member
         async with factory.session_factory.begin() as session:
+            await acquire_lock(session, LockScope.MEMBERSHIPS, UUID(community.id))
             await session.execute(delete(deleted_model))
             task = asyncio.create_task(send_row_request(client, row, request, caller))
             await wait_until_blocked_or_done(factory, [task])
@@ -35,7 +40,7 @@ def send_during_deletion(client, factory, community):
     return send_request
 
 
-@pytest.mark.parametrize("row", WRITING_ROWS, ids=str)
+@pytest.mark.parametrize("row", COMMUNITY_ROWS, ids=str)
 async def test_deletion_of_the_community_causes_no_server_error(send_during_deletion, row):
     response = await send_during_deletion(row, Community)
 

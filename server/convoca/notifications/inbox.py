@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
+from convoca.core.locks import lock_row
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community
 from convoca.models.discussions import Post
@@ -77,7 +78,7 @@ async def count_unread(session: AsyncSession, *, actor: Actor) -> UnreadCount:
 
 
 async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUID) -> None:
-    notification = await session.get(Notification, notification_id)
+    notification = await lock_row(session, Notification, notification_id)
     if notification is None or notification.user_id != actor.id:
         raise NotFoundError
     notification.read_at = notification.read_at or get_current_time()

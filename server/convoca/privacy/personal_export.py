@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.announcements.history import select_all_acknowledgements
 from convoca.models.announcements import Announcement
 from convoca.models.communities import Community, JoinRequest, Membership
-from convoca.models.discussions import Post
+from convoca.models.discussions import Post, Thread
 from convoca.models.events import Event, Rsvp
 from convoca.models.files import File
 from convoca.models.moderation import Appeal, Report
@@ -30,6 +30,9 @@ def select_published_records(user_id: UUID) -> Sections:
         "polls": select(Poll.id, Poll.question, Poll.description, POLL_OPTIONS).where(
             Poll.author_id == user_id, Poll.community_id.in_(community_ids)
         ),
+        "threads": select(Thread.id, Thread.title)
+        .join(Post, Post.id == Thread.id)
+        .where(Post.author_id == user_id, Thread.community_id.in_(community_ids)),
         "events": select(Event.id, Event.title, Event.location, Event.description).where(
             Event.author_id == user_id, Event.community_id.in_(community_ids)
         ),
