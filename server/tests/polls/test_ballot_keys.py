@@ -134,3 +134,13 @@ async def test_restored_key_lets_an_overdue_poll_close(poll, key_path, clock, ru
     mirrored_path.rename(key_path)
 
     assert (await poll.get_json("/results"))["tally"]["yesCount"] == 1
+
+
+async def test_cancellation_discards_ballots_that_a_wrong_key_cannot_decrypt(
+    factory, poll, key_path
+):
+    key_path.write_bytes(bytes(32))
+
+    await poll.end_poll("cancel")
+
+    assert (await factory.execute_statement(select(Ballot.id))).all() == []

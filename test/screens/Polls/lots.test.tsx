@@ -38,8 +38,8 @@ it('shows a live tie for the lowest count as one', async () => {
   expect(screen.getByText(/^Tied for last place: .*Roof.*Lift/)).toBeOnTheScreen();
 });
 
-it('shows the hash of the seed while the poll is open', async () => {
-  await renderLiveTie({ roof: 2, boiler: 2 }, ['roof', 'boiler']);
+it('shows the hash of the seed before the member votes', async () => {
+  await renderPoll(buildPollOfKind('ranked', { lot: { seedHash: SEED_HASH, seed: null } }));
 
   await pressControl(/^Tie-break by lot/);
 

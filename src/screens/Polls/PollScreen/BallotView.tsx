@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { showsTurnoutOnBallot, useCastBallotMutation } from '../../../api/polls';
 import type { PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
+import { RowGroup } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
@@ -11,6 +12,7 @@ import { showSuccessToast } from '../../../utils/feedback';
 import { buildAnswer } from '../answers';
 import type { Answer } from '../ballots/ballotDraft';
 import { getKindDefinition } from '../kinds';
+import { LotRow } from './LotRow';
 import { PollLayout } from './PollLayout';
 import { TurnoutCard } from './TurnoutCard';
 import { useBallotDraft } from './useBallotDraft';
@@ -105,6 +107,11 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
       <ballot.Fields poll={poll} draft={draft.values} onChange={draft.update} />
       <PrivacyNotice poll={poll} />
       {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}
+      {poll.lot && (
+        <RowGroup>
+          <LotRow poll={poll} lot={poll.lot} />
+        </RowGroup>
+      )}
     </PollLayout>
   );
 }

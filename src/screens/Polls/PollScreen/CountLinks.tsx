@@ -8,14 +8,13 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { AppText } from '../../../components/text/AppText';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useExport } from '../../../hooks/useDownloads';
-import { LotSheet } from './LotSheet';
+import { LotRow } from './LotRow';
 
 /** Lets any member check the count: who voted for what, the ballots, the method and the lots. */
 export function CountLinks({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isMethodOpen, setIsMethodOpen] = useState(false);
-  const [isLotOpen, setIsLotOpen] = useState(false);
   const exportBallots = useExport(`/polls/${poll.id}/ballots.csv`, poll.question, 'csv');
   const hasVisibleBallots = Boolean(poll.results?.ballotCount);
   const method = t(`pollKinds.${poll.kind}.method`);
@@ -44,18 +43,8 @@ export function CountLinks({ poll }: { poll: PollDetail }) {
           subtitle={t('results.howItWorks')}
           onPress={() => setIsMethodOpen(true)}
         />
-        {poll.lot && (
-          <ListRow
-            leading={<IconTile icon="dice-5-outline" tone="amber" />}
-            title={t('lots.title')}
-            subtitle={t('lots.subtitle')}
-            onPress={() => setIsLotOpen(true)}
-          />
-        )}
+        {poll.lot && <LotRow poll={poll} lot={poll.lot} />}
       </RowGroup>
-      {isLotOpen && poll.lot && (
-        <LotSheet poll={poll} lot={poll.lot} onClose={() => setIsLotOpen(false)} />
-      )}
       {isMethodOpen && (
         <BottomSheet title={method} onClose={() => setIsMethodOpen(false)}>
           <AppText variant="paragraph">{t(`pollKinds.${poll.kind}.explanation`)}</AppText>

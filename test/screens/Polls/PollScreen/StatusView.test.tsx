@@ -256,3 +256,9 @@ it('shows no menu to a member', async () => {
 
   expect(screen.queryByLabelText('More options')).not.toBeOnTheScreen();
 });
+
+it('attributes a cancellation to the operator', async () => {
+  await renderPoll(buildPoll({ status: 'cancelled', canVote: false, endedByOperator: true }));
+
+  expect(screen.getByText(/^Cancelled by the server's operator/)).toBeOnTheScreen();
+});
