@@ -36,9 +36,10 @@ captureScreens(
     await pressControl(t('joinRequests.title'));
     await pressControl(t('joinRequests.selectAll'));
     await captureScreen('members-selected-requests');
-    await pressControl(t('joinRequests.approveSelected', { number: 3 }));
+    await pressControl(t('joinRequests.approveSelected', { number: 3, numberingSystem: 'latn' }));
     await page.getByText(t('joinRequests.emptyTitle')).waitFor();
     await goBack();
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await captureScreen('members-same-name');
     await selectMenuAction(t('communities.settings'));
     await captureScreen('community-join-question');

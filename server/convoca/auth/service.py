@@ -17,6 +17,7 @@ from convoca.models.auth import DeletedAccountSession, SignInCode, UserSession
 from convoca.models.users import Language, User
 
 CODE_LENGTH = 8
+# The app's useSignInProgress repeats these two limits.
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
 SESSION_LIFETIME = timedelta(days=180)

@@ -24,6 +24,7 @@ from convoca.models.moderation import ModerationAction, Report, TargetType
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.privacy.schemas import DeletionPreview, Succession
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_user
 from convoca.users.service import clear_profile
 
@@ -63,6 +64,9 @@ async def preview_deletion(session: AsyncSession, *, user: User) -> DeletionPrev
         for community in await list_root_communities(session, user.id)
         if await is_last_organizer(session, community, user.id)
     ]
+    for succession in successions:
+        if succession.default_successor:
+            await assign_name_tags(session, succession.community_id, [succession.default_successor])
     return DeletionPreview(successions=successions)
 
 

@@ -77,7 +77,7 @@ export function ThreadListScreen({ community }: CommunityTabProps) {
       icon="forum"
       tone="blue"
       title={t('discussions.emptyTitle')}
-      message={t('discussions.emptyMessage')}
+      message={community.isArchived ? t('archive.empty') : t('discussions.emptyMessage')}
     />
   );
 

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/graphics/Tile';
 import { RowGroup } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatUserName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 
 const PREVIEW_COUNT = 3;
@@ -20,7 +21,7 @@ export function JoinRequestsLink({ communityId }: { communityId: string }) {
         leading={<IconTile icon="account-clock-outline" tone="amber" />}
         title={t('joinRequests.title')}
         subtitle={joinDetails(
-          ...requests.slice(0, PREVIEW_COUNT).map(({ user }) => user.displayName),
+          ...requests.slice(0, PREVIEW_COUNT).map(({ user }) => formatUserName(user)),
         )}
         onPress={() => navigation.navigate('JoinRequests', { communityId })}
       />

@@ -5,6 +5,7 @@ import type { ThreadDetail } from '../../../api/schema';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { PostErrorBoundary } from '../../../components/states/ErrorBoundaries';
 import { PagedList } from '../../../components/states/PagedList';
+import { useIsArchived } from '../../../hooks/useCommunities';
 import { JumpButtons } from './JumpButtons';
 import { NewDivider } from './NewDivider';
 import { EarlierPostButtons, SubjectLink } from './PostListHeader';
@@ -24,6 +25,7 @@ type PostListProps = {
 
 export function PostList({ thread, linkedPostId }: PostListProps) {
   const { t } = useTranslation();
+  const isArchived = useIsArchived(thread.communityId);
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const { firstNewPostId, initialPostCount, isNewPost } = useNewPosts(thread);
   const initialPosition = useInitialPosition(
@@ -87,7 +89,7 @@ export function PostList({ thread, linkedPostId }: PostListProps) {
             icon="forum"
             tone="blue"
             title={t('discussions.noReplies')}
-            message={t('discussions.noRepliesMessage')}
+            message={isArchived ? t('archive.empty') : t('discussions.noRepliesMessage')}
           />
         }
       />
