@@ -28,3 +28,11 @@ test('dragging the handle up leaves the sheet open', async ({ page }) => {
 
   await expect(getText(page, 'Sign out?')).toBeInViewport();
 });
+
+test.describe('with reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the sheet opens fully', async ({ page }) => {
+    await expect(getText(page, 'Not now')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -8,8 +8,8 @@ import { TapGuardScope } from '../../context/TapGuardContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
-import { UploadBanner } from '../states/UploadBanner';
 import { RefusedItemsBanner } from '../states/RefusedItemsBanner';
+import { UploadBanner } from '../states/UploadBanner';
 
 type ScreenFrameProps = PropsWithChildren<{
   header: ReactNode;
