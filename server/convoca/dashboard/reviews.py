@@ -2,7 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    case,
+    func,
+    null,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -14,73 +24,78 @@ from convoca.models.moderation import ModerationAction, Report
 from convoca.moderation.queue import HAS_EARLIER_OPEN_REPORT, HAS_PENDING_APPEAL, IS_OPEN_REPORT
 from convoca.moderation.scope import match_no_other_organizer
 
+# One row per pending appeal, reported target and join request.
+WAITING_ITEMS = union_all(
+    select(
+        inline_enum(ReviewKind.APPEALS).label("kind"),
+        ModerationAction.community_id,
+        ModerationAction.affected_user_id,
+        ModerationAction.moderator_id,
+    ).where(HAS_PENDING_APPEAL),
+    select(
+        inline_enum(ReviewKind.REPORTS).label("kind"),
+        Report.community_id,
+        Report.affected_user_id,
+        null().label("moderator_id"),
+    ).where(IS_OPEN_REPORT, ~HAS_EARLIER_OPEN_REPORT),
+    select(
+        inline_enum(ReviewKind.JOIN_REQUESTS).label("kind"),
+        JoinRequest.community_id,
+        null().label("affected_user_id"),
+        null().label("moderator_id"),
+    ),
+).subquery()
 
-def build_queue_id(community_ids: list[UUID]) -> ColumnElement[UUID]:
-    """Return the highest of `community_ids` at or above the query's `Community` row, or NULL."""
-    lineage = [Community.root_id, Community.parent_id, Community.id]
-    return case(*((column.in_(community_ids), column) for column in lineage))
+
+def build_queue_id(moderated_ids: list[UUID]) -> ColumnElement[UUID]:
+    """Return the highest of `moderated_ids` at or above the query's `Community` row, or NULL."""
+    lineage: list[SQLColumnExpression[UUID]] = [
+        Community.root_id,
+        func.coalesce(Community.parent_id, Community.id),
+        Community.id,
+    ]
+    return case(*((match_ids(column, moderated_ids), column) for column in lineage))
 
 
-def select_decidable_items(
-    kind: ReviewKind,
-    model: type[Report | ModerationAction],
-    actor: Actor,
-    moderated_ids: list[UUID],
-) -> Select[str, UUID]:
-    queue_id = build_queue_id(moderated_ids)
+def select_review_counts(
+    user_id: UUID, *, moderated_ids: list[UUID], organized_ids: list[UUID]
+) -> Select[str, UUID, int]:
+    item = WAITING_ITEMS.c
+    queue_id = build_queue_id(moderated_ids).label("queue_id")
+    requires_organizer = or_(
+        item.kind == ReviewKind.JOIN_REQUESTS.value, item.moderator_id.is_not_distinct_from(user_id)
+    )
     return (
-        select(inline_enum(kind).label("kind"), queue_id.label("queue_id"))
-        .join_from(model, Community, Community.id == model.community_id)
+        select(item.kind, queue_id, func.count().label("item_count"))
+        .join(Community, Community.id == item.community_id)
         .where(
             queue_id.is_not(None),
-            or_(
-                model.affected_user_id.is_distinct_from(actor.id),
-                match_no_other_organizer(actor.id),
-            ),
+            or_(~requires_organizer, build_queue_id(organized_ids).is_not(None)),
+            or_(item.affected_user_id.is_distinct_from(user_id), match_no_other_organizer(user_id)),
         )
+        .group_by(queue_id, item.kind)
+        .order_by(queue_id)
     )
 
 
 async def list_review_queues(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID]
 ) -> list[ReviewQueue]:
-    moderated_ids = [
-        community_id
-        for community_id in community_ids
-        if actor.has_role(community_id, Role.MODERATOR)
-    ]
-    organized_ids = [
-        community_id
-        for community_id in community_ids
-        if actor.has_role(community_id, Role.ORGANIZER)
-    ]
+    def list_ids_with_role(role: Role) -> list[UUID]:
+        return [
+            community_id for community_id in community_ids if actor.has_role(community_id, role)
+        ]
+
+    moderated_ids = list_ids_with_role(Role.MODERATOR)
     if not moderated_ids:
         return []
-
-    join_requests = select(
-        inline_enum(ReviewKind.JOIN_REQUESTS).label("kind"),
-        JoinRequest.community_id.label("queue_id"),
-    ).where(match_ids(JoinRequest.community_id, organized_ids))
-    reports = select_decidable_items(ReviewKind.REPORTS, Report, actor, moderated_ids).where(
-        IS_OPEN_REPORT, ~HAS_EARLIER_OPEN_REPORT
-    )
-    appeals = select_decidable_items(
-        ReviewKind.APPEALS, ModerationAction, actor, moderated_ids
-    ).where(
-        HAS_PENDING_APPEAL,
-        # Only an organizer decides the appeal of their own action.
-        or_(
-            ModerationAction.moderator_id.is_distinct_from(actor.id),
-            build_queue_id(organized_ids).is_not(None),
-        ),
-    )
-    items = union_all(join_requests, reports, appeals).subquery()
     rows = await session.execute(
-        select(
-            items.c.kind, items.c.queue_id.label("community_id"), func.count().label("item_count")
+        select_review_counts(
+            actor.id, moderated_ids=moderated_ids, organized_ids=list_ids_with_role(Role.ORGANIZER)
         )
-        .group_by(items.c.queue_id, items.c.kind)
-        .order_by(items.c.queue_id)
     )
-    queues = [ReviewQueue.model_validate(row) for row in rows]
+    queues = [
+        ReviewQueue(kind=row.kind, community_id=row.queue_id, item_count=row.item_count)
+        for row in rows
+    ]
     return sorted(queues, key=lambda queue: list(ReviewKind).index(queue.kind))
