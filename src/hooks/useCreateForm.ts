@@ -15,8 +15,10 @@ export type CreatableResource<
   Values extends FieldValues,
   Item extends EditableItem,
 > = UpdatableResource<Values, Item> & {
-  /** Returns the id of the community that contains the item. No edit can change it. */
-  getScopeId(values: Values): string | null;
+  /** The field with the id of the community that contains the item. No edit can change it. */
+  scopeName: keyof Values & string;
+  /** Replaces the values that belong to `item`, and that a second item cannot have. */
+  detachValues?(values: Values, item: Item): Partial<Values>;
   /** Resolves with the existing item if an earlier request with this `id` created it. */
   createItem(id: string, values: Values): Promise<Item>;
 };
@@ -43,7 +45,7 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
   const communities = useCommunities();
   const isOnline = useAppSelector(selectIsOnline);
   const { saveEdit, conflictChoice } = useMergedSave(resource);
-  const [isPublished, setIsPublished] = useState(false);
+  const [publishedItem, setPublishedItem] = useState<Item>();
 
   async function createOrFetchItem(id: string, values: Values): Promise<Item> {
     try {
@@ -61,9 +63,7 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
   }
 
   /** The changed text must not reach an audience that the user has deselected, unless they agree. */
-  async function confirmScope(scopeId: string | null, values: Values): Promise<boolean> {
-    if (scopeId === resource.getScopeId(values)) return true;
-    setIsPublished(true);
+  function confirmScope(scopeId: string): Promise<boolean> {
     const scope = communities.find(({ id }) => id === scopeId);
     const name = scope && formatCommunityName(scope, communities);
     return confirm({
@@ -75,7 +75,12 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
 
   async function correctItem(item: Item, values: Values, sentValues: FieldValues[]) {
     const savedValues = resource.buildValues(item);
-    if (!(await confirmScope(resource.getScopeId(savedValues), values))) return false;
+    const scopeId = savedValues[resource.scopeName];
+    if (scopeId !== values[resource.scopeName]) {
+      setPublishedItem(item);
+      if (!(await confirmScope(scopeId))) return false;
+      form.setValues({ ...values, [resource.scopeName]: scopeId });
+    }
     // Nobody has edited version 1, though the server may have normalized its values.
     const baseValues = item.version === 1 ? savedValues : { ...values, ...sentValues[0] };
     return saveEdit(item, { values, baseValues, sentValues }, item.id);
@@ -104,24 +109,27 @@ export function useCreateForm<Values extends FieldValues, Item extends EditableI
   const detectPublication = useEffectEvent(() => {
     const { requestId, sentValues } = form.getHistory();
     if (!form.isRestored || sentValues.length === 0) return;
-    resource.fetchItem(requestId).then(
-      () => setIsPublished(true),
-      () => setIsPublished(false),
-    );
+    resource.fetchItem(requestId).then(setPublishedItem, () => setPublishedItem(undefined));
   });
   useEffect(() => {
     if (isOnline) detectPublication();
   }, [isOnline]);
 
-  function detachFromPublished() {
+  function detachFromItem(item: Item) {
     form.renewRequestId();
-    setIsPublished(false);
+    form.setValues(resource.detachValues?.(form.getValues(), item) ?? {});
+    setPublishedItem(undefined);
   }
 
   function discardDraft() {
     form.discardDraft();
-    setIsPublished(false);
+    setPublishedItem(undefined);
   }
 
-  return { ...form, discardDraft, conflictChoice, ...(isPublished && { detachFromPublished }) };
+  return {
+    ...form,
+    discardDraft,
+    conflictChoice,
+    detachFromPublished: publishedItem && (() => detachFromItem(publishedItem)),
+  };
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAnnouncement } from '../builders/announcements';
 import { buildManagedCommunity, buildPage } from '../builders/common';
 import { buildThread } from '../builders/discussions';
+import { buildFile } from '../builders/files';
 import { buildSubCommunity } from '../builders/members';
 import { restartApp } from '../support/device';
 import { createFakeAdapters } from '../support/fakeAdapters';
@@ -96,6 +97,21 @@ describe('after the response to Publish was lost', () => {
 
     expect(listEdits()).toMatchObject(expectedEdits);
   });
+});
+
+it('leaves a published attachment out of another item', async () => {
+  const values = { title: 'Water off', body: 'From 9.', addedAttachments: [buildFile()] };
+  const draft = { requestId: 'water', values, baseValues: {}, sentValues: [values] };
+  server.onGet(DETAIL_URL).reply(200, buildAnnouncement({ attachments: [buildFile()] }));
+  const drafts = { 'announcement:elm': draft };
+  await renderScreen('AnnouncementEditor', { communityId: 'elm' }, { drafts });
+  await pressControl('Create a new one instead');
+
+  await pressControl('Publish');
+
+  expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
+    { title: 'Water off', attachmentIds: [] },
+  ]);
 });
 
 it('corrects the title and the first message of a discussion', async () => {

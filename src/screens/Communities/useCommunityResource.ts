@@ -25,7 +25,7 @@ export function useCommunityResource(): CreatableResource<CommunityValues, Commu
     fieldsByFailure: { community_name_taken: 'name' },
     mergeFields: buildCommunityMergeFields(),
     buildValues: buildCommunityValues,
-    getScopeId: ({ parentId }) => parentId,
+    scopeName: 'parentId',
     async fetchItem(communityId) {
       const community = (await listCommunities().unwrap()).find(({ id }) => id === communityId);
       if (!community) throw { failureCode: 'not_found' } satisfies ApiFailure;

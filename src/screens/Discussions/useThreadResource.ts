@@ -26,7 +26,7 @@ export function useThreadResource(): CreatableResource<z.infer<typeof SCHEMA>, T
     // Nobody else writes the first message, so nothing is merged and its saved text is not needed.
     mergeFields: { communityId: null, title: null, body: null },
     buildValues: ({ communityId, title }) => ({ communityId, title, body: '' }),
-    getScopeId: ({ communityId }) => communityId,
+    scopeName: 'communityId',
     fetchItem: (id) => getThread(id).unwrap(),
     createItem: (id, values) => createThread({ id, ...values }).unwrap(),
     async updateItem({ id }, { title, body }) {

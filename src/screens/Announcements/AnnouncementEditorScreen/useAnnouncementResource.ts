@@ -27,7 +27,12 @@ export function useAnnouncementResource(): CreatableResource<
     schema: ANNOUNCEMENT_SCHEMA,
     mergeFields: buildAnnouncementMergeFields(),
     buildValues: (announcement) => buildAnnouncementValues(announcement.communityId, announcement),
-    getScopeId: ({ communityId }) => communityId,
+    scopeName: 'communityId',
+    detachValues: ({ addedAttachments }, { attachments }) => ({
+      addedAttachments: addedAttachments.filter(
+        (file) => !attachments.some(({ id }) => id === file.id),
+      ),
+    }),
     fetchItem: (id) => getAnnouncement(id).unwrap(),
     createItem: (id, values) =>
       createAnnouncement({ id, communityId: values.communityId, ...buildContent(values) }).unwrap(),

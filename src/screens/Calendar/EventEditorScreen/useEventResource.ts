@@ -26,7 +26,7 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
     schema: EVENT_SCHEMA,
     mergeFields: buildEventMergeFields(),
     buildValues: (event) => buildEventValues(event.communityId, event),
-    getScopeId: ({ communityId }) => communityId,
+    scopeName: 'communityId',
     fetchItem: (id) => getEvent(id).unwrap(),
     createItem: (id, values) => createEvent({ id, pollId, ...buildContent(values) }).unwrap(),
     updateItem: ({ id, version }, values) =>

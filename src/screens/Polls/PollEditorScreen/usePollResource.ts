@@ -19,7 +19,7 @@ export function usePollResource(): CreatableResource<PollValues, PollDetail> {
     schema: POLL_SCHEMA,
     mergeFields: buildPollMergeFields(),
     buildValues: convertToPollValues,
-    getScopeId: ({ communityId }) => communityId,
+    scopeName: 'communityId',
     fetchItem: (id) => getPoll(id).unwrap(),
     createItem: (id, values) =>
       createPoll({ id, communityId: values.communityId, ...buildPollContent(values) }).unwrap(),
