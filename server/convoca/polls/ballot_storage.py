@@ -69,13 +69,12 @@ async def list_decrypted_answers(
     if poll.ballot_count == 0:
         return []
     cipher = BallotCipher(poll, await get_key(key_store, poll.id))
-    statement = select(Ballot.encrypted_answer).filter_by(poll_id=poll.id)
-    async with session.stream(statement) as result:
-        return [
-            cipher.decrypt_answer(row.encrypted_answer)
-            async for rows in result.partitions(DECRYPTION_BATCH_SIZE)
-            for row in rows
-        ]
+    result = await session.stream(select(Ballot.encrypted_answer).filter_by(poll_id=poll.id))
+    return [
+        cipher.decrypt_answer(row.encrypted_answer)
+        async for rows in result.partitions(DECRYPTION_BATCH_SIZE)
+        for row in rows
+    ]
 
 
 async def list_answers(
