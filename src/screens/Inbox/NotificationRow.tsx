@@ -44,8 +44,9 @@ function formatSummary(
   t: TFunction,
 ): string {
   if (authorName) return t('notifications.replyFrom', { name: authorName });
-  if (kind === 'file_uploaded' && itemCount > 1)
+  if (kind === 'file_uploaded' && itemCount > 1) {
     return t('notifications.newFileCount', { count: itemCount });
+  }
   return t(`notifications.kinds.${kind}`);
 }
 

@@ -53,8 +53,9 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
 
   function renderContent() {
     // A comment has no body after its voter has replaced it in an anonymous poll.
-    if (!target || (targetType === 'comment' && target.body === ''))
+    if (!target || (targetType === 'comment' && target.body === '')) {
       return <Caption>{t('errors.not_found')}</Caption>;
+    }
     return targetType === 'file' ? <FileLink target={target} /> : <TargetText {...target} />;
   }
 

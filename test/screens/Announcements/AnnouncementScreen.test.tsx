@@ -122,7 +122,7 @@ describe('as an organizer', () => {
 
   it('reminds those who have not acknowledged', async () => {
     server.onPost('/announcements/water/reminder').reply(204, '');
-    await renderAnnouncement({ progress: PROGRESS, canRemind: true });
+    await renderAnnouncement({ progress: PROGRESS, canManage: true, canRemind: true });
 
     await pressControl('Remind 1 person');
 
@@ -132,7 +132,7 @@ describe('as an organizer', () => {
   it('says how many did not get the reminder', async () => {
     server.onGet('/announcements/water/reminder-reach').reply(200, { optedOutCount: 3 });
 
-    await renderAnnouncement({ progress: PROGRESS, canRemind: false });
+    await renderAnnouncement({ progress: PROGRESS, canManage: true, canRemind: false });
 
     expect(
       await screen.findByText("3 people have alerts off and didn't get it."),
@@ -142,7 +142,7 @@ describe('as an organizer', () => {
   it('offers no reminder when only the viewer has not acknowledged', async () => {
     server.onGet(RECIPIENTS_URL).reply(200, buildPage([buildRecipient(MARIA)]));
 
-    await renderAnnouncement({ progress: PROGRESS, canRemind: true });
+    await renderAnnouncement({ progress: PROGRESS, canManage: true, canRemind: true });
 
     expect(await screen.findByText('María Ortiz')).toBeOnTheScreen();
     expect(screen.queryByText(/^Remind/)).not.toBeOnTheScreen();

@@ -128,11 +128,11 @@ describe('the composer', () => {
   it('unlocks when the mute ends', async () => {
     serveThread([], {
       ...MUTED_THREAD,
-      mute: { actionId: 'action', until: '2027-01-08T15:01:00Z' },
+      mute: { actionId: 'action', until: '2027-01-08T15:00:20Z' },
     });
     await renderThread();
 
-    await advanceTime(61_000);
+    await advanceTime(20_000);
 
     expect(getComposer()).toBeEnabled();
   });
