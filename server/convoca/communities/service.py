@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.idempotency import find_earlier_creation
-from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.authorization.versions import increment_version
@@ -149,7 +148,7 @@ async def update_community(
 async def replace_invite_code(
     session: AsyncSession, *, actor: Actor, community_id: UUID
 ) -> CommunityResponse:
-    community = await get_administered_community(session, actor, community_id, Role.ORGANIZER)
+    community = await lock_managed_community(session, actor, community_id)
     if community.parent_id is not None:
         raise NotFoundError
 

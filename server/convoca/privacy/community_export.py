@@ -13,7 +13,7 @@ from convoca.models.announcements import Announcement, AnnouncementVersion, Dele
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.models.events import Event
-from convoca.models.files import File
+from convoca.models.files import Directory, File
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
 from convoca.polls.access import build_poll_view, select_poll_views
@@ -121,6 +121,9 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Event.going_count,
             Event.poll_id,
         ).where(Event.community_id.in_(community_ids)),
+        "directories": select(Directory.community_id, Directory.path).where(
+            Directory.community_id.in_(community_ids)
+        ),
         "files": select(
             File.id,
             File.community_id,

@@ -21,6 +21,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "joinRequests": 1,
         "announcements": 1,
         "acknowledgements": 1,
+        "threads": 1,
         "posts": 1,
         "polls": 2,
         "ballots": 1,
