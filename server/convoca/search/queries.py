@@ -15,10 +15,12 @@ from sqlalchemy import (
     literal,
     null,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import TSVECTOR
 
 from convoca.announcements.queries import IS_PUBLISHED
+from convoca.authorization.filters import match_ids
 from convoca.discussions.read_state import IS_VISIBLE_POST
 from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
@@ -125,31 +127,32 @@ def select_directory_matches(terms: SearchTerms) -> MatchSelect:
     ).where(match_vector(Directory.search_vector, terms.every_word))
 
 
-def select_thread_matches(terms: SearchTerms) -> list[MatchSelect]:
+def select_thread_matches(terms: SearchTerms, candidate_ids: set[UUID] | None) -> MatchSelect:
     """Select the threads whose title and one post together contain every word.
 
-    The two statements are disjoint. The second covers most threads and can use the posts' index.
+    `candidate_ids`, if known, holds every thread in which a post matches without the title.
     """
     # The title of a poll's, event's or announcement's thread already matches through its subject.
     has_own_title = (Thread.subject_type == SubjectType.GENERAL) & ~Thread.is_title_hidden
     title_vector = case((has_own_title, Thread.search_vector), else_=cast("", TSVECTOR))
-    has_word_in_title = has_own_title & match_vector(Thread.search_vector, terms.any_word)
-
-    posts = select(Post.id).where(IS_VISIBLE_POST)
-    matches_alone = posts.where(match_vector(Post.search_vector, terms.every_word))
-    matches_with_title = posts.where(
-        match_vector(func.tsvector_concat(title_vector, Post.search_vector), terms.every_word)
+    title_and_post_vector = func.tsvector_concat(title_vector, Post.search_vector)
+    first_match = (
+        select(Post.id, Post.body)
+        .where(IS_VISIBLE_POST, match_vector(title_and_post_vector, terms.every_word))
+        .order_by(Post.sort_path)
+        .limit(1)
+        .lateral()
     )
-    first_match = matches_with_title.order_by(Post.sort_path).limit(1)
     threads = select_matches(
         SearchResultType.THREAD,
         Thread,
         title=Thread.visible_title,
         created_at=Thread.created_at,
-        texts=[first_match.with_only_columns(Post.body).scalar_subquery()],
-        post_id=first_match.scalar_subquery(),
+        texts=[first_match.c.body],
+        post_id=first_match.c.id,
+    ).join_from(Thread, first_match, true())
+    if candidate_ids is None:
+        return threads
+    return threads.where(
+        match_ids(Thread.id, candidate_ids) | match_vector(Thread.search_vector, terms.any_word)
     )
-    return [
-        threads.where(has_word_in_title, matches_with_title.exists()),
-        threads.where(~has_word_in_title, matches_alone.exists()),
-    ]

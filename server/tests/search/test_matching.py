@@ -94,6 +94,16 @@ async def test_several_matching_replies_give_one_thread(
     assert await search_community("lawyer") == [("thread", "Strike?")]
 
 
+async def test_frequent_word_finds_only_the_matching_threads(
+    monkeypatch, factory, community, search_community
+):
+    monkeypatch.setattr("convoca.search.thread_candidates.FREQUENT_MATCH_COUNT", 0)
+    await factory.create_thread(community, title="Strike?", body="Ask a lawyer.")
+    await factory.create_thread(community)
+
+    assert await search_community("lawyer") == [("thread", "Strike?")]
+
+
 async def test_discussed_poll_is_not_repeated_as_a_thread(
     factory, community, member, search_community
 ):

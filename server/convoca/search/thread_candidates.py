@@ -1,0 +1,28 @@
+"""The index of posts is quick for rare words. For frequent ones, the newest threads fill a page."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select, tablesample
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.models.discussions import Post
+from convoca.search.words import SearchTerms, match_vector
+
+SAMPLE_PERCENTAGE = 1
+FREQUENT_MATCH_COUNT = 2000
+
+
+async def estimate_matching_post_count(session: AsyncSession, terms: SearchTerms) -> int:
+    sample = tablesample(Post, SAMPLE_PERCENTAGE)
+    result = await session.execute(
+        select(func.count()).where(match_vector(sample.c.search_vector, terms.every_word))
+    )
+    return result.scalar_one() * 100 // SAMPLE_PERCENTAGE
+
+
+async def find_candidate_thread_ids(session: AsyncSession, terms: SearchTerms) -> set[UUID] | None:
+    """Return the threads in which one post has every word, or None if such posts are frequent."""
+    if await estimate_matching_post_count(session, terms) >= FREQUENT_MATCH_COUNT:
+        return None
+    statement = select(Post.thread_id).where(match_vector(Post.search_vector, terms.every_word))
+    return set(await session.scalars(statement))
