@@ -46,7 +46,7 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'members.changed':
       return ['Members'];
     case 'community.updated':
-      return ['Communities', 'Members'];
+      return ['Communities', 'Members', 'Dashboard'];
     case 'notification.created':
       return ['Notifications'];
     case 'join_requests.changed':
