@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PostPage } from '../../src/api/schema';
 import { captureScreens } from './captureScreens';
 
@@ -56,5 +57,22 @@ captureScreens(
     await fillField(t('search.title'), 'minutes');
     await pressControl(t('contentTypes.directory'));
     await captureScreen('search-opened-directory');
+  },
+);
+
+captureScreens(
+  'jump buttons',
+  async ({ page, t, signIn, openCommunity, pressControl, patchResponse, captureScreen }) => {
+    await signIn('maria');
+    await openCommunity('discussions');
+    await patchResponse(/\/threads\/[\w-]+$/, { unreadPostIds: [randomUUID()] });
+    await page.route(/\/posts\?/, async (route) => {
+      const { items }: PostPage = await (await route.fetch()).json();
+      const copies = items.slice(1).map((post) => ({ ...post, id: randomUUID() }));
+      await route.fulfill({ json: { items: [...items, ...copies], nextCursor: null } });
+    });
+    await pressControl('rent reduction');
+    await page.getByRole('button', { name: t('discussions.goToEnd') }).waitFor();
+    await captureScreen('discussion-jump-buttons');
   },
 );

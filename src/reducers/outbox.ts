@@ -11,19 +11,24 @@ type QueuedItemBase = {
   failureCode?: FailureCode;
 };
 
-/** The server may already have a message whose response was lost, so its changes are sent too. */
-type QueuedMessage = QueuedItemBase & { body: string; isEdited?: boolean };
-
-export type QueuedPost = QueuedMessage & {
+export type QueuedPost = QueuedItemBase & {
   kind: 'post';
   threadId: string;
   parentId: string | null;
+  body: string;
+  /** After a lost response the server has the earlier text, so an edit is sent as well. */
+  isEdited?: boolean;
 };
-type QueuedThread = QueuedMessage & { kind: 'thread'; communityId: string; title: string };
+type QueuedThread = QueuedItemBase & {
+  kind: 'thread';
+  communityId: string;
+  title: string;
+  body: string;
+};
 export type QueuedRsvp = QueuedItemBase & { kind: 'rsvp'; eventId: string; answer: RsvpAnswer };
 export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 
-/** Replaces a waiting message that the user discarded. It is never shown. */
+/** Replaces a discarded message, which the server may have stored before a response was lost. */
 type QueuedDeletion = QueuedItemBase & { kind: 'deletion'; threadId: string };
 export type OutboxEntry = OutboxItem | QueuedDeletion;
 

@@ -35,18 +35,14 @@ const USER_ACTION_TYPES = [
 const UNTRACKED = { track: false };
 
 function listRequestThunks(entry: OutboxEntry) {
-  const { createPost, editPost, deletePost, createThread, editThread } = discussionsApi.endpoints;
+  const { createPost, editPost, deletePost, createThread } = discussionsApi.endpoints;
   switch (entry.kind) {
     case 'post': {
       const creation = createPost.initiate(entry, UNTRACKED);
       return entry.isEdited ? [creation, editPost.initiate(entry, UNTRACKED)] : [creation];
     }
-    case 'thread': {
-      const creation = createThread.initiate(entry, UNTRACKED);
-      if (!entry.isEdited) return [creation];
-      const bodyEdit = editPost.initiate({ ...entry, threadId: entry.id }, UNTRACKED);
-      return [creation, editThread.initiate(entry, UNTRACKED), bodyEdit];
-    }
+    case 'thread':
+      return [createThread.initiate(entry, UNTRACKED)];
     case 'rsvp':
       return [eventsApi.endpoints.setRsvp.initiate(entry, UNTRACKED)];
     case 'deletion':
