@@ -10,6 +10,7 @@ from convoca.models import (
     moderation,
     notifications,
     polls,
+    roster,
     users,
 )
 
@@ -23,5 +24,6 @@ __all__ = [
     "moderation",
     "notifications",
     "polls",
+    "roster",
     "users",
 ]

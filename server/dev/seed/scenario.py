@@ -5,6 +5,7 @@ from convoca.adapters.container import Adapters
 from convoca.models.users import User
 from dev.seed.announcements import seed_announcements
 from dev.seed.communities import seed_communities
+from dev.seed.cooperative import seed_cooperative
 from dev.seed.discussions import seed_discussions
 from dev.seed.events import seed_events
 from dev.seed.files import seed_files
@@ -15,12 +16,13 @@ from dev.seed.users import seed_users
 
 
 async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None:
-    """Create two communities with content for every screen, unless the database has a user."""
+    """Create three communities with content for every screen, unless the database has a user."""
     if await session.scalar(select(User.id).limit(1)):
         return
 
     await seed_users(session)
     await seed_communities(session)
+    await seed_cooperative(session)
     await seed_files(session, adapters.file_storage)
     await seed_announcements(session, adapters.file_storage)
     await seed_polls(session, adapters.ballot_key_store)

@@ -1,0 +1,13 @@
+"""Links roster entries to accounts, with the effects on memberships and polls."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.models.roster import RosterEntry
+
+
+async def set_entry_user(session: AsyncSession, entry: RosterEntry, user_id: UUID | None) -> None:
+    """The only writer of `entry.user_id`. The caller holds `lock_memberships`."""
+    entry.user_id = user_id
+    await session.flush()
