@@ -1,6 +1,7 @@
 import re
 from datetime import UTC, date, datetime
 from typing import Annotated
+from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
@@ -17,6 +18,7 @@ from convoca.core.text import is_blank_text
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 SUPPORTED_YEARS = range(2000, 2200)
+TIME_ZONE_NAMES = available_timezones()
 
 
 class RequestModel(BaseModel):
@@ -61,6 +63,12 @@ def require_supported_year(value: date) -> date:
     return value
 
 
+def require_iana_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name")
+    return time_zone
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -72,3 +80,4 @@ CalendarDate = Annotated[date, AfterValidator(require_supported_year)]
 Instant = Annotated[
     AwareDatetime, AfterValidator(require_supported_year), AfterValidator(convert_to_utc)
 ]
+TimeZoneName = Annotated[str, AfterValidator(require_iana_time_zone)]

@@ -1,11 +1,10 @@
 from datetime import datetime, time
 from typing import Self
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import Field, model_validator
 
-from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.core.schemas import RequestModel, ResponseModel, TimeZoneName
 from convoca.models.notifications import (
     DevicePlatform,
     NotificationCategory,
@@ -13,8 +12,6 @@ from convoca.models.notifications import (
     NotificationKind,
 )
 from convoca.notifications.kinds import RefType
-
-TIME_ZONE_NAMES = available_timezones()
 
 
 class NotificationResponse(ResponseModel):
@@ -49,14 +46,7 @@ class PreferenceUpdate(RequestModel):
 class QuietWindow(RequestModel):
     quiet_start: time
     quiet_end: time
-    time_zone: str
-
-    @field_validator("time_zone")
-    @classmethod
-    def require_iana_time_zone(cls, time_zone: str) -> str:
-        if time_zone not in TIME_ZONE_NAMES:
-            raise ValueError("must be an IANA time zone name")
-        return time_zone
+    time_zone: TimeZoneName
 
     @model_validator(mode="after")
     def require_distinct_local_times(self) -> Self:
