@@ -140,3 +140,21 @@ it('shows the outcome that another organizer published first', async () => {
   expect(screen.getByRole('radio', { name: /Boiler first/ })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /Roof first/ })).toBeOnTheScreen();
 });
+
+it('shows both ranges of an estimate', async () => {
+  const config = { kind: 'numeric_estimate', unit: 'USD', min: 0, max: 100 } as const;
+  const poll = buildPoll({ kind: 'numeric_estimate', config, options: [] });
+  server.onGet('/polls/repairs').reply(200, poll);
+  await renderScreen('PollEditor', { pollId: 'repairs' });
+  await typeText('Highest answer (optional)', '200');
+  await pressControl('Next');
+  server
+    .onGet('/polls/repairs')
+    .reply(200, { ...poll, version: 2, config: { ...config, max: 300 } });
+  server.onPut('/polls/repairs').reply(409, { code: 'version_conflict' });
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('radio', { name: /At most 200/ })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /At most 300/ })).toBeOnTheScreen();
+});

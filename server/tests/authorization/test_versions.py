@@ -93,3 +93,15 @@ async def test_responses_of_members_do_not_increment_a_version(factory, communit
 
     paths = [announcement_path, f"/events/{event['id']}", f"/communities/{community.id}"]
     assert [(await factory.get_json(path, member))["version"] for path in paths] == [1, 1, 1]
+
+
+async def test_outcome_of_an_older_version_is_refused(client, factory, community, organizer):
+    path = f"/polls/{(await factory.create_poll(community))['id']}"
+    await factory.send_request("POST", f"{path}/close", organizer)
+    first_outcome = {"text": "Roof first.", "expectedVersion": 1}
+    await factory.send_request("PUT", f"{path}/outcome", organizer, json=first_outcome)
+
+    second_outcome = {"text": "Boiler first.", "expectedVersion": 1}
+    response = await client.put(f"{path}/outcome", json=second_outcome, auth=organizer)
+
+    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")

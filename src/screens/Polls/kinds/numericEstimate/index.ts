@@ -3,6 +3,7 @@ import { LIMITS } from '../../../../api/limits';
 import type { EstimateConfig } from '../../../../api/schema';
 import { i18n } from '../../../../i18n';
 import { formatNumber } from '../../../../i18n/formatNumbers';
+import { joinDetails } from '../../../../i18n/joinDetails';
 import { formatDecimalInput, parseDecimal } from '../../../../utils/numbers';
 import { addFieldError, findLengthError } from '../../../../utils/validation';
 import type { AnswerResult } from '../../ballots/answerParts';
@@ -12,6 +13,7 @@ import type { PollKindDefinition } from '../definition';
 import { EstimateBallot } from './EstimateBallot';
 import { EstimateFields } from './EstimateFields';
 import { EstimateResult } from './EstimateResult';
+import { formatRange } from './formatRange';
 import { listBinRows } from './listBinRows';
 import { parseEstimate } from './parseEstimate';
 
@@ -65,6 +67,8 @@ export const numericEstimateKind: PollKindDefinition<'numeric_estimate'> = {
   },
   ballot: {
     Fields: EstimateBallot,
+    describeConfig: (config) =>
+      joinDetails(i18n.t('ballots.yourEstimate'), config.unit, formatRange(config)),
     buildAnswer: ({ config }, { text }) => buildEstimateAnswer(config, text),
     readAnswer: ({ value }) => ({ text: formatDecimalInput(value) }),
     formatAnswer: ({ config }, { value }) => formatEstimate(config, value),
