@@ -9,6 +9,7 @@ import type {
 import { copyText } from '../../src/utils/clipboard';
 import { getDevApiUrl } from '../apiUrl';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserPrinter } from './browserPrinter';
 
 declare global {
   namespace Intl {
@@ -35,13 +36,20 @@ function saveBlob(name: string, blob: Blob): void {
   anchor.click();
 }
 
-/** Downloads files and copies text, where a phone opens its share sheet. */
+const saveBytes: FileSharing['shareBytes'] = async ({ name, mimeType }, bytes) =>
+  saveBlob(name, new Blob([bytes.slice()], { type: mimeType }));
+
+const saveDownload: FileSharing['shareDownload'] = async ({ name }, url, headers) =>
+  saveBlob(name, await (await fetch(url, { headers })).blob());
+
+/** Downloads files and copies text, where a phone opens its share sheet or another app. */
 const browserFileSharing: FileSharing = {
   shareText: copyText,
-  shareBytes: async ({ name, mimeType }, bytes) =>
-    saveBlob(name, new Blob([bytes.slice()], { type: mimeType })),
-  shareDownload: async ({ name }, url, headers) =>
-    saveBlob(name, await (await fetch(url, { headers })).blob()),
+  shareBytes: saveBytes,
+  shareDownload: saveDownload,
+  canOpenInViewer: true,
+  openBytes: saveBytes,
+  openDownload: saveDownload,
   deleteLocalFiles: () => {},
 };
 
@@ -91,6 +99,7 @@ export function createBrowserAdapters(): Adapters {
     endedSessionStorage: createTokenStorage('dev.endedSessionToken'),
     fileSharing: browserFileSharing,
     filePicker: browserFilePicker,
+    printer: browserPrinter,
     push: browserPushRegistration,
     layoutDirection: {
       isRtl: getPreviewDirection() === 'rtl',

@@ -6,6 +6,7 @@ import { deviceFileSharing } from './fileSharing';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { deviceLayoutDirection } from './layoutDirection';
 import { subscribeToDeviceLinks } from './links';
+import { devicePrinter } from './printer';
 import { devicePushRegistration, enableForegroundPushes } from './pushRegistration';
 import { openWebSocket } from './socket';
 import { createSecureTokenStorage } from './tokenStorage';
@@ -19,6 +20,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     endedSessionStorage: createSecureTokenStorage('convoca.endedSessionToken'),
     fileSharing: deviceFileSharing,
     filePicker: deviceFilePicker,
+    printer: devicePrinter,
     push: devicePushRegistration,
     layoutDirection: deviceLayoutDirection,
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,

@@ -9,14 +9,24 @@ export interface TokenStorage {
   deleteToken(): Promise<void>;
 }
 
-type SharedFile = { name: string; mimeType: string };
+export type SharedFile = { name: string; mimeType: string };
 
 export interface FileSharing {
   shareText(text: string): Promise<void>;
   shareBytes(file: SharedFile, bytes: Uint8Array): Promise<void>;
   /** Streams `url` to disk, so that a large file never sits in memory. */
   shareDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
+  /** False where opening a file shows the same share sheet as sharing it. */
+  canOpenInViewer: boolean;
+  openBytes(file: SharedFile, bytes: Uint8Array): Promise<void>;
+  openDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
   deleteLocalFiles(): void;
+}
+
+export interface Printer {
+  /** Also resolves when the user cancels the print dialog. */
+  printHtml(html: string): Promise<void>;
+  sharePdf(fileName: string, html: string): Promise<void>;
 }
 
 export type PickedFile = { uri: string; name: string; type: string; sizeBytes: number };
@@ -60,6 +70,7 @@ export interface Adapters {
   endedSessionStorage: TokenStorage;
   fileSharing: FileSharing;
   filePicker: FilePicker;
+  printer: Printer;
   push: PushRegistration;
   layoutDirection: LayoutDirection;
   DateTimePicker: ComponentType<DateTimePickerProps>;

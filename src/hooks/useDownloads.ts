@@ -12,7 +12,7 @@ const EXPORT_MIME_TYPES = { ics: 'text/calendar', csv: 'text/csv', json: 'applic
 const EXPORT_TIMEOUT_MS = 120_000;
 const MAX_EXPORT_NAME_LENGTH = 50;
 
-function buildExportName(title: string, extension: string): string {
+export function buildExportName(title: string, extension: string): string {
   const safeTitle = title.replace(/[\\/:*?"<>|#%.]/g, ' ').replace(/\s+/g, ' ');
   return `${[...safeTitle].slice(0, MAX_EXPORT_NAME_LENGTH).join('').trim() || 'Convoca'}.${extension}`;
 }

@@ -40,6 +40,9 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
       shareText: jest.fn(),
       shareBytes: jest.fn(),
       shareDownload: jest.fn(),
+      canOpenInViewer: true,
+      openBytes: jest.fn(),
+      openDownload: jest.fn(),
       deleteLocalFiles: jest.fn(),
     },
     filePicker: {
@@ -47,6 +50,7 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
       pickPhotos: jest.fn(async (): Promise<PickedFile[]> => []),
       buildFormData: async () => new FormData(),
     },
+    printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
     push: {
       hasPermission: jest.fn(async (): Promise<boolean> => true),
       requestPermission: jest.fn(async (): Promise<boolean> => true),

@@ -15,6 +15,7 @@ import pollKinds from './pollKinds.json';
 import polls from './polls.json';
 import results from './results.json';
 import search from './search.json';
+import sharing from './sharing.json';
 
 export const es = {
   ...account,
@@ -34,4 +35,5 @@ export const es = {
   ...polls,
   ...results,
   ...search,
+  ...sharing,
 };
