@@ -75,6 +75,8 @@ test('thread of 2,000 posts', async ({ page }) => {
   const threads = await api.get<PageThreadSummary>(`/communities/${communityId}/threads`);
   const thread = threads.items.find(({ replyCount }) => replyCount > 1_900);
   const posts = await api.get<PostPage>(`/threads/${thread?.id}/posts`);
+  // A thread without unread posts opens at its first post on every visit.
+  await api.put(`/threads/${thread?.id}/read-marker`, { lastPostNumber: thread?.lastPostNumber });
   const rows = getButton(page, 'Reply');
   await timeScreen(
     page,
