@@ -12,6 +12,7 @@ from convoca.core.database import create_engine, create_session_factory
 from convoca.core.error_handlers import ErrorResponse, add_error_handlers
 from convoca.core.health import router as health_router
 from convoca.core.middleware import BodyLimitErrorMiddleware, PrivacyHeadersMiddleware
+from convoca.core.server_info import router as server_info_router
 from convoca.core.settings import Settings
 from convoca.core.transaction_queue import TransactionQueue
 from convoca.dashboard.router import router as dashboard_router
@@ -36,6 +37,7 @@ from convoca.users.router import router as users_router
 MAX_JSON_BODY_BYTES = 256 * 1024
 ROUTERS = [
     health_router,
+    server_info_router,
     auth_router,
     users_router,
     communities_router,

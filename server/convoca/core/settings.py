@@ -5,7 +5,16 @@ from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, HttpUrl, SecretStr, ValidationError, ValidationInfo, field_validator
+from pydantic import (
+    DirectoryPath,
+    EmailStr,
+    Field,
+    HttpUrl,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -45,6 +54,11 @@ class BallotKeySettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     public_url: HttpUrl
+    server_name: str | None = Field(default=None, max_length=100)
+    contact_email: EmailStr | None = None
+    ios_app_url: HttpUrl | None = None
+    android_app_url: HttpUrl | None = None
+    page_directory: DirectoryPath | None = None
 
     @field_validator("secret_key")
     @classmethod
