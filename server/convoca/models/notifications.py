@@ -35,6 +35,7 @@ class NotificationKind(StrEnum):
     POLL_OPENED = auto()
     POLL_REMINDER = auto()
     POLL_ADDENDUM_PUBLISHED = auto()
+    POLL_COUNT_REQUESTED = auto()
     POLL_CLOSED = auto()
     POLL_CANCELLED = auto()
     POLL_OUTCOME_PUBLISHED = auto()

@@ -31,6 +31,7 @@ KINDS_BY_REF_TYPE = {
         NotificationKind.POLL_OPENED,
         NotificationKind.POLL_REMINDER,
         NotificationKind.POLL_ADDENDUM_PUBLISHED,
+        NotificationKind.POLL_COUNT_REQUESTED,
         NotificationKind.POLL_CLOSED,
         NotificationKind.POLL_CANCELLED,
         NotificationKind.POLL_OUTCOME_PUBLISHED,

@@ -23,6 +23,7 @@ const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   join_requested: { icon: 'account-clock-outline', tone: 'primary' },
   join_approved: { icon: 'account-check-outline', tone: 'green' },
   join_declined: { icon: 'account-cancel-outline', tone: 'neutral' },
+  poll_count_requested: { icon: 'file-document-edit-outline', tone: 'plum' },
   poll_closed: { icon: 'poll', tone: 'primary' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
   report_filed: { icon: 'flag-outline', tone: 'red' },
