@@ -16,7 +16,10 @@ from convoca.core.server_info import router as server_info_router
 from convoca.core.settings import Settings
 from convoca.core.transaction_queue import TransactionQueue
 from convoca.dashboard.router import router as dashboard_router
+from convoca.delivery.dispatcher import run_dispatcher
+from convoca.delivery.handlers import DeliveryContext
 from convoca.discussions.router import router as discussions_router
+from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 from convoca.events.ical_router import router as ical_router
 from convoca.events.router import router as events_router
 from convoca.files.router import router as files_router
@@ -64,7 +67,11 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         run_listener(state.settings.database_url, state.session_factory, state.hub)
     )
     try:
-        async with run_scheduler(state.session_factory, state.adapters):
+        async with (
+            run_scheduler(state.session_factory, state.adapters),
+            run_dispatcher(state.email_dispatcher),
+            run_dispatcher(state.push_dispatcher),
+        ):
             yield
     finally:
         listener.cancel()
@@ -90,6 +97,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    delivery_context = DeliveryContext(settings, app.state.session_factory, adapters)
+    app.state.email_dispatcher = create_email_dispatcher(delivery_context)
+    app.state.push_dispatcher = create_push_dispatcher(delivery_context)
     app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
     app.state.live_results_cache = LiveResultsCache(adapters.ballot_key_store)
     app.state.hub = Hub(define_counter_builders(app.state.live_results_cache))

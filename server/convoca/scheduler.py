@@ -19,8 +19,8 @@ from convoca.events.service import select_event_ids_due_for_reminder, send_event
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
 from convoca.moderation.reported_texts import erase_texts_of_deleted_targets
+from convoca.notifications.email_alerts import enqueue_alert_emails
 from convoca.notifications.inbox import delete_old_notifications
-from convoca.notifications.push import dispatch_push_batch
 from convoca.polls.ballot_keys import destroy_key_if_unused, select_poll_ids_with_unused_key
 from convoca.polls.lifecycle import select_due_poll_ids, sync_poll_status
 from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
@@ -40,7 +40,7 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
         ),
         "send_poll_reminders": ItemJob(30, select_poll_ids_due_for_reminder, send_poll_reminder),
         "send_event_reminders": ItemJob(60, select_event_ids_due_for_reminder, send_event_reminder),
-        "dispatch_pushes": BatchJob(3, partial(dispatch_push_batch, sender=adapters.push_sender)),
+        "enqueue_alert_emails": BatchJob(5, enqueue_alert_emails),
         "erase_users": ItemJob(600, select_erasable_user_ids, erase_user),
         "erase_reported_texts": BatchJob(60, erase_texts_of_deleted_targets),
         "delete_unused_attachments": BatchJob(3600, delete_unused_attachments),

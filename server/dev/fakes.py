@@ -9,8 +9,9 @@ from convoca.adapters.file_storage import DiskFileStorage
 from convoca.adapters.push import PushPayload, PushToken
 
 
-def extract_sign_in_code(email: Email) -> str:
-    return str(re.findall(r"^\d{8}$", email.body, re.MULTILINE)[0])
+def extract_sign_in_code(email: Email) -> str | None:
+    match = re.search(r"/links/sign-in#\S*code=(\d{8})$", email.body, re.MULTILINE)
+    return match[1] if match else None
 
 
 @dataclass
@@ -29,6 +30,7 @@ class RecordedPush:
 
 @dataclass
 class FakePushSender:
+    is_enabled: bool = True
     pushes: list[RecordedPush] = field(default_factory=list)
 
     async def send(self, token: PushToken, payload: PushPayload) -> None:

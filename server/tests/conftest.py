@@ -7,6 +7,8 @@ from sqlalchemy import text
 
 from convoca import scheduler
 from convoca.application import create_app
+from convoca.delivery.handlers import DeliveryContext
+from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 from convoca.models.base import Base
 from convoca.polls.live_results import LiveResultsCache
 from dev.database import (
@@ -15,7 +17,7 @@ from dev.database import (
     create_migrated_database,
     drop_database,
 )
-from dev.fakes import create_fake_adapters
+from dev.fakes import create_fake_adapters, extract_sign_in_code
 from dev.settings import build_dev_settings
 from tests.support.clock import Clock
 from tests.support.factory import Factory
@@ -91,6 +93,42 @@ def run_job(session_factory, adapters):
         await scheduler.define_jobs(adapters)[name].process_due_work(session_factory)
 
     return run_named_job
+
+
+@pytest.fixture
+def delivery_context(settings, session_factory, adapters):
+    return DeliveryContext(settings, session_factory, adapters)
+
+
+@pytest.fixture
+def send_deliveries(delivery_context, run_job):
+    async def send_due_pushes_and_emails():
+        await create_push_dispatcher(delivery_context).drain_queue()
+        await run_job("enqueue_alert_emails")
+        await create_email_dispatcher(delivery_context).drain_queue()
+
+    return send_due_pushes_and_emails
+
+
+@pytest.fixture
+def request_code(factory, adapters, send_deliveries):
+    async def request_emailed_code(email="member@example.org", **fields):
+        body = {"email": email, **fields}
+        await factory.send_request("POST", "/auth/request-code", None, json=body)
+        await send_deliveries()
+        codes = map(extract_sign_in_code, reversed(adapters.email_sender.emails))
+        return next(filter(None, codes))
+
+    return request_emailed_code
+
+
+@pytest.fixture
+def sign_in(factory, request_code):
+    async def verify_emailed_code(email):
+        body = {"email": email, "code": await request_code(email)}
+        return await factory.send_request("POST", "/auth/verify", None, json=body)
+
+    return verify_emailed_code
 
 
 @pytest.fixture

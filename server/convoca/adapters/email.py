@@ -1,11 +1,13 @@
 from dataclasses import dataclass
 from email.message import EmailMessage
+from email.policy import Policy
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
 from email_validator import validate_email
 
+from convoca.adapters.errors import DeliveryError
 from convoca.core.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -16,10 +18,16 @@ class Email:
     recipient: str
     subject: str
     body: str
+    unsubscribe_url: str | None = None
 
 
-class EmailDeliveryError(Exception):
-    """Delivery failed. The message names the cause and never the recipient."""
+class ListUnsubscribeHeader(str):
+    """Stays on one line. Folding encodes a long URL (RFC 2047), and mail apps then ignore it."""
+
+    name = "List-Unsubscribe"
+
+    def fold(self, *, policy: Policy) -> str:
+        return f"{self.name}: {self}{policy.linesep}"
 
 
 class EmailSender(Protocol):
@@ -40,6 +48,10 @@ class SmtpEmailSender:
         message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
+        message["Auto-Submitted"] = "auto-generated"
+        if email.unsubscribe_url:
+            message["List-Unsubscribe"] = ListUnsubscribeHeader(f"<{email.unsubscribe_url}>")
+            message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
         message.set_content(email.body)
         return message
 
@@ -57,4 +69,5 @@ class SmtpEmailSender:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise EmailDeliveryError(type(error).__name__) from None
+            # The relay's reply can quote the recipient, so only the cause holds it.
+            raise DeliveryError(type(error).__name__) from error

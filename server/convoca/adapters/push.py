@@ -1,13 +1,23 @@
+import re
 from dataclasses import dataclass
 from typing import Protocol
 
 import httpx
 from pydantic import BaseModel, ValidationError
 
+from convoca.adapters.errors import DeliveryError
 from convoca.models.notifications import DevicePlatform
 
 GORUSH_PLATFORM_IDS = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
-GATEWAY_TIMEOUT_SECONDS = 10
+GATEWAY_TIMEOUT_SECONDS = 15
+# The app creates this channel.
+ANDROID_CHANNEL_ID = "alerts"
+# gorush passes on the reason codes of APNs and the error messages of FCM.
+UNREGISTERED_REASON_PATTERN = re.compile(
+    "unregistered|not.?registered|BadDeviceToken|ExpiredToken"
+    "|requested entity was not found|not a valid FCM registration token",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True)
@@ -24,50 +34,77 @@ class PushPayload:
     data: dict[str, str]
 
 
-class PushDeliveryError(Exception):
-    """Delivery failed. The message names the cause and never the token."""
+class UnregisteredTokenError(DeliveryError):
+    """Apple or Google does not know the token, so no later push can reach it."""
 
 
 class PushSender(Protocol):
+    is_enabled: bool
+
     async def send(self, token: PushToken, payload: PushPayload) -> None: ...
 
 
 class DisabledPushSender:
+    is_enabled = False
+
     async def send(self, token: PushToken, payload: PushPayload) -> None:
-        """Discard the push. Used when PUSH_GATEWAY_URL is unset."""
+        raise DeliveryError("PUSH_GATEWAY_URL is not set")
+
+
+class GatewayFailure(BaseModel):
+    error: str
 
 
 class GatewayResponse(BaseModel):
+    # 0 if the token's platform is disabled in the gateway.
+    counts: int
     # gorush responds with status 200 to a failed push too, and lists each failure here.
-    logs: list[object]
+    logs: list[GatewayFailure]
 
 
 class GatewayPushSender:
     """Posts to a gateway that accepts the request format of gorush."""
 
+    is_enabled = True
+
     def __init__(self, *, gateway_url: str, ios_bundle_id: str) -> None:
         self.gateway_url = gateway_url
         self.ios_bundle_id = ios_bundle_id
-        self.client = httpx.AsyncClient(timeout=GATEWAY_TIMEOUT_SECONDS)
+        # The dispatcher limits the concurrency. A second limit would queue behind slow pushes.
+        limits = httpx.Limits(max_connections=None, max_keepalive_connections=20)
+        self.client = httpx.AsyncClient(timeout=GATEWAY_TIMEOUT_SECONDS, limits=limits)
 
-    async def send(self, token: PushToken, payload: PushPayload) -> None:
+    def build_notification(self, token: PushToken, payload: PushPayload) -> dict[str, object]:
         notification = {
             "tokens": [token.value],
             "platform": GORUSH_PLATFORM_IDS[token.platform],
             "message": payload.message,
             "sound": "default",
-            # expo-notifications exposes "body" as content.data, and on iOS no other key.
-            "data": {"body": payload.data},
         }
+        # expo-notifications exposes "body" as content.data, and on iOS no other key.
+        data = {"body": payload.data}
         # For Android, gorush reads "topic" as an FCM topic and would broadcast to it.
         if token.platform is DevicePlatform.IOS:
-            notification["topic"] = self.ios_bundle_id
+            return {**notification, "data": data, "topic": self.ios_bundle_id}
+        return {**notification, "data": {**data, "channelId": ANDROID_CHANNEL_ID}}
+
+    async def post_notification(self, notification: dict[str, object]) -> GatewayResponse:
         try:
             response = await self.client.post(
                 self.gateway_url, json={"notifications": [notification]}
             )
-            result = GatewayResponse.model_validate_json(response.raise_for_status().content)
+            return GatewayResponse.model_validate_json(response.raise_for_status().content)
+        except httpx.HTTPStatusError as error:
+            raise DeliveryError(f"HTTP status {error.response.status_code}") from None
         except (httpx.HTTPError, ValidationError) as error:
-            raise PushDeliveryError(type(error).__name__) from None
+            raise DeliveryError(type(error).__name__) from None
+
+    async def send(self, token: PushToken, payload: PushPayload) -> None:
+        result = await self.post_notification(self.build_notification(token, payload))
         if result.logs:
-            raise PushDeliveryError("the gateway reported a failed push")
+            reason = result.logs[0].error.replace(token.value, "[token]")
+            if UNREGISTERED_REASON_PATTERN.search(reason):
+                raise UnregisteredTokenError(reason)
+            raise DeliveryError(reason)
+        if result.counts == 0:
+            raise DeliveryError(f"counts=0, so platform={token.platform} is off in the gateway")

@@ -1,16 +1,15 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, BackgroundTasks, Request
+from fastapi import APIRouter, Request
 from fastapi.responses import RedirectResponse
 
-from convoca.adapters.container import AppAdapters
 from convoca.auth import service
 from convoca.auth.schemas import CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
-from convoca.auth.sign_in_email import build_sign_in_email, send_with_retries
 from convoca.authorization.tokens import ClaimedSessionId, encode_session_token
 from convoca.core.app_links import redirect_to_app
-from convoca.core.database import DatabaseSession
+from convoca.core.database import DatabaseSession, call_after_commit
 from convoca.core.settings import AppSettings
+from convoca.delivery.dispatcher import AppEmailDispatcher
 from convoca.users.schemas import Profile
 
 router = APIRouter(tags=["auth"])
@@ -19,16 +18,13 @@ router = APIRouter(tags=["auth"])
 @router.post("/auth/request-code")
 async def request_code(
     session: DatabaseSession,
-    settings: AppSettings,
-    adapters: AppAdapters,
-    background_tasks: BackgroundTasks,
+    email_dispatcher: AppEmailDispatcher,
     http_request: Request,
     request: CodeRequest,
 ) -> CodeRequestResponse:
     ip_address = http_request.client.host if http_request.client else ""
-    issued_code = await service.issue_code(session, request=request, ip_address=ip_address)
-    email = build_sign_in_email(settings, issued_code)
-    background_tasks.add_task(send_with_retries, adapters.email_sender, email)
+    await service.request_code(session, request=request, ip_address=ip_address)
+    call_after_commit(session, email_dispatcher.request_refill)
     return CodeRequestResponse(expires_in_seconds=int(service.CODE_LIFETIME.total_seconds()))
 
 

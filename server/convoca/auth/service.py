@@ -1,19 +1,20 @@
 import asyncio
 import secrets
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from passlib.hash import pbkdf2_sha256
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.auth.schemas import CodeRequest
 from convoca.authorization.rate_limits import CODES_PER_EMAIL, CODES_PER_IP_ADDRESS, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, UnauthenticatedError
+from convoca.delivery.queue import enqueue_deliveries
 from convoca.models.auth import DeletedAccountSession, SignInCode, UserSession
+from convoca.models.deliveries import DeliveryKind
 from convoca.models.users import Language, User
 
 CODE_LENGTH = 8
@@ -24,56 +25,57 @@ SESSION_LIFETIME = timedelta(days=180)
 INVALID_CODE_DETAIL = "code is wrong, expired or already used"
 
 
-@dataclass(frozen=True)
-class IssuedCode:
-    email: str
-    code: str
-    language: Language
+def select_usable_codes() -> Select[SignInCode]:
+    return select(SignInCode).where(
+        SignInCode.expires_at > get_current_time(),
+        SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
+    )
 
 
 async def lock_usable_codes(session: AsyncSession, email: str) -> Sequence[SignInCode]:
     sign_in_codes = await session.scalars(
-        select(SignInCode)
-        .where(
-            SignInCode.email == email,
-            SignInCode.expires_at > get_current_time(),
-            SignInCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
-        )
-        .order_by(SignInCode.expires_at)
-        .with_for_update()
+        select_usable_codes().filter_by(email=email).order_by(SignInCode.id).with_for_update()
     )
     return sign_in_codes.all()
 
 
 async def find_matching_code(sign_in_codes: Sequence[SignInCode], code: str) -> SignInCode | None:
     for sign_in_code in sign_in_codes:
-        if await asyncio.to_thread(pbkdf2_sha256.verify, code, sign_in_code.code_hash):
+        code_hash = sign_in_code.code_hash
+        if code_hash and await asyncio.to_thread(pbkdf2_sha256.verify, code, code_hash):
             return sign_in_code
     return None
 
 
-async def issue_code(session: AsyncSession, *, request: CodeRequest, ip_address: str) -> IssuedCode:
-    await consume_attempt(session, CODES_PER_EMAIL, request.email)
-    await consume_attempt(session, CODES_PER_IP_ADDRESS, ip_address)
-    # Releases the counter that a whole network shares before the slow hash starts.
-    await session.commit()
-
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
+async def create_pending_code(session: AsyncSession, request: CodeRequest) -> SignInCode:
     account_language = await session.scalar(select(User.locale).where(User.email == request.email))
-    language = request.locale or account_language or Language.EN
     # Earlier codes stay valid, because their e-mail can arrive late. All share one attempt limit.
     earlier_codes = await lock_usable_codes(session, request.email)
-    session.add(
-        SignInCode(
-            email=request.email,
-            code_hash=code_hash,
-            locale=language,
-            failed_attempt_count=earlier_codes[0].failed_attempt_count if earlier_codes else 0,
-            expires_at=get_current_time() + CODE_LIFETIME,
-        )
+    sign_in_code = SignInCode(
+        email=request.email,
+        locale=request.locale or account_language or Language.EN,
+        failed_attempt_count=earlier_codes[0].failed_attempt_count if earlier_codes else 0,
+        expires_at=get_current_time() + CODE_LIFETIME,
     )
-    return IssuedCode(email=request.email, code=code, language=language)
+    session.add(sign_in_code)
+    await session.flush()
+    return sign_in_code
+
+
+async def request_code(session: AsyncSession, *, request: CodeRequest, ip_address: str) -> None:
+    await consume_attempt(session, CODES_PER_EMAIL, request.email)
+    sign_in_code = await create_pending_code(session, request)
+    await enqueue_deliveries(session, DeliveryKind.SIGN_IN_CODE, select(literal(sign_in_code.id)))
+    # Last, because a whole network shares this counter and it stays locked until the commit.
+    await consume_attempt(session, CODES_PER_IP_ADDRESS, ip_address)
+
+
+async def generate_code(sign_in_code: SignInCode) -> str:
+    """Return a new code and store its hash, which replaces that of an earlier delivery attempt."""
+    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+    sign_in_code.code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
+    sign_in_code.expires_at = get_current_time() + CODE_LIFETIME
+    return code
 
 
 async def redeem_code(session: AsyncSession, *, email: str, code: str) -> User:

@@ -54,6 +54,7 @@ class BallotKeySettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     public_url: HttpUrl
+    smtp_max_connections: int = Field(default=4, ge=1)
     server_name: str | None = Field(default=None, max_length=100)
     contact_email: EmailStr | None = None
     ios_app_url: HttpUrl | None = None

@@ -11,8 +11,10 @@ class SignInCode(Base):
 
     __tablename__ = "sign_in_codes"
 
-    email: Mapped[str] = mapped_column(primary_key=True)
-    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(index=True)
+    # NULL until the first delivery attempt generates the code.
+    code_hash: Mapped[str | None]
     locale: Mapped[Language]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]

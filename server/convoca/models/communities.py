@@ -48,6 +48,7 @@ class Community(Versioned, Base):
     member_count: Mapped[int] = mapped_column(default=0)
     members_can_upload: Mapped[bool] = mapped_column(default=False)
     calendar_feed_enabled: Mapped[bool] = mapped_column(default=False)
+    email_includes_text: Mapped[bool] = mapped_column(server_default="false")
     created_by: Mapped[AttributedUserId]
     created_at: Mapped[CreationTime]
 

@@ -2,7 +2,7 @@ from datetime import datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from convoca.models.base import Base, CommunityId, CreationTime, UserId
@@ -65,10 +65,7 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (
-        Index(None, "user_id", "created_at", "ref_id"),
-        Index(None, "push_due_at", postgresql_where=text("push_due_at IS NOT NULL")),
-    )
+    __table_args__ = (Index(None, "user_id", "created_at", "ref_id"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     user_id: Mapped[UserId]
@@ -82,9 +79,6 @@ class Notification(Base):
     item_count: Mapped[int] = mapped_column(server_default="1")
     created_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]
-    # NULL when no push is pending.
-    push_due_at: Mapped[datetime | None]
-    push_attempt_count: Mapped[int] = mapped_column(default=0)
 
 
 class NotificationPreference(Base):

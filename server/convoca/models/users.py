@@ -23,5 +23,6 @@ class User(Base):
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str | None]
     locale: Mapped[Language] = mapped_column(default=Language.EN)
+    email_alerts_enabled: Mapped[bool] = mapped_column(server_default="true")
     deletion_requested_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]

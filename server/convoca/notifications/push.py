@@ -1,41 +1,46 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import Collection
-from dataclasses import dataclass
+from collections.abc import Collection, Sequence
 from datetime import timedelta
-from itertools import compress
+from enum import Enum, auto
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.adapters.push import PushDeliveryError, PushPayload, PushSender, PushToken
+from convoca.adapters.errors import DeliveryError
+from convoca.adapters.push import PushPayload, PushToken, UnregisteredTokenError
+from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
 from convoca.core.translations import get_translation
+from convoca.delivery.handlers import Attempt, DeliveryContext, DeliveryHandler, NextAttempt
 from convoca.models.auth import UserSession
+from convoca.models.deliveries import Delivery, DeliveryKind
 from convoca.models.notifications import DeviceToken, Notification, QuietHours
 from convoca.models.users import Language, User
+from convoca.notifications.email_alerts import add_pending_email_alerts
 from convoca.notifications.kinds import REF_TYPES_BY_KIND
 from convoca.notifications.quiet_hours import is_within_quiet_hours
 from convoca.notifications.visibility import IS_VISIBLE
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 50
 RETRY_DELAYS = [
     timedelta(seconds=30),
     timedelta(minutes=2),
     timedelta(minutes=10),
     timedelta(hours=1),
 ]
+# After two failed attempts, the user counts as having no working token.
+EMAIL_FALLBACK_ATTEMPT_NUMBER = 3
 
 
-@dataclass(frozen=True)
-class Push:
-    notification_id: UUID
-    payload: PushPayload
-    token: PushToken
+class PushResult(Enum):
+    ACCEPTED = auto()
+    FAILED = auto()
+    TOKEN_DELETED = auto()
 
 
 def build_payload(notification: Notification, language: Language) -> PushPayload:
@@ -44,6 +49,8 @@ def build_payload(notification: Notification, language: Language) -> PushPayload
         "kind": notification.kind.value,
         "refType": REF_TYPES_BY_KIND[notification.kind].value,
         "refId": str(notification.ref_id),
+        # The app finds the push's server by this id, so that the push need not name the host.
+        "recipientId": str(notification.user_id),
     }
     if notification.post_id:
         data["postId"] = str(notification.post_id)
@@ -64,63 +71,60 @@ async def list_tokens_by_user(
     return tokens
 
 
-def record_attempt(notification: Notification) -> None:
-    """Schedule the retry before sending, so that it also happens if the worker is killed."""
-    if notification.push_attempt_count < len(RETRY_DELAYS):
-        retry_delay = RETRY_DELAYS[notification.push_attempt_count]
-        notification.push_due_at = get_current_time() + retry_delay
-    notification.push_attempt_count += 1
-
-
-async def claim_due_pushes(session: AsyncSession) -> tuple[int, list[Push]]:
-    """Claim one batch of due notifications. Return their number and the pushes to send."""
-    now = get_current_time()
-    result = await session.execute(
-        select(Notification, User.locale, QuietHours, IS_VISIBLE.label("is_visible"))
-        .join(User, User.id == Notification.user_id)
-        .outerjoin(QuietHours, QuietHours.user_id == Notification.user_id)
-        .where(Notification.push_due_at <= now)
-        .order_by(Notification.push_due_at)
-        .limit(BATCH_SIZE)
-        .with_for_update(of=Notification, skip_locked=True)
-    )
-    rows = result.all()
-    tokens = await list_tokens_by_user(session, {row.Notification.user_id for row in rows})
-
-    pushes: list[Push] = []
-    for notification, language, quiet_hours, is_visible in rows:
-        notification.push_due_at = None
-        is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
-        user_tokens = tokens[notification.user_id]
-        if user_tokens and is_visible and not is_quiet and notification.read_at is None:
-            record_attempt(notification)
-            payload = build_payload(notification, language)
-            pushes += [Push(notification.id, payload, token) for token in user_tokens]
-    return len(rows), pushes
-
-
-async def send_push(sender: PushSender, push: Push) -> bool:
-    """Return whether `sender` accepted `push`."""
+async def send_push(context: DeliveryContext, token: PushToken, payload: PushPayload) -> PushResult:
     try:
-        await sender.send(push.token, push.payload)
-    except PushDeliveryError as error:
-        logger.warning("Push of notification_id=%s failed: %s", push.notification_id, error)
-        return False
-    return True
+        await context.adapters.push_sender.send(token, payload)
+    except UnregisteredTokenError as error:
+        logger.warning("Deleting a device token of platform=%s: %s", token.platform, error)
+        async with context.session_factory.begin() as session:
+            await session.execute(delete(DeviceToken).where(DeviceToken.token == token.value))
+        return PushResult.TOKEN_DELETED
+    except DeliveryError as error:
+        logger.warning("Push to platform=%s failed: %s", token.platform, error)
+        return PushResult.FAILED
+    return PushResult.ACCEPTED
 
 
-async def dispatch_push_batch(session: AsyncSession, *, sender: PushSender) -> int:
-    """Claim and send one batch of due pushes. Return the number of claimed notifications."""
-    claimed_count, pushes = await claim_due_pushes(session)
-    if not pushes:
-        return claimed_count
-    # Releases the row locks, or marking a notification as read would wait for the gateway.
-    await session.commit()
+async def deliver_pushes(
+    context: DeliveryContext, tokens: list[PushToken], payload: PushPayload
+) -> NextAttempt | None:
+    results = await asyncio.gather(*(send_push(context, token, payload) for token in tokens))
+    # One accepted device cancels the retry, which would alert that device again.
+    if PushResult.ACCEPTED in results:
+        return None
+    if PushResult.FAILED in results:
+        raise DeliveryError("no device accepted the push")
+    # The next attempt finds no token, and falls back to e-mail.
+    return NextAttempt(delay=timedelta(0))
 
-    results = await asyncio.gather(*(send_push(sender, push) for push in pushes))
-    # One accepted device cancels the retry: the token of an uninstalled app fails every time.
-    delivered_ids = {push.notification_id for push in compress(pushes, results)}
-    await session.execute(
-        update(Notification).where(Notification.id.in_(delivered_ids)).values(push_due_at=None)
-    )
-    return claimed_count
+
+async def prepare_pushes(
+    context: DeliveryContext, deliveries: Sequence[Delivery]
+) -> dict[UUID, Attempt]:
+    now = get_current_time()
+    attempt_counts = {delivery.ref_id: delivery.attempt_count for delivery in deliveries}
+    attempts: dict[UUID, Attempt] = {}
+    fallback_ids = []
+    async with context.session_factory.begin() as session:
+        result = await session.execute(
+            select(Notification, User.locale, QuietHours)
+            .join(User, User.id == Notification.user_id)
+            .outerjoin(QuietHours, QuietHours.user_id == Notification.user_id)
+            .where(match_ids(Notification.id, attempt_counts), IS_VISIBLE)
+        )
+        rows = result.all()
+        tokens = await list_tokens_by_user(session, {row.Notification.user_id for row in rows})
+        for notification, language, quiet_hours in rows:
+            user_tokens = tokens[notification.user_id]
+            can_push = context.adapters.push_sender.is_enabled and bool(user_tokens)
+            is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
+            if not can_push or attempt_counts[notification.id] == EMAIL_FALLBACK_ATTEMPT_NUMBER:
+                fallback_ids.append(notification.id)
+            if can_push and not is_quiet and notification.read_at is None:
+                payload = build_payload(notification, language)
+                attempts[notification.id] = partial(deliver_pushes, context, user_tokens, payload)
+        await add_pending_email_alerts(session, fallback_ids)
+    return attempts
+
+
+PUSH_HANDLER = DeliveryHandler(DeliveryKind.PUSH, RETRY_DELAYS, prepare_pushes)

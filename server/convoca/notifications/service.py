@@ -1,13 +1,13 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ColumnElement,
     Select,
     Uuid,
     and_,
-    case,
     func,
     insert,
     literal,
@@ -18,7 +18,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_ids, select_member_ids
 from convoca.core.clock import get_current_time
+from convoca.delivery.queue import enqueue_deliveries
 from convoca.models.communities import Community, Membership
+from convoca.models.deliveries import DeliveryKind
 from convoca.models.notifications import (
     Notification,
     NotificationChannel,
@@ -91,6 +93,19 @@ async def extend_unread_batches(
     return list(extended_user_ids)
 
 
+async def insert_notifications_with_pushes(
+    session: AsyncSession, rows: Select[*tuple[Any, ...]], *, is_pushed: ColumnElement[bool]
+) -> None:
+    """Insert `rows` and queue their pushes in one statement, which evaluates `rows` once."""
+    column_names = rows.selected_columns.keys()
+    new_rows = rows.add_columns(is_pushed.label("is_pushed")).cte()
+    insertion = insert(Notification).from_select(
+        column_names, select(*(new_rows.c[name] for name in column_names))
+    )
+    pushed_ids = select(new_rows.c.id).where(new_rows.c.is_pushed).add_cte(insertion.cte())
+    await enqueue_deliveries(session, DeliveryKind.PUSH, pushed_ids)
+
+
 async def create_notifications(
     session: AsyncSession,
     kind: NotificationKind,
@@ -118,12 +133,13 @@ async def create_notifications(
     rows = user_ids.add_columns(
         Membership.community_id,
         literal(kind.value).label("kind"),
-        literal(ref_id).label("ref_id"),
+        literal(ref_id, Uuid).label("ref_id"),
         literal(post_id, Uuid).label("post_id"),
         literal(now).label("created_at"),
-        case((match_channel(kind, NotificationChannel.PUSH), now)).label("push_due_at"),
+        func.gen_random_uuid().label("id"),
     )
-    await session.execute(insert(Notification).from_select(rows.selected_columns.keys(), rows))
+    is_pushed = match_channel(kind, NotificationChannel.PUSH)
+    await insert_notifications_with_pushes(session, rows, is_pushed=is_pushed)
     await publish_event(
         session, RealtimeEventType.NOTIFICATION_CREATED, community_id, ref_id, notified_at=now
     )
@@ -148,18 +164,16 @@ async def count_opted_out_recipients(
 async def notify_non_member(
     session: AsyncSession, kind: NotificationKind, community: Community, user_id: UUID
 ) -> None:
-    now = get_current_time()
-    session.add(
-        Notification(
-            user_id=user_id,
-            community_id=community.id,
-            community_name=community.name,
-            kind=kind,
-            ref_id=community.id,
-            created_at=now,
-            push_due_at=now,
-        )
+    notification = Notification(
+        id=uuid4(),
+        user_id=user_id,
+        community_id=community.id,
+        community_name=community.name,
+        kind=kind,
+        ref_id=community.id,
     )
+    session.add(notification)
+    await enqueue_deliveries(session, DeliveryKind.PUSH, select(literal(notification.id)))
     await publish_event(
         session, RealtimeEventType.NOTIFICATION_CREATED, community.id, community.id, user_id=user_id
     )

@@ -1,9 +1,10 @@
 from datetime import timedelta
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.models.deliveries import Delivery
 from convoca.models.notifications import Notification
 
 UNREAD_PERIOD = timedelta(hours=12)
@@ -18,4 +19,4 @@ async def mark_old_notifications_read(session: AsyncSession) -> None:
 
 
 async def cancel_pending_pushes(session: AsyncSession) -> None:
-    await session.execute(update(Notification).values(push_due_at=None))
+    await session.execute(delete(Delivery))

@@ -39,17 +39,21 @@ async def test_request_creates_no_account(factory, request_code):
         "=?utf-8?q?a=0d=0abcc=3a_other?=@example.org",
     ],
 )
-async def test_malformed_address_is_rejected_and_gets_no_email(client, adapters, email):
+async def test_malformed_address_is_rejected_and_gets_no_email(
+    client, adapters, send_deliveries, email
+):
     response = await post_code_request(client, email)
+    await send_deliveries()
 
     assert response.status_code == 422
     assert adapters.email_sender.emails == []
 
 
-async def test_address_gets_five_codes_among_concurrent_requests(client, adapters):
+async def test_address_gets_five_codes_among_concurrent_requests(client, adapters, send_deliveries):
     emails = ["member@example.org", "MEMBER@example.org"] * 3
 
     responses = await asyncio.gather(*(post_code_request(client, email) for email in emails))
+    await send_deliveries()
 
     assert sorted(response.status_code for response in responses) == [200] * 5 + [429]
     assert len(adapters.email_sender.emails) == 5

@@ -10,7 +10,7 @@ async def test_removed_member_gets_no_notification_of_a_reply(
 
 
 async def test_removed_member_gets_no_push_for_a_reply(
-    factory, adapters, run_job, community, organizer, member
+    factory, adapters, send_deliveries, community, organizer, member
 ):
     device = {"token": "phone", "platform": "ios"}
     await factory.send_request("PUT", "/me/device-token", member, json=device)
@@ -18,7 +18,7 @@ async def test_removed_member_gets_no_push_for_a_reply(
     await factory.remove_member(community, member)
 
     await factory.create_post(thread["id"], organizer)
-    await run_job("dispatch_pushes")
+    await send_deliveries()
 
     assert adapters.push_sender.pushes == []
 

@@ -18,10 +18,10 @@ async def member(member, register_device):
 
 
 @pytest.fixture
-def dispatch_pushes(run_job, adapters):
+def dispatch_pushes(send_deliveries, adapters):
     async def list_pushed_tokens():
-        """Run the job and return the device tokens of all pushes sent during the test."""
-        await run_job("dispatch_pushes")
+        """Send what is due and return the device tokens of all pushes sent during the test."""
+        await send_deliveries()
         return sorted(push.token.value for push in adapters.push_sender.pushes)
 
     return list_pushed_tokens

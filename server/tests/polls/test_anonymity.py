@@ -64,14 +64,14 @@ async def test_ballot_publishes_only_the_poll_id(anonymous_poll, community, memb
 
 
 async def test_only_the_close_is_pushed_and_it_names_no_voter(
-    clock, factory, anonymous_poll, organizer, member, adapters, run_job
+    clock, factory, anonymous_poll, organizer, member, adapters, run_job, send_deliveries
 ):
     device = {"token": "organizer-phone", "platform": "ios"}
     await factory.send_request("PUT", "/me/device-token", organizer, json=device)
     clock.advance_time(days=7)
 
     await run_job("sync_polls")
-    await run_job("dispatch_pushes")
+    await send_deliveries()
 
     [push] = adapters.push_sender.pushes
     assert "Poll results are in" in str(push)

@@ -1,17 +1,10 @@
 import pytest
 
-from dev.fakes import extract_sign_in_code
 from tests.support.locking import send_queued_requests
 
 
-async def sign_in(client, adapters, email):
-    await client.post("/auth/request-code", json={"email": email})
-    code = extract_sign_in_code(adapters.email_sender.emails[-1])
-    return (await client.post("/auth/verify", json={"email": email, "code": code})).json()
-
-
-async def test_sessions_on_all_devices_are_revoked(client, adapters, member, request_deletion):
-    other_device = await sign_in(client, adapters, member.email)
+async def test_sessions_on_all_devices_are_revoked(client, sign_in, member, request_deletion):
+    other_device = await sign_in(member.email)
 
     await request_deletion(member)
 
@@ -47,10 +40,10 @@ async def test_join_request_is_withdrawn(factory, member, request_deletion):
     assert await factory.list_items(f"/communities/{other.id}/join-requests", other.organizer) == []
 
 
-async def test_address_registers_again_as_a_new_user(client, adapters, member, request_deletion):
+async def test_address_registers_again_as_a_new_user(client, sign_in, member, request_deletion):
     await request_deletion(member)
 
-    user = (await sign_in(client, adapters, member.email))["user"]
+    user = (await sign_in(member.email))["user"]
 
     assert user["id"] != member.id
     assert user["displayName"] is None
