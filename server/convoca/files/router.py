@@ -9,6 +9,7 @@ from convoca.adapters.container import AppAdapters
 from convoca.authorization.actor import CurrentActor
 from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import AppSessionFactory, DatabaseSession
+from convoca.core.multipart import FILE_REQUEST_BODY
 from convoca.core.pagination import Page
 from convoca.files import directories, file_store, queries, service, uploads
 from convoca.files.schemas import (
@@ -22,12 +23,6 @@ from convoca.files.schemas import (
 )
 from convoca.files.upload_body import MAX_BODY_BYTES
 
-FILE_FORM_SCHEMA = {
-    "type": "object",
-    "required": ["file"],
-    "properties": {"file": {"type": "string", "format": "binary"}},
-}
-
 router = APIRouter(tags=["files"])
 
 
@@ -36,9 +31,7 @@ router = APIRouter(tags=["files"])
     "/files",
     status_code=HTTPStatus.CREATED,
     max_body_size=MAX_BODY_BYTES,
-    openapi_extra={
-        "requestBody": {"content": {"multipart/form-data": {"schema": FILE_FORM_SCHEMA}}}
-    },
+    openapi_extra=FILE_REQUEST_BODY,
 )
 async def upload_file(
     session_factory: AppSessionFactory,

@@ -6,11 +6,9 @@ import mimetypes
 import re
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
-from http import HTTPStatus
 
 from fastapi import Request
 from starlette.datastructures import UploadFile
-from starlette.exceptions import HTTPException
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.core.errors import (
@@ -19,6 +17,7 @@ from convoca.core.errors import (
     InvalidInputError,
     PayloadTooLargeError,
 )
+from convoca.core.multipart import open_uploaded_file
 from convoca.files.executables import has_executable_content, has_executable_extension
 from convoca.files.paths import decode_multipart_file_name, sanitize_file_name
 
@@ -73,17 +72,8 @@ async def store_request_body(
     request: Request, storage: FileStorage, storage_key: str
 ) -> StoredUpload:
     try:
-        async with request.form(max_files=1, max_fields=0) as form:
-            upload = form.get("file")
-            if not isinstance(upload, UploadFile):
-                raise InvalidInputError(
-                    ErrorCode.INVALID_INPUT, "multipart field 'file' is missing or incomplete"
-                )
+        async with open_uploaded_file(request) as upload:
             return await store_upload(upload, storage, storage_key)
-    except HTTPException as error:
-        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
-            raise
-        raise InvalidInputError(ErrorCode.INVALID_INPUT, f"body: {error.detail}") from error
     except OSError as error:
         logger.error("Storing an upload failed: %s", error)
         raise InsufficientStorageError(

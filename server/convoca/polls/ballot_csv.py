@@ -1,13 +1,11 @@
 """The ballots of a closed poll as CSV: one row per ballot, one column per option."""
 
-import csv
-import re
 from collections.abc import Sequence
-from io import StringIO
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.csv_text import render_csv
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
 from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
@@ -15,16 +13,6 @@ from convoca.polls.kinds.definition import Cell
 from convoca.polls.kinds.registry import Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
 from convoca.polls.options import OptionContent
-
-# A spreadsheet that splits on semicolons or tabs, as many locales do, ignores the quotes of a
-# comma-separated cell. A formula can then also start after such a delimiter or a line break.
-FORMULA_START = re.compile(r'(?:^|(?<=[;\t\r\n]))(?=[ "]*[-=+@＝＋－＠])')
-# Makes Excel read the file as UTF-8.
-BYTE_ORDER_MARK = "\ufeff"
-
-
-def escape_formula(cell: Cell) -> Cell:
-    return FORMULA_START.sub("'", cell) if isinstance(cell, str) else cell
 
 
 def build_header(poll: Poll) -> Sequence[Cell]:
@@ -60,9 +48,4 @@ async def render_ballot_csv(session: AsyncSession, *, poll: Poll) -> str:
         for answer, voter_name in ballots
     ]
     rows.sort(key=lambda row: [str(cell) for cell in row])
-
-    output = StringIO()
-    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    for row in [build_header(poll), *rows]:
-        writer.writerow(map(escape_formula, row))
-    return BYTE_ORDER_MARK + output.getvalue()
+    return render_csv([build_header(poll), *rows])
