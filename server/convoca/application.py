@@ -27,6 +27,7 @@ from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
 from convoca.notifications.router import router as notifications_router
 from convoca.polls.live_results import LiveResultsCache
+from convoca.polls.paper.router import router as paper_ballots_router
 from convoca.polls.router import router as polls_router
 from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
@@ -47,6 +48,7 @@ ROUTERS = [
     memberships_router,
     announcements_router,
     polls_router,
+    paper_ballots_router,
     discussions_router,
     events_router,
     ical_router,

@@ -26,7 +26,14 @@ export function buildPoll(overrides: Partial<PollDetail> = {}): PollDetail {
     closesAt: '2027-01-15T23:00:00Z',
     anonymous: false,
     liveResults: false,
+    electorate: 'members',
     quorumPercent: null,
+    quorumCount: null,
+    requiredBallotCount: null,
+    paperBallots: false,
+    issuedPaperCount: 0,
+    hasPaperBallot: false,
+    isTeller: false,
     revision: 1,
     ballotCount: 0,
     eligibleCount: 48,
@@ -48,7 +55,7 @@ export function buildResults(
   ballotCount: number,
   quorumReached: boolean | null = null,
 ): PollResults {
-  return { tally, ballotCount, eligibleCount: 48, quorumReached };
+  return { tally, ballotCount, paperCount: 0, spoiledCount: 0, eligibleCount: 48, quorumReached };
 }
 
 /** An all-day slot, and one from 19:00 to 20:30 in New York. */
@@ -61,7 +68,7 @@ function buildKindTerms(kind: PollKind): Partial<PollDetail> {
   switch (kind) {
     case 'yes_no':
     case 'yes_no_abstain':
-      return { config: { kind, threshold: 'majority' }, options: [] };
+      return { config: { kind, threshold: 'majority', thresholdBase: 'votes_cast' }, options: [] };
     case 'multiple_choice':
       return { config: { kind, max: 2 } };
     case 'budget':

@@ -23,7 +23,7 @@ const ELEVENTH_BALLOT: PollCountsEvent = {
   type: 'poll.updated',
   communityId: 'elm',
   refId: 'repairs',
-  counts: { ballotCount: 11, eligibleCount: 48, replyCount: 0 },
+  counts: { ballotCount: 11, eligibleCount: 48, issuedPaperCount: 0, replyCount: 0 },
   results: null,
 };
 const ELEVEN_BALLOT_RESULTS = buildResults(buildPluralityResults().tally, 11);

@@ -23,7 +23,9 @@ from convoca.models.communities import Community, Membership, Role
 IdExpression = UUID | SQLColumnExpression[UUID]
 
 
-def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+def match_ids(
+    column: SQLColumnExpression[UUID | None], ids: Collection[UUID]
+) -> ColumnElement[bool]:
     """Unlike IN, the SQL is the same for any number of `ids`, so PostgreSQL reuses its plan."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 

@@ -22,6 +22,7 @@ class LockScope(IntEnum):
     POLL = 3
     MODERATION = 4
     CLIENT_ID = 5
+    VOTER_ACCOUNTS = 6
 
 
 async def acquire_lock(

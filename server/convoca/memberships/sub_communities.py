@@ -40,13 +40,17 @@ async def publish_tree_change(session: AsyncSession, community: Community) -> No
 
 async def require_no_unfinished_polls(session: AsyncSession, community_ids: list[UUID]) -> None:
     """In an archive, a poll would refuse ballots and then close as if it had run its full time."""
+    is_running = Poll.status.in_([PollStatus.DRAFT, PollStatus.OPEN]) & (
+        Poll.closes_at > get_current_time()
+    )
+    awaits_papers = Poll.status.in_([PollStatus.OPEN, PollStatus.COUNTING]) & (
+        Poll.issued_paper_count > 0
+    )
     has_unfinished_poll = exists().where(
-        match_ids(Poll.community_id, community_ids),
-        Poll.status.in_([PollStatus.DRAFT, PollStatus.OPEN]),
-        Poll.closes_at > get_current_time(),
+        match_ids(Poll.community_id, community_ids), is_running | awaits_papers
     )
     if await session.scalar(select(has_unfinished_poll)):
-        raise ConflictError(ErrorCode.UNFINISHED_POLLS, "a poll has status=open or status=draft")
+        raise ConflictError(ErrorCode.UNFINISHED_POLLS, "a poll has status=draft, open or counting")
 
 
 async def archive_sub_community(session: AsyncSession, *, actor: Actor, community_id: UUID) -> None:

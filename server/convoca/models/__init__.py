@@ -13,6 +13,7 @@ from convoca.models import (
     polls,
     roster,
     users,
+    voters,
 )
 
 __all__ = [
@@ -28,4 +29,5 @@ __all__ = [
     "polls",
     "roster",
     "users",
+    "voters",
 ]

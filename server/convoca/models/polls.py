@@ -1,6 +1,8 @@
 import secrets
 from datetime import datetime
 from enum import StrEnum, auto
+from fractions import Fraction
+from math import ceil
 from typing import Any
 from uuid import UUID
 
@@ -13,9 +15,9 @@ from convoca.models.base import (
     Base,
     CreationTime,
     PrimaryKey,
-    UserId,
 )
 from convoca.models.discussions import ThreadSubject
+from convoca.models.voters import Electorate
 
 # Text answers are sorted by this prefix, which keeps index entries and cursors short.
 SORT_PREFIX_LENGTH = 100
@@ -43,6 +45,8 @@ class PollKind(StrEnum):
 class PollStatus(StrEnum):
     DRAFT = auto()
     OPEN = auto()
+    # Voting has ended, and the result waits for the paper ballots.
+    COUNTING = auto()
     CLOSED = auto()
     CANCELLED = auto()
 
@@ -73,7 +77,10 @@ class Poll(ThreadSubject, Base):
     description: Mapped[str] = mapped_column(default="")
     options: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     config: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    electorate: Mapped[Electorate] = mapped_column(default=Electorate.MEMBERS)
     quorum_percent: Mapped[int | None]
+    quorum_count: Mapped[int | None]
+    paper_ballots: Mapped[bool] = mapped_column(default=False)
     anonymous: Mapped[bool]
     live_results: Mapped[bool]
     status: Mapped[PollStatus] = mapped_column(default=PollStatus.DRAFT)
@@ -91,6 +98,7 @@ class Poll(ThreadSubject, Base):
     revision: Mapped[int] = mapped_column(default=1)
     lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
     eligible_count: Mapped[int] = mapped_column(default=0)
+    issued_paper_count: Mapped[int] = mapped_column(default=0)
 
     outcome_text: Mapped[str | None]
     outcome_author_id: Mapped[AttributedUserId]
@@ -105,6 +113,17 @@ class Poll(ThreadSubject, Base):
         return column_property(
             total.correlate_except(BallotCounter).scalar_subquery(), expire_on_flush=False
         )
+
+    @property
+    def has_ballots(self) -> bool:
+        return self.ballot_count > 0 or self.issued_paper_count > 0
+
+    @property
+    def required_ballot_count(self) -> int | None:
+        """The turnout that reaches the quorum. For a percentage, it is known from the opening."""
+        if self.quorum_percent is None or self.status is PollStatus.DRAFT:
+            return self.quorum_count
+        return max(1, ceil(Fraction(self.quorum_percent * self.eligible_count, 100)))
 
     @property
     def has_encrypted_ballots(self) -> bool:
@@ -135,24 +154,17 @@ class TallySnapshot(Base):
     poll_id: Mapped[UUID] = mapped_column(
         ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
     )
+    # Includes paper_count, but not spoiled_count.
     ballot_count: Mapped[int]
+    paper_count: Mapped[int] = mapped_column(default=0)
+    spoiled_count: Mapped[int] = mapped_column(default=0)
     tally: Mapped[dict[str, Any]] = mapped_column(JSONB)
-
-
-class EligibleVoter(Base):
-    __tablename__ = "eligible_voters"
-
-    poll_id: Mapped[UUID] = mapped_column(
-        ForeignKey("polls.id", ondelete="CASCADE"), primary_key=True
-    )
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    has_voted: Mapped[bool] = mapped_column(default=False)
 
 
 class Ballot(Base):
     __tablename__ = "ballots"
     __table_args__ = (
-        UniqueConstraint("poll_id", "voter_id"),
+        UniqueConstraint("voter_id"),
         CheckConstraint("num_nonnulls(answer, encrypted_answer) = 1", name="one_answer"),
         Index(None, "poll_id", "cast_at", "id"),
         Index(
@@ -168,8 +180,11 @@ class Ballot(Base):
     answer: Mapped[StoredAnswer | None] = mapped_column(JSONB(none_as_null=True))
     # Replaces `answer` while an anonymous poll is open.
     encrypted_answer: Mapped[bytes | None]
-    # NULL after an anonymous poll has ended.
-    voter_id: Mapped[AttributedUserId]
+    # Both ids are NULL after an anonymous poll has ended.
+    voter_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("eligible_voters.id", ondelete="CASCADE")
+    )
+    caster_id: Mapped[AttributedUserId]
     # Both times are NULL in an anonymous poll.
     cast_at: Mapped[datetime | None]
     updated_at: Mapped[datetime | None]

@@ -11,7 +11,8 @@ from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.notifications import NotificationKind
-from convoca.models.polls import EligibleVoter, PollAddendum, PollStatus
+from convoca.models.polls import PollAddendum, PollStatus
+from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.notifications.service import create_notifications
 from convoca.polls.schemas import AddendumCreate
 from convoca.polls.service import lock_managed_poll
@@ -62,6 +63,8 @@ async def publish_addendum(
         poll.community_id,
         poll_id,
         actor_id=actor.id,
-        recipient_ids=select(EligibleVoter.user_id).filter_by(poll_id=poll_id, has_voted=True),
+        recipient_ids=select(EligibleVoter.caster_id).where(
+            EligibleVoter.poll_id == poll_id, EligibleVoter.status != VoterStatus.PENDING
+        ),
     )
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)

@@ -10,7 +10,7 @@ from convoca.authorization.rate_limits import (
     consume_attempt,
     delete_counters,
 )
-from convoca.models.polls import EligibleVoter
+from convoca.models.voters import EligibleVoter, VoterStatus
 
 
 def format_counter_subject(poll_id: UUID, voter_id: UUID) -> str:
@@ -24,7 +24,7 @@ async def count_ballot_change(session: AsyncSession, poll_id: UUID, voter_id: UU
 async def delete_ballot_change_counters(session: AsyncSession, poll_id: UUID) -> None:
     """Delete the poll's counters, whose expiry times show when each voter changed their ballot."""
     voter_ids = await session.scalars(
-        select(EligibleVoter.user_id).filter_by(poll_id=poll_id, has_voted=True)
+        select(EligibleVoter.id).filter_by(poll_id=poll_id, status=VoterStatus.VOTED)
     )
     subjects = [format_counter_subject(poll_id, voter_id) for voter_id in voter_ids]
     await delete_counters(session, CHANGES_PER_BALLOT, subjects)

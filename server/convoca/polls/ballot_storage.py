@@ -4,13 +4,14 @@ from random import SystemRandom
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import Text, cast, delete, func, select
+from sqlalchemy import ColumnElement, Text, cast, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.core.clock import get_current_time
 from convoca.models.polls import Ballot, Poll, StoredAnswer
+from convoca.models.voters import EligibleVoter
 from convoca.polls.ballot_cipher import BallotCipher
 from convoca.polls.ballot_keys import create_or_get_key, get_key
 
@@ -22,10 +23,12 @@ async def save_answer(
     session: AsyncSession,
     key_store: BallotKeyStore,
     poll: Poll,
-    voter_id: UUID,
     answer: StoredAnswer,
+    *,
+    voter_id: UUID,
+    caster_id: UUID,
 ) -> None:
-    statement = insert(Ballot).values(poll_id=poll.id, voter_id=voter_id)
+    statement = insert(Ballot).values(poll_id=poll.id, voter_id=voter_id, caster_id=caster_id)
     changes: dict[str, object]
     if poll.has_encrypted_ballots:
         cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
@@ -36,16 +39,17 @@ async def save_answer(
         statement = statement.values(cast_at=now)
         changes = {"answer": answer, "updated_at": now}
     await session.execute(
-        statement.values(changes).on_conflict_do_update(
-            index_elements=["poll_id", "voter_id"], set_=changes
-        )
+        statement.values(changes).on_conflict_do_update(index_elements=["voter_id"], set_=changes)
     )
 
 
 async def find_answer(
-    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, voter_id: UUID
+    session: AsyncSession,
+    key_store: BallotKeyStore,
+    poll: Poll,
+    voter_condition: ColumnElement[bool],
 ) -> StoredAnswer | None:
-    ballot = await session.scalar(select(Ballot).filter_by(poll_id=poll.id, voter_id=voter_id))
+    ballot = await session.scalar(select(Ballot).join(EligibleVoter).where(voter_condition))
     if ballot is None:
         return None
     if ballot.encrypted_answer is None:

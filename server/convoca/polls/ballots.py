@@ -1,19 +1,21 @@
+from dataclasses import dataclass
 from random import randrange
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.models.polls import BallotCounter, EligibleVoter, Poll, PollStatus
+from convoca.models.polls import BallotCounter, Poll, PollStatus
+from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.notifications.inbox import mark_poll_notifications_read
-from convoca.polls.access import Participation, lock_and_reload_poll, sync_and_get_poll
+from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.ballot_storage import find_answer, save_answer
-from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, check_answer
+from convoca.polls.kinds.registry import ANSWER_ADAPTER, check_answer
 from convoca.polls.lifecycle import require_status
 from convoca.polls.schemas import BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
@@ -22,53 +24,58 @@ from convoca.realtime.schemas import RealtimeEventType
 COUNTER_SHARD_COUNT = 8
 
 
-def check_ballot(
-    poll: Poll, participation: Participation, answer: Answer, *, expected_revision: int
-) -> None:
-    require_status(poll, PollStatus.OPEN)
-    if not participation.is_eligible:
-        raise ConflictError(ErrorCode.NOT_ELIGIBLE, "the user was not a member at opensAt")
-    if poll.revision != expected_revision:
-        raise ConflictError(ErrorCode.POLL_CHANGED, f"the poll is now at revision={poll.revision}")
-    check_answer(poll, answer)
+@dataclass(frozen=True)
+class BallotClaim:
+    voter_id: UUID
+    is_first_ballot: bool
 
 
-async def mark_as_voted(session: AsyncSession, poll_id: UUID, voter_id: UUID) -> bool:
-    """Return True for the voter's first ballot, and for only one of two concurrent first ones."""
+def match_voter(poll_id: UUID, caster_id: UUID, voter_id: UUID | None) -> ColumnElement[bool]:
+    """Match a voter whose ballot `caster_id` casts: `voter_id`, or else the caster as a voter."""
+    return and_(
+        EligibleVoter.poll_id == poll_id,
+        EligibleVoter.caster_id == caster_id,
+        EligibleVoter.id == voter_id if voter_id else ~EligibleVoter.has_proxy,
+    )
+
+
+async def claim_ballot(session: AsyncSession, voter_condition: ColumnElement[bool]) -> BallotClaim:
+    """Mark the voter as having voted. The update waits for a concurrent ballot, paper or link."""
     marked_id = await session.scalar(
         update(EligibleVoter)
-        .filter_by(poll_id=poll_id, user_id=voter_id, has_voted=False)
-        .values(has_voted=True)
-        .returning(EligibleVoter.user_id)
+        .where(voter_condition, EligibleVoter.status == VoterStatus.PENDING)
+        .values(status=VoterStatus.VOTED)
+        .returning(EligibleVoter.id)
+        .execution_options(synchronize_session=False)
     )
-    return marked_id is not None
+    if marked_id:
+        return BallotClaim(marked_id, is_first_ballot=True)
+
+    voter = await session.scalar(select(EligibleVoter).where(voter_condition))
+    if voter is None:
+        raise ConflictError(ErrorCode.NOT_ELIGIBLE, "the user casts no such ballot in this poll")
+    if voter.status is not VoterStatus.VOTED:
+        raise ConflictError(ErrorCode.PAPER_ISSUED, f"voter_id={voter.id} has a paper ballot")
+    return BallotClaim(voter.id, is_first_ballot=False)
 
 
-async def count_submission(session: AsyncSession, poll_id: UUID, *, is_first_ballot: bool) -> None:
+async def count_submission(session: AsyncSession, poll_id: UUID, *, new_ballot_count: int) -> None:
     await session.execute(
         insert(BallotCounter)
         .values(
             poll_id=poll_id,
             shard_index=randrange(COUNTER_SHARD_COUNT),
-            ballot_count=int(is_first_ballot),
+            ballot_count=new_ballot_count,
             submission_count=1,
         )
         .on_conflict_do_update(
             index_elements=["poll_id", "shard_index"],
             set_={
-                "ballot_count": BallotCounter.ballot_count + int(is_first_ballot),
+                "ballot_count": BallotCounter.ballot_count + new_ballot_count,
                 "submission_count": BallotCounter.submission_count + 1,
             },
         )
     )
-
-
-async def save_ballot(
-    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, voter_id: UUID, answer: Answer
-) -> None:
-    await save_answer(session, key_store, poll, voter_id, answer.model_dump())
-    is_first_ballot = await mark_as_voted(session, poll.id, voter_id)
-    await count_submission(session, poll.id, is_first_ballot=is_first_ballot)
 
 
 async def cast_ballot(
@@ -82,22 +89,33 @@ async def cast_ballot(
     poll, _ = await sync_and_get_poll(session, key_store, actor, poll_id)
     expected_revision = poll.revision if request.poll_revision is None else request.poll_revision
 
-    poll, participation = await lock_and_reload_poll(session, actor, poll_id)
-    check_ballot(poll, participation, request.answer, expected_revision=expected_revision)
-    if participation.has_voted:
-        await count_ballot_change(session, poll_id, actor.id)
-    else:
+    poll, _ = await lock_and_reload_poll(session, actor, poll_id)
+    require_status(poll, PollStatus.OPEN)
+    claim = await claim_ballot(session, match_voter(poll_id, actor.id, request.voter_id))
+    if poll.revision != expected_revision:
+        raise ConflictError(ErrorCode.POLL_CHANGED, f"the poll is now at revision={poll.revision}")
+    check_answer(poll, request.answer)
+    if claim.is_first_ballot:
         await mark_poll_notifications_read(session, actor=actor, poll_id=poll_id)
+    else:
+        await count_ballot_change(session, poll_id, claim.voter_id)
 
-    await save_ballot(session, key_store, poll, actor.id, request.answer)
+    answer = request.answer.model_dump()
+    await save_answer(session, key_store, poll, answer, voter_id=claim.voter_id, caster_id=actor.id)
+    await count_submission(session, poll_id, new_ballot_count=int(claim.is_first_ballot))
     # Without live results, an event for a changed ballot would reveal only the time of the change.
-    if not participation.has_voted or poll.live_results:
+    if claim.is_first_ballot or poll.live_results:
         await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll_id)
     return OwnBallot(answer=request.answer)
 
 
 async def get_own_ballot(
-    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll: Poll
+    session: AsyncSession,
+    *,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    poll: Poll,
+    voter_id: UUID | None,
 ) -> OwnBallot:
-    answer = await find_answer(session, key_store, poll, actor.id)
+    answer = await find_answer(session, key_store, poll, match_voter(poll.id, actor.id, voter_id))
     return OwnBallot(answer=ANSWER_ADAPTER.validate_python(answer) if answer else None)

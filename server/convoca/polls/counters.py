@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
 from convoca.core.schemas import ResponseModel
-from convoca.models.polls import EligibleVoter, Poll
+from convoca.models.polls import Poll
+from convoca.models.voters import EligibleVoter
 from convoca.polls.access import build_poll_view
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.schemas import PollResults
@@ -19,6 +20,7 @@ from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
 class PollCounts(ResponseModel):
     ballot_count: int
     eligible_count: int
+    issued_paper_count: int
     reply_count: int
 
 
@@ -32,14 +34,14 @@ async def list_result_viewer_ids(
     session: AsyncSession, poll: Poll, user_ids: Collection[UUID]
 ) -> set[UUID]:
     voters = await session.execute(
-        select(EligibleVoter.user_id, EligibleVoter.has_voted).where(
-            EligibleVoter.poll_id == poll.id, match_ids(EligibleVoter.user_id, user_ids)
+        select(EligibleVoter.caster_id, EligibleVoter.status).where(
+            EligibleVoter.poll_id == poll.id, match_ids(EligibleVoter.caster_id, user_ids)
         )
     )
     return {
-        voter.user_id
+        voter.caster_id
         for voter in voters
-        if build_poll_view(poll, is_eligible=True, has_voted=voter.has_voted).can_see_live_results
+        if build_poll_view(poll, [voter.status]).can_see_live_results
     }
 
 

@@ -7,20 +7,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
+from convoca.core.database import get_deletable_row
 from convoca.models.events import Event, EventStatus
 from convoca.models.polls import Poll, PollAddendum, PollStatus
 from convoca.models.users import User
+from convoca.models.voters import PaperCount
 from convoca.polls.access import PollView, get_poll_view
+from convoca.polls.electorates import get_ineligibility_reason
 from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER
-from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome
+from convoca.polls.paper.tellers import is_teller
+from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome, PollTellers
 from convoca.polls.snapshots import get_final_results
 from convoca.users.schemas import summarize_user
 
 
 def build_lot(poll: Poll) -> PollLot | None:
-    is_counted = poll.status in (PollStatus.OPEN, PollStatus.CLOSED)
+    is_counted = poll.status not in (PollStatus.DRAFT, PollStatus.CANCELLED)
     if not is_counted or not get_kind_definition(poll.kind).draws_lots:
         return None
     return PollLot(
@@ -63,12 +67,14 @@ def build_detail(
         question=poll.question,
         status=poll.status,
         anonymous=poll.anonymous,
+        electorate=poll.electorate,
         opens_at=poll.opens_at,
         closes_at=poll.closes_at,
         ballot_count=poll.ballot_count,
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,
         has_voted=view.participation.has_voted,
+        has_paper_ballot=view.participation.has_paper_ballot,
         can_vote=view.can_vote,
         author=summarize_user(author),
         description=poll.description,
@@ -77,6 +83,11 @@ def build_detail(
         options=OPTIONS_ADAPTER.validate_python(poll.options),
         config=CONFIG_ADAPTER.validate_python(poll.config),
         quorum_percent=poll.quorum_percent,
+        quorum_count=poll.quorum_count,
+        required_ballot_count=poll.required_ballot_count,
+        paper_ballots=poll.paper_ballots,
+        issued_paper_count=poll.issued_paper_count,
+        is_teller=is_teller(actor, poll),
         live_results=poll.live_results,
         revision=poll.revision,
         thread_id=poll.thread_id,
@@ -86,18 +97,26 @@ def build_detail(
     )
 
 
-async def get_credited_users(session: AsyncSession, poll: Poll) -> dict[UUID | None, User]:
-    """Return, by id, those who wrote the poll, ended it and wrote its outcome."""
-    user_ids = [poll.author_id, poll.ended_by_id, poll.outcome_author_id]
+async def get_users_by_id(session: AsyncSession, *user_ids: UUID | None) -> dict[UUID | None, User]:
     users = await session.scalars(select(User).where(User.id.in_(user_ids)))
     return {user.id: user for user in users}
+
+
+async def get_tellers(session: AsyncSession, poll: Poll) -> PollTellers:
+    count = await get_deletable_row(session, PaperCount, poll.id)
+    users = await get_users_by_id(session, count.entered_by_id, count.confirmed_by_id)
+    return PollTellers(
+        entered_by=summarize_user(users.get(count.entered_by_id)),
+        confirmed_by=summarize_user(users.get(count.confirmed_by_id)),
+        is_self_confirmed=count.is_self_confirmed,
+    )
 
 
 async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -> PollDetail:
     """Return the poll with its final results and outcome, but never with live results."""
     poll = view.poll
     addenda = await list_addenda_by_poll_id(session, [poll.id])
-    users = await get_credited_users(session, poll)
+    users = await get_users_by_id(session, poll.author_id, poll.ended_by_id, poll.outcome_author_id)
     detail = build_detail(actor, view, users.get(poll.author_id), addenda[poll.id])
     detail.ended_by = summarize_user(users.get(poll.ended_by_id))
     if poll.status is PollStatus.CLOSED:
@@ -105,6 +124,8 @@ async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -
         detail.event_id = await session.scalar(
             select(Event.id).filter_by(poll_id=poll.id, status=EventStatus.SCHEDULED)
         )
+    if poll.status is PollStatus.CLOSED and poll.issued_paper_count > 0:
+        detail.tellers = await get_tellers(session, poll)
     if poll.outcome_text and poll.outcome_published_at:
         detail.outcome = PollOutcome(
             text=poll.outcome_text,
@@ -118,6 +139,8 @@ async def get_poll_detail(
     session: AsyncSession, cache: LiveResultsCache, actor: Actor, view: PollView
 ) -> PollDetail:
     detail = await get_poll_record(session, actor, view)
+    if view.poll.status is PollStatus.OPEN and not view.participation.statuses:
+        detail.ineligibility_reason = await get_ineligibility_reason(session, view.poll, actor.id)
     if view.can_see_live_results:
         detail.results = await cache.load_results(session, view.poll)
     return detail

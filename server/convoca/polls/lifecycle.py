@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, insert, literal, or_, select
+from sqlalchemy import Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -15,14 +15,16 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.core.logs import log_error_without_message
 from convoca.models.base import inline_enum
-from convoca.models.communities import Membership
 from convoca.models.notifications import NotificationKind
-from convoca.models.polls import EligibleVoter, Poll, PollStatus, StoredAnswer
+from convoca.models.polls import Poll, PollStatus, StoredAnswer
+from convoca.models.voters import PaperCount
 from convoca.notifications.service import create_notifications
 from convoca.polls.ballot_changes import delete_ballot_change_counters
 from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unused
 from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
 from convoca.polls.comment_targets import store_target_texts
+from convoca.polls.electorates import VoterSelection, select_electorate, store_voters
+from convoca.polls.paper.tellers import notify_tellers
 from convoca.polls.snapshots import store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -30,13 +32,14 @@ from convoca.realtime.schemas import RealtimeEventType
 STATUS_ERROR_CODES = {
     PollStatus.DRAFT: ErrorCode.POLL_NOT_OPEN,
     PollStatus.OPEN: ErrorCode.POLL_NOT_CLOSED,
+    PollStatus.COUNTING: ErrorCode.POLL_COUNTING,
     PollStatus.CLOSED: ErrorCode.POLL_CLOSED,
     PollStatus.CANCELLED: ErrorCode.POLL_CANCELLED,
 }
 
 
 def get_status_at(poll: Poll, instant: datetime) -> PollStatus:
-    if poll.status in (PollStatus.CLOSED, PollStatus.CANCELLED):
+    if poll.status not in (PollStatus.DRAFT, PollStatus.OPEN):
         return poll.status
     if poll.closes_at <= instant:
         return PollStatus.CLOSED
@@ -68,17 +71,8 @@ async def notify_poll_change(
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id)
 
 
-async def open_poll(session: AsyncSession, poll: Poll) -> None:
-    members_at_opening = select(literal(poll.id).label("poll_id"), Membership.user_id).where(
-        Membership.community_id == poll.community_id,
-        Membership.joined_at <= poll.opens_at,
-        or_(Membership.ended_at.is_(None), Membership.ended_at > poll.opens_at),
-    )
-    await session.execute(
-        insert(EligibleVoter).from_select(["poll_id", "user_id"], members_at_opening)
-    )
-    result = await session.execute(select(func.count()).where(EligibleVoter.poll_id == poll.id))
-    poll.eligible_count = result.scalar_one()
+async def open_poll(session: AsyncSession, poll: Poll, voters: VoterSelection) -> None:
+    await store_voters(session, poll, voters)
     poll.status = PollStatus.OPEN
 
 
@@ -100,14 +94,24 @@ def record_early_end(poll: Poll, ended_by_id: UUID | None) -> None:
     poll.ended_by_id = ended_by_id
 
 
+async def start_paper_count(session: AsyncSession, poll: Poll) -> None:
+    poll.status = PollStatus.COUNTING
+    session.add(PaperCount(poll_id=poll.id))
+    await notify_tellers(session, poll, actor_id=poll.ended_by_id)
+    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id)
+
+
 async def close_locked_poll(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:
     answers = await list_answers(session, key_store, poll)
-    await store_final_snapshot(session, poll, answers)
     if poll.anonymous:
         await unlink_voters(session, key_store, poll, answers)
-
-    poll.status = PollStatus.CLOSED
     poll.remind_at = None
+    if poll.issued_paper_count > 0:
+        await start_paper_count(session, poll)
+        return
+
+    await store_final_snapshot(session, poll, answers)
+    poll.status = PollStatus.CLOSED
     await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id)
 
 
@@ -136,7 +140,7 @@ async def sync_poll_status(
         return
 
     if poll.status is PollStatus.DRAFT:
-        await open_poll(session, poll)
+        await open_poll(session, poll, select_electorate(poll))
     if poll.closes_at <= get_current_time():
         await close_locked_poll(session, key_store, poll)
     else:

@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -10,8 +11,9 @@ from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.base import inline_enum
-from convoca.models.polls import EligibleVoter, Poll, PollStatus
+from convoca.models.polls import Poll, PollStatus
 from convoca.models.users import User
+from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.polls.access import PollView, build_poll_view, select_poll_views
 from convoca.polls.details import build_detail, list_addenda_by_poll_id
 from convoca.polls.lifecycle import sync_community_polls
@@ -20,7 +22,7 @@ from convoca.polls.schemas import PollDetail, PollListQuery, PollPhase, PollSumm
 STATUSES_BY_PHASE = {
     PollPhase.OPEN: [PollStatus.OPEN],
     PollPhase.UPCOMING: [PollStatus.DRAFT],
-    PollPhase.ENDED: [PollStatus.CLOSED, PollStatus.CANCELLED],
+    PollPhase.ENDED: [PollStatus.COUNTING, PollStatus.CLOSED, PollStatus.CANCELLED],
 }
 
 
@@ -34,12 +36,14 @@ def build_summary(view: PollView) -> PollSummary:
         question=poll.question,
         status=poll.status,
         anonymous=poll.anonymous,
+        electorate=poll.electorate,
         opens_at=poll.opens_at,
         closes_at=poll.closes_at,
         ballot_count=poll.ballot_count,
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,
         has_voted=view.participation.has_voted,
+        has_paper_ballot=view.participation.has_paper_ballot,
         can_vote=view.can_vote,
     )
 
@@ -71,13 +75,17 @@ async def sync_and_list_polls(
 
 def select_polls_awaiting_vote(
     user_id: UUID, community_ids: list[UUID]
-) -> Select[Poll, bool, bool]:
+) -> Select[Poll, Sequence[VoterStatus]]:
     return select_poll_views(user_id).where(
         match_ids(Poll.community_id, community_ids),
         Poll.status == inline_enum(PollStatus.OPEN),
         # Excludes a poll whose close has failed.
         Poll.closes_at > get_current_time(),
-        ~EligibleVoter.has_voted,
+        exists().where(
+            EligibleVoter.poll_id == Poll.id,
+            EligibleVoter.caster_id == user_id,
+            EligibleVoter.status == VoterStatus.PENDING,
+        ),
     )
 
 
@@ -102,6 +110,6 @@ async def list_polls_awaiting_vote(
     rows = result.all()
     addenda = await list_addenda_by_poll_id(session, [row.Poll.id for row in rows])
     return [
-        build_detail(actor, build_poll_view(poll, is_eligible, has_voted), author, addenda[poll.id])
-        for poll, is_eligible, has_voted, author in rows
+        build_detail(actor, build_poll_view(poll, statuses), author, addenda[poll.id])
+        for poll, statuses, author in rows
     ]

@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.core.clock import get_current_time
 from convoca.core.locks import add_row_lock
 from convoca.models.notifications import NotificationKind
-from convoca.models.polls import EligibleVoter, Poll, PollStatus
+from convoca.models.polls import Poll, PollStatus
+from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.notifications.service import create_notifications
 
 MAX_LEAD_TIME = timedelta(days=1)
@@ -38,5 +39,7 @@ async def send_poll_reminder(session: AsyncSession, poll_id: UUID) -> None:
         poll.community_id,
         poll.id,
         actor_id=None,
-        recipient_ids=select(EligibleVoter.user_id).filter_by(poll_id=poll.id, has_voted=False),
+        recipient_ids=select(EligibleVoter.caster_id).filter_by(
+            poll_id=poll.id, status=VoterStatus.PENDING
+        ),
     )

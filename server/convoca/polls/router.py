@@ -9,14 +9,26 @@ from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.downloads import build_download_response
 from convoca.core.pagination import Page, PageQuery
-from convoca.polls import addenda, ballot_csv, ballots, comments, details, queries, results, service
+from convoca.polls import (
+    addenda,
+    ballot_csv,
+    ballots,
+    comments,
+    details,
+    electorates,
+    queries,
+    results,
+    service,
+)
 from convoca.polls.access import SyncedPollView
 from convoca.polls.live_results import AppLiveResultsCache
 from convoca.polls.schemas import (
     AddendumCreate,
+    BallotQuery,
     BallotRequest,
     CommentPage,
     CommentQuery,
+    ElectorateSizes,
     NamedVotePage,
     OutcomeRequest,
     OwnBallot,
@@ -57,6 +69,13 @@ async def create_poll(
         session, key_store=key_store, actor=actor, community_id=community_id, request=request
     )
     return await details.reload_poll_detail(session, cache, actor, request.id)
+
+
+@router.get("/communities/{community_id}/electorates")
+async def get_electorate_sizes(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> ElectorateSizes:
+    return await electorates.get_electorate_sizes(session, actor=actor, community_id=community_id)
 
 
 @router.get("/polls/{poll_id}")
@@ -141,8 +160,11 @@ async def get_own_ballot(
     key_store: AppBallotKeyStore,
     actor: CurrentActor,
     view: SyncedPollView,
+    query: Annotated[BallotQuery, Query()],
 ) -> OwnBallot:
-    return await ballots.get_own_ballot(session, key_store=key_store, actor=actor, poll=view.poll)
+    return await ballots.get_own_ballot(
+        session, key_store=key_store, actor=actor, poll=view.poll, voter_id=query.voter_id
+    )
 
 
 @router.put("/polls/{poll_id}/ballot")

@@ -11,6 +11,7 @@ from convoca.core.pagination import Page, PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
+from convoca.models.voters import Electorate
 from convoca.polls.kinds.registry import Answer, PollConfig, Tally, get_kind_definition
 from convoca.polls.options import MAX_OPTION_COUNT, OptionContent, PollOption
 from convoca.users.schemas import UserSummary
@@ -23,8 +24,11 @@ class PollTerms(RequestModel):
     question: SingleLine = Field(min_length=1, max_length=200)
     options: list[OptionContent] = Field(default_factory=list, max_length=MAX_OPTION_COUNT)
     config: PollConfig = Field(description="May omit its kind, or be omitted if it has no fields.")
+    electorate: Electorate = Electorate.MEMBERS
     quorum_percent: int | None = Field(default=None, ge=1, le=100)
-    anonymous: bool = False
+    quorum_count: int | None = Field(default=None, ge=1, le=1_000_000)
+    paper_ballots: bool = False
+    anonymous: bool = Field(default=False, description="If omitted, it equals paperBallots.")
     live_results: bool = Field(description="If omitted, it is the opposite of anonymous.")
 
     @model_validator(mode="before")
@@ -35,8 +39,26 @@ class PollTerms(RequestModel):
         config = body.get("config") or {}
         if isinstance(config, dict):
             config = {"kind": body.get("kind"), **config}
-        is_named = body.get("anonymous", False) is False
-        return {"live_results": is_named, **body, "config": config}
+        anonymous = body.get("anonymous", body.get("paperBallots", False))
+        return {
+            "anonymous": anonymous,
+            "live_results": anonymous is False,
+            **body,
+            "config": config,
+        }
+
+    @model_validator(mode="after")
+    def require_one_quorum(self) -> Self:
+        if self.quorum_percent and self.quorum_count:
+            raise ValueError("quorumPercent and quorumCount cannot both be set")
+        return self
+
+    @model_validator(mode="after")
+    def require_secret_papers(self) -> Self:
+        # Subtracting named or live counts from the result would reveal the papers.
+        if self.paper_ballots and (self.live_results or not self.anonymous):
+            raise ValueError("paperBallots requires anonymous=true and liveResults=false")
+        return self
 
     @model_validator(mode="after")
     def require_matching_config(self) -> Self:
@@ -83,7 +105,13 @@ class CommentQuery(PageRequest):
     option_id: str = Field(default="", max_length=36, description="For kind=feature_feedback.")
 
 
-class BallotRequest(RequestModel):
+class BallotQuery(RequestModel):
+    voter_id: UUID | None = Field(
+        default=None, description="A voter whose proxy the user holds. Null is the user."
+    )
+
+
+class BallotRequest(BallotQuery):
     answer: Answer
     poll_revision: int | None = Field(
         default=None, description="The revision that the voter saw. A newer one refuses the ballot."
@@ -125,8 +153,32 @@ class CommentPage(Page[PollComment]):
     has_hidden_texts: bool = Field(description="Moderation has removed texts from this poll.")
 
 
+class ElectorateSizes(ResponseModel):
+    members: int
+    roster: int
+    households: int
+
+
+class IneligibilityReason(StrEnum):
+    JOINED_LATER = auto()
+    NOT_LINKED = auto()
+    NON_VOTING_ENTRY = auto()
+    NO_HOUSEHOLD = auto()
+    NOT_DESIGNATED_VOTER = auto()
+    NOT_LISTED_AT_OPENING = auto()
+    HAS_PROXY = auto()
+
+
+class PollTellers(ResponseModel):
+    entered_by: UserSummary | None
+    confirmed_by: UserSummary | None
+    is_self_confirmed: bool = Field(description="A sole organizer did both.")
+
+
 class PollResults(ResponseModel):
-    ballot_count: int
+    ballot_count: int = Field(description="The valid ballots, from the app and on paper.")
+    paper_count: int = Field(description="The valid paper ballots.")
+    spoiled_count: int = Field(description="They count toward the turnout and the quorum only.")
     eligible_count: int
     quorum_reached: bool | None = Field(description="Null if the poll has no quorum.")
     tally: Tally
@@ -158,12 +210,14 @@ class PollSummary(ResponseModel):
     question: str
     status: PollStatus
     anonymous: bool
+    electorate: Electorate
     opens_at: datetime
     closes_at: datetime
     ballot_count: int
     eligible_count: int
     reply_count: int
     has_voted: bool
+    has_paper_ballot: bool
     can_vote: bool
 
 
@@ -175,6 +229,13 @@ class PollDetail(PollSummary):
     options: list[PollOption]
     config: PollConfig
     quorum_percent: int | None
+    quorum_count: int | None
+    required_ballot_count: int | None = Field(description="Either quorum as a number, once known.")
+    paper_ballots: bool
+    issued_paper_count: int
+    is_teller: bool
+    tellers: PollTellers | None = Field(default=None, description="Set once papers are confirmed.")
+    ineligibility_reason: IneligibilityReason | None = None
     live_results: bool
     revision: int
     thread_id: UUID

@@ -41,6 +41,15 @@ def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
     return current_terms.model_dump() == terms.model_dump(include=set(PollTerms.model_fields))
 
 
+def require_same_voting_rights(poll: Poll, terms: PollTerms) -> None:
+    is_changed = (poll.electorate, poll.paper_ballots) != (terms.electorate, terms.paper_ballots)
+    if is_changed and poll.status is not PollStatus.DRAFT:
+        raise ConflictError(
+            ErrorCode.ELECTORATE_FROZEN,
+            "electorate and paperBallots cannot change after the opening",
+        )
+
+
 def apply_terms(poll: Poll, terms: PollTerms) -> None:
     poll.kind = terms.kind
     poll.question = terms.question
@@ -49,7 +58,10 @@ def apply_terms(poll: Poll, terms: PollTerms) -> None:
         for option in terms.options
     ]
     poll.config = terms.config.model_dump(mode="json")
+    poll.electorate = terms.electorate
     poll.quorum_percent = terms.quorum_percent
+    poll.quorum_count = terms.quorum_count
+    poll.paper_ballots = terms.paper_ballots
     poll.anonymous = terms.anonymous
     poll.live_results = terms.live_results
 
@@ -68,7 +80,7 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
             ErrorCode.INVALID_SCHEDULE, "closesAt must be in the future and after opensAt"
         )
     # An earlier closesAt would be an early close that does not record who made it.
-    if not is_draft and poll.ballot_count > 0 and content.closes_at < poll.closes_at:
+    if not is_draft and poll.has_ballots and content.closes_at < poll.closes_at:
         raise InvalidInputError(
             ErrorCode.INVALID_SCHEDULE, "after the first ballot, closesAt can only move later"
         )
@@ -140,9 +152,10 @@ async def update_poll(
     await require_not_muted(session, actor, poll.community_id)
 
     increment_version(poll, request.expected_version)
+    require_same_voting_rights(poll, request)
     has_new_terms = not has_same_terms(poll, request)
     if has_new_terms or request.description != poll.description:
-        if poll.ballot_count > 0:
+        if poll.has_ballots:
             raise ConflictError(
                 ErrorCode.POLL_LOCKED, "after the first ballot, only closesAt can change"
             )

@@ -12,6 +12,8 @@ from convoca.polls.schemas import PollResults
 
 class Snapshot(BaseModel, frozen=True, from_attributes=True):
     ballot_count: int
+    paper_count: int = 0
+    spoiled_count: int = 0
     tally: Tally
 
 
@@ -19,32 +21,42 @@ def build_snapshot(poll: Poll, answers: list[StoredAnswer], *, lot_seed: str | N
     config = CONFIG_ADAPTER.validate_python(poll.config)
     return Snapshot(
         ballot_count=len(answers),
-        tally=tally_answers(config, poll.option_ids, answers, lot_seed),
+        tally=tally_answers(config, poll.option_ids, answers, lot_seed, poll.eligible_count),
     )
 
 
 async def store_final_snapshot(
-    session: AsyncSession, poll: Poll, answers: list[StoredAnswer]
+    session: AsyncSession,
+    poll: Poll,
+    answers: list[StoredAnswer],
+    *,
+    paper_count: int = 0,
+    spoiled_count: int = 0,
 ) -> None:
     snapshot = build_snapshot(poll, answers, lot_seed=poll.lot_seed)
     await session.execute(
         insert(TallySnapshot).values(
-            poll_id=poll.id, ballot_count=snapshot.ballot_count, tally=snapshot.tally.model_dump()
+            poll_id=poll.id,
+            ballot_count=snapshot.ballot_count,
+            paper_count=paper_count,
+            spoiled_count=spoiled_count,
+            tally=snapshot.tally.model_dump(),
         )
     )
 
 
-def reaches_quorum(poll: Poll, ballot_count: int) -> bool | None:
-    if poll.quorum_percent is None:
-        return None
-    return ballot_count > 0 and 100 * ballot_count >= poll.quorum_percent * poll.eligible_count
+def reaches_quorum(poll: Poll, turnout: int) -> bool | None:
+    required_count = poll.required_ballot_count
+    return None if required_count is None else turnout >= required_count
 
 
 def build_results(poll: Poll, snapshot: Snapshot) -> PollResults:
     tally = snapshot.tally
-    quorum_reached = reaches_quorum(poll, snapshot.ballot_count)
+    quorum_reached = reaches_quorum(poll, snapshot.ballot_count + snapshot.spoiled_count)
     return PollResults(
         ballot_count=snapshot.ballot_count,
+        paper_count=snapshot.paper_count,
+        spoiled_count=snapshot.spoiled_count,
         eligible_count=poll.eligible_count,
         quorum_reached=quorum_reached,
         tally=tally.remove_decision() if quorum_reached is False else tally,

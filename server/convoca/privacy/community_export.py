@@ -23,7 +23,14 @@ from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
 
 AUTHOR_NAME = User.display_name.label("author_name")
 # Describe the exporting organizer, and would reveal that they voted in an anonymous poll.
-VIEWER_FIELDS = {"has_voted", "can_vote", "can_manage"}
+VIEWER_FIELDS = {
+    "has_voted",
+    "has_paper_ballot",
+    "can_vote",
+    "ineligibility_reason",
+    "can_manage",
+    "is_teller",
+}
 
 
 def select_announcement_history(community_ids: list[UUID]) -> Sections:
@@ -88,7 +95,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         **select_announcement_history(community_ids),
         "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), BALLOT_ANSWER)
         .join(Poll, Poll.id == Ballot.poll_id)
-        .outerjoin(User, User.id == Ballot.voter_id)
+        .outerjoin(User, User.id == Ballot.caster_id)
         .where(
             Poll.community_id.in_(community_ids), Poll.status == PollStatus.CLOSED, ~Poll.anonymous
         ),

@@ -74,7 +74,7 @@ def select_personal_records(user_id: UUID) -> Sections:
             Ballot.poll_id, Poll.question, POLL_OPTIONS, BALLOT_ANSWER, Ballot.updated_at
         )
         .join(Poll)
-        .where(Ballot.voter_id == user_id, ~Poll.anonymous),
+        .where(Ballot.caster_id == user_id, ~Poll.anonymous),
         "pollAddenda": select(
             PollAddendum.poll_id, PollAddendum.text, PollAddendum.created_at
         ).filter_by(author_id=user_id),

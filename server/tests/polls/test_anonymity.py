@@ -3,7 +3,8 @@ import logging
 import pytest
 from sqlalchemy import literal_column, select
 
-from convoca.models.polls import Ballot, EligibleVoter
+from convoca.models.polls import Ballot
+from convoca.models.voters import EligibleVoter
 from tests.polls.support import get_error
 
 
@@ -102,6 +103,7 @@ async def test_early_end_rewrites_the_ballot_without_its_id_voter_or_times(
         "answer": {"kind": "open_text", "text": "Withhold the rent"},
         "encrypted_answer": None,
         "voter_id": None,
+        "caster_id": None,
         "cast_at": None,
         "updated_at": None,
     }
@@ -140,4 +142,12 @@ async def test_unlinked_ballots_are_not_stored_in_voting_order(factory, create_c
 
 
 def test_eligible_voters_have_no_time_or_ballot_column():
-    assert EligibleVoter.__table__.columns.keys() == ["poll_id", "user_id", "has_voted"]
+    assert EligibleVoter.__table__.columns.keys() == [
+        "id",
+        "poll_id",
+        "roster_entry_id",
+        "user_id",
+        "caster_id",
+        "has_proxy",
+        "status",
+    ]

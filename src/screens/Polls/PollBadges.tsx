@@ -25,6 +25,7 @@ export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: b
       return <Caption>{t('polls.opens', { date: formatDate(poll.opensAt) })}</Caption>;
     case 'cancelled':
       return <Badge tone="red" label={t('polls.cancelled')} />;
+    case 'counting':
     case 'closed':
       return <Caption>{t('polls.closedAt', { date: formatDate(poll.closesAt) })}</Caption>;
     case 'open':

@@ -30,5 +30,8 @@ class ApprovalKind(PollKindDefinition[ApprovalConfig, ApprovalAnswer, PluralityT
     def tally_answers(self, poll: TallyInput[ApprovalConfig]) -> PluralityTally:
         return tally_plurality(poll.config.kind, poll.option_ids, poll.list_values("option_ids"))
 
+    def parse_marks(self, marks: list[str]) -> dict[str, object]:
+        return {"option_ids": marks}
+
     def list_csv_cells(self, answer: ApprovalAnswer, option_ids: list[str]) -> list[Cell]:
         return [int(option_id in answer.option_ids) for option_id in option_ids]

@@ -5,6 +5,7 @@ from typing import Any, Generic, TypeVar
 
 from sqlalchemy import ColumnElement, literal
 
+from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.polls.options import OptionContent
 
 ConfigT = TypeVar("ConfigT")
@@ -24,6 +25,7 @@ class TallyInput(Generic[ConfigT]):
     answers: Sequence[dict[str, Any]]
     # None while the poll is open.
     lot_seed: str | None
+    eligible_count: int
 
     def list_values(self, field_name: str) -> list[Any]:
         return [answer[field_name] for answer in self.answers]
@@ -56,6 +58,10 @@ class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
     def sort_options(self, options: list[OptionContent]) -> list[OptionContent]:
         """Return the options in the order in which voters see them."""
         return options
+
+    def parse_marks(self, marks: list[str]) -> dict[str, object]:
+        """Return the answer fields of a paper with `marks`, if papers can be entered as totals."""
+        raise InvalidInputError(ErrorCode.INVALID_ANSWER, "this kind takes answers, not totals")
 
     def get_comments(self, answer: AnswerT) -> dict[str, str]:
         """Return the answer's free texts by option id. The key is "" in a kind without options."""

@@ -7,6 +7,7 @@ from pydantic import Field
 from convoca.core.schemas import RequestModel
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import (
+    get_only_mark,
     require_no_options,
 )
 from convoca.polls.options import OptionContent
@@ -51,6 +52,10 @@ class LikertKind(PollKindDefinition[LikertConfig, LikertAnswer, LikertTally]):
 
     def tally_answers(self, poll: TallyInput[LikertConfig]) -> LikertTally:
         return tally_likert(poll.list_values("value"))
+
+    def parse_marks(self, marks: list[str]) -> dict[str, object]:
+        values = {str(value): value for value in range(1, LIKERT_POINT_COUNT + 1)}
+        return {"value": values.get(get_only_mark(marks))}
 
     def list_csv_cells(self, answer: LikertAnswer, option_ids: list[str]) -> list[Cell]:
         return [answer.value]

@@ -11,6 +11,7 @@ from pydantic import Field
 from convoca.core.schemas import RequestModel
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import (
+    get_only_mark,
     require_no_options,
     require_valid,
 )
@@ -24,9 +25,15 @@ class PassThreshold(StrEnum):
     THREE_QUARTERS = auto()
 
 
+class ThresholdBase(StrEnum):
+    VOTES_CAST = auto()
+    ELIGIBLE_VOTERS = auto()
+
+
 class MotionConfig(RequestModel):
     kind: Literal["yes_no", "yes_no_abstain"]
     threshold: PassThreshold = PassThreshold.MAJORITY
+    threshold_base: ThresholdBase = ThresholdBase.VOTES_CAST
 
 
 class MotionAnswer(RequestModel):
@@ -37,10 +44,13 @@ class MotionAnswer(RequestModel):
 class MotionTally(TallyBase):
     kind: Literal["yes_no", "yes_no_abstain"]
     threshold: PassThreshold
+    threshold_base: ThresholdBase = ThresholdBase.VOTES_CAST
     yes_count: int
     no_count: int
     abstain_count: int
-    yes_share: float | None = Field(description="yes / (yes + no). Null if that sum is 0.")
+    yes_share: float | None = Field(
+        description="Of yes + no, or of the eligible voters, by thresholdBase. Null if that is 0."
+    )
     passed: bool | None = Field(description="Null without ballots or below quorum.")
 
     def remove_decision(self) -> Self:
@@ -57,14 +67,18 @@ def reaches_threshold(yes_share: Fraction, threshold: PassThreshold) -> bool:
             return yes_share >= Fraction(3, 4)
 
 
-def tally_motion(config: MotionConfig, choices: Iterable[str]) -> MotionTally:
+def tally_motion(
+    config: MotionConfig, choices: Iterable[str], eligible_count: int = 0
+) -> MotionTally:
     counts = Counter(choices)
-    deciding_count = counts["yes"] + counts["no"]
+    is_of_votes_cast = config.threshold_base is ThresholdBase.VOTES_CAST
+    deciding_count = counts["yes"] + counts["no"] if is_of_votes_cast else eligible_count
     yes_share = Fraction(counts["yes"], deciding_count) if deciding_count else None
     passed = yes_share is not None and reaches_threshold(yes_share, config.threshold)
     return MotionTally(
         kind=config.kind,
         threshold=config.threshold,
+        threshold_base=config.threshold_base,
         yes_count=counts["yes"],
         no_count=counts["no"],
         abstain_count=counts["abstain"],
@@ -84,7 +98,10 @@ class MotionKind(PollKindDefinition[MotionConfig, MotionAnswer, MotionTally]):
             require_valid(answer.choice != "abstain", "kind=yes_no does not allow abstaining")
 
     def tally_answers(self, poll: TallyInput[MotionConfig]) -> MotionTally:
-        return tally_motion(poll.config, poll.list_values("choice"))
+        return tally_motion(poll.config, poll.list_values("choice"), poll.eligible_count)
+
+    def parse_marks(self, marks: list[str]) -> dict[str, object]:
+        return {"choice": get_only_mark(marks)}
 
     def list_csv_cells(self, answer: MotionAnswer, option_ids: list[str]) -> list[Cell]:
         return [answer.choice]

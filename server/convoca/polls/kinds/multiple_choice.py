@@ -38,5 +38,8 @@ class MultipleChoiceKind(
     def tally_answers(self, poll: TallyInput[MultipleChoiceConfig]) -> PluralityTally:
         return tally_plurality(poll.config.kind, poll.option_ids, poll.list_values("option_ids"))
 
+    def parse_marks(self, marks: list[str]) -> dict[str, object]:
+        return {"option_ids": marks}
+
     def list_csv_cells(self, answer: MultipleChoiceAnswer, option_ids: list[str]) -> list[Cell]:
         return [int(option_id in answer.option_ids) for option_id in option_ids]

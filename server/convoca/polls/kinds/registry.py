@@ -133,6 +133,9 @@ def tally_answers(
     option_ids: list[str],
     answers: Sequence[dict[str, Any]],
     lot_seed: str | None,
+    eligible_count: int = 0,
 ) -> Tally:
     definition = get_kind_definition(PollKind(config.kind))
-    return definition.tally_answers(TallyInput(config, option_ids, answers, lot_seed))
+    return definition.tally_answers(
+        TallyInput(config, option_ids, answers, lot_seed, eligible_count)
+    )

@@ -33,3 +33,8 @@ def check_selection(
     require_valid(set(selected_ids) <= set(option_ids), "answer names an unknown option")
     require_valid(len(set(selected_ids)) == len(selected_ids), "answer repeats an option")
     require_valid(len(selected_ids) >= min_count, f"answer must name at least {min_count} options")
+
+
+def get_only_mark(marks: list[str]) -> str:
+    require_valid(len(marks) == 1, "the values of markCounts must add up to paperCount")
+    return marks[0]

@@ -36,9 +36,19 @@ function buildSchema(poll: PollDetail) {
 }
 
 function getLockedTerms(poll: PollDetail) {
-  const { kind, question, description, config, quorumPercent, anonymous, liveResults } = poll;
-  const options = poll.options.map(({ id: _id, ...content }) => content);
-  return { kind, question, description, options, config, quorumPercent, anonymous, liveResults };
+  return {
+    kind: poll.kind,
+    question: poll.question,
+    description: poll.description,
+    options: poll.options.map(({ id: _id, ...content }) => content),
+    config: poll.config,
+    electorate: poll.electorate,
+    quorumPercent: poll.quorumPercent,
+    quorumCount: poll.quorumCount,
+    paperBallots: poll.paperBallots,
+    anonymous: poll.anonymous,
+    liveResults: poll.liveResults,
+  };
 }
 
 /** Keeps a description readable that was typed before the first ballot locked it. */

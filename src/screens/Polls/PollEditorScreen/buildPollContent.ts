@@ -10,6 +10,8 @@ export function buildPollContent(values: PollValues): PollUpdate {
     kind,
     question,
     description,
+    electorate: 'members',
+    paperBallots: false,
     anonymous,
     liveResults,
     closesAt,

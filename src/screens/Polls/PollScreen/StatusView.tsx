@@ -44,6 +44,8 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
           )}
         />
       );
+    case 'counting':
+      return <Notice icon="timer-sand" tone="amber" message={t('errors.poll_counting')} />;
     case 'closed':
       if (poll.hasVoted && !poll.endedEarly) return null;
       return (

@@ -65,7 +65,11 @@ describe('motions', () => {
   });
 
   it('states the pass threshold', async () => {
-    await renderPoll(buildPoll({ config: { kind: 'yes_no', threshold: 'two_thirds' } }));
+    await renderPoll(
+      buildPoll({
+        config: { kind: 'yes_no', threshold: 'two_thirds', thresholdBase: 'votes_cast' },
+      }),
+    );
 
     expect(screen.getByText('Needed: two thirds of yes and no votes')).toBeOnTheScreen();
   });

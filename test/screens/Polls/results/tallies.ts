@@ -6,6 +6,7 @@ export function buildMotionTally(overrides: Partial<MotionTally> = {}): MotionTa
   return {
     kind: 'yes_no_abstain',
     threshold: 'majority',
+    thresholdBase: 'votes_cast',
     yesCount: 0,
     noCount: 0,
     abstainCount: 0,

@@ -27,7 +27,7 @@ export const yesNoKind: PollKindDefinition<MotionConfig['kind']> = {
   editor: {
     options: NO_OPTIONS,
     RuleFields: ThresholdField,
-    buildConfig: ({ kind, threshold }) => ({ kind, threshold }),
+    buildConfig: ({ kind, threshold }) => ({ kind, threshold, thresholdBase: 'votes_cast' }),
     readConfig: ({ threshold }) => ({ threshold }),
   },
   ballot: {

@@ -1,0 +1,130 @@
+"""The tellers' list of voters, and the paper ballots that they hand out."""
+
+from uuid import UUID
+
+from sqlalchemy import Nullable, Text, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.adapters.ballot_key_store import BallotKeyStore
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_membership, match_search_words
+from convoca.core.database import get_deletable_row
+from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
+from convoca.core.locks import add_row_lock
+from convoca.core.pagination import Page, fetch_page
+from convoca.models.communities import Community, Membership
+from convoca.models.polls import Poll, PollStatus
+from convoca.models.roster import RosterEntry
+from convoca.models.users import User
+from convoca.models.voters import EligibleVoter, VoterStatus
+from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
+from convoca.polls.lifecycle import require_status
+from convoca.polls.paper.schemas import Voter, VoterQuery
+from convoca.polls.paper.tellers import require_teller
+from convoca.polls.voter_accounts import sync_voter_accounts
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+from convoca.users.display_names import assign_name_tags
+from convoca.users.schemas import UserSummary, summarize_user
+
+
+def build_voter(
+    voter: EligibleVoter,
+    entry: RosterEntry | None,
+    account: UserSummary | None,
+    sub_community_name: str | None,
+) -> Voter:
+    person = entry or account
+    return Voter(
+        id=voter.id,
+        display_name=person.display_name if person else None,
+        name_tag=account.name_tag if account else None,
+        household=entry.household if entry else None,
+        sub_community_name=sub_community_name,
+        has_proxy=voter.has_proxy,
+        status=voter.status,
+    )
+
+
+async def list_voters(
+    session: AsyncSession, *, actor: Actor, poll: Poll, query: VoterQuery
+) -> Page[Voter]:
+    require_teller(actor, poll)
+    require_status(poll, PollStatus.OPEN, PollStatus.COUNTING)
+
+    search_text = func.coalesce(RosterEntry.search_text, Membership.search_name)
+    sort_key = func.coalesce(RosterEntry.sort_key, Membership.search_name, "", type_=Text)
+    statement = (
+        select(EligibleVoter, Nullable(RosterEntry), Nullable(User), Nullable(Community.name))
+        .select_from(EligibleVoter)
+        .outerjoin(RosterEntry, RosterEntry.id == EligibleVoter.roster_entry_id)
+        .outerjoin(Community, Community.id == RosterEntry.sub_community_id)
+        .outerjoin(User, User.id == EligibleVoter.user_id)
+        .outerjoin(Membership, match_membership(User.id, poll.community_id))
+        .where(EligibleVoter.poll_id == poll.id, match_search_words(search_text, query.query))
+    )
+    page = await fetch_page(session, statement, query, sort_keys=[sort_key, EligibleVoter.id])
+    accounts = {voter.id: summarize_user(user) for voter, _, user, _ in page.rows}
+    await assign_name_tags(session, poll.community_id, list(filter(None, accounts.values())))
+    items = [
+        build_voter(voter, entry, accounts[voter.id], sub_community_name)
+        for voter, entry, _, sub_community_name in page.rows
+    ]
+    return Page(items=items, next_cursor=page.next_cursor)
+
+
+async def lock_open_poll(
+    session: AsyncSession, key_store: BallotKeyStore, actor: Actor, poll_id: UUID
+) -> Poll:
+    await sync_and_get_poll(session, key_store, actor, poll_id)
+    poll, _ = await lock_and_reload_poll(session, actor, poll_id)
+    require_teller(actor, poll)
+    require_status(poll, PollStatus.OPEN)
+    return poll
+
+
+async def lock_voter(session: AsyncSession, poll: Poll, voter_id: UUID) -> EligibleVoter:
+    """An app ballot updates the same row, so only one of the two can find it pending."""
+    statement = select(EligibleVoter).filter_by(id=voter_id, poll_id=poll.id)
+    voter = await session.scalar(add_row_lock(statement, EligibleVoter))
+    if voter is None:
+        raise NotFoundError
+    return voter
+
+
+async def add_to_issued_count(session: AsyncSession, poll: Poll, difference: int) -> None:
+    await session.execute(
+        update(Poll)
+        .filter_by(id=poll.id)
+        .values(issued_paper_count=Poll.issued_paper_count + difference)
+    )
+    await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
+
+
+async def issue_paper_ballot(
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, voter_id: UUID
+) -> None:
+    poll = await lock_open_poll(session, key_store, actor, poll_id)
+    voter = await lock_voter(session, poll, voter_id)
+    if voter.status is VoterStatus.VOTED:
+        raise ConflictError(ErrorCode.ALREADY_VOTED, f"voter_id={voter_id} has voted in the app")
+    # A success would tell a second teller to hand out a second paper.
+    if voter.status is VoterStatus.PAPER_ISSUED:
+        raise ConflictError(ErrorCode.PAPER_ISSUED, f"voter_id={voter_id} has a paper ballot")
+
+    voter.status = VoterStatus.PAPER_ISSUED
+    await add_to_issued_count(session, poll, 1)
+
+
+async def revoke_paper_ballot(
+    session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, voter_id: UUID
+) -> None:
+    poll = await lock_open_poll(session, key_store, actor, poll_id)
+    voter = await lock_voter(session, poll, voter_id)
+    if voter.status is not VoterStatus.PAPER_ISSUED:
+        return
+
+    voter.status = VoterStatus.PENDING
+    community = await get_deletable_row(session, Community, poll.community_id)
+    await sync_voter_accounts(session, community.root_id)
+    await add_to_issued_count(session, poll, -1)
