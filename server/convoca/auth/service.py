@@ -41,8 +41,9 @@ async def lock_usable_codes(session: AsyncSession, email: str) -> Sequence[SignI
 
 async def find_matching_code(sign_in_codes: Sequence[SignInCode], code: str) -> SignInCode | None:
     for sign_in_code in sign_in_codes:
-        code_hash = sign_in_code.code_hash
-        if code_hash and await asyncio.to_thread(pbkdf2_sha256.verify, code, code_hash):
+        if sign_in_code.code_hash is None:
+            continue
+        if await asyncio.to_thread(pbkdf2_sha256.verify, code, sign_in_code.code_hash):
             return sign_in_code
     return None
 

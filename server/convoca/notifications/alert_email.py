@@ -62,7 +62,9 @@ async def build_alert_email(
         for notification in latest_notifications
     ]
     token = encode_unsubscribe_token(settings, user.id)
-    unsubscribe_url = settings.build_public_url(f"/links/unsubscribe/{token}")
+    unsubscribe_url = settings.build_public_url(
+        f"/links/unsubscribe/{token}?language={user.locale}"
+    )
     footer = get_translation(user.locale, "alert_email", "footer").format(link=unsubscribe_url)
     return Email(
         recipient=user.email,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -19,6 +19,7 @@ from convoca.models.notifications import (
     NotificationPreference,
     QuietHours,
 )
+from convoca.models.users import User
 from convoca.notifications.kinds import get_default_channel
 from convoca.notifications.schemas import DeviceTokenUpdate, PreferenceResponse, QuietWindow
 
@@ -74,6 +75,12 @@ async def set_quiet_window(
         await session.execute(delete(QuietHours).where(QuietHours.user_id == actor.id))
     else:
         await session.execute(build_upsert(QuietHours, user_id=actor.id, **window.model_dump()))
+
+
+async def set_email_alerts(session: AsyncSession, *, user_id: UUID, is_enabled: bool) -> None:
+    await session.execute(
+        update(User).filter_by(id=user_id).values(email_alerts_enabled=is_enabled)
+    )
 
 
 async def register_device_token(

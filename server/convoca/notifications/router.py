@@ -11,14 +11,17 @@ from convoca.models.notifications import NotificationCategory
 from convoca.notifications import inbox, preferences
 from convoca.notifications.schemas import (
     DeviceTokenUpdate,
+    EmailAlertsSetting,
     NotificationResponse,
     PreferenceResponse,
     PreferenceUpdate,
     QuietHoursSetting,
     UnreadCount,
 )
+from convoca.notifications.unsubscribe_router import router as unsubscribe_router
 
 router = APIRouter(tags=["notifications"])
+router.include_router(unsubscribe_router)
 
 
 @router.get("/notifications")
@@ -78,6 +81,18 @@ async def set_quiet_hours(
     session: DatabaseSession, actor: CurrentActor, request: QuietHoursSetting
 ) -> None:
     await preferences.set_quiet_window(session, actor=actor, window=request.window)
+
+
+@router.get("/me/email-alerts")
+async def get_email_alerts(user: CurrentUser) -> EmailAlertsSetting:
+    return EmailAlertsSetting(is_enabled=user.email_alerts_enabled)
+
+
+@router.put("/me/email-alerts", status_code=HTTPStatus.NO_CONTENT)
+async def set_email_alerts(
+    session: DatabaseSession, user: CurrentUser, request: EmailAlertsSetting
+) -> None:
+    await preferences.set_email_alerts(session, user_id=user.id, is_enabled=request.is_enabled)
 
 
 @router.put("/me/device-token", status_code=HTTPStatus.NO_CONTENT)

@@ -61,6 +61,10 @@ class QuietHoursSetting(RequestModel):
     window: QuietWindow | None
 
 
+class EmailAlertsSetting(RequestModel):
+    is_enabled: bool
+
+
 class DeviceTokenUpdate(RequestModel):
     token: str = Field(pattern=r"^[!-~]{1,1000}$")
     platform: DevicePlatform

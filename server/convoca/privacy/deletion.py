@@ -9,6 +9,7 @@ from convoca.authorization.filters import match_membership
 from convoca.communities.members import find_membership, lock_memberships
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.core.locks import lock_row
+from convoca.delivery.queue import delete_deliveries
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.memberships.join_requests import delete_all_join_requests
@@ -19,6 +20,7 @@ from convoca.memberships.service import (
     notify_member,
 )
 from convoca.models.communities import Community, Membership, Role
+from convoca.models.deliveries import DeliveryKind
 from convoca.models.files import File
 from convoca.models.moderation import ModerationAction, Report, TargetType
 from convoca.models.notifications import NotificationKind
@@ -117,4 +119,5 @@ async def erase_user(session: AsyncSession, user_id: UUID) -> None:
     target = {"target_type": TargetType.USER, "target_id": user_id}
     await session.execute(delete(Report).filter_by(**target))
     await session.execute(delete(ModerationAction).filter_by(**target))
+    await delete_deliveries(session, DeliveryKind.EMAIL_ALERT, [user_id])
     await session.execute(delete(User).where(User.id == user_id))

@@ -3,10 +3,11 @@
 import json
 from pathlib import PurePosixPath
 from urllib.parse import parse_qsl, quote, urlencode
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from convoca.auth.schemas import CodeRequest
-from convoca.auth.service import issue_code
+from convoca.auth.service import create_pending_code, generate_code
+from convoca.notifications.unsubscribe_tokens import encode_unsubscribe_token
 from tests.authorization.matrix import PLACEHOLDER
 from tests.support.factory import format_time_from_now
 
@@ -69,9 +70,9 @@ class Scenario:
     async def create_sign_in_code(self):
         request = CodeRequest(email=await self.get_value("email"))
         async with self.factory.session_factory() as session:
-            issued_code = await issue_code(session, request=request, ip_address="127.0.0.1")
+            code = await generate_code(await create_pending_code(session, request))
             await session.commit()
-        return issued_code.code
+        return code
 
     async def create_start_time(self):
         return format_time_from_now(days=3)
@@ -148,6 +149,9 @@ class Scenario:
         path = f"/communities/{await self.create_feed_community_id()}/calendar-feed"
         feed = await self.send_as_organizer("POST", path)
         return PurePosixPath(feed["url"]).stem
+
+    async def create_unsubscribe_token(self):
+        return encode_unsubscribe_token(self.factory.settings, UUID(self.member.id))
 
     async def create_file_id(self):
         return (await self.factory.upload_file(self.community))["id"]

@@ -10,7 +10,11 @@ from tests.support.database import find_tables_containing
 
 TABLES = Base.metadata.sorted_tables
 # Columns without a foreign key. A new one belongs in one of these sets.
-COLUMNS_CLEARED_BY_THE_JOB = {"moderation_actions.target_id", "reports.target_id"}
+COLUMNS_CLEARED_BY_THE_JOB = {
+    "deliveries.ref_id",
+    "moderation_actions.target_id",
+    "reports.target_id",
+}
 COLUMNS_WITHOUT_USER_IDS = {
     "announcements.last_edit_id",
     "notifications.post_id",
