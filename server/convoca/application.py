@@ -23,6 +23,7 @@ from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 from convoca.events.ical_router import router as ical_router
 from convoca.events.router import router as events_router
 from convoca.files.router import router as files_router
+from convoca.memberships.roster_router import router as roster_accounts_router
 from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
 from convoca.notifications.router import router as notifications_router
@@ -33,6 +34,8 @@ from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
 from convoca.realtime.listener import run_listener
 from convoca.realtime.router import router as realtime_router
+from convoca.roster.imports.router import router as roster_imports_router
+from convoca.roster.router import router as roster_router
 from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
 from convoca.socket_messages import define_counter_builders, webhooks
@@ -46,6 +49,9 @@ ROUTERS = [
     users_router,
     communities_router,
     memberships_router,
+    roster_router,
+    roster_imports_router,
+    roster_accounts_router,
     announcements_router,
     polls_router,
     paper_ballots_router,

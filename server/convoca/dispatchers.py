@@ -5,11 +5,12 @@ from convoca.delivery.dispatcher import Dispatcher
 from convoca.delivery.handlers import DeliveryContext
 from convoca.notifications.email_alerts import EMAIL_ALERT_HANDLER
 from convoca.notifications.push import PUSH_HANDLER
+from convoca.roster.invitations import INVITATION_HANDLER
 
 # High enough that the slow pushes of a large publication leave slots for the others.
 MAX_CONCURRENT_PUSHES = 200
 # In order of priority.
-EMAIL_HANDLERS = [SIGN_IN_CODE_HANDLER, EMAIL_ALERT_HANDLER]
+EMAIL_HANDLERS = [SIGN_IN_CODE_HANDLER, EMAIL_ALERT_HANDLER, INVITATION_HANDLER]
 
 
 def create_email_dispatcher(context: DeliveryContext) -> Dispatcher:

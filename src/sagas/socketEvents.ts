@@ -45,6 +45,8 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
       return ['Files', 'Dashboard', 'Notifications'];
     case 'members.changed':
       return ['Members'];
+    case 'roster.changed':
+      return ['Members'];
     case 'community.updated':
       return ['Communities', 'Members', 'Dashboard'];
     case 'notification.created':

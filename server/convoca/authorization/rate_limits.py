@@ -32,23 +32,29 @@ POSTS_PER_USER = RateLimit("posts_per_user", 120, timedelta(minutes=1))
 REPORTS_PER_USER = RateLimit("reports_per_user", 60, timedelta(hours=1))
 # Communities, announcements, polls, threads, events, directories and uploads together.
 CREATIONS_PER_USER = RateLimit("creations_per_user", 600, timedelta(hours=1))
+ROSTER_UPLOADS_PER_USER = RateLimit("roster_uploads_per_user", 120, timedelta(hours=1))
+INVITATIONS_PER_USER = RateLimit("invitations_per_user", 2000, timedelta(days=1))
 # A first ballot or RSVP needs no limit, because a member has only one per poll or event.
 CHANGES_PER_BALLOT = RateLimit("changes_per_ballot", 30, timedelta(minutes=1))
 RSVP_CHANGES_PER_USER = RateLimit("rsvp_changes_per_user", 60, timedelta(minutes=1))
 
 
-async def consume_attempt(session: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:
-    """Count one attempt. The counter row stays locked until the transaction ends."""
+async def consume_attempt(
+    session: AsyncSession, limit: RateLimit, subject: str | UUID, *, count: int = 1
+) -> None:
+    """Record `count` attempts. The counter row stays locked until the transaction ends."""
     now = get_current_time()
     window_end = now + limit.window
     has_expired = RateLimitCounter.expires_at <= now
     result = await session.execute(
         insert(RateLimitCounter)
-        .values(key_hash=limit.hash_key(subject), attempt_count=1, expires_at=window_end)
+        .values(key_hash=limit.hash_key(subject), attempt_count=count, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={
-                "attempt_count": case((has_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "attempt_count": case(
+                    (has_expired, count), else_=RateLimitCounter.attempt_count + count
+                ),
                 "expires_at": case((has_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )

@@ -30,6 +30,13 @@ class ErrorCode(StrEnum):
     COMMUNITY_ARCHIVED = auto()
     UNFINISHED_POLLS = auto()
 
+    ROSTER_TOO_LARGE = auto()
+    SPREADSHEET_TOO_LARGE = auto()
+    SPREADSHEET_NOT_UTF8 = auto()
+    SPREADSHEET_UNREADABLE = auto()
+    ALREADY_LINKED = auto()
+    CANNOT_VOTE_FOR_HOUSEHOLD = auto()
+
     ACKNOWLEDGEMENT_NOT_REQUIRED = auto()
     REMINDER_TOO_SOON = auto()
 

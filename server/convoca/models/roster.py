@@ -57,6 +57,8 @@ class RosterEntry(Versioned, Base):
     # True for exactly one entry of each household that has a voting entry.
     is_designated_voter: Mapped[bool] = mapped_column(default=False)
 
+    # A hash of the imported name and household, by which a later import finds an edited entry.
+    import_key: Mapped[UUID | None]
     invited_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     search_text: Mapped[str] = mapped_column(deferred=True)

@@ -25,6 +25,7 @@ class RealtimeEventType(StrEnum):
     NOTIFICATION_CREATED = "notification.created"
     ACCESS_CHANGED = "access.changed"
     MEMBERS_CHANGED = "members.changed"
+    ROSTER_CHANGED = "roster.changed"
     JOIN_REQUESTS_CHANGED = "join_requests.changed"
     MODERATION_CHANGED = "moderation.changed"
     PROFILE_UPDATED = "profile.updated"

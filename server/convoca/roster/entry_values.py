@@ -2,14 +2,16 @@
 
 import re
 from typing import Any
-from uuid import UUID, uuid5
+from uuid import NAMESPACE_OID, UUID, uuid5
 
 from convoca.core.text import (
     build_comparison_key,
     build_natural_sort_key,
     convert_digits_to_ascii,
+    normalize_code,
     normalize_search_text,
 )
+from convoca.models.roster import RosterEntry
 from convoca.roster.schemas import RosterEntryFields
 
 # Keeps an index row below PostgreSQL's size limit.
@@ -24,15 +26,28 @@ def build_household_key(label: str) -> str:
     return NON_SEPARATING_SPACE.sub("", convert_digits_to_ascii(build_comparison_key(label)))
 
 
+def build_household_id(scope_id: UUID, label: str | None) -> UUID | None:
+    """`scope_id` is the entry's sub-community, or else its root community."""
+    return uuid5(scope_id, build_household_key(label)) if label else None
+
+
+def build_name_key(name: str) -> str:
+    return normalize_code(name) or name
+
+
+def build_import_key(name_key: str, household_id: UUID | None) -> UUID:
+    return uuid5(household_id or NAMESPACE_OID, name_key)
+
+
+def build_sort_key(label: str | None, household_id: UUID | None) -> str:
+    if not label:
+        return LAST_CODE_POINT
+    sort_label = build_natural_sort_key(build_household_key(label))
+    return f"{sort_label[:MAX_SORT_LABEL_LENGTH]}\t{household_id}"
+
+
 def build_entry_values(community_id: UUID, fields: RosterEntryFields) -> dict[str, Any]:
-    household_id = None
-    sort_key = LAST_CODE_POINT
-    if fields.household:
-        scope_id = fields.sub_community_id or community_id
-        household_key = build_household_key(fields.household)
-        household_id = uuid5(scope_id, household_key)
-        sort_label = build_natural_sort_key(household_key)[:MAX_SORT_LABEL_LENGTH]
-        sort_key = f"{sort_label}\t{household_id}"
+    household_id = build_household_id(fields.sub_community_id or community_id, fields.household)
     return {
         "community_id": community_id,
         "display_name": fields.display_name,
@@ -45,5 +60,10 @@ def build_entry_values(community_id: UUID, fields: RosterEntryFields) -> dict[st
         "search_text": normalize_search_text(
             fields.display_name, fields.household or "", fields.email or ""
         ),
-        "sort_key": sort_key,
+        "sort_key": build_sort_key(fields.household, household_id),
     }
+
+
+def apply_entry_fields(entry: RosterEntry, fields: RosterEntryFields) -> None:
+    for name, value in build_entry_values(entry.community_id, fields).items():
+        setattr(entry, name, value)

@@ -11,6 +11,9 @@ from convoca.core.pagination import PageRequest
 from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
 from convoca.models.users import Language
 
+MAX_ENTRY_COUNT = 20_000
+INVITATION_BATCH_SIZE = 500
+
 
 class RosterEntryFields(RequestModel):
     display_name: SingleLine = Field(min_length=1, max_length=100)
@@ -59,6 +62,7 @@ class RosterEntryResponse(ResponseModel):
     user_id: UUID | None
     member_name: str | None = Field(description="Null unless userId is a current member.")
     invited_at: datetime | None
+    can_invite: bool
 
 
 class RosterSummary(ResponseModel):
@@ -92,3 +96,15 @@ class RosterMatch(ResponseModel):
     community_id: UUID
     display_name: str
     household: str | None
+
+
+class RosterInvitationRequest(RequestModel):
+    entry_ids: list[UUID] | None = Field(
+        default=None,
+        max_length=INVITATION_BATCH_SIZE,
+        description=f"By default, the next {INVITATION_BATCH_SIZE} entries that can be invited.",
+    )
+
+
+class RosterInvitationResult(ResponseModel):
+    invited_count: int

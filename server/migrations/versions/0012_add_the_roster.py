@@ -23,6 +23,7 @@ def upgrade() -> None:
         sa.Column("household", sa.Text()),
         sa.Column("household_id", sa.Uuid(), index=True),
         sa.Column("is_designated_voter", sa.Boolean(), nullable=False),
+        sa.Column("import_key", sa.Uuid()),
         sa.Column("invited_at", sa.DateTime(timezone=True)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
