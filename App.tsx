@@ -1,26 +1,29 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import type { Adapters } from './src/adapters/types';
-import { AppProviders } from './src/components/AppProviders';
+import type { DeviceAdapters } from './src/adapters/types';
+import { ActiveServerProviders } from './src/components/ActiveServerProviders';
 import { RootNavigation } from './src/navigations/RootNavigation';
-import { createStore } from './src/store';
+import { ServerRegistry } from './src/servers/registry';
 import { FONT_FILES } from './src/theme/typography';
 
 void SplashScreen.preventAutoHideAsync();
 
-type AppProps = { adapters: Adapters };
+type AppProps = { adapters: DeviceAdapters };
 
 export function App({ adapters }: AppProps) {
-  const [store] = useState(() => createStore(adapters));
+  const [registry] = useState(() => new ServerRegistry(adapters));
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
 
-  useEffect(() => store.startSagas(), [store]);
+  useEffect(() => {
+    void registry.start();
+    return () => registry.stop();
+  }, [registry]);
 
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <AppProviders adapters={adapters} store={store}>
+    <ActiveServerProviders registry={registry}>
       <RootNavigation onReady={SplashScreen.hide} />
-    </AppProviders>
+    </ActiveServerProviders>
   );
 }

@@ -7,6 +7,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['hooks', 'context'],
+  ['servers'],
   ['store.ts'],
   ['sagas'],
   ['api'],

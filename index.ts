@@ -2,8 +2,12 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
 import { createDeviceAdapters } from './src/adapters/deviceAdapters';
-import { requireHttpsUrl } from './src/utils/urls';
+import { parseUrlSetting } from './src/utils/urls';
 
-const adapters = createDeviceAdapters(requireHttpsUrl(process.env.EXPO_PUBLIC_API_URL));
+const defaultApiUrl = parseUrlSetting('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
+const legacyApiUrl =
+  parseUrlSetting('EXPO_PUBLIC_LEGACY_API_URL', process.env.EXPO_PUBLIC_LEGACY_API_URL) ??
+  defaultApiUrl;
+const adapters = createDeviceAdapters({ defaultApiUrl, legacyApiUrl, allowsHttp: false });
 
 registerRootComponent(() => createElement(App, { adapters }));

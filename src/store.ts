@@ -4,6 +4,8 @@ import type { Adapters } from './adapters/types';
 import { baseApi } from './api/baseApi';
 import { buildOfflineCache, offlineCacheSlice } from './api/offlineCache';
 import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
+import { runIsolated } from './sagas/effects';
+import { applyLanguage } from './sagas/language';
 import { runRootSaga } from './sagas/rootSaga';
 
 const reduceSlices = combineReducers({
@@ -42,7 +44,11 @@ export function createStore(adapters: Adapters) {
     return () => task.cancel();
   }
 
-  return { ...store, startSagas };
+  function applyStoredLanguage(): Promise<void> {
+    return sagaMiddleware.run(runIsolated, () => applyLanguage(adapters)).toPromise();
+  }
+
+  return { ...store, startSagas, applyStoredLanguage };
 }
 
 export type AppStore = ReturnType<typeof createStore>;

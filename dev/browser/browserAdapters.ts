@@ -1,13 +1,12 @@
 import { createFilePicker } from '../../src/adapters/filePicker';
 import { openWebSocket } from '../../src/adapters/socket';
 import type {
-  Adapters,
+  DeviceAdapters,
   FileSharing,
   PushRegistration,
   TokenStorage,
 } from '../../src/adapters/types';
 import { copyText } from '../../src/utils/clipboard';
-import { getDevApiUrl } from '../apiUrl';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserPrinter } from './browserPrinter';
 
@@ -56,7 +55,7 @@ const browserFileSharing: FileSharing = {
 const readBlob = async (uri: string) => (await fetch(uri)).blob();
 
 const browserFilePicker = createFilePicker({
-  getSizeBytes: async (uri) => (await readBlob(uri)).size,
+  retainFile: async (uri) => ({ uri, sizeBytes: (await readBlob(uri)).size }),
   async buildFormData({ uri, name }) {
     const formData = new FormData();
     // React Native percent-encodes the file name in the same way.
@@ -91,15 +90,20 @@ export function getPreviewDirection(): 'rtl' | 'ltr' {
   return localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr';
 }
 
-export function createBrowserAdapters(): Adapters {
+export function createBrowserAdapters(apiUrl: string): DeviceAdapters {
+  // Opening the preview with `?server=none` stands in for a build without a default server.
+  const hasDefaultServer = new URLSearchParams(location.search).get('server') !== 'none';
   return {
-    // The exported preview is served by the development API itself.
-    apiUrl: __DEV__ ? getDevApiUrl() : location.origin,
-    tokenStorage: createTokenStorage('dev.token'),
-    endedSessionStorage: createTokenStorage('dev.endedSessionToken'),
-    fileSharing: browserFileSharing,
-    filePicker: browserFilePicker,
-    printer: browserPrinter,
+    defaultApiUrl: hasDefaultServer ? apiUrl : null,
+    legacyApiUrl: apiUrl,
+    allowsHttp: true,
+    createServerAdapters: ({ storageSuffix }) => ({
+      tokenStorage: createTokenStorage(`dev.token${storageSuffix}`),
+      endedSessionStorage: createTokenStorage(`dev.endedSessionToken${storageSuffix}`),
+      fileSharing: browserFileSharing,
+      filePicker: browserFilePicker,
+      printer: browserPrinter,
+    }),
     push: browserPushRegistration,
     layoutDirection: {
       isRtl: getPreviewDirection() === 'rtl',

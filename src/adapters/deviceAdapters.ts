@@ -1,26 +1,27 @@
 import { getCalendars, Weekday } from 'expo-localization';
 import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
-import { deviceFilePicker } from './filePicker';
-import { deviceFileSharing } from './fileSharing';
+import { createDeviceFilePicker } from './filePicker';
+import { createDeviceFileSharing } from './fileSharing';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { deviceLayoutDirection } from './layoutDirection';
 import { subscribeToDeviceLinks } from './links';
-import { devicePrinter } from './printer';
+import { createDevicePrinter } from './printer';
 import { devicePushRegistration, enableForegroundPushes } from './pushRegistration';
 import { openWebSocket } from './socket';
-import { createSecureTokenStorage } from './tokenStorage';
-import type { Adapters } from './types';
+import { createTokenStorages } from './tokenStorage';
+import type { DeviceAdapters, ServerSettings } from './types';
 
-export function createDeviceAdapters(apiUrl: string): Adapters {
+export function createDeviceAdapters(settings: ServerSettings): DeviceAdapters {
   enableForegroundPushes();
   return {
-    apiUrl,
-    tokenStorage: createSecureTokenStorage('convoca.sessionToken'),
-    endedSessionStorage: createSecureTokenStorage('convoca.endedSessionToken'),
-    fileSharing: deviceFileSharing,
-    filePicker: deviceFilePicker,
-    printer: devicePrinter,
+    ...settings,
+    createServerAdapters: ({ storageSuffix }) => ({
+      ...createTokenStorages(storageSuffix),
+      fileSharing: createDeviceFileSharing(storageSuffix),
+      filePicker: createDeviceFilePicker(storageSuffix),
+      printer: createDevicePrinter(storageSuffix),
+    }),
     push: devicePushRegistration,
     layoutDirection: deviceLayoutDirection,
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,

@@ -2,6 +2,7 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { createDestination } from './localFiles';
 import type { FilePicker, PickedFile } from './types';
 
 type LocalFile = Omit<PickedFile, 'sizeBytes'>;
@@ -32,11 +33,12 @@ async function removeMetadata(photo: ImagePicker.ImagePickerAsset): Promise<Loca
 }
 
 type FileAccess = Pick<FilePicker, 'buildFormData'> & {
-  getSizeBytes(uri: string): Promise<number>;
+  /** Moves a picked file to where it stays until its session ends. */
+  retainFile(uri: string): Promise<Pick<PickedFile, 'uri' | 'sizeBytes'>>;
 };
 
-export function createFilePicker({ getSizeBytes, buildFormData }: FileAccess): FilePicker {
-  const addSize = async (file: LocalFile) => ({ ...file, sizeBytes: await getSizeBytes(file.uri) });
+export function createFilePicker({ retainFile, buildFormData }: FileAccess): FilePicker {
+  const buildPickedFile = async (file: LocalFile) => ({ ...file, ...(await retainFile(file.uri)) });
 
   return {
     buildFormData,
@@ -48,7 +50,7 @@ export function createFilePicker({ getSizeBytes, buildFormData }: FileAccess): F
         name,
         type: mimeType || 'application/octet-stream',
       }));
-      return Promise.all(files.map(addSize));
+      return Promise.all(files.map(buildPickedFile));
     },
 
     async pickPhotos() {
@@ -57,17 +59,25 @@ export function createFilePicker({ getSizeBytes, buildFormData }: FileAccess): F
       });
       const files = [];
       // One at a time, because a decoded photo takes tens of megabytes.
-      for (const photo of assets ?? []) files.push(await addSize(await removeMetadata(photo)));
+      for (const photo of assets ?? [])
+        files.push(await buildPickedFile(await removeMetadata(photo)));
       return files;
     },
   };
 }
 
-export const deviceFilePicker = createFilePicker({
-  getSizeBytes: async (uri) => new File(uri).size,
-  async buildFormData({ uri, name, type }) {
-    const formData = new FormData();
-    formData.append('file', { uri, name, type });
-    return formData;
-  },
-});
+export function createDeviceFilePicker(storageSuffix: string): FilePicker {
+  return createFilePicker({
+    async retainFile(uri) {
+      const file = new File(uri);
+      const destination = createDestination(storageSuffix, file.name);
+      await file.move(destination);
+      return { uri: destination.uri, sizeBytes: destination.size };
+    },
+    async buildFormData({ uri, name, type }) {
+      const formData = new FormData();
+      formData.append('file', { uri, name, type });
+      return formData;
+    },
+  });
+}

@@ -1,38 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { createDestination, deleteLocalFiles } from './localFiles';
 import type { FileSharing, SharedFile } from './types';
 
-const DOWNLOAD_DIRECTORY_NAME = 'downloads';
-// The pickers and expo-print write into cache directories of their own.
-const CACHE_DIRECTORY_NAMES = [
-  DOWNLOAD_DIRECTORY_NAME,
-  'DocumentPicker',
-  'ImagePicker',
-  'ImageManipulator',
-  'Print',
-];
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
-
-/** Each file gets its own directory, so that it keeps its name and never replaces another. */
-export function createDestination(name: string): File {
-  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
-  directory.create({ intermediates: true });
-  // `File` leaves [, ], | and ^ in a name unencoded, and java.net.URI rejects them.
-  return new File(`${directory.uri}/${encodeURIComponent(name)}`);
-}
-
-function saveBytes({ name }: SharedFile, bytes: Uint8Array): File {
-  const destination = createDestination(name);
-  destination.write(bytes);
-  return destination;
-}
-
-function downloadFile({ name }: SharedFile, url: string, headers: Record<string, string>) {
-  return File.downloadFileAsync(url, createDestination(name), { headers });
-}
 
 export function shareFile({ uri }: File, mimeType: string): Promise<void> {
   return Sharing.shareAsync(uri, { mimeType });
@@ -53,33 +26,40 @@ async function openFile(file: File, mimeType: string): Promise<void> {
   }
 }
 
-export const deviceFileSharing: FileSharing = {
-  async shareText(text) {
-    await Share.share({ message: text });
-  },
+export function createDeviceFileSharing(storageSuffix: string): FileSharing {
+  function saveBytes({ name }: SharedFile, bytes: Uint8Array): File {
+    const destination = createDestination(storageSuffix, name);
+    destination.write(bytes);
+    return destination;
+  }
 
-  async shareBytes(file, bytes) {
-    await shareFile(saveBytes(file, bytes), file.mimeType);
-  },
+  function downloadFile({ name }: SharedFile, url: string, headers: Record<string, string>) {
+    return File.downloadFileAsync(url, createDestination(storageSuffix, name), { headers });
+  }
 
-  async shareDownload(file, url, headers) {
-    await shareFile(await downloadFile(file, url, headers), file.mimeType);
-  },
+  return {
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
 
-  canOpenInViewer: Platform.OS === 'android',
+    async shareBytes(file, bytes) {
+      await shareFile(saveBytes(file, bytes), file.mimeType);
+    },
 
-  async openBytes(file, bytes) {
-    await openFile(saveBytes(file, bytes), file.mimeType);
-  },
+    async shareDownload(file, url, headers) {
+      await shareFile(await downloadFile(file, url, headers), file.mimeType);
+    },
 
-  async openDownload(file, url, headers) {
-    await openFile(await downloadFile(file, url, headers), file.mimeType);
-  },
+    canOpenInViewer: Platform.OS === 'android',
 
-  deleteLocalFiles() {
-    for (const name of CACHE_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
-  },
-};
+    async openBytes(file, bytes) {
+      await openFile(saveBytes(file, bytes), file.mimeType);
+    },
+
+    async openDownload(file, url, headers) {
+      await openFile(await downloadFile(file, url, headers), file.mimeType);
+    },
+
+    deleteLocalFiles: () => deleteLocalFiles(storageSuffix),
+  };
+}

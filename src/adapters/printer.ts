@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import * as Print from 'expo-print';
-import { createDestination, shareFile } from './fileSharing';
+import { shareFile } from './fileSharing';
+import { createDestination } from './localFiles';
 import type { Printer } from './types';
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -21,19 +22,21 @@ function isCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
 }
 
-export const devicePrinter: Printer = {
-  async printHtml(html) {
-    try {
-      await Print.printAsync(buildPrintOptions(html));
-    } catch (error) {
-      if (!isCancellation(error)) throw error;
-    }
-  },
+export function createDevicePrinter(storageSuffix: string): Printer {
+  return {
+    async printHtml(html) {
+      try {
+        await Print.printAsync(buildPrintOptions(html));
+      } catch (error) {
+        if (!isCancellation(error)) throw error;
+      }
+    },
 
-  async sharePdf(fileName, html) {
-    const { uri } = await Print.printToFileAsync(buildPrintOptions(html));
-    const destination = createDestination(fileName);
-    await new File(uri).move(destination);
-    await shareFile(destination, 'application/pdf');
-  },
-};
+    async sharePdf(fileName, html) {
+      const { uri } = await Print.printToFileAsync(buildPrintOptions(html));
+      const destination = createDestination(storageSuffix, fileName);
+      await new File(uri).move(destination);
+      await shareFile(destination, 'application/pdf');
+    },
+  };
+}

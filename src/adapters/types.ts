@@ -62,15 +62,33 @@ export type DateTimePickerProps = {
   onDismiss(): void;
 };
 
-/** Everything that the app needs from the device. The entry point supplies the implementations. */
-export interface Adapters {
+export type SavedServer = {
   apiUrl: string;
+  /** Ends each storage key and directory name that holds this server's data. */
+  storageSuffix: string;
+};
+
+export type ServerSettings = {
+  /** The server that a new install starts with. */
+  defaultApiUrl: string | null;
+  /** The server compiled into version 0.1.0, whose stored data and links name none. */
+  legacyApiUrl: string | null;
+  allowsHttp: boolean;
+};
+
+/** The adapters that keep a server's data on the device. Each server has its own. */
+export interface ServerAdapters {
   tokenStorage: TokenStorage;
   /** Holds the token of a sign-out that has not reached the server yet. */
   endedSessionStorage: TokenStorage;
   fileSharing: FileSharing;
   filePicker: FilePicker;
   printer: Printer;
+}
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export interface DeviceAdapters extends ServerSettings {
+  createServerAdapters(server: SavedServer): ServerAdapters;
   push: PushRegistration;
   layoutDirection: LayoutDirection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
@@ -80,3 +98,6 @@ export interface Adapters {
   /** Also reports the link that launched the app. */
   subscribeToLinks(onLink: (url: string) => void): Unsubscribe;
 }
+
+/** What one server's store and screens receive. */
+export type Adapters = DeviceAdapters & SavedServer & ServerAdapters;

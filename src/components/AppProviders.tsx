@@ -29,7 +29,8 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps) {
               <StoreProvider store={store}>
                 <SessionProvider>
                   <PaperProvider theme={theme}>
-                    <SheetHost>
+                    {/* No screen, sheet or component state survives a change of server. */}
+                    <SheetHost key={adapters.apiUrl}>
                       <ConfirmProvider>{children}</ConfirmProvider>
                     </SheetHost>
                     <ToastHost />

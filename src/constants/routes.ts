@@ -15,6 +15,7 @@ export type RootStackParams = {
   SignIn: undefined;
   SignInCode: { email: string; code?: string };
   Welcome: undefined;
+  UpdateRequired: undefined;
   Tabs: NavigatorScreenParams<RootTabParams> | undefined;
 
   JoinOrCreate: { code?: string } | undefined;
@@ -68,6 +69,8 @@ export type RootStackParams = {
   QuietHours: undefined;
   Outbox: undefined;
   DeleteAccount: undefined;
+  Servers: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import type { Profile } from '../api/schema';
 import { wrapScreenInErrorBoundary } from '../components/states/ErrorBoundaries';
 import type { RootStackParams } from '../constants/routes';
+import { useRegistryState, useServerRegistry } from '../context/ServersContext';
 import { useSession } from '../context/SessionContext';
+import { useServerStatus } from '../hooks/useServerStatus';
 import { AnnouncementEditorScreen } from '../screens/Announcements/AnnouncementEditorScreen/AnnouncementEditorScreen';
 import { AnnouncementScreen } from '../screens/Announcements/AnnouncementScreen/AnnouncementScreen';
 import { AnnouncementVersionsScreen } from '../screens/Announcements/AnnouncementVersionsScreen';
@@ -43,6 +43,10 @@ import { PollScreen } from '../screens/Polls/PollScreen/PollScreen';
 import { PollVotesScreen } from '../screens/Polls/PollVotesScreen';
 import { DisplayNameScreen } from '../screens/Profile/DisplayNameScreen';
 import { WelcomeScreen } from '../screens/Profile/WelcomeScreen';
+import { AboutScreen } from '../screens/Servers/AboutScreen';
+import { ConnectOverlay } from '../screens/Servers/ConnectOverlay';
+import { ServersScreen } from '../screens/Servers/ServersScreen';
+import { UpdateRequiredScreen } from '../screens/Servers/UpdateRequiredScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen/DeleteAccountScreen';
 import { NotificationSettingsScreen } from '../screens/Settings/NotificationSettingsScreen';
 import { OutboxScreen } from '../screens/Settings/OutboxScreen';
@@ -109,24 +113,39 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="Outbox" component={OutboxScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
     {EDITOR_SCREENS}
   </>
 );
 
-function chooseScreens(profile: Profile | null): ReactElement {
-  if (!profile) return SIGNED_OUT_SCREENS;
-  if (!profile.displayName) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
-  return SIGNED_IN_SCREENS;
+const SCREEN_SETS = {
+  updateRequired: <Stack.Screen name="UpdateRequired" component={UpdateRequiredScreen} />,
+  signedOut: SIGNED_OUT_SCREENS,
+  welcome: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
+  signedIn: SIGNED_IN_SCREENS,
+};
+
+function useScreenSetName(): keyof typeof SCREEN_SETS {
+  const { profile } = useSession();
+  const { data: serverStatus } = useServerStatus();
+  if (serverStatus?.versionProblem) return 'updateRequired';
+  if (!profile) return 'signedOut';
+  return profile.displayName ? 'signedIn' : 'welcome';
 }
 
 export function RootStack() {
-  const { profile } = useSession();
+  const screenSetName = useScreenSetName();
+  const { pendingLink } = useRegistryState(useServerRegistry());
   return (
-    <Stack.Navigator
-      screenLayout={wrapScreenInErrorBoundary}
-      screenOptions={{ headerShown: false }}
-    >
-      {chooseScreens(profile)}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator
+        screenLayout={wrapScreenInErrorBoundary}
+        screenOptions={{ headerShown: false }}
+      >
+        {SCREEN_SETS[screenSetName]}
+        <Stack.Screen name="Servers" navigationKey={screenSetName} component={ServersScreen} />
+      </Stack.Navigator>
+      {pendingLink && <ConnectOverlay link={pendingLink} />}
+    </>
   );
 }

@@ -2,11 +2,18 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 import { useListCommunitiesQuery } from '../api/communities';
 import type { RefType } from '../api/schema';
-import { useAdapters } from '../context/AdaptersContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenContent } from '../hooks/useOpenContent';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { inviteLinkHandled, selectInviteCode } from '../reducers/links';
+import {
+  contentLinkHandled,
+  inviteLinkHandled,
+  pushTapHandled,
+  selectContentLink,
+  selectInviteCode,
+  selectPushTap,
+} from '../reducers/links';
 
 const REF_TYPES: { [Type in RefType]: Type } = {
   announcement: 'announcement',
@@ -28,12 +35,13 @@ const PUSH_DATA_SCHEMA = z.object({
   postId: z.string().optional(),
 });
 
-/** Opens the screen that brought the user here: an invite link, a push, or having no community. */
+/** Opens the screen that brought the user here: a link, a push, or having no community. */
 export function useEntryNavigation(): void {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const { push } = useAdapters();
   const inviteCode = useAppSelector(selectInviteCode);
+  const contentLink = useAppSelector(selectContentLink);
+  const pushTap = useAppSelector(selectPushTap);
   const { currentData: communities, isFetching } = useListCommunitiesQuery();
   const hasChosenFirstScreen = useRef(false);
   const openNotification = useOpenNotification();
@@ -49,11 +57,22 @@ export function useEntryNavigation(): void {
     }
   }, [communities, dispatch, inviteCode, isFetching, navigation]);
 
+  const openContent = useEffectEvent(useOpenContent());
+  useEffect(() => {
+    if (!contentLink) return;
+    openContent(contentLink.type, contentLink.id);
+    dispatch(contentLinkHandled());
+  }, [contentLink, dispatch]);
+
   const handlePushTap = useEffectEvent((data: unknown) => {
     const { data: target } = PUSH_DATA_SCHEMA.safeParse(data);
     // A server of another version can send a refType that this app lacks, or none.
     if (target) openNotification(target);
     else navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
   });
-  useEffect(() => push.subscribeToTaps((data) => handlePushTap(data)), [push]);
+  useEffect(() => {
+    if (!pushTap) return;
+    handlePushTap(pushTap.data);
+    dispatch(pushTapHandled());
+  }, [dispatch, pushTap]);
 }

@@ -6,36 +6,28 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { buffers, type EventChannel, eventChannel, type SagaIterator } from 'redux-saga';
 import { put, select, take } from 'redux-saga/effects';
-import type { Adapters } from '../adapters/types';
 import { appForegrounded, networkChanged, selectHasNetwork } from '../reducers/connectivity';
-import { linkOpened } from '../reducers/links';
-import { parseAppLink } from '../utils/urls';
 
-function createDeviceEventChannel(adapters: Adapters): EventChannel<UnknownAction> {
+function createDeviceEventChannel(): EventChannel<UnknownAction> {
   return eventChannel<UnknownAction>((emit) => {
     // On iOS, NetInfo would otherwise request a Google URL every minute.
     configureNetInfo({ reachabilityShouldRun: () => false });
     const unsubscribeFromNetwork = addNetworkListener(({ isConnected }) =>
       emit(networkChanged(isConnected !== false)),
     );
-    const unsubscribeFromLinks = adapters.subscribeToLinks((url) => {
-      const link = parseAppLink(url);
-      if (link) emit(linkOpened(link));
-    });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') emit(appForegrounded());
     });
     return () => {
       unsubscribeFromNetwork();
-      unsubscribeFromLinks();
       appStateSubscription.remove();
     };
   }, buffers.expanding());
 }
 
-/** Turns network changes, opened links and returns to the foreground into actions. */
-export function* dispatchDeviceEvents(adapters: Adapters): SagaIterator {
-  const deviceEvents = createDeviceEventChannel(adapters);
+/** Turns network changes and returns to the foreground into actions. */
+export function* dispatchDeviceEvents(): SagaIterator {
+  const deviceEvents = createDeviceEventChannel();
   try {
     while (true) {
       const action: UnknownAction = yield take(deviceEvents);

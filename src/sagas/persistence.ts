@@ -16,6 +16,7 @@ import { migrateStoredState, type VersionedStoredState } from '../reducers/store
 import { showErrorToast } from '../utils/feedback';
 import { runIsolated } from './effects';
 
+// Each server appends its `storageSuffix` to these keys.
 export const STORED_STATE_KEY = 'convoca.state';
 export const CACHE_KEY = 'convoca.cache';
 
@@ -29,21 +30,24 @@ async function readJson<Value>(key: string): Promise<Value | null> {
   return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
 }
 
-export function* loadStorage(): SagaIterator {
-  const storedState: VersionedStoredState | null = yield call(readJson, STORED_STATE_KEY);
+export function* loadStorage(storageSuffix: string): SagaIterator {
+  const storedState: VersionedStoredState | null = yield call(
+    readJson,
+    STORED_STATE_KEY + storageSuffix,
+  );
   if (storedState) yield put(storedStateLoaded(migrateStoredState(storedState)));
 
-  const cache: StoredCache | null = yield call(readJson, CACHE_KEY);
+  const cache: StoredCache | null = yield call(readJson, CACHE_KEY + storageSuffix);
   if (cache?.version === CACHE_VERSION && cache.userId === storedState?.profile?.id) {
     yield put(cacheLoaded(cache.responses));
   }
 }
 
 /** Returns whether the write succeeded. */
-export function* writeStoredState(): SagaIterator<boolean> {
+export function* writeStoredState(storageSuffix: string): SagaIterator<boolean> {
   const storedState: StoredState = yield select(selectStoredState);
   try {
-    yield call(AsyncStorage.setItem, STORED_STATE_KEY, JSON.stringify(storedState));
+    yield call(AsyncStorage.setItem, STORED_STATE_KEY + storageSuffix, JSON.stringify(storedState));
     return true;
   } catch {
     showErrorToast(i18n.t('errors.phoneStorageFull'));
@@ -51,17 +55,18 @@ export function* writeStoredState(): SagaIterator<boolean> {
   }
 }
 
-function* writeCache(): SagaIterator {
+function* writeCache(storageSuffix: string): SagaIterator {
   const profile: Profile | null = yield select(selectProfile);
   const cache: StoredCache = {
     version: CACHE_VERSION,
     userId: profile?.id ?? null,
     responses: listStorableResponses(yield select(selectOfflineResponses)),
   };
+  const key = CACHE_KEY + storageSuffix;
   const json = JSON.stringify(cache);
   // When the disk is full, the cache makes room for the drafts and the outbox.
   yield call(runIsolated, () =>
-    AsyncStorage.setItem(CACHE_KEY, json).catch(() => AsyncStorage.removeItem(CACHE_KEY)),
+    AsyncStorage.setItem(key, json).catch(() => AsyncStorage.removeItem(key)),
   );
   yield race([delay(CACHE_WRITE_INTERVAL_MS), take(baseApi.util.resetApiState.type)]);
 }
@@ -83,7 +88,11 @@ function* writeOnChange<State>(
   }
 }
 
-export function* persistChanges(): SagaIterator {
-  yield fork(() => writeOnChange(selectStoredState, writeStoredState));
-  yield fork(() => writeOnChange(selectOfflineResponses, writeCache));
+export function* persistChanges(storageSuffix: string): SagaIterator {
+  yield fork(() => writeOnChange(selectStoredState, () => writeStoredState(storageSuffix)));
+  yield fork(() => writeOnChange(selectOfflineResponses, () => writeCache(storageSuffix)));
+}
+
+export function deleteStorage(storageSuffix: string): Promise<void> {
+  return AsyncStorage.multiRemove([STORED_STATE_KEY + storageSuffix, CACHE_KEY + storageSuffix]);
 }

@@ -25,7 +25,7 @@ import {
   signedOut,
 } from '../reducers/session';
 import { showErrorToast } from '../utils/feedback';
-import type { AppLink } from '../utils/urls';
+import type { LinkTarget } from '../utils/serverLinks';
 import { maintainCache } from './cache';
 import { watchConnectivity } from './connectivity';
 import { dispatchDeviceEvents } from './deviceEvents';
@@ -39,9 +39,9 @@ import { resumeRevocation, revokeSession } from './revocation';
 import { maintainSocket } from './socket';
 import { deliverUploads } from './uploads';
 
-function* explainIgnoredSignInLink({ payload: link }: PayloadAction<AppLink>): SagaIterator {
+function* explainIgnoredSignInLink({ payload: link }: PayloadAction<LinkTarget>): SagaIterator {
   const profile: ReturnType<typeof selectProfile> = yield select(selectProfile);
-  if (link.type !== 'join' && link.email !== profile?.email) {
+  if (link.type === 'signIn' && link.email !== profile?.email) {
     showErrorToast(i18n.t('auth.alreadySignedIn'));
   }
 }
@@ -72,15 +72,12 @@ function* clearSessionData({ tokenStorage, fileSharing, push }: Adapters): SagaI
 }
 
 export function* runRootSaga(adapters: Adapters): SagaIterator {
-  const applyCurrentLanguage = () => runIsolated(() => applyLanguage(adapters));
-
-  yield call(runIsolated, loadStorage);
-  yield call(applyCurrentLanguage);
-  yield fork(runIsolated, persistChanges);
+  yield call(runIsolated, () => loadStorage(adapters.storageSuffix));
+  yield fork(runIsolated, () => persistChanges(adapters.storageSuffix));
   yield fork(runIsolated, watchConnectivity);
-  yield fork(runIsolated, () => dispatchDeviceEvents(adapters));
+  yield fork(runIsolated, dispatchDeviceEvents);
   yield fork(runIsolated, () => resumeRevocation(adapters));
-  yield takeLatest(languageChosen.type, applyCurrentLanguage);
+  yield takeLatest(languageChosen.type, () => runIsolated(() => applyLanguage(adapters)));
   yield put(sessionRestored((yield call(runIsolated, adapters.tokenStorage.readToken)) ?? null));
 
   while (true) {

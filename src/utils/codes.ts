@@ -5,7 +5,7 @@ export type CodeKind = 'digits' | 'letters';
 export const CODE_LENGTH = 8;
 const CYRILLIC_HOMOGLYPHS = 'АСЕНКМРТХУасенкмртху';
 const LATIN_HOMOGLYPHS = 'ACEHKMPTXYacehkmptxy';
-const CODE_IN_LINK = /(?:\/invite\/|[?&]code=)([a-z\d]+)/i;
+const CODE_IN_LINK = /(?:\/invite\/|[?&#]code=)([a-z\d]+)/i;
 /** Invite codes omit the characters that resemble others. */
 const ALPHABETS: Record<CodeKind, string> = { digits: '0-9', letters: '2-9AC-HJKMNP-RT-Y' };
 

@@ -3,7 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { createFilePicker } from '../../src/adapters/filePicker';
-import { deviceFileSharing } from '../../src/adapters/fileSharing';
+import { createDeviceFileSharing } from '../../src/adapters/fileSharing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -21,6 +21,8 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 describe('fileSharing', () => {
+  const deviceFileSharing = createDeviceFileSharing('');
+
   async function shareFile(name: string) {
     await deviceFileSharing.shareBytes({ name, mimeType: 'application/pdf' }, new Uint8Array(1));
     return jest.mocked(shareAsync).mock.lastCall?.[0];
@@ -54,7 +56,10 @@ describe('fileSharing', () => {
 });
 
 describe('filePicker', () => {
-  const filePicker = createFilePicker({ getSizeBytes: async () => 10, buildFormData: jest.fn() });
+  const filePicker = createFilePicker({
+    retainFile: async (uri) => ({ uri, sizeBytes: 10 }),
+    buildFormData: jest.fn(),
+  });
 
   it('returns no documents when the picker is cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });

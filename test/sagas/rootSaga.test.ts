@@ -6,7 +6,7 @@ import { TAB_ROLE } from '../../src/navigations/TabBar';
 import { draftSaved } from '../../src/reducers/drafts';
 import { CACHE_KEY, STORED_STATE_KEY } from '../../src/sagas/persistence';
 import { buildAnnouncement } from '../builders/announcements';
-import { buildDashboard, MARIA } from '../builders/common';
+import { buildDashboard, buildStoredState, MARIA } from '../builders/common';
 import { buildQueuedPost } from '../builders/discussions';
 import { captureNextError, dumpStorage, foregroundApp, restartApp } from '../support/device';
 import { createFakeAdapters } from '../support/fakeAdapters';
@@ -176,6 +176,7 @@ describe('device failures', () => {
 
   it.each([STORED_STATE_KEY, CACHE_KEY])('starts when %s is not JSON', async (key) => {
     const logError = captureNextError();
+    await AsyncStorage.setItem(STORED_STATE_KEY, JSON.stringify(buildStoredState()));
     await AsyncStorage.setItem(key, '{"version":');
 
     const { store } = await startApp();

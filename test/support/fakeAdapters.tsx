@@ -1,7 +1,15 @@
 import { TextInput } from 'react-native';
-import type { Adapters, DateTimePickerProps, PickedFile } from '../../src/adapters/types';
+import type {
+  Adapters,
+  DateTimePickerProps,
+  PickedFile,
+  SavedServer,
+  ServerAdapters,
+} from '../../src/adapters/types';
 import type { DeviceTokenUpdate } from '../../src/api/schema';
 import { createFakeSocket } from './fakeSocket';
+
+export const DEFAULT_SERVER: SavedServer = { apiUrl: 'https://convoca.example', storageSuffix: '' };
 
 /** Confirms the local date and time that a test types into it, such as 2027-01-20T19:00. */
 function FakeDateTimePicker({ onConfirm }: DateTimePickerProps) {
@@ -27,13 +35,8 @@ function createTokenStorage(token: string | null) {
   };
 }
 
-export function createFakeAdapters({ token = null as string | null, isRtl = false } = {}) {
-  const socket = createFakeSocket();
-  const links = createEmitter<string>();
-  const pushTaps = createEmitter<unknown>();
-
-  const adapters = {
-    apiUrl: 'https://convoca.example',
+function createFakeServerAdapters(token: string | null) {
+  return {
     tokenStorage: createTokenStorage(token),
     endedSessionStorage: createTokenStorage(null),
     fileSharing: {
@@ -51,6 +54,31 @@ export function createFakeAdapters({ token = null as string | null, isRtl = fals
       buildFormData: async () => new FormData(),
     },
     printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
+  } satisfies ServerAdapters;
+}
+
+/** Returns the device's adapters together with those of `DEFAULT_SERVER`, which holds `token`. */
+export function createFakeAdapters({
+  token = null as string | null,
+  isRtl = false,
+  defaultApiUrl = DEFAULT_SERVER.apiUrl as string | null,
+} = {}) {
+  const defaultServerAdapters = createFakeServerAdapters(token);
+  const serverAdaptersByUrl: Record<string, ServerAdapters> = {
+    [DEFAULT_SERVER.apiUrl]: defaultServerAdapters,
+  };
+  const socket = createFakeSocket();
+  const links = createEmitter<string>();
+  const pushTaps = createEmitter<unknown>();
+
+  const adapters = {
+    ...DEFAULT_SERVER,
+    ...defaultServerAdapters,
+    defaultApiUrl,
+    legacyApiUrl: defaultApiUrl,
+    allowsHttp: false,
+    createServerAdapters: ({ apiUrl }: SavedServer): ServerAdapters =>
+      (serverAdaptersByUrl[apiUrl] ??= createFakeServerAdapters(null)),
     push: {
       hasPermission: jest.fn(async (): Promise<boolean> => true),
       requestPermission: jest.fn(async (): Promise<boolean> => true),

@@ -1,12 +1,14 @@
 import MockAdapter from 'axios-mock-adapter';
 import { httpClient } from '../../src/api/client';
 import { buildCommunity, buildDashboard, buildPage } from '../builders/common';
+import { buildServerInfo } from '../builders/servers';
 
 /** Answers the app's HTTP requests. A route without a handler gets a 404. */
 export const server = new MockAdapter(httpClient);
 
 beforeEach(() => {
   server.reset();
+  server.onGet('/server').reply(200, buildServerInfo());
   server.onGet('/communities').reply(200, buildPage([buildCommunity()]));
   server.onGet('/dashboard').reply(200, buildDashboard());
   server.onGet('/notifications/unread-count').reply(200, { count: 0 });

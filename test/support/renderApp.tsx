@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppProviders } from '../../src/components/AppProviders';
+import { ActiveServerProviders } from '../../src/components/ActiveServerProviders';
 import { TAP_GUARD_MS } from '../../src/components/buttons/GuardedTouchable';
 import type { RootStackParams } from '../../src/constants/routes';
 import { RootStack } from '../../src/navigations/RootStack';
 import type { StoredState } from '../../src/reducers/clientState';
 import { STORED_STATE_KEY } from '../../src/sagas/persistence';
-import { createStore } from '../../src/store';
+import { ServerRegistry } from '../../src/servers/registry';
+import { writeServerList } from '../../src/servers/serverList';
 import { buildStoredState } from '../builders/common';
-import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
+import { createFakeAdapters, DEFAULT_SERVER, type FakeAdapters } from './fakeAdapters';
 import { setNetworkConnected } from './fakeNetwork';
 import './fakeServer';
 
@@ -31,17 +32,20 @@ export async function advanceTime(milliseconds = 100) {
 /** Starts the app on what AsyncStorage and `adapters` hold. A second call acts as a restart. */
 export async function startApp(adapters: FakeAdapters = createFakeAdapters(), routes?: Route[]) {
   stopSagas();
-  const store = createStore(adapters);
-  stopSagas = store.startSagas();
+  const registry = new ServerRegistry(adapters);
+  stopSagas = () => registry.stop();
+  void registry.start();
   await advanceTime(0);
+  const store = registry.getState().activeConnection?.store;
+  if (!store) throw new Error('registry.start() did not set activeConnection');
 
   const navigation = createNavigationContainerRef<RootStackParams>();
   render(
-    <AppProviders adapters={adapters} store={store}>
+    <ActiveServerProviders registry={registry}>
       <NavigationContainer ref={navigation} initialState={routes && { routes }}>
         <RootStack />
       </NavigationContainer>
-    </AppProviders>,
+    </ActiveServerProviders>,
   );
   await advanceTime();
   return { adapters, store, navigation };
@@ -56,6 +60,7 @@ export async function renderScreen<Name extends keyof RootStackParams>(
     ...storedState
   }: Partial<StoredState> & { adapters?: FakeAdapters } = {},
 ) {
+  await writeServerList({ servers: [DEFAULT_SERVER], activeApiUrl: DEFAULT_SERVER.apiUrl });
   await AsyncStorage.setItem(STORED_STATE_KEY, JSON.stringify(buildStoredState(storedState)));
   return startApp(
     adapters,

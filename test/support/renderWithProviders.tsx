@@ -1,6 +1,8 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppProviders } from '../../src/components/AppProviders';
+import { ServersContext } from '../../src/context/ServersContext';
+import { ServerRegistry } from '../../src/servers/registry';
 import { createStore } from '../../src/store';
 import { createFakeAdapters } from './fakeAdapters';
 
@@ -8,8 +10,10 @@ import { createFakeAdapters } from './fakeAdapters';
 export function renderWithProviders(element: ReactElement) {
   const adapters = createFakeAdapters();
   render(
-    <AppProviders adapters={adapters} store={createStore(adapters)}>
-      {element}
-    </AppProviders>,
+    <ServersContext value={new ServerRegistry(adapters)}>
+      <AppProviders adapters={adapters} store={createStore(adapters)}>
+        {element}
+      </AppProviders>
+    </ServersContext>,
   );
 }

@@ -1,9 +1,11 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { LATIN_KEYBOARD } from '../../constants/keyboards';
-import { useIsRtl } from '../../context/AdaptersContext';
+import { useAdapters, useIsRtl } from '../../context/AdaptersContext';
+import { useServerRegistry } from '../../context/ServersContext';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { CODE_LENGTH, type CodeKind, normalizeCode } from '../../utils/codes';
+import { findPageLink } from '../../utils/serverLinks';
 import { AppText } from '../text/AppText';
 import { FieldFrame } from './FieldFrame';
 
@@ -19,6 +21,8 @@ type CodeInputProps = {
 export function CodeInput({ label, kind, value, error, onChange }: CodeInputProps) {
   const colors = useColors();
   const isRtl = useIsRtl();
+  const adapters = useAdapters();
+  const registry = useServerRegistry();
 
   function getBorderColor(index: number): string {
     if (error) return colors.red;
@@ -26,6 +30,10 @@ export function CodeInput({ label, kind, value, error, onChange }: CodeInputProp
   }
 
   function changeText(text: string) {
+    // The code in another server's link must not be sent to this server.
+    const link = findPageLink(text, adapters);
+    if (link && link.apiUrl !== adapters.apiUrl) return registry.openLink(link);
+
     // The caret is invisible, so a second code is pasted after the first instead of over it.
     const appendedCode = normalizeCode(text.slice(value.length), kind);
     const isReplaced = text.startsWith(value) && appendedCode.length === CODE_LENGTH;

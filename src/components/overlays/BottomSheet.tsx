@@ -2,15 +2,14 @@ import DraggableSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useContext, useEffect } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OpenSheetContext } from '../../context/OpenSheetContext';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useOverlay } from '../../hooks/useOverlay';
 import { GAP, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { GuardedTouchable } from '../buttons/GuardedTouchable';
@@ -41,13 +40,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only for its own text input, so the content grows instead.
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const changeOpenCount = useContext(OpenSheetContext);
-  useHardwareBack(onClose);
-
-  useEffect(() => {
-    changeOpenCount(1);
-    return () => changeOpenCount(-1);
-  }, [changeOpenCount]);
+  useOverlay(onClose);
 
   return (
     <Portal>

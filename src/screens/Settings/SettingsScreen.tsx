@@ -13,36 +13,25 @@ import { ListRow } from '../../components/layout/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SectionTitle } from '../../components/text/SectionTitle';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useRegistryState, useServerRegistry } from '../../context/ServersContext';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useExport } from '../../hooks/useDownloads';
+import { useSignOutAction } from '../../hooks/useSignOutAction';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { selectDraftCount } from '../../reducers/drafts';
 import { selectOutbox } from '../../reducers/outbox';
 import { selectLanguage } from '../../reducers/preferences';
-import { selectUnfinishedUploads } from '../../reducers/uploads';
-
-function useSignOutAction() {
-  const { t } = useTranslation();
-  const { signOut } = useSession();
-  const count =
-    useAppSelector(selectOutbox).length +
-    useAppSelector(selectUnfinishedUploads).length +
-    useAppSelector(selectDraftCount);
-  const message = count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage');
-  return useConfirmedAction(
-    { title: t('settings.signOutTitle'), message, confirmLabel: t('settings.signOut') },
-    signOut,
-  );
-}
+import { getHost } from '../../utils/urls';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { profile } = useSession();
+  const { apiUrl } = useAdapters();
+  const { connections } = useRegistryState(useServerRegistry());
   const language = useAppSelector(selectLanguage);
   const unsentCount = useAppSelector(selectOutbox).length;
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
@@ -99,6 +88,21 @@ export function SettingsScreen() {
             leading={<IconTile icon="trash-can-outline" tone="red" />}
             title={t('deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+        <RowGroup>
+          {connections.length > 1 && (
+            <ListRow
+              leading={<IconTile icon="dns-outline" tone="primary" />}
+              title={t('servers.change')}
+              subtitle={getHost(apiUrl)}
+              onPress={() => navigation.navigate('Servers')}
+            />
+          )}
+          <ListRow
+            leading={<IconTile icon="information-outline" tone="neutral" />}
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
         <Button

@@ -15,6 +15,7 @@ import pollKinds from './pollKinds.json';
 import polls from './polls.json';
 import results from './results.json';
 import search from './search.json';
+import servers from './servers.json';
 import sharing from './sharing.json';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   ...polls,
   ...results,
   ...search,
+  ...servers,
   ...sharing,
 };

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { LanguageSheet } from '../../../components/content/LanguageSheet';
+import { BrandMark } from '../../../components/graphics/BrandMark';
 import { Icon } from '../../../components/graphics/Icon';
 import { Column } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
@@ -11,28 +11,6 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import { selectLanguage } from '../../../reducers/preferences';
 import { TOUCH_TARGET } from '../../../theme/metrics';
-import { useColors } from '../../../theme/themes';
-
-const DOT_ANGLES_DEGREES = [50, 102, 154, 206, 258, 310];
-
-function Logo() {
-  const colors = useColors();
-  const angles = DOT_ANGLES_DEGREES.map((degrees) => (degrees * Math.PI) / 180);
-  return (
-    <Svg aria-hidden width={76} height={76} viewBox="-38 -38 76 76">
-      {angles.map((angle) => (
-        <Circle
-          key={angle}
-          cx={28 * Math.cos(angle)}
-          cy={28 * Math.sin(angle)}
-          r={9.5}
-          fill={colors.onBrand}
-        />
-      ))}
-      <Circle r={9.5} fill={colors.highlight} />
-    </Svg>
-  );
-}
 
 export function BrandPanel({ isCollapsed }: { isCollapsed: boolean }) {
   const { t } = useTranslation();
@@ -53,10 +31,7 @@ export function BrandPanel({ isCollapsed }: { isCollapsed: boolean }) {
       </Touchable>
       {!isCollapsed && (
         <Column style={styles.brand}>
-          <Logo />
-          <AppText variant="wordmark" color="onBrand" maxFontSizeMultiplier={1.3}>
-            Convoca
-          </AppText>
+          <BrandMark />
           <AppText color="onBrandSecondary" style={styles.tagline}>
             {t('auth.tagline')}
           </AppText>

@@ -5,19 +5,24 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../../constants/routes';
+import { useAdapters } from '../../../context/AdaptersContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectSignInLink, signInLinkHandled } from '../../../reducers/links';
+import { NO_SERVER_URL } from '../../../servers/connection';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 import { useSignInProgress } from '../useSignInProgress';
 import { BrandPanel } from './BrandPanel';
 import { EmailForm } from './EmailForm';
+import { FirstServerForm } from './FirstServerForm';
+import { ServerFooter } from './ServerFooter';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { apiUrl } = useAdapters();
   const dispatch = useAppDispatch();
   const signInLink = useAppSelector(selectSignInLink);
   const progress = useSignInProgress();
@@ -51,7 +56,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             { backgroundColor: colors.background, paddingBottom: insets.bottom + 20 },
           ]}
         >
-          <EmailForm onContinue={(email) => navigation.navigate('SignInCode', { email })} />
+          {apiUrl === NO_SERVER_URL ? (
+            <FirstServerForm />
+          ) : (
+            <>
+              <EmailForm onContinue={(email) => navigation.navigate('SignInCode', { email })} />
+              <ServerFooter />
+            </>
+          )}
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
