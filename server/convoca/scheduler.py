@@ -18,6 +18,7 @@ from convoca.core.logs import log_error_without_message
 from convoca.events.service import select_event_ids_due_for_reminder, send_event_reminder
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
+from convoca.images.deletion import delete_ownerless_images
 from convoca.moderation.reported_texts import erase_texts_of_deleted_targets
 from convoca.notifications.email_alerts import enqueue_alert_emails
 from convoca.notifications.inbox import delete_old_notifications
@@ -44,6 +45,7 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
         "erase_users": ItemJob(600, select_erasable_user_ids, erase_user),
         "erase_reported_texts": BatchJob(60, erase_texts_of_deleted_targets),
         "delete_unused_attachments": BatchJob(3600, delete_unused_attachments),
+        "delete_ownerless_images": BatchJob(15, delete_ownerless_images),
         "delete_stored_bytes": BatchJob(
             15, partial(delete_stored_bytes, storage=adapters.file_storage)
         ),

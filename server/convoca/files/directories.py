@@ -27,11 +27,11 @@ from convoca.files.queries import (
     match_restricted_files,
     match_visible_files,
 )
-from convoca.files.quota import lock_file_store
 from convoca.models.communities import Community
 from convoca.models.files import Directory, File
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
+from convoca.storage.quota import lock_file_store
 
 
 def match_subtree(column: SQLColumnExpression[str | None], path: str) -> ColumnElement[bool]:

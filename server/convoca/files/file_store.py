@@ -13,10 +13,10 @@ from convoca.core.database import get_deletable_row
 from convoca.core.text import build_natural_sort_key
 from convoca.files.paths import list_path_lineage
 from convoca.files.queries import can_manage_entry, match_restricted_files, match_visible_files
-from convoca.files.quota import QUOTA_BYTES, get_used_bytes
 from convoca.files.schemas import DirectoryResponse, FileStore
 from convoca.models.communities import Community
 from convoca.models.files import Directory, File
+from convoca.storage.quota import QUOTA_BYTES, get_used_bytes
 
 
 def select_directory_contents(actor: Actor, community_id: UUID) -> Select[str | None, int, bool]:

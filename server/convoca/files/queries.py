@@ -7,14 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, match_membership
 from convoca.authorization.permissions import can_see_hidden_content, require_membership
+from convoca.authorization.reviews import can_review_target
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
-from convoca.models.communities import Community, Membership, Role
+from convoca.models.communities import Membership, Role
 from convoca.models.files import File, FileView
-from convoca.models.moderation import ModerationAction, Report, ReportStatus, TargetType
+from convoca.models.moderation import TargetType
 from convoca.users.schemas import summarize_user
 
 
@@ -58,17 +59,6 @@ def build_file_metadata(actor: Actor, file: File) -> FileMetadata:
     )
 
 
-async def can_review_reported_file(session: AsyncSession, actor: Actor, file: File) -> bool:
-    community = await get_deletable_row(session, Community, file.community_id)
-    if not actor.has_inherited_role(community, Role.MODERATOR):
-        return False
-    target = {"community_id": community.id, "target_type": TargetType.FILE, "target_id": file.id}
-    if await session.scalar(select(Report.id).filter_by(**target, status=ReportStatus.OPEN)):
-        return True
-    actions = await session.scalars(select(ModerationAction).filter_by(**target))
-    return any(action.is_open_to_decision for action in actions)
-
-
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
     if file.announcement_id is None:
         return file.uploader_id == actor.id
@@ -80,7 +70,7 @@ async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -
 
 async def can_read_file(session: AsyncSession, actor: Actor, file: File) -> bool:
     if not actor.is_member(file.community_id):
-        return await can_review_reported_file(session, actor, file)
+        return await can_review_target(session, actor, file.community_id, TargetType.FILE, file.id)
     if is_hidden_from(actor, file):
         return False
     return file.directory_path is not None or await can_read_attachment(session, actor, file)

@@ -21,7 +21,7 @@ from convoca.files.schemas import (
     SeenFiles,
     UploadQuery,
 )
-from convoca.files.upload_body import MAX_BODY_BYTES
+from convoca.storage.multipart import MAX_BODY_BYTES
 
 router = APIRouter(tags=["files"])
 

@@ -18,11 +18,11 @@ from convoca.files.directories import (
 )
 from convoca.files.executables import has_executable_extension
 from convoca.files.queries import build_file_metadata, can_manage_entry, get_readable_file
-from convoca.files.quota import lock_file_store
 from convoca.files.schemas import FileMetadata, FileUpdate
 from convoca.models.communities import Community
 from convoca.models.files import File, FileView
 from convoca.notifications.inbox import mark_file_notifications_read
+from convoca.storage.quota import lock_file_store
 
 
 async def lock_managed_file(session: AsyncSession, actor: Actor, file_id: UUID) -> File:

@@ -1,7 +1,6 @@
 """Reads, checks and stores the multipart body of an upload, without the database."""
 
 import asyncio
-import logging
 import mimetypes
 import re
 from collections.abc import AsyncIterator
@@ -13,19 +12,12 @@ from starlette.datastructures import UploadFile
 from convoca.adapters.file_storage import FileStorage
 from convoca.core.errors import (
     ErrorCode,
-    InsufficientStorageError,
     InvalidInputError,
-    PayloadTooLargeError,
 )
-from convoca.core.multipart import open_uploaded_file
 from convoca.files.executables import has_executable_content, has_executable_extension
 from convoca.files.paths import decode_multipart_file_name, sanitize_file_name
+from convoca.storage.multipart import receive_file
 
-logger = logging.getLogger(__name__)
-
-MAX_FILE_BYTES = 50 * 1024**2
-# Leaves room for the multipart boundaries and headers.
-MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 CHUNK_BYTES = 256 * 1024
 DEFAULT_MEDIA_TYPE = "application/octet-stream"
 MEDIA_TYPE = re.compile(r"[\w.+-]{1,30}/[\w.+-]{1,100}", re.ASCII)
@@ -54,10 +46,6 @@ async def read_chunks(upload: UploadFile) -> AsyncIterator[bytes]:
 async def store_upload(upload: UploadFile, storage: FileStorage, storage_key: str) -> StoredUpload:
     name = sanitize_file_name(decode_multipart_file_name(upload.filename or ""))
     size_bytes = upload.size or 0
-    if size_bytes > MAX_FILE_BYTES:
-        raise PayloadTooLargeError(
-            ErrorCode.FILE_TOO_LARGE, f"size_bytes={size_bytes} exceeds {MAX_FILE_BYTES}"
-        )
     if has_executable_extension(name) or await asyncio.to_thread(
         has_executable_content, upload.file
     ):
@@ -71,11 +59,5 @@ async def store_upload(upload: UploadFile, storage: FileStorage, storage_key: st
 async def store_request_body(
     request: Request, storage: FileStorage, storage_key: str
 ) -> StoredUpload:
-    try:
-        async with open_uploaded_file(request) as upload:
-            return await store_upload(upload, storage, storage_key)
-    except OSError as error:
-        logger.error("Storing an upload failed: %s", error)
-        raise InsufficientStorageError(
-            ErrorCode.STORAGE_UNAVAILABLE, f"writing the file failed with errno={error.errno}"
-        ) from error
+    async with receive_file(request) as upload:
+        return await store_upload(upload, storage, storage_key)

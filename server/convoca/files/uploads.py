@@ -1,11 +1,9 @@
 """An upload uses two short transactions and holds no connection while its body arrives."""
 
-from contextlib import suppress
-from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import Request
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
@@ -13,7 +11,6 @@ from convoca.authorization.actor import Actor, load_actor
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.permissions import require_membership, require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
-from convoca.core.clock import get_current_time
 from convoca.core.database import SessionFactory
 from convoca.files.directories import (
     authorize_upload,
@@ -23,15 +20,18 @@ from convoca.files.directories import (
 )
 from convoca.files.paths import choose_unused_name
 from convoca.files.queries import build_file_metadata, list_file_names
-from convoca.files.quota import lock_file_store, require_free_quota
 from convoca.files.schemas import FileMetadata, UploadQuery
 from convoca.files.upload_body import StoredUpload, store_request_body
 from convoca.models.communities import Role
-from convoca.models.files import Directory, File, StorageDeletion
+from convoca.models.files import Directory, File
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
-
-ABANDONED_UPLOAD_LIFETIME = timedelta(days=1)
+from convoca.storage.quota import lock_file_store, require_free_quota
+from convoca.storage.reservations import (
+    discard_stored_bytes,
+    keep_stored_bytes,
+    reserve_storage_key,
+)
 
 
 async def find_earlier_upload(
@@ -43,25 +43,13 @@ async def find_earlier_upload(
     )
 
 
-async def reserve_storage_key(session: AsyncSession, actor: Actor, query: UploadQuery) -> str:
+async def start_upload(session: AsyncSession, actor: Actor, query: UploadQuery) -> str:
     community = await authorize_upload(session, actor, query.community_id)
     if query.is_attachment:
         require_role(actor, community.id, Role.ORGANIZER)
     await require_free_quota(session, community, size_bytes=1)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
-
-    # If the worker dies before `register_file` commits, this row makes a job delete the bytes.
-    deletion = StorageDeletion(
-        storage_key=uuid4().hex, due_at=get_current_time() + ABANDONED_UPLOAD_LIFETIME
-    )
-    session.add(deletion)
-    return deletion.storage_key
-
-
-async def discard_stored_bytes(storage: FileStorage, storage_key: str) -> None:
-    # After a failure here, the job still runs the deletion that `reserve_storage_key` scheduled.
-    with suppress(OSError):
-        await storage.delete(storage_key)
+    return reserve_storage_key(session)
 
 
 async def find_directory_id(session: AsyncSession, query: UploadQuery) -> UUID | None:
@@ -104,7 +92,7 @@ async def register_file(
     )
     set_file_location(file, directory_path=directory_path, name=name)
     session.add(file)
-    await session.execute(delete(StorageDeletion).filter_by(storage_key=upload.storage_key))
+    await keep_stored_bytes(session, upload.storage_key)
     if not query.is_attachment:
         await create_notifications(
             session, NotificationKind.FILE_UPLOADED, community.id, file.id, actor_id=actor.id
@@ -126,7 +114,7 @@ async def upload_file(
         actor = await load_actor(session, session_id)
         if file := await find_earlier_upload(session, actor, query):
             return build_file_metadata(actor, file)
-        storage_key = await reserve_storage_key(session, actor, query)
+        storage_key = await start_upload(session, actor, query)
         # Unlike the path, the id survives a rename while the body is arriving.
         query.directory_id = await find_directory_id(session, query)
 

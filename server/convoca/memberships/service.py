@@ -20,12 +20,14 @@ from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFou
 from convoca.events.feeds import revoke_feeds
 from convoca.events.rsvps import release_future_rsvps
 from convoca.files.deletion import delete_files
-from convoca.files.quota import lock_file_store
+from convoca.images.deletion import delete_images
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.files import File
+from convoca.models.images import Image
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_access_change, publish_members_change
+from convoca.storage.quota import lock_file_store
 
 PROMOTION_KINDS = {
     Role.MODERATOR: NotificationKind.PROMOTED_TO_MODERATOR,
@@ -104,6 +106,7 @@ async def end_membership_with_effects(
         # An upload that commits after delete_files would leave its bytes in storage.
         await lock_file_store(session, community)
         await delete_files(session, File.community_id.in_(select_subtree_ids(community.id)))
+        await delete_images(session, Image.community_id.in_(select_subtree_ids(community.id)))
         await session.delete(community)
 
 

@@ -12,9 +12,11 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
+from convoca.images.deletion import delete_images
 from convoca.models.communities import Community
 from convoca.models.discussions import Thread
 from convoca.models.files import File
+from convoca.models.images import Image
 from convoca.models.polls import Poll, PollStatus
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -101,5 +103,6 @@ async def delete_sub_community(session: AsyncSession, *, actor: Actor, community
         )
 
     await delete_files(session, File.community_id == community_id)
+    await delete_images(session, Image.community_id == community_id)
     await publish_tree_change(session, community)
     await session.delete(community)

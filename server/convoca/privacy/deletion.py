@@ -12,6 +12,7 @@ from convoca.core.locks import lock_row
 from convoca.delivery.queue import delete_deliveries
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
+from convoca.images.deletion import delete_personal_images
 from convoca.memberships.join_requests import delete_all_join_requests
 from convoca.memberships.service import (
     assign_role,
@@ -116,6 +117,7 @@ async def erase_user(session: AsyncSession, user_id: UUID) -> None:
     if await session.scalar(claim) is None:
         return
     await delete_files(session, IS_UNUSED_ATTACHMENT, File.uploader_id == user_id)
+    await delete_personal_images(session, user_id)
     target = {"target_type": TargetType.USER, "target_id": user_id}
     await session.execute(delete(Report).filter_by(**target))
     await session.execute(delete(ModerationAction).filter_by(**target))

@@ -10,6 +10,7 @@ from convoca.auth.service import create_pending_code, generate_code
 from convoca.notifications.unsubscribe_tokens import encode_unsubscribe_token
 from tests.authorization.matrix import PLACEHOLDER
 from tests.support.factory import format_time_from_now
+from tests.support.images import build_image_bytes
 
 
 async def send_row_request(client, row, request, account):
@@ -22,6 +23,8 @@ async def send_row_request(client, row, request, account):
     url = f"{row.path.format(**path_values)}?{query}"
     if str(row) == "POST /files":
         return await client.post(url, files={"file": ("Minutes.pdf", b"%PDF-1.7")}, auth=account)
+    if str(row) == "POST /images":
+        return await client.post(url, files={"file": build_image_bytes()}, auth=account)
     return await client.request(
         row.method,
         url,
@@ -155,6 +158,9 @@ class Scenario:
 
     async def create_file_id(self):
         return (await self.factory.upload_file(self.community))["id"]
+
+    async def create_unused_image_id(self):
+        return (await self.factory.upload_image(self.community, self.member))["id"]
 
     async def create_directory_path(self):
         return f"/{uuid4().hex}"

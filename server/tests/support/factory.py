@@ -11,6 +11,7 @@ from convoca.authorization.tokens import encode_session_token
 from convoca.core.clock import get_current_time
 from convoca.models.notifications import Notification
 from convoca.models.users import User
+from tests.support.images import build_image_bytes
 
 
 @dataclass(frozen=True)
@@ -177,6 +178,16 @@ class Factory:
             uploader or community.organizer,
             params={"communityId": community.id, **params},
             files={"file": (name, content)},
+        )
+
+    async def upload_image(self, community, uploader=None, *, content=None, **params):
+        """Pass `community=None` for a profile photo."""
+        return await self.send_request(
+            "POST",
+            "/images",
+            uploader or community.organizer,
+            params={"communityId": community.id, **params} if community else params,
+            files={"file": content or build_image_bytes()},
         )
 
     async def create_report(self, community, reporter, target_type, target_id, **fields):

@@ -6,6 +6,7 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import LockScope, acquire_lock, prevent_deletion
 from convoca.models.communities import Community
 from convoca.models.files import File
+from convoca.models.images import Image
 
 QUOTA_BYTES = 5 * 1024**3
 
@@ -17,12 +18,14 @@ async def lock_file_store(session: AsyncSession, community: Community) -> None:
 
 
 async def get_used_bytes(session: AsyncSession, community: Community) -> int:
-    used_bytes = await session.scalar(
-        select(func.sum(File.size_bytes)).where(
-            File.community_id.in_(select_subtree_ids(community.root_id))
-        )
+    file_bytes, image_bytes = (
+        select(func.coalesce(func.sum(model.size_bytes), 0))
+        .where(model.community_id.in_(select_subtree_ids(community.root_id)))
+        .scalar_subquery()
+        for model in (File, Image)
     )
-    return int(used_bytes or 0)
+    result = await session.execute(select(file_bytes + image_bytes))
+    return int(result.scalar_one())
 
 
 async def require_free_quota(session: AsyncSession, community: Community, size_bytes: int) -> None:

@@ -1,0 +1,65 @@
+from uuid import UUID
+
+from sqlalchemy import exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_ids
+from convoca.authorization.permissions import can_see_community_name, can_see_hidden_content
+from convoca.authorization.reviews import can_review_target
+from convoca.core.database import get_deletable_row
+from convoca.core.errors import NotFoundError
+from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.communities import Community, JoinRequest, Membership
+from convoca.models.discussions import Post, PostStatus
+from convoca.models.images import Image, ImageUsage
+from convoca.models.moderation import TargetType
+
+
+async def can_read_inline_image(
+    session: AsyncSession, actor: Actor, image: Image, community_id: UUID
+) -> bool:
+    owner: Post | Announcement
+    if image.post_id:
+        owner = await get_deletable_row(session, Post, image.post_id)
+        target_type, is_visible = TargetType.POST, owner.status is PostStatus.VISIBLE
+    elif image.announcement_id:
+        owner = await get_deletable_row(session, Announcement, image.announcement_id)
+        target_type = TargetType.ANNOUNCEMENT
+        is_visible = owner.status is AnnouncementStatus.PUBLISHED
+    else:
+        return False
+
+    if not actor.is_member(community_id):
+        return await can_review_target(session, actor, community_id, target_type, owner.id)
+    return is_visible or can_see_hidden_content(actor, community_id, owner.author_id)
+
+
+async def can_read_profile_photo(session: AsyncSession, actor: Actor, image: Image) -> bool:
+    """The user's name is shown where they are or were a member, or have asked to join."""
+    relations = (
+        exists().where(
+            model.user_id == image.uploader_id, match_ids(model.community_id, actor.community_ids)
+        )
+        for model in (Membership, JoinRequest)
+    )
+    return image.uploader_id == actor.id or bool(await session.scalar(select(or_(*relations))))
+
+
+async def can_read_image(session: AsyncSession, actor: Actor, image: Image) -> bool:
+    if image.usage is ImageUsage.UNUSED:
+        is_in_scope = image.community_id is None or actor.is_member(image.community_id)
+        return is_in_scope and image.uploader_id == actor.id
+    if image.community_id is None:
+        return await can_read_profile_photo(session, actor, image)
+    if image.usage is ImageUsage.COVER:
+        community = await get_deletable_row(session, Community, image.community_id)
+        return can_see_community_name(actor, community)
+    return await can_read_inline_image(session, actor, image, image.community_id)
+
+
+async def get_readable_image(session: AsyncSession, *, actor: Actor, image_id: UUID) -> Image:
+    image = await session.get(Image, image_id)
+    if image is None or not await can_read_image(session, actor, image):
+        raise NotFoundError
+    return image
