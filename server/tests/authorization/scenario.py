@@ -25,6 +25,8 @@ async def send_row_request(client, row, request, account):
         return await client.post(url, files={"file": ("Minutes.pdf", b"%PDF-1.7")}, auth=account)
     if str(row) == "POST /images":
         return await client.post(url, files={"file": build_image_bytes()}, auth=account)
+    if "/roster/import" in row.path:
+        return await client.post(url, files={"file": ("a.csv", b"Name\nAna")}, auth=account)
     return await client.request(
         row.method,
         url,
@@ -111,6 +113,10 @@ class Scenario:
         path = f"/communities/{self.root.id}"
         await self.send_as_organizer("PATCH", path, {"requiresApproval": True})
         return (await self.factory.create_member(self.root)).id
+
+    async def create_roster_entry_id(self):
+        body = {"displayName": "Sam Okafor", "household": "4B", "email": self.member.email}
+        return (await self.factory.create_content(self.root, "roster", body))["id"]
 
     async def create_announcement_id(self):
         return (await self.factory.create_announcement(self.community))["id"]

@@ -16,6 +16,7 @@ def writes_to_sub_community(row):
     is_outside_sub_community = (
         row.path.split("/")[1] in ACCOUNT_RESOURCES
         or row.path == "/communities"
+        or row.path.startswith("/roster-entries")
         or "root_id" in row.path_value_names.values()
     )
     is_allowed = row.method == "GET" or str(row) in ROUTES_ALLOWED_IN_ARCHIVE
