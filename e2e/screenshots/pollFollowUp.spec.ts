@@ -2,7 +2,13 @@ import type { PollDetail } from '../../src/api/schema';
 import { captureScreens } from './captureScreens';
 
 const POLL_URL = /\/polls\/[\w-]+$/;
-const TURNOUT = { ballotCount: 25, eligibleCount: 48, quorumReached: null };
+const TURNOUT = {
+  ballotCount: 25,
+  eligibleCount: 48,
+  paperCount: 0,
+  spoiledCount: 0,
+  quorumReached: null,
+};
 
 const PATCHED_POLLS: [string, string, Partial<PollDetail>][] = [
   [
@@ -10,7 +16,7 @@ const PATCHED_POLLS: [string, string, Partial<PollDetail>][] = [
     'Elect our next treasurer',
     {
       kind: 'yes_no',
-      config: { kind: 'yes_no', threshold: 'two_thirds' },
+      config: { kind: 'yes_no', threshold: 'two_thirds', thresholdBase: 'votes_cast' },
       options: [],
       quorumPercent: 40,
     },

@@ -26,7 +26,14 @@ function buildTiedPoll(tally: RankedTally): Partial<PollDetail> {
         publishedAt: new Date().toISOString(),
       },
     ],
-    results: { ballotCount: 28, eligibleCount: 48, quorumReached: null, tally },
+    results: {
+      ballotCount: 28,
+      eligibleCount: 48,
+      paperCount: 0,
+      spoiledCount: 0,
+      quorumReached: null,
+      tally,
+    },
   };
 }
 

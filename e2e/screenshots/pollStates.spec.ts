@@ -22,6 +22,8 @@ const POLL_STATES: Record<string, Partial<PollDetail>> = {
     results: {
       ballotCount: 0,
       eligibleCount: 48,
+      paperCount: 0,
+      spoiledCount: 0,
       quorumReached: null,
       tally: { kind: 'ranked', winnerId: null, rounds: [] },
     },
@@ -32,6 +34,8 @@ const POLL_STATES: Record<string, Partial<PollDetail>> = {
     results: {
       ballotCount: 465,
       eligibleCount: 500,
+      paperCount: 0,
+      spoiledCount: 0,
       quorumReached: null,
       tally: { kind: 'ranked', winnerId: '0', rounds: ROUNDS },
     },
@@ -43,6 +47,8 @@ const POLL_STATES: Record<string, Partial<PollDetail>> = {
     results: {
       ballotCount: 28,
       eligibleCount: 48,
+      paperCount: 0,
+      spoiledCount: 0,
       quorumReached: null,
       tally: { kind: 'single_choice', winnerIds: ['0', '1'], voteCounts: { 0: 14, 1: 14 } },
     },
@@ -51,13 +57,17 @@ const POLL_STATES: Record<string, Partial<PollDetail>> = {
     ...CLOSED,
     kind: 'yes_no',
     quorumPercent: 75,
+    requiredBallotCount: 36,
     results: {
       ballotCount: 28,
       eligibleCount: 48,
+      paperCount: 0,
+      spoiledCount: 0,
       quorumReached: false,
       tally: {
         kind: 'yes_no',
         threshold: 'majority',
+        thresholdBase: 'votes_cast',
         yesCount: 21,
         noCount: 7,
         abstainCount: 0,

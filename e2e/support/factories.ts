@@ -45,7 +45,11 @@ export function createAnnouncement(
 }
 
 export function createPoll(author: User, community: Entity, overrides: Partial<PollCreate> = {}) {
-  const config = overrides.config ?? { kind: 'yes_no', threshold: 'majority' };
+  const config = overrides.config ?? {
+    kind: 'yes_no',
+    threshold: 'majority',
+    thresholdBase: 'votes_cast',
+  };
   const body: Partial<PollCreate> = {
     kind: config.kind,
     config,
