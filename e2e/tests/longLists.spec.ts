@@ -36,7 +36,10 @@ test('a ranked option dragged to the edge scrolls the ballot', async ({
   community,
 }) => {
   const options = [...'ABCDEFGHIJKLMNOP'].map((letter) => ({ label: `Plan ${letter}` }));
-  const poll = await createPoll(organizer, community, { config: { kind: 'ranked' }, options });
+  const poll = await createPoll(organizer, community, {
+    config: { kind: 'ranked', seatCount: 1 },
+    options,
+  });
   await signIn(page, organizer);
   await openItem(page, poll.question);
   for (const { label } of options) await pressButton(page, label);

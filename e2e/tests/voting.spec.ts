@@ -25,7 +25,7 @@ test('acceptance 4: B wins a ranked poll in round 2 with 3 of 4 votes', async ({
     { voter: await addMember('Dev Desai'), ranking: ['B', 'C', 'A'] },
   ];
   const poll = await createPoll(organizer, community, {
-    config: { kind: 'ranked' },
+    config: { kind: 'ranked', seatCount: 1 },
     options: [{ label: 'A' }, { label: 'B' }, { label: 'C' }],
   });
   const getOptionId = (label: string) =>
@@ -87,7 +87,7 @@ test('acceptance 6: a changed vote counts once', async ({ page, organizer, commu
 
 test('a dragged option changes the ranking', async ({ page, organizer, community }) => {
   const poll = await createPoll(organizer, community, {
-    config: { kind: 'ranked' },
+    config: { kind: 'ranked', seatCount: 1 },
     options: [{ label: 'Roof' }, { label: 'Boiler' }],
   });
   await openItemAs(page, organizer, 'Polls', poll.question);

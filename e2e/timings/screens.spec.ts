@@ -97,7 +97,7 @@ test('ranked ballot of 30 options', async ({ page }) => {
     { id: communityId },
     {
       question: 'Who should chair?',
-      config: { kind: 'ranked' },
+      config: { kind: 'ranked', seatCount: 1 },
       options: labels.map((label) => ({ label })),
     },
   );

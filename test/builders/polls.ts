@@ -70,7 +70,10 @@ function buildKindTerms(kind: PollKind): Partial<PollDetail> {
     case 'yes_no_abstain':
       return { config: { kind, threshold: 'majority', thresholdBase: 'votes_cast' }, options: [] };
     case 'multiple_choice':
-      return { config: { kind, max: 2 } };
+      return { config: { kind, max: 2, seatCount: 1 } };
+    case 'approval':
+    case 'ranked':
+      return { config: { kind, seatCount: 1 } };
     case 'budget':
       return { config: { kind, total: 100 } };
     case 'numeric_estimate':
@@ -107,7 +110,13 @@ export function buildClosedPoll(
 /** Boiler wins a single-choice poll with 6 of 10 votes. */
 export function buildPluralityResults(): PollResults {
   return buildResults(
-    { kind: 'single_choice', winnerIds: ['boiler'], voteCounts: { roof: 3, boiler: 6, lift: 1 } },
+    {
+      kind: 'single_choice',
+      winnerIds: ['boiler'],
+      tiedIds: [],
+      seatCount: 1,
+      voteCounts: { roof: 3, boiler: 6, lift: 1 },
+    },
     10,
   );
 }

@@ -3,7 +3,14 @@ from typing import Self
 
 from pydantic import Field, TypeAdapter, model_validator
 
-from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import (
+    CalendarDate,
+    Instant,
+    MultiLine,
+    RequestModel,
+    ResponseModel,
+    SingleLine,
+)
 
 MIN_OPTION_COUNT = 2
 MAX_OPTION_COUNT = 30
@@ -13,6 +20,7 @@ class OptionContent(RequestModel):
     """A label, or in a date poll a slot: either `date`, or `startsAt` and `endsAt`."""
 
     label: SingleLine = Field(default="", max_length=120)
+    description: MultiLine = Field(default_factory=str, max_length=1000)
     date: CalendarDate | None = None
     starts_at: Instant | None = None
     ends_at: Instant | None = None
@@ -39,6 +47,7 @@ class PollOption(ResponseModel):
 
     id: str
     label: str = ""
+    description: str = Field(default_factory=str)
     date: datetime.date | None = None
     starts_at: datetime.datetime | None = None
     ends_at: datetime.datetime | None = None

@@ -11,6 +11,7 @@ from convoca.core.downloads import build_download_response
 from convoca.core.pagination import Page, PageQuery
 from convoca.polls import (
     addenda,
+    ballot_blt,
     ballot_csv,
     ballots,
     comments,
@@ -208,3 +209,9 @@ async def list_poll_comments(
 async def export_ballots(session: DatabaseSession, view: SyncedPollView) -> Response:
     content = await ballot_csv.render_ballot_csv(session, poll=view.poll)
     return build_download_response(content, file_name="ballots.csv", media_type="text/csv")
+
+
+@router.get("/polls/{poll_id}/ballots.blt", response_class=Response)
+async def export_ranked_ballots(session: DatabaseSession, view: SyncedPollView) -> Response:
+    content = await ballot_blt.render_ballot_blt(session, poll=view.poll)
+    return build_download_response(content, file_name="ballots.blt", media_type="text/plain")

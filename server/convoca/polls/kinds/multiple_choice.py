@@ -5,11 +5,12 @@ from pydantic import Field
 from convoca.core.schemas import RequestModel
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import check_selection, require_labels, require_valid
+from convoca.polls.kinds.seats import SeatConfig, require_option_per_seat
 from convoca.polls.options import MAX_OPTION_COUNT, OptionContent
 from convoca.polls.tally.plurality import PluralityTally, tally_plurality
 
 
-class MultipleChoiceConfig(RequestModel):
+class MultipleChoiceConfig(SeatConfig):
     kind: Literal["multiple_choice"]
     max: int = Field(ge=1, le=MAX_OPTION_COUNT)
 
@@ -24,6 +25,7 @@ class MultipleChoiceKind(
 ):
     def check_options(self, options: list[OptionContent], config: MultipleChoiceConfig) -> None:
         require_labels(options)
+        require_option_per_seat(options, config)
         if config.max > len(options):
             raise ValueError("config.max must not exceed the number of options")
 
@@ -36,7 +38,10 @@ class MultipleChoiceKind(
         )
 
     def tally_answers(self, poll: TallyInput[MultipleChoiceConfig]) -> PluralityTally:
-        return tally_plurality(poll.config.kind, poll.option_ids, poll.list_values("option_ids"))
+        selections = poll.list_values("option_ids")
+        return tally_plurality(
+            poll.config.kind, poll.option_ids, selections, poll.config.seat_count
+        )
 
     def parse_marks(self, marks: list[str]) -> dict[str, object]:
         return {"option_ids": marks}

@@ -6,11 +6,14 @@ from pydantic import Field
 from convoca.core.schemas import RequestModel
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import check_selection, require_labels
+from convoca.polls.kinds.seats import SeatConfig, require_option_per_seat
 from convoca.polls.options import MAX_OPTION_COUNT, OptionContent
-from convoca.polls.tally.instant_runoff import RankedTally, draw_seeded_lot, tally_instant_runoff
+from convoca.polls.tally.instant_runoff import RankedTally, tally_instant_runoff
+from convoca.polls.tally.stv import tally_stv
+from convoca.polls.tally.ties import draw_seeded_lot
 
 
-class RankedConfig(RequestModel):
+class RankedConfig(SeatConfig):
     kind: Literal["ranked"]
 
 
@@ -24,6 +27,7 @@ class RankedKind(PollKindDefinition[RankedConfig, RankedAnswer, RankedTally]):
 
     def check_options(self, options: list[OptionContent], config: RankedConfig) -> None:
         require_labels(options)
+        require_option_per_seat(options, config)
 
     def check_answer(
         self, answer: RankedAnswer, option_ids: list[str], config: RankedConfig
@@ -32,7 +36,11 @@ class RankedKind(PollKindDefinition[RankedConfig, RankedAnswer, RankedTally]):
 
     def tally_answers(self, poll: TallyInput[RankedConfig]) -> RankedTally:
         draw_lot = None if poll.lot_seed is None else partial(draw_seeded_lot, poll.lot_seed)
-        return tally_instant_runoff(poll.option_ids, poll.list_values("option_ids"), draw_lot)
+        rankings = poll.list_values("option_ids")
+        if poll.config.seat_count == 1:
+            return tally_instant_runoff(poll.option_ids, rankings, draw_lot)
+        stv = tally_stv(poll.option_ids, rankings, poll.config.seat_count, draw_lot)
+        return RankedTally(winner_id=None, rounds=[], stv=stv)
 
     def list_csv_cells(self, answer: RankedAnswer, option_ids: list[str]) -> list[Cell]:
         ranks = {option_id: rank for rank, option_id in enumerate(answer.option_ids, start=1)}

@@ -1,20 +1,15 @@
-from collections.abc import Callable, Iterable, Sequence
-from hashlib import sha256
+from collections.abc import Iterable, Sequence
 from typing import Literal, Self
 
 from pydantic import Field
 
 from convoca.core.schemas import ResponseModel
 from convoca.polls.tally.base import TallyBase
+from convoca.polls.tally.stv import StvTally
+from convoca.polls.tally.ties import DrawLot, TieBreak, list_candidates
 
-DrawLot = Callable[[list[str]], str]
 # For each continuing option, the rankings that currently count for it.
 BallotsByOption = dict[str, list[Sequence[str]]]
-
-
-class TieBreak(ResponseModel):
-    tied_ids: list[str]
-    round_number: int | None = Field(description="The deciding earlier round. Null for a lot.")
 
 
 class Round(ResponseModel):
@@ -32,16 +27,13 @@ class RankedTally(TallyBase):
         default_factory=list,
         description="While the poll is open, the count stops where these options need a lot.",
     )
+    stv: StvTally | None = Field(
+        default=None, description="The count for several seats. The other fields are then empty."
+    )
 
     def remove_decision(self) -> Self:
-        return self.model_copy(update={"winner_id": None})
-
-
-def draw_seeded_lot(seed: str, tied_ids: list[str]) -> str:
-    """Pick one of `tied_ids` uniformly. The same seed and ids always give the same pick."""
-    candidate_ids = sorted(tied_ids)
-    digest = sha256(":".join([seed, *candidate_ids]).encode()).digest()
-    return candidate_ids[int.from_bytes(digest) % len(candidate_ids)]
+        stv = self.stv.remove_decision() if self.stv else None
+        return self.model_copy(update={"winner_id": None, "stv": stv})
 
 
 def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: BallotsByOption) -> None:
@@ -52,26 +44,6 @@ def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: Ballot
             if option_id in continuing_ids:
                 ballots_by_option[option_id].append(preferences)
                 break
-
-
-def list_lowest_count_ids(option_ids: Sequence[str], vote_counts: dict[str, int]) -> list[str]:
-    lowest_count = min(vote_counts[option_id] for option_id in option_ids)
-    return [option_id for option_id in option_ids if vote_counts[option_id] == lowest_count]
-
-
-def list_elimination_candidates(rounds: list[Round]) -> tuple[list[str], TieBreak | None]:
-    """List the last round's lowest options. Earlier rounds, latest first, break a tie."""
-    vote_counts = rounds[-1].vote_counts
-    tied_ids = list_lowest_count_ids(list(vote_counts), vote_counts)
-    if len(tied_ids) == 1:
-        return tied_ids, None
-
-    candidate_ids = tied_ids
-    for round_number in range(len(rounds) - 1, 0, -1):
-        candidate_ids = list_lowest_count_ids(candidate_ids, rounds[round_number - 1].vote_counts)
-        if len(candidate_ids) == 1:
-            return candidate_ids, TieBreak(tied_ids=tied_ids, round_number=round_number)
-    return candidate_ids, TieBreak(tied_ids=candidate_ids, round_number=None)
 
 
 def can_lowest_options_survive(vote_counts: dict[str, int]) -> bool:
@@ -104,7 +76,8 @@ def tally_instant_runoff(
             if 2 * vote_count > continuing_count:
                 return RankedTally(winner_id=option_id, rounds=rounds)
 
-        candidate_ids, tie_break = list_elimination_candidates(rounds)
+        totals_by_round = [tally_round.vote_counts for tally_round in rounds]
+        candidate_ids, tie_break = list_candidates(list(vote_counts), totals_by_round, min)
         if len(candidate_ids) == 1:
             eliminated_id = candidate_ids[0]
         elif draw_lot is not None:

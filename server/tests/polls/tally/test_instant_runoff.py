@@ -2,7 +2,8 @@ from collections import Counter
 
 import pytest
 
-from convoca.polls.tally.instant_runoff import TieBreak, draw_seeded_lot, tally_instant_runoff
+from convoca.polls.tally.instant_runoff import tally_instant_runoff
+from convoca.polls.tally.ties import TieBreak, draw_seeded_lot
 
 
 def reject_lot(tied_ids):

@@ -72,7 +72,7 @@ it.each<[Partial<PollValues>, object]>([
 
 it.each<PollDetail['config']>([
   { kind: 'yes_no_abstain', threshold: 'three_quarters', thresholdBase: 'votes_cast' },
-  { kind: 'multiple_choice', max: 3 },
+  { kind: 'multiple_choice', max: 3, seatCount: 1 },
   { kind: 'budget', total: 5000 },
   { kind: 'numeric_estimate', unit: 'kg', min: 0, max: 1.125 },
 ])('round-trips the $kind config through the form values', (config) => {

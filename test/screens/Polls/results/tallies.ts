@@ -22,9 +22,9 @@ const EMPTY_SLOT = { optionId: 'wednesday', yesCount: 0, maybeCount: 0, noCount:
 const EMPTY_FEEDBACK = { optionId: 'roof', upCount: 0, downCount: 0, netScore: 0, commentCount: 0 };
 
 export const ZERO_BALLOT_TALLIES: Tally[] = [
-  { kind: 'single_choice', winnerIds: [], voteCounts: ZERO_COUNTS },
-  { kind: 'multiple_choice', winnerIds: [], voteCounts: ZERO_COUNTS },
-  { kind: 'approval', winnerIds: [], voteCounts: ZERO_COUNTS },
+  { kind: 'single_choice', winnerIds: [], tiedIds: [], seatCount: 1, voteCounts: ZERO_COUNTS },
+  { kind: 'multiple_choice', winnerIds: [], tiedIds: [], seatCount: 1, voteCounts: ZERO_COUNTS },
+  { kind: 'approval', winnerIds: [], tiedIds: [], seatCount: 1, voteCounts: ZERO_COUNTS },
   buildMotionTally({ kind: 'yes_no', passed: null }),
   buildMotionTally({ passed: null }),
   { kind: 'ranked', winnerId: null, rounds: [{ voteCounts: ZERO_COUNTS, exhaustedCount: 0 }] },
@@ -42,13 +42,21 @@ export const ZERO_BALLOT_TALLIES: Tally[] = [
 ];
 
 export const ONE_BALLOT_TALLIES: Record<Tally['kind'], Tally> = {
-  single_choice: { kind: 'single_choice', winnerIds: ['roof'], voteCounts: ROOF_COUNTS },
+  single_choice: {
+    kind: 'single_choice',
+    winnerIds: ['roof'],
+    tiedIds: [],
+    seatCount: 1,
+    voteCounts: ROOF_COUNTS,
+  },
   multiple_choice: {
     kind: 'multiple_choice',
     winnerIds: ['roof', 'lift'],
+    tiedIds: ['roof', 'lift'],
+    seatCount: 1,
     voteCounts: { roof: 1, boiler: 0, lift: 1 },
   },
-  approval: { kind: 'approval', winnerIds: [], voteCounts: ZERO_COUNTS },
+  approval: { kind: 'approval', winnerIds: [], tiedIds: [], seatCount: 1, voteCounts: ZERO_COUNTS },
   yes_no: buildMotionTally({ kind: 'yes_no', yesCount: 1, yesShare: 1, passed: true }),
   yes_no_abstain: buildMotionTally({ abstainCount: 1 }),
   ranked: {

@@ -8,7 +8,7 @@ import { ApprovalBallot } from './ApprovalBallot';
 export const approvalKind: PollKindDefinition<'approval'> = {
   icon: 'check-all',
   group: 'prioritize',
-  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
+  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind, seatCount: 1 }) },
   ballot: {
     Fields: ApprovalBallot,
     buildAnswer: (_poll, { optionIds, isNoneChosen }) =>

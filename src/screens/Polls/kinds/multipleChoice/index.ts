@@ -20,6 +20,7 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
     },
     buildConfig: ({ kind, maxChoices }) => ({
       kind,
+      seatCount: 1,
       max: parseNonNegativeInteger(maxChoices).value ?? 0,
     }),
     readConfig: ({ max }) => ({ maxChoices: String(max) }),

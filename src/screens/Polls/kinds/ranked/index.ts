@@ -23,7 +23,7 @@ function describeRankedWin({ rounds }: RankedTally): string {
 export const rankedKind: PollKindDefinition<'ranked'> = {
   icon: 'podium',
   group: 'decide',
-  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
+  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind, seatCount: 1 }) },
   ballot: {
     Fields: RankedBallot,
     buildAnswer: (_poll, { optionIds }) =>
