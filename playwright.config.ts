@@ -7,6 +7,7 @@ const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 const getBaseUrl = (port: number) => `http://127.0.0.1:${port}`;
+export const unseededBaseUrl = getBaseUrl(unseededPort);
 
 export function defineServer(port: number, flags = '') {
   return {
@@ -35,7 +36,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: getBaseUrl(unseededPort) } },
+    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: unseededBaseUrl } },
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],

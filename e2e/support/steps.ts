@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 import { createApiClient } from './api';
 import {
   getButton,
@@ -11,19 +11,19 @@ import {
 } from './controls';
 import { generateEmail } from './users';
 
-async function readEmailedCode(page: Page, email: string): Promise<string> {
+async function readEmailedCode(request: APIRequestContext, email: string): Promise<string> {
   const path = `/dev/sign-in-code?email=${encodeURIComponent(email)}`;
-  const { code } = await createApiClient(page.request).get<{ code: string | null }>(path);
+  const { code } = await createApiClient(request).get<{ code: string | null }>(path);
   return code ?? '';
 }
 
 /** Registers a new address through the e-mail, code and name screens. */
-export async function signUp(page: Page, displayName: string) {
+export async function signUp(page: Page, displayName: string, request = page.request) {
   const email = generateEmail();
   await getField(page, 'E-mail address').fill(email);
   await pressButton(page, 'Send code');
-  await expect.poll(() => readEmailedCode(page, email)).toMatch(/^\d{8}$/);
-  await getField(page, 'Sign-in code').fill(await readEmailedCode(page, email));
+  await expect.poll(() => readEmailedCode(request, email)).toMatch(/^\d{8}$/);
+  await getField(page, 'Sign-in code').fill(await readEmailedCode(request, email));
   await getField(page, 'Your name').fill(displayName);
   await pressButton(page, 'Continue');
 }
