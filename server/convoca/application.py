@@ -23,6 +23,7 @@ from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 from convoca.events.ical_router import router as ical_router
 from convoca.events.router import router as events_router
 from convoca.files.router import router as files_router
+from convoca.images.router import router as images_router
 from convoca.memberships.roster_router import router as roster_accounts_router
 from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
@@ -59,6 +60,7 @@ ROUTERS = [
     events_router,
     ical_router,
     files_router,
+    images_router,
     moderation_router,
     notifications_router,
     dashboard_router,

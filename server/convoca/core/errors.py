@@ -81,6 +81,9 @@ class ErrorCode(StrEnum):
     QUOTA_EXCEEDED = auto()
     STORAGE_UNAVAILABLE = auto()
     ATTACHMENT_UNAVAILABLE = auto()
+    IMAGE_TOO_LARGE = auto()
+    INVALID_IMAGE = auto()
+    IMAGE_UNAVAILABLE = auto()
     NAME_TAKEN = auto()
     DIRECTORY_NOT_EMPTY = auto()
 

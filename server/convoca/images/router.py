@@ -9,9 +9,10 @@ from convoca.adapters.container import AppAdapters
 from convoca.authorization.actor import CurrentActor
 from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import AppSessionFactory, DatabaseSession
+from convoca.core.multipart import FILE_REQUEST_BODY
 from convoca.images import access, uploads
 from convoca.images.schemas import ImageResponse, ImageUploadQuery
-from convoca.storage.multipart import FILE_FORM_OPENAPI, MAX_BODY_BYTES
+from convoca.storage.multipart import MAX_BODY_BYTES
 
 MEDIA_TYPE = "image/jpeg"
 
@@ -23,7 +24,7 @@ router = APIRouter(tags=["images"])
     "/images",
     status_code=HTTPStatus.CREATED,
     max_body_size=MAX_BODY_BYTES,
-    openapi_extra=FILE_FORM_OPENAPI,
+    openapi_extra=FILE_REQUEST_BODY,
 )
 async def upload_image(
     session_factory: AppSessionFactory,
