@@ -21,13 +21,13 @@ export const getPollTags = (id: string): Tag[] => [
   'Dashboard',
 ];
 
-const getResultTags = (id: string): Tag[] => [
+export const getResultTags = (id: string): Tag[] => [
   { type: 'Poll', id },
   { type: 'PollCounts', id },
 ];
 
 export const showsTurnoutOnBallot = (poll: PollDetail) =>
-  poll.canManage || poll.quorumPercent !== null;
+  poll.canManage || poll.requiredBallotCount !== null;
 
 /** The socket carries every count of a poll except these. */
 const hasLiveAnonymousResults = (poll: PollDetail) =>

@@ -38,6 +38,8 @@ export type RootStackParams = {
 
   Poll: { pollId: string };
   PollEditor: InCommunity | { pollId: string };
+  PollVoters: { pollId: string };
+  PaperCount: { pollId: string };
   PollVotes: { pollId: string };
   PollComments: { pollId: string; optionId?: string };
   PollAddendum: { pollId: string };

@@ -35,11 +35,13 @@ import { DecisionsScreen } from '../screens/Moderation/DecisionsScreen';
 import { HideScreen } from '../screens/Moderation/HideScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen/ModerationScreen';
 import { ReportScreen } from '../screens/Moderation/ReportScreen';
+import { PaperCountScreen } from '../screens/Polls/PaperCountScreen/PaperCountScreen';
 import { PollAddendumScreen } from '../screens/Polls/PollAddendumScreen';
 import { PollCommentsScreen } from '../screens/Polls/PollCommentsScreen';
 import { PollEditorScreen } from '../screens/Polls/PollEditorScreen/PollEditorScreen';
 import { PollOutcomeScreen } from '../screens/Polls/PollOutcomeScreen';
 import { PollScreen } from '../screens/Polls/PollScreen/PollScreen';
+import { PollVotersScreen } from '../screens/Polls/PollVotersScreen';
 import { PollVotesScreen } from '../screens/Polls/PollVotesScreen';
 import { DisplayNameScreen } from '../screens/Profile/DisplayNameScreen';
 import { WelcomeScreen } from '../screens/Profile/WelcomeScreen';
@@ -100,6 +102,8 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="DeletedAnnouncements" component={DeletedAnnouncementsScreen} />
     <Stack.Screen name="Recipients" component={RecipientsScreen} />
     <Stack.Screen name="Poll" component={PollScreen} />
+    <Stack.Screen name="PollVoters" component={PollVotersScreen} />
+    <Stack.Screen name="PaperCount" component={PaperCountScreen} />
     <Stack.Screen name="PollVotes" component={PollVotesScreen} />
     <Stack.Screen name="PollComments" component={PollCommentsScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />

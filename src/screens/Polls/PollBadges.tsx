@@ -11,7 +11,9 @@ import { POLL_KINDS } from './kinds';
 /** Offline, a stored poll counts as closed once its closing time has passed. */
 export function usePollStatus({ status, closesAt }: PollSummary): PollStatus {
   const { hasPassedOffline } = useOfflineClock();
-  return status !== 'cancelled' && hasPassedOffline(closesAt) ? 'closed' : status;
+  return (status === 'draft' || status === 'open') && hasPassedOffline(closesAt)
+    ? 'closed'
+    : status;
 }
 
 export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: boolean }) {
@@ -26,6 +28,7 @@ export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: b
     case 'cancelled':
       return <Badge tone="red" label={t('polls.cancelled')} />;
     case 'counting':
+      return <Badge tone="amber" icon="timer-sand" label={t('paperCount.status')} />;
     case 'closed':
       return <Caption>{t('polls.closedAt', { date: formatDate(poll.closesAt) })}</Caption>;
     case 'open':

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
 import { PollBadges, PollDeadline, usePollStatus } from './PollBadges';
+import { formatTurnout } from './turnout';
 
 const PHASES: PollPhase[] = ['open', 'upcoming', 'ended'];
 
@@ -28,7 +29,7 @@ function PollCard({ poll }: { poll: PollSummary }) {
   const isOpen = usePollStatus(poll) === 'open';
   const hasTurnout = poll.eligibleCount > 0;
   const details = joinDetails(
-    hasTurnout && t('polls.turnout', poll),
+    hasTurnout && formatTurnout(poll),
     poll.replyCount > 0 && t('discussions.replyCount', { count: poll.replyCount }),
   );
 

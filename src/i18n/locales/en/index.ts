@@ -4,6 +4,7 @@ import common from './common.json';
 import communities from './communities.json';
 import dashboard from './dashboard.json';
 import discussions from './discussions.json';
+import elections from './elections.json';
 import errors from './errors.json';
 import events from './events.json';
 import files from './files.json';
@@ -25,6 +26,7 @@ export const en = {
   ...communities,
   ...dashboard,
   ...discussions,
+  ...elections,
   ...errors,
   ...events,
   ...files,

@@ -8,6 +8,7 @@ import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildNewPollValues } from '../editor/pollValues';
+import { hasBallots } from '../turnout';
 import { LockedEditor } from './LockedEditor';
 import { SteppedForm } from './SteppedForm';
 import { usePollResource } from './usePollResource';
@@ -33,10 +34,13 @@ function UnlockedEditor({ poll, draftKey }: { poll: PollDetail; draftKey: string
   });
   const { setValue } = form;
 
-  // A draft can predate the opening, after which the opensLater switch is hidden.
+  // A draft can predate the opening, after which these fields are hidden.
   useEffect(() => {
-    if (poll.status === 'open') setValue('opensLater', false);
-  }, [poll.status, setValue]);
+    if (poll.status !== 'open') return;
+    setValue('opensLater', false);
+    setValue('electorate', poll.electorate);
+    setValue('paperBallots', poll.paperBallots);
+  }, [poll.electorate, poll.paperBallots, poll.status, setValue]);
 
   return <SteppedForm form={form} poll={poll} />;
 }
@@ -45,7 +49,7 @@ function EditFormLoader({ pollId }: { pollId: string }) {
   const query = useGetPollQuery(pollId);
   const poll = query.currentData;
   if (!poll) return <FallbackScreen query={query} />;
-  const Editor = poll.ballotCount > 0 ? LockedEditor : UnlockedEditor;
+  const Editor = hasBallots(poll) ? LockedEditor : UnlockedEditor;
   return <Editor poll={poll} draftKey={`poll:${pollId}`} />;
 }
 

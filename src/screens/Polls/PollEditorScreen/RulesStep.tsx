@@ -4,21 +4,20 @@ import {
   FormDateTimeField,
   FormScopeField,
   FormSwitch,
-  FormTextField,
 } from '../../../components/forms/FormFields';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
-import { getKindDefinition } from '../kinds';
+import { AdvancedRules } from './AdvancedRules';
 import type { PollStepProps } from './stepProps';
 
-export function RulesStep({ form: { control, setValue }, poll }: PollStepProps) {
+export function RulesStep({ form, poll }: PollStepProps) {
   const { t } = useTranslation();
-  const [communityId, kind, anonymous, liveResults, opensLater] = useWatch({
+  const { control, setValue } = form;
+  const [communityId, anonymous, liveResults, paperBallots] = useWatch({
     control,
-    name: ['communityId', 'kind', 'anonymous', 'liveResults', 'opensLater'],
+    name: ['communityId', 'anonymous', 'liveResults', 'paperBallots'],
   });
-  const { RuleFields } = getKindDefinition(kind).editor;
 
   function setAnonymous(isAnonymous: boolean) {
     setValue('anonymous', isAnonymous);
@@ -41,48 +40,28 @@ export function RulesStep({ form: { control, setValue }, poll }: PollStepProps) 
         mode="datetime"
         label={t('pollEditor.closesAt')}
       />
-      <RowGroup>
-        <SwitchRow
-          label={t('pollEditor.anonymous')}
-          hint={t('pollEditor.anonymousHint')}
-          value={anonymous}
-          onChange={setAnonymous}
-        />
-        <FormSwitch
-          control={control}
-          name="liveResults"
-          label={t('pollEditor.liveResults')}
-          hint={t('pollEditor.liveResultsHint')}
-        />
-        {poll?.status !== 'open' && (
+      {paperBallots ? (
+        <Notice icon="incognito" tone="blue" message={t('paperBallots.editorNotice')} />
+      ) : (
+        <RowGroup>
+          <SwitchRow
+            label={t('pollEditor.anonymous')}
+            hint={t('pollEditor.anonymousHint')}
+            value={anonymous}
+            onChange={setAnonymous}
+          />
           <FormSwitch
             control={control}
-            name="opensLater"
-            label={t('pollEditor.opensLater')}
-            hint={t('pollEditor.opensLaterHint')}
+            name="liveResults"
+            label={t('pollEditor.liveResults')}
+            hint={t('pollEditor.liveResultsHint')}
           />
-        )}
-      </RowGroup>
-      {anonymous && liveResults && (
+        </RowGroup>
+      )}
+      {anonymous && liveResults && !paperBallots && (
         <Notice icon="alert-outline" tone="amber" message={t('ballots.anonymousLiveNotice')} />
       )}
-      {opensLater && (
-        <FormDateTimeField
-          control={control}
-          name="opensAt"
-          mode="datetime"
-          label={t('pollEditor.opensAt')}
-        />
-      )}
-      {RuleFields && <RuleFields control={control} />}
-      <FormTextField
-        control={control}
-        name="quorumPercent"
-        label={t('pollEditor.quorum')}
-        hint={t('pollEditor.quorumHint')}
-        suffix="%"
-        inputMode="numeric"
-      />
+      <AdvancedRules form={form} poll={poll} />
     </>
   );
 }

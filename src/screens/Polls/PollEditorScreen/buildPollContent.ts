@@ -5,19 +5,22 @@ import { getKindDefinition } from '../kinds';
 
 export function buildPollContent(values: PollValues): PollUpdate {
   const { kind, question, description, anonymous, liveResults, closesAt } = values;
+  const { electorate, paperBallots, quorumFieldName } = values;
+  const quorum = parseNonNegativeInteger(values[quorumFieldName]).value ?? null;
   const { editor } = getKindDefinition(kind);
   return {
     kind,
     question,
     description,
-    electorate: 'members',
-    paperBallots: false,
-    anonymous,
-    liveResults,
+    electorate,
+    paperBallots,
+    anonymous: anonymous || paperBallots,
+    liveResults: liveResults && !paperBallots,
     closesAt,
     options: editor.options.buildOptions(values),
     config: editor.buildConfig(values),
-    quorumPercent: parseNonNegativeInteger(values.quorumPercent).value ?? null,
+    quorumPercent: quorumFieldName === 'quorumPercent' ? quorum : null,
+    quorumCount: quorumFieldName === 'quorumCount' ? quorum : null,
     opensAt: values.opensLater ? values.opensAt : null,
   };
 }

@@ -16,7 +16,11 @@ export function convertToPollValues(poll: PollDetail): PollValues {
     liveResults,
     opensAt,
     closesAt,
+    electorate: poll.electorate,
+    quorumFieldName: poll.quorumCount === null ? 'quorumPercent' : 'quorumCount',
     quorumPercent: String(poll.quorumPercent ?? ''),
+    quorumCount: String(poll.quorumCount ?? ''),
+    paperBallots: poll.paperBallots,
     opensLater: poll.status === 'draft',
   };
 }

@@ -33,6 +33,11 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
     formatValue: formatBallotTerms,
     getContent: getBallotTerms,
   };
+  const quorum: MergeField<PollValues> = {
+    label: i18n.t('pollEditor.quorum'),
+    formatValue: ({ quorumFieldName, quorumPercent, quorumCount }) =>
+      quorumFieldName === 'quorumCount' ? quorumCount : quorumPercent && `${quorumPercent}%`,
+  };
   const opening: MergeField<PollValues> = {
     label: i18n.t('pollEditor.opensLater'),
     formatValue: ({ opensLater, opensAt }) => opensLater && formatDateTime(opensAt),
@@ -54,9 +59,17 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
     minimum: ballotTerms,
     maximum: ballotTerms,
     threshold: ballotTerms,
-    quorumPercent: {
-      label: i18n.t('pollEditor.quorum'),
-      formatValue: ({ quorumPercent }) => quorumPercent && `${quorumPercent}%`,
+    thresholdBase: ballotTerms,
+    electorate: {
+      label: i18n.t('electorates.label'),
+      formatValue: ({ electorate }) => i18n.t(`electorates.names.${electorate}`),
+    },
+    quorumFieldName: quorum,
+    quorumPercent: quorum,
+    quorumCount: quorum,
+    paperBallots: {
+      label: i18n.t('paperBallots.title'),
+      formatValue: ({ paperBallots }) => paperBallots,
     },
     anonymous: { label: i18n.t('pollEditor.anonymous'), formatValue: ({ anonymous }) => anonymous },
     liveResults: {

@@ -8,6 +8,7 @@ import { getKindDefinition } from '../kinds';
 
 export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) => {
   const limits = LIMITS.PollCreate;
+  const quorum = values[values.quorumFieldName].trim();
   const closesAt = dayjs(values.closesAt);
   const opensInPast = values.opensLater && dayjs().isAfter(values.opensAt);
   const isScheduleValid =
@@ -17,8 +18,8 @@ export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) 
   addFieldError(context, ['description'], findLengthError(values.description, limits.description));
   addFieldError(
     context,
-    ['quorumPercent'],
-    values.quorumPercent.trim() && findWholeNumberError(values.quorumPercent, limits.quorumPercent),
+    [values.quorumFieldName],
+    quorum && findWholeNumberError(quorum, limits[values.quorumFieldName]),
   );
   addFieldError(context, ['opensAt'], opensInPast && i18n.t('pollEditor.opensInPast'));
   addFieldError(context, ['closesAt'], !isScheduleValid && i18n.t('pollEditor.invalidSchedule'));

@@ -14,6 +14,7 @@ import type { Answer } from '../ballots/ballotDraft';
 import { getKindDefinition } from '../kinds';
 import { LotRow } from './LotRow';
 import { PollLayout } from './PollLayout';
+import { TellerLink } from './TellerLink';
 import { TurnoutCard } from './TurnoutCard';
 import { useBallotDraft } from './useBallotDraft';
 
@@ -27,6 +28,9 @@ function PrivacyNotice({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
   if (!poll.anonymous) {
     return <Notice icon="eye-outline" tone="blue" message={t('ballots.namedNotice')} />;
+  }
+  if (poll.paperBallots) {
+    return <Notice icon="incognito" tone="blue" message={t('paperBallots.privacyNotice')} />;
   }
   if (poll.liveResults) {
     return <Notice icon="incognito" tone="amber" message={t('ballots.anonymousLiveNotice')} />;
@@ -107,6 +111,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
       <ballot.Fields poll={poll} draft={draft.values} onChange={draft.update} />
       <PrivacyNotice poll={poll} />
       {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}
+      <TellerLink poll={poll} />
       {poll.lot && (
         <RowGroup>
           <LotRow poll={poll} lot={poll.lot} />

@@ -33,7 +33,7 @@ export function CountLinks({ poll }: { poll: PollDetail }) {
           <ListRow
             leading={<IconTile icon="shield-check-outline" tone="green" />}
             title={t('results.recount')}
-            subtitle={t('results.downloadBallots', { count: poll.ballotCount })}
+            subtitle={t('results.downloadBallots', { count: poll.results?.ballotCount })}
             onPress={exportBallots.run}
           />
         )}

@@ -7,6 +7,8 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { hasBallots } from '../turnout';
+import { usePrintBlankBallot } from '../usePrintBlankBallot';
 import { buildResultSummary } from './buildResultSummary';
 
 export function PollMenu({ poll }: { poll: PollDetail }) {
@@ -20,10 +22,12 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const share = useAction((finalResults: PollResults) =>
     fileSharing.shareText(buildResultSummary(poll, finalResults)),
   );
+  const printBlankBallot = usePrintBlankBallot(poll);
   const close = useConfirmedAction(
     {
       title: t('polls.closeTitle'),
-      message: t('polls.closeMessage', poll),
+      message:
+        poll.issuedPaperCount > 0 ? t('paperBallots.closeMessage') : t('polls.closeMessage', poll),
       confirmLabel: t('polls.close'),
     },
     () => endPoll({ id, action: 'close' }).unwrap(),
@@ -55,10 +59,16 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
           onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
         },
         isEditable &&
-          poll.ballotCount > 0 && {
+          hasBallots(poll) && {
             icon: 'note-plus-outline',
             label: t('addenda.add'),
             onPress: () => navigation.navigate('PollAddendum', { pollId: id }),
+          },
+        poll.isTeller &&
+          (status === 'draft' || status === 'open') && {
+            icon: 'printer-outline',
+            label: t('paperBallots.print'),
+            onPress: printBlankBallot.run,
           },
         canManage &&
           status === 'open' && {

@@ -6,8 +6,8 @@ import { Row } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
 import type { IconName } from '../../../constants/icons';
 import { formatDateTime } from '../../../i18n/formatDates';
-import { formatPercent } from '../../../i18n/formatNumbers';
 import { getKindDefinition } from '../kinds';
+import { describeQuorum } from '../turnout';
 
 function RuleRow({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -21,6 +21,7 @@ function RuleRow({ icon, text }: { icon: IconName; text: string }) {
 /** The rules of a scheduled poll. Once it opens, the ballot and the turnout state them. */
 export function RulesCard({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
+  const quorumRule = describeQuorum(poll);
   const { icon, ballot } = getKindDefinition(poll.kind);
   return (
     <Card>
@@ -29,11 +30,12 @@ export function RulesCard({ poll }: { poll: PollDetail }) {
         text={t('polls.closes', { date: formatDateTime(poll.closesAt) })}
       />
       {ballot.describeConfig && <RuleRow icon={icon} text={ballot.describeConfig(poll.config)} />}
-      {poll.quorumPercent !== null && (
-        <RuleRow
-          icon="account-group-outline"
-          text={t('results.quorumRule', { share: formatPercent(poll.quorumPercent / 100) })}
-        />
+      {poll.electorate !== 'members' && (
+        <RuleRow icon="home-group" text={t(`electorates.names.${poll.electorate}`)} />
+      )}
+      {quorumRule && <RuleRow icon="account-group-outline" text={quorumRule} />}
+      {poll.paperBallots && (
+        <RuleRow icon="file-document-edit-outline" text={t('paperBallots.privacyNotice')} />
       )}
     </Card>
   );

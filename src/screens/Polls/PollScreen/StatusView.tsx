@@ -5,6 +5,7 @@ import { Card, RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Notice } from '../../../components/states/Notice';
 import { AppText, Caption } from '../../../components/text/AppText';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatDateTime } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { formatAnswer } from '../answers';
@@ -17,6 +18,7 @@ import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
 import { RulesCard } from './RulesCard';
+import { TellerLink } from './TellerLink';
 import { TurnoutCard } from './TurnoutCard';
 
 type StatusViewProps = {
@@ -58,9 +60,23 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
         />
       );
     case 'open':
-      if (!poll.canVote) {
+      if (poll.hasPaperBallot) {
         return (
-          <Notice icon="information-outline" tone="amber" message={t('errors.not_eligible')} />
+          <Notice
+            icon="file-document-edit-outline"
+            tone="blue"
+            message={t('paperBallots.ownPaper')}
+          />
+        );
+      }
+      if (!poll.canVote) {
+        const reason = poll.ineligibilityReason;
+        return (
+          <Notice
+            icon="information-outline"
+            tone="amber"
+            message={reason ? t(`electorates.reasons.${reason}`) : t('errors.not_eligible')}
+          />
         );
       }
       return (
@@ -76,6 +92,7 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
 /** Every state of a poll in which the viewer is not filling in a ballot. */
 export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusViewProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { results } = poll;
   // Results are often shown to a neighbor, so a secret ballot appears only under Change my vote.
   const shownAnswer = poll.anonymous ? null : ownAnswer;
@@ -94,6 +111,12 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       }
     >
       <StatusNotice poll={poll} />
+      {poll.isTeller && poll.status === 'counting' && (
+        <Button
+          label={t('paperCount.title')}
+          onPress={() => navigation.navigate('PaperCount', { pollId: poll.id })}
+        />
+      )}
       {poll.eventId && <EventLink eventId={poll.eventId} />}
       {results && <ResultView poll={poll} results={results} ownAnswer={shownAnswer} />}
       {!results && !poll.hasVoted && (
@@ -105,6 +128,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       )}
       {poll.status === 'draft' && <RulesCard poll={poll} />}
       {poll.eligibleCount > 0 && <TurnoutCard poll={poll} />}
+      <TellerLink poll={poll} />
       {poll.status === 'closed' && <OutcomeCard poll={poll} />}
       {shownAnswer && !isAnswerInChart && (
         <Card gap={2}>

@@ -3,6 +3,7 @@ import { i18n } from '../../../i18n';
 import { formatDateParts } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { getKindDefinition } from '../kinds';
+import { formatTurnout, getTurnout } from '../turnout';
 import { listVerdicts } from './listVerdicts';
 
 /** The result as plain text, to paste into minutes or a message. */
@@ -16,7 +17,7 @@ export function buildResultSummary(poll: PollDetail, results: PollResults): stri
     ...listVerdicts(poll, results).map(({ title, detail }) => joinDetails(title, detail)),
     rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
     joinDetails(
-      i18n.t('polls.turnout', results),
+      formatTurnout(poll, getTurnout(poll)),
       results.quorumReached && i18n.t('results.quorumReached'),
       i18n.t(`pollKinds.${poll.kind}.method`),
       i18n.t('polls.closedAt', {

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { Control } from 'react-hook-form';
-import type { PassThreshold, PollKind } from '../../../api/schema';
+import type { Electorate, PassThreshold, PollKind, ThresholdBase } from '../../../api/schema';
 import { buildEveningSpan, type TimeSpan } from '../../../utils/dates';
 
 /** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
@@ -18,7 +18,13 @@ export type PollValues = {
   minimum: string;
   maximum: string;
   threshold: PassThreshold;
+  thresholdBase: ThresholdBase;
+  electorate: Electorate;
+  /** Which of the two quorums applies. */
+  quorumFieldName: 'quorumPercent' | 'quorumCount';
   quorumPercent: string;
+  quorumCount: string;
+  paperBallots: boolean;
   anonymous: boolean;
   liveResults: boolean;
   opensLater: boolean;
@@ -57,7 +63,12 @@ export function buildNewPollValues(communityId: string): PollValues {
     minimum: '',
     maximum: '',
     threshold: 'majority',
+    thresholdBase: 'votes_cast',
+    electorate: 'members',
+    quorumFieldName: 'quorumPercent',
     quorumPercent: '',
+    quorumCount: '',
+    paperBallots: false,
     anonymous: false,
     liveResults: true,
     opensLater: false,

@@ -27,6 +27,13 @@ export type ChartProps<Kind extends PollKind> = {
   ownAnswer: AnswerOf<Kind> | null;
 };
 
+/** What a teller counts on a paper ballot. */
+export type PaperMarks = {
+  choices: { id: string; label: string }[];
+  minPerPaper: number;
+  maxPerPaper: number;
+};
+
 type EditorDefinition<Kind extends PollKind> = {
   options: OptionEditor;
   /** Labels the question field "Statement". */
@@ -44,6 +51,8 @@ type BallotDefinition<Kind extends PollKind> = {
   Fields: FunctionComponent<BallotProps<Kind>>;
   /** States the config in a line, for a poll that has no ballot yet. */
   describeConfig?: (config: PollOf<Kind>['config']) => string;
+  /** Lets tellers enter papers as totals. Without it, they enter them one by one. */
+  getPaperMarks?: (poll: PollOf<Kind>) => PaperMarks;
   buildAnswer: (poll: PollOf<Kind>, draft: BallotDraft) => AnswerResult;
   readAnswer: (answer: AnswerOf<Kind>) => Partial<BallotDraft>;
   formatAnswer: (poll: PollOf<Kind>, answer: AnswerOf<Kind>) => string;

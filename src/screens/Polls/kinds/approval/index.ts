@@ -11,6 +11,11 @@ export const approvalKind: PollKindDefinition<'approval'> = {
   editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind, seatCount: 1 }) },
   ballot: {
     Fields: ApprovalBallot,
+    getPaperMarks: ({ options }) => ({
+      choices: options,
+      minPerPaper: 0,
+      maxPerPaper: options.length,
+    }),
     buildAnswer: (_poll, { optionIds, isNoneChosen }) =>
       optionIds.length > 0 || isNoneChosen ? { answer: { kind: 'approval', optionIds } } : {},
     readAnswer: ({ optionIds }) => ({ optionIds, isNoneChosen: optionIds.length === 0 }),

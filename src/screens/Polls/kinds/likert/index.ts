@@ -44,6 +44,14 @@ export const likertKind: PollKindDefinition<'likert'> = {
   editor: { options: NO_OPTIONS, isStatement: true, buildConfig: ({ kind }) => ({ kind }) },
   ballot: {
     Fields: LikertBallot,
+    getPaperMarks: () => ({
+      choices: [1, 2, 3, 4, 5].map((value) => ({
+        id: String(value),
+        label: getLikertLabel(value),
+      })),
+      minPerPaper: 1,
+      maxPerPaper: 1,
+    }),
     buildAnswer: (_poll, { likertValue }) =>
       likertValue === null ? {} : { answer: { kind: 'likert', value: likertValue } },
     readAnswer: ({ value }) => ({ likertValue: value }),

@@ -4,6 +4,7 @@ import { AnswerTile, AnswerTileRow } from '../../../../components/inputs/AnswerT
 import { Caption } from '../../../../components/text/AppText';
 import type { TonedIcon } from '../../../../constants/icons';
 import type { BallotProps } from '../definition';
+import { describeThreshold } from './describeThreshold';
 
 const MOTION_CHOICES: (TonedIcon & { choice: MotionAnswer['choice'] })[] = [
   { choice: 'yes', icon: 'check-circle-outline', tone: 'green' },
@@ -29,7 +30,7 @@ export function MotionBallot({ poll, draft, onChange }: BallotProps<MotionConfig
           />
         ))}
       </AnswerTileRow>
-      <Caption>{t(`results.thresholds.${poll.config.threshold}`)}</Caption>
+      <Caption>{describeThreshold(poll.config)}</Caption>
     </>
   );
 }

@@ -52,7 +52,11 @@ export function MotionResult({ tally, rows }: ChartProps<MotionConfig['kind']>) 
         </View>
         <Legend entries={entries} />
       </ChartLayout>
-      {tally.abstainCount > 0 && <Caption>{t('results.abstentions')}</Caption>}
+      {tally.thresholdBase === 'eligible_voters' ? (
+        <Caption>{t('thresholdBases.eligibleShare')}</Caption>
+      ) : (
+        tally.abstainCount > 0 && <Caption>{t('results.abstentions')}</Caption>
+      )}
     </Card>
   );
 }

@@ -5,17 +5,22 @@ import { getShare } from '../../../../utils/numbers';
 import { NO_OPTIONS } from '../../editor/optionEditors';
 import type { ResultRow } from '../../results/resultRows';
 import type { PollKindDefinition } from '../definition';
+import { describeThreshold } from './describeThreshold';
 import { MotionBallot } from './MotionBallot';
 import { MotionResult } from './MotionResult';
 import { ThresholdField } from './ThresholdField';
 
+function listChoices(kind: MotionConfig['kind']) {
+  const ids: MotionAnswer['choice'][] =
+    kind === 'yes_no' ? ['yes', 'no'] : ['yes', 'no', 'abstain'];
+  return ids.map((id) => ({ id, label: i18n.t(`ballots.choices.${id}`) }));
+}
+
 function listMotionRows(tally: MotionTally, ballotCount: number): ResultRow[] {
   const counts = { yes: tally.yesCount, no: tally.noCount, abstain: tally.abstainCount };
-  const choices: MotionAnswer['choice'][] =
-    tally.kind === 'yes_no' ? ['yes', 'no'] : ['yes', 'no', 'abstain'];
-  return choices.map((id) => ({
+  return listChoices(tally.kind).map(({ id, label }) => ({
     id,
-    label: i18n.t(`ballots.choices.${id}`),
+    label,
     valueText: formatNumber(counts[id]),
     share: getShare(counts[id], ballotCount),
   }));
@@ -27,12 +32,17 @@ export const yesNoKind: PollKindDefinition<MotionConfig['kind']> = {
   editor: {
     options: NO_OPTIONS,
     RuleFields: ThresholdField,
-    buildConfig: ({ kind, threshold }) => ({ kind, threshold, thresholdBase: 'votes_cast' }),
-    readConfig: ({ threshold }) => ({ threshold }),
+    buildConfig: ({ kind, threshold, thresholdBase }) => ({ kind, threshold, thresholdBase }),
+    readConfig: ({ threshold, thresholdBase }) => ({ threshold, thresholdBase }),
   },
   ballot: {
     Fields: MotionBallot,
-    describeConfig: ({ threshold }) => i18n.t(`results.thresholds.${threshold}`),
+    describeConfig: describeThreshold,
+    getPaperMarks: ({ config }) => ({
+      choices: listChoices(config.kind),
+      minPerPaper: 1,
+      maxPerPaper: 1,
+    }),
     buildAnswer: ({ config: { kind } }, { choice }) => (choice ? { answer: { kind, choice } } : {}),
     readAnswer: ({ choice }) => ({ choice }),
     formatAnswer: (_poll, { choice }) => i18n.t(`ballots.choices.${choice}`),
@@ -43,7 +53,7 @@ export const yesNoKind: PollKindDefinition<MotionConfig['kind']> = {
     buildVerdict: (_poll, { tally }) => ({
       style: tally.passed ? 'passed' : 'failed',
       title: tally.passed ? i18n.t('results.passed') : i18n.t('results.notPassed'),
-      detail: i18n.t(`results.thresholds.${tally.threshold}`),
+      detail: describeThreshold(tally),
     }),
   },
 };

@@ -28,6 +28,11 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
   ballot: {
     Fields: MultipleChoiceBallot,
     describeConfig: ({ max }) => i18n.t('ballots.multipleInstructions', { maximum: max }),
+    getPaperMarks: ({ options, config }) => ({
+      choices: options,
+      minPerPaper: 1,
+      maxPerPaper: config.max,
+    }),
     buildAnswer: (_poll, { optionIds }) =>
       optionIds.length > 0 ? { answer: { kind: 'multiple_choice', optionIds } } : {},
     readAnswer: ({ optionIds }) => ({ optionIds }),

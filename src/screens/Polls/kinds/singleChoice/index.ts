@@ -10,6 +10,7 @@ export const singleChoiceKind: PollKindDefinition<'single_choice'> = {
   editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind }) },
   ballot: {
     Fields: SingleChoiceBallot,
+    getPaperMarks: ({ options }) => ({ choices: options, minPerPaper: 1, maxPerPaper: 1 }),
     buildAnswer: (_poll, { optionIds: [optionId] }) =>
       optionId ? { answer: { kind: 'single_choice', optionId } } : {},
     readAnswer: ({ optionId }) => ({ optionIds: [optionId] }),

@@ -1,0 +1,76 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useGetElectorateSizesQuery } from '../../../api/elections';
+import { FormDateTimeField, FormSwitch } from '../../../components/forms/FormFields';
+import { MoreOptions } from '../../../components/forms/MoreOptions';
+import { RowGroup } from '../../../components/layout/Card';
+import { buildNewPollValues, type PollValues } from '../editor/pollValues';
+import { getKindDefinition } from '../kinds';
+import { ElectorateField } from './ElectorateField';
+import { QuorumField } from './QuorumField';
+import type { SteppedFormProps } from './stepProps';
+
+const ADVANCED_FIELD_NAMES: (keyof PollValues)[] = [
+  'electorate',
+  'threshold',
+  'thresholdBase',
+  'quorumPercent',
+  'quorumCount',
+  'paperBallots',
+  'opensLater',
+];
+
+function hasAdvancedRules(values: PollValues): boolean {
+  const defaultValues = buildNewPollValues(values.communityId);
+  return ADVANCED_FIELD_NAMES.some((name) => values[name] !== defaultValues[name]);
+}
+
+export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFormProps) {
+  const { t } = useTranslation();
+  const [communityId, kind, electorate, opensLater] = useWatch({
+    control,
+    name: ['communityId', 'kind', 'electorate', 'opensLater'],
+  });
+  const { errors } = useFormState({ control });
+  const sizes = useGetElectorateSizesQuery(communityId).currentData;
+  const { RuleFields } = getKindDefinition(kind).editor;
+  const isOpen = poll?.status === 'open';
+
+  return (
+    <MoreOptions
+      isInUse={hasAdvancedRules(getValues())}
+      hasError={Boolean(errors.quorumPercent ?? errors.quorumCount ?? errors.opensAt)}
+    >
+      {!isOpen && <ElectorateField control={control} sizes={sizes} />}
+      <QuorumField
+        control={control}
+        eligibleCount={isOpen ? poll.eligibleCount : sizes?.[electorate]}
+      />
+      {RuleFields && <RuleFields control={control} />}
+      {!isOpen && (
+        <RowGroup>
+          <FormSwitch
+            control={control}
+            name="paperBallots"
+            label={t('paperBallots.title')}
+            hint={t('paperBallots.editorHint')}
+          />
+          <FormSwitch
+            control={control}
+            name="opensLater"
+            label={t('pollEditor.opensLater')}
+            hint={t('pollEditor.opensLaterHint')}
+          />
+        </RowGroup>
+      )}
+      {opensLater && (
+        <FormDateTimeField
+          control={control}
+          name="opensAt"
+          mode="datetime"
+          label={t('pollEditor.opensAt')}
+        />
+      )}
+    </MoreOptions>
+  );
+}
