@@ -104,6 +104,7 @@ test('a secret motion reaches quorum and passes with exactly two thirds', async 
   await getField(olga, 'Question').fill('Start a rent strike?');
   await pressButton(olga, 'Next');
   await olga.getByRole('switch', { name: 'Anonymous vote' }).check();
+  await pressButton(olga, 'More options');
   await pressButton(olga, /^Yes votes needed to pass/);
   await getRadio(olga, 'At least two thirds').click();
   await getField(olga, 'Quorum (optional)').fill('75');

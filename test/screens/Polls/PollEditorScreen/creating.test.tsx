@@ -184,6 +184,7 @@ describe('rules step', () => {
   });
 
   it('sends the threshold and the quorum', async () => {
+    await pressControl('More options');
     await pressControl(/^Yes votes needed to pass/);
     await pressControl('At least two thirds', 'radio');
     await typeText('Quorum (optional)', '٥٠');
@@ -195,6 +196,7 @@ describe('rules step', () => {
   });
 
   it('sends a scheduled opening', async () => {
+    await pressControl('More options');
     await setSwitch('Open later', true);
     await pickDateTime(/^Opens:/, '2027-01-10T09:00');
 
@@ -202,6 +204,7 @@ describe('rules step', () => {
   });
 
   it('sends nothing when the poll would close before it opens', async () => {
+    await pressControl('More options');
     await setSwitch('Open later', true);
     await pickDateTime(/^Opens:/, '2027-02-01T09:00');
 

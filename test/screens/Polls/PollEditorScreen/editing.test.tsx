@@ -116,7 +116,10 @@ describe('after the first ballot', () => {
       options: [{ label: 'Roof' }, { label: 'Boiler' }, { label: 'Lift' }],
       anonymous: false,
       liveResults: false,
+      electorate: 'members',
       quorumPercent: null,
+      quorumCount: null,
+      paperBallots: false,
       closesAt: '2027-01-20T23:00:00.000Z',
     });
   });

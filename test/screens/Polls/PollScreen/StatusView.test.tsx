@@ -22,7 +22,10 @@ const OUTCOME = { text: 'We call the plumber.', author: DANA, publishedAt: '2027
 
 it.each<[string, Partial<PollDetail>]>([
   ["Voting hasn't started. You can already discuss it.", { status: 'draft', canVote: false }],
-  ["You joined after this poll opened, so you can't vote in it.", { canVote: false }],
+  [
+    "You joined after this poll opened, so you can't vote in it.",
+    { canVote: false, ineligibilityReason: 'joined_later' },
+  ],
   ['You voted. Results are shown when the poll closes.', { hasVoted: true }],
   [
     'You voted. These results can change until the poll closes.',
