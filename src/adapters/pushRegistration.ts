@@ -4,15 +4,18 @@ import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import type { PushRegistration } from './types';
 
-const ANDROID_CHANNEL_ID = 'default';
+const ANDROID_CHANNEL_ID = 'alerts';
+/** The channel of version 0.1.0. It shows no banner, and an app cannot raise its importance. */
+const LEGACY_ANDROID_CHANNEL_ID = 'default';
 
 /** Creates the channel, or renames it in the current language. */
 async function upsertAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t('notifications.channelName'),
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: Notifications.AndroidImportance.HIGH,
   });
+  await Notifications.deleteNotificationChannelAsync(LEGACY_ANDROID_CHANNEL_ID);
 }
 
 /** Without a handler, a push that arrives while the app is open is discarded. */
@@ -21,7 +24,8 @@ export function enableForegroundPushes(): void {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: Platform.OS === 'android',
       shouldSetBadge: false,
     }),
   });
