@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { advanceTime, renderScreen, waitForTapGuard } from '../support/renderApp';
 
 it('closes one screen on a double tap on Back', async () => {
@@ -27,4 +31,13 @@ it('adds the footer height to the offset at which a focused field is kept', asyn
 
   const scrollView = screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1);
   expect(scrollView?.props.bottomOffset).toBe(168);
+});
+
+it('shortens a list by the height of the keyboard', async () => {
+  const keyboard = { ...KeyboardController.state(), isVisible: true, height: 300 };
+  jest.mocked(useKeyboardState).mockImplementation((selectValue) => selectValue?.(keyboard));
+
+  await renderScreen('Recipients', { announcementId: 'boiler', acknowledged: false });
+
+  expect(screen.getByTestId('keyboard-spacer')).toHaveStyle({ height: 300 });
 });

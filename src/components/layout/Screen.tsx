@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { TapGuardScope } from '../../context/TapGuardContext';
@@ -19,6 +19,7 @@ type ScreenFrameProps = PropsWithChildren<{
   hasTabBar?: boolean;
 }>;
 
+/** Only the footer follows the keyboard. `ScrollBody` and `PagedList` add its height themselves. */
 export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -31,12 +32,7 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
 
   return (
     <TapGuardScope layoutKey={`${isFocused},${isKeyboardVisible},${contentTop}`}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={!hasTabBar}
-        keyboardVerticalOffset={-bottomInset}
-        style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
-      >
+      <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
         {header}
         <OfflineBanner />
         <UploadBanner />
@@ -48,14 +44,16 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
           <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </View>
         {footer ? (
-          <View
+          <KeyboardStickyView
+            enabled={!hasTabBar}
+            offset={{ opened: bottomInset }}
             style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
           >
             {footer}
-          </View>
+          </KeyboardStickyView>
         ) : null}
-      </KeyboardAvoidingView>
+      </View>
     </TapGuardScope>
   );
 }

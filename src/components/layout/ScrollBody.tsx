@@ -8,6 +8,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { ScrollRefContext } from '../../context/ScrollRefContext';
 import { useAction } from '../../hooks/useAction';
+import { useBottomBarHeight } from '../../hooks/useBottomBarHeight';
 import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
 
 /** The space below the caret for the rest of its field and an error message. */
@@ -18,11 +19,13 @@ type ScrollBodyProps = PropsWithChildren<{ hasFloatingButton?: boolean; onRefres
 export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBodyProps) {
   const refresh = useAction(async () => onRefresh?.());
   const footerHeight = useContext(FooterHeightContext);
+  const bottomBarHeight = useBottomBarHeight();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
       bottomOffset={footerHeight + CARET_CLEARANCE}
+      extraKeyboardSpace={-bottomBarHeight}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
       keyboardShouldPersistTaps="handled"
       refreshControl={

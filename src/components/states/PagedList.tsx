@@ -8,6 +8,7 @@ import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metri
 import { Button } from '../buttons/Button';
 import { RowGroupItem } from '../layout/Card';
 import { Column } from '../layout/Flex';
+import { KeyboardSpacer } from '../layout/KeyboardSpacer';
 import { ListCell } from './ListCell';
 import { isEmptinessConfirmed, QueryFallback, type QueryProgress } from './QueryFallback';
 
@@ -80,27 +81,30 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderListItem}
-      CellRendererComponent={ListCell}
-      ItemSeparatorComponent={layout === 'cards' ? Separator : null}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
-      ListFooterComponent={query.hasNextPage ? <NextPageIndicator query={query} /> : footer}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}
-      maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
-      refreshing={refresh.isBusy}
-      onRefresh={refresh.run}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      viewabilityConfig={viewabilityConfig}
-      onViewableItemsChanged={onViewableItemsChanged}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderListItem}
+        CellRendererComponent={ListCell}
+        ItemSeparatorComponent={layout === 'cards' ? Separator : null}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
+        ListFooterComponent={query.hasNextPage ? <NextPageIndicator query={query} /> : footer}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}
+        maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
+        refreshing={refresh.isBusy}
+        onRefresh={refresh.run}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        viewabilityConfig={viewabilityConfig}
+        onViewableItemsChanged={onViewableItemsChanged}
+      />
+      <KeyboardSpacer />
+    </>
   );
 }
 
