@@ -1,5 +1,6 @@
 import type { AnnouncementDetail } from '../../src/api/schema';
 import { DANA } from './common';
+import { UNTRANSLATED } from './texts';
 
 export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): AnnouncementDetail {
   return {
@@ -28,6 +29,7 @@ export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): 
     hasEarlierVersions: false,
     isAcknowledgementOutdated: false,
     outdatedAcknowledgementCount: null,
+    ...UNTRANSLATED,
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import type { EventDetail } from '../../src/api/schema';
+import { UNTRANSLATED } from './texts';
 
 /** Tuesday 12 January, 19:00 to 20:30 in New York. */
 export function buildEvent(overrides: Partial<EventDetail> = {}): EventDetail {
@@ -25,6 +26,7 @@ export function buildEvent(overrides: Partial<EventDetail> = {}): EventDetail {
     replyCount: 0,
     hasEnded: false,
     canManage: false,
+    ...UNTRANSLATED,
     ...overrides,
   };
 }

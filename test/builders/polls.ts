@@ -1,4 +1,5 @@
 import type { PollDetail, PollKind, PollOption, PollResults } from '../../src/api/schema';
+import { UNTRANSLATED } from './texts';
 
 /** Each option's id is its label in lower case. */
 export function buildPollOptions(...labels: string[]): PollOption[] {
@@ -19,6 +20,8 @@ export function buildPoll(overrides: Partial<PollDetail> = {}): PollDetail {
     question: 'What should we repair first?',
     description: '',
     addenda: [],
+    lateTranslationTimes: {},
+    ...UNTRANSLATED,
     lot: null,
     options: buildPollOptions('Roof', 'Boiler', 'Lift'),
     status: 'open',

@@ -16,8 +16,7 @@ from convoca.authorization.filters import select_member_ids
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
-from convoca.core.search_text import build_search_text
-from convoca.discussions.subject_threads import rename_thread
+from convoca.discussions.subject_threads import copy_titles_to_thread
 from convoca.files.attachments import add_attachments, list_attachment_ids
 from convoca.files.deletion import delete_files
 from convoca.models.announcements import Announcement, AnnouncementReceipt
@@ -25,14 +24,20 @@ from convoca.models.communities import Membership
 from convoca.models.files import File
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
+from convoca.texts.editing import apply_translations, merge_translations, restore_original_fields
 
 
 @dataclass(frozen=True)
 class TextChange:
-    title: str
-    body: str
+    """A change of what any reader sees, in any language."""
+
     added_file_ids: set[UUID]
     removed_file_ids: set[UUID]
+
+
+def has_new_original(announcement: Announcement, request: AnnouncementUpdate) -> bool:
+    has_new_text = (request.title, request.body) != (announcement.title, announcement.body)
+    return has_new_text or request.changes_text_format(announcement)
 
 
 async def find_text_change(
@@ -41,24 +46,29 @@ async def find_text_change(
     attached_ids = await list_attachment_ids(session, announcement.id)
     added_ids = request.attachment_ids - attached_ids
     removed_ids = request.removed_attachment_ids & attached_ids
-    has_new_text = (request.title, request.body) != (announcement.title, announcement.body)
-    if has_new_text or added_ids or removed_ids:
-        return TextChange(request.title, request.body, added_ids, removed_ids)
+    translations = merge_translations(announcement, request, is_original_changed=False)
+    has_new_translations = translations.current != announcement.translations
+    if has_new_original(announcement, request) or has_new_translations or added_ids or removed_ids:
+        return TextChange(added_ids, removed_ids)
     return None
 
 
-async def apply_text_change(
+def apply_texts(announcement: Announcement, request: AnnouncementUpdate) -> None:
+    is_original_changed = has_new_original(announcement, request)
+    announcement.title = request.title
+    announcement.body = request.body
+    apply_translations(announcement, request, is_original_changed=is_original_changed)
+
+
+async def record_text_change(
     session: AsyncSession, actor: Actor, announcement: Announcement, change: TextChange
 ) -> None:
-    announcement.title = change.title
-    announcement.body = change.body
-    announcement.search_text = build_search_text(change.title, change.body)
     announcement.edited_at = get_current_time()
     announcement.text_version = None
     announcement.outdated_acknowledgement_count = announcement.acknowledged_count
     await delete_files(session, File.id.in_(change.removed_file_ids))
     await add_attachments(session, actor, announcement, change.added_file_ids)
-    await rename_thread(session, announcement.thread_id, change.title)
+    await copy_titles_to_thread(session, announcement)
 
 
 async def reset_acknowledgements(session: AsyncSession, announcement: Announcement) -> None:
@@ -97,6 +107,7 @@ async def update_announcement(
     announcement = await lock_managed_announcement(session, actor, announcement_id)
     await require_not_muted(session, actor, announcement.community_id)
     require_published(announcement)
+    restore_original_fields(announcement, request, actor.language)
     text_change = await find_text_change(session, announcement, request)
     is_ack_toggled = request.requires_ack != announcement.requires_ack
     if request.edit_id == announcement.last_edit_id and not (text_change or is_ack_toggled):
@@ -105,8 +116,9 @@ async def update_announcement(
     increment_version(announcement, request.expected_version)
     announcement.last_edit_id = request.edit_id
     announcement.requires_ack = request.requires_ack
+    apply_texts(announcement, request)
     if text_change:
-        await apply_text_change(session, actor, announcement, text_change)
+        await record_text_change(session, actor, announcement, text_change)
     if request.requires_ack and request.reset_acknowledgements:
         await reset_acknowledgements(session, announcement)
     if request.requires_ack and (request.reset_acknowledgements or is_ack_toggled):

@@ -6,7 +6,11 @@ from sqlalchemy import Subquery, insert, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.queries import get_visible_announcement
-from convoca.announcements.schemas import AnnouncementDeletion, AnnouncementVersionResponse
+from convoca.announcements.schemas import (
+    AnnouncementDeletion,
+    AnnouncementTextResponse,
+    AnnouncementVersionResponse,
+)
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import get_content, require_membership
 from convoca.core.pagination import Page, PageRequest, fetch_page
@@ -18,6 +22,7 @@ from convoca.models.announcements import (
     DeletedAnnouncement,
 )
 from convoca.models.files import File
+from convoca.models.users import Language
 from convoca.users.schemas import summarize_user
 
 CURRENT_ACKNOWLEDGEMENTS = select(
@@ -61,6 +66,8 @@ async def store_text_version(session: AsyncSession, announcement: Announcement) 
             version=announcement.version,
             title=announcement.title,
             body=announcement.body,
+            text_format=announcement.text_format,
+            translations=announcement.translations,
             attachment_names_by_id={str(file_id): name for file_id, name in attachments},
             published_at=announcement.edited_at or announcement.published_at,
         )
@@ -100,6 +107,11 @@ async def list_versions(
             version=text.version,
             title=text.title,
             body=text.body,
+            text_format=text.text_format,
+            translations={
+                Language(language): AnnouncementTextResponse.model_validate(translation)
+                for language, translation in text.translations.items()
+            },
             attachment_names=sorted(
                 name
                 for file_id, name in text.attachment_names_by_id.items()

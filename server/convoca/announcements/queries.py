@@ -9,6 +9,8 @@ from convoca.announcements.schemas import (
     AcknowledgementProgress,
     AnnouncementDetail,
     AnnouncementSummary,
+    AnnouncementTextResponse,
+    AnnouncementTranslation,
 )
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import (
@@ -19,6 +21,7 @@ from convoca.authorization.permissions import (
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
+from convoca.core.formatted_text import convert_to_plain_text
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import build_excerpt
 from convoca.files.attachments import list_attachments
@@ -29,6 +32,7 @@ from convoca.models.announcements import (
     AnnouncementVersion,
 )
 from convoca.models.communities import Role
+from convoca.texts.schemas import build_translation_responses
 from convoca.users.schemas import summarize_user
 
 REMINDER_INTERVAL = timedelta(days=1)
@@ -67,12 +71,13 @@ def build_summary(
     actor: Actor, announcement: Announcement, is_seen: bool | None, acknowledged_at: datetime | None
 ) -> AnnouncementSummary:
     shows_progress = can_see_progress(actor, announcement)
+    text = announcement.get_text(actor.language)
     return AnnouncementSummary(
         id=announcement.id,
         version=announcement.version,
         community_id=announcement.community_id,
-        title=announcement.title,
-        excerpt=build_excerpt(announcement.body),
+        title=text.title,
+        excerpt=build_excerpt(convert_to_plain_text(text.body, announcement.text_format)),
         author=summarize_user(announcement.author),
         status=announcement.status,
         requires_ack=announcement.requires_ack,
@@ -115,6 +120,7 @@ async def get_announcement(
     )
     own_version = receipt.acknowledged_version if receipt else None
     summary = build_summary(actor, announcement, is_seen, acknowledged_at)
+    language = announcement.get_translation_language(actor.language)
     return AnnouncementDetail(
         id=summary.id,
         version=summary.version,
@@ -130,7 +136,11 @@ async def get_announcement(
         acknowledged_at=summary.acknowledged_at,
         progress=summary.progress,
         author_role=get_role(staff_roles, announcement.author_id),
-        body=announcement.body,
+        body=announcement.get_text(language).body,
+        text_format=announcement.text_format,
+        translation_language=language,
+        original=AnnouncementTextResponse.model_validate(announcement) if language else None,
+        translations=build_translation_responses(announcement, AnnouncementTranslation),
         attachments=await list_attachments(session, actor, announcement_id),
         thread_id=announcement.thread_id,
         reply_count=announcement.reply_count,

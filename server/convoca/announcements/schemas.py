@@ -5,18 +5,35 @@ from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
+from convoca.core.formatted_text import TextFormat
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import AnnouncementStatus
 from convoca.models.communities import Role
+from convoca.models.users import Language
+from convoca.texts.schemas import (
+    TranslatableDetail,
+    TranslatableRequest,
+    TranslationRequest,
+    TranslationResponse,
+)
 from convoca.users.schemas import UserSummary
 
 
-class AnnouncementContent(RequestModel):
+class AnnouncementTextRequest(RequestModel):
     title: SingleLine = Field(min_length=1, max_length=120)
     body: MultiLine = Field(min_length=1, max_length=10000)
+
+
+class AnnouncementTranslationRequest(AnnouncementTextRequest, TranslationRequest):
+    pass
+
+
+class AnnouncementContent(
+    AnnouncementTextRequest, TranslatableRequest[AnnouncementTranslationRequest]
+):
     requires_ack: bool = False
     attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
 
@@ -64,7 +81,18 @@ class AnnouncementSummary(ResponseModel):
     progress: AcknowledgementProgress | None = Field(description="Only for organizers.")
 
 
-class AnnouncementDetail(AnnouncementSummary):
+class AnnouncementTextResponse(ResponseModel):
+    title: str
+    body: str
+
+
+class AnnouncementTranslation(AnnouncementTextResponse, TranslationResponse):
+    pass
+
+
+class AnnouncementDetail(
+    AnnouncementSummary, TranslatableDetail[AnnouncementTextResponse, AnnouncementTranslation]
+):
     author_role: Role
     body: str
     attachments: list[FileMetadata]
@@ -85,6 +113,8 @@ class AnnouncementVersionResponse(ResponseModel):
     version: int
     title: str
     body: str
+    text_format: TextFormat
+    translations: dict[Language, AnnouncementTextResponse]
     attachment_names: list[str]
     published_at: datetime
     is_current: bool

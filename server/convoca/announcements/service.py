@@ -13,7 +13,6 @@ from convoca.authorization.permissions import require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import prevent_deletion
-from convoca.core.search_text import build_search_text
 from convoca.discussions import subject_threads
 from convoca.files.attachments import add_attachments
 from convoca.files.deletion import delete_files
@@ -30,6 +29,7 @@ from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
+from convoca.texts.editing import apply_translations
 
 
 async def publish_announcement_change(session: AsyncSession, announcement: Announcement) -> None:
@@ -73,13 +73,17 @@ async def create_announcement(
         title=request.title,
     )
     announcement = Announcement(
-        **request.model_dump(exclude={"attachment_ids"}),
+        id=request.id,
         community_id=community_id,
         author_id=actor.id,
         thread_id=thread_id,
-        search_text=build_search_text(request.title, request.body),
+        title=request.title,
+        body=request.body,
+        requires_ack=request.requires_ack,
     )
+    apply_translations(announcement, request, is_original_changed=True)
     session.add(announcement)
+    await subject_threads.copy_titles_to_thread(session, announcement)
     await add_attachments(session, actor, announcement, request.attachment_ids)
     await record_recipients(session, announcement)
     await create_notifications(

@@ -16,7 +16,7 @@ from convoca.core.database import DatabaseSession
 from convoca.core.errors import ErrorCode, UnauthenticatedError
 from convoca.models.auth import DeletedAccountSession, UserSession
 from convoca.models.communities import Community, Membership, Role
-from convoca.models.users import User
+from convoca.models.users import Language, User
 
 MEMBERSHIP_COLUMNS = (
     Membership.role,
@@ -25,13 +25,14 @@ MEMBERSHIP_COLUMNS = (
     Community.root_id,
     Community.archived_at,
 )
-# A user_id, followed by MEMBERSHIP_COLUMNS.
-MembershipRow = Row[UUID, Role, UUID, UUID | None, UUID, datetime | None]
+# A user_id and that user's language, followed by MEMBERSHIP_COLUMNS.
+MembershipRow = Row[UUID, Language, Role, UUID, UUID | None, UUID, datetime | None]
 
 # Prebuilt, because every request runs one of these two, and building it costs more than running it.
 SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 SESSION_MEMBERSHIPS = (
-    select(UserSession.user_id, *MEMBERSHIP_COLUMNS)
+    select(UserSession.user_id, User.locale, *MEMBERSHIP_COLUMNS)
+    .join_from(UserSession, User)
     .outerjoin(
         Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
     )
@@ -54,6 +55,8 @@ class Actor:
     archived_community_ids: frozenset[UUID] = frozenset()
     # Whether the request would change content, which an archived community refuses.
     is_writing: bool = True
+    # Chooses among members' translations. None reads every original.
+    language: Language | None = None
 
     @property
     def community_ids(self) -> list[UUID]:
@@ -89,6 +92,7 @@ def build_actor(user_id: UUID, rows: Sequence[MembershipRow], *, is_writing: boo
         roles=roles,
         archived_community_ids=frozenset(row.community_id for row in rows if row.archived_at),
         is_writing=is_writing,
+        language=rows[0].locale,
     )
 
 
@@ -110,7 +114,8 @@ async def load_member_actors(
 ) -> dict[UUID, Actor]:
     """Load those of `user_ids` who are members of `root_ids`, with their roles in those trees."""
     rows = await session.execute(
-        select(Membership.user_id, *MEMBERSHIP_COLUMNS)
+        select(Membership.user_id, User.locale, *MEMBERSHIP_COLUMNS)
+        .join_from(Membership, User, User.id == Membership.user_id)
         .join(Community, Community.id == Membership.community_id)
         .where(
             match_ids(Membership.user_id, user_ids),

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.core.locks import prevent_deletion
 from convoca.core.search_text import build_search_text
 from convoca.models.communities import Community
-from convoca.models.discussions import SubjectType, Thread
+from convoca.models.discussions import SubjectType, Thread, ThreadSubject
+from convoca.models.users import Language
 
 
 async def create_subject_thread(
@@ -37,6 +38,20 @@ async def rename_thread(session: AsyncSession, thread_id: UUID, title: str) -> N
         update(Thread)
         .where(Thread.id == thread_id)
         .values(title=title, search_text=build_search_text(title))
+    )
+
+
+async def copy_titles_to_thread(session: AsyncSession, subject: ThreadSubject) -> None:
+    """Give the subject's thread its title, in the original and in each translation."""
+    title = subject.list_plain_texts(None)[0]
+    translations = {
+        language: {"title": subject.list_plain_texts(Language(language))[0]}
+        for language in subject.translations
+    }
+    await session.execute(
+        update(Thread)
+        .where(Thread.id == subject.thread_id)
+        .values(title=title, translations=translations, search_text=build_search_text(title))
     )
 
 

@@ -47,12 +47,12 @@ def select_summaries(
 
 
 def build_summary(
-    thread: Thread, unread_count: int, excerpt: str, author_name: str | None
+    actor: Actor, thread: Thread, unread_count: int, excerpt: str, author_name: str | None
 ) -> ThreadSummary:
     return ThreadSummary(
         id=thread.id,
         community_id=thread.community_id,
-        title=thread.visible_title,
+        title=thread.get_visible_title(actor.language),
         subject_type=thread.subject_type,
         subject_id=thread.subject_id,
         reply_count=thread.reply_count,
@@ -74,7 +74,9 @@ async def list_threads(
     result = await fetch_page(
         session, statement, page, sort_keys=[Thread.last_activity_at, Thread.id], descending=True
     )
-    return Page(items=[build_summary(*row) for row in result.rows], next_cursor=result.next_cursor)
+    return Page(
+        items=[build_summary(actor, *row) for row in result.rows], next_cursor=result.next_cursor
+    )
 
 
 async def list_unread_threads(
@@ -91,4 +93,4 @@ async def list_unread_threads(
         .order_by(Thread.last_activity_at.desc())
         .limit(limit)
     )
-    return [build_summary(*row) for row in rows]
+    return [build_summary(actor, *row) for row in rows]

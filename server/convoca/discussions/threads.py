@@ -51,11 +51,13 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
     )
     posts = result.one()
 
-    can_see_title = can_see_hidden_content(actor, thread.community_id, posts.root_author_id)
+    can_see_title = not thread.is_title_hidden or can_see_hidden_content(
+        actor, thread.community_id, posts.root_author_id
+    )
     return ThreadDetail(
         id=thread.id,
         community_id=thread.community_id,
-        title=thread.title if can_see_title else thread.visible_title,
+        title=thread.translate_field("title", actor.language) if can_see_title else "",
         subject_type=thread.subject_type,
         subject_id=thread.subject_id,
         reply_count=thread.reply_count,

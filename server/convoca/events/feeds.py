@@ -15,6 +15,7 @@ from convoca.events.ical import render_calendar
 from convoca.models.base import build_upsert
 from convoca.models.communities import Community, Membership
 from convoca.models.events import CalendarFeed, Event
+from convoca.models.users import User
 
 
 async def find_feed_token(session: AsyncSession, *, actor: Actor, community_id: UUID) -> str | None:
@@ -68,4 +69,5 @@ async def render_feed(session: AsyncSession, *, token: str) -> bytes:
     events = await session.scalars(
         select(Event).where(Event.community_id.in_(names_by_id)).order_by(Event.starts_at)
     )
-    return render_calendar(events, name=names_by_id[feed.community_id])
+    language = await session.scalar(select(User.locale).filter_by(id=feed.user_id))
+    return render_calendar(events, language, name=names_by_id[feed.community_id])

@@ -28,7 +28,7 @@ def build_feed_response(settings: Settings, token: str | None) -> CalendarFeedRe
 @router.get("/events/{event_id}/ics", response_class=Response)
 async def export_event(session: DatabaseSession, actor: CurrentActor, event_id: UUID) -> Response:
     event = await get_content(session, actor, Event, event_id)
-    return build_calendar_response(ical.render_calendar([event]))
+    return build_calendar_response(ical.render_calendar([event], actor.language))
 
 
 @router.get("/communities/{community_id}/ics", response_class=Response)
@@ -36,7 +36,9 @@ async def export_calendar(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID
 ) -> Response:
     require_membership(actor, community_id)
-    return build_calendar_response(await ical.render_community_calendar(session, community_id))
+    return build_calendar_response(
+        await ical.render_community_calendar(session, community_id, actor.language)
+    )
 
 
 @router.get("/communities/{community_id}/calendar-feed")

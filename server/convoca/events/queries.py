@@ -17,9 +17,12 @@ from convoca.events.schemas import (
     EventDetail,
     EventListQuery,
     EventSummary,
+    EventTextResponse,
+    EventTranslation,
 )
 from convoca.models.events import Event, EventStatus, Rsvp, RsvpAnswer
 from convoca.models.users import User
+from convoca.texts.schemas import build_translation_responses
 from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import UserSummary, summarize_member
 
@@ -65,13 +68,13 @@ async def find_answer(session: AsyncSession, *, event_id: UUID, user_id: UUID) -
     return await session.scalar(select(Rsvp.answer).filter_by(event_id=event_id, user_id=user_id))
 
 
-def build_summary(event: Event, my_answer: RsvpAnswer | None) -> EventSummary:
+def build_summary(actor: Actor, event: Event, my_answer: RsvpAnswer | None) -> EventSummary:
     return EventSummary(
         id=event.id,
         version=event.version,
         community_id=event.community_id,
-        title=event.title,
-        location=event.location,
+        title=event.translate_field("title", actor.language),
+        location=event.translate_field("location", actor.language),
         status=event.status,
         all_day=event.all_day,
         starts_at=event.starts_at,
@@ -98,7 +101,7 @@ async def list_events(
     if query.starts_before is not None:
         statement = statement.where(viewer_start < query.starts_before)
     result = await fetch_page(session, statement, query, sort_keys=[viewer_start, Event.id])
-    items = [build_summary(event, answer) for event, answer in result.rows]
+    items = [build_summary(actor, event, answer) for event, answer in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)
 
 
@@ -124,7 +127,7 @@ async def list_upcoming_events(
         .order_by(viewer_start)
         .limit(limit)
     )
-    return [build_summary(event, answer) for event, answer in rows]
+    return [build_summary(actor, event, answer) for event, answer in rows]
 
 
 async def list_attendees(
@@ -151,12 +154,14 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
     attendees = await list_attendees(
         session, actor=actor, event_id=event_id, query=AttendeeQuery(limit=ATTENDEE_PREVIEW_COUNT)
     )
+    language = event.get_translation_language(actor.language)
+    text = event.get_text(language)
     return EventDetail(
         id=event.id,
         version=event.version,
         community_id=event.community_id,
-        title=event.title,
-        location=event.location,
+        title=text.title,
+        location=text.location,
         status=event.status,
         all_day=event.all_day,
         starts_at=event.starts_at,
@@ -168,7 +173,11 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         maybe_count=event.maybe_count,
         no_count=event.no_count,
         my_answer=await find_answer(session, event_id=event_id, user_id=actor.id),
-        description=event.description,
+        description=text.description,
+        text_format=event.text_format,
+        translation_language=language,
+        original=EventTextResponse.model_validate(event) if language else None,
+        translations=build_translation_responses(event, EventTranslation),
         poll_id=event.poll_id,
         thread_id=event.thread_id,
         reply_count=event.reply_count,

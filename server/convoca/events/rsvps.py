@@ -98,7 +98,7 @@ async def set_rsvp(
     await mark_all_read(session, actor=actor, ref_id=event_id)
     old_answer = await find_answer(session, event_id=event_id, user_id=actor.id)
     if request.answer is old_answer:
-        return build_summary(event, old_answer)
+        return build_summary(actor, event, old_answer)
     if request.answer is RsvpAnswer.GOING:
         require_free_capacity(event)
     if old_answer is not None:
@@ -107,7 +107,7 @@ async def set_rsvp(
     await apply_rsvp_transition(
         session, event, user_id=actor.id, old_answer=old_answer, new_answer=request.answer
     )
-    return build_summary(event, request.answer)
+    return build_summary(actor, event, request.answer)
 
 
 async def release_future_rsvps(

@@ -9,6 +9,12 @@ from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
 from convoca.models.events import EventStatus, RsvpAnswer
+from convoca.texts.schemas import (
+    TranslatableDetail,
+    TranslatableRequest,
+    TranslationRequest,
+    TranslationResponse,
+)
 from convoca.users.schemas import UserSummary
 
 # A calendar date ends last in UTC-12.
@@ -23,12 +29,19 @@ def get_utc_midnight(day: date) -> datetime:
     return datetime.combine(day, time.min, UTC)
 
 
-class EventContent(RequestModel):
-    """A timed event needs startsAt and endsAt. An all-day event needs startDate and endDate."""
-
+class EventTextRequest(RequestModel):
     title: SingleLine = Field(min_length=1, max_length=120)
     location: SingleLine = Field(default="", max_length=200)
     description: str = Field(default="", max_length=5000)
+
+
+class EventTranslationRequest(EventTextRequest, TranslationRequest):
+    """Readers get the original of an empty location or description."""
+
+
+class EventContent(EventTextRequest, TranslatableRequest[EventTranslationRequest]):
+    """A timed event needs startsAt and endsAt. An all-day event needs startDate and endDate."""
+
     capacity: int | None = Field(default=None, ge=1, le=100_000)
     all_day: bool = False
     starts_at: Instant | None = None
@@ -96,7 +109,17 @@ class EventSummary(ResponseModel):
     my_answer: RsvpAnswer | None
 
 
-class EventDetail(EventSummary):
+class EventTextResponse(ResponseModel):
+    title: str
+    location: str
+    description: str
+
+
+class EventTranslation(EventTextResponse, TranslationResponse):
+    pass
+
+
+class EventDetail(EventSummary, TranslatableDetail[EventTextResponse, EventTranslation]):
     description: str
     poll_id: UUID | None = None
     thread_id: UUID

@@ -12,8 +12,7 @@ from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attemp
 from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
 from convoca.core.locks import add_row_lock
-from convoca.core.search_text import build_search_text
-from convoca.discussions.subject_threads import create_subject_thread, rename_thread
+from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.events.poll_links import lock_poll_without_event, publish_link_change
 from convoca.events.queries import has_ended, require_scheduled
 from convoca.events.rsvps import release_former_member_rsvps
@@ -25,6 +24,7 @@ from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
+from convoca.texts.editing import apply_translations, restore_original_fields
 
 # The reminder uses the first lead time that still lies in the future.
 REMINDER_LEAD_TIMES = [timedelta(days=1), timedelta(hours=1)]
@@ -43,11 +43,12 @@ def apply_content(event: Event, content: EventContent) -> None:
     if (starts_at, content.all_day) != (event.starts_at, event.all_day):
         event.remind_at = choose_reminder_time(starts_at, all_day=content.all_day)
     event.starts_at, event.ends_at, event.all_day = starts_at, ends_at, content.all_day
+    previous_text = event.get_text(None)
     event.title = content.title
     event.location = content.location
     event.description = content.description
     event.capacity = content.capacity
-    event.search_text = build_search_text(content.title, content.location, content.description)
+    apply_translations(event, content, is_original_changed=event.get_text(None) != previous_text)
 
 
 async def notify_attendees(
@@ -99,6 +100,7 @@ async def create_event(
     )
     apply_content(event, request)
     session.add(event)
+    await copy_titles_to_thread(session, event)
     await create_notifications(
         session, NotificationKind.EVENT_CREATED, community_id, event.id, actor_id=actor.id
     )
@@ -114,6 +116,7 @@ async def update_event(
     await require_not_muted(session, actor, event.community_id)
 
     increment_version(event, request.expected_version)
+    restore_original_fields(event, request, actor.language)
     is_rescheduled = request.get_interval() != (event.starts_at, event.ends_at)
     if is_rescheduled or request.all_day != event.all_day or request.location != event.location:
         await notify_attendees(session, event, NotificationKind.EVENT_CHANGED, actor_id=actor.id)
@@ -121,7 +124,7 @@ async def update_event(
     apply_content(event, request)
     if had_ended and not has_ended(event):
         await release_former_member_rsvps(session, event)
-    await rename_thread(session, event.thread_id, request.title)
+    await copy_titles_to_thread(session, event)
     await record_revision(session, event)
 
 

@@ -1,12 +1,13 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from convoca.core.formatted_text import convert_to_plain_text
 from convoca.models.base import (
     AttributedUserId,
     Base,
@@ -16,7 +17,8 @@ from convoca.models.base import (
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
-from convoca.models.users import User
+from convoca.models.translations import StoredTextFormat, TranslationsByLanguage
+from convoca.models.users import Language, User
 
 AnnouncementId = Annotated[UUID, mapped_column(ForeignKey("announcements.id", ondelete="CASCADE"))]
 
@@ -24,6 +26,11 @@ AnnouncementId = Annotated[UUID, mapped_column(ForeignKey("announcements.id", on
 class AnnouncementStatus(StrEnum):
     PUBLISHED = auto()
     HIDDEN = auto()
+
+
+class AnnouncementText(NamedTuple):
+    title: str
+    body: str
 
 
 class Announcement(ThreadSubject, Base):
@@ -47,6 +54,21 @@ class Announcement(ThreadSubject, Base):
 
     author: Mapped[User | None] = relationship(lazy="joined")
 
+    def get_text(self, language: Language | None) -> AnnouncementText:
+        return AnnouncementText(
+            title=self.translate_field("title", language),
+            body=self.translate_field("body", language),
+        )
+
+    def list_plain_texts(
+        self, language: Language | None, *, include_urls: bool = False
+    ) -> list[str]:
+        text = self.get_text(language)
+        return [
+            text.title,
+            convert_to_plain_text(text.body, self.text_format, include_urls=include_urls),
+        ]
+
 
 class AnnouncementVersion(Base):
     """A text that someone has acknowledged. It never changes."""
@@ -57,6 +79,8 @@ class AnnouncementVersion(Base):
     version: Mapped[int] = mapped_column(primary_key=True)
     title: Mapped[str]
     body: Mapped[str]
+    text_format: Mapped[StoredTextFormat]
+    translations: Mapped[TranslationsByLanguage]
     attachment_names_by_id: Mapped[dict[str, str]] = mapped_column(JSONB)
     published_at: Mapped[datetime]
 

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, ForeignKey, Index, Text, UniqueConstraint, case, select
 from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, Range
-from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from convoca.models.base import (
@@ -17,7 +16,8 @@ from convoca.models.base import (
     Versioned,
 )
 from convoca.models.search import Searchable
-from convoca.models.users import User
+from convoca.models.translations import LanguageExpression, Translatable, Translated
+from convoca.models.users import Language, User
 
 
 class SubjectType(StrEnum):
@@ -33,7 +33,7 @@ class PostStatus(StrEnum):
     DELETED = auto()
 
 
-class Thread(Searchable, Base):
+class Thread(Searchable, Translated, Base):
     __tablename__ = "threads"
     __table_args__ = (
         Index(None, "community_id", "last_activity_at", "id"),
@@ -54,17 +54,15 @@ class Thread(Searchable, Base):
     created_at: Mapped[CreationTime]
     last_activity_at: Mapped[CreationTime]
 
-    @hybrid_property
-    def visible_title(self) -> str:
-        return "" if self.is_title_hidden else self.title
+    def get_visible_title(self, language: Language | None) -> str:
+        return "" if self.is_title_hidden else self.translate_field("title", language)
 
-    @visible_title.inplace.expression
     @classmethod
-    def select_visible_title(cls) -> ColumnElement[str]:
-        return case((cls.is_title_hidden, ""), else_=cls.title)
+    def select_visible_title(cls, language: LanguageExpression = None) -> ColumnElement[str]:
+        return case((cls.is_title_hidden, ""), else_=cls.translate_column(cls.title, language))
 
 
-class ThreadSubject(Searchable, Versioned):
+class ThreadSubject(Translatable, Versioned):
     """Columns that announcements, polls and events share."""
 
     id: Mapped[PrimaryKey]

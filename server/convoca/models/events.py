@@ -1,10 +1,12 @@
 from datetime import date, datetime, timedelta
 from enum import StrEnum, auto
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from convoca.core.formatted_text import convert_to_plain_text
 from convoca.models.base import (
     Base,
     CommunityId,
@@ -12,6 +14,7 @@ from convoca.models.base import (
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
+from convoca.models.users import Language
 
 
 class EventStatus(StrEnum):
@@ -23,6 +26,12 @@ class RsvpAnswer(StrEnum):
     GOING = auto()
     MAYBE = auto()
     NO = auto()
+
+
+class EventText(NamedTuple):
+    title: str
+    location: str
+    description: str
 
 
 class Event(ThreadSubject, Base):
@@ -55,6 +64,23 @@ class Event(ThreadSubject, Base):
     remind_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
+
+    def get_text(self, language: Language | None) -> EventText:
+        return EventText(
+            title=self.translate_field("title", language),
+            location=self.translate_field("location", language),
+            description=self.translate_field("description", language),
+        )
+
+    def list_plain_texts(
+        self, language: Language | None, *, include_urls: bool = False
+    ) -> list[str]:
+        title, location, description = self.get_text(language)
+        return [
+            title,
+            location,
+            convert_to_plain_text(description, self.text_format, include_urls=include_urls),
+        ]
 
     @property
     def start_date(self) -> date | None:

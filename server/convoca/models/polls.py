@@ -2,14 +2,16 @@ import secrets
 from datetime import datetime
 from enum import StrEnum, auto
 from fractions import Fraction
+from itertools import zip_longest
 from math import ceil
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, select, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
+from convoca.core.formatted_text import convert_to_plain_text
 from convoca.models.base import (
     AttributedUserId,
     Base,
@@ -17,6 +19,7 @@ from convoca.models.base import (
     PrimaryKey,
 )
 from convoca.models.discussions import ThreadSubject
+from convoca.models.users import Language
 from convoca.models.voters import Electorate
 
 # Text answers are sorted by this prefix, which keeps index entries and cursors short.
@@ -65,6 +68,17 @@ class BallotCounter(Base):
     submission_count: Mapped[int]
 
 
+class PollText(NamedTuple):
+    question: str
+    description: str
+    # The stored options, each with its one id and the label in the reader's language.
+    options: list[dict[str, Any]]
+
+    @property
+    def labels(self) -> list[str]:
+        return [option["label"] for option in self.options if option.get("label")]
+
+
 class Poll(ThreadSubject, Base):
     __tablename__ = "polls"
     __table_args__ = (
@@ -96,6 +110,10 @@ class Poll(ThreadSubject, Base):
 
     # Incremented when an edit or addendum changes what voters are asked or promised.
     revision: Mapped[int] = mapped_column(default=1)
+    # By language, the ISO time at which a translation was added after the first ballot.
+    late_translation_times: Mapped[dict[str, str]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
     lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
     eligible_count: Mapped[int] = mapped_column(default=0)
     issued_paper_count: Mapped[int] = mapped_column(default=0)
@@ -124,6 +142,28 @@ class Poll(ThreadSubject, Base):
         if self.quorum_percent is None or self.status is PollStatus.DRAFT:
             return self.quorum_count
         return max(1, ceil(Fraction(self.quorum_percent * self.eligible_count, 100)))
+
+    def get_text(self, language: Language | None) -> PollText:
+        translated_options = self.get_translation(language).get("options", [])
+        return PollText(
+            question=self.translate_field("question", language),
+            description=self.translate_field("description", language),
+            options=[
+                option | {name: value for name, value in translated.items() if value}
+                for option, translated in zip_longest(
+                    self.options, translated_options, fillvalue={}
+                )
+            ],
+        )
+
+    def list_plain_texts(
+        self, language: Language | None, *, include_urls: bool = False
+    ) -> list[str]:
+        poll_text = self.get_text(language)
+        description = convert_to_plain_text(
+            poll_text.description, self.text_format, include_urls=include_urls
+        )
+        return [poll_text.question, description, *poll_text.labels]
 
     @property
     def has_encrypted_ballots(self) -> bool:

@@ -39,11 +39,19 @@ class TargetKey(NamedTuple):
     target_id: UUID
 
 
+TRANSLATION = func.jsonb_each(Announcement.translations).table_valued("value").c.value
+# A report can be about any language, so moderators read them all.
+TRANSLATED_ANNOUNCEMENT_TEXTS = select(
+    func.string_agg(
+        func.concat_ws("\n", TRANSLATION.op("->>")("title"), TRANSLATION.op("->>")("body")), "\n\n"
+    )
+).scalar_subquery()
+
 TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
     TargetType.POST: select(
         Post.id.label("target_id"),
         Thread.community_id,
-        case((Post.is_root, Thread.title), else_=Thread.visible_title).label("title"),
+        case((Post.is_root, Thread.title), else_=Thread.select_visible_title()).label("title"),
         Post.body,
         Post.created_at.label("added_at"),
         (Post.status == PostStatus.HIDDEN).label("is_hidden"),
@@ -56,7 +64,7 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
         Announcement.id.label("target_id"),
         Announcement.community_id,
         Announcement.title,
-        Announcement.body,
+        func.concat_ws("\n\n", Announcement.body, TRANSLATED_ANNOUNCEMENT_TEXTS).label("body"),
         Announcement.published_at.label("added_at"),
         (Announcement.status == AnnouncementStatus.HIDDEN).label("is_hidden"),
         User,

@@ -12,21 +12,16 @@ from convoca.models.communities import Community
 from convoca.models.events import Event
 from convoca.models.notifications import Notification
 from convoca.models.polls import Poll
+from convoca.models.translations import Translatable
 from convoca.models.users import Language, User
 from convoca.notifications.kinds import REF_TYPES_BY_KIND, RefType
 from convoca.notifications.unsubscribe_tokens import encode_unsubscribe_token
 
-
-async def list_target_texts(session: AsyncSession, notification: Notification) -> list[str]:
-    ref_type = REF_TYPES_BY_KIND[notification.kind]
-    if ref_type is RefType.ANNOUNCEMENT:
-        announcement = await session.get_one(Announcement, notification.ref_id)
-        return [announcement.title, announcement.body]
-    if ref_type is RefType.POLL:
-        poll = await session.get_one(Poll, notification.ref_id)
-        return [poll.question, poll.description]
-    event = await session.get_one(Event, notification.ref_id)
-    return [event.title, event.location, event.description]
+TARGET_MODELS: dict[RefType, type[Translatable]] = {
+    RefType.ANNOUNCEMENT: Announcement,
+    RefType.POLL: Poll,
+    RefType.EVENT: Event,
+}
 
 
 async def build_section(
@@ -38,7 +33,8 @@ async def build_section(
     community = await session.get_one(Community, notification.community_id)
     if not community.email_includes_text:
         return f"{generic_line}\n{link}"
-    texts = await list_target_texts(session, notification)
+    target = await session.get_one(TARGET_MODELS[ref_type], notification.ref_id)
+    texts = target.list_plain_texts(language, include_urls=True)
     return "\n\n".join([f"{community.name}\n{generic_line}", *filter(None, texts), link])
 
 

@@ -9,16 +9,29 @@ from convoca.models.events import Event
 from convoca.models.files import File
 from convoca.models.notifications import Notification
 from convoca.models.polls import Poll
+from convoca.models.users import User
 from convoca.notifications.kinds import KINDS_BY_REF_TYPE, RefType
 
+RECIPIENT_LANGUAGE = (
+    select(User.locale)
+    .where(User.id == Notification.user_id)
+    .correlate(Notification)
+    .scalar_subquery()
+)
 TITLE_QUERIES = {
-    RefType.ANNOUNCEMENT: select(Announcement.title).where(
+    RefType.ANNOUNCEMENT: select(
+        Announcement.translate_column(Announcement.title, RECIPIENT_LANGUAGE)
+    ).where(
         Announcement.id == Notification.ref_id, Announcement.status == AnnouncementStatus.PUBLISHED
     ),
-    RefType.POLL: select(Poll.question).where(Poll.id == Notification.ref_id),
-    RefType.EVENT: select(Event.title).where(Event.id == Notification.ref_id),
+    RefType.POLL: select(Poll.translate_column(Poll.question, RECIPIENT_LANGUAGE)).where(
+        Poll.id == Notification.ref_id
+    ),
+    RefType.EVENT: select(Event.translate_column(Event.title, RECIPIENT_LANGUAGE)).where(
+        Event.id == Notification.ref_id
+    ),
     RefType.FILE: select(File.name).where(File.id == Notification.ref_id, ~File.is_hidden),
-    RefType.THREAD: select(Thread.visible_title)
+    RefType.THREAD: select(Thread.select_visible_title(RECIPIENT_LANGUAGE))
     .join(Post, Post.thread_id == Thread.id)
     .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE),
 }

@@ -1,4 +1,5 @@
 from collections import defaultdict
+from datetime import datetime
 from hashlib import sha256
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from convoca.authorization.filters import match_ids
 from convoca.core.database import get_deletable_row
 from convoca.models.events import Event, EventStatus
 from convoca.models.polls import Poll, PollAddendum, PollStatus
-from convoca.models.users import User
+from convoca.models.users import Language, User
 from convoca.models.voters import PaperCount
 from convoca.polls.access import PollView, get_poll_view
 from convoca.polls.electorates import get_ineligibility_reason
@@ -20,6 +21,8 @@ from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.paper.tellers import is_teller
 from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome, PollTellers
 from convoca.polls.snapshots import get_final_results
+from convoca.polls.text_schemas import PollTextResponse, PollTranslation
+from convoca.texts.schemas import build_translation_responses
 from convoca.users.schemas import summarize_user
 
 
@@ -59,12 +62,14 @@ def build_detail(
     actor: Actor, view: PollView, author: User | None, addenda: list[Addendum]
 ) -> PollDetail:
     poll = view.poll
+    language = poll.get_translation_language(actor.language)
+    text = poll.get_text(language)
     return PollDetail(
         id=poll.id,
         version=poll.version,
         community_id=poll.community_id,
         kind=poll.kind,
-        question=poll.question,
+        question=text.question,
         status=poll.status,
         anonymous=poll.anonymous,
         electorate=poll.electorate,
@@ -77,10 +82,18 @@ def build_detail(
         has_paper_ballot=view.participation.has_paper_ballot,
         can_vote=view.can_vote,
         author=summarize_user(author),
-        description=poll.description,
+        description=text.description,
+        text_format=poll.text_format,
+        translation_language=language,
+        original=PollTextResponse.model_validate(poll) if language else None,
+        translations=build_translation_responses(poll, PollTranslation),
+        late_translation_times={
+            Language(key): datetime.fromisoformat(time)
+            for key, time in poll.late_translation_times.items()
+        },
         addenda=addenda,
         lot=build_lot(poll),
-        options=OPTIONS_ADAPTER.validate_python(poll.options),
+        options=OPTIONS_ADAPTER.validate_python(text.options),
         config=CONFIG_ADAPTER.validate_python(poll.config),
         quorum_percent=poll.quorum_percent,
         quorum_count=poll.quorum_count,

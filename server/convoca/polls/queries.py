@@ -26,14 +26,14 @@ STATUSES_BY_PHASE = {
 }
 
 
-def build_summary(view: PollView) -> PollSummary:
+def build_summary(actor: Actor, view: PollView) -> PollSummary:
     poll = view.poll
     return PollSummary(
         id=poll.id,
         version=poll.version,
         community_id=poll.community_id,
         kind=poll.kind,
-        question=poll.question,
+        question=poll.get_text(actor.language).question,
         status=poll.status,
         anonymous=poll.anonymous,
         electorate=poll.electorate,
@@ -69,7 +69,7 @@ async def sync_and_list_polls(
         sort_keys=[Poll.closes_at, Poll.id],
         descending=query.phase in (None, PollPhase.ENDED),
     )
-    items = [build_summary(build_poll_view(*row)) for row in result.rows]
+    items = [build_summary(actor, build_poll_view(*row)) for row in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)
 
 

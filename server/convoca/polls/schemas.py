@@ -8,12 +8,21 @@ from pydantic import Field, model_validator
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import Page, PageRequest
-from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel
 from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
+from convoca.models.users import Language
 from convoca.models.voters import Electorate
 from convoca.polls.kinds.registry import Answer, PollConfig, Tally, get_kind_definition
 from convoca.polls.options import MAX_OPTION_COUNT, OptionContent, PollOption
+from convoca.polls.text_schemas import (
+    Description,
+    PollTextResponse,
+    PollTranslation,
+    PollTranslationRequest,
+    Question,
+)
+from convoca.texts.schemas import TranslatableDetail, TranslatableRequest
 from convoca.users.schemas import UserSummary
 
 
@@ -21,7 +30,7 @@ class PollTerms(RequestModel):
     """What voters are asked and promised. The first ballot locks it, and the description."""
 
     kind: PollKind
-    question: SingleLine = Field(min_length=1, max_length=200)
+    question: Question
     options: list[OptionContent] = Field(default_factory=list, max_length=MAX_OPTION_COUNT)
     config: PollConfig = Field(description="May omit its kind, or be omitted if it has no fields.")
     electorate: Electorate = Electorate.MEMBERS
@@ -77,10 +86,16 @@ class PollTerms(RequestModel):
         return self
 
 
-class PollContent(PollTerms):
-    description: str = Field(default="", max_length=5000)
+class PollContent(PollTerms, TranslatableRequest[PollTranslationRequest]):
+    description: Description = ""
     opens_at: Instant | None = Field(default=None, description="Null opens the poll at once.")
     closes_at: Instant
+
+    @model_validator(mode="after")
+    def check_translated_options(self) -> Self:
+        for translation in filter(None, (self.translations or {}).values()):
+            translation.check_options(self.options)
+        return self
 
 
 class PollCreate(PollContent, IdempotentRequest):
@@ -221,9 +236,12 @@ class PollSummary(ResponseModel):
     can_vote: bool
 
 
-class PollDetail(PollSummary):
+class PollDetail(PollSummary, TranslatableDetail[PollTextResponse, PollTranslation]):
     author: UserSummary | None
     description: str
+    late_translation_times: dict[Language, datetime] = Field(
+        description="The translations that were added after the first ballot."
+    )
     addenda: list[Addendum] = Field(description="Oldest first.")
     lot: PollLot | None = Field(description="Null before the opening, and in a kind without lots.")
     options: list[PollOption]

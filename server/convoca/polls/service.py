@@ -12,8 +12,7 @@ from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attemp
 from convoca.authorization.versions import increment_version
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
-from convoca.core.search_text import build_search_text
-from convoca.discussions.subject_threads import create_subject_thread, rename_thread
+from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
 from convoca.models.notifications import NotificationKind
@@ -29,8 +28,14 @@ from convoca.polls.lifecycle import (
 )
 from convoca.polls.reminders import choose_reminder_time
 from convoca.polls.schemas import OutcomeRequest, PollContent, PollCreate, PollTerms, PollUpdate
+from convoca.polls.translations import (
+    has_new_wording,
+    restore_original_wording,
+    update_translations,
+)
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
+from convoca.texts.editing import apply_translations
 
 # Every ballot repeats the option ids, so their length sets the cost of a recount.
 OPTION_ID_BYTES = 6
@@ -89,8 +94,6 @@ def apply_description_and_schedule(poll: Poll, content: PollContent) -> None:
     if is_draft or poll.remind_at is not None:
         poll.remind_at = choose_reminder_time(poll.opens_at, poll.closes_at)
     poll.description = content.description
-    labels = [option.label for option in content.options]
-    poll.search_text = build_search_text(content.question, content.description, *labels)
 
 
 async def create_poll(
@@ -114,10 +117,12 @@ async def create_poll(
     )
     apply_terms(poll, request)
     apply_description_and_schedule(poll, request)
+    apply_translations(poll, request, is_original_changed=True)
     poll.thread_id = await create_subject_thread(
         session, SubjectType.POLL, poll.id, community_id=community_id, title=poll.question
     )
     session.add(poll)
+    await copy_titles_to_thread(session, poll)
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
     await sync_poll_status(session, poll.id, key_store=key_store)
 
@@ -153,8 +158,10 @@ async def update_poll(
 
     increment_version(poll, request.expected_version)
     require_same_voting_rights(poll, request)
+    restore_original_wording(poll, request, actor.language)
+    is_original_changed = has_new_wording(poll, request)
     has_new_terms = not has_same_terms(poll, request)
-    if has_new_terms or request.description != poll.description:
+    if has_new_terms or is_original_changed:
         if poll.has_ballots:
             raise ConflictError(
                 ErrorCode.POLL_LOCKED, "after the first ballot, only closesAt can change"
@@ -162,8 +169,9 @@ async def update_poll(
         poll.revision += 1
     if has_new_terms:
         apply_terms(poll, request)
-        await rename_thread(session, poll.thread_id, poll.question)
     apply_description_and_schedule(poll, request)
+    update_translations(poll, request, is_original_changed=is_original_changed)
+    await copy_titles_to_thread(session, poll)
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)
     await sync_poll_status(session, poll.id, key_store=key_store)
 

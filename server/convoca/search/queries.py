@@ -17,16 +17,19 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 
 from convoca.announcements.queries import IS_PUBLISHED
 from convoca.authorization.filters import match_ids
+from convoca.core.formatted_text import TextFormat, convert_to_plain_text
 from convoca.discussions.read_state import IS_VISIBLE_POST
 from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
 from convoca.models.events import Event
 from convoca.models.files import Directory, File
 from convoca.models.polls import Poll
+from convoca.models.translations import Translatable
+from convoca.models.users import Language
 from convoca.search.schemas import SearchResultType
 from convoca.search.words import SearchTerms, match_vector
 
@@ -37,12 +40,22 @@ class Match(NamedTuple):
     community_id: UUID
     title: str
     created_at: datetime
-    text: str
+    location: str
+    body: str
+    text_format: str
+    details: str | None
     post_id: UUID | None
 
+    @property
+    def text(self) -> str:
+        """The plain texts other than `title`, from which the excerpt is taken."""
+        body = convert_to_plain_text(self.body, TextFormat(self.text_format))
+        return " · ".join(filter(None, [self.location, body, self.details]))
 
-MatchSelect = Select[str, UUID, UUID, str, datetime, str, UUID]
 
+MatchSelect = Select[str, UUID, UUID, str, datetime, str, str, str, str, UUID]
+
+NO_TEXT = literal("")
 NO_POST_ID = cast(null(), Uuid())
 
 
@@ -52,22 +65,27 @@ def select_matches(
     *,
     title: SQLColumnExpression[str],
     created_at: SQLColumnExpression[datetime],
-    texts: list[SQLColumnExpression[str]],
+    location: SQLColumnExpression[str] = NO_TEXT,
+    body: SQLColumnExpression[str] = NO_TEXT,
+    details: SQLColumnExpression[str] = NO_TEXT,
     post_id: SQLColumnExpression[UUID] = NO_POST_ID,
 ) -> MatchSelect:
-    """`texts` are the item's texts other than `title`, from which the excerpt is taken."""
+    text_format = model.text_format if issubclass(model, Translatable) else TextFormat.PLAIN
     return select(
         literal(result_type.value).label("type"),
         model.id,
         model.community_id,
         title.label("title"),
         created_at.label("created_at"),
-        func.concat_ws(" · ", null(), *(func.nullif(text, "") for text in texts)).label("text"),
+        location.label("location"),
+        body.label("body"),
+        cast(text_format, Text).label("text_format"),
+        details.label("details"),
         post_id.label("post_id"),
     )
 
 
-def select_announcement_matches(terms: SearchTerms) -> MatchSelect:
+def select_announcement_matches(terms: SearchTerms, language: Language | None) -> MatchSelect:
     attachment_names = select(File.name).where(
         File.announcement_id == Announcement.id,
         ~File.is_hidden,
@@ -76,40 +94,47 @@ def select_announcement_matches(terms: SearchTerms) -> MatchSelect:
     return select_matches(
         SearchResultType.ANNOUNCEMENT,
         Announcement,
-        title=Announcement.title,
+        title=Announcement.translate_column(Announcement.title, language),
         created_at=Announcement.published_at,
-        texts=[Announcement.body, attachment_names.limit(1).scalar_subquery()],
+        body=Announcement.translate_column(Announcement.body, language),
+        details=attachment_names.limit(1).scalar_subquery(),
     ).where(
         IS_PUBLISHED,
         match_vector(Announcement.search_vector, terms.every_word) | attachment_names.exists(),
     )
 
 
-def select_poll_matches(terms: SearchTerms) -> MatchSelect:
-    option = func.jsonb_array_elements(Poll.options).column_valued()
+def select_poll_matches(terms: SearchTerms, language: Language | None) -> MatchSelect:
+    translated_options = func.jsonb_extract_path(Poll.translations, cast(language, Text), "options")
+    options = func.coalesce(
+        translated_options.op("||", return_type=JSONB)(Poll.options), Poll.options
+    )
+    option = func.jsonb_array_elements(options).column_valued()
     labels = select(func.string_agg(func.nullif(option.op("->>")("label"), ""), " · ", type_=Text))
     return select_matches(
         SearchResultType.POLL,
         Poll,
-        title=Poll.question,
+        title=Poll.translate_column(Poll.question, language),
         created_at=Poll.created_at,
-        texts=[Poll.description, labels.scalar_subquery()],
+        body=Poll.translate_column(Poll.description, language),
+        details=labels.scalar_subquery(),
     ).where(match_vector(Poll.search_vector, terms.every_word))
 
 
-def select_event_matches(terms: SearchTerms) -> MatchSelect:
+def select_event_matches(terms: SearchTerms, language: Language | None) -> MatchSelect:
     return select_matches(
         SearchResultType.EVENT,
         Event,
-        title=Event.title,
+        title=Event.translate_column(Event.title, language),
         created_at=Event.created_at,
-        texts=[Event.location, Event.description],
+        location=Event.translate_column(Event.location, language),
+        body=Event.translate_column(Event.description, language),
     ).where(match_vector(Event.search_vector, terms.every_word))
 
 
 def select_file_matches(terms: SearchTerms) -> MatchSelect:
     return select_matches(
-        SearchResultType.FILE, File, title=File.name, created_at=File.created_at, texts=[]
+        SearchResultType.FILE, File, title=File.name, created_at=File.created_at
     ).where(
         File.directory_path.is_not(None),
         ~File.is_hidden,
@@ -123,11 +148,12 @@ def select_directory_matches(terms: SearchTerms) -> MatchSelect:
         Directory,
         title=func.split_part(Directory.path, "/", -1),
         created_at=Directory.created_at,
-        texts=[],
     ).where(match_vector(Directory.search_vector, terms.every_word))
 
 
-def select_thread_matches(terms: SearchTerms, candidate_ids: set[UUID] | None) -> MatchSelect:
+def select_thread_matches(
+    terms: SearchTerms, language: Language | None, candidate_ids: set[UUID] | None
+) -> MatchSelect:
     """Select the threads whose title and one post together contain every word.
 
     `candidate_ids`, if known, holds every thread in which a post matches without the title.
@@ -146,9 +172,9 @@ def select_thread_matches(terms: SearchTerms, candidate_ids: set[UUID] | None) -
     threads = select_matches(
         SearchResultType.THREAD,
         Thread,
-        title=Thread.visible_title,
+        title=Thread.select_visible_title(language),
         created_at=Thread.created_at,
-        texts=[first_match.c.body],
+        body=first_match.c.body,
         post_id=first_match.c.id,
     ).join_from(Thread, first_match, true())
     if candidate_ids is None:

@@ -7,6 +7,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
 from convoca.communities.queries import list_joined_subtree_ids
 from convoca.core.pagination import Page, PageRequest, fetch_page, limit_to_page
+from convoca.models.users import Language
 from convoca.search import queries
 from convoca.search.excerpts import build_match_excerpt
 from convoca.search.queries import Match, MatchSelect
@@ -31,15 +32,15 @@ def select_page(
 
 
 def list_match_statements(
-    terms: SearchTerms, candidate_thread_ids: set[UUID] | None
+    terms: SearchTerms, language: Language | None, candidate_thread_ids: set[UUID] | None
 ) -> list[MatchSelect]:
     return [
-        queries.select_announcement_matches(terms),
-        queries.select_poll_matches(terms),
-        queries.select_event_matches(terms),
+        queries.select_announcement_matches(terms, language),
+        queries.select_poll_matches(terms, language),
+        queries.select_event_matches(terms, language),
         queries.select_file_matches(terms),
         queries.select_directory_matches(terms),
-        queries.select_thread_matches(terms, candidate_thread_ids),
+        queries.select_thread_matches(terms, language, candidate_thread_ids),
     ]
 
 
@@ -64,7 +65,9 @@ async def search_community(
         return Page(items=[], next_cursor=None)
 
     await session.execute(CONFIGURE_PLANNER)
-    statements = list_match_statements(terms, await find_candidate_thread_ids(session, terms))
+    statements = list_match_statements(
+        terms, actor.language, await find_candidate_thread_ids(session, terms)
+    )
     # Each type has its own limit, so that a frequent word is not looked up in every item.
     pages = union_all(
         *(select_page(statement, community_ids, query) for statement in statements)

@@ -1,0 +1,43 @@
+from convoca.core.clock import get_current_time
+from convoca.core.errors import ConflictError, ErrorCode
+from convoca.models.polls import Poll
+from convoca.models.users import Language
+from convoca.polls.options import OptionContent
+from convoca.polls.schemas import PollUpdate
+from convoca.texts.editing import apply_translations, restore_original_fields
+
+
+def restore_original_wording(poll: Poll, request: PollUpdate, language: Language | None) -> None:
+    """Extend `restore_original_fields` to the labels of the options."""
+    restore_original_fields(poll, request, language)
+    translated_options = map(OptionContent.model_validate, poll.get_text(language).options)
+    if request.translations is None and request.options == list(translated_options):
+        request.options = [OptionContent.model_validate(option) for option in poll.options]
+
+
+def has_new_wording(poll: Poll, request: PollUpdate) -> bool:
+    labels = [option.label for option in request.options if option.label]
+    return (
+        (request.question, request.description) != (poll.question, poll.description)
+        or labels != poll.get_text(None).labels
+        or request.changes_text_format(poll)
+    )
+
+
+def update_translations(poll: Poll, request: PollUpdate, *, is_original_changed: bool) -> None:
+    """An outdated translation is not locked, because no voter has been shown it."""
+    previous_translations = poll.translations
+    apply_translations(poll, request, is_original_changed=is_original_changed)
+
+    if any(poll.translations.get(key) != text for key, text in previous_translations.items()):
+        if poll.has_ballots:
+            raise ConflictError(
+                ErrorCode.POLL_LOCKED, "after the first ballot, translations can only be added"
+            )
+        poll.revision += 1
+    if poll.has_ballots:
+        added_languages = poll.translations.keys() - previous_translations.keys()
+        poll.late_translation_times = {
+            **poll.late_translation_times,
+            **dict.fromkeys(added_languages, get_current_time().isoformat()),
+        }

@@ -1,0 +1,6 @@
+export const UNTRANSLATED = {
+  textFormat: 'markdown',
+  translationLanguage: null,
+  original: null,
+  translations: {},
+} as const;
