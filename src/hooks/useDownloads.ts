@@ -17,7 +17,7 @@ export function buildExportName(title: string, extension: string): string {
   return `${[...safeTitle].slice(0, MAX_EXPORT_NAME_LENGTH).join('').trim() || 'Convoca'}.${extension}`;
 }
 
-/** Fetches a document that the server generates, and opens it in the share sheet. */
+/** Fetches a document that the server generates. A calendar is opened, and any other shared. */
 export function useExport(url: string, title: string, extension: keyof typeof EXPORT_MIME_TYPES) {
   const sendRawRequest = useRawRequest();
   const { fileSharing } = useAdapters();
@@ -32,7 +32,9 @@ export function useExport(url: string, title: string, extension: keyof typeof EX
       name: buildExportName(title, extension),
       mimeType: EXPORT_MIME_TYPES[extension],
     };
-    await fileSharing.shareBytes(file, new Uint8Array(content));
+    const bytes = new Uint8Array(content);
+    if (extension === 'ics') await fileSharing.openBytes(file, bytes);
+    else await fileSharing.shareBytes(file, bytes);
   });
 }
 
@@ -45,17 +47,25 @@ export function useFileSource(fileId: string) {
   );
 }
 
-/** Downloads a stored file, and opens it in the share sheet. */
+/** Downloads a stored file, and opens it in a viewer or in the share sheet. */
 export function useFileDownload(fileId: string) {
   const sendRawRequest = useRawRequest();
   const { fileSharing } = useAdapters();
   const { uri, headers } = useFileSource(fileId);
   const [markSeen] = useMarkFilesSeenMutation();
 
-  return useAction(async () => {
+  async function prepareDownload() {
     // The native download reports no cause, so this request detects being offline or a deletion.
     const { name, mime } = await sendRawRequest<FileMetadata>({ url: `/files/${fileId}/metadata` });
     void markSeen({ fileIds: [fileId] });
-    await fileSharing.shareDownload({ name, mimeType: mime }, uri, headers);
-  });
+    return { name, mimeType: mime };
+  }
+  const open = useAction(async () =>
+    fileSharing.openDownload(await prepareDownload(), uri, headers),
+  );
+  const share = useAction(async () =>
+    fileSharing.shareDownload(await prepareDownload(), uri, headers),
+  );
+
+  return { open, share, canOpenInViewer: fileSharing.canOpenInViewer };
 }

@@ -1,4 +1,6 @@
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import {
   useCreateCalendarFeedMutation,
   useGetCalendarFeedQuery,
@@ -51,9 +53,15 @@ function FeedLink({ communityId, url }: { communityId: string; url: string }) {
     },
     () => revokeFeed(communityId).unwrap(),
   );
+  const subscribe = useAction(() => openURL(url.replace(/^https?:/, 'webcal:')));
+  // Android has no built-in handler for webcal links.
+  const canSubscribe = Platform.OS === 'ios';
 
   return (
     <>
+      {canSubscribe && (
+        <Button icon="calendar-plus" label={t('calendarFeed.subscribe')} onPress={subscribe.run} />
+      )}
       <Card>
         <AppText>{t('calendarFeed.instructions')}</AppText>
         <Quote>
@@ -61,7 +69,12 @@ function FeedLink({ communityId, url }: { communityId: string; url: string }) {
             {url}
           </UserText>
         </Quote>
-        <Button icon="content-copy" label={t('calendarFeed.copy')} onPress={() => copyText(url)} />
+        <Button
+          variant={canSubscribe ? 'tonal' : 'filled'}
+          icon="content-copy"
+          label={t('calendarFeed.copy')}
+          onPress={() => copyText(url)}
+        />
       </Card>
       <OmittedCommunitiesNotice communityId={communityId} />
       <Notice icon="key-outline" tone="amber" message={t('calendarFeed.warning')} />

@@ -18,7 +18,7 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
   const [updateFile] = useUpdateFileMutation();
   const [deleteFile] = useDeleteFileMutation();
   const { id, name, communityId, canManage } = file;
-  const download = useFileDownload(id);
+  const { open, share, canOpenInViewer } = useFileDownload(id);
   const isMember = Boolean(useCommunity(communityId)?.role);
   const isEditable = canManage && !file.isHidden;
   const closeSheet = () => setOpenSheet(undefined);
@@ -40,9 +40,10 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
       <MenuButton
         icon="dots-vertical"
         title={name}
-        isBusy={download.isBusy}
+        isBusy={open.isBusy || share.isBusy}
         actions={[
-          { icon: 'tray-arrow-down', label: t('files.download'), onPress: download.run },
+          canOpenInViewer && { icon: 'open-in-new', label: t('sharing.open'), onPress: open.run },
+          { icon: 'tray-arrow-down', label: t('files.download'), onPress: share.run },
           isEditable && {
             icon: 'pencil-outline',
             label: t('files.rename'),

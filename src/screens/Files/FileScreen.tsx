@@ -23,13 +23,38 @@ import { formatFileSize } from '../../i18n/formatNumbers';
 import { closeScreen } from '../../utils/navigation';
 import { FileMenu } from './FileMenu';
 
+function DownloadButtons({ fileId }: { fileId: string }) {
+  const { t } = useTranslation();
+  const { open, share, canOpenInViewer } = useFileDownload(fileId);
+  return (
+    <Row wrap gap={8}>
+      {canOpenInViewer && (
+        <Button
+          fill
+          icon="open-in-new"
+          label={t('sharing.open')}
+          isBusy={open.isBusy}
+          onPress={open.run}
+        />
+      )}
+      <Button
+        fill
+        variant={canOpenInViewer ? 'tonal' : 'filled'}
+        icon="tray-arrow-down"
+        label={t('files.download')}
+        isBusy={share.isBusy}
+        onPress={share.run}
+      />
+    </Row>
+  );
+}
+
 export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
   const { t } = useTranslation();
   const { fileId } = route.params;
   const query = useGetFileQuery(fileId);
   const file = query.currentData;
   const communityLabel = useCommunityLabel(file?.communityId);
-  const download = useFileDownload(fileId);
   const [markSeen] = useMarkFilesSeenMutation();
 
   useEffect(() => {
@@ -44,14 +69,7 @@ export function FileScreen({ route, navigation }: ScreenProps<'File'>) {
           <FileMenu file={file} onDeleted={() => closeScreen(navigation)} />
         </Header>
       }
-      footer={
-        <Button
-          icon="tray-arrow-down"
-          label={t('files.download')}
-          isBusy={download.isBusy}
-          onPress={download.run}
-        />
-      }
+      footer={<DownloadButtons fileId={fileId} />}
     >
       <ScrollBody onRefresh={query.refetch}>
         {file.isHidden && <HiddenContentNotice targetId={file.id} isOwn={file.isOwn} />}

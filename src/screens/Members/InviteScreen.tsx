@@ -21,6 +21,7 @@ import { LIGHT_COLORS } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { copyText } from '../../utils/clipboard';
 import { JoinRequestsLink } from './JoinRequestsLink';
+import { PosterButton } from './PosterButton';
 import { useInvitation } from './useInvitation';
 
 function Invitation({ community }: CommunityTabProps) {
@@ -97,6 +98,7 @@ function Invitation({ community }: CommunityTabProps) {
             />
           </Row>
         )}
+        {!isExpired && <PosterButton community={community} />}
         <JoinRequestsLink communityId={community.id} />
         {community.requiresApproval ? (
           <Notice icon="shield-check-outline" tone="blue" message={t('join.approvalNeeded')} />

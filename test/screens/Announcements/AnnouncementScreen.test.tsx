@@ -83,7 +83,7 @@ describe('as a member', () => {
 
     await pressControl(/Bylaws\.pdf/);
 
-    expect(adapters.fileSharing.shareDownload).toHaveBeenCalledTimes(1);
+    expect(adapters.fileSharing.openDownload).toHaveBeenCalledTimes(1);
   });
 
   it('offers Report, but neither Edit nor Delete', async () => {

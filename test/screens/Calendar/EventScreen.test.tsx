@@ -155,14 +155,14 @@ it('lists the attendees by answer', async () => {
 it.each([
   ['Add to my calendar', '/events/meeting/ics', 'General meeting.ics'],
   ['Export all', '/communities/elm/ics', 'Elm St Tenants.ics'],
-])('opens the share sheet for "%s"', async (label, url, name) => {
+])('opens the calendar file for "%s"', async (label, url, name) => {
   const bytes = new Uint8Array([66, 69, 71]);
   server.onGet(url).reply(200, bytes.buffer);
   const { adapters } = await renderEvent();
 
   await pressControl(label);
 
-  expect(adapters.fileSharing.shareBytes).toHaveBeenCalledWith(
+  expect(adapters.fileSharing.openBytes).toHaveBeenCalledWith(
     { name, mimeType: 'text/calendar' },
     bytes,
   );

@@ -4,6 +4,8 @@ import type { AnnouncementDetail } from '../../../api/schema';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { usePrint } from '../../../hooks/usePrint';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { copyText } from '../../../utils/clipboard';
 import { closeScreen } from '../../../utils/navigation';
 
@@ -12,6 +14,9 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
   const navigation = useAppNavigation();
   const { id, communityId, canManage, isOwn } = announcement;
   const [deleteAnnouncement] = useDeleteAnnouncementMutation();
+  const isPublished = announcement.status === 'published';
+  const shareLink = useShareLink('announcement', id, announcement.title);
+  const notice = usePrint(`/announcements/${id}/print`, announcement.title);
   const deletion = useConfirmedAction(
     {
       title: t('announcements.deleteTitle'),
@@ -26,13 +31,15 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
 
   return (
     <MenuButton
+      isBusy={notice.isBusy}
       actions={[
         canManage &&
-          announcement.status === 'published' && {
+          isPublished && {
             icon: 'pencil-outline',
             label: t('common.edit'),
             onPress: () => navigation.navigate('AnnouncementEditor', { announcementId: id }),
           },
+        ...(isPublished ? [shareLink, ...notice.menuActions] : []),
         {
           icon: 'content-copy',
           label: t('common.copyText'),

@@ -9,7 +9,7 @@ import { useFileDownload } from '../../../hooks/useDownloads';
 import { formatFileSize } from '../../../i18n/formatNumbers';
 
 export function Attachment({ file }: { file: FileMetadata }) {
-  const download = useFileDownload(file.id);
+  const { open } = useFileDownload(file.id);
   return (
     <>
       <ImagePreview file={file} />
@@ -19,13 +19,13 @@ export function Attachment({ file }: { file: FileMetadata }) {
           title={file.name}
           subtitle={formatFileSize(file.sizeBytes)}
           trailing={
-            download.isBusy ? (
+            open.isBusy ? (
               <ActivityIndicator size={20} />
             ) : (
               <Icon name="tray-arrow-down" color="neutral" />
             )
           }
-          onPress={download.run}
+          onPress={open.run}
         />
       </RowGroup>
     </>

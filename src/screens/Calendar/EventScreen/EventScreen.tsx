@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
 import { PollLink } from './PollLink';
@@ -35,17 +36,19 @@ function EventMenu({ event }: { event: EventDetail }) {
     },
     () => cancelEvent(event.id).unwrap(),
   );
+  const shareLink = useShareLink('event', event.id, event.title);
+  const isEditable = event.canManage && event.status !== 'cancelled';
 
-  if (!event.canManage || event.status === 'cancelled') return null;
   return (
     <MenuButton
       actions={[
-        {
+        shareLink,
+        isEditable && {
           icon: 'pencil-outline',
           label: t('common.edit'),
           onPress: () => navigation.navigate('EventEditor', { eventId: event.id }),
         },
-        {
+        isEditable && {
           icon: 'calendar-remove-outline',
           label: t('events.cancel'),
           isDestructive: true,
