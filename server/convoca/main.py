@@ -2,6 +2,7 @@
 
 import gc
 import logging
+import resource
 
 import uvicorn
 from fastapi import FastAPI
@@ -44,7 +45,9 @@ def create_production_app() -> FastAPI:
     adapters = Adapters(
         email_sender=SmtpEmailSender(SmtpSettings()),
         push_sender=create_push_sender(settings),
-        file_storage=DiskFileStorage(settings.file_storage_directory),
+        file_storage=DiskFileStorage(
+            settings.file_storage_directory, min_free_bytes=settings.min_free_disk_mb * 1024**2
+        ),
         ballot_key_store=DiskBallotKeyStore(settings.ballot_key_directory),
     )
     app = create_app(settings, adapters)
@@ -54,9 +57,16 @@ def create_production_app() -> FastAPI:
     return app
 
 
+def raise_open_file_limit() -> None:
+    """Each connection uses a file descriptor, and systemd's default soft limit is 1,024."""
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (hard_limit, hard_limit))
+
+
 def main() -> None:
     # Validated before any worker starts, because uvicorn restarts a worker that fails.
     exit_on_invalid_settings(ListenSettings, ProductionSettings, SmtpSettings)
+    raise_open_file_limit()
 
     listen_settings = ListenSettings()
     uvicorn.run(

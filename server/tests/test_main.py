@@ -1,6 +1,7 @@
 """Production settings and wiring. No test here starts a server or opens a connection."""
 
 import os
+import resource
 from unittest.mock import Mock, patch
 
 import httpx
@@ -55,6 +56,15 @@ def test_startup_names_a_missing_variable(environment, name):
         ("BALLOT_KEY_DIRECTORY", "files/keys", "must not contain BALLOT_KEY_DIRECTORY"),
         ("SMTP_SECURITY", "none", "SMTP_SECURITY.* remote SMTP_HOST=smtp.invalid"),
         ("SMTP_FROM_ADDRESS", "Convoca", "SMTP_FROM_ADDRESS"),
+        ("SMTP_FROM_ADDRESS", "Tenants Union, Inc. <a@example.org>", "SMTP_FROM_ADDRESS.* quotes"),
+        ("SMTP_FROM_ADDRESS", "Convoca a@example.org", "SMTP_FROM_ADDRESS.* one address"),
+        ("SMTP_USERNAME", "convoca", "SMTP_PASSWORD.* together with SMTP_USERNAME"),
+        ("DATABASE_URL", "postgresql://convoca:a/b@db.invalid/convoca", "DATABASE_URL.* %2F"),
+        ("DATABASE_URL", "postgresql://convoca:1/b@db.invalid/convoca", "DATABASE_URL.* %2F"),
+        ("DATABASE_URL", "postgresql://convoca:a#b@db.invalid/convoca", "DATABASE_URL.* %23"),
+        ("DATABASE_URL", "postgresql://convoca:a@b@db.invalid/convoca", "DATABASE_URL.* %40"),
+        ("FILE_STORAGE_DIRECTORY", "/dev/null/files", "FILE_STORAGE_DIRECTORY.* can write to"),
+        ("COMMUNITY_CREATORS", "dana", "COMMUNITY_CREATORS.* not a valid email address"),
     ],
 )
 def test_startup_is_refused_with_an_invalid_setting(environment, name, value, expected_message):
@@ -62,6 +72,33 @@ def test_startup_is_refused_with_an_invalid_setting(environment, name, value, ex
 
     with pytest.raises(SystemExit, match=expected_message):
         main()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("SMTP_FROM_ADDRESS", '"Tenants Union, Inc." <a@example.org>'),
+        ("SMTP_FROM_ADDRESS", "Asociación St. Luis <a@example.org>"),
+        ("SMTP_FROM_ADDRESS", "a@example.org"),
+        ("DATABASE_URL", "postgresql://convoca:a%2F%23%40@[::1]:5432/convoca?sslmode=verify-full"),
+        ("DATABASE_URL", "postgres:///convoca?host=/run/postgresql"),
+    ],
+)
+def test_valid_setting_is_accepted(environment, run_server, name, value):
+    environment[name] = value
+
+    main()
+
+    run_server.assert_called_once()
+
+
+def test_soft_limit_of_open_files_is_raised_to_the_hard_limit():
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (1024, hard_limit))
+
+    main()
+
+    assert resource.getrlimit(resource.RLIMIT_NOFILE) == (hard_limit, hard_limit)
 
 
 def test_startup_error_omits_the_rejected_secret(environment):

@@ -27,10 +27,13 @@ class DiskBallotKeyStore:
         self.directory = directory
 
     def create_key(self, poll_id: UUID) -> bytes:
+        return self.store_key(poll_id, token_bytes(KEY_SIZE_BYTES))
+
+    def store_key(self, poll_id: UUID, key: bytes) -> bytes:
         key_path = self.get_key_path(poll_id)
         temporary_path = key_path.with_suffix(f".{uuid4().hex}")
         temporary_path.touch(mode=0o600)
-        temporary_path.write_bytes(token_bytes(KEY_SIZE_BYTES))
+        temporary_path.write_bytes(key)
         sync_to_disk(temporary_path)
         # A link is atomic and never replaces a file, so concurrent workers get the same key.
         with suppress(FileExistsError):

@@ -38,6 +38,10 @@ class UnregisteredTokenError(DeliveryError):
     """Apple or Google does not know the token, so no later push can reach it."""
 
 
+class PlatformDisabledError(DeliveryError):
+    """The gateway has no credentials for the token's platform."""
+
+
 class PushSender(Protocol):
     is_enabled: bool
 
@@ -107,4 +111,6 @@ class GatewayPushSender:
                 raise UnregisteredTokenError(reason)
             raise DeliveryError(reason)
         if result.counts == 0:
-            raise DeliveryError(f"counts=0, so platform={token.platform} is off in the gateway")
+            raise PlatformDisabledError(
+                f"counts=0, so platform={token.platform} is off in the gateway"
+            )

@@ -13,6 +13,7 @@ from convoca.communities.schemas import (
 )
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page
+from convoca.core.settings import AppSettings
 
 router = APIRouter(tags=["communities"])
 
@@ -26,9 +27,9 @@ async def list_communities(
 
 @router.post("/communities", status_code=HTTPStatus.CREATED)
 async def create_community(
-    session: DatabaseSession, actor: CurrentActor, request: CommunityCreate
+    session: DatabaseSession, settings: AppSettings, actor: CurrentActor, request: CommunityCreate
 ) -> CommunityResponse:
-    return await service.create_community(session, actor=actor, request=request)
+    return await service.create_community(session, settings=settings, actor=actor, request=request)
 
 
 @router.get("/communities/{community_id}")

@@ -10,6 +10,7 @@ from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attemp
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.authorization.versions import increment_version
 from convoca.communities.admission import APPLICANT_WAS_REMOVED, admit_applicants
+from convoca.communities.creation_limits import authorize_root_creation
 from convoca.communities.invite_codes import assign_invite_code
 from convoca.communities.members import (
     find_membership,
@@ -25,6 +26,7 @@ from convoca.communities.schemas import (
     SubCommunityCreate,
 )
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
+from convoca.core.settings import CommunityCreationSettings
 from convoca.core.text import build_comparison_key
 from convoca.models.communities import Community, Role
 from convoca.realtime.publisher import publish_event
@@ -53,12 +55,16 @@ async def find_created_community(
 
 
 async def create_community(
-    session: AsyncSession, *, actor: Actor, request: CommunityCreate
+    session: AsyncSession,
+    *,
+    settings: CommunityCreationSettings,
+    actor: Actor,
+    request: CommunityCreate,
 ) -> CommunityResponse:
     await lock_active_user(session, actor.id)
     if community := await find_created_community(session, actor, request.id, parent_id=None):
         return await build_creator_response(session, actor, community)
-    await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+    await authorize_root_creation(session, settings, actor.id)
 
     community = Community(**request.model_dump(), root_id=request.id, created_by=actor.id)
     assign_invite_code(community)

@@ -23,6 +23,7 @@ class LockScope(IntEnum):
     MODERATION = 4
     CLIENT_ID = 5
     VOTER_ACCOUNTS = 6
+    BACKUP = 7
 
 
 async def acquire_lock(

@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import (
+    AfterValidator,
     DirectoryPath,
     EmailStr,
     Field,
@@ -15,10 +16,19 @@ from pydantic import (
     ValidationInfo,
     field_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from convoca.core.setting_validators import (
+    validate_database_url,
+    validate_mailbox,
+    validate_writable_directory,
+)
+from convoca.core.text import normalize_email
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 12
+
+WritableDirectory = Annotated[Path, AfterValidator(validate_writable_directory)]
 
 
 def is_loopback_host(host: str) -> bool:
@@ -43,15 +53,42 @@ class ListenSettings(EnvironmentSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     database_pool_size: int = Field(default=10, ge=1)
 
 
 class BallotKeySettings(EnvironmentSettings):
-    ballot_key_directory: Path
+    ballot_key_directory: WritableDirectory
 
 
-class Settings(DatabaseSettings):
+class StorageSettings(BallotKeySettings, DatabaseSettings):
+    file_storage_directory: WritableDirectory
+
+    @field_validator("file_storage_directory")
+    @classmethod
+    def reject_nested_key_directory(cls, directory: Path, info: ValidationInfo) -> Path:
+        key_directory = info.data.get("ballot_key_directory")
+        if key_directory and key_directory.resolve().is_relative_to(directory.resolve()):
+            raise ValueError(
+                "must not contain BALLOT_KEY_DIRECTORY, which backups must not archive"
+            )
+        return directory
+
+
+class CommunityCreationSettings(EnvironmentSettings):
+    max_communities_per_user: int = Field(default=20, ge=0)
+    # If empty, every user can create root communities.
+    community_creators: Annotated[frozenset[EmailStr], NoDecode] = frozenset()
+
+    @field_validator("community_creators", mode="before")
+    @classmethod
+    def split_addresses(cls, addresses: object) -> object:
+        if isinstance(addresses, str):
+            return [normalize_email(address) for address in addresses.replace(",", " ").split()]
+        return addresses
+
+
+class Settings(CommunityCreationSettings, DatabaseSettings):
     secret_key: SecretStr
     public_url: HttpUrl
     smtp_max_connections: int = Field(default=4, ge=1)
@@ -79,20 +116,10 @@ class Settings(DatabaseSettings):
         return str(self.public_url).rstrip("/") + path
 
 
-class ProductionSettings(BallotKeySettings, Settings):
-    file_storage_directory: Path
+class ProductionSettings(StorageSettings, Settings):
+    min_free_disk_mb: int = Field(default=1024, ge=0)
     push_gateway_url: HttpUrl | None = None
     push_ios_bundle_id: str = "org.convoca.app"
-
-    @field_validator("file_storage_directory")
-    @classmethod
-    def reject_nested_key_directory(cls, directory: Path, info: ValidationInfo) -> Path:
-        key_directory = info.data.get("ballot_key_directory")
-        if key_directory and key_directory.resolve().is_relative_to(directory.resolve()):
-            raise ValueError(
-                "must not contain BALLOT_KEY_DIRECTORY, which backups must not archive"
-            )
-        return directory
 
     @field_validator("public_url")
     @classmethod
@@ -117,7 +144,16 @@ class SmtpSettings(EnvironmentSettings):
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None
-    from_address: str = Field(pattern=r"\S@\S")
+    from_address: Annotated[str, Field(pattern=r"^.*\S@\S.*$"), AfterValidator(validate_mailbox)]
+
+    @field_validator("password")
+    @classmethod
+    def require_complete_login(
+        cls, password: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        if (password is None) != (info.data.get("username") is None):
+            raise ValueError("must be set together with SMTP_USERNAME")
+        return password
 
     @field_validator("security")
     @classmethod

@@ -3,11 +3,12 @@
 import logging
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.core.clock import get_current_time
+from convoca.core.locks import LockScope
 from convoca.models.files import File, StorageDeletion
 
 logger = logging.getLogger(__name__)
@@ -24,8 +25,16 @@ async def delete_files(session: AsyncSession, *conditions: ColumnElement[bool]) 
     session.add_all(StorageDeletion(storage_key=key, due_at=now) for key in storage_keys)
 
 
+async def suspend_storage_deletions(session: AsyncSession) -> None:
+    """Keep all stored bytes until the transaction ends, so that a backup lacks no file."""
+    await session.execute(select(func.pg_advisory_xact_lock(LockScope.BACKUP.value, 0)))
+
+
 async def delete_stored_bytes(session: AsyncSession, *, storage: FileStorage) -> int:
     """Claim and run one batch of due storage deletions. Return their number."""
+    backup_lock = func.pg_try_advisory_xact_lock_shared(LockScope.BACKUP.value, 0)
+    if not await session.scalar(select(backup_lock)):
+        return 0
     result = await session.scalars(
         select(StorageDeletion)
         .where(StorageDeletion.due_at <= get_current_time())

@@ -10,6 +10,7 @@ from convoca.communities.members import start_membership
 from convoca.communities.schemas import CommunityCreate, SubCommunityCreate
 from convoca.communities.service import create_community, create_sub_community
 from convoca.core.clock import get_current_time
+from convoca.core.settings import CommunityCreationSettings
 from convoca.memberships.join_requests import create_join_request
 from convoca.models.communities import Community, Role
 from dev.seed import users
@@ -81,8 +82,11 @@ async def add_members(session: AsyncSession, seed: CommunitySeed, *, age_days: i
 
 async def seed_root_community(session: AsyncSession, seed: CommunitySeed, code: str) -> Community:
     request = CommunityCreate(id=seed.id, name=seed.name, description=seed.description)
+    default_settings = CommunityCreationSettings.model_construct()
     with backdate_clock(days=365):
-        await create_community(session, actor=seed.organizer, request=request)
+        await create_community(
+            session, settings=default_settings, actor=seed.organizer, request=request
+        )
     community = await add_members(session, seed, age_days=360)
     community.invite_code = code
     community.invite_expires_at = get_current_time() + INVITE_CODE_LIFETIME

@@ -1,17 +1,6 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
-
-from convoca.cli import main
-
-
-@pytest.fixture
-def run_cli(app, settings, adapters, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("BALLOT_KEY_DIRECTORY", str(adapters.ballot_key_store.directory))
-    # `main` starts its own event loop.
-    return lambda *argv: asyncio.to_thread(main, list(argv))
 
 
 async def test_operator_cancels_an_overdue_poll_whose_key_is_lost(
