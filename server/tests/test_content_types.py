@@ -9,6 +9,9 @@ from convoca.notifications.visibility import TITLE_QUERIES
 
 CONTENT_TABLES = [table for table in Base.metadata.sorted_tables if "search_text" in table.columns]
 EXEMPTIONS = {
+    ("search", "roster_entries"): "Organizers search it on its own screen.",
+    ("alerts", "roster_entries"): "It causes no alerts.",
+    ("moderation", "roster_entries"): "Only organizers write it.",
     ("alerts", "directories"): "Only its files cause alerts.",
     ("moderation", "directories"): "Organizers rename or delete it.",
     ("moderation", "events"): "Only organizers write it, and any of them can cancel it.",

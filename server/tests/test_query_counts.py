@@ -20,6 +20,7 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/communities/{community_id}/moderation-actions": {},
     "/communities/{community_id}/polls": {},
     "/communities/{community_id}/reports": {},
+    "/communities/{community_id}/roster": {},
     "/communities/{community_id}/search": {"query": "repair"},
     "/communities/{community_id}/threads": {},
     "/events/{event_id}/attendees": {},
@@ -98,6 +99,9 @@ async def path_ids(factory, community):
     poll = await factory.create_poll(community, "open_text", labels=())
     await factory.cast_ballot(poll, community.organizer, text="The roof")
     for author in authors:
+        entry = await factory.create_content(community, "roster", {"displayName": "Sam Okafor"})
+        link_path = f"/roster-entries/{entry['id']}/user"
+        await factory.send_request("PUT", link_path, author, json={"userId": author.id})
         await factory.set_rsvp(meeting, author)
         await create_announcement_history(factory, community, announcement, author)
         await factory.cast_ballot(poll, author, text="The boiler")

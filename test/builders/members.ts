@@ -44,6 +44,7 @@ export function buildInvite(overrides: Partial<Invite> = {}): Invite {
     requiresApproval: false,
     joinQuestion: '',
     status: 'not_member',
+    rosterMatches: [],
     ...overrides,
   };
 }

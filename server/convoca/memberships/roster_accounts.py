@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.versions import increment_version
-from convoca.communities.members import find_membership, lock_memberships, start_membership
+from convoca.communities.members import find_membership, start_membership
 from convoca.communities.queries import list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.memberships.roster_links import set_entry_user
@@ -87,8 +87,8 @@ async def remove_entry(session: AsyncSession, *, actor: Actor, entry_id: UUID) -
     await delete_entry(session, entry)
 
 
-async def erase_linked_entry(session: AsyncSession, community: Community, user_id: UUID) -> None:
-    await lock_memberships(session, community)
-    if entry := await find_linked_entry(session, community.id, user_id):
+async def erase_linked_entry(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:
+    """The caller holds `lock_memberships`."""
+    if entry := await find_linked_entry(session, community_id, user_id):
         await set_entry_user(session, entry, None)
         await erase_entry(session, entry)

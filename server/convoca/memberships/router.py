@@ -43,8 +43,9 @@ async def accept_invite(
     code: InviteCode,
     request: InviteAcceptance | None = None,
 ) -> Invite:
-    answer = request.answer if request else ""
-    return await invites.accept_invite(session, actor=actor, code=code, answer=answer)
+    return await invites.accept_invite(
+        session, actor=actor, code=code, request=request or InviteAcceptance()
+    )
 
 
 @router.delete("/communities/{community_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -7,6 +7,7 @@ from pydantic import Field, computed_field
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel
 from convoca.models.communities import Role
+from convoca.roster.schemas import RosterMatch
 from convoca.users.schemas import NameTag, UserSummary
 
 
@@ -26,10 +27,12 @@ class Invite(ResponseModel):
     requires_approval: bool
     join_question: str = Field(description="Empty if the organizers ask the viewer nothing.")
     status: JoinStatus
+    roster_matches: list[RosterMatch] = Field(description="Confirming one replaces the approval.")
 
 
 class InviteAcceptance(RequestModel):
     answer: MultiLine = Field(default="", max_length=500, description="Answers joinQuestion.")
+    roster_entry_id: UUID | None = Field(default=None, description="Confirms one of rosterMatches.")
 
 
 class MemberQuery(PageRequest):

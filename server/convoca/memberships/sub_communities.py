@@ -18,6 +18,7 @@ from convoca.models.discussions import Thread
 from convoca.models.files import File
 from convoca.models.images import Image
 from convoca.models.polls import Poll, PollStatus
+from convoca.models.roster import RosterEntry
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -95,11 +96,12 @@ async def delete_sub_community(session: AsyncSession, *, actor: Actor, community
         exists().where(Thread.community_id == community_id),
         exists().where(File.community_id == community_id, ~IS_UNUSED_ATTACHMENT),
         exists().where(Community.parent_id == community_id),
+        exists().where(RosterEntry.sub_community_id == community_id),
     )
     if await session.scalar(select(has_content)):
         raise ConflictError(
             ErrorCode.COMMUNITY_NOT_EMPTY,
-            f"community_id={community_id} has content or sub-communities",
+            f"community_id={community_id} has content, roster entries or sub-communities",
         )
 
     await delete_files(session, File.community_id == community_id)

@@ -15,11 +15,13 @@ from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.models.events import Event
 from convoca.models.files import Directory, File
 from convoca.models.polls import Ballot, Poll, PollStatus
+from convoca.models.roster import RosterEntry
 from convoca.models.users import User
 from convoca.polls.access import build_poll_view, select_poll_views
 from convoca.polls.details import get_poll_record
 from convoca.polls.lifecycle import sync_community_polls
 from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
+from convoca.privacy.roster_records import select_roster_records
 
 AUTHOR_NAME = User.display_name.label("author_name")
 # Describe the exporting organizer, and would reveal that they voted in an anonymous poll.
@@ -93,6 +95,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         .outerjoin(Announcement.author)
         .where(Announcement.community_id.in_(community_ids)),
         **select_announcement_history(community_ids),
+        **select_roster_records(RosterEntry.community_id.in_(community_ids)),
         "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), BALLOT_ANSWER)
         .join(Poll, Poll.id == Ballot.poll_id)
         .outerjoin(User, User.id == Ballot.caster_id)

@@ -14,6 +14,7 @@ from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.images.deletion import delete_personal_images
 from convoca.memberships.join_requests import delete_all_join_requests
+from convoca.memberships.roster_accounts import erase_linked_entry
 from convoca.memberships.service import (
     assign_role,
     end_membership_with_effects,
@@ -33,10 +34,13 @@ from convoca.users.service import clear_profile
 
 
 async def list_root_communities(session: AsyncSession, user_id: UUID) -> Sequence[Community]:
+    """Includes those that the user has left, where a roster entry can still be linked to them."""
     communities = await session.scalars(
         select(Community)
-        .join(Membership, match_membership(user_id, Community.id))
-        .where(Community.parent_id.is_(None))
+        .where(
+            Community.parent_id.is_(None),
+            Community.id.in_(select(Membership.community_id).filter_by(user_id=user_id)),
+        )
         .order_by(Community.id)
     )
     return communities.all()
@@ -97,8 +101,8 @@ async def request_deletion(
     await delete_all_join_requests(session, user.id)
     for community in await list_root_communities(session, user.id):
         await lock_memberships(session, community)
+        await erase_linked_entry(session, community.id, user.id)
         if await find_membership(session, community.id, user.id) is None:
-            # The membership ended while this request waited for the lock.
             continue
         if await is_last_organizer(session, community, user.id):
             await appoint_successor(session, community.id, user.id, successor_ids.get(community.id))

@@ -12,8 +12,10 @@ from convoca.models.files import File
 from convoca.models.moderation import Appeal, Report
 from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll, PollAddendum
+from convoca.models.roster import RosterEntry, RosterRejection
 from convoca.models.users import User
 from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, render_export
+from convoca.privacy.roster_records import select_roster_records
 from convoca.users.schemas import Profile
 
 
@@ -62,6 +64,8 @@ def select_personal_records(user_id: UUID) -> Sections:
             JoinRequest.answer,
             JoinRequest.created_at,
         ).filter_by(user_id=user_id),
+        **select_roster_records(RosterEntry.user_id == user_id),
+        "rosterRejections": select(RosterRejection.entry_id).filter_by(user_id=user_id),
         "acknowledgements": select(
             acknowledgements.c.announcement_id,
             acknowledgements.c.acknowledged_version.label("version"),
