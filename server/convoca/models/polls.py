@@ -75,8 +75,9 @@ class PollText(NamedTuple):
     options: list[dict[str, Any]]
 
     @property
-    def labels(self) -> list[str]:
-        return [option["label"] for option in self.options if option.get("label")]
+    def option_texts(self) -> list[str]:
+        names = ("label", "description")
+        return [option[name] for option in self.options for name in names if option.get(name)]
 
 
 class Poll(ThreadSubject, Base):
@@ -163,7 +164,7 @@ class Poll(ThreadSubject, Base):
         description = convert_to_plain_text(
             poll_text.description, self.text_format, include_urls=include_urls
         )
-        return [poll_text.question, description, *poll_text.labels]
+        return [poll_text.question, description, *poll_text.option_texts]
 
     @property
     def has_encrypted_ballots(self) -> bool:

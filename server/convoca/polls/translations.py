@@ -16,10 +16,12 @@ def restore_original_wording(poll: Poll, request: PollUpdate, language: Language
 
 
 def has_new_wording(poll: Poll, request: PollUpdate) -> bool:
-    labels = [option.label for option in request.options if option.label]
+    option_texts = [
+        text for option in request.options for text in (option.label, option.description) if text
+    ]
     return (
         (request.question, request.description) != (poll.question, poll.description)
-        or labels != poll.get_text(None).labels
+        or option_texts != poll.get_text(None).option_texts
         or request.changes_text_format(poll)
     )
 
