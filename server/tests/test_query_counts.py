@@ -7,6 +7,7 @@ from sqlalchemy import event
 from convoca.models.communities import Community
 
 ITEM_COUNT = 3
+PATH_OVERRIDES = {"/polls/{poll_id}/voters": "/polls/{paper_poll_id}/voters"}
 QUERY_PARAMETERS_BY_LIST_PATH = {
     "/announcements/{announcement_id}/recipients": {},
     "/announcements/{announcement_id}/versions": {},
@@ -28,6 +29,7 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/me/moderation-actions": {},
     "/notifications": {},
     "/polls/{poll_id}/comments": {},
+    "/polls/{poll_id}/voters": {},
     "/polls/{poll_id}/votes": {},
     "/threads/{thread_id}/posts": {},
 }
@@ -113,6 +115,7 @@ async def path_ids(factory, community):
         "announcement_id": announcement["id"],
         "community_id": community.id,
         "event_id": meeting["id"],
+        "paper_poll_id": (await factory.create_poll(community, paperBallots=True))["id"],
         "poll_id": poll["id"],
         "thread_id": poll["threadId"],
     }
@@ -133,7 +136,8 @@ def test_every_paginated_route_is_listed(shared_app):
 async def test_query_count_does_not_grow_with_page_size(
     get_with_query_count, path_ids, path_template
 ):
-    path, params = path_template.format(**path_ids), QUERY_PARAMETERS_BY_LIST_PATH[path_template]
+    path = PATH_OVERRIDES.get(path_template, path_template).format(**path_ids)
+    params = QUERY_PARAMETERS_BY_LIST_PATH[path_template]
     _, expected_query_count = await get_with_query_count(path, limit=1, **params)
 
     page, query_count = await get_with_query_count(path, limit=ITEM_COUNT, **params)

@@ -140,6 +140,26 @@ class Scenario:
         await self.send_as_organizer("POST", f"/polls/{poll_id}/close")
         return poll_id
 
+    async def create_paper_poll_id(self):
+        poll = await self.factory.create_poll(self.community, "yes_no", (), paperBallots=True)
+        return poll["id"]
+
+    async def create_voter_id(self):
+        path = await self.render_template("/polls/{paper_poll_id}/voters")
+        return (await self.send_as_organizer("GET", path))["items"][0]["id"]
+
+    async def create_counting_poll_id(self):
+        for suffix in ("voters/{voter_id}/paper-ballot", "close"):
+            path = await self.render_template("/polls/{paper_poll_id}/" + suffix)
+            await self.send_as_organizer("POST", path)
+        return await self.get_value("paper_poll_id")
+
+    async def create_counted_poll_id(self):
+        teller = await self.factory.create_member(self.community, role="moderator")
+        path = await self.render_template("/polls/{counting_poll_id}/paper-count")
+        await self.factory.send_request("PUT", path, teller, json={"papers": {"spoiledCount": 1}})
+        return await self.get_value("counting_poll_id")
+
     async def create_thread_id(self):
         return (await self.factory.create_thread(self.community))["id"]
 

@@ -3,13 +3,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from fastapi.responses import HTMLResponse
 
 from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page
 from convoca.polls.access import SyncedPollView
-from convoca.polls.paper import counts, voters
+from convoca.polls.paper import blank_ballot, counts, voters
 from convoca.polls.paper.schemas import (
     PaperCountConfirmation,
     PaperCountDetail,
@@ -17,6 +18,7 @@ from convoca.polls.paper.schemas import (
     Voter,
     VoterQuery,
 )
+from convoca.rendering.negotiation import PrintLocalizer
 
 router = APIRouter(tags=["polls"])
 
@@ -92,4 +94,13 @@ async def confirm_papers(
         actor=actor,
         poll_id=poll_id,
         expected_version=request.expected_version,
+    )
+
+
+@router.get("/polls/{poll_id}/blank-ballot", response_class=HTMLResponse)
+async def print_blank_ballot(
+    session: DatabaseSession, actor: CurrentActor, view: SyncedPollView, localizer: PrintLocalizer
+) -> HTMLResponse:
+    return await blank_ballot.render_blank_ballot(
+        session, actor=actor, view=view, localizer=localizer
     )

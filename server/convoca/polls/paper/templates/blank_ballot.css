@@ -1,0 +1,6 @@
+.marks td { padding: 9pt 6pt; }
+.marks strong { font-size: 14pt; font-weight: 600; }
+.mark { width: 1%; text-align: center; white-space: nowrap; }
+.mark .checkbox { width: 24pt; height: 24pt; border-width: 1.5pt; }
+.mark .checkbox.wide { width: 72pt; }
+.writing-line { height: 30pt; border-bottom: 0.75pt solid var(--neutral); }

@@ -1,0 +1,42 @@
+{% macro render_option(option) %}
+  {% if option.starts_at %}
+    <strong>{{ localizer.format_datetime(option.starts_at) }} – {{ localizer.format_time(option.ends_at) }}</strong>
+  {% elif option.date %}
+    <strong>{{ localizer.format_date(option.date) }}</strong>
+  {% else %}
+    <strong><bdi>{{ option.label }}</bdi></strong>
+  {% endif %}
+  {% if option.description %}
+    <div class="caption user-text">{{ option.description }}</div>
+  {% endif %}
+{% endmacro %}
+
+{# One row per option, with a box under each of `headings`, or with a single box. #}
+{% macro render_options(headings=[], box_class="") %}
+<table class="marks">
+  {% if headings %}
+    <thead><tr><td></td>{% for heading in headings %}<th class="mark">{{ heading }}</th>{% endfor %}</tr></thead>
+  {% endif %}
+  {% for option in poll.options %}
+    <tr>
+      {% if not headings %}<td class="mark"><span class="checkbox {{ box_class }}"></span></td>{% endif %}
+      <td>{{ render_option(option) }}</td>
+      {% for _ in headings %}<td class="mark"><span class="checkbox"></span></td>{% endfor %}
+    </tr>
+  {% endfor %}
+</table>
+{% endmacro %}
+
+{% macro render_choices(keys) %}
+<table class="marks">
+  {% for key in keys %}
+    <tr><td class="mark"><span class="checkbox"></span></td><td><strong>{{ t("blank_ballot." ~ key) }}</strong></td></tr>
+  {% endfor %}
+</table>
+{% endmacro %}
+
+{% macro render_seats() %}
+  {% if poll.config.seat_count > 1 %}
+    <p>{{ t("blank_ballot.seats", number=localizer.format_number(poll.config.seat_count)) }}</p>
+  {% endif %}
+{% endmacro %}

@@ -1,0 +1,2 @@
+<h2>{{ t("blank_ballot.mark_one") }}</h2>
+{{ fields.render_choices(["strongly_disagree", "disagree", "neutral", "agree", "strongly_agree"]) }}
