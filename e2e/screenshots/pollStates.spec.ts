@@ -50,7 +50,13 @@ const POLL_STATES: Record<string, Partial<PollDetail>> = {
       paperCount: 0,
       spoiledCount: 0,
       quorumReached: null,
-      tally: { kind: 'single_choice', winnerIds: ['0', '1'], voteCounts: { 0: 14, 1: 14 } },
+      tally: {
+        kind: 'single_choice',
+        winnerIds: ['0', '1'],
+        tiedIds: ['0', '1'],
+        seatCount: 1,
+        voteCounts: { 0: 14, 1: 14 },
+      },
     },
   },
   'no-quorum': {

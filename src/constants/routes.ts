@@ -37,7 +37,7 @@ export type RootStackParams = {
   Recipients: { announcementId: string; acknowledged: boolean };
 
   Poll: { pollId: string };
-  PollEditor: InCommunity | { pollId: string };
+  PollEditor: InCommunity | { pollId: string } | { tiedPollId: string };
   PollVoters: { pollId: string };
   PaperCount: { pollId: string };
   PollVotes: { pollId: string };

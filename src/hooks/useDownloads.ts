@@ -8,7 +8,12 @@ import { useAction } from './useAction';
 import { useRawRequest } from './useRawRequest';
 import { useAppSelector } from './useStore';
 
-const EXPORT_MIME_TYPES = { ics: 'text/calendar', csv: 'text/csv', json: 'application/json' };
+const EXPORT_MIME_TYPES = {
+  ics: 'text/calendar',
+  csv: 'text/csv',
+  blt: 'text/plain',
+  json: 'application/json',
+};
 const EXPORT_TIMEOUT_MS = 120_000;
 const MAX_EXPORT_NAME_LENGTH = 50;
 

@@ -28,6 +28,7 @@ type FormDraftVersion1 = {
   requestId?: string;
   attachments?: { id: string }[];
   initialAttachmentIds?: string[];
+  options?: { label: string }[];
 };
 
 const FORM_DRAFT_KEY_VERSION_1 =
@@ -45,7 +46,10 @@ function migrateFormDraft(draft: FormDraftVersion1): object {
       (initialId) => !attachments.some(({ id }) => id === initialId),
     ),
   };
-  const values = { ...otherValues, ...attachmentChanges };
+  const optionChanges = draft.options && {
+    options: draft.options.map(({ label }) => ({ label, description: '' })),
+  };
+  const values = { ...otherValues, ...attachmentChanges, ...optionChanges };
   return { requestId, values, baseValues: {}, sentValues: [values] };
 }
 

@@ -5,6 +5,7 @@ import { Row } from '../../components/layout/Flex';
 import { Caption } from '../../components/text/AppText';
 import { useOfflineClock } from '../../hooks/useOfflineClock';
 import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/formatDates';
+import { joinDetails } from '../../i18n/joinDetails';
 import { isWithinNextDay } from '../../utils/dates';
 import { POLL_KINDS } from './kinds';
 
@@ -43,11 +44,14 @@ export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: b
   }
 }
 
-export function PollBadges({ poll }: { poll: PollSummary }) {
+export function PollBadges({ poll, kindDetail }: { poll: PollSummary; kindDetail?: string }) {
   const { t } = useTranslation();
   return (
     <Row wrap gap={6}>
-      <Badge icon={POLL_KINDS[poll.kind].icon} label={t(`pollKinds.${poll.kind}.name`)} />
+      <Badge
+        icon={POLL_KINDS[poll.kind].icon}
+        label={joinDetails(t(`pollKinds.${poll.kind}.name`), kindDetail)}
+      />
       {poll.anonymous && <Badge tone="blue" icon="incognito" label={t('polls.anonymous')} />}
     </Row>
   );

@@ -16,6 +16,7 @@ import pollKinds from './pollKinds.json';
 import polls from './polls.json';
 import results from './results.json';
 import search from './search.json';
+import seats from './seats.json';
 import servers from './servers.json';
 import sharing from './sharing.json';
 
@@ -38,6 +39,7 @@ export const ar = {
   ...polls,
   ...results,
   ...search,
+  ...seats,
   ...servers,
   ...sharing,
 };

@@ -1,7 +1,7 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useGetElectorateSizesQuery } from '../../../api/elections';
-import { FormDateTimeField, FormSwitch } from '../../../components/forms/FormFields';
+import { FormDateTimeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
 import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { RowGroup } from '../../../components/layout/Card';
 import { buildNewPollValues, type PollValues } from '../editor/pollValues';
@@ -11,6 +11,7 @@ import { QuorumField } from './QuorumField';
 import type { SteppedFormProps } from './stepProps';
 
 const ADVANCED_FIELD_NAMES: (keyof PollValues)[] = [
+  'seatCount',
   'electorate',
   'threshold',
   'thresholdBase',
@@ -33,14 +34,30 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
   });
   const { errors } = useFormState({ control });
   const sizes = useGetElectorateSizesQuery(communityId).currentData;
-  const { RuleFields } = getKindDefinition(kind).editor;
+  const { RuleFields, hasSeats, options } = getKindDefinition(kind).editor;
   const isOpen = poll?.status === 'open';
 
   return (
     <MoreOptions
       isInUse={hasAdvancedRules(getValues())}
-      hasError={Boolean(errors.quorumPercent ?? errors.quorumCount ?? errors.opensAt)}
+      hasError={Boolean(
+        errors.seatCount ??
+        errors.options ??
+        errors.quorumPercent ??
+        errors.quorumCount ??
+        errors.opensAt,
+      )}
     >
+      {hasSeats && (
+        <FormTextField
+          control={control}
+          name="seatCount"
+          label={t('seats.field')}
+          hint={t('seats.fieldHint')}
+          inputMode="numeric"
+        />
+      )}
+      {options.AdvancedFields && <options.AdvancedFields control={control} />}
       {!isOpen && <ElectorateField control={control} sizes={sizes} />}
       <QuorumField
         control={control}

@@ -7,18 +7,19 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
-import { buildNewPollValues } from '../editor/pollValues';
+import { buildNewPollValues, type PollValues } from '../editor/pollValues';
 import { hasBallots } from '../turnout';
+import { buildRunoffValues } from './buildRunoffValues';
 import { LockedEditor } from './LockedEditor';
 import { SteppedForm } from './SteppedForm';
 import { usePollResource } from './usePollResource';
 
-function CreateForm({ communityId }: { communityId: string }) {
+function CreateForm({ draftKey, defaultValues }: { draftKey: string; defaultValues: PollValues }) {
   const navigation = useAppNavigation();
   const form = useCreateForm({
-    draftKey: `poll:${communityId}`,
+    draftKey,
     resource: usePollResource(),
-    defaultValues: buildNewPollValues(communityId),
+    defaultValues,
     onCreated: ({ id }) => replaceScreen(navigation, 'Poll', { pollId: id }),
   });
   return <SteppedForm form={form} />;
@@ -53,6 +54,23 @@ function EditFormLoader({ pollId }: { pollId: string }) {
   return <Editor poll={poll} draftKey={`poll:${pollId}`} />;
 }
 
+function RunoffFormLoader({ tiedPollId }: { tiedPollId: string }) {
+  const query = useGetPollQuery(tiedPollId);
+  const poll = query.currentData;
+  if (!poll) return <FallbackScreen query={query} />;
+  return (
+    <CreateForm
+      draftKey={`poll:${poll.communityId}:runoff:${poll.id}`}
+      defaultValues={buildRunoffValues(poll)}
+    />
+  );
+}
+
 export function PollEditorScreen({ route: { params } }: ScreenProps<'PollEditor'>) {
-  return 'pollId' in params ? <EditFormLoader {...params} /> : <CreateForm {...params} />;
+  if ('pollId' in params) return <EditFormLoader {...params} />;
+  if ('tiedPollId' in params) return <RunoffFormLoader {...params} />;
+  const { communityId } = params;
+  return (
+    <CreateForm draftKey={`poll:${communityId}`} defaultValues={buildNewPollValues(communityId)} />
+  );
 }

@@ -1,20 +1,25 @@
 import { i18n } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/formatDates';
+import { joinDetails } from '../../../i18n/joinDetails';
 import type { MergeField, MergeFields } from '../../../utils/merge';
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { formatOption } from '../pollOptions';
+import { formatSeatCount } from '../seats/seatCount';
 import { buildPollContent } from './buildPollContent';
 
 function getBallotTerms(values: PollValues) {
   const { config, options = [] } = buildPollContent(values);
-  return { config, labels: options.map(formatOption) };
+  return {
+    config,
+    labels: options.map((option) => joinDetails(formatOption(option), option.description)),
+  };
 }
 
 function formatBallotTerms(values: PollValues): string {
   const { config, labels } = getBallotTerms(values);
   const configText = getKindDefinition(values.kind).ballot.describeConfig?.(config);
-  return [i18n.t(`pollKinds.${values.kind}.name`), configText, ...labels]
+  return [i18n.t(`pollKinds.${values.kind}.name`), formatSeatCount(config), configText, ...labels]
     .filter(Boolean)
     .join('\n');
 }
@@ -54,6 +59,7 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
     slots: ballotTerms,
     hasAllDaySlots: ballotTerms,
     maxChoices: ballotTerms,
+    seatCount: ballotTerms,
     budgetTotal: ballotTerms,
     unit: ballotTerms,
     minimum: ballotTerms,

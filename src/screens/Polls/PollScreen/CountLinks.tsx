@@ -7,21 +7,25 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { AppText } from '../../../components/text/AppText';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useExport } from '../../../hooks/useDownloads';
+import { describeMethod } from './describeMethod';
 import { LotRow } from './LotRow';
+import { OptionDescriptionsRow } from './OptionDescriptionsRow';
+import { RecordRow } from './RecordRow';
+import { RecountRow } from './RecountRow';
 
 /** Lets any member check the count: who voted for what, the ballots, the method and the lots. */
 export function CountLinks({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isMethodOpen, setIsMethodOpen] = useState(false);
-  const exportBallots = useExport(`/polls/${poll.id}/ballots.csv`, poll.question, 'csv');
+  const describedOptions = poll.options.filter(({ description }) => description);
   const hasVisibleBallots = Boolean(poll.results?.ballotCount);
-  const method = t(`pollKinds.${poll.kind}.method`);
+  const method = describeMethod(poll);
 
   return (
     <>
       <RowGroup>
+        {describedOptions.length > 0 && <OptionDescriptionsRow options={describedOptions} />}
         {hasVisibleBallots && !poll.anonymous && (
           <ListRow
             leading={<IconTile icon="account-check-outline" tone="primary" />}
@@ -29,25 +33,19 @@ export function CountLinks({ poll }: { poll: PollDetail }) {
             onPress={() => navigation.navigate('PollVotes', { pollId: poll.id })}
           />
         )}
-        {hasVisibleBallots && poll.status === 'closed' && (
-          <ListRow
-            leading={<IconTile icon="shield-check-outline" tone="green" />}
-            title={t('results.recount')}
-            subtitle={t('results.downloadBallots', { count: poll.results?.ballotCount })}
-            onPress={exportBallots.run}
-          />
-        )}
+        {poll.status === 'closed' && <RecordRow poll={poll} />}
+        {hasVisibleBallots && poll.status === 'closed' && <RecountRow poll={poll} />}
         <ListRow
           leading={<IconTile icon="scale-balance" tone="blue" />}
-          title={method}
+          title={method.name}
           subtitle={t('results.howItWorks')}
           onPress={() => setIsMethodOpen(true)}
         />
         {poll.lot && <LotRow poll={poll} lot={poll.lot} />}
       </RowGroup>
       {isMethodOpen && (
-        <BottomSheet title={method} onClose={() => setIsMethodOpen(false)}>
-          <AppText variant="paragraph">{t(`pollKinds.${poll.kind}.explanation`)}</AppText>
+        <BottomSheet title={method.name} onClose={() => setIsMethodOpen(false)}>
+          <AppText variant="paragraph">{method.explanation}</AppText>
         </BottomSheet>
       )}
     </>

@@ -11,6 +11,7 @@ import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
+import { formatSeatCount } from '../seats/seatCount';
 import { AddendumCard } from './AddendumCard';
 import { PollMenu } from './PollMenu';
 
@@ -34,7 +35,7 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
     >
       <ScrollBody onRefresh={onRefresh}>
         <Column gap={8}>
-          <PollBadges poll={poll} />
+          <PollBadges poll={poll} kindDetail={formatSeatCount(poll.config)} />
           <UserText variant="headline">{poll.question}</UserText>
           <Caption>{joinDetails(formatUserName(poll.author), communityLabel)}</Caption>
           <Row>

@@ -12,12 +12,14 @@ import { formatAnswer } from '../answers';
 import type { Answer } from '../ballots/ballotDraft';
 import { getKindDefinition } from '../kinds';
 import { formatOption } from '../pollOptions';
+import { findRunoff } from '../seats/runoff';
 import { CountLinks } from './CountLinks';
 import { EventLink } from './EventLink';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
 import { RulesCard } from './RulesCard';
+import { RunoffButton } from './RunoffButton';
 import { TellerLink } from './TellerLink';
 import { TurnoutCard } from './TurnoutCard';
 
@@ -99,16 +101,18 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
   const isAnswerInChart =
     results && shownAnswer && getKindDefinition(poll.kind).result.marksAnswer?.(shownAnswer);
 
+  function renderFooter() {
+    if (poll.canVote)
+      return <Button variant="tonal" label={t('ballots.change')} onPress={onChangeVote} />;
+    return poll.canManage && findRunoff(poll) && <RunoffButton pollId={poll.id} />;
+  }
+
   return (
     <PollLayout
       poll={poll}
       title={results ? t('results.title') : t('contentTypes.poll')}
       onRefresh={onRefresh}
-      footer={
-        poll.canVote && (
-          <Button variant="tonal" label={t('ballots.change')} onPress={onChangeVote} />
-        )
-      }
+      footer={renderFooter()}
     >
       <StatusNotice poll={poll} />
       {poll.isTeller && poll.status === 'counting' && (

@@ -4,6 +4,7 @@ import { formatDateParts } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { getKindDefinition } from '../kinds';
 import { formatTurnout, getTurnout } from '../turnout';
+import { describeMethod } from './describeMethod';
 import { listVerdicts } from './listVerdicts';
 
 /** The result as plain text, to paste into minutes or a message. */
@@ -19,7 +20,7 @@ export function buildResultSummary(poll: PollDetail, results: PollResults): stri
     joinDetails(
       formatTurnout(poll, getTurnout(poll)),
       results.quorumReached && i18n.t('results.quorumReached'),
-      i18n.t(`pollKinds.${poll.kind}.method`),
+      describeMethod(poll).name,
       i18n.t('polls.closedAt', {
         date: formatDateParts(poll.closesAt, { year: 'numeric', month: 'long', day: 'numeric' }),
       }),

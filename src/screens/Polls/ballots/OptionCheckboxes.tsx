@@ -3,6 +3,7 @@ import type { PollOption } from '../../../api/schema';
 import { ChoiceCard } from '../../../components/inputs/ChoiceList';
 import { Column } from '../../../components/layout/Flex';
 import { SectionTitle } from '../../../components/text/SectionTitle';
+import { OptionDescription } from '../OptionDescription';
 
 type OptionCheckboxesProps = {
   instructions: string;
@@ -26,7 +27,7 @@ export function OptionCheckboxes({
         title={instructions}
         detail={t('ballots.chosen', { chosen: optionIds.length, maximum })}
       />
-      {options.map(({ id, label }) => {
+      {options.map(({ id, label, description }) => {
         const isChecked = optionIds.includes(id);
         const toggledIds = isChecked
           ? optionIds.filter((optionId) => optionId !== id)
@@ -39,7 +40,9 @@ export function OptionCheckboxes({
             isChecked={isChecked}
             isDisabled={toggledIds.length > maximum}
             onPress={() => onChange(toggledIds)}
-          />
+          >
+            <OptionDescription text={description} />
+          </ChoiceCard>
         );
       })}
     </Column>

@@ -2,6 +2,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormFields';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { OptionDescriptionField } from './OptionDescriptionFields';
 import { OptionList } from './OptionList';
 import type { PollFieldsProps } from './pollValues';
 
@@ -13,14 +14,19 @@ export function OptionFields({ control }: PollFieldsProps) {
       <OptionList
         keys={fields.map(({ id }) => id)}
         renderFields={(index, label) => (
-          <FormTextField
-            isLabelHidden
-            control={control}
-            name={`options.${index}.label`}
-            label={label}
-          />
+          <>
+            <FormTextField
+              isLabelHidden
+              control={control}
+              name={`options.${index}.label`}
+              label={label}
+            />
+            {Boolean(fields[index]?.description) && (
+              <OptionDescriptionField control={control} index={index} />
+            )}
+          </>
         )}
-        onAdd={() => append({ label: '' })}
+        onAdd={() => append({ label: '', description: '' })}
         onRemove={remove}
       />
     </FieldFrame>

@@ -5,12 +5,15 @@ import type { OptionContent, PollOption } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { buildComparisonKey } from '../../../utils/invisibleCharacters';
 import { addFieldError, findLengthError } from '../../../utils/validation';
+import { OptionDescriptionFields } from './OptionDescriptionFields';
 import { OptionFields } from './OptionFields';
 import type { PollFieldsProps, PollValues } from './pollValues';
 
 /** How the organizer enters a kind's options. */
 export type OptionEditor = {
   Fields: FunctionComponent<PollFieldsProps>;
+  /** Shown under More options. */
+  AdvancedFields?: FunctionComponent<PollFieldsProps>;
   checkOptions(values: PollValues, context: z.RefinementCtx): void;
   buildOptions(values: PollValues): OptionContent[];
   readOptions(options: PollOption[]): Partial<PollValues>;
@@ -31,15 +34,24 @@ export const NO_OPTIONS: OptionEditor = {
 
 export const LABEL_OPTIONS: OptionEditor = {
   Fields: OptionFields,
+  AdvancedFields: OptionDescriptionFields,
   checkOptions({ options }, context) {
     const labels = options.map(({ label }) => label);
-    labels.forEach((label, index) => {
+    options.forEach(({ label, description }, index) => {
       const errorMessage =
         findLengthError(label, { ...LIMITS.OptionContent.label, minLength: 1 }) ??
         findDuplicateError(labels, index);
       addFieldError(context, ['options', index, 'label'], errorMessage);
+      addFieldError(
+        context,
+        ['options', index, 'description'],
+        findLengthError(description, LIMITS.OptionContent.description),
+      );
     });
   },
-  buildOptions: ({ options }) => options,
-  readOptions: (options) => ({ options: options.map(({ label }) => ({ label })) }),
+  buildOptions: ({ options }) =>
+    options.map(({ label, description }) => ({ label, description: description || undefined })),
+  readOptions: (options) => ({
+    options: options.map(({ label, description = '' }) => ({ label, description })),
+  }),
 };

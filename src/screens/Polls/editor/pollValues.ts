@@ -9,10 +9,11 @@ export type PollValues = {
   kind: PollKind;
   question: string;
   description: string;
-  options: { label: string }[];
+  options: { label: string; description: string }[];
   slots: TimeSpan[];
   hasAllDaySlots: boolean;
   maxChoices: string;
+  seatCount: string;
   budgetTotal: string;
   unit: string;
   minimum: string;
@@ -54,10 +55,14 @@ export function buildNewPollValues(communityId: string): PollValues {
     kind: 'yes_no',
     question: '',
     description: '',
-    options: [{ label: '' }, { label: '' }],
+    options: [
+      { label: '', description: '' },
+      { label: '', description: '' },
+    ],
     slots: [buildEveningSpan(nextHour.add(7, 'day')), buildEveningSpan(nextHour.add(8, 'day'))],
     hasAllDaySlots: false,
     maxChoices: '2',
+    seatCount: '1',
     budgetTotal: '100',
     unit: '',
     minimum: '',

@@ -38,6 +38,7 @@ type EditorDefinition<Kind extends PollKind> = {
   options: OptionEditor;
   /** Labels the question field "Statement". */
   isStatement?: boolean;
+  hasSeats?: boolean;
   /** Shown under the options. */
   ConfigFields?: FunctionComponent<PollFieldsProps>;
   /** Shown beside the quorum. */
@@ -58,12 +59,17 @@ type BallotDefinition<Kind extends PollKind> = {
   formatAnswer: (poll: PollOf<Kind>, answer: AnswerOf<Kind>) => string;
 };
 
+export type MethodDescription = { name: string; explanation: string };
+
 export type ResultDefinition<Kind extends PollKind> = {
   Chart: FunctionComponent<ChartProps<Kind>>;
   /** Whether the chart marks the viewer's answer, which then needs no card of its own. */
   marksAnswer?: (answer: AnswerOf<Kind>) => boolean;
   listRows: (poll: PollOf<Kind>, results: ResultsOf<Kind>) => ResultRow[];
   listLotDraws?: (results: ResultsOf<Kind>) => LotDraw[];
+  hasBltExport?: boolean;
+  /** Replaces the kind's texts in a poll with several seats. */
+  describeSeatMethod?: () => Partial<MethodDescription>;
   /** Called only if there is at least one ballot. */
   buildVerdict: (poll: PollOf<Kind>, results: ResultsOf<Kind>, rows: ResultRow[]) => Verdict;
 };

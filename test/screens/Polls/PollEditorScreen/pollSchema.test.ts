@@ -48,14 +48,19 @@ it.each([
 ])('reports %j and %j as duplicates', (firstLabel, secondLabel) => {
   const options = [{ label: firstLabel }, { label: secondLabel }];
 
-  expect(listErrors({ kind: 'ranked', options })).toEqual([
+  expect(listErrors({ kind: 'ranked', options, description: '' })).toEqual([
     'options.1.label: This option is already listed',
   ]);
 });
 
 it('ignores invalid fields of other kinds', () => {
   expect(
-    listErrors({ kind: 'yes_no', options: [{ label: '' }], budgetTotal: '', minimum: 'ten' }),
+    listErrors({
+      kind: 'yes_no',
+      options: [{ label: '', description: '' }],
+      budgetTotal: '',
+      minimum: 'ten',
+    }),
   ).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import { i18n } from '../../../../i18n';
 import { formatSelection } from '../../ballots/answerParts';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
 import type { PollKindDefinition } from '../definition';
 import { PLURALITY_RESULT } from '../pluralityResult';
 import { ApprovalBallot } from './ApprovalBallot';
@@ -8,7 +9,13 @@ import { ApprovalBallot } from './ApprovalBallot';
 export const approvalKind: PollKindDefinition<'approval'> = {
   icon: 'check-all',
   group: 'prioritize',
-  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind, seatCount: 1 }) },
+  editor: {
+    options: LABEL_OPTIONS,
+    hasSeats: true,
+    checkConfig: checkSeatCount,
+    buildConfig: ({ kind, seatCount }) => ({ kind, seatCount: parseSeatCount(seatCount) }),
+    readConfig: readSeatCount,
+  },
   ballot: {
     Fields: ApprovalBallot,
     getPaperMarks: ({ options }) => ({

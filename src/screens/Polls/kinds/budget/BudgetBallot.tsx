@@ -32,10 +32,11 @@ export function BudgetBallot({ poll, draft, onChange }: BallotProps<'budget'>) {
         <ProgressBar share={getShare(allocated, total)} color={remaining < 0 ? 'red' : 'primary'} />
       </Card>
       <RowGroup>
-        {poll.options.map(({ id, label }) => (
+        {poll.options.map(({ id, label, description }) => (
           <BudgetOption
             key={id}
             label={label}
+            description={description}
             total={total}
             text={draft.pointTexts[id] ?? ''}
             points={readPoints(draft, id)}

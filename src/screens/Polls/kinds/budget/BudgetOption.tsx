@@ -7,19 +7,28 @@ import { TOUCH_TARGET } from '../../../../theme/metrics';
 import { useColors } from '../../../../theme/themes';
 import { FONTS } from '../../../../theme/typography';
 import { BallotSlider } from '../../ballots/BallotSlider';
+import { OptionDescription } from '../../OptionDescription';
 import { OptionPanel } from '../../OptionPanel';
 
 const STEP_COUNT = 20;
 
 type BudgetOptionProps = {
   label: string;
+  description?: string;
   total: number;
   text: string;
   points: number | undefined;
   onChange(text: string): void;
 };
 
-export function BudgetOption({ label, total, text, points, onChange }: BudgetOptionProps) {
+export function BudgetOption({
+  label,
+  description,
+  total,
+  text,
+  points,
+  onChange,
+}: BudgetOptionProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const step = Math.max(1, Math.floor(total / STEP_COUNT));
@@ -64,6 +73,7 @@ export function BudgetOption({ label, total, text, points, onChange }: BudgetOpt
           onPress={() => setPoints(currentPoints + step)}
         />
       </Row>
+      <OptionDescription text={description} />
       <BallotSlider
         label={t('ballots.pointsSlider', { name: label })}
         minimum={0}

@@ -8,6 +8,7 @@ import { AppText } from '../../../../components/text/AppText';
 import type { TonedIcon } from '../../../../constants/icons';
 import { findLengthError } from '../../../../utils/validation';
 import { IconChoice } from '../../ballots/IconChoice';
+import { OptionDescription } from '../../OptionDescription';
 import { OptionPanel } from '../../OptionPanel';
 import type { BallotProps } from '../definition';
 
@@ -18,11 +19,12 @@ const VOTE_CHOICES: (TonedIcon & { vote: Feedback['vote'] })[] = [
 
 type FeedbackOptionProps = {
   label: string;
+  description?: string;
   entry: Feedback | undefined;
   onChange(entry: Feedback | undefined): void;
 };
 
-function FeedbackOption({ label, entry, onChange }: FeedbackOptionProps) {
+function FeedbackOption({ label, description, entry, onChange }: FeedbackOptionProps) {
   const { t } = useTranslation();
   const comment = entry?.comment ?? '';
 
@@ -47,6 +49,7 @@ function FeedbackOption({ label, entry, onChange }: FeedbackOptionProps) {
           />
         ))}
       </Row>
+      <OptionDescription text={description} />
       {entry && (
         <TextField
           isLabelHidden
@@ -77,10 +80,11 @@ export function FeedbackBallot({
     <>
       <AppText color="neutral">{t('ballots.feedbackInstructions')}</AppText>
       <RowGroup>
-        {poll.options.map(({ id, label }) => (
+        {poll.options.map(({ id, label, description }) => (
           <FeedbackOption
             key={id}
             label={label}
+            description={description}
             entry={feedback[id]}
             onChange={(entry) => setEntry(id, entry)}
           />

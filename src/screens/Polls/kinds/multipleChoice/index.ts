@@ -3,6 +3,7 @@ import { parseNonNegativeInteger } from '../../../../utils/numbers';
 import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
 import { formatSelection } from '../../ballots/answerParts';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
 import type { PollKindDefinition } from '../definition';
 import { PLURALITY_RESULT } from '../pluralityResult';
 import { MaxChoicesField } from './MaxChoicesField';
@@ -14,16 +15,18 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
   editor: {
     options: LABEL_OPTIONS,
     ConfigFields: MaxChoicesField,
-    checkConfig({ maxChoices, options }, context) {
-      const range = { minimum: 1, maximum: options.length };
-      addFieldError(context, ['maxChoices'], findWholeNumberError(maxChoices, range));
+    hasSeats: true,
+    checkConfig(values, context) {
+      const range = { minimum: 1, maximum: values.options.length };
+      addFieldError(context, ['maxChoices'], findWholeNumberError(values.maxChoices, range));
+      checkSeatCount(values, context);
     },
-    buildConfig: ({ kind, maxChoices }) => ({
+    buildConfig: ({ kind, maxChoices, seatCount }) => ({
       kind,
-      seatCount: 1,
+      seatCount: parseSeatCount(seatCount),
       max: parseNonNegativeInteger(maxChoices).value ?? 0,
     }),
-    readConfig: ({ max }) => ({ maxChoices: String(max) }),
+    readConfig: (config) => ({ ...readSeatCount(config), maxChoices: String(config.max) }),
   },
   ballot: {
     Fields: MultipleChoiceBallot,

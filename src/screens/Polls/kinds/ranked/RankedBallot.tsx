@@ -10,6 +10,7 @@ import { SectionTitle } from '../../../../components/text/SectionTitle';
 import { ScrollRefContext } from '../../../../context/ScrollRefContext';
 import { GAP } from '../../../../theme/metrics';
 import { useColors } from '../../../../theme/themes';
+import { OptionDescription } from '../../OptionDescription';
 import { getOptionLabel } from '../../pollOptions';
 import type { BallotProps } from '../definition';
 import { RankedOption } from './RankedOption';
@@ -43,7 +44,9 @@ export function RankedBallot({ poll, draft: { optionIds }, onChange }: BallotPro
 
   return (
     <Column gap={8}>
-      <AppText color="neutral">{t('ballots.rankedInstructions')}</AppText>
+      <AppText color="neutral">
+        {t(poll.config.seatCount > 1 ? 'seats.stv.instructions' : 'ballots.rankedInstructions')}
+      </AppText>
       {optionIds.length > 0 && (
         <>
           <SectionTitle title={t('ballots.ranking')} />
@@ -62,7 +65,7 @@ export function RankedBallot({ poll, draft: { optionIds }, onChange }: BallotPro
         </>
       )}
       {unrankedOptions.length > 0 && <SectionTitle title={t('ballots.unranked')} />}
-      {unrankedOptions.map(({ id, label }) => (
+      {unrankedOptions.map(({ id, label, description }) => (
         <Card
           key={id}
           gap={GAP}
@@ -72,9 +75,10 @@ export function RankedBallot({ poll, draft: { optionIds }, onChange }: BallotPro
           <View style={[styles.emptyRank, { borderColor: colors.neutral }]}>
             <Icon name="plus" color="neutral" size={18} />
           </View>
-          <AppText variant="label" fill>
-            {label}
-          </AppText>
+          <Column gap={0} fill>
+            <AppText variant="label">{label}</AppText>
+            <OptionDescription text={description} />
+          </Column>
         </Card>
       ))}
     </Column>

@@ -9,6 +9,7 @@ import { BarChart } from '../../results/BarChart';
 import type { ChartProps } from '../definition';
 import { getDecidingRound } from './rounds';
 import { RoundsTable } from './RoundsTable';
+import { StvResult } from './StvResult';
 
 function describeTieBreak(
   poll: PollDetail,
@@ -32,6 +33,8 @@ function describeLiveTie(
 }
 
 export function RankedResult({ poll, tally, rows }: ChartProps<'ranked'>) {
+  if (tally.stv) return <StvResult poll={poll} tally={tally.stv} />;
+
   const tieBreakNotes = tally.rounds.flatMap(
     (round, index) => describeTieBreak(poll, round, index + 1) ?? [],
   );

@@ -6,10 +6,13 @@ import { sumNumbers } from '../../../../utils/numbers';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
 import { getOptionLabel } from '../../pollOptions';
 import { formatVotes, listCountRows } from '../../results/resultRows';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
 import type { PollKindDefinition } from '../definition';
 import { RankedBallot } from './RankedBallot';
 import { RankedResult } from './RankedResult';
 import { getDecidingRound, listLotDraws } from './rounds';
+import { listStvLotDraws } from './stages';
+import { buildStvVerdict, listStvRows } from './stvSummary';
 
 function describeRankedWin({ rounds }: RankedTally): string {
   const { voteCounts, tieBreak } = getDecidingRound(rounds);
@@ -23,7 +26,13 @@ function describeRankedWin({ rounds }: RankedTally): string {
 export const rankedKind: PollKindDefinition<'ranked'> = {
   icon: 'podium',
   group: 'decide',
-  editor: { options: LABEL_OPTIONS, buildConfig: ({ kind }) => ({ kind, seatCount: 1 }) },
+  editor: {
+    options: LABEL_OPTIONS,
+    hasSeats: true,
+    checkConfig: checkSeatCount,
+    buildConfig: ({ kind, seatCount }) => ({ kind, seatCount: parseSeatCount(seatCount) }),
+    readConfig: readSeatCount,
+  },
   ballot: {
     Fields: RankedBallot,
     buildAnswer: (_poll, { optionIds }) =>
@@ -36,15 +45,22 @@ export const rankedKind: PollKindDefinition<'ranked'> = {
   },
   result: {
     Chart: RankedResult,
-    listRows(poll, { tally }) {
+    listRows(poll, { tally, ballotCount }) {
+      if (tally.stv) return listStvRows(poll, tally.stv, ballotCount);
       const { voteCounts } = getDecidingRound(tally.rounds);
       return listCountRows(poll, voteCounts, sumNumbers(Object.values(voteCounts)), formatVotes);
     },
-    listLotDraws: ({ tally }) => listLotDraws(tally.rounds),
-    buildVerdict: (poll, { tally }) => ({
-      style: 'winner',
-      title: getOptionLabel(poll, tally.winnerId ?? ''),
-      detail: describeRankedWin(tally),
+    listLotDraws: ({ tally }) =>
+      tally.stv ? listStvLotDraws(tally.stv) : listLotDraws(tally.rounds),
+    hasBltExport: true,
+    describeSeatMethod: () => ({
+      name: i18n.t('seats.stv.method'),
+      explanation: i18n.t('seats.stv.explanation'),
     }),
+    buildVerdict(poll, { tally, ballotCount }) {
+      if (tally.stv) return buildStvVerdict(poll, tally.stv, ballotCount);
+      const title = getOptionLabel(poll, tally.winnerId ?? '');
+      return { style: 'winner', title, detail: describeRankedWin(tally) };
+    },
   },
 };

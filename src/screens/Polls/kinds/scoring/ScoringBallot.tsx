@@ -4,6 +4,7 @@ import { RowGroup } from '../../../../components/layout/Card';
 import { Row } from '../../../../components/layout/Flex';
 import { AppText } from '../../../../components/text/AppText';
 import { ScaleInput } from '../../ballots/ScaleInput';
+import { OptionDescription } from '../../OptionDescription';
 import { OptionPanel } from '../../OptionPanel';
 import type { BallotProps } from '../definition';
 import { MAX_SCORE } from './scale';
@@ -14,7 +15,7 @@ export function ScoringBallot({ poll, draft: { scores }, onChange }: BallotProps
     <>
       <AppText color="neutral">{t('ballots.scoringInstructions')}</AppText>
       <RowGroup>
-        {poll.options.map(({ id, label }) => (
+        {poll.options.map(({ id, label, description }) => (
           <OptionPanel key={id}>
             <Row>
               <AppText variant="label" fill>
@@ -26,6 +27,7 @@ export function ScoringBallot({ poll, draft: { scores }, onChange }: BallotProps
                 <Badge tone="neutral" label={t('ballots.notRated')} />
               )}
             </Row>
+            <OptionDescription text={description} />
             <ScaleInput
               label={label}
               minimum={0}
