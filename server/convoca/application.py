@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from convoca.adapters.container import Adapters
 from convoca.announcements.router import router as announcements_router
@@ -28,6 +29,7 @@ from convoca.memberships.roster_router import router as roster_accounts_router
 from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
 from convoca.notifications.router import router as notifications_router
+from convoca.pages.router import router as pages_router
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.paper.router import router as paper_ballots_router
 from convoca.polls.router import router as polls_router
@@ -35,6 +37,7 @@ from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
 from convoca.realtime.listener import run_listener
 from convoca.realtime.router import router as realtime_router
+from convoca.rendering.html import FONT_DIRECTORY
 from convoca.roster.imports.router import router as roster_imports_router
 from convoca.roster.router import router as roster_router
 from convoca.scheduler import run_scheduler
@@ -67,6 +70,8 @@ ROUTERS = [
     search_router,
     privacy_router,
     realtime_router,
+    # Last, because /links/{content_type}/{content_id} also matches the links of other routers.
+    pages_router,
 ]
 
 
@@ -120,4 +125,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     for router in ROUTERS:
         # A limit on the application itself would be enforced outside the middleware.
         app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
+    app.mount("/fonts", StaticFiles(directory=FONT_DIRECTORY))
     return app

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
@@ -98,31 +99,54 @@ async def acknowledge_announcement(
     return build_acknowledgement(receipt)
 
 
+async def get_tracked_announcement(
+    session: AsyncSession, actor: Actor, announcement_id: UUID
+) -> Announcement:
+    """Return the announcement if `actor` may see who has acknowledged it."""
+    announcement = await get_visible_announcement(session, actor, announcement_id)
+    require_role(actor, announcement.community_id, Role.ORGANIZER)
+    require_acknowledgement_requested(announcement)
+    return announcement
+
+
+def select_current_recipients(
+    announcement: Announcement, *, acknowledged: bool
+) -> Select[UUID, str | None]:
+    return (
+        select(User.id, User.display_name)
+        .join(Membership, match_membership(User.id, announcement.community_id))
+        .where(User.id.in_(select_recipient_ids(announcement.id, acknowledged=acknowledged)))
+    )
+
+
+async def build_recipients(
+    session: AsyncSession,
+    actor: Actor,
+    community: Community,
+    user_rows: Sequence[tuple[UUID, str | None]],
+) -> list[Recipient]:
+    user_ids = [user_id for user_id, _ in user_rows]
+    sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
+    recipients = [
+        Recipient(id=user_id, display_name=name or "", sub_community_ids=sub_community_ids[user_id])
+        for user_id, name in user_rows
+    ]
+    await assign_name_tags(session, community.id, recipients)
+    return recipients
+
+
 async def list_recipients(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID, query: RecipientQuery
 ) -> Page[Recipient]:
     """List the recipients who are still members, by name."""
-    announcement = await get_visible_announcement(session, actor, announcement_id)
-    require_role(actor, announcement.community_id, Role.ORGANIZER)
-    require_acknowledgement_requested(announcement)
+    announcement = await get_tracked_announcement(session, actor, announcement_id)
 
-    statement = (
-        select(User.id, User.display_name)
-        .join(Membership, match_membership(User.id, announcement.community_id))
-        .where(User.id.in_(select_recipient_ids(announcement_id, acknowledged=query.acknowledged)))
-    )
+    statement = select_current_recipients(announcement, acknowledged=query.acknowledged)
     result = await fetch_page(
         session, statement, query, sort_keys=[Membership.search_name, Membership.user_id]
     )
-
     community = await get_deletable_row(session, Community, announcement.community_id)
-    user_ids = [user_id for user_id, _ in result.rows]
-    sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
-    items = [
-        Recipient(id=user_id, display_name=name or "", sub_community_ids=sub_community_ids[user_id])
-        for user_id, name in result.rows
-    ]
-    await assign_name_tags(session, community.id, items)
+    items = await build_recipients(session, actor, community, result.rows)
     return Page(items=items, next_cursor=result.next_cursor)
 
 

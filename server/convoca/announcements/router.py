@@ -3,8 +3,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from fastapi.responses import HTMLResponse
 
-from convoca.announcements import editing, history, queries, receipts, service
+from convoca.announcements import editing, history, printing, queries, receipts, service
 from convoca.announcements.schemas import (
     Acknowledgement,
     AnnouncementCreate,
@@ -21,6 +22,8 @@ from convoca.authorization.actor import CurrentActor
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
+from convoca.core.settings import AppSettings
+from convoca.rendering.negotiation import PrintLocalizer
 
 router = APIRouter(tags=["announcements"])
 
@@ -140,3 +143,25 @@ async def get_reminder_reach(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
 ) -> ReminderReach:
     return await receipts.get_reminder_reach(session, actor=actor, announcement_id=announcement_id)
+
+
+@router.get("/announcements/{announcement_id}/print", response_class=HTMLResponse)
+async def print_announcement(
+    session: DatabaseSession,
+    settings: AppSettings,
+    actor: CurrentActor,
+    localizer: PrintLocalizer,
+    announcement_id: UUID,
+) -> HTMLResponse:
+    return await printing.render_notice(
+        session, settings, localizer, actor=actor, announcement_id=announcement_id
+    )
+
+
+@router.get("/announcements/{announcement_id}/unacknowledged/print", response_class=HTMLResponse)
+async def print_unacknowledged_list(
+    session: DatabaseSession, actor: CurrentActor, localizer: PrintLocalizer, announcement_id: UUID
+) -> HTMLResponse:
+    return await printing.render_unacknowledged_list(
+        session, localizer, actor=actor, announcement_id=announcement_id
+    )

@@ -1,12 +1,10 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
-from fastapi.responses import RedirectResponse
 
 from convoca.auth import service
 from convoca.auth.schemas import CodeRequest, CodeRequestResponse, CodeVerification, SignInResponse
 from convoca.authorization.tokens import ClaimedSessionId, encode_session_token
-from convoca.core.app_links import redirect_to_app
 from convoca.core.database import DatabaseSession, call_after_commit
 from convoca.core.settings import AppSettings
 from convoca.delivery.dispatcher import AppEmailDispatcher
@@ -42,8 +40,3 @@ async def verify_code(
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 async def sign_out(session: DatabaseSession, session_id: ClaimedSessionId) -> None:
     await service.revoke_session(session, session_id=session_id)
-
-
-@router.get("/links/sign-in", status_code=HTTPStatus.FOUND, response_class=RedirectResponse)
-async def open_sign_in_link(email: str, code: str) -> RedirectResponse:
-    return redirect_to_app("sign-in", email=email, code=code)

@@ -1,4 +1,5 @@
 import secrets
+import textwrap
 from datetime import timedelta
 
 from convoca.core.clock import get_current_time
@@ -14,3 +15,7 @@ def assign_invite_code(community: Community) -> None:
     characters = (secrets.choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
     community.invite_code = "".join(characters)
     community.invite_expires_at = get_current_time() + INVITE_CODE_LIFETIME
+
+
+def group_invite_code(code: str) -> str:
+    return " ".join(textwrap.wrap(code, INVITE_CODE_LENGTH // 2))

@@ -5,7 +5,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.filters import match_ids, select_subtree_ids
 from convoca.authorization.permissions import (
     can_see_community_name,
     get_listed_community,
@@ -129,7 +129,7 @@ async def list_sub_community_ids(
         select(Membership.user_id, Community.id, Community.parent_id)
         .join(Community, Community.id == Membership.community_id)
         .where(
-            Membership.user_id.in_(user_ids),
+            match_ids(Membership.user_id, user_ids),
             Membership.ended_at.is_(None),
             Community.id != community.id,
             or_(Community.parent_id == community.id, Community.root_id == community.id),

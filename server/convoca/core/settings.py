@@ -112,6 +112,11 @@ class Settings(CommunityCreationSettings, DatabaseSettings):
             )
         return secret_key
 
+    @property
+    def public_host(self) -> str:
+        """`public_url` as a member types it into the app."""
+        return self.build_public_url("").partition("://")[2]
+
     def build_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path
 

@@ -3,13 +3,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse
 
 from convoca.authorization.actor import CurrentActor
-from convoca.core.app_links import redirect_to_app
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
-from convoca.memberships import directory, invites, join_requests, service, sub_communities
+from convoca.core.settings import AppSettings
+from convoca.memberships import directory, invites, join_requests, poster, service, sub_communities
 from convoca.memberships.schemas import (
     BulkApproval,
     BulkApprovalResult,
@@ -20,15 +20,26 @@ from convoca.memberships.schemas import (
     MemberQuery,
     RoleUpdate,
 )
+from convoca.models.users import Language
+from convoca.rendering.negotiation import PrintLocalizer
 
 InviteCode = Annotated[str, Path(max_length=40)]
 
 router = APIRouter(tags=["memberships"])
 
 
-@router.get("/links/invite/{code}", status_code=HTTPStatus.FOUND, response_class=RedirectResponse)
-async def open_invite_link(code: InviteCode) -> RedirectResponse:
-    return redirect_to_app("join", code=code)
+@router.get("/communities/{community_id}/invite-code/print", response_class=HTMLResponse)
+async def print_invitation_poster(
+    session: DatabaseSession,
+    settings: AppSettings,
+    actor: CurrentActor,
+    localizer: PrintLocalizer,
+    community_id: UUID,
+    languages: Annotated[list[Language] | None, Query()] = None,
+) -> HTMLResponse:
+    return await poster.render_poster(
+        session, settings, localizer, actor=actor, community_id=community_id, languages=languages
+    )
 
 
 @router.get("/invites/{code}")

@@ -84,6 +84,7 @@ a { color: var(--primary); }
 .button.tonal { min-height: 48px; background: var(--primary-container); color: var(--primary); }
 .button-row { display: flex; flex-wrap: wrap; gap: 8px; }
 
+.steps { counter-reset: step; }
 .step { display: grid; grid-template-columns: 2rem 1fr; align-items: center; gap: 12px; counter-increment: step; }
 .step::before { content: counter(step); border-radius: 50%; background: var(--primary-container); color: var(--primary); font-size: 0.875rem; font-weight: 600; line-height: 2rem; text-align: center; }
 

@@ -28,6 +28,8 @@ table { width: 100%; margin: 8pt 0; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 5pt 6pt; border-bottom: 0.5pt solid var(--outline); text-align: start; }
 thead th { border-bottom: 1pt solid var(--text); font-size: 9pt; }
+.narrow { width: 25pt; }
+.handwritten { width: 35%; }
 .number { font-variant-numeric: tabular-nums; text-align: end; white-space: nowrap; }
 
 .masthead { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 6pt; border-bottom: 2pt solid var(--brand); color: var(--brand); font-size: 13pt; font-weight: 700; }
