@@ -43,8 +43,8 @@ export function createFilePicker({ retainFile, buildFormData }: FileAccess): Fil
   return {
     buildFormData,
 
-    async pickDocuments() {
-      const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
+    async pickDocuments(options = { multiple: true }) {
+      const { assets } = await DocumentPicker.getDocumentAsync(options);
       const files = (assets ?? []).map(({ uri, name, mimeType }) => ({
         uri,
         name,

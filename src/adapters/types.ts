@@ -32,7 +32,7 @@ export interface Printer {
 export type PickedFile = { uri: string; name: string; type: string; sizeBytes: number };
 
 export interface FilePicker {
-  pickDocuments(): Promise<PickedFile[]>;
+  pickDocuments(options?: { multiple: boolean }): Promise<PickedFile[]>;
   pickPhotos(): Promise<PickedFile[]>;
   buildFormData(file: PickedFile): Promise<FormData>;
 }

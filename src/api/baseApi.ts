@@ -32,6 +32,7 @@ export const TAG_TYPES = [
   'Preferences',
   'Profile',
   'Recipients',
+  'Roster',
   'Server',
   'Thread',
   'Threads',

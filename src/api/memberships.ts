@@ -22,6 +22,7 @@ export const membershipsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     previewInvite: build.query<Invite, string>({
       query: (code) => `/invites/${code}`,
+      providesTags: ['Roster'],
       keepUnusedDataFor: 0,
     }),
     acceptInvite: build.mutation<Invite, InviteAcceptance & { code: string }>({

@@ -10,7 +10,8 @@ import { moderationApi } from './moderation';
 import { notificationsApi } from './notifications';
 import { flattenPages, type Page } from './paging';
 import { pollsApi } from './polls';
-import type { Dashboard, NotificationResponse, PollDetail } from './schema';
+import { rosterApi } from './roster';
+import type { Dashboard, NotificationResponse, PollDetail, RosterEntryResponse } from './schema';
 
 type OfflineOptions<Data> = {
   /** Other screens open through this response, so the size limit excludes it last. */
@@ -66,6 +67,15 @@ function redactLiveAnonymousResults(poll: PollDetail): PollDetail {
   return poll.anonymous && poll.status === 'open' ? { ...poll, results: null } : poll;
 }
 
+/** The list does not show addresses, so a lost phone need not hold them. */
+function redactEmails<Data extends { pages: Page<RosterEntryResponse>[] }>(data: Data): Data {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((entry) => ({ ...entry, email: null })),
+  }));
+  return { ...data, pages };
+}
+
 /** Only these responses are stored. Never add one that can hold an anonymous answer or a token. */
 export const OFFLINE_ENDPOINTS = [
   keepOffline(communitiesApi.endpoints.listCommunities, listNoIds, { isEntryPoint: true }),
@@ -95,6 +105,9 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(membershipsApi.endpoints.listMembers, listFilterIds),
   keepOffline(membershipsApi.endpoints.listJoinRequests, listArgumentIds),
   keepOffline(membershipsApi.endpoints.listOwnJoinRequests, listNoIds),
+  keepOffline(rosterApi.endpoints.listRosterEntries, listFilterIds, { redactData: redactEmails }),
+  keepOffline(rosterApi.endpoints.getRosterSummary, listArgumentIds),
+  keepOffline(rosterApi.endpoints.getOwnRosterStatus, listArgumentIds),
   // The moderation queue and history are absent, because they can quote an anonymous answer.
   keepOffline(moderationApi.endpoints.getQueueCounts, listArgumentIds),
   keepOffline(moderationApi.endpoints.listOwnActions, listRowIds),

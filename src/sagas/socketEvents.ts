@@ -46,7 +46,7 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'members.changed':
       return ['Members'];
     case 'roster.changed':
-      return ['Members'];
+      return ['Roster'];
     case 'community.updated':
       return ['Communities', 'Members', 'Dashboard'];
     case 'notification.created':
