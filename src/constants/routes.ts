@@ -30,6 +30,14 @@ export type RootStackParams = {
   JoinRequests: InCommunity;
   Search: InCommunity;
 
+  Roster: InCommunity;
+  RosterImport: InCommunity & {
+    file: { uri: string; name: string; type: string; sizeBytes: number };
+  };
+  RosterEntry: { entryId: string };
+  RosterEntryEditor: InCommunity | { entryId: string };
+  RosterLink: InCommunity & { entryId: string };
+
   Announcement: { announcementId: string };
   AnnouncementEditor: InCommunity | { announcementId: string };
   AnnouncementVersions: { announcementId: string };

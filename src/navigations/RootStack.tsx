@@ -49,6 +49,11 @@ import { AboutScreen } from '../screens/Servers/AboutScreen';
 import { ConnectOverlay } from '../screens/Servers/ConnectOverlay';
 import { ServersScreen } from '../screens/Servers/ServersScreen';
 import { UpdateRequiredScreen } from '../screens/Servers/UpdateRequiredScreen';
+import { RosterEntryEditorScreen } from '../screens/Roster/RosterEntryEditorScreen/RosterEntryEditorScreen';
+import { RosterEntryScreen } from '../screens/Roster/RosterEntryScreen/RosterEntryScreen';
+import { RosterImportScreen } from '../screens/Roster/RosterImportScreen/RosterImportScreen';
+import { RosterLinkScreen } from '../screens/Roster/RosterLinkScreen';
+import { RosterScreen } from '../screens/Roster/RosterScreen/RosterScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen/DeleteAccountScreen';
 import { NotificationSettingsScreen } from '../screens/Settings/NotificationSettingsScreen';
 import { OutboxScreen } from '../screens/Settings/OutboxScreen';
@@ -70,6 +75,7 @@ const EDITOR_SCREENS = (
   <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
     <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
     <Stack.Screen name="SubCommunityEditor" component={SubCommunityEditorScreen} />
+    <Stack.Screen name="RosterEntryEditor" component={RosterEntryEditorScreen} />
     <Stack.Screen name="AnnouncementEditor" component={AnnouncementEditorScreen} />
     <Stack.Screen name="PollEditor" component={PollEditorScreen} />
     <Stack.Screen name="PollAddendum" component={PollAddendumScreen} />
@@ -97,6 +103,10 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="AddMembers" component={AddMembersScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+    <Stack.Screen name="Roster" component={RosterScreen} />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} />
+    <Stack.Screen name="RosterEntry" component={RosterEntryScreen} />
+    <Stack.Screen name="RosterLink" component={RosterLinkScreen} />
     <Stack.Screen name="Announcement" component={AnnouncementScreen} />
     <Stack.Screen name="AnnouncementVersions" component={AnnouncementVersionsScreen} />
     <Stack.Screen name="DeletedAnnouncements" component={DeletedAnnouncementsScreen} />

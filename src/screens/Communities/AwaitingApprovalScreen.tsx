@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListCommunitiesQuery } from '../../api/communities';
 import { useListOwnJoinRequestsQuery, useWithdrawJoinRequestMutation } from '../../api/memberships';
 import { Button } from '../../components/buttons/Button';
+import { RosterMatchPrompt } from '../../components/content/RosterMatchCard';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -47,6 +48,7 @@ export function AwaitingApprovalScreen({ route, navigation }: ScreenProps<'Await
   return (
     <Screen header={<Header title={request?.communityName} />}>
       <ScrollBody onRefresh={() => Promise.all([communitiesQuery.refetch(), query.refetch()])}>
+        <RosterMatchPrompt communityId={communityId} />
         {isDeclined ? (
           <EmptyState
             icon="close"

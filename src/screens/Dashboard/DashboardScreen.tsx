@@ -4,6 +4,7 @@ import { useGetDashboardQuery } from '../../api/dashboard';
 import type { Dashboard } from '../../api/schema';
 import { Touchable } from '../../components/buttons/Touchable';
 import { CommunityRow } from '../../components/content/CommunityRow';
+import { RosterMatchPrompt } from '../../components/content/RosterMatchCard';
 import { Avatar } from '../../components/graphics/Avatar';
 import { RowGroup } from '../../components/layout/Card';
 import { TabHeader } from '../../components/layout/Header';
@@ -64,6 +65,7 @@ export function DashboardScreen() {
             <CommunityRow community={community} />
           </RowGroup>
         )}
+        <RosterMatchPrompt communityId={community?.rootId} />
         {renderContent()}
       </ScrollBody>
     </Screen>

@@ -15,6 +15,7 @@ import pollEditor from './pollEditor.json';
 import pollKinds from './pollKinds.json';
 import polls from './polls.json';
 import results from './results.json';
+import roster from './roster.json';
 import search from './search.json';
 import seats from './seats.json';
 import servers from './servers.json';
@@ -38,6 +39,7 @@ export const es = {
   ...pollKinds,
   ...polls,
   ...results,
+  ...roster,
   ...search,
   ...seats,
   ...servers,

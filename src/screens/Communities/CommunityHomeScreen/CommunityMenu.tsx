@@ -32,6 +32,11 @@ export function CommunityMenu({ community }: CommunityTabProps) {
           label: t('joinRequests.title'),
           onPress: () => navigation.navigate('JoinRequests', params),
         },
+        managesRoot && {
+          icon: 'clipboard-list-outline',
+          label: t('roster.title'),
+          onPress: () => navigation.navigate('Roster', params),
+        },
         community.canModerate &&
           !isMember && {
             icon: 'account-multiple-outline',

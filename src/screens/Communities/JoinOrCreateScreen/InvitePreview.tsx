@@ -27,7 +27,7 @@ export function InvitePreview({ invite }: { invite: Invite }) {
       {isMember && (
         <Notice icon="check-circle-outline" tone="green" message={t('join.alreadyMember')} />
       )}
-      {!isMember && invite.requiresApproval && (
+      {!isMember && invite.requiresApproval && invite.rosterMatches.length === 0 && (
         <Notice icon="shield-check-outline" tone="blue" message={t('join.approvalNeeded')} />
       )}
     </>

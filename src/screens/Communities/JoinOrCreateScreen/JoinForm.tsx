@@ -7,6 +7,7 @@ import { useAcceptInviteMutation, usePreviewInviteQuery } from '../../../api/mem
 import type { Invite } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { PendingRequestList } from '../../../components/content/PendingRequestList';
+import { RosterMatchCard } from '../../../components/content/RosterMatchCard';
 import { CodeInput } from '../../../components/inputs/CodeInput';
 import { TextField } from '../../../components/inputs/TextField';
 import { Header } from '../../../components/layout/Header';
@@ -50,7 +51,8 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   const draft = useDraft(`joinAnswer:${invite?.id}`, { answer: '' });
   const { answer } = draft.values;
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
-  const question = invite?.status === 'not_member' ? invite.joinQuestion : '';
+  const [match] = invite?.rosterMatches ?? [];
+  const question = invite?.status === 'not_member' && !match ? invite.joinQuestion : '';
   const answerError = question ? findLengthError(answer, ANSWER_LIMITS) : undefined;
   const failureCode = isComplete && error && !isFetching ? getFailureCode(error) : undefined;
 
@@ -58,30 +60,39 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
     if (invite) Keyboard.dismiss();
   }, [invite]);
 
-  const join = useAction(async () => {
-    setHasFailedValidation(answerError !== undefined);
-    if (!invite || answerError) return;
-    const communityId = invite.id;
-    const { status } =
-      invite.status === 'not_member' ? await acceptInvite({ code, answer }).unwrap() : invite;
+  function openDestination({ id: communityId, status }: Invite) {
     draft.clear();
     if (status === 'pending') {
       replaceScreen(navigation, 'AwaitingApproval', { communityId });
     } else {
       replaceScreen(navigation, 'Community', { communityId });
     }
+  }
+
+  async function joinAsListedPerson(rosterEntryId: string) {
+    openDestination(await acceptInvite({ code, answer, rosterEntryId }).unwrap());
+  }
+
+  const join = useAction(async () => {
+    setHasFailedValidation(answerError !== undefined);
+    if (!invite || answerError) return;
+    openDestination(
+      invite.status === 'not_member' ? await acceptInvite({ code, answer }).unwrap() : invite,
+    );
   });
 
   return (
     <Screen
       header={<Header />}
       footer={
-        <Button
-          label={getJoinLabel(invite)}
-          isDisabled={!invite}
-          isBusy={join.isBusy}
-          onPress={join.run}
-        />
+        !match && (
+          <Button
+            label={getJoinLabel(invite)}
+            isDisabled={!invite}
+            isBusy={join.isBusy}
+            onPress={join.run}
+          />
+        )
       }
     >
       <ScrollBody>
@@ -96,6 +107,13 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
         />
         {failureCode && failureCode !== 'invalid_code' && (
           <Button variant="text" label={t('common.retry')} onPress={refetch} />
+        )}
+        {match && (
+          <RosterMatchCard
+            key={match.entryId}
+            match={match}
+            onConfirm={() => joinAsListedPerson(match.entryId)}
+          />
         )}
         {invite ? (
           <InvitePreview invite={invite} />

@@ -14,6 +14,7 @@ import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatNumber } from '../../../i18n/formatNumbers';
+import { RosterOverview } from '../../Roster/RosterOverview';
 import { JoinRequestsLink } from '../JoinRequestsLink';
 import { InviteCodeCard } from './InviteCodeCard';
 import { MemberRow } from './MemberRow';
@@ -72,6 +73,7 @@ export function MemberListScreen({ community }: CommunityTabProps) {
   const overview = (
     <>
       {community.canManage && <OrganizerTools community={community} />}
+      <RosterOverview community={community} />
       {staff.length > 0 && <SectionTitle title={t('members.staff')} />}
       <RowGroup>{staff.map(renderMember)}</RowGroup>
       {members.length > 0 && (
