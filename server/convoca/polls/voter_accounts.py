@@ -13,9 +13,13 @@ from convoca.models.roster import RosterEntry
 from convoca.models.voters import Electorate, EligibleVoter, VoterStatus
 
 
+async def lock_voter_accounts(session: AsyncSession, root_id: UUID) -> None:
+    """Wait for the polls that are opening. Call it before changing a link or a voter."""
+    await acquire_lock(session, LockScope.VOTER_ACCOUNTS, root_id)
+
+
 async def sync_voter_accounts(session: AsyncSession, root_id: UUID) -> None:
     """Give each unused ballot to its entry's account, unless that account has used another one."""
-    await acquire_lock(session, LockScope.VOTER_ACCOUNTS, root_id)
     open_poll_ids = select(Poll.id).where(
         Poll.community_id.in_(select_subtree_ids(root_id)),
         Poll.status == PollStatus.OPEN,

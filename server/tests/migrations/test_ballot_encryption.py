@@ -40,3 +40,16 @@ async def test_migrated_ballots_are_counted_at_the_close(released_database, poll
     tally = poll["results"]["tally"]
     assert poll["ballotCount"] == 18
     assert (tally["yesCount"], tally["noCount"], tally["abstainCount"]) == (13, 3, 2)
+
+
+async def test_voter_reads_and_changes_their_migrated_ballot(released_database, poll_id):
+    email = await released_database.connection.fetchval(
+        "SELECT email FROM users JOIN ballots ON caster_id = users.id WHERE poll_id = $1", poll_id
+    )
+    voter = await released_database.sign_in(email)
+    factory, path = released_database.factory, f"/polls/{poll_id}"
+
+    ballot = await factory.get_json(f"{path}/ballot", voter)
+    await factory.send_request("PUT", f"{path}/ballot", voter, json=ballot)
+
+    assert (await factory.get_json(path, voter))["ballotCount"] == 18

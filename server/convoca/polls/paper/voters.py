@@ -21,7 +21,7 @@ from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.lifecycle import require_status
 from convoca.polls.paper.schemas import Voter, VoterQuery
 from convoca.polls.paper.tellers import require_teller
-from convoca.polls.voter_accounts import sync_voter_accounts
+from convoca.polls.voter_accounts import lock_voter_accounts, sync_voter_accounts
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 from convoca.users.display_names import assign_name_tags
@@ -120,11 +120,12 @@ async def revoke_paper_ballot(
     session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, voter_id: UUID
 ) -> None:
     poll = await lock_open_poll(session, key_store, actor, poll_id)
+    community = await get_deletable_row(session, Community, poll.community_id)
+    await lock_voter_accounts(session, community.root_id)
     voter = await lock_voter(session, poll, voter_id)
     if voter.status is not VoterStatus.PAPER_ISSUED:
         return
 
     voter.status = VoterStatus.PENDING
-    community = await get_deletable_row(session, Community, poll.community_id)
     await sync_voter_accounts(session, community.root_id)
     await add_to_issued_count(session, poll, -1)

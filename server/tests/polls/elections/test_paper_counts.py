@@ -27,8 +27,11 @@ async def election(create_counting_poll, moderator):
     return await create_counting_poll(quorumCount=3)
 
 
-async def test_results_stay_hidden_until_the_confirmation(factory, community, organizer, election):
-    await election.send_count(PAPERS)
+async def test_results_stay_hidden_until_the_confirmation(
+    factory, community, organizer, create_counting_poll
+):
+    election = await create_counting_poll("ranked")
+    await election.send_count({"answers": [{"kind": "ranked", "optionIds": ["C"]}]})
 
     suffixes = ["/results", "/votes", "/comments", "/ballots.csv", "/ballots.blt"]
     responses = [await election.send_request("GET", suffix) for suffix in suffixes]

@@ -6,9 +6,7 @@
 
 {% block content %}
 <h1 class="user-text">{{ poll.question }}</h1>
-{% if poll.description %}
-  <p class="user-text">{{ poll.description }}</p>
-{% endif %}
+{{ description }}
 {% for addendum in poll.addenda %}
   <section class="card">
     <p class="caption">{{ t("blank_ballot.addendum", date=localizer.format_date(addendum.published_at)) }}</p>
