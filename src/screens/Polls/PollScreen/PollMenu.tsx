@@ -7,6 +7,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { useShareLink } from '../../../hooks/useShareLink';
 import { hasBallots } from '../turnout';
 import { usePrintBlankBallot } from '../usePrintBlankBallot';
 import { buildResultSummary } from './buildResultSummary';
@@ -19,6 +20,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const { id, status, results, canManage } = poll;
   const isEditable = canManage && (status === 'draft' || status === 'open');
 
+  const shareLink = useShareLink('poll', id, poll.question);
   const share = useAction((finalResults: PollResults) =>
     fileSharing.shareText(buildResultSummary(poll, finalResults)),
   );
@@ -41,48 +43,49 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
     () => endPoll({ id, action: 'cancel' }).unwrap(),
   );
 
-  if (status === 'closed' && results) {
-    return (
-      <IconButton
-        icon="share-variant-outline"
-        label={t('results.share')}
-        onPress={() => share.run(results)}
-      />
-    );
-  }
   return (
-    <MenuButton
-      actions={[
-        isEditable && {
-          icon: 'pencil-outline',
-          label: t('common.edit'),
-          onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
-        },
-        isEditable &&
-          hasBallots(poll) && {
-            icon: 'note-plus-outline',
-            label: t('addenda.add'),
-            onPress: () => navigation.navigate('PollAddendum', { pollId: id }),
+    <>
+      {status === 'closed' && results && (
+        <IconButton
+          icon="share-variant-outline"
+          label={t('results.share')}
+          onPress={() => share.run(results)}
+        />
+      )}
+      <MenuButton
+        actions={[
+          shareLink,
+          isEditable && {
+            icon: 'pencil-outline',
+            label: t('common.edit'),
+            onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
           },
-        poll.isTeller &&
-          (status === 'draft' || status === 'open') && {
-            icon: 'printer-outline',
-            label: t('paperBallots.print'),
-            onPress: printBlankBallot.run,
+          isEditable &&
+            hasBallots(poll) && {
+              icon: 'note-plus-outline',
+              label: t('addenda.add'),
+              onPress: () => navigation.navigate('PollAddendum', { pollId: id }),
+            },
+          poll.isTeller &&
+            (status === 'draft' || status === 'open') && {
+              icon: 'printer-outline',
+              label: t('paperBallots.print'),
+              onPress: printBlankBallot.run,
+            },
+          canManage &&
+            status === 'open' && {
+              icon: 'flag-checkered',
+              label: t('polls.close'),
+              onPress: close.run,
+            },
+          isEditable && {
+            icon: 'cancel',
+            label: t('polls.cancel'),
+            isDestructive: true,
+            onPress: cancel.run,
           },
-        canManage &&
-          status === 'open' && {
-            icon: 'flag-checkered',
-            label: t('polls.close'),
-            onPress: close.run,
-          },
-        isEditable && {
-          icon: 'cancel',
-          label: t('polls.cancel'),
-          isDestructive: true,
-          onPress: cancel.run,
-        },
-      ]}
-    />
+        ]}
+      />
+    </>
   );
 }
