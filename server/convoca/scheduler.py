@@ -15,6 +15,7 @@ from convoca.authorization.rate_limits import delete_expired_counters
 from convoca.core.database import SessionFactory
 from convoca.core.jobs import BatchJob, ItemJob, Job
 from convoca.core.logs import log_error_without_message
+from convoca.discussions.mentions import index_mentioned_names, select_post_ids_with_outdated_names
 from convoca.events.service import select_event_ids_due_for_reminder, send_event_reminder
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
@@ -42,6 +43,9 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
         "send_poll_reminders": ItemJob(30, select_poll_ids_due_for_reminder, send_poll_reminder),
         "send_event_reminders": ItemJob(60, select_event_ids_due_for_reminder, send_event_reminder),
         "enqueue_alert_emails": BatchJob(5, enqueue_alert_emails),
+        "index_mentioned_names": ItemJob(
+            60, select_post_ids_with_outdated_names, index_mentioned_names
+        ),
         "erase_users": ItemJob(600, select_erasable_user_ids, erase_user),
         "erase_reported_texts": BatchJob(60, erase_texts_of_deleted_targets),
         "delete_unused_attachments": BatchJob(3600, delete_unused_attachments),

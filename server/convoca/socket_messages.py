@@ -9,6 +9,7 @@ from convoca.announcements.counters import (
     build_acknowledgement_deliveries,
 )
 from convoca.communities.counters import MemberCountsEvent, build_member_deliveries
+from convoca.discussions.counters import ReactionCountsEvent, build_reaction_deliveries
 from convoca.events.counters import RsvpCountsEvent, build_rsvp_deliveries
 from convoca.polls.counters import PollCountsEvent, build_poll_deliveries
 from convoca.polls.live_results import LiveResultsCache
@@ -26,6 +27,7 @@ SocketMessage = (
     | AcknowledgementCountsEvent
     | MemberCountsEvent
     | PollCountsEvent
+    | ReactionCountsEvent
     | RsvpCountsEvent
 )
 
@@ -43,5 +45,6 @@ def define_counter_builders(cache: LiveResultsCache) -> CounterBuilders:
         RealtimeEventType.ACKNOWLEDGEMENT_CREATED: build_acknowledgement_deliveries,
         RealtimeEventType.MEMBERS_CHANGED: build_member_deliveries,
         RealtimeEventType.POLL_UPDATED: partial(build_poll_deliveries, cache=cache),
+        RealtimeEventType.REACTIONS_CHANGED: build_reaction_deliveries,
         RealtimeEventType.RSVP_CHANGED: build_rsvp_deliveries,
     }

@@ -25,12 +25,14 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/communities/{community_id}/search": {"query": "repair"},
     "/communities/{community_id}/threads": {},
     "/events/{event_id}/attendees": {},
+    "/me/blocks": {},
     "/me/join-requests": {},
     "/me/moderation-actions": {},
     "/notifications": {},
     "/polls/{poll_id}/comments": {},
     "/polls/{poll_id}/voters": {},
     "/polls/{poll_id}/votes": {},
+    "/posts/{post_id}/reactions": {},
     "/threads/{thread_id}/posts": {},
 }
 
@@ -100,7 +102,10 @@ async def path_ids(factory, community):
     meeting = await factory.create_event(community)
     poll = await factory.create_poll(community, "open_text", labels=())
     await factory.cast_ballot(poll, community.organizer, text="The roof")
+    post = await factory.create_post(poll["threadId"], community.organizer)
     for author in authors:
+        await factory.send_request("PUT", f"/posts/{post['id']}/reactions/like", author)
+        await factory.send_request("PUT", f"/me/blocks/{author.id}", community.organizer)
         entry = await factory.create_content(community, "roster", {"displayName": "Sam Okafor"})
         link_path = f"/roster-entries/{entry['id']}/user"
         await factory.send_request("PUT", link_path, author, json={"userId": author.id})
@@ -117,6 +122,7 @@ async def path_ids(factory, community):
         "event_id": meeting["id"],
         "paper_poll_id": (await factory.create_poll(community, paperBallots=True))["id"],
         "poll_id": poll["id"],
+        "post_id": post["id"],
         "thread_id": poll["threadId"],
     }
 

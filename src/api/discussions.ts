@@ -1,14 +1,13 @@
+import type { Message } from '../reducers/outbox';
+import { buildImageSelection } from '../utils/photos';
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   EarlierPage,
   Mute,
   PageThreadSummary,
-  PostCreate,
   PostPage,
   PostResponse,
-  PostUpdate,
-  ThreadCreate,
   ThreadDetail,
   ThreadUpdate,
 } from './schema';
@@ -21,6 +20,11 @@ export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Th
 
 type InThread = { threadId: string };
 type PostPageParams = { cursor: string } | EarlierPage | null;
+type IdentifiedMessage = Message & { id: string };
+
+function buildPostContent({ body, mentions = [], photos = [] }: Message) {
+  return { body, mentions, ...buildImageSelection(photos) };
+}
 
 export const discussionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -55,11 +59,14 @@ export const discussionsApi = baseApi.injectEndpoints({
       }),
       providesTags: (_page, _error, { threadId }) => [{ type: 'Thread', id: threadId }],
     }),
-    createThread: build.mutation<ThreadDetail, ThreadCreate & { communityId: string }>({
-      query: ({ communityId, id, title, body }) => ({
+    createThread: build.mutation<
+      ThreadDetail,
+      IdentifiedMessage & ThreadUpdate & { communityId: string }
+    >({
+      query: ({ communityId, id, title, ...message }) => ({
         method: 'POST',
         url: `/communities/${communityId}/threads`,
-        data: { id, title, body },
+        data: { id, title, ...buildPostContent(message) },
       }),
       invalidatesTags: ['Threads'],
     }),
@@ -81,16 +88,23 @@ export const discussionsApi = baseApi.injectEndpoints({
         );
       },
     }),
-    createPost: build.mutation<PostResponse, PostCreate & InThread>({
-      query: ({ threadId, id, body, parentId }) => ({
+    createPost: build.mutation<
+      PostResponse,
+      IdentifiedMessage & InThread & { parentId: string | null }
+    >({
+      query: ({ threadId, id, parentId, ...message }) => ({
         method: 'POST',
         url: `/threads/${threadId}/posts`,
-        data: { id, body, parentId },
+        data: { id, parentId, ...buildPostContent(message) },
       }),
       invalidatesTags: (_result, _error, { threadId }) => getThreadTags(threadId),
     }),
-    editPost: build.mutation<PostResponse, PostUpdate & InThread & { id: string }>({
-      query: ({ id, body }) => ({ method: 'PATCH', url: `/posts/${id}`, data: { body } }),
+    editPost: build.mutation<PostResponse, IdentifiedMessage & InThread>({
+      query: ({ id, ...message }) => ({
+        method: 'PATCH',
+        url: `/posts/${id}`,
+        data: buildPostContent(message),
+      }),
       invalidatesTags: (_result, _error, { threadId }) => getThreadTags(threadId),
     }),
     deletePost: build.mutation<void, InThread & { id: string }>({

@@ -1,7 +1,14 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RsvpAnswer } from '../api/schema';
+import type { MentionedMember, RsvpAnswer } from '../api/schema';
 import type { FailureCode } from '../utils/errors';
+import type { DraftPhoto } from '../utils/photos';
 import { signedOut } from './session';
+
+export type Message = {
+  body: string;
+  mentions?: MentionedMember[];
+  photos?: (DraftPhoto & { isUploaded?: boolean })[];
+};
 
 type QueuedItemBase = {
   id: string;
@@ -11,19 +18,21 @@ type QueuedItemBase = {
   failureCode?: FailureCode;
 };
 
-export type QueuedPost = QueuedItemBase & {
+type QueuedMessage = QueuedItemBase & Message;
+
+export type QueuedPost = QueuedMessage & {
   kind: 'post';
   threadId: string;
   parentId: string | null;
-  body: string;
+  /** Receives the photos. */
+  communityId?: string;
   /** After a lost response the server has the earlier text, so an edit is sent as well. */
   isEdited?: boolean;
 };
-type QueuedThread = QueuedItemBase & {
+type QueuedThread = QueuedMessage & {
   kind: 'thread';
   communityId: string;
   title: string;
-  body: string;
 };
 export type QueuedRsvp = QueuedItemBase & { kind: 'rsvp'; eventId: string; answer: RsvpAnswer };
 export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;

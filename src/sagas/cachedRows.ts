@@ -4,10 +4,12 @@ import type { SagaIterator } from 'redux-saga';
 import { call, takeEvery } from 'redux-saga/effects';
 import { announcementsApi } from '../api/announcements';
 import { updateResponses } from '../api/cacheUpdates';
+import { conversationApi } from '../api/conversation';
+import { discussionsApi } from '../api/discussions';
 import { type EventFilter, eventsApi } from '../api/events';
 import { flattenPages, type Page } from '../api/paging';
 import { pollsApi } from '../api/polls';
-import type { AnnouncementSummary, EventSummary, PollSummary } from '../api/schema';
+import type { AnnouncementSummary, EventSummary, PollSummary, ReactionCount } from '../api/schema';
 import { getLocalEnd, getLocalStart } from '../utils/events';
 import { runThunk } from './effects';
 
@@ -76,9 +78,21 @@ function* updateAnnouncementLists({ payload }: PayloadAction<AnnouncementSummary
   yield call(runThunk, update);
 }
 
+export function buildReactionUpdate(threadId: string, postId: string, counts: ReactionCount[]) {
+  return updateResponses(discussionsApi.endpoints.listPosts, (list, filter) => {
+    if (filter.threadId !== threadId) return;
+    const post = flattenPages(list).find(({ id }) => id === postId);
+    if (post) post.reactions = counts;
+  });
+}
+
 /** A list that no screen shows is not refetched, and would contradict a newer detail offline. */
 export function* copyDetailsToLists(): SagaIterator {
   yield takeEvery(eventReceived, updateEventLists);
   yield takeEvery(getPoll.matchFulfilled, updatePollLists);
   yield takeEvery(getAnnouncement.matchFulfilled, updateAnnouncementLists);
+  yield takeEvery(conversationApi.endpoints.setReaction.matchFulfilled, ({ meta, payload }) => {
+    const { threadId, postId } = meta.arg.originalArgs;
+    return runThunk(buildReactionUpdate(threadId, postId, payload));
+  });
 }

@@ -17,12 +17,18 @@ import type {
   PollCountsEvent,
   PollDetail,
   PollSummary,
+  ReactionCountsEvent,
   RsvpCountsEvent,
 } from '../api/schema';
+import { buildReactionUpdate } from './cachedRows';
 import { runThunk } from './effects';
 
 export type CounterEvent =
-  AcknowledgementCountsEvent | MemberCountsEvent | PollCountsEvent | RsvpCountsEvent;
+  | AcknowledgementCountsEvent
+  | MemberCountsEvent
+  | PollCountsEvent
+  | ReactionCountsEvent
+  | RsvpCountsEvent;
 
 const { getAnnouncement, listAnnouncements } = announcementsApi.endpoints;
 const { listCommunities } = communitiesApi.endpoints;
@@ -85,6 +91,8 @@ function buildCacheUpdates(event: CounterEvent): ReturnType<typeof updateRespons
       return buildCommunityUpdates(event);
     case 'poll.updated':
       return buildPollUpdates(event);
+    case 'reactions.changed':
+      return [buildReactionUpdate(event.threadId, event.refId, event.counts)];
     case 'rsvp.changed':
       return buildEventUpdates(event);
     default:

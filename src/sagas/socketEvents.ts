@@ -29,6 +29,8 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
       return [...getThreadTags(message.refId), 'Dashboard'];
     case 'post.updated':
       return [...getThreadTags(message.refId), 'Dashboard', 'Notifications', 'Moderation'];
+    case 'reactions.changed':
+      return [{ type: 'Reactions', id: message.refId }];
     case 'poll.updated':
       return [{ type: 'PollCounts', id: message.refId }];
     case 'poll.status_changed':

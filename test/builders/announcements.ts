@@ -10,6 +10,7 @@ export function buildAnnouncement(overrides: Partial<AnnouncementDetail> = {}): 
     threadId: 'water-thread',
     title: 'Water off Tuesday',
     body: 'Fill some bottles.',
+    images: [],
     excerpt: 'Fill some bottles.',
     author: DANA,
     authorRole: 'organizer',

@@ -11,6 +11,7 @@ export function buildTarget(overrides: Partial<Target> = {}): Target {
     body: 'Buy cheap heaters here.',
     createdAt: '2027-01-08T12:00:00Z',
     isHidden: false,
+    images: [],
     reportedText: null,
     ...overrides,
   };

@@ -10,6 +10,7 @@ from convoca.announcements.service import (
     lock_managed_announcement,
     publish_announcement_change,
     require_published,
+    save_images,
 )
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_member_ids
@@ -48,7 +49,8 @@ async def find_text_change(
     removed_ids = request.removed_attachment_ids & attached_ids
     translations = merge_translations(announcement, request, is_original_changed=False)
     has_new_translations = translations.current != announcement.translations
-    if has_new_original(announcement, request) or has_new_translations or added_ids or removed_ids:
+    has_new_files = added_ids or removed_ids or request.changes_images(announcement.images)
+    if has_new_original(announcement, request) or has_new_translations or has_new_files:
         return TextChange(added_ids, removed_ids)
     return None
 
@@ -119,6 +121,8 @@ async def update_announcement(
     apply_texts(announcement, request)
     if text_change:
         await record_text_change(session, actor, announcement, text_change)
+        await save_images(session, actor, announcement, request)
+        await session.refresh(announcement, ["images"])
     if request.requires_ack and request.reset_acknowledgements:
         await reset_acknowledgements(session, announcement)
     if request.requires_ack and (request.reset_acknowledgements or is_ack_toggled):

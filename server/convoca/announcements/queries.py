@@ -25,6 +25,7 @@ from convoca.core.formatted_text import convert_to_plain_text
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import build_excerpt
 from convoca.files.attachments import list_attachments
+from convoca.images.schemas import parse_images
 from convoca.models.announcements import (
     Announcement,
     AnnouncementReceipt,
@@ -78,6 +79,7 @@ def build_summary(
         community_id=announcement.community_id,
         title=text.title,
         excerpt=build_excerpt(convert_to_plain_text(text.body, announcement.text_format)),
+        images=parse_images(announcement.images),
         author=summarize_user(announcement.author),
         status=announcement.status,
         requires_ack=announcement.requires_ack,
@@ -127,6 +129,7 @@ async def get_announcement(
         community_id=summary.community_id,
         title=summary.title,
         excerpt=summary.excerpt,
+        images=summary.images,
         author=summary.author,
         status=summary.status,
         requires_ack=summary.requires_ack,

@@ -10,6 +10,7 @@ from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
+from convoca.images.schemas import ImageResponse, ImageSelection
 from convoca.models.announcements import AnnouncementStatus
 from convoca.models.communities import Role
 from convoca.models.users import Language
@@ -32,7 +33,7 @@ class AnnouncementTranslationRequest(AnnouncementTextRequest, TranslationRequest
 
 
 class AnnouncementContent(
-    AnnouncementTextRequest, TranslatableRequest[AnnouncementTranslationRequest]
+    AnnouncementTextRequest, ImageSelection, TranslatableRequest[AnnouncementTranslationRequest]
 ):
     requires_ack: bool = False
     attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
@@ -71,6 +72,7 @@ class AnnouncementSummary(ResponseModel):
     community_id: UUID
     title: str
     excerpt: str
+    images: list[ImageResponse]
     author: UserSummary | None
     status: AnnouncementStatus
     requires_ack: bool

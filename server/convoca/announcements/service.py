@@ -16,6 +16,9 @@ from convoca.core.locks import prevent_deletion
 from convoca.discussions import subject_threads
 from convoca.files.attachments import add_attachments
 from convoca.files.deletion import delete_files
+from convoca.images.deletion import delete_images
+from convoca.images.ownership import set_inline_images
+from convoca.images.schemas import ImageSelection
 from convoca.models.announcements import (
     Announcement,
     AnnouncementReceipt,
@@ -25,6 +28,7 @@ from convoca.models.announcements import (
 from convoca.models.communities import Membership, Role
 from convoca.models.discussions import SubjectType
 from convoca.models.files import File
+from convoca.models.images import Image
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
@@ -49,6 +53,19 @@ async def record_recipients(session: AsyncSession, announcement: Announcement) -
     )
     result = await session.execute(select(func.count()).select_from(inserted.cte()))
     announcement.recipient_count = result.scalar_one()
+
+
+async def save_images(
+    session: AsyncSession, actor: Actor, announcement: Announcement, selection: ImageSelection
+) -> None:
+    await set_inline_images(
+        session,
+        Image.announcement_id,
+        announcement.id,
+        selection,
+        uploader_id=actor.id,
+        community_id=announcement.community_id,
+    )
 
 
 async def create_announcement(
@@ -85,6 +102,7 @@ async def create_announcement(
     session.add(announcement)
     await subject_threads.copy_titles_to_thread(session, announcement)
     await add_attachments(session, actor, announcement, request.attachment_ids)
+    await save_images(session, actor, announcement, request)
     await record_recipients(session, announcement)
     await create_notifications(
         session,
@@ -126,6 +144,7 @@ async def delete_announcement(
         )
     )
     await delete_files(session, File.announcement_id == announcement_id)
+    await delete_images(session, Image.announcement_id == announcement_id)
     await session.delete(announcement)
     await subject_threads.delete_thread(session, announcement.thread_id)
     await publish_announcement_change(session, announcement)

@@ -8,6 +8,7 @@ ROUTES_ALLOWED_IN_ARCHIVE = {
     "PUT /announcements/{announcement_id}/seen",
     "PUT /files/seen",
     "PUT /threads/{thread_id}/read-marker",
+    "PUT /threads/{thread_id}/subscription",
     "PUT /communities/{community_id}/notification-preferences/{category}",
     "POST /communities/{community_id}/calendar-feed",
     "DELETE /communities/{community_id}/calendar-feed",

@@ -29,6 +29,7 @@ CODES_PER_IP_ADDRESS = RateLimit("codes_per_ip_address", 2500, timedelta(minutes
 WRONG_INVITE_CODES_PER_USER = RateLimit("wrong_invite_codes_per_user", 20, timedelta(hours=1))
 JOINS_PER_USER = RateLimit("joins_per_user", 30, timedelta(hours=1))
 POSTS_PER_USER = RateLimit("posts_per_user", 120, timedelta(minutes=1))
+REACTIONS_PER_USER = RateLimit("reactions_per_user", 120, timedelta(minutes=1))
 REPORTS_PER_USER = RateLimit("reports_per_user", 60, timedelta(hours=1))
 # Communities, announcements, polls, threads, events, directories and uploads together.
 CREATIONS_PER_USER = RateLimit("creations_per_user", 600, timedelta(hours=1))

@@ -4,40 +4,13 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.permissions import can_see_hidden_content, get_content
+from convoca.authorization.permissions import get_content
 from convoca.authorization.roles import get_role, get_staff_roles
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import fetch_page
-from convoca.discussions.schemas import EarlierPage, PostListQuery, PostPage, PostResponse
-from convoca.models.communities import Role
-from convoca.models.discussions import Post, PostStatus, Thread
-from convoca.users.schemas import summarize_user
-
-
-def can_read_post(actor: Actor, thread: Thread, post: Post) -> bool:
-    if post.status is PostStatus.HIDDEN:
-        return can_see_hidden_content(actor, thread.community_id, post.author_id)
-    return post.status is PostStatus.VISIBLE
-
-
-def build_post_response(
-    actor: Actor, thread: Thread, post: Post, author_role: Role
-) -> PostResponse:
-    is_readable = can_read_post(actor, thread, post)
-    return PostResponse(
-        id=post.id,
-        thread_id=post.thread_id,
-        parent_id=post.parent_id,
-        is_root=post.is_root,
-        depth=post.depth,
-        status=post.status,
-        body=post.body if is_readable else None,
-        author=summarize_user(post.author) if is_readable else None,
-        author_role=author_role if is_readable else Role.MEMBER,
-        is_own=post.author_id == actor.id,
-        created_at=post.created_at,
-        edited_at=post.edited_at,
-    )
+from convoca.discussions.post_views import PostView, build_post_response, select_post_views
+from convoca.discussions.schemas import EarlierPage, PostListQuery, PostPage
+from convoca.models.discussions import Post, Thread
 
 
 async def get_post_in_thread(session: AsyncSession, thread_id: UUID, post_id: UUID) -> Post:
@@ -74,21 +47,21 @@ async def list_posts(
 ) -> PostPage:
     thread = await get_content(session, actor, Thread, thread_id)
 
-    statement = select(Post).where(Post.thread_id == thread_id)
+    statement = select_post_views(actor).where(Post.thread_id == thread_id)
     if query.from_post_id is not None:
         from_post = await get_post_in_thread(session, thread_id, query.from_post_id)
         start_path = await find_start_path(session, from_post, query.leading_count)
         statement = statement.where(Post.sort_path >= start_path)
     result = await fetch_page(session, statement, query, sort_keys=[Post.sort_path])
-    posts = [post for (post,) in result.rows]
+    views = [PostView(*row) for row in result.rows]
 
     earlier_page = None
-    if posts and query.from_post_id is not None and query.cursor is None:
-        earlier_page = await find_earlier_page(session, posts[0], query.limit)
+    if views and query.from_post_id is not None and query.cursor is None:
+        earlier_page = await find_earlier_page(session, views[0].post, query.limit)
 
     staff_roles = await get_staff_roles(session, thread.community_id)
     items = [
-        build_post_response(actor, thread, post, get_role(staff_roles, post.author_id))
-        for post in posts
+        build_post_response(actor, thread, view, get_role(staff_roles, view.post.author_id))
+        for view in views
     ]
     return PostPage(items=items, next_cursor=result.next_cursor, earlier_page=earlier_page)

@@ -1,4 +1,4 @@
-"""Which posts a member has read. Own posts, and those from before joining, are never unread."""
+"""Which posts a member has read. Own and blocked posts, and those before joining, are read."""
 
 from uuid import UUID
 
@@ -15,6 +15,7 @@ from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, PostStatus, Thread, ThreadReadMarker
 from convoca.notifications.inbox import mark_all_read, mark_post_notifications_read
+from convoca.users.blocks import match_blocked_user
 
 IS_VISIBLE_POST = and_(Post.thread_id == Thread.id, Post.status == inline_enum(PostStatus.VISIBLE))
 # These two refer to the tables of `select_threads_with_marker`.
@@ -25,6 +26,7 @@ IS_UNREAD_POST = and_(
     ThreadReadMarker.read_numbers.contains(Post.number).is_not(True),
     Post.author_id.is_distinct_from(Membership.user_id),
     Post.created_at > Membership.joined_at,
+    ~match_blocked_user(Post.author_id, blocker_id=Membership.user_id),
 )
 
 

@@ -8,19 +8,31 @@ from convoca.authorization.actor import CurrentActor
 from convoca.authorization.mutes import Mute
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
-from convoca.discussions import post_queries, read_state, service, thread_lists, threads
+from convoca.discussions import (
+    post_queries,
+    reactions,
+    read_state,
+    service,
+    subscriptions,
+    thread_lists,
+    threads,
+)
 from convoca.discussions.schemas import (
+    PostContent,
     PostCreate,
     PostListQuery,
     PostPage,
     PostResponse,
-    PostUpdate,
+    ReactionCount,
+    ReactionResponse,
     ReadMarkerUpdate,
+    SubscriptionUpdate,
     ThreadCreate,
     ThreadDetail,
     ThreadSummary,
     ThreadUpdate,
 )
+from convoca.models.conversation import ReactionKind
 
 router = APIRouter(tags=["discussions"])
 
@@ -71,6 +83,15 @@ async def mark_thread_read(
     await read_state.mark_thread_read(session, actor=actor, thread_id=thread_id, request=request)
 
 
+@router.put("/threads/{thread_id}/subscription", status_code=HTTPStatus.NO_CONTENT)
+async def set_subscription(
+    session: DatabaseSession, actor: CurrentActor, thread_id: UUID, request: SubscriptionUpdate
+) -> None:
+    await subscriptions.set_subscription(
+        session, actor=actor, thread_id=thread_id, state=request.state
+    )
+
+
 @router.get("/threads/{thread_id}/posts")
 async def list_posts(
     session: DatabaseSession,
@@ -90,11 +111,36 @@ async def create_post(
 
 @router.patch("/posts/{post_id}")
 async def edit_post(
-    session: DatabaseSession, actor: CurrentActor, post_id: UUID, request: PostUpdate
+    session: DatabaseSession, actor: CurrentActor, post_id: UUID, request: PostContent
 ) -> PostResponse:
-    return await service.edit_post(session, actor=actor, post_id=post_id, body=request.body)
+    return await service.edit_post(session, actor=actor, post_id=post_id, content=request)
 
 
 @router.delete("/posts/{post_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_post(session: DatabaseSession, actor: CurrentActor, post_id: UUID) -> None:
     await service.delete_post(session, actor=actor, post_id=post_id)
+
+
+@router.get("/posts/{post_id}/reactions")
+async def list_reactions(
+    session: DatabaseSession, actor: CurrentActor, post_id: UUID, page: PageQuery
+) -> Page[ReactionResponse]:
+    return await reactions.list_reactions(session, actor=actor, post_id=post_id, page=page)
+
+
+@router.put("/posts/{post_id}/reactions/{kind}")
+async def add_reaction(
+    session: DatabaseSession, actor: CurrentActor, post_id: UUID, kind: ReactionKind
+) -> list[ReactionCount]:
+    return await reactions.set_reaction(
+        session, actor=actor, post_id=post_id, kind=kind, is_present=True
+    )
+
+
+@router.delete("/posts/{post_id}/reactions/{kind}")
+async def remove_reaction(
+    session: DatabaseSession, actor: CurrentActor, post_id: UUID, kind: ReactionKind
+) -> list[ReactionCount]:
+    return await reactions.set_reaction(
+        session, actor=actor, post_id=post_id, kind=kind, is_present=False
+    )

@@ -1,39 +1,58 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.mutes import Mute
 from convoca.core.pagination import MAX_PAGE_SIZE, Page, PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel, SingleLine
+from convoca.images.schemas import ImageResponse, ImageSelection
 from convoca.models.communities import Role
+from convoca.models.conversation import ReactionKind, SubscriptionState
 from convoca.models.discussions import PostStatus, SubjectType
 from convoca.users.schemas import UserSummary
 
 MAX_UNREAD_POST_IDS = 1000
+MAX_BODY_LENGTH = 5000
 
 ThreadTitle = Annotated[SingleLine, Field(min_length=1, max_length=120)]
-PostBody = Annotated[MultiLine, Field(min_length=1, max_length=5000)]
 
 
-class ThreadCreate(IdempotentRequest):
+class MentionedMember(RequestModel):
+    user_id: UUID
+    name: str = Field(min_length=1, max_length=100, description="Follows an @ in the body.")
+
+
+class PostContent(ImageSelection):
+    body: MultiLine = Field(default="", max_length=MAX_BODY_LENGTH)
+    mentions: list[MentionedMember] = Field(
+        default_factory=list, max_length=20, description="In the order of the body."
+    )
+
+    @model_validator(mode="after")
+    def require_text_or_image(self) -> Self:
+        if not (self.body or self.image_ids):
+            raise ValueError("body must not be empty without imageIds")
+        return self
+
+
+class ThreadCreate(PostContent, IdempotentRequest):
     title: ThreadTitle
-    body: PostBody
+    body: MultiLine = Field(min_length=1, max_length=MAX_BODY_LENGTH)
 
 
 class ThreadUpdate(RequestModel):
     title: ThreadTitle
 
 
-class PostCreate(IdempotentRequest):
-    body: PostBody
+class PostCreate(PostContent, IdempotentRequest):
     parent_id: UUID | None = None
 
 
-class PostUpdate(RequestModel):
-    body: PostBody
+class SubscriptionUpdate(RequestModel):
+    state: SubscriptionState
 
 
 class PostListQuery(PageRequest):
@@ -63,7 +82,7 @@ class ThreadBase(ResponseModel):
 
 class ThreadSummary(ThreadBase):
     unread_count: int
-    latest_excerpt: str | None
+    latest_excerpt: str | None = Field(description="Null if the viewer has blocked its author.")
     latest_author_name: str | None
 
 
@@ -74,7 +93,19 @@ class ThreadDetail(ThreadBase):
     )
     last_post_id: UUID | None = Field(description="The last in display order.")
     can_edit_title: bool
+    subscription: SubscriptionState | None
     mute: Mute | None = Field(description="The viewer's mute, which disables the composer.")
+
+
+class ReactionCount(ResponseModel):
+    kind: ReactionKind
+    count: int
+    is_own: bool = Field(description="Whether the count includes the viewer.")
+
+
+class ReactionResponse(ResponseModel):
+    user: UserSummary
+    kind: ReactionKind
 
 
 class PostResponse(ResponseModel):
@@ -85,8 +116,12 @@ class PostResponse(ResponseModel):
     depth: int
     status: PostStatus
     body: str | None = Field(description="Null in the placeholder of a deleted or hidden post.")
+    mentions: list[MentionedMember]
+    images: list[ImageResponse]
+    reactions: list[ReactionCount]
     author: UserSummary | None
     author_role: Role
+    is_author_blocked: bool
     is_own: bool
     created_at: datetime
     edited_at: datetime | None

@@ -12,8 +12,11 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.core.locks import add_row_lock, prevent_deletion
 from convoca.core.search_text import build_search_text
-from convoca.discussions.post_queries import build_post_response, get_post_in_thread
-from convoca.discussions.schemas import PostCreate, PostResponse, ThreadCreate
+from convoca.discussions.post_content import erase_post_content, save_images_and_mentions
+from convoca.discussions.post_queries import get_post_in_thread
+from convoca.discussions.post_views import get_own_post
+from convoca.discussions.schemas import PostContent, PostCreate, PostResponse, ThreadCreate
+from convoca.discussions.subscriptions import select_follower_ids
 from convoca.models.communities import Community
 from convoca.models.discussions import Post, PostStatus, SubjectType, Thread
 from convoca.models.notifications import NotificationKind
@@ -60,6 +63,23 @@ def build_post(
     )
 
 
+async def publish_post(
+    session: AsyncSession, actor: Actor, thread: Thread, post: Post, content: PostContent
+) -> None:
+    session.add(post)
+    await create_notifications(
+        session,
+        NotificationKind.THREAD_CREATED if post.is_root else NotificationKind.REPLY_POSTED,
+        thread.community_id,
+        thread.id,
+        actor_id=actor.id,
+        recipient_ids=None if post.is_root else select_follower_ids(thread),
+        post_id=post.id,
+    )
+    await save_images_and_mentions(session, actor, thread, post, content)
+    await publish_thread_change(session, RealtimeEventType.POST_CREATED, thread)
+
+
 async def create_thread(
     session: AsyncSession, *, actor: Actor, community_id: UUID, request: ThreadCreate
 ) -> None:
@@ -87,10 +107,8 @@ async def create_thread(
     )
     session.add(thread)
     await session.flush()
-    session.add(
-        build_post(thread, post_id=thread.id, author_id=actor.id, body=request.body, parent=None)
-    )
-    await publish_thread_change(session, RealtimeEventType.POST_CREATED, thread)
+    post = build_post(thread, post_id=thread.id, author_id=actor.id, body=request.body, parent=None)
+    await publish_post(session, actor, thread, post, request)
 
 
 async def resolve_parent(
@@ -108,11 +126,10 @@ async def create_post(
     session: AsyncSession, *, actor: Actor, thread_id: UUID, request: PostCreate
 ) -> PostResponse:
     thread = await get_content(session, actor, Thread, thread_id, for_update=True)
-    role = actor.roles[thread.community_id]
     if post := await find_earlier_creation(
         session, Post, request.id, author_id=actor.id, thread_id=thread_id
     ):
-        return build_post_response(actor, thread, post, role)
+        return await get_own_post(session, actor, thread, post.id)
     await require_not_muted(session, actor, thread.community_id)
     await consume_attempt(session, POSTS_PER_USER, actor.id)
     parent = await resolve_parent(session, thread, request.parent_id)
@@ -120,19 +137,8 @@ async def create_post(
     post = build_post(
         thread, post_id=request.id, author_id=actor.id, body=request.body, parent=parent
     )
-    session.add(post)
-    await create_notifications(
-        session,
-        NotificationKind.REPLY_POSTED,
-        thread.community_id,
-        thread_id,
-        actor_id=actor.id,
-        recipient_ids=select(Post.author_id).where(Post.thread_id == thread_id),
-        post_id=post.id,
-    )
-    await publish_thread_change(session, RealtimeEventType.POST_CREATED, thread)
-    await session.refresh(post)
-    return build_post_response(actor, thread, post, role)
+    await publish_post(session, actor, thread, post, request)
+    return await get_own_post(session, actor, thread, post.id)
 
 
 async def lock_own_post(session: AsyncSession, actor: Actor, post_id: UUID) -> tuple[Thread, Post]:
@@ -148,7 +154,7 @@ async def lock_own_post(session: AsyncSession, actor: Actor, post_id: UUID) -> t
 
 
 async def edit_post(
-    session: AsyncSession, *, actor: Actor, post_id: UUID, body: str
+    session: AsyncSession, *, actor: Actor, post_id: UUID, content: PostContent
 ) -> PostResponse:
     thread, post = await lock_own_post(session, actor, post_id)
     await require_not_muted(session, actor, thread.community_id)
@@ -156,12 +162,14 @@ async def edit_post(
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, f"post_id={post_id} is {post.status}")
     await consume_attempt(session, POSTS_PER_USER, actor.id)
 
-    if body != post.body:
-        post.body = body
-        post.search_text = build_search_text(body)
+    previous_body, has_new_images = post.body, content.changes_images(post.images)
+    post.body = content.body
+    post.search_text = build_search_text(content.body)
+    await save_images_and_mentions(session, actor, thread, post, content)
+    if post.body != previous_body or has_new_images:
         post.edited_at = get_current_time()
     await publish_thread_change(session, RealtimeEventType.POST_UPDATED, thread)
-    return build_post_response(actor, thread, post, actor.roles[thread.community_id])
+    return await get_own_post(session, actor, thread, post_id)
 
 
 async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> None:
@@ -170,7 +178,7 @@ async def delete_post(session: AsyncSession, *, actor: Actor, post_id: UUID) -> 
         return
 
     post.status = PostStatus.DELETED
-    post.body = post.search_text = ""
+    await erase_post_content(session, post)
     if not post.is_root:
         thread.reply_count -= 1
     elif thread.reply_count == 0 or thread.is_title_hidden:

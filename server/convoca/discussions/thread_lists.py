@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Select, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -9,6 +9,7 @@ from convoca.authorization.filters import match_ids
 from convoca.authorization.permissions import require_membership
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import EXCERPT_LENGTH, build_excerpt
+from convoca.discussions.mentions import render_mentions
 from convoca.discussions.read_state import (
     IS_UNREAD_POST,
     IS_VISIBLE_POST,
@@ -19,10 +20,11 @@ from convoca.discussions.schemas import ThreadSummary
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, Thread
 from convoca.models.users import User
+from convoca.users.blocks import match_blocked_user
 
 
 def select_summaries(
-    user_id: UUID, post_condition: ColumnElement[bool]
+    actor: Actor, post_condition: ColumnElement[bool]
 ) -> Select[Thread, int, str, str | None]:
     """Select the threads with a post that meets `post_condition`, quoting the latest such post."""
     latest_post = (
@@ -34,20 +36,22 @@ def select_summaries(
         .lateral()
     )
     unread_count = select(func.count(Post.id)).where(IS_UNREAD_POST).correlate_except(Post)
+    is_blocked = match_blocked_user(latest_post.c.author_id, blocker_id=Membership.user_id)
+    excerpt = func.left(render_mentions(latest_post.c.body, actor.language), EXCERPT_LENGTH)
     author_name = select(User.display_name).where(User.id == latest_post.c.author_id)
     return (
-        select_threads_with_marker(user_id)
+        select_threads_with_marker(actor.id)
         .join_from(Thread, latest_post, true())
         .add_columns(
             unread_count.label("unread_count"),
-            func.left(latest_post.c.body, EXCERPT_LENGTH).label("excerpt"),
+            case((~is_blocked, excerpt)).label("excerpt"),
             author_name.label("author_name"),
         )
     )
 
 
 def build_summary(
-    actor: Actor, thread: Thread, unread_count: int, excerpt: str, author_name: str | None
+    actor: Actor, thread: Thread, unread_count: int, excerpt: str | None, author_name: str | None
 ) -> ThreadSummary:
     return ThreadSummary(
         id=thread.id,
@@ -59,7 +63,7 @@ def build_summary(
         last_post_number=thread.last_post_number,
         last_activity_at=thread.last_activity_at,
         unread_count=unread_count,
-        latest_excerpt=build_excerpt(excerpt),
+        latest_excerpt=excerpt and build_excerpt(excerpt),
         latest_author_name=author_name,
     )
 
@@ -68,9 +72,7 @@ async def list_threads(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ThreadSummary]:
     require_membership(actor, community_id)
-    statement = select_summaries(actor.id, IS_VISIBLE_POST).where(
-        Thread.community_id == community_id
-    )
+    statement = select_summaries(actor, IS_VISIBLE_POST).where(Thread.community_id == community_id)
     result = await fetch_page(
         session, statement, page, sort_keys=[Thread.last_activity_at, Thread.id], descending=True
     )
@@ -83,7 +85,7 @@ async def list_unread_threads(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[ThreadSummary]:
     rows = await session.execute(
-        select_summaries(actor.id, IS_UNREAD_POST)
+        select_summaries(actor, IS_UNREAD_POST)
         .where(
             match_ids(Thread.community_id, community_ids),
             Thread.last_activity_at > since,

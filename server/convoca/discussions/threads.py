@@ -16,6 +16,7 @@ from convoca.core.errors import ErrorCode, ForbiddenError
 from convoca.discussions.read_state import select_unread_post_ids
 from convoca.discussions.schemas import MAX_UNREAD_POST_IDS, ThreadDetail
 from convoca.discussions.subject_threads import rename_thread
+from convoca.discussions.subscriptions import select_subscription_state
 from convoca.models.communities import Role
 from convoca.models.discussions import Post, SubjectType, Thread
 from convoca.realtime.publisher import publish_event
@@ -47,6 +48,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
             root_author_id.label("root_author_id"),
             post_ids.order_by(Post.sort_path.desc()).limit(1).label("last_id"),
             func.array(unread_post_ids.scalar_subquery()).label("unread_ids"),
+            select_subscription_state(thread, actor.id).label("subscription"),
         )
     )
     posts = result.one()
@@ -67,6 +69,7 @@ async def get_thread(session: AsyncSession, *, actor: Actor, thread_id: UUID) ->
         unread_post_ids=posts.unread_ids,
         last_post_id=posts.last_id,
         can_edit_title=can_edit_title(actor, thread, posts.root_author_id),
+        subscription=posts.subscription,
         mute=await find_active_mute(session, actor, thread.community_id),
     )
 

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, ScalarSelect, and_, func, literal_column, select, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -16,18 +15,6 @@ from convoca.models.images import Image, ImageUsage
 
 # Image.post_id or Image.announcement_id.
 OwnerColumn = InstrumentedAttribute[UUID | None]
-
-IMAGE_RESPONSE_JSON = literal_column(
-    "json_build_object('id', images.id, 'width', images.width, 'height', images.height,"
-    " 'description', images.description)",
-    JSON,
-)
-
-
-def select_inline_images(is_owned: ColumnElement[bool]) -> ScalarSelect[object]:
-    """Select an owner's images as a JSON array of ImageResponse, or NULL if it has none."""
-    images = func.json_agg(aggregate_order_by(IMAGE_RESPONSE_JSON, Image.sort_index), type_=JSON)
-    return select(images).select_from(Image).where(is_owned).scalar_subquery()
 
 
 def match_unused_uploads(uploader_id: UUID, community_id: UUID | None) -> ColumnElement[bool]:
@@ -69,25 +56,19 @@ async def set_inline_images(
     *,
     uploader_id: UUID,
     community_id: UUID,
-) -> bool:
-    """Replace the images of a locked or new owner. Return whether a reader sees a change."""
+) -> None:
+    """Replace the images of a locked or new owner."""
     if selection.image_ids is None:
-        return False
-    owned_images = select(Image).where(owner_column == owner_id).order_by(Image.sort_index)
-    previous_images = {image.id: image for image in await session.scalars(owned_images)}
-    descriptions = {item.image_id: item.text for item in selection.image_descriptions}
-    image_ids = list(dict.fromkeys(selection.image_ids))
-    has_changed = image_ids != list(previous_images)
+        return
+    owned_images = await session.scalars(select(Image).where(owner_column == owner_id))
+    previous_images = {image.id: image for image in owned_images}
 
-    for sort_index, image_id in enumerate(image_ids):
+    for sort_index, (image_id, description) in enumerate(selection.list_described_ids()):
         image = previous_images.pop(image_id, None) or await claim_image(
             session, image_id, ImageUsage.INLINE, uploader_id=uploader_id, community_id=community_id
         )
-        description = descriptions.get(image_id, image.description)
-        has_changed |= description != image.description
         setattr(image, owner_column.key, owner_id)
         image.sort_index = sort_index
         image.description = description
     if previous_images:
         await delete_images(session, Image.id.in_(previous_images))
-    return has_changed

@@ -4,6 +4,7 @@ from pydantic import Field
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.core.schemas import RequestModel, ResponseModel, SingleLine
+from convoca.models.images import InlineImages
 
 MAX_IMAGE_COUNT = 4
 
@@ -27,9 +28,22 @@ class ImageSelection(RequestModel):
         default_factory=list, max_length=MAX_IMAGE_COUNT, description="For screen readers."
     )
 
+    def list_described_ids(self) -> list[tuple[UUID, str]]:
+        texts = {item.image_id: item.text for item in self.image_descriptions}
+        unique_ids = dict.fromkeys(self.image_ids or [])
+        return [(image_id, texts.get(image_id, "")) for image_id in unique_ids]
+
+    def changes_images(self, images: InlineImages) -> bool:
+        described_ids = [(image.id, image.description) for image in parse_images(images)]
+        return self.image_ids is not None and self.list_described_ids() != described_ids
+
 
 class ImageResponse(ResponseModel):
     id: UUID
     width: int
     height: int
     description: str
+
+
+def parse_images(images: InlineImages) -> list[ImageResponse]:
+    return [ImageResponse.model_validate(image) for image in images or []]

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from convoca.core.formatted_text import convert_to_plain_text
 from convoca.models.base import (
@@ -17,6 +17,7 @@ from convoca.models.base import (
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
+from convoca.models.images import Image, InlineImages, define_inline_images
 from convoca.models.translations import StoredTextFormat, TranslationsByLanguage
 from convoca.models.users import Language, User
 
@@ -53,6 +54,11 @@ class Announcement(ThreadSubject, Base):
     reminded_at: Mapped[datetime | None]
 
     author: Mapped[User | None] = relationship(lazy="joined")
+
+    @declared_attr
+    @classmethod
+    def images(cls) -> Mapped[InlineImages]:
+        return define_inline_images(Image.announcement_id == cls.id)
 
     def get_text(self, language: Language | None) -> AnnouncementText:
         return AnnouncementText(

@@ -15,6 +15,7 @@ from convoca.models.base import (
     UserId,
     Versioned,
 )
+from convoca.models.images import Image, InlineImages, define_inline_images
 from convoca.models.search import Searchable
 from convoca.models.translations import LanguageExpression, Translatable, Translated
 from convoca.models.users import Language, User
@@ -89,7 +90,7 @@ class Post(Searchable, Base):
         Index(None, "search_vector", postgresql_using="gin"),
     )
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[PrimaryKey] = mapped_column()
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     parent_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("posts.id", ondelete="CASCADE"), index=True
@@ -107,6 +108,7 @@ class Post(Searchable, Base):
     edited_at: Mapped[datetime | None]
 
     author: Mapped[User | None] = relationship(lazy="joined")
+    images: Mapped[InlineImages] = define_inline_images(Image.post_id == id)
 
 
 class ThreadReadMarker(Base):

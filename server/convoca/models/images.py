@@ -1,8 +1,9 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import JSON, ColumnElement, ForeignKey, Index, func, literal_column, select, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from convoca.models.base import AttributedUserId, Base, CreationTime, PrimaryKey
 
@@ -50,3 +51,20 @@ class Image(Base):
     storage_key: Mapped[str]
     thumbnail_storage_key: Mapped[str]
     created_at: Mapped[CreationTime]
+
+
+# A JSON array in display order, or None without images.
+InlineImages = list[dict[str, object]] | None
+
+
+def define_inline_images(is_owned: ColumnElement[bool]) -> Mapped[InlineImages]:
+    """Define an attribute that loads an owner's images in the statement that loads the owner."""
+    fields = literal_column(
+        "json_build_object('id', images.id, 'width', images.width, 'height', images.height,"
+        " 'description', images.description)",
+        JSON,
+    )
+    images = select(func.json_agg(aggregate_order_by(fields, Image.sort_index), type_=JSON))
+    return column_property(
+        images.where(is_owned).correlate_except(Image).scalar_subquery(), expire_on_flush=False
+    )

@@ -2,7 +2,7 @@ from datetime import datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy import ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from convoca.models.base import Base, CommunityId, CreationTime, UserId
@@ -43,7 +43,9 @@ class NotificationKind(StrEnum):
     EVENT_CHANGED = auto()
     EVENT_CANCELLED = auto()
     EVENT_REMINDER = auto()
+    THREAD_CREATED = auto()
     REPLY_POSTED = auto()
+    MEMBER_MENTIONED = auto()
     FILE_UPLOADED = auto()
     JOIN_REQUESTED = auto()
     JOIN_APPROVED = auto()
@@ -65,7 +67,15 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "ref_id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "ref_id"),
+        Index(
+            None,
+            "ref_id",
+            "user_id",
+            postgresql_where=text("post_id IS NOT NULL AND read_at IS NULL"),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     user_id: Mapped[UserId]

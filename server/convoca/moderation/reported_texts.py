@@ -9,7 +9,8 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_ids
-from convoca.models.discussions import Thread
+from convoca.discussions.mentions import render_mentions_for_community
+from convoca.models.discussions import Post, Thread
 from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.moderation.schemas import ReportedText, Target
 from convoca.moderation.targets import TARGET_QUERIES, TargetKey
@@ -36,6 +37,8 @@ def copy_reported_text(report: Report, target: Target) -> None:
         return
     report.reported_body = target.body
     if target.type is TargetType.POST:
+        # The stored body holds no names, which must not outlast their accounts.
+        report.reported_body = select(Post.body).filter_by(id=target.id).scalar_subquery()
         # Only a root post, which has its thread's id, owns the title.
         report.reported_title = select(Thread.title).filter_by(id=target.id).scalar_subquery()
     else:
@@ -47,8 +50,9 @@ async def load_text_copies(
 ) -> defaultdict[TargetKey, list[TextCopy]]:
     """Map each target to its distinct reported texts, earliest first."""
     reported_at = func.min(Report.created_at).label("reported_at")
+    body = render_mentions_for_community(Report.reported_body, Report.community_id).label("body")
     statement = (
-        select(*TEXT_COLUMNS, reported_at)
+        select(*TEXT_COLUMNS, body, reported_at)
         .where(match_ids(Report.target_id, [key.target_id for key in keys]), HAS_REPORTED_TEXT)
         .group_by(*TEXT_COLUMNS)
         .order_by(reported_at)
@@ -58,7 +62,7 @@ async def load_text_copies(
     copies = defaultdict(list)
     for row in await session.execute(statement):
         key = TargetKey(row.community_id, row.target_type, row.target_id)
-        copies[key].append(TextCopy(row.reported_title, row.reported_body, row.reported_at))
+        copies[key].append(TextCopy(row.reported_title, row.body, row.reported_at))
     return copies
 
 

@@ -7,6 +7,7 @@ from pydantic import Field
 
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel
+from convoca.images.schemas import ImageResponse
 from convoca.models.moderation import (
     ActionType,
     AppealStatus,
@@ -71,6 +72,7 @@ class Target(ResponseModel):
     author: UserSummary | None = Field(description="The author, uploader or reported user.")
     title: str = Field(description="The title, file name or poll question.")
     body: str
+    images: list[ImageResponse]
     created_at: datetime
     is_hidden: bool
     reported_text: ReportedText | None = Field(

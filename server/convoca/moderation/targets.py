@@ -17,9 +17,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.service import set_announcement_hidden
 from convoca.authorization.filters import match_ids
+from convoca.discussions.mentions import render_mentions_for_community
 from convoca.discussions.service import set_post_hidden
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.service import set_file_hidden
+from convoca.images.schemas import parse_images
 from convoca.memberships.service import set_directory_entry_hidden
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Membership
@@ -52,7 +54,7 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
         Post.id.label("target_id"),
         Thread.community_id,
         case((Post.is_root, Thread.title), else_=Thread.select_visible_title()).label("title"),
-        Post.body,
+        render_mentions_for_community(Post.body, Thread.community_id).label("body"),
         Post.created_at.label("added_at"),
         (Post.status == PostStatus.HIDDEN).label("is_hidden"),
         User,
@@ -102,6 +104,7 @@ TARGET_QUERIES: dict[TargetType, Select[*tuple[Any, ...]]] = {
         null().label("User"),
     ).join_from(CommentTarget, Poll),
 }
+IMAGE_COLUMNS = {TargetType.POST: Post.images, TargetType.ANNOUNCEMENT: Announcement.images}
 
 
 def get_target_key(reference: TargetReference | ModerationAction) -> TargetKey:
@@ -116,7 +119,8 @@ async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict
 
     targets = {}
     for target_type, target_ids in ids_by_type.items():
-        query = TARGET_QUERIES[target_type]
+        images = IMAGE_COLUMNS.get(target_type, null())
+        query = TARGET_QUERIES[target_type].add_columns(images.label("images"))
         statement = query.where(match_ids(query.selected_columns.target_id, target_ids))
         for row in await session.execute(statement):
             targets[TargetKey(row.community_id, target_type, row.target_id)] = Target(
@@ -126,6 +130,7 @@ async def load_targets(session: AsyncSession, keys: Iterable[TargetKey]) -> dict
                 author=summarize_user(row.User),
                 title=row.title,
                 body=row.body,
+                images=parse_images(row.images),
                 created_at=row.added_at,
                 is_hidden=row.is_hidden,
                 reported_text=None,

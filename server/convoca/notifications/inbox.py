@@ -10,7 +10,7 @@ from convoca.core.errors import NotFoundError
 from convoca.core.locks import lock_row
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community
-from convoca.models.discussions import Post
+from convoca.models.discussions import Post, PostStatus
 from convoca.models.files import File
 from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
@@ -21,8 +21,11 @@ from convoca.notifications.visibility import IS_VISIBLE, TARGET_TITLE
 MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=180)
 
-REPLY_AUTHOR_NAME = (
-    select(User.display_name).join(Post).where(Post.id == Notification.post_id).scalar_subquery()
+POST_AUTHOR_NAME = (
+    select(User.display_name)
+    .join(Post)
+    .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE)
+    .scalar_subquery()
 )
 
 
@@ -34,7 +37,7 @@ async def list_notifications(
             Notification,
             func.coalesce(Notification.community_name, Community.name).label("visible_name"),
             TARGET_TITLE.label("title"),
-            REPLY_AUTHOR_NAME.label("author_name"),
+            POST_AUTHOR_NAME.label("author_name"),
         )
         .join(Community, Community.id == Notification.community_id)
         .where(Notification.user_id == actor.id, IS_VISIBLE)

@@ -42,7 +42,11 @@ KINDS_BY_REF_TYPE = {
         NotificationKind.EVENT_CANCELLED,
         NotificationKind.EVENT_REMINDER,
     ],
-    RefType.THREAD: [NotificationKind.REPLY_POSTED],
+    RefType.THREAD: [
+        NotificationKind.THREAD_CREATED,
+        NotificationKind.REPLY_POSTED,
+        NotificationKind.MEMBER_MENTIONED,
+    ],
     RefType.FILE: [NotificationKind.FILE_UPLOADED],
     RefType.COMMUNITY: [
         NotificationKind.JOIN_APPROVED,
@@ -83,6 +87,11 @@ CATEGORIES_BY_REF_TYPE = {
 }
 # These arrive in bursts. A new item is added to the recipient's recent unread notification.
 BATCHED_KINDS = {NotificationKind.FILE_UPLOADED, NotificationKind.JOIN_REQUESTED}
+# These replace the recipient's unread notification about the same thread.
+COLLAPSING_KINDS = {NotificationKind.REPLY_POSTED, NotificationKind.MEMBER_MENTIONED}
+# Any member can cause these. A block does not stop what organizers publish.
+BLOCKABLE_KINDS = {*KINDS_BY_REF_TYPE[RefType.THREAD], NotificationKind.FILE_UPLOADED}
+IN_APP_ONLY_KINDS = {NotificationKind.THREAD_CREATED}
 
 
 def get_category(kind: NotificationKind) -> NotificationCategory | None:

@@ -25,7 +25,7 @@ class NotificationResponse(ResponseModel):
     community_id: UUID
     community_name: str
     title: str = Field(description="Title of the target. Empty if the target has none.")
-    author_name: str | None = Field(description="Author of the reply, for reply_posted.")
+    author_name: str | None = Field(description="Author of the post that postId names.")
     created_at: datetime
     read_at: datetime | None
 

@@ -8,6 +8,7 @@ from sqlalchemy import (
     Select,
     Uuid,
     and_,
+    false,
     func,
     insert,
     literal,
@@ -20,6 +21,7 @@ from convoca.authorization.filters import match_ids, select_member_ids
 from convoca.core.clock import get_current_time
 from convoca.delivery.queue import enqueue_deliveries
 from convoca.models.communities import Community, Membership
+from convoca.models.conversation import UserBlock
 from convoca.models.deliveries import DeliveryKind
 from convoca.models.notifications import (
     Notification,
@@ -29,10 +31,14 @@ from convoca.models.notifications import (
 )
 from convoca.notifications.kinds import (
     BATCHED_KINDS,
+    BLOCKABLE_KINDS,
+    COLLAPSING_KINDS,
+    IN_APP_ONLY_KINDS,
     get_category,
     get_default_channel,
     is_decision_about_recipient,
 )
+from convoca.notifications.thread_alerts import replace_unread_alerts
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -58,7 +64,8 @@ def select_addressee_ids(
     root_id = select(Community.root_id).where(Community.id == community_id).scalar_subquery()
     statement = (
         select_member_ids(community_id)
-        .outerjoin(
+        .outerjoin_from(
+            Membership,
             NotificationPreference,
             and_(
                 NotificationPreference.user_id == Membership.user_id,
@@ -68,6 +75,9 @@ def select_addressee_ids(
         )
         .where(Membership.user_id.is_distinct_from(actor_id))
     )
+    if kind in BLOCKABLE_KINDS:
+        blocker_ids = select(UserBlock.blocker_id).filter_by(blocked_id=actor_id)
+        statement = statement.where(Membership.user_id.not_in(blocker_ids))
     if recipient_ids is None:
         return statement
     return statement.where(Membership.user_id.in_(recipient_ids))
@@ -138,7 +148,11 @@ async def create_notifications(
         literal(now).label("created_at"),
         func.gen_random_uuid().label("id"),
     )
-    is_pushed = match_channel(kind, NotificationChannel.PUSH)
+    if kind in COLLAPSING_KINDS:
+        rows = replace_unread_alerts(rows, kind, ref_id)
+    is_pushed = (
+        false() if kind in IN_APP_ONLY_KINDS else match_channel(kind, NotificationChannel.PUSH)
+    )
     await insert_notifications_with_pushes(session, rows, is_pushed=is_pushed)
     await publish_event(
         session, RealtimeEventType.NOTIFICATION_CREATED, community_id, ref_id, notified_at=now

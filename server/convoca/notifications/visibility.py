@@ -18,6 +18,7 @@ RECIPIENT_LANGUAGE = (
     .correlate(Notification)
     .scalar_subquery()
 )
+IS_BATCH = Notification.item_count > 1
 TITLE_QUERIES = {
     RefType.ANNOUNCEMENT: select(
         Announcement.translate_column(Announcement.title, RECIPIENT_LANGUAGE)
@@ -33,12 +34,12 @@ TITLE_QUERIES = {
     RefType.FILE: select(File.name).where(File.id == Notification.ref_id, ~File.is_hidden),
     RefType.THREAD: select(Thread.select_visible_title(RECIPIENT_LANGUAGE))
     .join(Post, Post.thread_id == Thread.id)
-    .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE),
+    .where(Post.id == Notification.post_id, or_(Post.status == PostStatus.VISIBLE, IS_BATCH)),
 }
 
 # NULL if the target is hidden or deleted. A batch names none of its items, and outlasts them.
 TARGET_TITLE = case(
-    (Notification.item_count > 1, ""),
+    (and_(IS_BATCH, Notification.post_id.is_(None)), ""),
     *(
         (Notification.kind.in_(KINDS_BY_REF_TYPE[ref_type]), query.scalar_subquery())
         for ref_type, query in TITLE_QUERIES.items()

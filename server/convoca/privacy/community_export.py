@@ -8,9 +8,11 @@ from convoca.announcements.history import select_all_acknowledgements
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_role
 from convoca.communities.queries import list_joined_subtree_ids
+from convoca.discussions.mentions import render_mentions_for_community
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.models.announcements import Announcement, AnnouncementVersion, DeletedAnnouncement
 from convoca.models.communities import Community, Membership, Role
+from convoca.models.conversation import Reaction
 from convoca.models.discussions import Post, PostStatus, Thread
 from convoca.models.events import Event
 from convoca.models.files import Directory, File
@@ -87,6 +89,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Announcement.version,
             Announcement.title,
             Announcement.body,
+            Announcement.images,
             Announcement.status,
             Announcement.published_at,
             Announcement.recipient_count,
@@ -110,7 +113,8 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Post.thread_id,
             Post.parent_id,
             AUTHOR_NAME,
-            Post.body,
+            render_mentions_for_community(Post.body, Thread.community_id).label("body"),
+            Post.images,
             Post.status,
             Post.created_at,
         )
@@ -118,6 +122,11 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         .outerjoin(Post.author)
         .where(Thread.community_id.in_(community_ids), Post.status != PostStatus.DELETED)
         .order_by(Post.thread_id, Post.sort_path),
+        "reactions": select(Reaction.post_id, Reaction.kind, User.display_name)
+        .join(User, User.id == Reaction.user_id)
+        .join(Post, Post.id == Reaction.post_id)
+        .join(Thread, Thread.id == Post.thread_id)
+        .where(Thread.community_id.in_(community_ids)),
         "events": select(
             Event.id,
             Event.community_id,

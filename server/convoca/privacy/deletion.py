@@ -10,6 +10,7 @@ from convoca.communities.members import find_membership, lock_memberships
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.core.locks import lock_row
 from convoca.delivery.queue import delete_deliveries
+from convoca.discussions.mentions import index_mentions_of_user
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.images.deletion import delete_personal_images
@@ -109,6 +110,7 @@ async def request_deletion(
         await end_membership_with_effects(session, community, user.id)
     await revoke_all_credentials(session, user=user)
     await clear_profile(session, user)
+    await index_mentions_of_user(session, user.id)
 
 
 def select_erasable_user_ids() -> Select[UUID]:

@@ -14,6 +14,8 @@ class RealtimeEventType(StrEnum):
 
     POST_CREATED = "post.created"
     POST_UPDATED = "post.updated"
+    # refId is the post.
+    REACTIONS_CHANGED = "reactions.changed"
     POLL_UPDATED = "poll.updated"
     RSVP_CHANGED = "rsvp.changed"
     EVENT_UPDATED = "event.updated"

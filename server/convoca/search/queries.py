@@ -22,6 +22,7 @@ from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from convoca.announcements.queries import IS_PUBLISHED
 from convoca.authorization.filters import match_ids
 from convoca.core.formatted_text import TextFormat, convert_to_plain_text
+from convoca.discussions.mentions import render_mentions
 from convoca.discussions.read_state import IS_VISIBLE_POST
 from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
@@ -174,7 +175,7 @@ def select_thread_matches(
         Thread,
         title=Thread.select_visible_title(language),
         created_at=Thread.created_at,
-        body=first_match.c.body,
+        body=render_mentions(first_match.c.body, language),
         post_id=first_match.c.id,
     ).join_from(Thread, first_match, true())
     if candidate_ids is None:

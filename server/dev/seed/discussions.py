@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.discussions.read_state import mark_thread_read
-from convoca.discussions.schemas import PostCreate, ReadMarkerUpdate, ThreadCreate
+from convoca.discussions.schemas import PostContent, PostCreate, ReadMarkerUpdate, ThreadCreate
 from convoca.discussions.service import create_post, create_thread, delete_post, edit_post
 from convoca.models.polls import Poll
 from dev.seed.clock import backdate_clock
@@ -115,7 +115,12 @@ async def seed_replies(
         with backdate_clock(hours=reply.age_hours):
             await create_post(session, actor=author, thread_id=thread_id, request=request)
             if reply.edited_body:
-                await edit_post(session, actor=author, post_id=reply.id, body=reply.edited_body)
+                await edit_post(
+                    session,
+                    actor=author,
+                    post_id=reply.id,
+                    content=PostContent(body=reply.edited_body),
+                )
             if reply.is_deleted:
                 await delete_post(session, actor=author, post_id=reply.id)
 

@@ -99,3 +99,9 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id"),
     )
+    op.create_index(
+        "ix_notifications_ref_id_user_id",
+        "notifications",
+        ["ref_id", "user_id"],
+        postgresql_where="post_id IS NOT NULL AND read_at IS NULL",
+    )

@@ -185,8 +185,13 @@ class Scenario:
     async def create_file_id(self):
         return (await self.factory.upload_file(self.community))["id"]
 
-    async def create_unused_image_id(self):
-        return (await self.factory.upload_image(self.community, self.member))["id"]
+    async def create_image_id(self):
+        image = await self.factory.upload_image(self.community)
+        await self.factory.create_thread(self.community, imageIds=[image["id"]])
+        return image["id"]
+
+    async def create_reaction_kind(self):
+        return "like"
 
     async def create_directory_path(self):
         return f"/{uuid4().hex}"

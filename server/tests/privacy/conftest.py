@@ -48,6 +48,19 @@ async def create_content_activity(factory, community, account):
     ]
 
 
+async def create_conversation_activity(factory, community, account, member):
+    image = await factory.upload_image(community)
+    thread_id = (await factory.create_thread(community, imageIds=[image["id"]]))["id"]
+    mentions = [{"userId": account.id, "name": "Zuleika Quist"}]
+    post = await factory.create_post(thread_id, member, "@Zuleika Quist, why?", mentions=mentions)
+    await factory.create_report(community, account, "post", post["id"])
+    await factory.send_request("PUT", f"/posts/{post['id']}/reactions/like", account)
+    await factory.send_request("PUT", f"/me/blocks/{member.id}", account)
+    path = f"/threads/{thread_id}"
+    await factory.send_request("PUT", f"{path}/subscription", account, json={"state": "muted"})
+    return [f"{path}/posts", f"/posts/{post['id']}/reactions"]
+
+
 async def create_poll_activity(factory, community, account):
     anonymous_poll = await factory.create_poll(community, "open_text", labels=(), anonymous=True)
     await factory.cast_ballot(anonymous_poll, account, text="Strike")
@@ -100,6 +113,7 @@ async def activity(factory, community, member):
     own_community = replace(community, organizer=account)
     paths = [
         *await create_content_activity(factory, own_community, account),
+        *await create_conversation_activity(factory, own_community, account, member),
         *await create_poll_activity(factory, own_community, account),
         *(f"/communities/{community.id}/{resource}" for resource in COMMUNITY_RESOURCES),
         "/dashboard",

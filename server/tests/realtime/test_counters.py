@@ -58,3 +58,22 @@ async def test_acknowledgement_sends_nothing_to_a_moderator(
     await acknowledge_announcement(factory, announcement, member)
 
     assert await socket.drain_events() == []
+
+
+async def test_reaction_sends_only_the_counts_of_its_post(
+    factory, open_socket, community, organizer, member
+):
+    thread = await factory.create_thread(community)
+    socket = await open_socket(organizer)
+
+    await factory.send_request("PUT", f"/posts/{thread['id']}/reactions/like", member)
+
+    assert await socket.drain_events() == [
+        {
+            "type": "reactions.changed",
+            "communityId": community.id,
+            "refId": thread["id"],
+            "threadId": thread["id"],
+            "counts": [{"kind": "like", "count": 1, "isOwn": False}],
+        }
+    ]
