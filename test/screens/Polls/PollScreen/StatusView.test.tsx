@@ -254,10 +254,12 @@ it('lets an organizer cancel an upcoming poll but not close it', async () => {
   expect(screen.queryByText('Close poll')).not.toBeOnTheScreen();
 });
 
-it('shows no menu to a member', async () => {
+it('does not let a member close a poll', async () => {
   await renderPoll(buildPoll());
 
-  expect(screen.queryByLabelText('More options')).not.toBeOnTheScreen();
+  await pressControl('More options');
+
+  expect(screen.queryByText('Close poll')).not.toBeOnTheScreen();
 });
 
 it('attributes a cancellation to the operator', async () => {
