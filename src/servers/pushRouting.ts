@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { selectProfile } from '../reducers/session';
 import type { Connection } from './connection';
+import { LEGACY_STORAGE_SUFFIX } from './serverList';
 
 const RECIPIENT_SCHEMA = z.object({ recipientId: z.string() });
 
@@ -12,7 +13,7 @@ export function findPushConnection(
   const recipientId = RECIPIENT_SCHEMA.safeParse(pushData).data?.recipientId;
   // A push that version 0.1.0 received has no recipientId.
   if (!recipientId) {
-    return connections.find(({ adapters }) => adapters.apiUrl === adapters.legacyApiUrl);
+    return connections.find(({ server }) => server.storageSuffix === LEGACY_STORAGE_SUFFIX);
   }
   return connections.find(({ store }) => selectProfile(store.getState())?.id === recipientId);
 }

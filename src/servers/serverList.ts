@@ -5,6 +5,7 @@ import { STORED_STATE_KEY } from '../sagas/persistence';
 import { showErrorToast } from '../utils/feedback';
 
 export const SERVER_LIST_KEY = 'convoca.servers';
+export const LEGACY_STORAGE_SUFFIX = '';
 
 export type ServerList = { servers: SavedServer[]; activeApiUrl: string | null };
 
@@ -31,7 +32,7 @@ async function createServerList(settings: ServerSettings): Promise<ServerList> {
   const hasLegacyState = (await AsyncStorage.getAllKeys()).includes(STORED_STATE_KEY);
   const list =
     apiUrl && hasLegacyState
-      ? { servers: [{ apiUrl, storageSuffix: '' }], activeApiUrl: apiUrl }
+      ? { servers: [{ apiUrl, storageSuffix: LEGACY_STORAGE_SUFFIX }], activeApiUrl: apiUrl }
       : buildDefaultList(settings);
   await writeServerList(list);
   return list;

@@ -59,6 +59,9 @@ export function findPageLink(text: string, policy: UrlPolicy): ServerLink | null
 /** Reads a pasted message, or an address or link typed in any case, with spaces or no scheme. */
 export function parseServerAddress(text: string, policy: UrlPolicy): ServerLink | null {
   const address = convertDigitsToAscii(text).replace(BLANK_CHARACTER, '').replace(/\.$/, '');
+  // An invite code on its own would otherwise be looked up as a host.
+  if (!/[.:]/.test(address)) return null;
+
   const url = address.includes('://') ? address : `https://${address}`;
   const pageLink = findPageLink(text, policy) ?? findPageLink(url, policy);
   if (pageLink) return pageLink;

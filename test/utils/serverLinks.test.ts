@@ -77,6 +77,7 @@ describe('parseServerAddress', () => {
 
   it.each([
     '',
+    'K7MQ 4XPD',
     'http://elm.example',
     'http://elm.example/links/invite/K7MQ4XPD',
     'ftp://elm.example',
