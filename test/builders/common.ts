@@ -58,6 +58,7 @@ export function buildCommunity(overrides: Partial<CommunityResponse> = {}): Comm
     isArchived: false,
     membersCanUpload: false,
     calendarFeedEnabled: false,
+    emailIncludesText: false,
     inviteCode: null,
     inviteExpiresAt: null,
     role: 'member',

@@ -72,6 +72,7 @@ def build_community_response(
         is_archived=community.is_archived,
         members_can_upload=community.members_can_upload,
         calendar_feed_enabled=community.calendar_feed_enabled,
+        email_includes_text=community.email_includes_text,
         invite_code=community.invite_code if is_organizer else None,
         invite_expires_at=community.invite_expires_at if is_organizer else None,
         role=actor.roles.get(community.id),

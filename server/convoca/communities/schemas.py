@@ -38,6 +38,7 @@ class CommunityUpdate(VersionedRequest):
     is_open: bool | None = None
     members_can_upload: bool | None = None
     calendar_feed_enabled: bool | None = None
+    email_includes_text: bool | None = None
 
 
 class CommunityResponse(ResponseModel):
@@ -55,6 +56,7 @@ class CommunityResponse(ResponseModel):
     is_archived: bool
     members_can_upload: bool
     calendar_feed_enabled: bool
+    email_includes_text: bool
     invite_code: str | None = Field(description="Only for organizers of a root community.")
     invite_expires_at: datetime | None
     role: Role | None = Field(description="The viewer's role. Null if they are not a member.")

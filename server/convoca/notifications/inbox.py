@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Update, and_, delete, func, or_, select, update
+from sqlalchemy import CompoundSelect, Update, and_, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -117,6 +117,17 @@ async def mark_poll_notifications_read(
     # The current time would record when the actor cast a ballot, which may be anonymous.
     await session.execute(
         build_unread_update(actor).filter_by(ref_id=poll_id).values(read_at=Notification.created_at)
+    )
+
+
+async def mark_poll_reminders_read(
+    session: AsyncSession, *, poll_id: UUID, user_ids: CompoundSelect[UUID | None]
+) -> None:
+    await session.execute(
+        update(Notification)
+        .filter_by(kind=NotificationKind.POLL_REMINDER, ref_id=poll_id)
+        .where(Notification.user_id.in_(user_ids))
+        .values(read_at=Notification.created_at)
     )
 
 

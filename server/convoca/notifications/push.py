@@ -7,7 +7,7 @@ from enum import Enum, auto
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.errors import DeliveryError
@@ -18,7 +18,8 @@ from convoca.core.translations import get_translation
 from convoca.delivery.handlers import Attempt, DeliveryContext, DeliveryHandler, NextAttempt
 from convoca.models.auth import UserSession
 from convoca.models.deliveries import Delivery, DeliveryKind
-from convoca.models.notifications import DeviceToken, Notification, QuietHours
+from convoca.models.notifications import DeviceToken, Notification, NotificationKind, QuietHours
+from convoca.models.polls import Poll
 from convoca.models.users import Language, User
 from convoca.notifications.email_alerts import add_pending_email_alerts
 from convoca.notifications.kinds import REF_TYPES_BY_KIND
@@ -35,6 +36,7 @@ RETRY_DELAYS = [
 ]
 # After two failed attempts, the user counts as having no working token.
 EMAIL_FALLBACK_ATTEMPT_NUMBER = 3
+IS_ANONYMOUS_POLL = exists().where(Poll.id == Notification.ref_id, Poll.anonymous)
 
 
 class PushResult(Enum):
@@ -95,7 +97,23 @@ async def deliver_pushes(
     if PushResult.FAILED in results:
         raise DeliveryError("no device accepted the push")
     # The next attempt finds no token, and falls back to e-mail.
-    return NextAttempt(delay=timedelta(0))
+    return NextAttempt(delay=timedelta(0), failed_attempt_count=1)
+
+
+def needs_push(notification: Notification, *, is_anonymous_poll: bool) -> bool:
+    # A failed push leads to an e-mail, so an anonymous vote must not cancel the attempts.
+    if is_anonymous_poll and notification.kind is NotificationKind.POLL_OPENED:
+        return True
+    return notification.read_at is None
+
+
+def needs_email(
+    notification: Notification, *, is_anonymous_poll: bool, can_push: bool, attempt_number: int
+) -> bool:
+    # A reminder is pushed to non-voters alone, so an e-mail after a failure would identify one.
+    if is_anonymous_poll and notification.kind is NotificationKind.POLL_REMINDER:
+        return not can_push and attempt_number == 1
+    return not can_push or attempt_number == EMAIL_FALLBACK_ATTEMPT_NUMBER
 
 
 async def prepare_pushes(
@@ -107,20 +125,29 @@ async def prepare_pushes(
     fallback_ids = []
     async with context.session_factory.begin() as session:
         result = await session.execute(
-            select(Notification, User.locale, QuietHours)
+            select(Notification, User.locale, QuietHours, IS_ANONYMOUS_POLL.label("is_anonymous"))
             .join(User, User.id == Notification.user_id)
             .outerjoin(QuietHours, QuietHours.user_id == Notification.user_id)
             .where(match_ids(Notification.id, attempt_counts), IS_VISIBLE)
         )
         rows = result.all()
         tokens = await list_tokens_by_user(session, {row.Notification.user_id for row in rows})
-        for notification, language, quiet_hours in rows:
+        for notification, language, quiet_hours, is_anonymous in rows:
             user_tokens = tokens[notification.user_id]
             can_push = context.adapters.push_sender.is_enabled and bool(user_tokens)
             is_quiet = quiet_hours is not None and is_within_quiet_hours(quiet_hours, now)
-            if not can_push or attempt_counts[notification.id] == EMAIL_FALLBACK_ATTEMPT_NUMBER:
+            if needs_email(
+                notification,
+                is_anonymous_poll=is_anonymous,
+                can_push=can_push,
+                attempt_number=attempt_counts[notification.id],
+            ):
                 fallback_ids.append(notification.id)
-            if can_push and not is_quiet and notification.read_at is None:
+            if (
+                can_push
+                and not is_quiet
+                and needs_push(notification, is_anonymous_poll=is_anonymous)
+            ):
                 payload = build_payload(notification, language)
                 attempts[notification.id] = partial(deliver_pushes, context, user_tokens, payload)
         await add_pending_email_alerts(session, fallback_ids)

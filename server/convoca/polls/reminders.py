@@ -9,6 +9,7 @@ from convoca.core.locks import add_row_lock
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
+from convoca.notifications.inbox import mark_poll_reminders_read
 from convoca.notifications.service import create_notifications
 
 MAX_LEAD_TIME = timedelta(days=1)
@@ -33,13 +34,18 @@ async def send_poll_reminder(session: AsyncSession, poll_id: UUID) -> None:
 
     poll = await session.get_one(Poll, poll_id)
     poll.remind_at = None
+    caster_ids = select(EligibleVoter.caster_id).filter_by(poll_id=poll.id)
+    pending_caster_ids = caster_ids.filter_by(status=VoterStatus.PENDING)
+    # E-mails to the non-voters alone would show the relay who has voted in an anonymous poll.
     await create_notifications(
         session,
         NotificationKind.POLL_REMINDER,
         poll.community_id,
         poll.id,
         actor_id=None,
-        recipient_ids=select(EligibleVoter.caster_id).filter_by(
-            poll_id=poll.id, status=VoterStatus.PENDING
-        ),
+        recipient_ids=caster_ids if poll.anonymous else pending_caster_ids,
     )
+    if poll.anonymous:
+        await mark_poll_reminders_read(
+            session, poll_id=poll.id, user_ids=caster_ids.except_(pending_caster_ids)
+        )

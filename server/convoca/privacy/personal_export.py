@@ -100,4 +100,9 @@ def select_personal_records(user_id: UUID) -> Sections:
 
 async def export_personal_data(session: AsyncSession, *, user: User) -> bytes:
     sections = {**select_personal_records(user.id), **select_published_records(user.id)}
-    return await render_export(session, sections, profile=Profile.model_validate(user))
+    return await render_export(
+        session,
+        sections,
+        profile=Profile.model_validate(user),
+        emailAlertsEnabled=user.email_alerts_enabled,
+    )

@@ -108,7 +108,17 @@ async def test_voter_gets_no_push_for_the_reminder_of_an_anonymous_poll(
 ):
     await send_deliveries()
 
-    assert adapters.push_sender.pushes == []
+    assert [push.payload.data["kind"] for push in adapters.push_sender.pushes] == ["poll_opened"]
+
+
+async def test_failed_push_does_not_single_out_a_non_voter_by_email(
+    factory, adapters, organizer, member, anonymous_poll_reminder, send_emails
+):
+    body = {"token": "organizer-phone", "platform": "ios"}
+    await factory.send_request("PUT", "/me/device-token", organizer, json=body)
+    adapters.push_sender.send = AsyncMock(side_effect=UnregisteredTokenError("Unregistered"))
+
+    assert [email.recipient for email in await send_emails()] == [member.email]
 
 
 async def test_erasure_removes_the_user_from_the_queue(
