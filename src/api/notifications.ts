@@ -2,6 +2,7 @@ import { baseApi } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   DeviceTokenUpdate,
+  EmailAlertsSetting,
   PageNotificationResponse,
   PagePreferenceResponse,
   PreferenceResponse,
@@ -57,6 +58,20 @@ export const notificationsApi = baseApi.injectEndpoints({
       query: (data) => ({ method: 'PUT', url: '/me/quiet-hours', data }),
       invalidatesTags: ['Preferences'],
     }),
+    getEmailAlerts: build.query<EmailAlertsSetting, void>({
+      query: () => '/me/email-alerts',
+      providesTags: ['Preferences'],
+    }),
+    setEmailAlerts: build.mutation<void, EmailAlertsSetting>({
+      query: (data) => ({ method: 'PUT', url: '/me/email-alerts', data }),
+      onQueryStarted(setting, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          notificationsApi.util.updateQueryData('getEmailAlerts', undefined, () => setting),
+        );
+        queryFulfilled.catch(patch.undo);
+      },
+      invalidatesTags: ['Preferences'],
+    }),
     registerDeviceToken: build.mutation<void, DeviceTokenUpdate>({
       query: (data) => ({ method: 'PUT', url: '/me/device-token', data }),
     }),
@@ -72,4 +87,6 @@ export const {
   useSetPreferenceMutation,
   useGetQuietHoursQuery,
   useSetQuietHoursMutation,
+  useGetEmailAlertsQuery,
+  useSetEmailAlertsMutation,
 } = notificationsApi;

@@ -114,5 +114,6 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(notificationsApi.endpoints.listNotifications, listNotificationIds),
   keepOffline(notificationsApi.endpoints.getUnreadCount, listNoIds),
   keepOffline(notificationsApi.endpoints.listPreferences, listArgumentIds),
+  keepOffline(notificationsApi.endpoints.getEmailAlerts, listNoIds),
   keepOffline(notificationsApi.endpoints.getQuietHours, listNoIds),
 ];

@@ -48,6 +48,12 @@ function CommunitySettingsForm({ community }: CommunityTabProps) {
           label={t('communities.calendarFeed')}
           hint={t('communities.calendarFeedHint')}
         />
+        <FormSwitch
+          control={form.control}
+          name="emailIncludesText"
+          label={t('emailAlerts.includeText')}
+          hint={t('emailAlerts.includeTextHint')}
+        />
       </RowGroup>
       {community.role === 'organizer' && (
         <Button

@@ -16,6 +16,7 @@ export const COMMUNITY_SCHEMA = z.object({
   isOpen: z.boolean(),
   membersCanUpload: z.boolean(),
   calendarFeedEnabled: z.boolean(),
+  emailIncludesText: z.boolean(),
 });
 
 export type CommunityValues = z.infer<typeof COMMUNITY_SCHEMA>;
@@ -30,6 +31,7 @@ export const NEW_COMMUNITY_VALUES: CommunityValues = {
   isOpen: false,
   membersCanUpload: false,
   calendarFeedEnabled: false,
+  emailIncludesText: false,
 };
 
 /** Omits the other properties of a community, so that a draft never stores its invite code. */
@@ -65,6 +67,10 @@ export function buildCommunityMergeFields(): MergeFields<CommunityValues> {
     calendarFeedEnabled: {
       label: i18n.t('communities.calendarFeed'),
       formatValue: ({ calendarFeedEnabled }) => calendarFeedEnabled,
+    },
+    emailIncludesText: {
+      label: i18n.t('emailAlerts.includeText'),
+      formatValue: ({ emailIncludesText }) => emailIncludesText,
     },
   };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  useGetEmailAlertsQuery,
   useGetQuietHoursQuery,
   useListPreferencesQuery,
   useSetPreferenceMutation,
@@ -26,6 +27,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useCommunity, useRootCommunities } from '../../hooks/useCommunities';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { EmailAlertsSwitch } from './EmailAlertsSwitch';
 import { describeQuietHours } from './quietHours';
 
 const CHANNELS: NotificationChannel[] = ['push', 'inapp', 'off'];
@@ -85,6 +87,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
   const communityId = (useCommunity(selectedId) ?? roots[0])?.id;
   const [{ timeZone }] = useCalendars();
   const { currentData: quietHours } = useGetQuietHoursQuery();
+  const { currentData: emailAlerts } = useGetEmailAlertsQuery();
 
   return (
     <Screen header={<Header title={t('settings.notifications')} />}>
@@ -97,6 +100,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
             subtitle={quietHours && describeQuietHours(quietHours, timeZone)}
             onPress={() => navigation.navigate('QuietHours')}
           />
+          {emailAlerts && <EmailAlertsSwitch isEnabled={emailAlerts.isEnabled} />}
         </RowGroup>
         <View style={styles.chips}>
           <ChipRow

@@ -16,6 +16,7 @@ describe('community settings', () => {
     ['Approve new members', { requiresApproval: true }],
     ['Members can upload files', { membersCanUpload: true }],
     ['Allow calendar subscriptions', { calendarFeedEnabled: true }],
+    ['Include the text in e-mails', { emailIncludesText: true }],
   ])('sends only the change to "%s"', async (label, expectedBody) => {
     await renderSettings();
 

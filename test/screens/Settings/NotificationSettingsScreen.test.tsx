@@ -60,6 +60,29 @@ describe('a preference', () => {
   });
 });
 
+describe('the e-mail alerts switch', () => {
+  beforeEach(async () => {
+    server.onGet('/me/email-alerts').reply(200, { isEnabled: true });
+    await renderScreen('NotificationSettings');
+  });
+
+  it('is saved at once', async () => {
+    server.onPut('/me/email-alerts').reply(204, '');
+
+    await setSwitch('E-mail alerts', false);
+
+    expect(listRequestBodies('put', '/me/email-alerts')).toEqual([{ isEnabled: false }]);
+  });
+
+  it('reverts when it cannot be saved', async () => {
+    await setOnline(false);
+
+    await setSwitch('E-mail alerts', false);
+
+    expect(screen.getByRole('switch', { name: 'E-mail alerts' })).toBeChecked();
+  });
+});
+
 describe('quiet hours', () => {
   const QUIET_HOURS_URL = '/me/quiet-hours';
   const QUIET_WINDOW = {

@@ -5,6 +5,7 @@ import communities from './communities.json';
 import dashboard from './dashboard.json';
 import discussions from './discussions.json';
 import elections from './elections.json';
+import emailAlerts from './emailAlerts.json';
 import errors from './errors.json';
 import events from './events.json';
 import files from './files.json';
@@ -29,6 +30,7 @@ export const ru = {
   ...dashboard,
   ...discussions,
   ...elections,
+  ...emailAlerts,
   ...errors,
   ...events,
   ...files,
