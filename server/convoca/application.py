@@ -32,6 +32,7 @@ from convoca.notifications.router import router as notifications_router
 from convoca.pages.router import router as pages_router
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.paper.router import router as paper_ballots_router
+from convoca.polls.record.router import router as poll_record_router
 from convoca.polls.router import router as polls_router
 from convoca.privacy.router import router as privacy_router
 from convoca.realtime.hub import Hub
@@ -58,6 +59,7 @@ ROUTERS = [
     roster_accounts_router,
     announcements_router,
     polls_router,
+    poll_record_router,
     paper_ballots_router,
     discussions_router,
     events_router,

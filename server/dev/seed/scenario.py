@@ -11,6 +11,7 @@ from dev.seed.events import seed_events
 from dev.seed.files import seed_files
 from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import cancel_pending_pushes, mark_old_notifications_read
+from dev.seed.polls.elections import seed_elections
 from dev.seed.polls.paper_polls import seed_paper_polls
 from dev.seed.polls.service import seed_polls
 from dev.seed.users import seed_users
@@ -27,6 +28,7 @@ async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None
     await seed_files(session, adapters.file_storage)
     await seed_announcements(session, adapters.file_storage)
     await seed_polls(session, adapters.ballot_key_store)
+    await seed_elections(session, adapters.ballot_key_store)
     await seed_paper_polls(session, adapters.ballot_key_store)
     await seed_events(session)
     await seed_discussions(session)

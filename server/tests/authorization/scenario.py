@@ -160,6 +160,11 @@ class Scenario:
         await self.factory.send_request("PUT", path, teller, json={"papers": {"spoiledCount": 1}})
         return await self.get_value("counting_poll_id")
 
+    async def create_closed_ranked_poll_id(self):
+        poll_id = (await self.factory.create_poll(self.community, "ranked"))["id"]
+        await self.send_as_organizer("POST", f"/polls/{poll_id}/close")
+        return poll_id
+
     async def create_thread_id(self):
         return (await self.factory.create_thread(self.community))["id"]
 

@@ -46,6 +46,10 @@ def replace_strings(value, replacements):
     return json.loads(text)
 
 
+def build_selections(*selections):
+    return [{"optionIds": list(selection)} for selection in selections]
+
+
 def get_error(response):
     return response.status_code, response.json().get("code")
 

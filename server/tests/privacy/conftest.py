@@ -70,7 +70,7 @@ async def create_poll_activity(factory, community, account):
     await factory.send_request("POST", f"{path}/addenda", account, json={"text": "One each."})
     await factory.send_request("POST", f"{path}/close", account)
     await factory.send_request("PUT", f"{path}/outcome", account, json={"text": "Roof first."})
-    return [path, f"{path}/votes", f"{path}/comments", f"{path}/ballots.csv"]
+    return [path, f"{path}/votes", f"{path}/comments", f"{path}/ballots.csv", f"{path}/print"]
 
 
 async def create_moderation_activity(factory, community, account, member):

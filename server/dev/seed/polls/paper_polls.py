@@ -88,8 +88,10 @@ async def seed_open_poll(session: AsyncSession, key_store: BallotKeyStore, seed:
     return poll
 
 
-async def seed_paper_count(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:
-    request = PaperCountUpdate(papers=CLOSED_MOTION_PAPERS)
+async def seed_paper_count(
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, papers: Papers
+) -> None:
+    request = PaperCountUpdate(papers=papers)
     await enter_papers(
         session, key_store=key_store, actor=MAPLE_COURT.organizer, poll_id=poll.id, request=request
     )
@@ -106,7 +108,7 @@ async def seed_paper_count(session: AsyncSession, key_store: BallotKeyStore, pol
 async def seed_paper_polls(session: AsyncSession, key_store: BallotKeyStore) -> None:
     closed_motion = await seed_open_poll(session, key_store, CLOSED_MOTION)
     with backdate_clock(days=31):
-        await seed_paper_count(session, key_store, closed_motion)
+        await seed_paper_count(session, key_store, closed_motion, CLOSED_MOTION_PAPERS)
     uncounted_poll = await seed_open_poll(session, key_store, UNCOUNTED_POLL)
     with backdate_clock(days=2):
         await sync_poll_status(session, uncounted_poll.id, key_store=key_store)

@@ -9,7 +9,10 @@ import { POLL_SCHEMA } from '../../../../src/screens/Polls/PollEditorScreen/poll
 import { buildPoll, buildPollOfKind } from '../../../builders/polls';
 
 function buildValues(overrides: Partial<PollValues>): PollValues {
-  const options = [{ label: 'Roof' }, { label: 'Lift' }];
+  const options = [
+    { label: 'Roof', description: '' },
+    { label: 'Lift', description: '' },
+  ];
   return { ...buildNewPollValues('elm'), question: 'What next?', options, ...overrides };
 }
 
@@ -46,9 +49,12 @@ it.each([
   ['Roof', 'Roof\u200f'],
   ['Caf\u00e9', 'Cafe\u0301'],
 ])('reports %j and %j as duplicates', (firstLabel, secondLabel) => {
-  const options = [{ label: firstLabel }, { label: secondLabel }];
+  const options = [
+    { label: firstLabel, description: '' },
+    { label: secondLabel, description: '' },
+  ];
 
-  expect(listErrors({ kind: 'ranked', options, description: '' })).toEqual([
+  expect(listErrors({ kind: 'ranked', options })).toEqual([
     'options.1.label: This option is already listed',
   ]);
 });

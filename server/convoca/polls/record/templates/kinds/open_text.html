@@ -1,0 +1,1 @@
+{{ record.render_method("method_open_text") }}

@@ -1,0 +1,1 @@
+{% include "polls/record/templates/kinds/yes_no.html" %}
