@@ -3,15 +3,17 @@
 from dataclasses import dataclass
 from itertools import islice
 
-from convoca.roster.imports.schemas import ImportColumn, ImportField, ImportOptions
-from convoca.roster.imports.spreadsheet import (
+from convoca.roster.imports.csv_rows import read_csv_rows
+from convoca.roster.imports.rows import (
     HEADER_SEARCH_ROW_COUNT,
     SpreadsheetRow,
-    read_spreadsheet_rows,
     require_row_count,
 )
-from convoca.roster.imports.vocabulary import is_total_label, recognize_fields
+from convoca.roster.imports.schemas import ImportColumn, ImportField, ImportOptions
+from convoca.roster.imports.vocabulary import is_placeholder, is_total_label, recognize_fields
+from convoca.roster.imports.xlsx_rows import read_xlsx_rows
 
+ZIP_SIGNATURE = b"PK\x03\x04"
 SAMPLE_COUNT = 3
 MAX_SAMPLE_LENGTH = 60
 NAME_FIELDS = [ImportField.FIRST_NAME, ImportField.DISPLAY_NAME, ImportField.LAST_NAME]
@@ -35,9 +37,9 @@ class Table:
 
     def get_texts(self, row: SpreadsheetRow) -> dict[ImportField, str]:
         texts: dict[ImportField, str] = {}
-        for index, text in row.cells.items():
+        for index, text in sorted(row.cells.items()):
             field = self.columns[index].field
-            if field is not ImportField.SKIP:
+            if field is not ImportField.SKIP and not is_placeholder(text):
                 texts[field] = f"{texts[field]} {text}" if field in texts else text
         return texts
 
@@ -65,7 +67,7 @@ def list_samples(rows: list[SpreadsheetRow], column_index: int) -> list[str]:
 
 
 def read_table(content: bytes, options: ImportOptions) -> Table:
-    rows = read_spreadsheet_rows(content)
+    rows = read_xlsx_rows(content) if content.startswith(ZIP_SIGNATURE) else read_csv_rows(content)
     header_index = find_header_index(rows)
     is_header_recognized = header_index is not None
     if header_index is None and options.has_header and rows:

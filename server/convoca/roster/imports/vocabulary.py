@@ -15,6 +15,8 @@ WORD = re.compile(r"[^\W_]+")
 # Makes "Unit No." and "N° d'appartement" equal to "Unit" and "Appartement".
 HEADER_STOP_WORDS = {"number", "num", "no", "nr", "n", "numero", "de", "del", "du", "d"}
 HEADER_STOP_WORDS |= {"номер", "رقم"}
+# What people type for "none". As a unit, it would make one household of strangers.
+PLACEHOLDER = re.compile(r"[-–—.?]+|#?n/[ad]|none|ninguno|aucun|нет данных|لا يوجد", re.IGNORECASE)
 
 
 def list_terms(language: Language, key: str) -> list[str]:
@@ -78,3 +80,7 @@ def parse_boolean(text: str) -> bool | None:
 def is_total_label(text: str) -> bool:
     words = [word for word in list_words(text) if not word.isdigit()]
     return "".join(words) in get_term_ranks("total")
+
+
+def is_placeholder(text: str) -> bool:
+    return PLACEHOLDER.fullmatch(text) is not None
