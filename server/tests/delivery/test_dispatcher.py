@@ -3,7 +3,7 @@ from unittest.mock import DEFAULT, AsyncMock
 
 import pytest
 
-from convoca.delivery.dispatcher import run_dispatcher
+from convoca.delivery.dispatcher import get_email_dispatcher, run_dispatcher
 from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 
 TIMEOUT_SECONDS = 10
@@ -13,7 +13,7 @@ TIMEOUT_SECONDS = 10
 def email_dispatcher(app, delivery_context, monkeypatch):
     dispatcher = create_email_dispatcher(delivery_context)
     dispatcher.max_concurrency = 1
-    monkeypatch.setattr(app.state, "email_dispatcher", dispatcher)
+    monkeypatch.setitem(app.dependency_overrides, get_email_dispatcher, lambda: dispatcher)
     return dispatcher
 
 
