@@ -44,6 +44,7 @@ from convoca.roster.router import router as roster_router
 from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
 from convoca.socket_messages import define_counter_builders, webhooks
+from convoca.texts.router import router as texts_router
 from convoca.users.router import router as users_router
 
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -70,6 +71,7 @@ ROUTERS = [
     notifications_router,
     dashboard_router,
     search_router,
+    texts_router,
     privacy_router,
     realtime_router,
     # Last, because /links/{content_type}/{content_id} also matches the links of other routers.

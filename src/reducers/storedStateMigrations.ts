@@ -28,17 +28,20 @@ type FormDraftVersion1 = {
   requestId?: string;
   attachments?: { id: string }[];
   initialAttachmentIds?: string[];
+  body?: string;
+  description?: string;
   options?: { label: string }[];
 };
 
 const FORM_DRAFT_KEY_VERSION_1 =
   /^(announcement|appeal|community|displayName|event|outcome|poll|quietHours|report|subCommunity|thread)(:|$)/;
+const FORMATTED_DRAFT_KEY = /^(announcement|event|poll):/;
 
 /**
  * Version 1 held every field, and not the values from which the user started. The new draft has no
  * `baseValues`, so a save asks about each field that differs from the server's.
  */
-function migrateFormDraft(draft: FormDraftVersion1): object {
+function migrateFormDraft(key: string, draft: FormDraftVersion1): object {
   const { requestId, attachments, initialAttachmentIds = [], ...otherValues } = draft;
   const attachmentChanges = attachments && {
     addedAttachments: attachments.filter(({ id }) => !initialAttachmentIds.includes(id)),
@@ -49,7 +52,10 @@ function migrateFormDraft(draft: FormDraftVersion1): object {
   const optionChanges = draft.options && {
     options: draft.options.map(({ label }) => ({ label, description: '' })),
   };
-  const values = { ...otherValues, ...attachmentChanges, ...optionChanges };
+  // Version 1 had no Markdown, so a "#" or "**" in its texts is meant literally.
+  const hasPlainText = FORMATTED_DRAFT_KEY.test(key) && Boolean(draft.body ?? draft.description);
+  const formatChanges = hasPlainText && { textFormat: 'plain' };
+  const values = { ...otherValues, ...formatChanges, ...attachmentChanges, ...optionChanges };
   return { requestId, values, baseValues: {}, sentValues: [values] };
 }
 
@@ -57,7 +63,7 @@ function migrateDrafts(drafts: StoredStateVersion1['drafts']): StoredState['draf
   return Object.fromEntries(
     Object.entries(drafts).map(([key, draft]) => [
       key,
-      FORM_DRAFT_KEY_VERSION_1.test(key) ? migrateFormDraft(draft) : draft,
+      FORM_DRAFT_KEY_VERSION_1.test(key) ? migrateFormDraft(key, draft) : draft,
     ]),
   );
 }

@@ -1,6 +1,7 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, fork, put, race, select, take, takeEvery, takeLatest } from 'redux-saga/effects';
 import { accountApi } from '../api/account';
+import { baseApi, TAG_TYPES } from '../api/baseApi';
 import type { Language } from '../api/schema';
 import { connectionRestored, networkChanged } from '../reducers/connectivity';
 import { languageChosen, languageSynced, selectUnsyncedLanguage } from '../reducers/preferences';
@@ -9,12 +10,14 @@ import { runThunk } from './effects';
 
 const { getProfile, updateProfile } = accountApi.endpoints;
 
-/** The server writes e-mails and pushes in the account's language. */
+/** The server writes e-mails and pushes, and chooses translations, by the account's language. */
 function* sendLanguageChange(): SagaIterator {
   const locale: Language | null = yield select(selectUnsyncedLanguage);
   if (!locale) return;
   const { error } = yield call(runThunk, updateProfile.initiate({ locale }, { track: false }));
-  if (!error) yield put(languageSynced(locale));
+  if (error) return;
+  yield put(languageSynced(locale));
+  yield put(baseApi.util.invalidateTags(TAG_TYPES.filter((type) => type !== 'Profile')));
 }
 
 function* storeFetchedProfile(): SagaIterator {

@@ -18,6 +18,10 @@ export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function hasDirection(text: string): boolean {
+  return LETTER_OR_DIRECTION_MARK.test(text);
+}
+
 export function isRtlText(text: string): boolean {
   return RTL_CHARACTER.test(LETTER_OR_DIRECTION_MARK.exec(text)?.[0] ?? '');
 }

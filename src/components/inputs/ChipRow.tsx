@@ -26,12 +26,18 @@ export function AddChip({ label, onPress }: { label: string; onPress(): void }) 
   );
 }
 
+type ChipRowProps<Value> = PropsWithChildren<ChoiceProps<Value>> & {
+  /** Its parent has padding, over which the chips scroll. */
+  isInset?: boolean;
+};
+
 export function ChipRow<Value>({
   choices,
   value,
   onChange,
+  isInset,
   children,
-}: PropsWithChildren<ChoiceProps<Value>>) {
+}: ChipRowProps<Value>) {
   const colors = useColors();
   const scrollRef = useRef<ScrollView>(null);
   const selectedColors = { backgroundColor: colors.text, borderColor: colors.text };
@@ -46,7 +52,8 @@ export function ChipRow<Value>({
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroll, isInset && styles.inset]}
       contentContainerStyle={styles.content}
     >
       {choices.map((choice) => {
@@ -74,6 +81,7 @@ export function ChipRow<Value>({
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
+  inset: { marginHorizontal: -SCREEN_MARGIN, marginBottom: -8 },
   content: {
     flexGrow: 1,
     gap: 8,

@@ -1,21 +1,30 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListAnnouncementVersionsInfiniteQuery } from '../../api/announcements';
 import { flattenPages } from '../../api/paging';
-import type { AnnouncementVersionResponse } from '../../api/schema';
+import type { AnnouncementVersionResponse, Language } from '../../api/schema';
 import { Badge } from '../../components/graphics/Badge';
 import { Icon } from '../../components/graphics/Icon';
+import { ChipRow } from '../../components/inputs/ChipRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Row, SpreadRow } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/states/PagedList';
 import { Caption } from '../../components/text/AppText';
+import { FormattedText } from '../../components/text/FormattedText';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { formatDateTime } from '../../i18n/formatDates';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 
 function VersionCard({ version }: { version: AnnouncementVersionResponse }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const languages = LANGUAGES.filter((code) => code in version.translations);
+  const [language, setLanguage] = useState(
+    languages.find((code) => code === i18n.language) ?? null,
+  );
+  const { title, body } = (language && version.translations[language]) ?? version;
   return (
     <Card gap={8}>
       <SpreadRow>
@@ -26,10 +35,21 @@ function VersionCard({ version }: { version: AnnouncementVersionResponse }) {
         )}
         <Caption>{formatDateTime(version.publishedAt)}</Caption>
       </SpreadRow>
-      <UserText variant="title">{version.title}</UserText>
-      <UserText hasLinks selectable>
-        {version.body}
-      </UserText>
+      {languages.length > 0 && (
+        <ChipRow<Language | null>
+          isInset
+          choices={[
+            { value: null, label: t('translations.original') },
+            ...languages.map((code) => ({ value: code, label: LANGUAGE_NAMES[code] })),
+          ]}
+          value={language}
+          onChange={setLanguage}
+        />
+      )}
+      <UserText variant="title">{title}</UserText>
+      <FormattedText format={version.textFormat} selectable>
+        {body}
+      </FormattedText>
       {version.attachmentNames.map((name, index) => (
         <Row key={index} gap={6}>
           <Icon name="paperclip" color="neutral" size={18} />
@@ -57,7 +77,7 @@ export function AnnouncementVersionsScreen({ route }: ScreenProps<'AnnouncementV
         query={query}
         items={flattenPages(query.currentData)}
         getKey={({ version }) => String(version)}
-        renderItem={(version) => <VersionCard version={version} />}
+        renderItem={(version) => <VersionCard key={version.version} version={version} />}
         empty={null}
       />
     </Screen>

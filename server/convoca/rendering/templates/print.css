@@ -40,6 +40,9 @@ thead th { border-bottom: 1pt solid var(--text); font-size: 9pt; }
 
 .caption { color: var(--neutral); font-size: 10pt; }
 .user-text { white-space: pre-wrap; unicode-bidi: plaintext; }
+.formatted-text :is(p, li) { unicode-bidi: plaintext; }
+.formatted-text :is(ul, ol) { padding: 0; }
+.formatted-text li { margin-inline-start: 1.6em; }
 .card { margin: 12pt 0; padding: 12pt; border: 1pt solid var(--outline); border-radius: 10pt; break-inside: avoid; }
 .card > :first-child { margin-top: 0; }
 .card > :last-child { margin-bottom: 0; }

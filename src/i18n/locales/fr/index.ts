@@ -21,6 +21,7 @@ import search from './search.json';
 import seats from './seats.json';
 import servers from './servers.json';
 import sharing from './sharing.json';
+import texts from './texts.json';
 
 export const fr = {
   ...account,
@@ -46,4 +47,5 @@ export const fr = {
   ...seats,
   ...servers,
   ...sharing,
+  ...texts,
 };

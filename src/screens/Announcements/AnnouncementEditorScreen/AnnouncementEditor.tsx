@@ -2,12 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementDetail } from '../../../api/schema';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
+import { FormFormattedTextField } from '../../../components/forms/FormattedTextField';
 import { FormScopeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
+import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
+import { AddTranslationRow } from '../../../components/translations/AddTranslationRow';
+import { TranslationTabs, usePublishLabel } from '../../../components/translations/TranslationTabs';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useDraftUploads } from '../../../hooks/useDraftUploads';
-import type { AnnouncementValues } from './announcementForm';
+import { type AnnouncementValues, listAnnouncementTextFields } from './announcementForm';
 import { AttachmentsField } from './AttachmentsField';
 
 type AnnouncementEditorProps = {
@@ -25,50 +29,61 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
     control,
     name: ['communityId', 'requiresAck', 'addedAttachments'],
   });
+  const publishLabel = usePublishLabel(control);
   const mayBeAcknowledged = announcement?.requiresAck || announcement?.hasAcknowledgedVersions;
   const hasFiles = attachments.length + uploader.uploads.length > 0;
 
   return (
     <EditorScreen
       title={announcement ? t('announcements.edit') : t('announcements.new')}
-      submitLabel={announcement ? t('common.save') : t('common.publish')}
+      submitLabel={announcement ? t('common.save') : publishLabel}
       isSubmitDisabled={uploader.uploads.length > 0}
       form={form}
     >
       {mayBeAcknowledged && (
         <Notice icon="history" tone="amber" message={t('announcements.versionsKept')} />
       )}
-      <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
-      <FormTextField control={control} name="body" label={t('common.message')} multiline />
-      {!announcement && (
-        <FormScopeField
+      <TranslationTabs form={form} listFields={listAnnouncementTextFields}>
+        <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
+        <FormFormattedTextField
           control={control}
-          name="communityId"
-          communityId={communityId}
-          requiredRole="organizer"
-          lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
+          name="body"
+          formatName="textFormat"
+          label={t('common.message')}
         />
-      )}
-      <RowGroup>
-        <FormSwitch
-          control={control}
-          name="requiresAck"
-          label={t('announcements.requiresAck')}
-          hint={t('announcements.requiresAckHint')}
-        />
-        {mayBeAcknowledged && requiresAck && (
-          <FormSwitch
+        {!announcement && (
+          <FormScopeField
             control={control}
-            name="resetAcknowledgements"
-            label={t('announcements.askAgain')}
+            name="communityId"
+            communityId={communityId}
+            requiredRole="organizer"
+            lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
           />
         )}
-      </RowGroup>
-      <AttachmentsField
-        control={control}
-        savedAttachments={announcement?.attachments ?? []}
-        uploader={uploader}
-      />
+        <RowGroup>
+          <FormSwitch
+            control={control}
+            name="requiresAck"
+            label={t('announcements.requiresAck')}
+            hint={t('announcements.requiresAckHint')}
+          />
+          {mayBeAcknowledged && requiresAck && (
+            <FormSwitch
+              control={control}
+              name="resetAcknowledgements"
+              label={t('announcements.askAgain')}
+            />
+          )}
+        </RowGroup>
+        <AttachmentsField
+          control={control}
+          savedAttachments={announcement?.attachments ?? []}
+          uploader={uploader}
+        />
+        <MoreOptions>
+          <AddTranslationRow />
+        </MoreOptions>
+      </TranslationTabs>
     </EditorScreen>
   );
 }

@@ -1,20 +1,59 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
-import type { AnnouncementDetail } from '../../../api/schema';
+import type { AnnouncementDetail, AnnouncementTextResponse } from '../../../api/schema';
 import { i18n } from '../../../i18n';
-import type { MergeFields } from '../../../utils/merge';
+import type { MergeField, MergeFields } from '../../../utils/merge';
+import {
+  checkTranslations,
+  buildTranslationMergeFields,
+  NEW_TEXT_VALUES,
+  readTextValues,
+  restoreOriginal,
+  TEXT_SCHEMA_FIELDS,
+  type TranslatedField,
+} from '../../../utils/translationValues';
 import { buildTextSchema } from '../../../utils/validation';
 
-export const ANNOUNCEMENT_SCHEMA = z.object({
-  communityId: z.string(),
-  title: buildTextSchema(LIMITS.AnnouncementCreate.title),
-  body: buildTextSchema(LIMITS.AnnouncementCreate.body),
-  requiresAck: z.boolean(),
-  resetAcknowledgements: z.boolean(),
-  // Changes instead of the whole list, so that another organizer's attachments stay.
-  addedAttachments: z.array(z.object({ id: z.string(), name: z.string(), sizeBytes: z.number() })),
-  removedAttachmentIds: z.array(z.string()),
-});
+export function listAnnouncementTextFields({
+  title,
+  body,
+}: AnnouncementTextResponse): TranslatedField[] {
+  const limits = LIMITS.AnnouncementTranslationRequest;
+  return [
+    {
+      key: 'title',
+      kind: 'title',
+      label: i18n.t('common.title'),
+      original: title,
+      limits: limits.title,
+    },
+    {
+      key: 'body',
+      kind: 'formatted',
+      label: i18n.t('common.message'),
+      original: body,
+      limits: limits.body,
+    },
+  ];
+}
+
+export const ANNOUNCEMENT_SCHEMA = z
+  .object({
+    communityId: z.string(),
+    title: buildTextSchema(LIMITS.AnnouncementCreate.title),
+    body: buildTextSchema(LIMITS.AnnouncementCreate.body),
+    requiresAck: z.boolean(),
+    resetAcknowledgements: z.boolean(),
+    // Changes instead of the whole list, so that another organizer's attachments stay.
+    addedAttachments: z.array(
+      z.object({ id: z.string(), name: z.string(), sizeBytes: z.number() }),
+    ),
+    removedAttachmentIds: z.array(z.string()),
+    ...TEXT_SCHEMA_FIELDS,
+  })
+  .superRefine((values, context) =>
+    checkTranslations(values, listAnnouncementTextFields(values), context),
+  );
 
 export type AnnouncementValues = z.infer<typeof ANNOUNCEMENT_SCHEMA>;
 
@@ -22,8 +61,16 @@ export function buildAnnouncementValues(
   communityId: string,
   announcement?: AnnouncementDetail,
 ): AnnouncementValues {
-  const { title = '', body = '', requiresAck = true } = announcement ?? {};
+  const original = announcement && restoreOriginal(announcement);
+  const { title = '', body = '', requiresAck = true } = original ?? {};
+  const textValues = original
+    ? readTextValues(original, listAnnouncementTextFields(original), (text) => ({
+        title: text.title,
+        body: text.body,
+      }))
+    : NEW_TEXT_VALUES;
   return {
+    ...textValues,
     communityId,
     title,
     body,
@@ -35,10 +82,17 @@ export function buildAnnouncementValues(
 }
 
 export function buildAnnouncementMergeFields(): MergeFields<AnnouncementValues> {
+  const message: MergeField<AnnouncementValues> = {
+    label: i18n.t('common.message'),
+    formatValue: ({ body }) => body,
+    getContent: ({ body, textFormat }) => [body, textFormat],
+  };
   return {
     communityId: null,
     title: { label: i18n.t('common.title'), formatValue: ({ title }) => title },
-    body: { label: i18n.t('common.message'), formatValue: ({ body }) => body },
+    body: message,
+    textFormat: message,
+    ...buildTranslationMergeFields(),
     requiresAck: {
       label: i18n.t('announcements.requiresAck'),
       formatValue: ({ requiresAck }) => requiresAck,

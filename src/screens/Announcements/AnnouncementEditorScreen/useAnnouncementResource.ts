@@ -5,15 +5,28 @@ import {
 } from '../../../api/announcements';
 import type { AnnouncementDetail } from '../../../api/schema';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
+import { buildTextContent } from '../../../utils/translationValues';
 import {
   ANNOUNCEMENT_SCHEMA,
   type AnnouncementValues,
   buildAnnouncementMergeFields,
   buildAnnouncementValues,
+  listAnnouncementTextFields,
 } from './announcementForm';
 
-function buildContent({ title, body, requiresAck, addedAttachments }: AnnouncementValues) {
-  return { title, body, requiresAck, attachmentIds: addedAttachments.map(({ id }) => id) };
+function buildContent(values: AnnouncementValues) {
+  const { title, body, requiresAck, addedAttachments } = values;
+  const textContent = buildTextContent(values, listAnnouncementTextFields(values), (texts) => ({
+    title: texts.title ?? '',
+    body: texts.body ?? '',
+  }));
+  return {
+    title,
+    body,
+    ...textContent,
+    requiresAck,
+    attachmentIds: addedAttachments.map(({ id }) => id),
+  };
 }
 
 export function useAnnouncementResource(): CreatableResource<

@@ -7,6 +7,7 @@ import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { usePrint } from '../../../hooks/usePrint';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { copyText } from '../../../utils/clipboard';
+import { convertToPlainText } from '../../../utils/markdown';
 import { closeScreen } from '../../../utils/navigation';
 
 export function AnnouncementMenu({ announcement }: { announcement: AnnouncementDetail }) {
@@ -43,7 +44,10 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
         {
           icon: 'content-copy',
           label: t('common.copyText'),
-          onPress: () => copyText(`${announcement.title}\n\n${announcement.body}`),
+          onPress: () =>
+            copyText(
+              `${announcement.title}\n\n${convertToPlainText(announcement.body, announcement.textFormat)}`,
+            ),
         },
         !isOwn && {
           icon: 'flag-outline',

@@ -16,11 +16,14 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Notice } from '../../../components/states/Notice';
+import { FormattedText } from '../../../components/text/FormattedText';
 import { UserText } from '../../../components/text/UserText';
+import { TranslationStatus } from '../../../components/translations/TranslationStatus';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
 import { useCommunityLabel, useIsArchived } from '../../../hooks/useCommunities';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { formatAge, formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { playConfirmationHaptic } from '../../../utils/feedback';
@@ -74,7 +77,7 @@ export function AnnouncementScreen({ route, navigation }: ScreenProps<'Announcem
   const { t } = useTranslation();
   const { announcementId } = route.params;
   const query = useGetAnnouncementQuery(announcementId);
-  const announcement = query.currentData;
+  const [announcement, originalToggle] = useOriginalToggle(query.currentData);
   const communityLabel = useCommunityLabel(announcement?.communityId);
   const [markSeen] = useMarkAnnouncementSeenMutation();
   const isNarrow = useIsNarrow();
@@ -114,9 +117,10 @@ export function AnnouncementScreen({ route, navigation }: ScreenProps<'Announcem
         >
           {!isNarrow && <RoleBadge role={announcement.authorRole} />}
         </Byline>
-        <UserText variant="paragraph" hasLinks selectable>
+        <TranslationStatus item={announcement} toggle={originalToggle} />
+        <FormattedText format={announcement.textFormat} variant="paragraph" selectable>
           {announcement.body}
-        </UserText>
+        </FormattedText>
         {announcement.attachments.map((file) => (
           <Attachment key={file.id} file={file} />
         ))}

@@ -1,17 +1,24 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
-import type { EventCreate } from '../../../api/schema';
+import type { EventCreate, EventDetail } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { buildEveningSpan, formatCalendarDate, getLastDate } from '../../../utils/dates';
-import type { MergeFields } from '../../../utils/merge';
+import type { MergeField, MergeFields } from '../../../utils/merge';
+import {
+  buildTranslationMergeFields,
+  checkTranslations,
+  NEW_TEXT_VALUES,
+  TEXT_SCHEMA_FIELDS,
+} from '../../../utils/translationValues';
 import {
   addFieldError,
   buildOptionalNumberSchema,
   buildTextSchema,
 } from '../../../utils/validation';
+import { listEventTextFields, readEventTextValues } from './eventTranslations';
 
 export const EVENT_SCHEMA = z
   .object({
@@ -25,7 +32,9 @@ export const EVENT_SCHEMA = z
     endsAt: z.string(),
     startDate: z.string(),
     endDate: z.string(),
+    ...TEXT_SCHEMA_FIELDS,
   })
+  .superRefine((values, context) => checkTranslations(values, listEventTextFields(values), context))
   .superRefine(({ allDay, startsAt, endsAt, startDate, endDate }, context) => {
     const isValid = allDay ? endDate >= startDate : dayjs(endsAt).isAfter(startsAt);
     addFieldError(
@@ -51,6 +60,7 @@ export function buildEventValues(
     title: content.title ?? '',
     location: content.location ?? '',
     description: content.description ?? '',
+    ...NEW_TEXT_VALUES,
     capacity: String(content.capacity ?? ''),
     allDay: content.allDay ?? false,
     startsAt,
@@ -60,6 +70,10 @@ export function buildEventValues(
   };
 }
 
+export function convertToEventValues(event: EventDetail): EventValues {
+  return { ...buildEventValues(event.communityId, event), ...readEventTextValues(event) };
+}
+
 function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventValues): string {
   if (!allDay) return `${formatDateTime(startsAt)} – ${formatDateTime(endsAt)}`;
   const dateRange = `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
@@ -67,15 +81,19 @@ function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventV
 }
 
 export function buildEventMergeFields(): MergeFields<EventValues> {
+  const formattedDescription: MergeField<EventValues> = {
+    label: i18n.t('common.optionalDescription'),
+    formatValue: ({ description }) => description,
+    getContent: ({ description, textFormat }) => [description, textFormat],
+  };
   const schedule = { label: i18n.t('events.schedule'), formatValue: formatSchedule };
   return {
     communityId: null,
     title: { label: i18n.t('common.title'), formatValue: ({ title }) => title },
     location: { label: i18n.t('events.location'), formatValue: ({ location }) => location },
-    description: {
-      label: i18n.t('common.optionalDescription'),
-      formatValue: ({ description }) => description,
-    },
+    description: formattedDescription,
+    textFormat: formattedDescription,
+    ...buildTranslationMergeFields(),
     capacity: { label: i18n.t('events.capacity'), formatValue: ({ capacity }) => capacity },
     allDay: schedule,
     startsAt: schedule,

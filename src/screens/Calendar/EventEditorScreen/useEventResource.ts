@@ -6,15 +6,21 @@ import {
 import type { EventDetail } from '../../../api/schema';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
+import { omitTextValues } from '../../../utils/translationValues';
 import {
   buildEventMergeFields,
-  buildEventValues,
+  convertToEventValues,
   EVENT_SCHEMA,
   type EventValues,
 } from './eventForm';
+import { buildEventTextContent } from './eventTranslations';
 
 function buildContent(values: EventValues) {
-  return { ...values, capacity: parseNonNegativeInteger(values.capacity).value ?? null };
+  return {
+    ...omitTextValues(values),
+    ...buildEventTextContent(values),
+    capacity: parseNonNegativeInteger(values.capacity).value ?? null,
+  };
 }
 
 /** A created event is linked to the date poll `pollId`. */
@@ -25,7 +31,7 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
   return {
     schema: EVENT_SCHEMA,
     mergeFields: buildEventMergeFields(),
-    buildValues: (event) => buildEventValues(event.communityId, event),
+    buildValues: convertToEventValues,
     scopeName: 'communityId',
     fetchItem: (id) => getEvent(id).unwrap(),
     createItem: (id, values) => createEvent({ id, pollId, ...buildContent(values) }).unwrap(),

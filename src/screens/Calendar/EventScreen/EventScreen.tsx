@@ -12,12 +12,15 @@ import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { Notice } from '../../../components/states/Notice';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import { Caption } from '../../../components/text/AppText';
+import { FormattedText } from '../../../components/text/FormattedText';
 import { UserText } from '../../../components/text/UserText';
+import { TranslationStatus } from '../../../components/translations/TranslationStatus';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
+import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
@@ -87,7 +90,7 @@ function ExportButtons({ event }: { event: EventDetail }) {
 export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useGetEventQuery(route.params.eventId);
-  const event = query.currentData;
+  const [event, originalToggle] = useOriginalToggle(query.currentData);
   const communityLabel = useCommunityLabel(event?.communityId);
 
   if (!event) return <FallbackScreen title={t('contentTypes.event')} query={query} />;
@@ -111,6 +114,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
             <Caption>{communityLabel}</Caption>
           </Column>
         </Row>
+        <TranslationStatus item={event} toggle={originalToggle} />
         {isCancelled && (
           <Notice icon="calendar-remove-outline" tone="red" message={t('errors.event_cancelled')} />
         )}
@@ -119,9 +123,9 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
         )}
         <EventFacts event={event} />
         {event.description !== '' && (
-          <UserText hasLinks selectable>
+          <FormattedText format={event.textFormat} selectable>
             {event.description}
-          </UserText>
+          </FormattedText>
         )}
         <RsvpSection event={event} />
         {event.pollId && <PollLink pollId={event.pollId} />}

@@ -4,6 +4,7 @@ import { useGetElectorateSizesQuery } from '../../../api/elections';
 import { FormDateTimeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
 import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { RowGroup } from '../../../components/layout/Card';
+import { AddTranslationRow } from '../../../components/translations/AddTranslationRow';
 import { buildNewPollValues, type PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { ElectorateField } from './ElectorateField';
@@ -88,6 +89,7 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
           label={t('pollEditor.opensAt')}
         />
       )}
+      <AddTranslationRow />
     </MoreOptions>
   );
 }

@@ -7,32 +7,47 @@ import type { PollDetail } from '../../../api/schema';
 import { TextLink } from '../../../components/buttons/TextLink';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormDateTimeField } from '../../../components/forms/FormFields';
+import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { Card } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
+import { AddTranslationRow } from '../../../components/translations/AddTranslationRow';
+import { TranslationTabs } from '../../../components/translations/TranslationTabs';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useAppStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
+import { LANGUAGES } from '../../../i18n/languages';
 import { selectDraft } from '../../../reducers/drafts';
 import { copyText } from '../../../utils/clipboard';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
+import {
+  buildTranslationMergeFields,
+  checkTranslations,
+  restoreOriginal,
+  TEXT_SCHEMA_FIELDS,
+} from '../../../utils/translationValues';
 import type { PollValues } from '../editor/pollValues';
 import { buildClosingTimeField } from './pollMergeFields';
+import { buildPollTextContent, listPollTextFields, readPollTextValues } from './pollTranslations';
 
 type LockedEditorProps = { poll: PollDetail; draftKey: string };
 
 function buildSchema(poll: PollDetail) {
-  return z.object({
-    closesAt: z
-      .string()
-      .refine(
-        (closesAt) => !dayjs(closesAt).isBefore(poll.closesAt),
-        i18n.t('errors.invalid_schedule'),
-      ),
-  });
+  return z
+    .object({
+      communityId: z.string(),
+      ...TEXT_SCHEMA_FIELDS,
+      closesAt: z
+        .string()
+        .refine(
+          (closesAt) => !dayjs(closesAt).isBefore(poll.closesAt),
+          i18n.t('errors.invalid_schedule'),
+        ),
+    })
+    .superRefine((values, context) => checkTranslations(values, listPollTextFields(poll), context));
 }
 
 function getLockedTerms(poll: PollDetail) {
@@ -71,25 +86,36 @@ function UnsavedDescription({ draftKey }: { draftKey: string }) {
   );
 }
 
-/** After the first ballot, only a later closing time can be saved. */
+/** After the first ballot, only a later closing time and new translations can be saved. */
 export function LockedEditor({ poll, draftKey }: LockedEditorProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [getPoll] = useLazyGetPollQuery();
   const [updatePoll] = useUpdatePollMutation();
+  const originalPoll = restoreOriginal(poll);
   const form = useEditForm({
     draftKey,
     resource: {
-      schema: buildSchema(poll),
-      mergeFields: { closesAt: buildClosingTimeField() },
-      buildValues: ({ closesAt }) => ({ closesAt }),
+      schema: buildSchema(originalPoll),
+      mergeFields: {
+        communityId: null,
+        textFormat: null,
+        closesAt: buildClosingTimeField(),
+        ...buildTranslationMergeFields(),
+      },
+      buildValues: (savedPoll) => ({
+        communityId: savedPoll.communityId,
+        closesAt: savedPoll.closesAt,
+        ...readPollTextValues(restoreOriginal(savedPoll)),
+      }),
       fetchItem: (id) => getPoll(id).unwrap(),
-      updateItem: (savedPoll, { closesAt }) =>
+      updateItem: (savedPoll, values) =>
         updatePoll({
           id: savedPoll.id,
           expectedVersion: savedPoll.version,
-          ...getLockedTerms(savedPoll),
-          closesAt,
+          ...getLockedTerms(restoreOriginal(savedPoll)),
+          translations: buildPollTextContent(values, restoreOriginal(savedPoll)).translations,
+          closesAt: values.closesAt,
         }).unwrap(),
     },
     item: poll,
@@ -98,20 +124,29 @@ export function LockedEditor({ poll, draftKey }: LockedEditorProps) {
 
   return (
     <EditorScreen title={t('polls.edit')} submitLabel={t('common.save')} form={form}>
-      <Notice
-        icon="lock-outline"
-        tone="amber"
-        message={t('errors.poll_locked')}
-        actionLabel={t('addenda.add')}
-        onAction={() => replaceScreen(navigation, 'PollAddendum', { pollId: poll.id })}
-      />
-      <UnsavedDescription draftKey={draftKey} />
-      <FormDateTimeField
-        control={form.control}
-        name="closesAt"
-        mode="datetime"
-        label={t('pollEditor.closesAt')}
-      />
+      <TranslationTabs
+        form={form}
+        listFields={() => listPollTextFields(originalPoll)}
+        lockedLanguages={LANGUAGES.filter((code) => poll.translations[code]?.isOutdated === false)}
+      >
+        <Notice
+          icon="lock-outline"
+          tone="amber"
+          message={t('errors.poll_locked')}
+          actionLabel={t('addenda.add')}
+          onAction={() => replaceScreen(navigation, 'PollAddendum', { pollId: poll.id })}
+        />
+        <UnsavedDescription draftKey={draftKey} />
+        <FormDateTimeField
+          control={form.control}
+          name="closesAt"
+          mode="datetime"
+          label={t('pollEditor.closesAt')}
+        />
+        <MoreOptions>
+          <AddTranslationRow />
+        </MoreOptions>
+      </TranslationTabs>
     </EditorScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormFormattedTextField } from '../../../components/forms/FormattedTextField';
 import { FormTextField } from '../../../components/forms/FormFields';
 import { Badge } from '../../../components/graphics/Badge';
 import { Row } from '../../../components/layout/Flex';
@@ -25,11 +26,11 @@ export function QuestionStep({ form: { control } }: PollStepProps) {
       />
       <options.Fields control={control} />
       {ConfigFields && <ConfigFields control={control} />}
-      <FormTextField
+      <FormFormattedTextField
         control={control}
         name="description"
+        formatName="textFormat"
         label={t('common.optionalDescription')}
-        multiline
       />
     </>
   );

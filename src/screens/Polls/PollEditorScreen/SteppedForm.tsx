@@ -9,10 +9,13 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Caption } from '../../../components/text/AppText';
+import { TranslationTabs, usePublishLabel } from '../../../components/translations/TranslationTabs';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { GAP } from '../../../theme/metrics';
 import { type PollValues, QUESTION_FIELD_NAMES } from '../editor/pollValues';
+import { getPollWording } from './buildPollContent';
 import { KindStep } from './KindStep';
+import { listPollTextFields } from './pollTranslations';
 import { QuestionStep } from './QuestionStep';
 import { RulesStep } from './RulesStep';
 import type { PollStepProps, SteppedFormProps } from './stepProps';
@@ -27,6 +30,7 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
   const { t } = useTranslation();
   const { getFieldState, subscribe, trigger } = form;
   const [stepIndex, setStepIndex] = useState(form.getValues('question') ? 1 : 0);
+  const publishLabel = usePublishLabel(form.control);
   const step = STEPS[stepIndex];
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   useHardwareBack(showPreviousStep);
@@ -50,6 +54,7 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
     }
   }
 
+  const fields = step && <step.Fields form={form} poll={poll} onComplete={showNextStep} />;
   const header = (
     <Header isEditor title={poll ? t('polls.edit') : t('polls.new')}>
       <Caption style={styles.progress}>
@@ -67,7 +72,7 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
       ) : (
         <Button
           fill
-          label={poll ? t('common.save') : t('common.publish')}
+          label={poll ? t('common.save') : publishLabel}
           isBusy={form.submit.isBusy}
           onPress={form.submit.run}
         />
@@ -79,7 +84,16 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
     <Screen header={header} footer={footer}>
       <ScrollBody key={stepIndex}>
         {stepIndex < STEPS.length - 1 && <DraftNotice form={form} />}
-        {step && <step.Fields form={form} poll={poll} onComplete={showNextStep} />}
+        {stepIndex === 0 ? (
+          fields
+        ) : (
+          <TranslationTabs
+            form={form}
+            listFields={(values) => listPollTextFields(getPollWording(values))}
+          >
+            {fields}
+          </TranslationTabs>
+        )}
       </ScrollBody>
       {form.conflictChoice && <ConflictSheet {...form.conflictChoice} />}
     </Screen>

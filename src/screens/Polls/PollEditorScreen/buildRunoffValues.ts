@@ -1,5 +1,6 @@
 import type { PollDetail } from '../../../api/schema';
 import { i18n } from '../../../i18n';
+import { NEW_TEXT_VALUES } from '../../../utils/translationValues';
 import { buildNewPollValues, type PollValues } from '../editor/pollValues';
 import { findRunoff } from '../seats/runoff';
 import { convertToPollValues } from './convertToPollValues';
@@ -17,6 +18,7 @@ export function buildRunoffValues(poll: PollDetail): PollValues {
     question: i18n.t('seats.runoffQuestion', { question: values.question }),
     options: values.options.filter((_, index) => isTiedByIndex[index]),
     description: '',
+    ...NEW_TEXT_VALUES,
     seatCount: String(runoff.seatCount),
     maxChoices: String(runoff.seatCount),
     opensAt: newValues.opensAt,

@@ -2,6 +2,7 @@ import { i18n } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import type { MergeField, MergeFields } from '../../../utils/merge';
+import { buildTranslationMergeFields } from '../../../utils/translationValues';
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { formatOption } from '../pollOptions';
@@ -43,6 +44,11 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
     formatValue: ({ quorumFieldName, quorumPercent, quorumCount }) =>
       quorumFieldName === 'quorumCount' ? quorumCount : quorumPercent && `${quorumPercent}%`,
   };
+  const formattedDescription: MergeField<PollValues> = {
+    label: i18n.t('common.optionalDescription'),
+    formatValue: ({ description }) => description,
+    getContent: ({ description, textFormat }) => [description, textFormat],
+  };
   const opening: MergeField<PollValues> = {
     label: i18n.t('pollEditor.opensLater'),
     formatValue: ({ opensLater, opensAt }) => opensLater && formatDateTime(opensAt),
@@ -50,10 +56,9 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
   return {
     communityId: null,
     question: { label: i18n.t('pollEditor.question'), formatValue: ({ question }) => question },
-    description: {
-      label: i18n.t('common.optionalDescription'),
-      formatValue: ({ description }) => description,
-    },
+    description: formattedDescription,
+    textFormat: formattedDescription,
+    ...buildTranslationMergeFields(),
     kind: ballotTerms,
     options: ballotTerms,
     slots: ballotTerms,

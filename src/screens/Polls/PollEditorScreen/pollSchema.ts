@@ -2,9 +2,12 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
 import { i18n } from '../../../i18n';
+import { checkTranslations } from '../../../utils/translationValues';
 import { addFieldError, findLengthError, findWholeNumberError } from '../../../utils/validation';
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
+import { getPollWording } from './buildPollContent';
+import { listPollTextFields } from './pollTranslations';
 
 export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) => {
   const limits = LIMITS.PollCreate;
@@ -27,4 +30,5 @@ export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) 
   const { editor } = getKindDefinition(values.kind);
   editor.options.checkOptions(values, context);
   editor.checkConfig?.(values, context);
+  checkTranslations(values, listPollTextFields(getPollWording(values)), context);
 });

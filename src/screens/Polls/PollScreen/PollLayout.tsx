@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import type { PollDetail } from '../../../api/schema';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { Column, Row } from '../../../components/layout/Flex';
@@ -6,13 +6,16 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Caption } from '../../../components/text/AppText';
+import { FormattedText } from '../../../components/text/FormattedText';
 import { UserText } from '../../../components/text/UserText';
+import { TranslationStatus } from '../../../components/translations/TranslationStatus';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
 import { formatSeatCount } from '../seats/seatCount';
 import { AddendumCard } from './AddendumCard';
+import { OriginalToggleContext } from './OriginalToggleContext';
 import { PollMenu } from './PollMenu';
 
 type PollLayoutProps = PropsWithChildren<{
@@ -23,6 +26,7 @@ type PollLayoutProps = PropsWithChildren<{
 }>;
 
 export function PollLayout({ poll, title, footer, onRefresh, children }: PollLayoutProps) {
+  const originalToggle = useContext(OriginalToggleContext);
   const communityLabel = useCommunityLabel(poll.communityId);
   return (
     <Screen
@@ -42,7 +46,10 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
             <PollDeadline poll={poll} hasTime />
           </Row>
         </Column>
-        {poll.description !== '' && <UserText hasLinks>{poll.description}</UserText>}
+        {originalToggle && <TranslationStatus item={poll} toggle={originalToggle} />}
+        {poll.description !== '' && (
+          <FormattedText format={poll.textFormat}>{poll.description}</FormattedText>
+        )}
         {poll.addenda.map((addendum) => (
           <AddendumCard key={addendum.id} addendum={addendum} />
         ))}

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useGetOwnBallotQuery, useGetPollQuery } from '../../../api/polls';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
+import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { BallotView } from './BallotView';
+import { OriginalToggleContext } from './OriginalToggleContext';
 import { StatusView } from './StatusView';
 import { useBallotDraftCleanup } from './useBallotDraft';
 
@@ -12,7 +14,7 @@ export function PollScreen({ route }: ScreenProps<'Poll'>) {
   const { pollId } = route.params;
   const [isChangingVote, setIsChangingVote] = useState(false);
   const query = useGetPollQuery(pollId);
-  const poll = query.currentData;
+  const [poll, originalToggle] = useOriginalToggle(query.currentData);
   const ballotQuery = useGetOwnBallotQuery(pollId, { skip: !poll?.hasVoted });
   const ownAnswer = ballotQuery.currentData?.answer ?? null;
   useBallotDraftCleanup(poll);
@@ -23,15 +25,19 @@ export function PollScreen({ route }: ScreenProps<'Poll'>) {
       return <FallbackScreen title={t('contentTypes.poll')} query={ballotQuery} />;
     }
     return (
-      <BallotView poll={poll} ownAnswer={ownAnswer} onClose={() => setIsChangingVote(false)} />
+      <OriginalToggleContext value={originalToggle}>
+        <BallotView poll={poll} ownAnswer={ownAnswer} onClose={() => setIsChangingVote(false)} />
+      </OriginalToggleContext>
     );
   }
   return (
-    <StatusView
-      poll={poll}
-      ownAnswer={ownAnswer}
-      onRefresh={query.refetch}
-      onChangeVote={() => setIsChangingVote(true)}
-    />
+    <OriginalToggleContext value={originalToggle}>
+      <StatusView
+        poll={poll}
+        ownAnswer={ownAnswer}
+        onRefresh={query.refetch}
+        onChangeVote={() => setIsChangingVote(true)}
+      />
+    </OriginalToggleContext>
   );
 }

@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 import type { Control } from 'react-hook-form';
 import type { Electorate, PassThreshold, PollKind, ThresholdBase } from '../../../api/schema';
 import { buildEveningSpan, type TimeSpan } from '../../../utils/dates';
+import { NEW_TEXT_VALUES, type TextValues } from '../../../utils/translationValues';
 
 /** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
-export type PollValues = {
+export type PollValues = TextValues & {
   communityId: string;
   kind: PollKind;
   question: string;
@@ -55,6 +56,7 @@ export function buildNewPollValues(communityId: string): PollValues {
     kind: 'yes_no',
     question: '',
     description: '',
+    ...NEW_TEXT_VALUES,
     options: [
       { label: '', description: '' },
       { label: '', description: '' },
