@@ -8,6 +8,7 @@ import type {
 } from '../../src/adapters/types';
 import { copyText } from '../../src/utils/clipboard';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserPhotoStore } from './browserPhotoStore';
 import { browserPrinter } from './browserPrinter';
 
 declare global {
@@ -102,6 +103,7 @@ export function createBrowserAdapters(apiUrl: string): DeviceAdapters {
       endedSessionStorage: createTokenStorage(`dev.endedSessionToken${storageSuffix}`),
       fileSharing: browserFileSharing,
       filePicker: browserFilePicker,
+      photoStore: createBrowserPhotoStore(storageSuffix),
       printer: browserPrinter,
     }),
     push: browserPushRegistration,

@@ -6,6 +6,7 @@ import { createDeviceFileSharing } from './fileSharing';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { deviceLayoutDirection } from './layoutDirection';
 import { subscribeToDeviceLinks } from './links';
+import { createDevicePhotoStore } from './photoStore';
 import { createDevicePrinter } from './printer';
 import { devicePushRegistration, enableForegroundPushes } from './pushRegistration';
 import { openWebSocket } from './socket';
@@ -20,6 +21,7 @@ export function createDeviceAdapters(settings: ServerSettings): DeviceAdapters {
       ...createTokenStorages(storageSuffix),
       fileSharing: createDeviceFileSharing(storageSuffix),
       filePicker: createDeviceFilePicker(storageSuffix),
+      photoStore: createDevicePhotoStore(storageSuffix),
       printer: createDevicePrinter(storageSuffix),
     }),
     push: devicePushRegistration,

@@ -20,10 +20,18 @@ const PNG_ENCODING = { format: SaveFormat.PNG, compress: 1, extension: 'png' };
 const ALPHA_FORMAT = /(png|gif|webp|avif|tiff?)$/i;
 
 /** Encodes the pixels again, which drops the location and all other metadata. */
-async function removeMetadata(photo: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+export async function removeMetadata(
+  photo: ImagePicker.ImagePickerAsset,
+  maxSideLength = Infinity,
+): Promise<LocalFile> {
   const mayHaveAlpha = ALPHA_FORMAT.test(photo.mimeType ?? photo.uri);
   const { format, compress, extension } = mayHaveAlpha ? PNG_ENCODING : JPEG_ENCODING;
   const context = ImageManipulator.manipulate(photo.uri);
+  if (Math.max(photo.width, photo.height) > maxSideLength) {
+    context.resize(
+      photo.width > photo.height ? { width: maxSideLength } : { height: maxSideLength },
+    );
+  }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format, compress });
   image.release();

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DeviceTokenUpdate } from '../api/schema';
+import type { DraftPhoto } from '../utils/photos';
 
 type Unsubscribe = () => void;
 
@@ -34,7 +35,18 @@ export type PickedFile = { uri: string; name: string; type: string; sizeBytes: n
 export interface FilePicker {
   pickDocuments(options?: { multiple: boolean }): Promise<PickedFile[]>;
   pickPhotos(): Promise<PickedFile[]>;
-  buildFormData(file: PickedFile): Promise<FormData>;
+  buildFormData(file: Omit<PickedFile, 'sizeBytes'>): Promise<FormData>;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+/** Keeps the photos of drafts and queued messages, across restarts and an expired session. */
+export interface PhotoStore {
+  requestCameraPermission(): Promise<boolean>;
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<DraftPhoto[]>;
+  getPhotoUri(id: string): string;
+  listPhotoIds(): string[];
+  deletePhoto(id: string): void;
 }
 
 export interface PushRegistration {
@@ -83,6 +95,7 @@ export interface ServerAdapters {
   endedSessionStorage: TokenStorage;
   fileSharing: FileSharing;
   filePicker: FilePicker;
+  photoStore: PhotoStore;
   printer: Printer;
 }
 

@@ -43,12 +43,12 @@ export function useExport(url: string, title: string, extension: keyof typeof EX
   });
 }
 
-export function useFileSource(fileId: string) {
+export function useAuthorizedSource(path: string) {
   const { apiUrl } = useAdapters();
   const token = useAppSelector(selectToken);
   return useMemo(
-    () => ({ uri: `${apiUrl}/files/${fileId}`, headers: buildAuthorizationHeaders(token) }),
-    [apiUrl, fileId, token],
+    () => ({ uri: `${apiUrl}${path}`, headers: buildAuthorizationHeaders(token) }),
+    [apiUrl, path, token],
   );
 }
 
@@ -56,7 +56,7 @@ export function useFileSource(fileId: string) {
 export function useFileDownload(fileId: string) {
   const sendRawRequest = useRawRequest();
   const { fileSharing } = useAdapters();
-  const { uri, headers } = useFileSource(fileId);
+  const { uri, headers } = useAuthorizedSource(`/files/${fileId}`);
   const [markSeen] = useMarkFilesSeenMutation();
 
   async function prepareDownload() {

@@ -41,6 +41,8 @@ export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 type QueuedDeletion = QueuedItemBase & { kind: 'deletion'; threadId: string };
 export type OutboxEntry = OutboxItem | QueuedDeletion;
 
+export type QueuedPhoto = { id: string; itemId: string; communityId?: string };
+
 const initialState: OutboxEntry[] = [];
 
 /** Returns the id of the thread or event within which entries keep their order. */
@@ -64,6 +66,26 @@ function findEntry(entries: OutboxEntry[], entryId: string): OutboxEntry | undef
   return entries.find(({ id }) => id === entryId);
 }
 
+function listPhotos(entry: OutboxEntry) {
+  return 'body' in entry ? (entry.photos ?? []) : [];
+}
+
+function findUnsentPhoto(entry: OutboxEntry): QueuedPhoto | undefined {
+  if (entry.failureCode || !('body' in entry)) return undefined;
+  const photo = entry.photos?.find(({ isLocal, isUploaded }) => isLocal && !isUploaded);
+  return photo && { id: photo.id, itemId: entry.id, communityId: entry.communityId };
+}
+
+/** A message that waits for its photos also delays the later entries of its thread. */
+function findNextPendingEntry(entries: OutboxEntry[], skippedSubjectIds: string[]) {
+  const waitingSubjectIds = new Set(skippedSubjectIds);
+  for (const entry of entries) {
+    if (findUnsentPhoto(entry)) waitingSubjectIds.add(getSubjectId(entry));
+    if (!entry.failureCode && !waitingSubjectIds.has(getSubjectId(entry))) return entry;
+  }
+  return undefined;
+}
+
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
@@ -81,12 +103,24 @@ export const outboxSlice = createSlice({
       if (payload.failureCode === 'not_found') delete entry.subjectTitle;
     },
     itemRetried(state, { payload: itemId }: PayloadAction<string>) {
-      delete findEntry(state, itemId)?.failureCode;
+      const entry = findEntry(state, itemId);
+      if (!entry) return;
+      delete entry.failureCode;
+      // The server deletes an upload that stays unused.
+      for (const photo of listPhotos(entry)) delete photo.isUploaded;
     },
-    queuedPostEdited(state, { payload }: PayloadAction<{ id: string; body: string }>) {
+    queuedPhotoUploaded(state, { payload: photoId }: PayloadAction<string>) {
+      for (const photo of state.flatMap(listPhotos)) {
+        if (photo.id === photoId) photo.isUploaded = true;
+      }
+    },
+    queuedPostEdited(
+      state,
+      { payload }: PayloadAction<Message & Pick<QueuedPost, 'id' | 'communityId'>>,
+    ) {
       const entry = findEntry(state, payload.id);
       if (entry?.kind !== 'post') return;
-      entry.body = payload.body;
+      Object.assign(entry, payload);
       entry.isEdited = true;
       delete entry.failureCode;
     },
@@ -106,8 +140,8 @@ export const outboxSlice = createSlice({
     selectOutbox: createSelector([(state: OutboxEntry[]) => state], (entries) =>
       entries.filter((entry) => entry.kind !== 'deletion'),
     ),
-    selectNextPendingEntry: (state, skippedSubjectIds: string[]) =>
-      state.find((entry) => !entry.failureCode && !skippedSubjectIds.includes(getSubjectId(entry))),
+    selectNextPendingEntry: findNextPendingEntry,
+    selectNextQueuedPhoto: (state) => state.map(findUnsentPhoto).find(Boolean),
     selectRefusedCount: (state) => state.filter(({ failureCode }) => failureCode).length,
     selectQueuedRsvp: (state, eventId: string) =>
       state.find((entry) => isRsvpForEvent(entry, eventId)),
@@ -118,6 +152,7 @@ export const {
   itemQueued,
   itemRefused,
   itemRetried,
+  queuedPhotoUploaded,
   queuedPostEdited,
   itemDiscarded,
   itemRemoved,
@@ -127,6 +162,7 @@ export const {
   selectOutboxEntry,
   selectOutbox,
   selectNextPendingEntry,
+  selectNextQueuedPhoto,
   selectRefusedCount,
   selectQueuedRsvp,
 } = outboxSlice.selectors;

@@ -12,6 +12,7 @@ import {
   itemRemoved,
   itemRetried,
   type OutboxEntry,
+  queuedPhotoUploaded,
   queuedPostEdited,
   selectNextPendingEntry,
   selectOutboxEntry,
@@ -26,12 +27,13 @@ const TRANSIENT_FAILURE_CODES: FailureCode[] = [
   'rate_limited',
   'unauthenticated',
 ];
-const USER_ACTION_TYPES = [
+export const USER_ACTION_TYPES = [
   itemQueued.type,
   itemRetried.type,
   queuedPostEdited.type,
   itemDiscarded.type,
 ];
+const ENTRY_CHANGE_TYPES = [...USER_ACTION_TYPES, queuedPhotoUploaded.type];
 const UNTRACKED = { track: false };
 
 function listRequestThunks(entry: OutboxEntry) {
@@ -86,12 +88,12 @@ export function* deliverOutbox(): SagaIterator {
     if (entry && (yield select(selectIsOnline))) {
       if (!(yield call(deliverEntry, entry))) failedSubjectIds.push(getSubjectId(entry));
     } else if (failedSubjectIds.length > 0) {
-      yield race([call(waitBeforeRetry, attemptIndex), take(USER_ACTION_TYPES)]);
+      yield race([call(waitBeforeRetry, attemptIndex), take(ENTRY_CHANGE_TYPES)]);
       attemptIndex += 1;
       failedSubjectIds = [];
     } else {
       if (!entry) attemptIndex = 0;
-      yield take([...USER_ACTION_TYPES, networkChanged.type, serverReached.type]);
+      yield take([...ENTRY_CHANGE_TYPES, networkChanged.type, serverReached.type]);
     }
   }
 }

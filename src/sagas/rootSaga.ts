@@ -33,6 +33,7 @@ import { runIsolated } from './effects';
 import { applyLanguage } from './language';
 import { deliverOutbox } from './outbox';
 import { loadStorage, persistChanges } from './persistence';
+import { deleteUnusedPhotos } from './photos';
 import { syncProfile } from './profile';
 import { registerForPush } from './push';
 import { resumeRevocation, revokeSession } from './revocation';
@@ -64,16 +65,23 @@ function* runUntilSessionEnds(adapters: Adapters): SagaIterator {
   yield delay(0);
 }
 
-function* clearSessionData({ tokenStorage, fileSharing, push }: Adapters): SagaIterator {
+function* clearSessionData({
+  tokenStorage,
+  fileSharing,
+  photoStore,
+  push,
+}: Adapters): SagaIterator {
   yield put(baseApi.util.resetApiState());
   yield fork(runIsolated, tokenStorage.deleteToken);
   yield fork(runIsolated, fileSharing.deleteLocalFiles);
+  yield fork(runIsolated, () => deleteUnusedPhotos(photoStore));
   yield fork(runIsolated, push.unregisterDevice);
 }
 
 export function* runRootSaga(adapters: Adapters): SagaIterator {
   yield call(runIsolated, () => loadStorage(adapters.storageSuffix));
   yield fork(runIsolated, () => persistChanges(adapters.storageSuffix));
+  yield fork(runIsolated, () => deleteUnusedPhotos(adapters.photoStore));
   yield fork(runIsolated, watchConnectivity);
   yield fork(runIsolated, dispatchDeviceEvents);
   yield fork(runIsolated, () => resumeRevocation(adapters));

@@ -1,7 +1,7 @@
 import type { Action } from '@reduxjs/toolkit';
 import { AccessibilityInfo } from 'react-native';
 import type { SagaIterator } from 'redux-saga';
-import { call, put, race, select, take } from 'redux-saga/effects';
+import { call, fork, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
 import type { FileMetadata } from '../api/schema';
 import { createUploadThunk } from '../api/uploads';
@@ -16,6 +16,7 @@ import {
 } from '../reducers/uploads';
 import { describeError, getFailureCode } from '../utils/errors';
 import { runThunk } from './effects';
+import { deliverQueuedPhotos } from './photos';
 
 function* sendUpload(upload: Upload): SagaIterator {
   const abortController = new AbortController();
@@ -40,6 +41,8 @@ function* sendUpload(upload: Upload): SagaIterator {
 
 /** Sends one file at a time, because Android allows the app only five requests to a host. */
 export function* deliverUploads(): SagaIterator {
+  // In parallel, so that a message never waits for a large file.
+  yield fork(deliverQueuedPhotos);
   while (true) {
     const upload: Upload | undefined = yield select(selectNextUpload);
     if (upload) {

@@ -5,6 +5,7 @@ const BRAND_COLORS = {
   onBrand: '#FFFFFF',
   onBrandSecondary: '#DAD6FF',
   highlight: '#FFC570',
+  viewerBackground: '#0A0918',
   scrim: '#0A091899',
   shadow: '#17152E2E',
 };

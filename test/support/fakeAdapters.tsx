@@ -7,6 +7,7 @@ import type {
   ServerAdapters,
 } from '../../src/adapters/types';
 import type { DeviceTokenUpdate } from '../../src/api/schema';
+import type { DraftPhoto } from '../../src/utils/photos';
 import { createFakeSocket } from './fakeSocket';
 
 export const DEFAULT_SERVER: SavedServer = { apiUrl: 'https://convoca.example', storageSuffix: '' };
@@ -52,6 +53,13 @@ function createFakeServerAdapters(token: string | null) {
       pickDocuments: jest.fn(async (): Promise<PickedFile[]> => []),
       pickPhotos: jest.fn(async (): Promise<PickedFile[]> => []),
       buildFormData: async () => new FormData(),
+    },
+    photoStore: {
+      requestCameraPermission: jest.fn(async (): Promise<boolean> => true),
+      pickPhotos: jest.fn(async (): Promise<DraftPhoto[]> => []),
+      getPhotoUri: (id: string) => `file:///photos/${id}`,
+      listPhotoIds: jest.fn((): string[] => []),
+      deletePhoto: jest.fn(),
     },
     printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
   } satisfies ServerAdapters;

@@ -4,11 +4,14 @@ from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.history import select_all_acknowledgements
+from convoca.discussions.mentions import render_mentions_for_community
 from convoca.models.announcements import Announcement
 from convoca.models.communities import Community, JoinRequest, Membership
+from convoca.models.conversation import Reaction, ThreadSubscription, UserBlock
 from convoca.models.discussions import Post, Thread
 from convoca.models.events import Event, Rsvp
 from convoca.models.files import File
+from convoca.models.images import Image
 from convoca.models.moderation import Appeal, Report
 from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll, PollAddendum
@@ -44,6 +47,30 @@ def select_published_records(user_id: UUID) -> Sections:
     }
 
 
+def select_conversation_records(user_id: UUID) -> Sections:
+    return {
+        "posts": select(
+            Post.id,
+            Post.thread_id,
+            render_mentions_for_community(Post.body, Thread.community_id).label("body"),
+            Post.status,
+            Post.created_at,
+        )
+        .join_from(Post, Thread)
+        .where(Post.author_id == user_id),
+        "images": select(Image.id, Image.usage, Image.post_id, Image.created_at).filter_by(
+            uploader_id=user_id
+        ),
+        "reactions": select(Reaction.post_id, Reaction.kind, Reaction.created_at).filter_by(
+            user_id=user_id
+        ),
+        "threadSubscriptions": select(
+            ThreadSubscription.thread_id, ThreadSubscription.state
+        ).filter_by(user_id=user_id),
+        "blocks": select(UserBlock.blocked_id, UserBlock.created_at).filter_by(blocker_id=user_id),
+    }
+
+
 def select_personal_records(user_id: UUID) -> Sections:
     """Select the user's memberships, answers and settings. Anonymous ballots are left out."""
     acknowledgements = select_all_acknowledgements()
@@ -71,9 +98,7 @@ def select_personal_records(user_id: UUID) -> Sections:
             acknowledgements.c.acknowledged_version.label("version"),
             acknowledgements.c.acknowledged_at,
         ).where(acknowledgements.c.user_id == user_id),
-        "posts": select(Post.id, Post.thread_id, Post.body, Post.status, Post.created_at).filter_by(
-            author_id=user_id
-        ),
+        **select_conversation_records(user_id),
         "ballots": select(
             Ballot.poll_id, Poll.question, POLL_OPTIONS, BALLOT_ANSWER, Ballot.updated_at
         )

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import type { FileMetadata } from '../../api/schema';
-import { useFileSource } from '../../hooks/useDownloads';
+import { useAuthorizedSource } from '../../hooks/useDownloads';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../reducers/connectivity';
 import { RADIUS } from '../../theme/metrics';
@@ -12,7 +12,7 @@ const PREVIEWABLE_TYPE = /^image\/(jpeg|png|gif|webp)$/;
 /** Shows a stored picture, and nothing for other files. The picture is never cached on disk. */
 export function ImagePreview({ file }: { file: FileMetadata }) {
   const colors = useColors();
-  const source = useFileSource(file.id);
+  const source = useAuthorizedSource(`/files/${file.id}`);
   const isOnline = useAppSelector(selectIsOnline);
   if (!isOnline || !PREVIEWABLE_TYPE.test(file.mime)) return null;
   return (
