@@ -102,6 +102,17 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       await page.route(url, (route) => route.fulfill({ status, json: { code } }));
     },
 
+    /** Presses Print in the open sheet, and captures the page at the width of A4. */
+    async capturePrintout(name: string) {
+      const popupPromise = page.waitForEvent('popup');
+      await pressControl(t('sharing.print'));
+      const popup = await popupPromise;
+      await popup.setViewportSize({ width: 794, height: 1123 });
+      await popup.getByRole('contentinfo').waitFor();
+      await popup.screenshot({ path: `screenshots/${variantName}/${name}.png`, fullPage: true });
+      await popup.close();
+    },
+
     async captureScreen(name: string, { isLoading = false } = {}) {
       if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
       // Lets secondary requests and list measurement finish.
