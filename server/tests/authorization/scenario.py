@@ -91,6 +91,12 @@ class Scenario:
     async def create_community_id(self):
         return self.community.id
 
+    async def create_content_type(self):
+        return "announcement"
+
+    async def create_about_page(self):
+        return "privacy"
+
     async def create_community_name(self):
         return uuid4().hex
 
