@@ -2,6 +2,7 @@ import account from './account.json';
 import announcements from './announcements.json';
 import common from './common.json';
 import communities from './communities.json';
+import conversation from './conversation.json';
 import dashboard from './dashboard.json';
 import discussions from './discussions.json';
 import elections from './elections.json';
@@ -28,6 +29,7 @@ export const fr = {
   ...announcements,
   ...common,
   ...communities,
+  ...conversation,
   ...dashboard,
   ...discussions,
   ...elections,
