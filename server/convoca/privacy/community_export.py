@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import select
@@ -46,6 +47,8 @@ def select_announcement_history(community_ids: list[UUID]) -> Sections:
             AnnouncementVersion.version,
             AnnouncementVersion.title,
             AnnouncementVersion.body,
+            AnnouncementVersion.text_format,
+            AnnouncementVersion.translations,
             AnnouncementVersion.attachment_names_by_id,
             AnnouncementVersion.published_at,
         )
@@ -89,6 +92,9 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Announcement.version,
             Announcement.title,
             Announcement.body,
+            Announcement.text_format,
+            Announcement.translations,
+            Announcement.outdated_translations,
             Announcement.images,
             Announcement.status,
             Announcement.published_at,
@@ -133,6 +139,9 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Event.title,
             Event.location,
             Event.description,
+            Event.text_format,
+            Event.translations,
+            Event.outdated_translations,
             Event.starts_at,
             Event.ends_at,
             Event.all_day,
@@ -160,7 +169,8 @@ async def list_poll_records(
     rows = await session.execute(
         select_poll_views(actor.id).where(Poll.community_id.in_(community_ids)).order_by(Poll.id)
     )
-    polls = [await get_poll_record(session, actor, build_poll_view(*row)) for row in rows]
+    original_reader = replace(actor, language=None)
+    polls = [await get_poll_record(session, original_reader, build_poll_view(*row)) for row in rows]
     return [poll.model_dump(by_alias=True, exclude=VIEWER_FIELDS) for poll in polls]
 
 

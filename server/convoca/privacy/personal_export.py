@@ -30,17 +30,32 @@ def select_published_records(user_id: UUID) -> Sections:
     community_ids = select(Membership.community_id).filter_by(user_id=user_id, ended_at=None)
     return {
         "announcements": select(
-            Announcement.id, Announcement.title, Announcement.body, Announcement.published_at
+            Announcement.id,
+            Announcement.title,
+            Announcement.body,
+            Announcement.translations,
+            Announcement.outdated_translations,
+            Announcement.published_at,
         ).where(Announcement.author_id == user_id, Announcement.community_id.in_(community_ids)),
-        "polls": select(Poll.id, Poll.question, Poll.description, POLL_OPTIONS).where(
-            Poll.author_id == user_id, Poll.community_id.in_(community_ids)
-        ),
+        "polls": select(
+            Poll.id,
+            Poll.question,
+            Poll.description,
+            POLL_OPTIONS,
+            Poll.translations,
+            Poll.outdated_translations,
+        ).where(Poll.author_id == user_id, Poll.community_id.in_(community_ids)),
         "threads": select(Thread.id, Thread.title)
         .join(Post, Post.id == Thread.id)
         .where(Post.author_id == user_id, Thread.community_id.in_(community_ids)),
-        "events": select(Event.id, Event.title, Event.location, Event.description).where(
-            Event.author_id == user_id, Event.community_id.in_(community_ids)
-        ),
+        "events": select(
+            Event.id,
+            Event.title,
+            Event.location,
+            Event.description,
+            Event.translations,
+            Event.outdated_translations,
+        ).where(Event.author_id == user_id, Event.community_id.in_(community_ids)),
         "files": select(File.id, File.name, File.size_bytes, File.created_at).where(
             File.uploader_id == user_id, File.community_id.in_(community_ids)
         ),
