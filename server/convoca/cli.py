@@ -8,6 +8,7 @@ from pathlib import Path
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
+from sqlalchemy import select
 
 from convoca.adapters.ballot_key_store import DiskBallotKeyStore
 from convoca.core.database import commit_transaction
@@ -21,12 +22,15 @@ from convoca.core.settings import (
     StorageSettings,
     exit_on_invalid_settings,
 )
+from convoca.core.text import normalize_email
+from convoca.models.users import User
 from convoca.operations.backup import create_backup
 from convoca.operations.checks import run_checks
 from convoca.operations.errors import CommandError
 from convoca.operations.postgresql import open_session
 from convoca.operations.restore import restore_backup
 from convoca.polls.service import cancel_poll_as_operator
+from convoca.privacy.deletion import request_deletion
 
 
 async def check_installation(arguments: argparse.Namespace) -> None:
@@ -67,6 +71,17 @@ async def cancel_poll(arguments: argparse.Namespace) -> None:
     print(f"Cancelled poll_id={arguments.poll_id}")
 
 
+async def delete_account(arguments: argparse.Namespace) -> None:
+    exit_on_invalid_settings(DatabaseSettings)
+    async with open_session(DatabaseSettings()) as session:
+        user = await session.scalar(select(User).filter_by(email=arguments.email))
+        if user is None:
+            raise CommandError(f"no account has email={arguments.email}")
+        await request_deletion(session, user=user, successor_ids={})
+        await commit_transaction(session)
+    print(f"Deleted the account with email={arguments.email}")
+
+
 def build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="python -m convoca.cli", description=__doc__)
     commands = parser.add_subparsers(required=True)
@@ -99,6 +114,12 @@ def build_parser() -> argparse.ArgumentParser:
     )
     cancel_parser.add_argument("poll_id", type=UUID)
     cancel_parser.set_defaults(run_command=cancel_poll)
+
+    delete_parser = commands.add_parser(
+        "delete-account", help="delete the account of someone who asks for it without the app"
+    )
+    delete_parser.add_argument("email", type=normalize_email)
+    delete_parser.set_defaults(run_command=delete_account)
     return parser
 
 
