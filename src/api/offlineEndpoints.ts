@@ -1,6 +1,7 @@
 import { announcementsApi } from './announcements';
 import type { QueryEndpoint } from './baseApi';
 import { communitiesApi } from './communities';
+import { conversationApi } from './conversation';
 import { dashboardApi } from './dashboard';
 import { discussionsApi } from './discussions';
 import { eventsApi } from './events';
@@ -95,6 +96,7 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(listPosts, (_data, { threadId }, findParentIds) =>
     findParentIds(getThread, threadId),
   ),
+  keepOffline(conversationApi.endpoints.listBlockedUsers, listNoIds),
   keepOffline(getOwnMute, listArgumentIds),
   keepOffline(listEvents, listFilterIds),
   keepOffline(getEvent, listDetailIds),

@@ -54,6 +54,7 @@ export type RootStackParams = {
   PollOutcome: { pollId: string };
 
   Thread: { threadId: string; postId?: string };
+  Reactions: { postId: string };
   ThreadEditor: InCommunity;
   ThreadTitle: { threadId: string };
 
@@ -77,6 +78,7 @@ export type RootStackParams = {
   DisplayName: undefined;
   NotificationSettings: undefined;
   QuietHours: undefined;
+  BlockedMembers: undefined;
   Outbox: undefined;
   DeleteAccount: undefined;
   Servers: undefined;

@@ -20,7 +20,11 @@ function getRoute(target: NotificationTarget): Route {
     case 'event':
       return ['Event', { eventId: refId }];
     case 'thread':
-      return ['Thread', { threadId: refId, postId: postId ?? undefined }];
+      // Without a postId, a thread opens at the first of its unread posts.
+      return [
+        'Thread',
+        { threadId: refId, postId: postId && itemCount === 1 ? postId : undefined },
+      ];
     case 'file':
       return communityId && itemCount > 1
         ? ['Community', { communityId, initialTab: 'Files' }]

@@ -21,6 +21,7 @@ import { JoinOrCreateScreen } from '../screens/Communities/JoinOrCreateScreen/Jo
 import { SearchScreen } from '../screens/Communities/SearchScreen';
 import { SubCommunitiesScreen } from '../screens/Communities/SubCommunitiesScreen';
 import { SubCommunityEditorScreen } from '../screens/Communities/SubCommunityEditorScreen';
+import { ReactionsScreen } from '../screens/Discussions/ReactionsScreen';
 import { ThreadEditorScreen } from '../screens/Discussions/ThreadEditorScreen';
 import { ThreadScreen } from '../screens/Discussions/ThreadScreen/ThreadScreen';
 import { ThreadTitleScreen } from '../screens/Discussions/ThreadTitleScreen';
@@ -54,6 +55,7 @@ import { RosterEntryScreen } from '../screens/Roster/RosterEntryScreen/RosterEnt
 import { RosterImportScreen } from '../screens/Roster/RosterImportScreen/RosterImportScreen';
 import { RosterLinkScreen } from '../screens/Roster/RosterLinkScreen';
 import { RosterScreen } from '../screens/Roster/RosterScreen/RosterScreen';
+import { BlockedMembersScreen } from '../screens/Settings/BlockedMembersScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen/DeleteAccountScreen';
 import { NotificationSettingsScreen } from '../screens/Settings/NotificationSettingsScreen';
 import { OutboxScreen } from '../screens/Settings/OutboxScreen';
@@ -117,6 +119,7 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="PollVotes" component={PollVotesScreen} />
     <Stack.Screen name="PollComments" component={PollCommentsScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Reactions" component={ReactionsScreen} />
     <Stack.Screen name="Event" component={EventScreen} />
     <Stack.Screen name="Attendees" component={AttendeesScreen} />
     <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
@@ -125,6 +128,7 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="Moderation" component={ModerationScreen} />
     <Stack.Screen name="Decisions" component={DecisionsScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
     <Stack.Screen name="Outbox" component={OutboxScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="About" component={AboutScreen} />

@@ -1,6 +1,6 @@
 import { hasDirection, isRtlText, splitLinks } from './text';
 
-export type TextSpan = { text: string; isBold?: boolean; url?: string };
+export type TextSpan = { text: string; isBold?: boolean; isMention?: boolean; url?: string };
 
 export function joinSpans(spans: TextSpan[]): string {
   return spans.map(({ text }) => text).join('');

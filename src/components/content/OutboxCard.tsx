@@ -8,6 +8,7 @@ import {
 } from '../../reducers/outbox';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
+import { ImageGrid } from '../images/ImageGrid';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { AppText, Caption } from '../text/AppText';
@@ -44,6 +45,7 @@ export function OutboxCard({ item }: { item: OutboxItem }) {
         <SubjectLink item={item} />
       )}
       <UserText>{item.kind === 'rsvp' ? t(`events.answers.${item.answer}`) : item.body}</UserText>
+      {item.kind !== 'rsvp' && <ImageGrid images={item.photos ?? []} />}
       <OutboxStatus item={item} />
     </Card>
   );

@@ -29,7 +29,7 @@ function DescriptionSheet({ photo, onClose }: DescriptionSheetProps) {
       <TextField
         autoFocus
         multiline
-        label={t('common.description')}
+        label={t('photos.description')}
         hint={t('photos.describeHint')}
         defaultValue={photo.description}
         maxLength={LIMITS.ImageDescription.text.maxLength}

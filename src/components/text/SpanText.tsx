@@ -14,13 +14,17 @@ function DirectedText({ spans, style, ...textProps }: SpanTextProps) {
   const isRtl = isRtlText(joinSpans(spans));
   const align = isRtl === useIsRtl() ? 'start' : 'end';
 
-  function renderSpan({ text, isBold, url }: TextSpan, index: number) {
-    if (!isBold && !url) return text;
+  function renderSpan({ text, isBold, isMention, url }: TextSpan, index: number) {
+    if (!isBold && !isMention && !url) return text;
     return (
       <Text
         key={index}
         role={url ? 'link' : undefined}
-        style={[isBold && styles.bold, Boolean(url) && [styles.link, { color: colors.primary }]]}
+        style={[
+          isBold && styles.bold,
+          isMention && [styles.mention, { color: colors.primary }],
+          Boolean(url) && [styles.link, { color: colors.primary }],
+        ]}
         onPress={url ? () => openURL(url) : undefined}
       >
         {text}
@@ -55,6 +59,7 @@ export function SpanText({ spans, fill, ...textProps }: SpanTextProps) {
 
 const styles = StyleSheet.create({
   bold: { fontFamily: FONTS.semibold },
+  mention: { fontFamily: FONTS.medium },
   link: { textDecorationLine: 'underline' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useListAnnouncementsInfiniteQuery } from '../../api/announcements';
 import { flattenPages } from '../../api/paging';
 import type { AnnouncementSummary } from '../../api/schema';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { Badge } from '../../components/graphics/Badge';
 import { ProgressBar } from '../../components/graphics/ProgressBar';
+import { Thumbnail } from '../../components/images/Thumbnail';
 import { Card } from '../../components/layout/Card';
 import { SpreadRow } from '../../components/layout/Flex';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -44,6 +46,7 @@ function AnnouncementCard({ announcement }: { announcement: AnnouncementSummary 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { progress } = announcement;
+  const [firstImage] = announcement.images;
   return (
     <Card
       gap={8}
@@ -57,6 +60,7 @@ function AnnouncementCard({ announcement }: { announcement: AnnouncementSummary 
       <UserText color="neutral" numberOfLines={2}>
         {announcement.excerpt}
       </UserText>
+      {firstImage && <Thumbnail image={firstImage} style={styles.image} />}
       {progress && (
         <ProgressBar
           color="green"
@@ -107,3 +111,7 @@ export function AnnouncementListScreen({ community }: CommunityTabProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  image: { aspectRatio: 5 / 2 },
+});

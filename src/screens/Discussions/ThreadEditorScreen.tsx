@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MuteNotice } from '../../components/content/MuteNotice';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormScopeField, FormTextField } from '../../components/forms/FormFields';
+import { FormPhotosField } from '../../components/forms/FormPhotosField';
 import type { ScreenProps } from '../../constants/routes';
 import { useActiveMute } from '../../hooks/useActiveMute';
 import { useCreateForm } from '../../hooks/useCreateForm';
@@ -10,6 +11,8 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { itemQueued } from '../../reducers/outbox';
 import { showSuccessToast } from '../../utils/feedback';
 import { closeScreen, replaceScreen } from '../../utils/navigation';
+import { MentionSuggestions } from './MentionSuggestions';
+import { useMentionInput } from './useMentionInput';
 import { useThreadResource } from './useThreadResource';
 
 export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEditor'>) {
@@ -19,7 +22,7 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
   const form = useCreateForm({
     draftKey: `thread:${communityId}`,
     resource: useThreadResource(),
-    defaultValues: { communityId, title: '', body: '' },
+    defaultValues: { communityId, title: '', body: '', mentions: [], photos: [] },
     onCreated: ({ id }) => replaceScreen(navigation, 'Thread', { threadId: id }),
     onOffline(id, values) {
       dispatch(itemQueued({ kind: 'thread', id, ...values }));
@@ -28,7 +31,14 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
     },
   });
 
-  const scopeId = useWatch({ control: form.control, name: 'communityId' });
+  const [scopeId, body, mentions] = useWatch({
+    control: form.control,
+    name: ['communityId', 'body', 'mentions'],
+  });
+  const mentionInput = useMentionInput({ body, mentions }, (values) => {
+    form.setValue('mentions', values.mentions);
+    form.setValue('body', values.body, { shouldValidate: form.formState.isSubmitted });
+  });
   const mute = useActiveMute(scopeId);
 
   return (
@@ -45,7 +55,21 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
         label={t('common.title')}
         autoFocusIfEmpty
       />
-      <FormTextField control={form.control} name="body" label={t('common.message')} multiline />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('common.message')}
+        multiline
+        onChangeText={mentionInput.changeText}
+      />
+      {mentionInput.query !== undefined && (
+        <MentionSuggestions
+          communityId={scopeId}
+          query={mentionInput.query}
+          onSelect={mentionInput.insertMention}
+        />
+      )}
+      <FormPhotosField control={form.control} name="photos" />
       <FormScopeField
         control={form.control}
         name="communityId"

@@ -50,7 +50,7 @@ function ThreadRow({ thread }: { thread: ThreadSummary }) {
       {latestExcerpt !== null && (
         <LatestPost
           authorName={thread.latestAuthorName ?? t('members.deleted')}
-          excerpt={latestExcerpt}
+          excerpt={latestExcerpt || t('photos.photo')}
         />
       )}
       <Caption>

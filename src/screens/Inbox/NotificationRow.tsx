@@ -24,6 +24,7 @@ const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   join_approved: { icon: 'account-check-outline', tone: 'green' },
   join_declined: { icon: 'account-cancel-outline', tone: 'neutral' },
   poll_count_requested: { icon: 'file-document-edit-outline', tone: 'plum' },
+  member_mentioned: { icon: 'at', tone: 'blue' },
   poll_closed: { icon: 'poll', tone: 'primary' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
   report_filed: { icon: 'flag-outline', tone: 'red' },
@@ -44,7 +45,13 @@ function formatSummary(
   { kind, authorName, itemCount }: NotificationResponse,
   t: TFunction,
 ): string {
-  if (authorName) return t('notifications.replyFrom', { name: authorName });
+  if (kind === 'reply_posted' && itemCount > 1) {
+    return t('subscriptions.newReplyCount', { count: itemCount });
+  }
+  if (kind === 'reply_posted' && authorName) {
+    return t('notifications.replyFrom', { name: authorName });
+  }
+  if (kind === 'member_mentioned' && authorName) return t('mentions.alert', { name: authorName });
   if (kind === 'file_uploaded' && itemCount > 1) {
     return t('notifications.newFileCount', { count: itemCount });
   }

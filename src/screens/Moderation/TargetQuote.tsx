@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportedItem, ReportedText, Target, TargetType } from '../../api/schema';
 import { FileTile } from '../../components/content/FileTile';
 import { Byline } from '../../components/content/PersonRow';
+import { ImageGrid } from '../../components/images/ImageGrid';
 import { RowGroup } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { Quote } from '../../components/layout/Quote';
@@ -74,6 +75,7 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
         </>
       )}
       {renderContent()}
+      {target && <ImageGrid images={target.images} />}
     </Quote>
   );
 }

@@ -79,6 +79,11 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('Decisions')}
           />
           <ListRow
+            leading={<IconTile icon="cancel" tone="neutral" />}
+            title={t('blocks.title')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+          <ListRow
             leading={<IconTile icon="tray-arrow-down" tone="green" />}
             title={t('settings.export')}
             trailing={exportData.isBusy && <ActivityIndicator size={20} />}

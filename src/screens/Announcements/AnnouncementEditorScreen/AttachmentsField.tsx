@@ -1,6 +1,5 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { PickedFile } from '../../../adapters/types';
 import { useDeleteFileMutation } from '../../../api/files';
 import { LIMITS } from '../../../api/limits';
 import type { FileMetadata } from '../../../api/schema';
@@ -8,8 +7,8 @@ import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { FileTile } from '../../../components/content/FileTile';
 import { UploadRow } from '../../../components/content/UploadRow';
+import { FormPhotosField } from '../../../components/forms/FormPhotosField';
 import { RowGroup } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Flex';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
@@ -39,8 +38,8 @@ export function AttachmentsField({ control, savedAttachments, uploader }: Attach
     ...addedFiles.value.filter(({ id }) => !isSaved(id)),
   ];
 
-  const attach = useAction(async (pickFiles: () => Promise<PickedFile[]>) => {
-    const files = await pickFiles();
+  const attach = useAction(async () => {
+    const files = await filePicker.pickDocuments();
     if (attachments.length + uploader.uploads.length + files.length > MAX_ATTACHMENT_COUNT) {
       showErrorToast(t('announcements.tooManyAttachments', { maximum: MAX_ATTACHMENT_COUNT }));
     } else {
@@ -78,24 +77,14 @@ export function AttachmentsField({ control, savedAttachments, uploader }: Attach
           <UploadRow key={upload.id} upload={upload} />
         ))}
       </RowGroup>
-      <Row wrap gap={8}>
-        <Button
-          fill
-          isCompact
-          variant="tonal"
-          icon="paperclip"
-          label={t('announcements.attachFile')}
-          onPress={() => attach.run(filePicker.pickDocuments)}
-        />
-        <Button
-          fill
-          isCompact
-          variant="tonal"
-          icon="image-outline"
-          label={t('announcements.attachPhoto')}
-          onPress={() => attach.run(filePicker.pickPhotos)}
-        />
-      </Row>
+      <FormPhotosField control={control} name="photos" />
+      <Button
+        isCompact
+        variant="tonal"
+        icon="paperclip"
+        label={t('announcements.attachFile')}
+        onPress={attach.run}
+      />
     </>
   );
 }

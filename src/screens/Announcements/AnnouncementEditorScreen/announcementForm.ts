@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
 import type { AnnouncementDetail, AnnouncementTextResponse } from '../../../api/schema';
+import { formatImageLabel } from '../../../components/images/formatImageLabel';
 import { i18n } from '../../../i18n';
 import type { MergeField, MergeFields } from '../../../utils/merge';
+import { buildImageSelection, DRAFT_PHOTOS_SCHEMA } from '../../../utils/photos';
 import {
   checkTranslations,
   buildTranslationMergeFields,
@@ -49,6 +51,7 @@ export const ANNOUNCEMENT_SCHEMA = z
       z.object({ id: z.string(), name: z.string(), sizeBytes: z.number() }),
     ),
     removedAttachmentIds: z.array(z.string()),
+    photos: DRAFT_PHOTOS_SCHEMA,
     ...TEXT_SCHEMA_FIELDS,
   })
   .superRefine((values, context) =>
@@ -78,6 +81,7 @@ export function buildAnnouncementValues(
     resetAcknowledgements: false,
     addedAttachments: [],
     removedAttachmentIds: [],
+    photos: announcement?.images ?? [],
   };
 }
 
@@ -100,5 +104,11 @@ export function buildAnnouncementMergeFields(): MergeFields<AnnouncementValues> 
     resetAcknowledgements: null,
     addedAttachments: null,
     removedAttachmentIds: null,
+    photos: {
+      label: i18n.t('photos.title'),
+      formatValue: ({ photos }) =>
+        photos.map((_photo, index) => formatImageLabel(photos, index)).join('\n'),
+      getContent: ({ photos }) => buildImageSelection(photos),
+    },
   };
 }

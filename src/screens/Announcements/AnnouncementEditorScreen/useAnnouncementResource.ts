@@ -5,6 +5,8 @@ import {
 } from '../../../api/announcements';
 import type { AnnouncementDetail } from '../../../api/schema';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
+import { usePhotoUpload } from '../../../hooks/usePhotos';
+import { buildImageSelection } from '../../../utils/photos';
 import { buildTextContent } from '../../../utils/translationValues';
 import {
   ANNOUNCEMENT_SCHEMA,
@@ -25,6 +27,7 @@ function buildContent(values: AnnouncementValues) {
     body,
     ...textContent,
     requiresAck,
+    ...buildImageSelection(values.photos),
     attachmentIds: addedAttachments.map(({ id }) => id),
   };
 }
@@ -36,21 +39,30 @@ export function useAnnouncementResource(): CreatableResource<
   const [getAnnouncement] = useLazyGetAnnouncementQuery();
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [updateAnnouncement] = useUpdateAnnouncementMutation();
+  const uploadPhotos = usePhotoUpload();
   return {
     schema: ANNOUNCEMENT_SCHEMA,
     mergeFields: buildAnnouncementMergeFields(),
     buildValues: (announcement) => buildAnnouncementValues(announcement.communityId, announcement),
     scopeName: 'communityId',
-    detachValues: ({ addedAttachments }, { attachments }) => ({
+    detachValues: ({ addedAttachments, photos }, { attachments, images }) => ({
+      photos: photos.filter((photo) => !images.some(({ id }) => id === photo.id)),
       addedAttachments: addedAttachments.filter(
         (file) => !attachments.some(({ id }) => id === file.id),
       ),
     }),
     fetchItem: (id) => getAnnouncement(id).unwrap(),
-    createItem: (id, values) =>
-      createAnnouncement({ id, communityId: values.communityId, ...buildContent(values) }).unwrap(),
-    updateItem: ({ id, version, attachments }, values, editId) =>
-      updateAnnouncement({
+    async createItem(id, values) {
+      await uploadPhotos(values.photos, values.communityId);
+      return createAnnouncement({
+        id,
+        communityId: values.communityId,
+        ...buildContent(values),
+      }).unwrap();
+    },
+    async updateItem({ id, version, attachments }, values, editId) {
+      await uploadPhotos(values.photos, values.communityId);
+      return updateAnnouncement({
         id,
         editId,
         expectedVersion: version,
@@ -59,6 +71,7 @@ export function useAnnouncementResource(): CreatableResource<
         removedAttachmentIds: attachments
           .map((file) => file.id)
           .filter((fileId) => values.removedAttachmentIds.includes(fileId)),
-      }).unwrap(),
+      }).unwrap();
+    },
   };
 }

@@ -12,6 +12,7 @@ import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { Byline } from '../../../components/content/PersonRow';
 import { RoleBadge } from '../../../components/graphics/Badge';
+import { ImageGrid } from '../../../components/images/ImageGrid';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -121,6 +122,7 @@ export function AnnouncementScreen({ route, navigation }: ScreenProps<'Announcem
         <FormattedText format={announcement.textFormat} variant="paragraph" selectable>
           {announcement.body}
         </FormattedText>
+        <ImageGrid images={announcement.images} />
         {announcement.attachments.map((file) => (
           <Attachment key={file.id} file={file} />
         ))}

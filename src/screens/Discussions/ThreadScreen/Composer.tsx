@@ -1,23 +1,23 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { useEditPostMutation } from '../../../api/discussions';
 import { LIMITS } from '../../../api/limits';
 import type { ThreadDetail } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextLink } from '../../../components/buttons/TextLink';
 import { MuteNotice } from '../../../components/content/MuteNotice';
 import { Icon } from '../../../components/graphics/Icon';
+import { AddPhotosButton } from '../../../components/images/AddPhotosButton';
+import { PhotoStrip } from '../../../components/images/PhotoStrip';
 import { TextField } from '../../../components/inputs/TextField';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Caption } from '../../../components/text/AppText';
 import type { IconName } from '../../../constants/icons';
-import { useAction } from '../../../hooks/useAction';
-import { useAppStore } from '../../../hooks/useStore';
-import { itemQueued, queuedPostEdited, selectOutboxEntry } from '../../../reducers/outbox';
 import { findLengthError } from '../../../utils/validation';
+import { MentionSuggestions } from '../MentionSuggestions';
+import { useMentionInput } from '../useMentionInput';
 import { useComposerDrafts } from './composerDrafts';
+import { useSendMessage } from './useSendMessage';
 
 function ComposerMode({
   icon,
@@ -40,41 +40,19 @@ function ComposerMode({
 
 export function Composer({ thread }: { thread: ThreadDetail }) {
   const { t } = useTranslation();
-  const { dispatch, getState } = useAppStore();
   const inputRef = useRef<TextInput>(null);
-  const [editPost] = useEditPostMutation();
-  const { reply, edit } = useComposerDrafts(thread.id);
+  const { reply, edit, activeDraft } = useComposerDrafts(thread.id);
+  const send = useSendMessage(thread);
+  const mentionInput = useMentionInput(activeDraft.values, activeDraft.update);
   const { parent } = reply.values;
   const { postId: editedPostId } = edit.values;
-  const activeDraft = editedPostId ? edit : reply;
-  const { body } = activeDraft.values;
-  const lengthError = findLengthError(body, LIMITS.PostCreate.body);
+  const { body, photos } = activeDraft.values;
+  const minLength = photos.length > 0 ? 0 : 1;
+  const lengthError = findLengthError(body, { ...LIMITS.PostCreate.body, minLength });
 
   useEffect(() => {
     if (parent?.id || editedPostId) inputRef.current?.focus();
   }, [editedPostId, parent?.id]);
-
-  const send = useAction(async () => {
-    if (editedPostId && selectOutboxEntry(getState(), editedPostId)?.kind === 'post') {
-      dispatch(queuedPostEdited({ id: editedPostId, body: body.trim() }));
-    } else if (editedPostId) {
-      await editPost({ id: editedPostId, threadId: thread.id, body }).unwrap();
-    } else {
-      // The root post of a general thread has the thread's id.
-      const rootPostId = thread.subjectType === 'general' ? thread.id : null;
-      dispatch(
-        itemQueued({
-          kind: 'post',
-          id: randomUUID(),
-          threadId: thread.id,
-          subjectTitle: thread.title,
-          parentId: parent?.id ?? rootPostId,
-          body: body.trim(),
-        }),
-      );
-    }
-    activeDraft.clear();
-  });
 
   return (
     <>
@@ -93,7 +71,26 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
           onCancel={() => reply.update({ parent: null })}
         />
       )}
-      <Row gap={4} style={styles.row}>
+      {mentionInput.query === undefined ? (
+        <PhotoStrip
+          photos={photos}
+          onChange={(newPhotos) => activeDraft.update({ photos: newPhotos })}
+        />
+      ) : (
+        <MentionSuggestions
+          communityId={thread.communityId}
+          query={mentionInput.query}
+          onSelect={mentionInput.insertMention}
+        />
+      )}
+      <Row gap={4} style={[styles.row, !thread.mute && styles.withCamera]}>
+        {!thread.mute && (
+          <AddPhotosButton
+            isLabelHidden
+            photoCount={photos.length}
+            onAdd={(addedPhotos) => activeDraft.update({ photos: [...photos, ...addedPhotos] })}
+          />
+        )}
         <Column fill>
           <TextField
             ref={inputRef}
@@ -105,7 +102,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
             editable={!thread.mute}
             aria-disabled={thread.mute !== null}
             style={styles.input}
-            onChangeText={(text) => activeDraft.update({ body: text })}
+            onChangeText={mentionInput.changeText}
           />
         </Column>
         <IconButton
@@ -113,7 +110,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
           label={editedPostId ? t('common.save') : t('common.send')}
           color="onAccent"
           background="primary"
-          isDisabled={lengthError !== undefined || thread.mute !== null}
+          isDisabled={lengthError !== undefined || thread.mute !== null || send.isBusy}
           onPress={send.run}
         />
       </Row>
@@ -123,5 +120,6 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
 
 const styles = StyleSheet.create({
   row: { marginEnd: -4 },
+  withCamera: { marginStart: -12 },
   input: { minHeight: 0, maxHeight: 140 },
 });

@@ -1,18 +1,28 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/graphics/Avatar';
+import { ImageGrid } from '../../../components/images/ImageGrid';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
-import { UserText } from '../../../components/text/UserText';
+import { SpanText } from '../../../components/text/SpanText';
+import type { Message } from '../../../reducers/outbox';
+import { buildMessageSpans } from '../../../utils/mentions';
 
 type MessageLayoutProps = PropsWithChildren<{
   avatarName: string | null | undefined;
   name: string;
   details?: ReactNode;
-  body: string;
+  message: Message;
 }>;
 
-export function MessageLayout({ avatarName, name, details, body, children }: MessageLayoutProps) {
+export function MessageLayout({
+  avatarName,
+  name,
+  details,
+  message,
+  children,
+}: MessageLayoutProps) {
+  const { body, mentions = [], photos = [] } = message;
   return (
     <Row gap={10} style={styles.message}>
       <Avatar name={avatarName} size={32} />
@@ -21,7 +31,8 @@ export function MessageLayout({ avatarName, name, details, body, children }: Mes
           <AppText variant="label">{name}</AppText>
           {details}
         </Row>
-        <UserText hasLinks>{body}</UserText>
+        {body !== '' && <SpanText spans={buildMessageSpans(body, mentions)} />}
+        <ImageGrid images={photos} />
         {children}
       </Column>
     </Row>

@@ -53,7 +53,7 @@ export function PostList({ thread, linkedPostId }: PostListProps) {
         {item.id === firstNewPostId && !item.post?.isRoot && <NewDivider />}
         <ThreadItemView
           thread={thread}
-          item={item}
+          {...item}
           isNew={item.post !== undefined && isNewPost(item.post)}
           isHighlighted={item.id === linkedPostId}
         />

@@ -8,10 +8,12 @@ import { ActionSheet, type MenuActions } from '../../../components/overlays/Acti
 import { UserText } from '../../../components/text/UserText';
 import type { ReportTarget } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useBlockAction } from '../../../hooks/useBlockAction';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { copyText } from '../../../utils/clipboard';
 import { useComposerActions } from './composerDrafts';
+import { convertToMessage } from './threadItems';
 
 type PostMenuProps = { thread: ThreadDetail; post: PostResponse; onClose(): void };
 
@@ -26,6 +28,7 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
   const community = useCommunity(thread.communityId);
   const { startReply, startEdit } = useComposerActions(thread.id);
   const [deletePost] = useDeletePostMutation();
+  const blockAction = useBlockAction(post.author);
   const target: ReportTarget = {
     communityId: thread.communityId,
     targetType: 'post',
@@ -55,14 +58,24 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
       canWrite && {
         icon: 'pencil-outline',
         label: t('common.edit'),
-        onPress: () => startEdit(post),
+        onPress: () => startEdit(post.id, convertToMessage(post)),
       },
-    { icon: 'content-copy', label: t('common.copyText'), onPress: () => copyText(body) },
+    post.reactions.length > 0 && {
+      icon: 'emoticon-happy-outline',
+      label: t('reactions.title'),
+      onPress: () => navigation.navigate('Reactions', { postId: post.id }),
+    },
+    body !== '' && {
+      icon: 'content-copy',
+      label: t('common.copyText'),
+      onPress: () => copyText(body),
+    },
     !post.isOwn && {
       icon: 'flag-outline',
       label: t('reports.report'),
       onPress: () => navigation.navigate('Report', target),
     },
+    !post.isOwn && !post.isAuthorBlocked && blockAction,
     !post.isOwn &&
       isVisible &&
       community?.canModerate === true && {
@@ -86,7 +99,7 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
         <Row>
           <Avatar name={post.author?.displayName} size={32} />
           <UserText fill numberOfLines={2}>
-            {body}
+            {body || t('photos.photo')}
           </UserText>
         </Row>
       </Quote>

@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { PostResponse, PostStatus, ThreadDetail } from '../../../api/schema';
-import { TextLink } from '../../../components/buttons/TextLink';
-import { Touchable } from '../../../components/buttons/Touchable';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { RoleBadge } from '../../../components/graphics/Badge';
-import { Icon } from '../../../components/graphics/Icon';
-import { Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
-import { useIsArchived } from '../../../hooks/useCommunities';
 import { formatAge } from '../../../i18n/formatDates';
 import { formatUserName } from '../../../i18n/formatNames';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useColors } from '../../../theme/themes';
-import { useComposerActions } from './composerDrafts';
 import { MessageLayout } from './MessageLayout';
+import { PostActions } from './PostActions';
 import { PostMenu } from './PostMenu';
+import { convertToMessage } from './threadItems';
 
 type PostViewProps = { thread: ThreadDetail; post: PostResponse; isNew: boolean };
 
@@ -39,8 +35,7 @@ function Placeholder({ status }: { status: PostStatus }) {
 export function PostView({ thread, post, isNew }: PostViewProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { startReply } = useComposerActions(thread.id);
-  const isArchived = useIsArchived(thread.communityId);
+  const [isRevealed, setIsRevealed] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const longPress = useMemo(
     () =>
@@ -51,6 +46,19 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
     [post.id],
   );
   if (post.body === null) return <Placeholder status={post.status} />;
+  if (post.isAuthorBlocked && !isRevealed) {
+    return (
+      <View style={styles.notice}>
+        <Notice
+          tone="neutral"
+          icon="cancel"
+          message={t('blocks.collapsedPost')}
+          actionLabel={t('blocks.show')}
+          onAction={() => setIsRevealed(true)}
+        />
+      </View>
+    );
+  }
 
   const details = (
     <>
@@ -76,29 +84,14 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
           avatarName={post.author?.displayName}
           name={post.isOwn ? t('common.you') : formatUserName(post.author)}
           details={details}
-          body={post.body}
+          message={convertToMessage(post)}
         >
           {post.status === 'hidden' && (
             <View style={styles.notice}>
               <HiddenContentNotice targetId={post.id} isOwn={post.isOwn} />
             </View>
           )}
-          <Row gap={20}>
-            {!thread.mute && !isArchived && (
-              <TextLink
-                color="neutral"
-                label={t('discussions.reply')}
-                onPress={() => startReply(post)}
-              />
-            )}
-            <Touchable
-              aria-label={t('discussions.messageOptions')}
-              hitSlop={14}
-              onPress={() => setIsMenuOpen(true)}
-            >
-              <Icon name="dots-horizontal" color="neutral" size={20} />
-            </Touchable>
-          </Row>
+          <PostActions thread={thread} post={post} onOpenMenu={() => setIsMenuOpen(true)} />
         </MessageLayout>
         {isMenuOpen && (
           <PostMenu thread={thread} post={post} onClose={() => setIsMenuOpen(false)} />

@@ -11,8 +11,8 @@ export function QueuedPostView({ thread, post }: { thread: ThreadDetail; post: Q
   const { profile } = useSession();
   const { startEdit } = useComposerActions(thread.id);
   return (
-    <MessageLayout avatarName={profile?.displayName} name={t('common.you')} body={post.body}>
-      <OutboxStatus item={post} onEdit={thread.mute ? undefined : () => startEdit(post)} />
+    <MessageLayout avatarName={profile?.displayName} name={t('common.you')} message={post}>
+      <OutboxStatus item={post} onEdit={thread.mute ? undefined : () => startEdit(post.id, post)} />
     </MessageLayout>
   );
 }

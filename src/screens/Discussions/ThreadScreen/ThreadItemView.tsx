@@ -11,19 +11,18 @@ import { PostView } from './PostView';
 import { QueuedPostView } from './QueuedPostView';
 import type { ThreadItem } from './threadItems';
 
-type ThreadItemViewProps = {
+type ThreadItemViewProps = ThreadItem & {
   thread: ThreadDetail;
-  item: ThreadItem;
   isNew: boolean;
   isHighlighted: boolean;
 };
 
-/** Memoized, because the list renders whenever another post scrolls into view. */
+/** Memoized, because the list renders whenever another post changes or scrolls into view. */
 export const ThreadItemView = memo(function ThreadItemView({
   thread,
-  item,
   isNew,
   isHighlighted,
+  ...item
 }: ThreadItemViewProps) {
   const colors = useColors();
   const content = item.post ? (

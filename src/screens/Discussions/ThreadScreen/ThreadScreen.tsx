@@ -11,6 +11,7 @@ import { useUnexpiredMute } from '../../../hooks/useActiveMute';
 import { useIsArchived } from '../../../hooks/useCommunities';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
+import { SubscriptionButton } from './SubscriptionButton';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   if (!thread) return <FallbackScreen title={title} query={query} />;
   const header = (
     <Header title={title}>
+      <SubscriptionButton thread={thread} />
       <MenuButton
         actions={[
           thread.canEditTitle &&

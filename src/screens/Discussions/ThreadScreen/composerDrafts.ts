@@ -5,22 +5,23 @@ import { useDraft } from '../../../hooks/useDraft';
 import { useAppStore } from '../../../hooks/useStore';
 import { formatUserName } from '../../../i18n/formatNames';
 import { draftDeleted, draftSaved, selectDraft } from '../../../reducers/drafts';
+import type { Message } from '../../../reducers/outbox';
 
-type ReplyDraft = { body: string; parent: { id: string; authorName: string } | null };
+type ReplyDraft = Required<Message> & { parent: { id: string; authorName: string } | null };
 /** Separate from the reply, so that editing a post does not replace an unsent reply. */
-type EditDraft = { body: string; postId: string | null };
+type EditDraft = Required<Message> & { postId: string | null };
 
-const EMPTY_REPLY: ReplyDraft = { body: '', parent: null };
-const EMPTY_EDIT: EditDraft = { body: '', postId: null };
+const EMPTY_MESSAGE = { body: '', mentions: [], photos: [] };
+const EMPTY_REPLY: ReplyDraft = { ...EMPTY_MESSAGE, parent: null };
+const EMPTY_EDIT: EditDraft = { ...EMPTY_MESSAGE, postId: null };
 
 const getReplyKey = (threadId: string) => `reply:${threadId}`;
 const getEditKey = (threadId: string) => `postEdit:${threadId}`;
 
 export function useComposerDrafts(threadId: string) {
-  return {
-    reply: useDraft(getReplyKey(threadId), EMPTY_REPLY),
-    edit: useDraft(getEditKey(threadId), EMPTY_EDIT),
-  };
+  const reply = useDraft(getReplyKey(threadId), EMPTY_REPLY);
+  const edit = useDraft(getEditKey(threadId), EMPTY_EDIT);
+  return { reply, edit, activeDraft: edit.values.postId ? edit : reply };
 }
 
 /** Writes the drafts without subscribing to them, so that typing does not re-render the posts. */
@@ -47,7 +48,7 @@ export function useComposerActions(threadId: string) {
   return {
     startReply: ({ id, author }: PostResponse) =>
       openDraft(getReplyKey(threadId), { parent: { id, authorName: formatUserName(author) } }),
-    startEdit: ({ id, body }: Pick<PostResponse, 'id' | 'body'>) =>
-      openDraft(editKey, { postId: id, body: body ?? '' }),
+    startEdit: (postId: string, { body, mentions = [], photos = [] }: Message) =>
+      openDraft(editKey, { postId, body, mentions, photos }),
   };
 }

@@ -1,11 +1,15 @@
 import type { PostResponse } from '../../../api/schema';
-import type { OutboxItem, QueuedPost } from '../../../reducers/outbox';
+import type { Message, OutboxItem, QueuedPost } from '../../../reducers/outbox';
 
 const MAX_DEPTH = 3;
 
 export type ThreadItem = { id: string; depth: number } & (
   { post: PostResponse; queued?: undefined } | { post?: undefined; queued: QueuedPost }
 );
+
+export function convertToMessage({ body, mentions, images }: PostResponse): Message {
+  return { body: body ?? '', mentions, photos: images };
+}
 
 export function listQueuedPosts(outbox: OutboxItem[], threadId: string): QueuedPost[] {
   return outbox.filter((item) => item.kind === 'post').filter((post) => post.threadId === threadId);

@@ -10,6 +10,7 @@ import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import { Notice } from '../../../components/states/Notice';
 import type { CommunityTabProps, ReportTarget } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useBlockAction } from '../../../hooks/useBlockAction';
 import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useMemberActions } from './useMemberActions';
@@ -42,6 +43,7 @@ export function MemberSheets({
     canUnmute = false,
     unmute,
   } = useMemberMutes(community, member.userId);
+  const blockAction = useBlockAction({ ...member, id: member.userId });
   const target: ReportTarget = {
     communityId: community.id,
     targetType: 'user',
@@ -92,6 +94,7 @@ export function MemberSheets({
         label: t('reports.report'),
         onPress: () => navigation.navigate('Report', target),
       },
+    !isSelf && blockAction,
     !isSelf &&
       community.canManage && {
         icon: 'account-remove-outline',
