@@ -2,6 +2,7 @@ import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import './nativeModules';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
