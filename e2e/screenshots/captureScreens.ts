@@ -108,7 +108,7 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       await pressControl(t('sharing.print'));
       const popup = await popupPromise;
       await popup.setViewportSize({ width: 794, height: 1123 });
-      await popup.getByRole('contentinfo').waitFor();
+      await popup.getByRole('main').waitFor();
       await popup.screenshot({ path: `screenshots/${variantName}/${name}.png`, fullPage: true });
       await popup.close();
     },
