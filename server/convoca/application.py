@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
@@ -87,6 +87,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     )
     try:
         async with (
+            aclosing(state.adapters.push_sender),
             run_scheduler(state.session_factory, state.adapters),
             run_dispatcher(state.email_dispatcher),
             run_dispatcher(state.push_dispatcher),

@@ -36,6 +36,9 @@ class FakePushSender:
     async def send(self, token: PushToken, payload: PushPayload) -> None:
         self.pushes.append(RecordedPush(token, payload))
 
+    async def aclose(self) -> None:
+        pass
+
 
 def create_fake_adapters(directory: Path) -> Adapters:
     return Adapters(

@@ -1,8 +1,9 @@
 import re
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Protocol
 
-import httpx
+import aiohttp
 from pydantic import BaseModel, ValidationError
 
 from convoca.adapters.errors import DeliveryError
@@ -47,12 +48,17 @@ class PushSender(Protocol):
 
     async def send(self, token: PushToken, payload: PushPayload) -> None: ...
 
+    async def aclose(self) -> None: ...
+
 
 class DisabledPushSender:
     is_enabled = False
 
     async def send(self, token: PushToken, payload: PushPayload) -> None:
         raise DeliveryError("PUSH_GATEWAY_URL is not set")
+
+    async def aclose(self) -> None:
+        pass
 
 
 class GatewayFailure(BaseModel):
@@ -74,9 +80,19 @@ class GatewayPushSender:
     def __init__(self, *, gateway_url: str, ios_bundle_id: str) -> None:
         self.gateway_url = gateway_url
         self.ios_bundle_id = ios_bundle_id
-        # The dispatcher limits the concurrency. A second limit would queue behind slow pushes.
-        limits = httpx.Limits(max_connections=None, max_keepalive_connections=20)
-        self.client = httpx.AsyncClient(timeout=GATEWAY_TIMEOUT_SECONDS, limits=limits)
+
+    @cached_property
+    def client(self) -> aiohttp.ClientSession:
+        """Created at first use, because it needs a running event loop."""
+        return aiohttp.ClientSession(
+            # The dispatcher limits the concurrency. A second limit would queue behind slow pushes.
+            connector=aiohttp.TCPConnector(limit=0),
+            timeout=aiohttp.ClientTimeout(total=GATEWAY_TIMEOUT_SECONDS),
+            raise_for_status=True,
+        )
+
+    async def aclose(self) -> None:
+        await self.client.close()
 
     def build_notification(self, token: PushToken, payload: PushPayload) -> dict[str, object]:
         notification = {
@@ -94,13 +110,13 @@ class GatewayPushSender:
 
     async def post_notification(self, notification: dict[str, object]) -> GatewayResponse:
         try:
-            response = await self.client.post(
-                self.gateway_url, json={"notifications": [notification]}
-            )
-            return GatewayResponse.model_validate_json(response.raise_for_status().content)
-        except httpx.HTTPStatusError as error:
-            raise DeliveryError(f"HTTP status {error.response.status_code}") from None
-        except (httpx.HTTPError, ValidationError) as error:
+            async with self.client.post(
+                self.gateway_url, json={"notifications": [notification]}, allow_redirects=False
+            ) as response:
+                return GatewayResponse.model_validate_json(await response.read())
+        except aiohttp.ClientResponseError as error:
+            raise DeliveryError(f"HTTP status {error.status}") from None
+        except (aiohttp.ClientError, TimeoutError, ValidationError) as error:
             raise DeliveryError(type(error).__name__) from None
 
     async def send(self, token: PushToken, payload: PushPayload) -> None:

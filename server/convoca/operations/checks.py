@@ -2,6 +2,7 @@
 
 import shutil
 from collections.abc import Awaitable, Callable
+from contextlib import aclosing
 from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -128,7 +129,7 @@ async def check_push_gateway(settings: ProductionSettings) -> str:
     sender = GatewayPushSender(
         gateway_url=str(settings.push_gateway_url), ios_bundle_id=settings.push_ios_bundle_id
     )
-    async with sender.client:
+    async with aclosing(sender):
         platforms = [
             platform for platform in DevicePlatform if await probe_platform(sender, platform)
         ]

@@ -1,8 +1,9 @@
-import json
-import socket
+from contextlib import aclosing
+from types import SimpleNamespace
 
-import httpx
 import pytest
+from aiohttp import web
+from aiohttp.test_utils import RawTestServer
 
 from convoca.adapters.errors import DeliveryError
 from convoca.adapters.push import GatewayPushSender, PushPayload, PushToken, UnregisteredTokenError
@@ -19,25 +20,23 @@ FAILED_PUSH = {
 
 
 @pytest.fixture
-def sender():
-    """A sender whose gateway port is bound but refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        _, port = bound_socket.getsockname()
-        yield GatewayPushSender(
-            gateway_url=f"http://127.0.0.1:{port}/api/push", ios_bundle_id="org.example.app"
-        )
+async def gateway():
+    gateway = SimpleNamespace(requests=[], response=web.json_response({"counts": 1, "logs": []}))
+
+    async def record_request(request):
+        gateway.requests.append((request.method, request.path, await request.json()))
+        return gateway.response
+
+    async with RawTestServer(record_request) as gateway.server:
+        yield gateway
 
 
-def mock_gateway(sender, response):
-    requests = []
-
-    def record_request(request):
-        requests.append(request)
-        return response
-
-    sender.client = httpx.AsyncClient(transport=httpx.MockTransport(record_request))
-    return requests
+@pytest.fixture
+async def sender(gateway):
+    gateway_url = str(gateway.server.make_url("/api/push"))
+    sender = GatewayPushSender(gateway_url=gateway_url, ios_bundle_id="org.example.app")
+    async with aclosing(sender):
+        yield sender
 
 
 @pytest.mark.parametrize(
@@ -48,16 +47,13 @@ def mock_gateway(sender, response):
     ],
 )
 async def test_request_has_the_gorush_format_with_the_ids_under_body(
-    sender, platform, expected_fields
+    gateway, sender, platform, expected_fields
 ):
-    response = httpx.Response(200, json={"success": "ok", "counts": 1, "logs": []})
-    requests = mock_gateway(sender, response)
-
     await sender.send(PushToken("device-token", platform), PAYLOAD)
 
-    [request] = requests
-    assert (request.method, request.url.path) == ("POST", "/api/push")
-    assert json.loads(request.content)["notifications"] == [
+    [(method, path, body)] = gateway.requests
+    assert (method, path) == ("POST", "/api/push")
+    assert body["notifications"] == [
         {
             "tokens": ["device-token"],
             "message": "New reply",
@@ -70,20 +66,22 @@ async def test_request_has_the_gorush_format_with_the_ids_under_body(
 @pytest.mark.parametrize(
     ("response", "expected_message"),
     [
-        (httpx.Response(500, text="device-token"), "HTTP status 500"),
-        (httpx.Response(200, text="<html>device-token</html>"), "ValidationError"),
+        (web.Response(status=500, text="device-token"), "HTTP status 500"),
+        (web.Response(text="<html>device-token</html>"), "ValidationError"),
         (
-            httpx.Response(200, json={"success": "ok", "counts": 1, "logs": [FAILED_PUSH]}),
+            web.json_response({"success": "ok", "counts": 1, "logs": [FAILED_PUSH]}),
             r"quota of \[token\] exceeded",
         ),
         (
-            httpx.Response(200, json={"success": "ok", "counts": 0, "logs": []}),
+            web.json_response({"success": "ok", "counts": 0, "logs": []}),
             "counts=0, so platform=ios is off in the gateway",
         ),
     ],
 )
-async def test_failure_raises_an_error_without_the_token(sender, response, expected_message):
-    mock_gateway(sender, response)
+async def test_failure_raises_an_error_without_the_token(
+    gateway, sender, response, expected_message
+):
+    gateway.response = response
 
     with pytest.raises(DeliveryError, match=f"^{expected_message}$"):
         await sender.send(TOKEN, PAYLOAD)
@@ -92,13 +90,15 @@ async def test_failure_raises_an_error_without_the_token(sender, response, expec
 @pytest.mark.parametrize(
     "reason", ["Unregistered", "BadDeviceToken", "Requested entity was not found."]
 )
-async def test_unregistered_token_is_recognized(sender, reason):
-    mock_gateway(sender, httpx.Response(200, json={"counts": 1, "logs": [{"error": reason}]}))
+async def test_unregistered_token_is_recognized(gateway, sender, reason):
+    gateway.response = web.json_response({"counts": 1, "logs": [{"error": reason}]})
 
     with pytest.raises(UnregisteredTokenError):
         await sender.send(TOKEN, PAYLOAD)
 
 
-async def test_unreachable_gateway_raises_a_delivery_error(sender):
-    with pytest.raises(DeliveryError, match=r"^Connect"):
+async def test_unreachable_gateway_raises_a_delivery_error(gateway, sender):
+    await gateway.server.close()
+
+    with pytest.raises(DeliveryError, match=r"^ClientConnectorError$"):
         await sender.send(TOKEN, PAYLOAD)
