@@ -12,6 +12,8 @@ from dev.seed.communities import BUILDING_A, BUILDING_B, ELM_STREET, OAK_SCHOOL,
 from dev.seed.documents import build_pdf
 from dev.seed.files import FileSeed, seed_file
 from dev.seed.ids import derive_id
+from dev.seed.images import PhotoSeed, seed_photos
+from dev.seed.pictures import draw_laundry_room
 
 
 @dataclass(frozen=True)
@@ -24,6 +26,7 @@ class AnnouncementSeed:
     acknowledged_count: int = 0
     is_read_by_test_logins: bool = True
     attachments: tuple[FileSeed, ...] = ()
+    photos: tuple[PhotoSeed, ...] = ()
     edited_body: str | None = None
 
 
@@ -48,6 +51,7 @@ ANNOUNCEMENTS = [
         "New laundry room hours",
         "The laundry room is now open from 7 am to 9 pm.",
         age_days=9,
+        photos=(PhotoSeed(draw_laundry_room, "Three washing machines in the laundry room"),),
         edited_body="The laundry room is now open from 7 am to 10 pm, weekends included.",
     ),
     AnnouncementSeed(
@@ -90,13 +94,18 @@ async def record_readers(session: AsyncSession, seed: AnnouncementSeed) -> None:
             await mark_seen(session, actor=reader, announcement_id=announcement_id)
 
 
-async def seed_announcement(session: AsyncSession, seed: AnnouncementSeed) -> None:
+async def seed_announcement(
+    session: AsyncSession, storage: FileStorage, seed: AnnouncementSeed
+) -> None:
     author = seed.community.organizer
+    selection = await seed_photos(session, storage, author, seed.community.id, seed.photos)
     request = AnnouncementCreate(
         id=derive_id(seed.title),
         title=seed.title,
         body=seed.body,
         requires_ack=seed.acknowledged_count > 0,
+        image_ids=selection.image_ids,
+        image_descriptions=selection.image_descriptions,
         attachment_ids={attachment.id for attachment in seed.attachments},
     )
     with backdate_clock(days=seed.age_days):
@@ -115,4 +124,4 @@ async def seed_announcements(session: AsyncSession, storage: FileStorage) -> Non
     for seed in ANNOUNCEMENTS:
         for attachment in seed.attachments:
             await seed_file(session, storage, attachment, is_attachment=True)
-        await seed_announcement(session, seed)
+        await seed_announcement(session, storage, seed)

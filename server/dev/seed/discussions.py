@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.discussions.read_state import mark_thread_read
-from convoca.discussions.schemas import PostContent, PostCreate, ReadMarkerUpdate, ThreadCreate
+from convoca.discussions.schemas import (
+    MentionedMember,
+    PostContent,
+    PostCreate,
+    ReadMarkerUpdate,
+    ThreadCreate,
+)
 from convoca.discussions.service import create_post, create_thread, delete_post, edit_post
 from convoca.models.polls import Poll
 from dev.seed.clock import backdate_clock
@@ -24,6 +30,7 @@ class PostSeed:
     parent_index: int | None = None
     edited_body: str | None = None
     is_deleted: bool = False
+    mentioned_names: tuple[str, ...] = ()
 
     @property
     def id(self) -> UUID:
@@ -111,7 +118,11 @@ async def seed_replies(
     for reply in replies:
         author = community.get_actor(reply.author)
         parent_id = None if reply.parent_index is None else replies[reply.parent_index].id
-        request = PostCreate(id=reply.id, body=reply.body, parent_id=parent_id)
+        mentions = [
+            MentionedMember(user_id=community.get_actor(name).id, name=name)
+            for name in reply.mentioned_names
+        ]
+        request = PostCreate(id=reply.id, body=reply.body, parent_id=parent_id, mentions=mentions)
         with backdate_clock(hours=reply.age_hours):
             await create_post(session, actor=author, thread_id=thread_id, request=request)
             if reply.edited_body:

@@ -1,5 +1,4 @@
 import calendar
-from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from pathlib import PurePosixPath
 from uuid import UUID, uuid4
@@ -11,6 +10,7 @@ from convoca.files.schemas import UploadQuery
 from convoca.files.service import mark_files_seen
 from convoca.files.upload_body import StoredUpload
 from convoca.files.uploads import register_file
+from convoca.images.uploads import stream_content
 from dev.seed.clock import backdate_clock, get_local_date
 from dev.seed.communities import BUILDING_A, ELM_STREET, OAK_SCHOOL, CommunitySeed
 from dev.seed.documents import DOCX_MEDIA_TYPE, build_docx, build_pdf, build_stain_png
@@ -66,10 +66,6 @@ SEEN_FILES = [
     ),
     FileSeed("/Field trip form.pdf", build_pdf("Field trip\nChild's name:"), 8, DANA, OAK_SCHOOL),
 ]
-
-
-async def stream_content(content: bytes) -> AsyncIterator[bytes]:
-    yield content
 
 
 async def seed_file(

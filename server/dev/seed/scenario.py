@@ -5,6 +5,7 @@ from convoca.adapters.container import Adapters
 from convoca.models.users import User
 from dev.seed.announcements import seed_announcements
 from dev.seed.communities import seed_communities
+from dev.seed.conversation import seed_conversation
 from dev.seed.cooperative import seed_cooperative
 from dev.seed.discussions import seed_discussions
 from dev.seed.events import seed_events
@@ -32,6 +33,7 @@ async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None
     await seed_paper_polls(session, adapters.ballot_key_store)
     await seed_events(session)
     await seed_discussions(session)
+    await seed_conversation(session, adapters.file_storage)
     await seed_moderation(session)
     await mark_old_notifications_read(session)
     await cancel_pending_pushes(session)
