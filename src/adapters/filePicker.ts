@@ -67,8 +67,9 @@ export function createFilePicker({ retainFile, buildFormData }: FileAccess): Fil
       });
       const files = [];
       // One at a time, because a decoded photo takes tens of megabytes.
-      for (const photo of assets ?? [])
+      for (const photo of assets ?? []) {
         files.push(await buildPickedFile(await removeMetadata(photo)));
+      }
       return files;
     },
   };
