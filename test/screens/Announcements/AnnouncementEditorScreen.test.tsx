@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildAnnouncement } from '../../builders/announcements';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildFile, buildPickedFile } from '../../builders/files';
+import { buildImage } from '../../builders/images';
 import { listRequestBodies, replyAfter, server } from '../../support/fakeServer';
 import {
   advanceTime,
@@ -42,6 +43,19 @@ it('publishes an announcement and opens it', async () => {
     },
   ]);
   expect(navigation.getCurrentRoute()?.name).toBe('Announcement');
+});
+
+it('uploads a photo and publishes the announcement with it', async () => {
+  server.onPost('/images').reply(201, buildImage());
+  const { adapters } = await renderFilledEditor();
+  adapters.photoStore.pickPhotos.mockResolvedValue([buildImage({ isLocal: true })]);
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
+
+  await pressControl('Publish');
+
+  expect(server.history.post.map(({ url }) => url)).toEqual(['/images', CREATE_URL]);
+  expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ imageIds: ['mold'] }]);
 });
 
 it('rejects a blank title', async () => {

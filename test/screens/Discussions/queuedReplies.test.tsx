@@ -30,8 +30,8 @@ describe('editing a waiting reply', () => {
   });
 
   it('also corrects the copy that an earlier attempt may have stored', () => {
-    expect(server.history.patch.map(({ data }) => data)).toEqual([
-      '{"body":"I called the landlord."}',
+    expect(server.history.patch.map(({ data }) => JSON.parse(data).body)).toEqual([
+      'I called the landlord.',
     ]);
   });
 });

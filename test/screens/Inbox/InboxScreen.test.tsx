@@ -43,6 +43,9 @@ it.each([
 it.each<[Partial<NotificationResponse>, string]>([
   [{ kind: 'announcement_published' }, 'New announcement'],
   [{ kind: 'reply_posted', authorName: 'Dana' }, 'Reply from Dana'],
+  [{ kind: 'reply_posted', authorName: 'Dana', itemCount: 3 }, '3 new replies'],
+  [{ kind: 'member_mentioned', authorName: 'Dana' }, 'Dana mentioned you'],
+  [{ kind: 'thread_created', authorName: 'Dana' }, 'New discussion'],
   [{ kind: 'file_uploaded', title: '', itemCount: 40 }, '40 new files'],
   [{ kind: 'member_muted', title: '' }, 'You were muted'],
 ])('describes %j as "%s"', async (overrides, expectedText) => {
