@@ -87,7 +87,14 @@ async def test_record_explains_each_stage_and_publishes_the_lot(create_closed_po
     assert "Seats: 2 · Quota: 2 Round 1 Round 2 Round 3 A 4 2 2" in text
     assert "A reached the quota. A had 2 more than the quota." in text
     assert "A lot settled the tie between B and C." in text
+    assert "No lot was needed." not in text
     assert (await poll.get_json())["lot"]["seed"] in text
+
+
+async def test_record_says_when_no_lot_was_drawn(create_closed_poll):
+    poll = await create_closed_poll("ranked", [{}])
+
+    assert "No lot was needed." in await get_record_text(poll)
 
 
 async def test_record_has_the_addenda_and_the_outcome(poll):

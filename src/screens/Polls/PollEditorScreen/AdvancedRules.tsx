@@ -58,7 +58,6 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
           inputMode="numeric"
         />
       )}
-      {options.AdvancedFields && <options.AdvancedFields control={control} />}
       {!isOpen && <ElectorateField control={control} sizes={sizes} />}
       <QuorumField
         control={control}
@@ -90,6 +89,7 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
         />
       )}
       <AddTranslationRow />
+      {options.AdvancedFields && <options.AdvancedFields control={control} />}
     </MoreOptions>
   );
 }

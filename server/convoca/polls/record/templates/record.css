@@ -6,5 +6,5 @@
 .rounds { font-size: 9.5pt; break-inside: avoid; }
 .round-notes { font-size: 10pt; }
 .lot-value { font: 8.5pt ui-monospace, monospace; overflow-wrap: anywhere; }
-.fact-columns { display: grid; grid-template-columns: 1fr 1fr; gap: 18pt; align-items: start; font-size: 10pt; break-inside: avoid; }
-.fact-columns .facts { grid-template-columns: fit-content(50%) 1fr; }
+.fact-columns { display: grid; grid-template-columns: 2fr 3fr; gap: 18pt; align-items: start; font-size: 10pt; break-inside: avoid; }
+.fact-columns .facts { grid-template-columns: fit-content(60%) 1fr; }

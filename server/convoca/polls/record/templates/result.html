@@ -41,13 +41,3 @@
 </div>
 {% if poll.live_results %}<p class="caption">{{ t("poll_record.live_results") }}</p>{% endif %}
 {% if poll.tellers and poll.tellers.is_self_confirmed %}<p>{{ t("poll_record.self_confirmed") }}</p>{% endif %}
-
-{% if poll.lot %}
-  <h3>{{ t("poll_record.lots") }}</h3>
-  <dl class="facts caption">
-    <dt>{{ t("poll_record.seed") }}</dt>
-    <dd><bdi class="lot-value" dir="ltr">{{ poll.lot.seed }}</bdi></dd>
-    <dt>{{ t("poll_record.seed_hash") }}</dt>
-    <dd><bdi class="lot-value" dir="ltr">{{ poll.lot.seed_hash }}</bdi></dd>
-  </dl>
-{% endif %}

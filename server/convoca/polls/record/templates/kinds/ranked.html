@@ -71,3 +71,13 @@
     {% endfor %}
   </ol>
 {% endif %}
+
+{% set steps = tally.stv.stages[1:] | map(attribute="transfer") if tally.stv else tally.rounds %}
+{% set lots = steps | map(attribute="tie_break") | select | rejectattr("round_number") | list %}
+<dl class="facts caption">
+  {% if not lots %}{{ record.render_fact("lots", t("poll_record.no_lot")) }}{% endif %}
+  <dt>{{ t("poll_record.seed") }}</dt>
+  <dd><bdi class="lot-value" dir="ltr">{{ poll.lot.seed }}</bdi></dd>
+  <dt>{{ t("poll_record.seed_hash") }}</dt>
+  <dd><bdi class="lot-value" dir="ltr">{{ poll.lot.seed_hash }}</bdi></dd>
+</dl>
