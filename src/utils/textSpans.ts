@@ -25,11 +25,12 @@ function sliceSpans(spans: TextSpan[], start: number, end: number): TextSpan[] {
 
 /** Splits at each line break where the direction changes. A line without letters changes nothing. */
 export function splitByDirection(spans: TextSpan[]): TextSpan[][] {
-  const lines = [...joinSpans(spans).matchAll(/[^\n]+/g)].filter(([line]) => hasDirection(line));
+  // Blank lines go with the line below them, because a trailing line break has no reliable height.
+  const lines = [...joinSpans(spans).matchAll(/\n*[^\n]+/g)].filter(([line]) => hasDirection(line));
   const directions = lines.map(([line]) => isRtlText(line));
   const breakIndexes = lines
     .filter((_line, index) => index > 0 && directions[index] !== directions[index - 1])
-    .map((line) => line.index - 1);
+    .map((line) => line.index);
   return [-1, ...breakIndexes].map((previousBreakIndex, index) =>
     sliceSpans(spans, previousBreakIndex + 1, breakIndexes[index] ?? Infinity),
   );
