@@ -1,12 +1,18 @@
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.announcements.editing import update_announcement
 from convoca.announcements.receipts import acknowledge_announcement, mark_seen
-from convoca.announcements.schemas import AnnouncementCreate, AnnouncementUpdate
+from convoca.announcements.schemas import (
+    AnnouncementCreate,
+    AnnouncementTranslationRequest,
+    AnnouncementUpdate,
+)
 from convoca.announcements.service import create_announcement
+from convoca.models.users import Language
 from dev.seed.clock import backdate_clock
 from dev.seed.communities import BUILDING_A, BUILDING_B, ELM_STREET, OAK_SCHOOL, CommunitySeed
 from dev.seed.documents import build_pdf
@@ -14,6 +20,7 @@ from dev.seed.files import FileSeed, seed_file
 from dev.seed.ids import derive_id
 from dev.seed.images import PhotoSeed, seed_photos
 from dev.seed.pictures import draw_laundry_room
+from dev.seed.translations import HEAT_GUIDE, HEAT_GUIDE_TRANSLATIONS
 
 
 @dataclass(frozen=True)
@@ -28,6 +35,7 @@ class AnnouncementSeed:
     attachments: tuple[FileSeed, ...] = ()
     photos: tuple[PhotoSeed, ...] = ()
     edited_body: str | None = None
+    translations: Mapping[Language, AnnouncementTranslationRequest] = field(default_factory=dict)
 
 
 PLUMBER_NOTICE = build_pdf("Notice to residents\nThe water will be off on Tuesday, 9 am to 1 pm.")
@@ -46,6 +54,9 @@ ANNOUNCEMENTS = [
         "Mr. Whitfield has agreed to meet three of us this month. He did not mention the days"
         " without heat.\n\nWe will read his reply together at the general meeting.",
         age_days=3,
+    ),
+    AnnouncementSeed(
+        "No heat? What to do", HEAT_GUIDE, age_days=4, translations=HEAT_GUIDE_TRANSLATIONS
     ),
     AnnouncementSeed(
         "New laundry room hours",
@@ -103,6 +114,7 @@ async def seed_announcement(
         id=derive_id(seed.title),
         title=seed.title,
         body=seed.body,
+        translations=dict(seed.translations),
         requires_ack=seed.acknowledged_count > 0,
         image_ids=selection.image_ids,
         image_descriptions=selection.image_descriptions,

@@ -9,6 +9,7 @@ from convoca.models.events import RsvpAnswer
 from dev.seed.clock import backdate_clock, get_local_date, get_local_time
 from dev.seed.communities import ELM_STREET, OAK_SCHOOL, REPAIRS_TEAM, CommunitySeed
 from dev.seed.ids import derive_id
+from dev.seed.translations import HEARING_DESCRIPTION, HEARING_TRANSLATIONS
 
 
 @dataclass(frozen=True)
@@ -71,6 +72,8 @@ EVENTS = [
         EventContent(
             title="City housing hearing",
             location="City Hall, room 210",
+            description=HEARING_DESCRIPTION,
+            translations=HEARING_TRANSLATIONS,
             starts_at=get_local_time(12, 10),
             ends_at=get_local_time(12, 12),
         ),

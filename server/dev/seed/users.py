@@ -1,6 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.models.users import User
+from convoca.models.users import Language, User
 from dev.seed.clock import backdate_clock
 from dev.seed.ids import derive_id
 
@@ -89,6 +89,15 @@ PARENTS = [
     "هدى ناصر",
 ]
 APPLICANTS = ["Julia Novak", "Karim Saleh"]
+# Everyone else uses the app in English.
+LANGUAGES_BY_NAME = {
+    **dict.fromkeys(
+        ["Andrés Molina", "Carlos Peña", "Diego Ibáñez", "Joaquín Núñez", "Rosa Delgado"],
+        Language.ES,
+    ),
+    **dict.fromkeys([LAYLA, YUSUF, "أحمد السيد", "فاطمة الزهراء", "عمر الخطيب"], Language.AR),
+    **dict.fromkeys(["Анна Соколова", "Пётр Орлов", "Ольга Миронова", "Юлия Белова"], Language.RU),
+}
 
 
 async def seed_users(session: AsyncSession) -> None:
@@ -96,5 +105,6 @@ async def seed_users(session: AsyncSession) -> None:
     with backdate_clock(days=400):
         for index, name in enumerate(names):
             email = TEST_LOGINS.get(name, f"neighbor{index}@example.org")
-            session.add(User(id=derive_id(name), email=email, display_name=name))
+            locale = LANGUAGES_BY_NAME.get(name, Language.EN)
+            session.add(User(id=derive_id(name), email=email, display_name=name, locale=locale))
         await session.flush()

@@ -63,3 +63,15 @@ async def test_event_that_is_changed_and_then_cancelled_is_listed_once(
     await factory.send_request("POST", f"{path}/cancel", organizer)
 
     assert await send_and_list_subjects() == ["Convoca: An event was cancelled"]
+
+
+async def test_included_text_is_the_plain_translation(
+    text_included, factory, community, send_emails
+):
+    reader = await factory.create_member(community, locale="es")
+    translation = {"title": "Corte de agua", "body": "**Lean** [el aviso](https://example.org)"}
+    await factory.create_announcement(community, translations={"es": translation})
+
+    [body] = [email.body for email in await send_emails() if email.recipient == reader.email]
+
+    assert "Corte de agua\n\nLean el aviso (https://example.org)" in body

@@ -3,8 +3,10 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from convoca.models.polls import PollKind
+from convoca.models.users import Language
 from convoca.polls.options import OptionContent
 from convoca.polls.schemas import PollCreate
+from convoca.polls.text_schemas import PollTranslationRequest
 from dev.seed.clock import get_local_time
 from dev.seed.communities import ELM_STREET, CommunitySeed
 from dev.seed.ids import derive_id
@@ -29,6 +31,7 @@ class PollSeed:
     community: CommunitySeed = ELM_STREET
     have_test_logins_voted: bool = True
     outcome: str | None = None
+    translations: Mapping[Language, PollTranslationRequest] | None = None
 
     def build_request(self) -> PollCreate:
         return PollCreate.model_validate(

@@ -5,6 +5,7 @@ from convoca.models.polls import PollKind
 from dev.seed.clock import get_local_time
 from dev.seed.communities import OAK_SCHOOL
 from dev.seed.polls.definition import PollSeed, build_options, build_slots
+from dev.seed.translations import WORKSHOP_TRANSLATIONS
 
 REPAIR_POLL = PollSeed(
     PollKind.RANKED,
@@ -30,6 +31,16 @@ FAIR_POLL = PollSeed(
 OPEN_POLLS = [
     REPAIR_POLL,
     FAIR_POLL,
+    PollSeed(
+        PollKind.SINGLE_CHOICE,
+        "Which workshop should we hold first?",
+        description="It will be **free**, with interpreters.",
+        options=build_options("Reading a lease", "Getting repairs done", "Rent increases"),
+        translations=WORKSHOP_TRANSLATIONS,
+        age_days=3.5,
+        closes_at=get_local_time(7, 18),
+        vote_counts={0: 4, 1: 9, 2: 6},
+    ),
     PollSeed(
         PollKind.BUDGET,
         "How should we spend the courtyard fund?",
