@@ -39,11 +39,12 @@ test('a member sees the photo attached to an announcement', async ({
 }) => {
   await writeAnnouncement(page, organizer);
 
-  await pickFiles(page, 'Add a photo', 'assets/icon.png');
-  await expect(getButton(page, 'Remove icon.jpg')).toBeVisible();
+  await pressButton(page, 'Add photos');
+  await pickFiles(page, 'Choose from library', 'assets/icon.png');
+  await expect(getButton(page, /^Describe/)).toBeVisible();
   await pressButton(page, 'Publish');
 
   await signIn(secondPage, member);
   await openItem(secondPage, 'Leak in the basement');
-  await expect(secondPage.getByAltText('icon.jpg')).toHaveJSProperty('naturalWidth', 1024);
+  await expect(getButton(secondPage, 'Photo').locator('img')).toHaveJSProperty('naturalWidth', 720);
 });

@@ -11,7 +11,7 @@ from convoca.authorization.filters import select_member_ids
 from convoca.core.locks import lock_row
 from convoca.core.search_text import build_search_text
 from convoca.core.translations import get_translation
-from convoca.discussions.schemas import MentionedMember
+from convoca.discussions.schemas import MAX_MENTION_COUNT, MentionedMember
 from convoca.models.communities import Community, Membership
 from convoca.models.conversation import Mention
 from convoca.models.discussions import Post
@@ -46,7 +46,8 @@ def replace_names_with_tokens(text: str, tokens_by_name: dict[str, list[str]]) -
         return tokens.pop(0) if len(tokens) > 1 else tokens[0]
 
     names = "|".join(map(re.escape, sorted(tokens_by_name, key=len, reverse=True)))
-    return re.sub(rf"@({names})(?!\w)", take_token, text) if names else text
+    pattern = re.compile(rf"@({names})(?!\w)")
+    return pattern.sub(take_token, text, count=MAX_MENTION_COUNT) if names else text
 
 
 async def encode_mentions(

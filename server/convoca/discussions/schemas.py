@@ -16,6 +16,7 @@ from convoca.users.schemas import UserSummary
 
 MAX_UNREAD_POST_IDS = 1000
 MAX_BODY_LENGTH = 5000
+MAX_MENTION_COUNT = 20
 
 ThreadTitle = Annotated[SingleLine, Field(min_length=1, max_length=120)]
 
@@ -28,7 +29,7 @@ class MentionedMember(RequestModel):
 class PostContent(ImageSelection):
     body: MultiLine = Field(default="", max_length=MAX_BODY_LENGTH)
     mentions: list[MentionedMember] = Field(
-        default_factory=list, max_length=20, description="In the order of the body."
+        default_factory=list, max_length=MAX_MENTION_COUNT, description="In the order of the body."
     )
 
     @model_validator(mode="after")

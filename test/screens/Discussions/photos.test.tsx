@@ -53,7 +53,7 @@ describe('a reply with a photo', () => {
     server.onPost('/images').networkError();
     await sendReply('Look');
     server.onPost('/images').reply(201, buildImage());
-    server.onGet('/health').reply(200);
+    server.onGet('/health').reply(200, {});
 
     await advanceTime(10_000);
 
@@ -73,12 +73,14 @@ describe('a reply with a photo', () => {
   it('keeps its photo on the phone after a restart, unlike an unused one', async () => {
     adapters.photoStore.listPhotoIds.mockReturnValue(['mold', 'unused']);
 
-    await restartApp();
+    await restartApp(adapters);
 
     expect(adapters.photoStore.deletePhoto.mock.calls).toEqual([['unused']]);
   });
 
   it('asks the camera for no more than the remaining three photos', async () => {
+    adapters.photoStore.pickPhotos.mockResolvedValue([]);
+
     await pressControl('Add photos');
     await pressSheetButton('Take a photo');
 
