@@ -1,5 +1,7 @@
 """The co-op's closed elections with several seats."""
 
+from collections.abc import Sequence
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -8,7 +10,7 @@ from convoca.polls.options import OptionContent
 from convoca.polls.paper.schemas import Papers
 from dev.seed.clock import backdate_clock, get_local_time
 from dev.seed.cooperative import MAPLE_COURT
-from dev.seed.polls.definition import PollSeed, build_answer_fields
+from dev.seed.polls.definition import PollSeed, Vote, build_answer_fields
 from dev.seed.polls.paper_polls import seed_open_poll, seed_paper_count
 
 CANDIDATES = [
@@ -43,7 +45,7 @@ DELEGATE_ELECTION = PollSeed(
     anonymous=True,
     community=MAPLE_COURT,
 )
-PAPER_VOTES = [
+PAPER_VOTES: list[tuple[PollSeed, Sequence[Vote]]] = [
     (BOARD_ELECTION, [(0, 1, 2)] * 6 + [(0, 1, 4)] * 2),
     (DELEGATE_ELECTION, [(0, 1)] * 5 + [(2,)] * 3),
 ]

@@ -102,8 +102,9 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
     results && shownAnswer && getKindDefinition(poll.kind).result.marksAnswer?.(shownAnswer);
 
   function renderFooter() {
-    if (poll.canVote)
+    if (poll.canVote) {
       return <Button variant="tonal" label={t('ballots.change')} onPress={onChangeVote} />;
+    }
     return poll.canManage && findRunoff(poll) && <RunoffButton pollId={poll.id} />;
   }
 

@@ -15,8 +15,9 @@ function listSelectedIds(answer: AnswerOf<PluralityKind>): string[] {
 
 function PluralityChart({ poll, tally, rows, ownAnswer }: ChartProps<PluralityKind>) {
   const ownIds = ownAnswer ? listSelectedIds(ownAnswer) : [];
-  if (tally.seatCount > 1)
+  if (tally.seatCount > 1) {
     return <SeatChart poll={poll} tally={tally} rows={rows} ownIds={ownIds} />;
+  }
   return <BarChart rows={rows} winnerIds={tally.winnerIds} ownIds={ownIds} />;
 }
 
