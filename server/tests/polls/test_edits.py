@@ -44,7 +44,7 @@ async def test_locked_poll_accepts_a_later_closing_time(create_poll, organizer, 
 
     await poll.send_edit(**changes)
 
-    assert await poll.get_json() == detail | changes
+    assert await poll.get_json() == detail | changes | {"version": 2}
 
 
 async def test_closing_time_can_move_earlier_before_the_first_ballot(poll):

@@ -200,6 +200,7 @@ describe('creating', () => {
       {
         id: expect.any(String),
         name: 'Elm St Tenants',
+        joinQuestion: '',
         description: '',
         language: 'fr',
         requiresApproval: true,

@@ -7,22 +7,24 @@ import { useAppStore } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../reducers/connectivity';
 
 const SEND_INTERVAL_MS = 2000;
+const MAX_BATCH_SIZE = LIMITS.ReadMarkerUpdate.postIds.maxItems;
 
 /** Collects the posts that were on screen, and sends them at intervals and when the user leaves. */
 export function useReadMarker(threadId: string) {
   const { dispatch, getState } = useAppStore();
   const [readPostIds, setReadPostIds] = useState<ReadonlySet<string>>(new Set());
-  const unsentPostIds = useRef<string[]>([]);
+  const unsentPostIds = useRef(new Set<string>());
 
   useFocusEffect(
     useCallback(() => {
       async function sendReadPosts() {
-        if (unsentPostIds.current.length === 0 || !selectIsOnline(getState())) return;
-        const postIds = unsentPostIds.current.splice(0, LIMITS.ReadMarkerUpdate.postIds.maxItems);
+        if (unsentPostIds.current.size === 0 || !selectIsOnline(getState())) return;
+        const postIds = [...unsentPostIds.current].slice(0, MAX_BATCH_SIZE);
+        postIds.forEach((id) => unsentPostIds.current.delete(id));
         const { error } = await dispatch(
           discussionsApi.endpoints.markPostsRead.initiate({ threadId, postIds }, { track: false }),
         );
-        if (error) unsentPostIds.current.push(...postIds);
+        if (error) postIds.forEach((id) => unsentPostIds.current.add(id));
       }
 
       async function refreshUnreadCounts() {
@@ -41,7 +43,7 @@ export function useReadMarker(threadId: string) {
   function markPostsRead(postIds: string[]) {
     const addedIds = postIds.filter((id) => !readPostIds.has(id));
     if (addedIds.length === 0) return;
-    unsentPostIds.current.push(...addedIds);
+    addedIds.forEach((id) => unsentPostIds.current.add(id));
     setReadPostIds((earlierIds) => new Set([...earlierIds, ...addedIds]));
   }
 
