@@ -13,6 +13,14 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// These hold the code that differs between the platforms. The other tests run under iOS only.
+const ANDROID_TEST_PATTERNS = [
+  '<rootDir>/test/App.test.tsx',
+  '<rootDir>/test/{adapters,components,navigations}/**/*.test.{ts,tsx}',
+  '<rootDir>/test/screens/{Auth,Servers}/**/*.test.{ts,tsx}',
+  '<rootDir>/test/screens/**/{BallotSlider,CalendarFeed,JoinOrCreate}*.test.{ts,tsx}',
+];
+
 const defineProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -27,7 +35,10 @@ const defineProject = (platform) => ({
 });
 
 module.exports = {
-  projects: [defineProject('ios'), defineProject('android')],
+  projects: [
+    defineProject('ios'),
+    { ...defineProject('android'), testMatch: ANDROID_TEST_PATTERNS },
+  ],
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
   // With --expose-gc, this collects garbage after each file. A worker with a large heap needs more
