@@ -9,7 +9,7 @@ from convoca.models.communities import Community
 from tests.authorization.matrix import MATRIX_ROWS
 from tests.authorization.scenario import Scenario, send_row_request
 
-ACCOUNT_RESOURCES = {"auth", "me", "invites", "notifications"}
+ACCOUNT_RESOURCES = {"auth", "me", "invites", "links", "notifications"}
 
 
 def writes_to_sub_community(row):
