@@ -13,6 +13,7 @@ from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.memberships.roster_links import set_entry_user
 from convoca.models.communities import Community
 from convoca.models.roster import RosterEntry
+from convoca.polls.voter_accounts import lock_voter_accounts
 from convoca.realtime.publisher import publish_access_change, publish_members_change
 from convoca.roster.access import lock_entry
 from convoca.roster.matches import record_rejection
@@ -42,14 +43,20 @@ async def join_entry_sub_community(session: AsyncSession, entry: RosterEntry) ->
     await start_membership(session, community, entry.user_id)
 
 
+async def publish_link_change(
+    session: AsyncSession, community_id: UUID, user_ids: list[UUID | None]
+) -> None:
+    for user_id in filter(None, user_ids):
+        await publish_access_change(session, community_id, user_id)
+    await publish_members_change(session, [community_id])
+
+
 async def link_entry(session: AsyncSession, entry: RosterEntry, user_id: UUID | None) -> None:
     """The caller holds `lock_memberships`."""
     affected_user_ids = [entry.user_id, user_id]
     await set_entry_user(session, entry, user_id)
     await join_entry_sub_community(session, entry)
-    for affected_user_id in filter(None, affected_user_ids):
-        await publish_access_change(session, entry.community_id, affected_user_id)
-    await publish_members_change(session, [entry.community_id])
+    await publish_link_change(session, entry.community_id, affected_user_ids)
 
 
 async def change_entry_user(
@@ -83,8 +90,10 @@ async def update_entry(
 
 async def remove_entry(session: AsyncSession, *, actor: Actor, entry_id: UUID) -> None:
     entry = await lock_entry(session, actor, entry_id)
-    await link_entry(session, entry, None)
+    # The entry is not unlinked first, so that its account keeps its vote in open polls.
+    await lock_voter_accounts(session, entry.community_id)
     await delete_entry(session, entry)
+    await publish_link_change(session, entry.community_id, [entry.user_id])
 
 
 async def erase_linked_entry(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:

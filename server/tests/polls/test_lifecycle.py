@@ -151,7 +151,7 @@ async def test_cancellation_keeps_the_ballots(factory, poll, member):
 
     await poll.end_poll("cancel")
 
-    result = await factory.execute_statement(select(Ballot.voter_id))
+    result = await factory.execute_statement(select(Ballot.caster_id))
     assert str(result.scalar_one()) == member.id
 
 

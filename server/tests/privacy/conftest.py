@@ -2,6 +2,7 @@ from dataclasses import dataclass, replace
 
 import pytest
 
+from tests.polls.elections.support import ElectionDriver
 from tests.support.factory import Account
 
 COMMUNITY_RESOURCES = [
@@ -59,6 +60,14 @@ async def create_conversation_activity(factory, community, account, member):
     path = f"/threads/{thread_id}"
     await factory.send_request("PUT", f"{path}/subscription", account, json={"state": "muted"})
     return [f"{path}/posts", f"/posts/{post['id']}/reactions"]
+
+
+async def create_teller_activity(factory, community, account):
+    poll = await factory.create_poll(community, paperBallots=True)
+    election = ElectionDriver(factory, account, poll)
+    await election.issue_papers("Zuleika")
+    await election.end_poll()
+    await election.send_count({"spoiledCount": 1})
 
 
 async def create_poll_activity(factory, community, account):
@@ -119,6 +128,7 @@ async def activity(factory, community, member):
         "/dashboard",
         "/notifications",
     ]
+    await create_teller_activity(factory, community, account)
     await create_moderation_activity(factory, community, account, member)
     await create_settings_activity(factory, community, account)
     return Activity(account, paths)

@@ -27,7 +27,12 @@ async def test_anonymous_ballot_sends_only_the_turnout(
             "type": "poll.updated",
             "communityId": community.id,
             "refId": poll["id"],
-            "counts": {"ballotCount": 2, "eligibleCount": 2, "replyCount": 0},
+            "counts": {
+                "ballotCount": 2,
+                "eligibleCount": 2,
+                "issuedPaperCount": 0,
+                "replyCount": 0,
+            },
             "results": None,
         }
     ]

@@ -74,6 +74,12 @@ async def test_opening_freezes_the_voting_rights(election, change):
     assert get_error(await election.send_edit(**change)) == (409, "electorate_frozen")
 
 
+async def test_entry_removed_after_the_opening_keeps_its_vote(roster, election, ana):
+    await roster.send_request("DELETE", "Ana")
+
+    assert get_error(await election.send_ballot(ana)) == (200, None)
+
+
 async def test_unused_ballot_follows_the_link(roster, election, ana, member):
     await roster.link_entry("Ana", member)
 

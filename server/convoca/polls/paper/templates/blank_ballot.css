@@ -1,3 +1,6 @@
+/* Its time would single out a paper that was printed for one late voter. */
+.colophon { display: none; }
+
 .marks td { padding: 9pt 6pt; }
 .marks strong { font-size: 14pt; font-weight: 600; }
 .mark { width: 1%; text-align: center; white-space: nowrap; }
