@@ -24,7 +24,7 @@ async def build_reaction_deliveries(
     session: AsyncSession, post_id: UUID, actors: Collection[Actor]
 ) -> list[Delivery]:
     thread = await session.scalar(
-        select(Thread).join(Post).filter_by(id=post_id, status=PostStatus.VISIBLE)
+        select(Thread).join(Post).where(Post.id == post_id, Post.status == PostStatus.VISIBLE)
     )
     if thread is None:
         return []

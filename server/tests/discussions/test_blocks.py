@@ -43,7 +43,7 @@ async def test_threads_replies_and_mentions_stop_alerting(
     await factory.create_post(thread_id, member)
     await set_block(member, organizer)
 
-    await factory.create_thread(community)
+    await factory.create_content(community, "threads", {"title": "Rent", "body": "Ideas?"})
     mentions = [{"userId": member.id, "name": "María"}]
     await factory.create_post(thread_id, organizer, "@María", mentions=mentions)
 

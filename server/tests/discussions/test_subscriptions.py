@@ -19,11 +19,12 @@ async def test_only_the_author_follows_a_new_thread(factory, thread_id, organize
 
 
 async def test_new_thread_alerts_members_without_a_push(
-    factory, adapters, send_deliveries, thread_id, member
+    factory, adapters, send_deliveries, community, member
 ):
     device = {"token": "device", "platform": "ios"}
     await factory.send_request("PUT", "/me/device-token", member, json=device)
 
+    await factory.create_content(community, "threads", {"title": "Rent", "body": "Ideas?"})
     await send_deliveries()
 
     assert await factory.list_notification_kinds(member) == ["thread_created"]

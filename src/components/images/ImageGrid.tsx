@@ -12,8 +12,9 @@ const MAX_ASPECT_RATIO = 2;
 
 /** Rows hold two squares. A last odd image fills its row, and a single one keeps its shape. */
 function getAspectRatio({ width, height }: DraftPhoto, index: number, count: number): number {
-  if (count === 1)
+  if (count === 1) {
     return Math.min(Math.max(width / height || 1, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+  }
   return count % 2 === 1 && index === count - 1 ? MAX_ASPECT_RATIO : 1;
 }
 

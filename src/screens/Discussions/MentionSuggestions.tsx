@@ -40,14 +40,18 @@ type MentionSuggestionsProps = SelectionHandler & { communityId: string; query: 
 
 export function MentionSuggestions({ communityId, query, onSelect }: MentionSuggestionsProps) {
   const { profile } = useSession();
-  const filter = { communityId, query, limit: SUGGESTION_COUNT + 1 };
-  const { data, error } = useListMembersInfiniteQuery(filter);
+  const { data, error } = useListMembersInfiniteQuery({ communityId, query });
   if (error) return <Caption>{describeError(error)}</Caption>;
+
+  // The directory also matches the middle of a word, so "Ir" finds Girard as well as Irina.
+  const getRank = ({ displayName }: Member) =>
+    ` ${displayName}`.toLowerCase().includes(` ${query}`.toLowerCase()) ? 0 : 1;
 
   return (
     <View aria-live="polite">
       {flattenPages(data)
         .filter(({ userId }) => userId !== profile?.id)
+        .sort((first, second) => getRank(first) - getRank(second))
         .slice(0, SUGGESTION_COUNT)
         .map((member) => (
           <Suggestion key={member.userId} member={member} onSelect={onSelect} />

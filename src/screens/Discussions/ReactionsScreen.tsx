@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useListReactionsInfiniteQuery } from '../../api/conversation';
 import { flattenPages } from '../../api/paging';
 import type { ReactionResponse } from '../../api/schema';
@@ -7,21 +8,20 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
-import { AppText } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
-import { REACTION_EMOJIS } from './reactionEmojis';
+import { ReactionIcon } from './ReactionIcon';
 
 export function ReactionsScreen({ route }: ScreenProps<'Reactions'>) {
   const { t } = useTranslation();
   const query = useListReactionsInfiniteQuery(route.params.postId);
 
   function renderReaction({ user, kind }: ReactionResponse) {
-    const emoji = (
-      <AppText variant="title" role="img" aria-label={t(`reactions.kinds.${kind}`)}>
-        {REACTION_EMOJIS[kind]}
-      </AppText>
+    const icon = (
+      <View accessible role="img" aria-label={t(`reactions.kinds.${kind}`)}>
+        <ReactionIcon kind={kind} size={24} />
+      </View>
     );
-    return <PersonRow user={user} trailing={emoji} />;
+    return <PersonRow user={user} trailing={icon} />;
   }
 
   return (
