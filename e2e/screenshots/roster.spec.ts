@@ -1,6 +1,6 @@
 import { createCommunity } from '../support/factories';
 import { pickFiles } from '../support/files';
-import { signIn } from '../support/navigation';
+import { openSignInLink } from '../support/navigation';
 import { buildCsvFile } from '../support/roster';
 import { createUser } from '../support/users';
 import { captureScreens } from './captureScreens';
@@ -35,7 +35,7 @@ captureScreens('roster', async (driver) => {
   await closeOverlay();
   await goBack();
   await pickFiles(page, t('roster.import'), RESIDENTS_FILE);
-  await pressControl('Rent');
+  await pressControl('1,240');
   await pressControl(t('rosterFields.skip'), 'radio');
   await captureScreen('roster-import');
 });
@@ -48,8 +48,7 @@ captureScreens(
     const newcomer = await createUser(page.request, 'Ana');
     const entry = { displayName: 'Ana García', household: '4B', email: newcomer.email };
     await organizer.api.post(`/communities/${id}/roster`, entry);
-    await signIn(page, newcomer);
-    await pressControl(t('communities.joinOrCreate'));
+    await openSignInLink(page, newcomer);
     await fillField(t('invites.code'), inviteCode ?? '');
     await page.getByText(t('rosterMatch.title')).waitFor();
     await captureScreen('roster-match');

@@ -73,7 +73,7 @@ def build_entry(resident: Resident) -> RosterEntry:
 
 
 async def seed_cooperative(session: AsyncSession) -> None:
-    community = await seed_root_community(session, MAPLE_COURT, "M4PL3CRT")
+    community = await seed_root_community(session, MAPLE_COURT, "M4PX3CRT")
     community.requires_approval = True
     new_users = [
         User(id=derive_id(resident.name), email=resident.email, display_name=resident.name)
