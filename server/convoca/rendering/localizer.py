@@ -42,9 +42,6 @@ class Localizer:
     def format_number(self, value: float | Decimal) -> str:
         return numbers.format_decimal(value, locale=self.language, decimal_quantization=False)
 
-    def format_percent(self, fraction: float | Decimal) -> str:
-        return numbers.format_percent(fraction, locale=self.language)
-
     def format_list(self, items: Sequence[str]) -> str:
         return lists.format_list(items, locale=self.language)
 

@@ -1,4 +1,4 @@
-.poster { text-align: center; }
+.poster { text-align: center; text-wrap: balance; }
 .poster p { margin: 0; }
 .wordmark { display: flex; align-items: center; justify-content: center; gap: 6pt; color: var(--brand); font-size: 15pt; font-weight: 700; }
 .wordmark .logo { width: 22pt; }
