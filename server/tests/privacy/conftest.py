@@ -4,6 +4,7 @@ import pytest
 
 from tests.polls.elections.support import ElectionDriver
 from tests.support.factory import Account
+from tests.support.roster import RosterClient
 
 COMMUNITY_RESOURCES = [
     "announcements",
@@ -96,6 +97,14 @@ async def create_moderation_activity(factory, community, account, member):
     )
 
 
+async def create_roster_activity(factory, community, account):
+    roster = RosterClient(factory, community)
+    other_entry = await roster.create_entry()
+    await roster.link_entry(other_entry, account)
+    await roster.link_entry(other_entry, None)
+    await roster.link_entry(await roster.create_entry("Zuleika Quist", household="4B"), account)
+
+
 async def create_settings_activity(factory, community, account):
     path = f"/communities/{community.id}"
     quiet_window = {"quietStart": "22:00", "quietEnd": "07:00", "timeZone": "Europe/Paris"}
@@ -130,6 +139,7 @@ async def activity(factory, community, member):
     ]
     await create_teller_activity(factory, community, account)
     await create_moderation_activity(factory, community, account, member)
+    await create_roster_activity(factory, community, account)
     await create_settings_activity(factory, community, account)
     return Activity(account, paths)
 

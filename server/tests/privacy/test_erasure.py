@@ -19,6 +19,8 @@ COLUMNS_WITHOUT_USER_IDS = {
     "announcements.last_edit_id",
     "notifications.post_id",
     "notifications.ref_id",
+    "roster_entries.household_id",
+    "roster_entries.import_key",
     "threads.subject_id",
 }
 

@@ -19,6 +19,8 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
     assert {name: len(value) for name, value in export.items() if isinstance(value, list)} == {
         "memberships": 2,
         "joinRequests": 1,
+        "rosterEntries": 1,
+        "rosterRejections": 1,
         "announcements": 1,
         "acknowledgements": 1,
         "threads": 2,
