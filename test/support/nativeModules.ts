@@ -31,6 +31,7 @@ export const nativeModules = {
 };
 
 Object.assign(NativeModules, {
+  Linking: { addListener: jest.fn(), removeListeners: jest.fn() },
   RNCDatePicker: nativeModules.RNCDatePicker,
   RNCTimePicker: nativeModules.RNCTimePicker,
   RNCMaterialDatePicker: {},
