@@ -16,9 +16,10 @@ const UNTRANSPILED_PACKAGES = [
 // These hold the code that differs between the platforms. The other tests run under iOS only.
 const ANDROID_TEST_PATTERNS = [
   '<rootDir>/test/App.test.tsx',
+  '<rootDir>/test/**/*.test.android.{ts,tsx}',
   '<rootDir>/test/{adapters,components,navigations}/**/*.test.{ts,tsx}',
   '<rootDir>/test/screens/{Auth,Servers}/**/*.test.{ts,tsx}',
-  '<rootDir>/test/screens/**/{BallotSlider,CalendarFeed,JoinOrCreate}*.test.{ts,tsx}',
+  '<rootDir>/test/screens/**/{BallotSlider,JoinOrCreate}*.test.{ts,tsx}',
 ];
 
 const defineProject = (platform) => ({

@@ -50,6 +50,15 @@ async def create_content_activity(factory, community, account):
     ]
 
 
+async def create_announcement_history(factory, community, account):
+    path = f"/announcements/{(await factory.create_announcement(community))['id']}"
+    await factory.send_request("PUT", f"{path}/acknowledgement", account)
+    edit = {"title": "Lift", "body": "Fixed", "requiresAck": True, "resetAcknowledgements": True}
+    await factory.send_request("PUT", path, account, json=edit)
+    deleted_id = (await factory.create_announcement(community))["id"]
+    await factory.send_request("DELETE", f"/announcements/{deleted_id}", account)
+
+
 async def create_conversation_activity(factory, community, account, member):
     image = await factory.upload_image(community)
     thread_id = (await factory.create_thread(community, imageIds=[image["id"]]))["id"]
@@ -138,6 +147,7 @@ async def activity(factory, community, member):
         "/notifications",
     ]
     await create_teller_activity(factory, community, account)
+    await create_announcement_history(factory, own_community, account)
     await create_moderation_activity(factory, community, account, member)
     await create_roster_activity(factory, community, account)
     await create_settings_activity(factory, community, account)
