@@ -43,6 +43,17 @@ describe('a state of version 1', () => {
     });
   });
 
+  it("gives a poll draft's options an empty description", async () => {
+    const pollDrafts = { 'poll:elm': { options: [{ label: 'Roof' }] } };
+    const json = JSON.stringify({ ...JSON.parse(VERSION_1_JSON), drafts: pollDrafts });
+
+    const { drafts } = await loadStoredJson(json);
+
+    expect(drafts['poll:elm']).toMatchObject({
+      values: { options: [{ label: 'Roof', description: '' }] },
+    });
+  });
+
   it('keeps the outbox in order', async () => {
     const { outbox } = await loadStoredJson(VERSION_1_JSON);
 
