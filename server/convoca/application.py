@@ -21,6 +21,7 @@ from convoca.delivery.dispatcher import run_dispatcher
 from convoca.delivery.handlers import DeliveryContext
 from convoca.discussions.router import router as discussions_router
 from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
+from convoca.events.attendance_router import router as attendance_router
 from convoca.events.ical_router import router as ical_router
 from convoca.events.router import router as events_router
 from convoca.files.router import router as files_router
@@ -64,6 +65,7 @@ ROUTERS = [
     paper_ballots_router,
     discussions_router,
     events_router,
+    attendance_router,
     ical_router,
     files_router,
     images_router,

@@ -16,7 +16,7 @@ from convoca.core.database import SessionFactory
 from convoca.core.jobs import BatchJob, ItemJob, Job
 from convoca.core.logs import log_error_without_message
 from convoca.discussions.mentions import index_mentioned_names, select_post_ids_with_outdated_names
-from convoca.events.service import select_event_ids_due_for_reminder, send_event_reminder
+from convoca.events.reminders import select_event_ids_due_for_reminder, send_event_reminder
 from convoca.files.attachments import delete_unused_attachments
 from convoca.files.deletion import delete_stored_bytes
 from convoca.images.deletion import delete_ownerless_images

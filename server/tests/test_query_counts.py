@@ -25,6 +25,7 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/communities/{community_id}/search": {"query": "repair"},
     "/communities/{community_id}/threads": {},
     "/events/{event_id}/attendees": {},
+    "/events/{event_id}/unanswered-members": {},
     "/me/blocks": {},
     "/me/join-requests": {},
     "/me/moderation-actions": {},

@@ -15,6 +15,7 @@ export function buildNotification(
     communityName: 'Elm St Tenants',
     title: 'Water off Tuesday',
     authorName: null,
+    taskTitles: [],
     createdAt: '2027-01-08T13:00:00Z',
     readAt: null,
     ...overrides,

@@ -17,7 +17,7 @@ const SEAT_FREED: RsvpCountsEvent = {
   type: 'rsvp.changed',
   communityId: 'elm',
   refId: 'meeting',
-  counts: { goingCount: 1, maybeCount: 0, noCount: 1 },
+  counts: { goingCount: 1, maybeCount: 0, guestCount: 0, waitlistCount: 0, noCount: 1 },
 };
 const ELEVENTH_BALLOT: PollCountsEvent = {
   type: 'poll.updated',

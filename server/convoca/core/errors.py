@@ -76,6 +76,12 @@ class ErrorCode(StrEnum):
     EVENT_FULL = auto()
     EVENT_CANCELLED = auto()
     EVENT_ENDED = auto()
+    EVENT_STARTED = auto()
+    EVENT_IN_USE = auto()
+    TOO_MANY_GUESTS = auto()
+    TOO_MANY_OCCURRENCES = auto()
+    NO_OCCURRENCES = auto()
+    TASK_FULL = auto()
     CALENDAR_FEED_DISABLED = auto()
 
     FILE_TOO_LARGE = auto()

@@ -14,6 +14,8 @@ class RsvpCounts(ResponseModel):
     going_count: int
     maybe_count: int
     no_count: int
+    guest_count: int
+    waitlist_count: int
 
 
 class RsvpCountsEvent(CounterEvent):

@@ -7,17 +7,16 @@ from fastapi import APIRouter, Query
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page
-from convoca.events import queries, rsvps, service
+from convoca.events import deletion, details, editing, queries, service
+from convoca.events.recurrence import list_rule_dates
 from convoca.events.schemas import (
-    AttendeeQuery,
     EventCreate,
     EventDetail,
     EventListQuery,
     EventSummary,
     EventUpdate,
-    RsvpRequest,
 )
-from convoca.users.schemas import UserSummary
+from convoca.events.series_schemas import RecurrencePreview, RecurrencePreviewRequest, SeriesScope
 
 router = APIRouter(tags=["events"])
 
@@ -37,42 +36,51 @@ async def create_event(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID, request: EventCreate
 ) -> EventDetail:
     await service.create_event(session, actor=actor, community_id=community_id, request=request)
-    return await queries.get_event(session, actor=actor, event_id=request.id)
+    return await details.get_event(session, actor=actor, event_id=request.id)
 
 
 @router.get("/events/{event_id}")
 async def get_event(session: DatabaseSession, actor: CurrentActor, event_id: UUID) -> EventDetail:
-    return await queries.get_event(session, actor=actor, event_id=event_id)
+    return await details.get_event(session, actor=actor, event_id=event_id)
 
 
 @router.put("/events/{event_id}")
 async def update_event(
-    session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: EventUpdate
+    session: DatabaseSession,
+    actor: CurrentActor,
+    event_id: UUID,
+    request: EventUpdate,
+    scope: SeriesScope = SeriesScope.THIS,
 ) -> EventDetail:
-    await service.update_event(session, actor=actor, event_id=event_id, request=request)
-    return await queries.get_event(session, actor=actor, event_id=event_id)
+    await editing.update_event(
+        session, actor=actor, event_id=event_id, request=request, scope=scope
+    )
+    return await details.get_event(session, actor=actor, event_id=event_id)
 
 
 @router.post("/events/{event_id}/cancel")
 async def cancel_event(
-    session: DatabaseSession, actor: CurrentActor, event_id: UUID
-) -> EventDetail:
-    await service.cancel_event(session, actor=actor, event_id=event_id)
-    return await queries.get_event(session, actor=actor, event_id=event_id)
-
-
-@router.put("/events/{event_id}/rsvp")
-async def set_rsvp(
-    session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: RsvpRequest
-) -> EventSummary:
-    return await rsvps.set_rsvp(session, actor=actor, event_id=event_id, request=request)
-
-
-@router.get("/events/{event_id}/attendees")
-async def list_attendees(
     session: DatabaseSession,
     actor: CurrentActor,
     event_id: UUID,
-    query: Annotated[AttendeeQuery, Query()],
-) -> Page[UserSummary]:
-    return await queries.list_attendees(session, actor=actor, event_id=event_id, query=query)
+    scope: SeriesScope = SeriesScope.THIS,
+) -> EventDetail:
+    await editing.cancel_event(session, actor=actor, event_id=event_id, scope=scope)
+    return await details.get_event(session, actor=actor, event_id=event_id)
+
+
+@router.delete("/events/{event_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_event(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    event_id: UUID,
+    scope: SeriesScope = SeriesScope.THIS,
+) -> None:
+    await deletion.delete_event(session, actor=actor, event_id=event_id, scope=scope)
+
+
+@router.post("/recurrence-preview")
+async def preview_recurrence(
+    _actor: CurrentActor, request: RecurrencePreviewRequest
+) -> RecurrencePreview:
+    return RecurrencePreview(dates=list_rule_dates(request.recurrence, request.start_date))

@@ -1,6 +1,6 @@
 from datetime import UTC, date, datetime, time, timedelta
-from typing import Annotated, Self
-from uuid import UUID
+from typing import Annotated, Literal, Self
+from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
@@ -8,6 +8,9 @@ from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
 from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
+from convoca.events.series_schemas import Recurrence, SeriesSummary
+from convoca.files.attachments import MAX_ATTACHMENT_COUNT
+from convoca.files.schemas import FileMetadata
 from convoca.models.events import EventStatus, RsvpAnswer
 from convoca.texts.schemas import (
     TranslatableDetail,
@@ -19,7 +22,9 @@ from convoca.users.schemas import UserSummary
 
 # A calendar date ends last in UTC-12.
 LAST_UTC_OFFSET_MINUTES = -720
+MAX_GUEST_COUNT = 20
 
+RequestedAnswer = Literal[RsvpAnswer.GOING, RsvpAnswer.MAYBE, RsvpAnswer.NO]
 UtcOffsetMinutes = Annotated[
     int, Field(ge=-840, le=840, description="The viewer's offset. It positions all-day events.")
 ]
@@ -39,10 +44,23 @@ class EventTranslationRequest(EventTextRequest, TranslationRequest):
     """Readers get the original of an empty location or description."""
 
 
+class TaskRequest(RequestModel):
+    id: UUID = Field(default_factory=uuid4, description="An edit keeps the sign-ups of this id.")
+    title: SingleLine = Field(min_length=1, max_length=80)
+    slot_count: int = Field(default=1, ge=1, le=50)
+
+
 class EventContent(EventTextRequest, TranslatableRequest[EventTranslationRequest]):
     """A timed event needs startsAt and endsAt. An all-day event needs startDate and endDate."""
 
     capacity: int | None = Field(default=None, ge=1, le=100_000)
+    max_guests_per_member: int | None = Field(
+        default=None, ge=0, le=MAX_GUEST_COUNT, description="If omitted, an edit keeps the limit."
+    )
+    tasks: list[TaskRequest] | None = Field(
+        default=None, max_length=20, description="If omitted, an edit keeps the tasks."
+    )
+    attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
     all_day: bool = False
     starts_at: Instant | None = None
     ends_at: Instant | None = None
@@ -64,15 +82,24 @@ class EventContent(EventTextRequest, TranslatableRequest[EventTranslationRequest
             raise ValueError("endsAt must be after startsAt, and endDate not before startDate")
         return self
 
+    @model_validator(mode="after")
+    def require_distinct_task_ids(self) -> Self:
+        if self.tasks and len({task.id for task in self.tasks}) < len(self.tasks):
+            raise ValueError("tasks must have distinct ids")
+        return self
+
 
 class EventCreate(EventContent, IdempotentRequest):
+    recurrence: Recurrence | None = Field(
+        default=None, description="Creates a series, whose first occurrence gets the id."
+    )
     poll_id: UUID | None = Field(
         default=None, description="A closed poll of the same community that has no scheduled event."
     )
 
 
 class EventUpdate(EventContent, VersionedRequest):
-    pass
+    removed_attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
 
 
 class EventListQuery(PageRequest):
@@ -85,9 +112,30 @@ class AttendeeQuery(PageRequest):
     answer: RsvpAnswer = RsvpAnswer.GOING
 
 
-class RsvpRequest(RequestModel):
-    answer: RsvpAnswer
+class PartyRequest(RequestModel):
+    guest_count: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_GUEST_COUNT,
+        description="If omitted, a member who is going or waitlisted keeps their guests.",
+    )
     utc_offset_minutes: UtcOffsetMinutes = LAST_UTC_OFFSET_MINUTES
+
+
+class RsvpRequest(PartyRequest):
+    answer: RequestedAnswer
+
+
+class Attendee(UserSummary):
+    guest_count: int = 0
+
+
+class TaskResponse(ResponseModel):
+    id: UUID
+    title: str
+    slot_count: int
+    volunteers: list[UserSummary]
+    is_signed_up: bool
 
 
 class EventSummary(ResponseModel):
@@ -106,7 +154,11 @@ class EventSummary(ResponseModel):
     going_count: int
     maybe_count: int
     no_count: int
+    guest_count: int = Field(description="Counts toward the capacity, together with goingCount.")
+    waitlist_count: int
     my_answer: RsvpAnswer | None
+    my_guest_count: int
+    waitlist_position: int | None = Field(description="The viewer's, starting at 1.")
 
 
 class EventTextResponse(ResponseModel):
@@ -126,7 +178,15 @@ class EventDetail(EventSummary, TranslatableDetail[EventTextResponse, EventTrans
     reply_count: int
     has_ended: bool
     can_manage: bool
+    can_delete: bool
+    can_remind: bool
+    can_export_attendees: bool
+    unanswered_count: int | None = Field(description="For organizers, until the event ends.")
+    max_guests_per_member: int
     first_attendees: list[UserSummary]
+    series: SeriesSummary | None
+    tasks: list[TaskResponse]
+    attachments: list[FileMetadata]
 
 
 class CalendarFeedResponse(ResponseModel):

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -11,20 +11,43 @@ from convoca.files.deletion import delete_files
 from convoca.files.queries import build_file_metadata, is_hidden_from
 from convoca.files.schemas import FileMetadata
 from convoca.models.announcements import Announcement
-from convoca.models.files import File
+from convoca.models.files import EventAttachment, File
 
 UNUSED_ATTACHMENT_LIFETIME = timedelta(days=30)
 MAX_ATTACHMENT_COUNT = 10
-IS_UNUSED_ATTACHMENT = and_(File.directory_path.is_(None), File.announcement_id.is_(None))
+IS_UNUSED_ATTACHMENT = and_(
+    File.directory_path.is_(None),
+    File.announcement_id.is_(None),
+    ~exists().where(EventAttachment.file_id == File.id),
+)
+
+
+def require_available_attachments(file_ids: set[UUID], *, available_ids: set[UUID]) -> None:
+    if not file_ids <= available_ids:
+        raise InvalidInputError(
+            ErrorCode.ATTACHMENT_UNAVAILABLE,
+            "attachmentIds must name attachments that this user uploaded to this community",
+        )
+
+
+def require_attachment_limit(attachment_count: int) -> None:
+    if attachment_count > MAX_ATTACHMENT_COUNT:
+        raise InvalidInputError(
+            ErrorCode.INVALID_INPUT, f"the limit is {MAX_ATTACHMENT_COUNT} attachments in total"
+        )
+
+
+async def list_visible_attachments(
+    session: AsyncSession, actor: Actor, condition: ColumnElement[bool]
+) -> list[FileMetadata]:
+    files = await session.scalars(select(File).where(condition).order_by(File.created_at))
+    return [build_file_metadata(actor, file) for file in files if not is_hidden_from(actor, file)]
 
 
 async def list_attachments(
     session: AsyncSession, actor: Actor, announcement_id: UUID
 ) -> list[FileMetadata]:
-    files = await session.scalars(
-        select(File).where(File.announcement_id == announcement_id).order_by(File.created_at)
-    )
-    return [build_file_metadata(actor, file) for file in files if not is_hidden_from(actor, file)]
+    return await list_visible_attachments(session, actor, File.announcement_id == announcement_id)
 
 
 async def list_attachment_ids(session: AsyncSession, announcement_id: UUID) -> set[UUID]:
@@ -46,15 +69,8 @@ async def add_attachments(
         .values(announcement_id=announcement.id)
         .returning(File.id)
     )
-    if file_ids != set(attached_ids):
-        raise InvalidInputError(
-            ErrorCode.ATTACHMENT_UNAVAILABLE,
-            "attachmentIds must name attachments that this user uploaded to this community",
-        )
-    if len(await list_attachment_ids(session, announcement.id)) > MAX_ATTACHMENT_COUNT:
-        raise InvalidInputError(
-            ErrorCode.INVALID_INPUT, f"the limit is {MAX_ATTACHMENT_COUNT} attachments in total"
-        )
+    require_available_attachments(file_ids, available_ids=set(attached_ids))
+    require_attachment_limit(len(await list_attachment_ids(session, announcement.id)))
 
 
 async def delete_unused_attachments(session: AsyncSession) -> None:

@@ -14,7 +14,7 @@ from convoca.core.pagination import Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Membership, Role
-from convoca.models.files import File, FileView
+from convoca.models.files import EventAttachment, File, FileView
 from convoca.models.moderation import TargetType
 from convoca.users.schemas import summarize_user
 
@@ -59,9 +59,13 @@ def build_file_metadata(actor: Actor, file: File) -> FileMetadata:
     )
 
 
+async def is_attached_to_event(session: AsyncSession, file_id: UUID) -> bool:
+    return bool(await session.scalar(select(exists().where(EventAttachment.file_id == file_id))))
+
+
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
     if file.announcement_id is None:
-        return file.uploader_id == actor.id
+        return file.uploader_id == actor.id or await is_attached_to_event(session, file.id)
     announcement = await get_deletable_row(session, Announcement, file.announcement_id)
     return announcement.status is AnnouncementStatus.PUBLISHED or can_see_hidden_content(
         actor, file.community_id, announcement.author_id

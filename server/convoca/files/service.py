@@ -17,7 +17,12 @@ from convoca.files.directories import (
     set_file_location,
 )
 from convoca.files.executables import has_executable_extension
-from convoca.files.queries import build_file_metadata, can_manage_entry, get_readable_file
+from convoca.files.queries import (
+    build_file_metadata,
+    can_manage_entry,
+    get_readable_file,
+    is_attached_to_event,
+)
 from convoca.files.schemas import FileMetadata, FileUpdate
 from convoca.models.communities import Community
 from convoca.models.files import File, FileView
@@ -64,9 +69,10 @@ async def update_file(
 
 async def delete_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> None:
     file = await lock_managed_file(session, actor, file_id)
-    if file.announcement_id is not None:
+    if file.announcement_id is not None or await is_attached_to_event(session, file_id):
         raise ConflictError(
-            ErrorCode.CONTENT_UNAVAILABLE, f"file_id={file_id} is attached; edit its announcement"
+            ErrorCode.CONTENT_UNAVAILABLE,
+            f"file_id={file_id} is attached to an announcement or event",
         )
 
     await delete_files(session, File.id == file_id)

@@ -18,7 +18,7 @@ from convoca.communities.members import (
 from convoca.communities.queries import can_join, list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from convoca.events.feeds import revoke_feeds
-from convoca.events.rsvps import release_future_rsvps
+from convoca.events.releases import release_future_rsvps
 from convoca.files.deletion import delete_files
 from convoca.images.deletion import delete_images
 from convoca.models.communities import Community, Membership, Role

@@ -1,9 +1,10 @@
 from datetime import date, datetime, timedelta
 from enum import StrEnum, auto
-from typing import NamedTuple
+from typing import NamedTuple, TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Select, Text, Uuid, column, func, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from convoca.core.formatted_text import convert_to_plain_text
@@ -11,6 +12,7 @@ from convoca.models.base import (
     Base,
     CommunityId,
     CreationTime,
+    PrimaryKey,
     UserId,
 )
 from convoca.models.discussions import ThreadSubject
@@ -26,12 +28,44 @@ class RsvpAnswer(StrEnum):
     GOING = auto()
     MAYBE = auto()
     NO = auto()
+    WAITLISTED = auto()
+
+
+class Frequency(StrEnum):
+    WEEKLY = auto()
+    MONTHLY = auto()
+
+
+class MonthlyPattern(StrEnum):
+    DATE = auto()
+    WEEKDAY = auto()
+    LAST_WEEKDAY = auto()
+
+
+class StoredTask(TypedDict):
+    # The same in every occurrence of a series.
+    id: str
+    title: str
+    slot_count: int
 
 
 class EventText(NamedTuple):
     title: str
     location: str
     description: str
+
+
+class EventSeries(Base):
+    """Groups ordinary events. Their dates are expanded once, when the series is created."""
+
+    __tablename__ = "event_series"
+
+    id: Mapped[PrimaryKey]
+    community_id: Mapped[CommunityId] = mapped_column(index=True)
+    frequency: Mapped[Frequency]
+    interval: Mapped[int]
+    monthly_pattern: Mapped[MonthlyPattern]
+    time_zone: Mapped[str]
 
 
 class Event(ThreadSubject, Base):
@@ -49,7 +83,15 @@ class Event(ThreadSubject, Base):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     all_day: Mapped[bool] = mapped_column(default=False)
+    # Limits going_count and guest_count together.
     capacity: Mapped[int | None]
+    max_guests_per_member: Mapped[int] = mapped_column(default=0, server_default="0")
+    tasks: Mapped[list[StoredTask]] = mapped_column(JSONB, default=list, server_default="[]")
+    series_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("event_series.id", ondelete="CASCADE"), index=True
+    )
+    # An occurrence's date in its series, which moving this event alone does not change.
+    planned_date: Mapped[date | None]
     # The poll that this event was created from.
     poll_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("polls.id", ondelete="SET NULL"), index=True
@@ -58,6 +100,11 @@ class Event(ThreadSubject, Base):
     going_count: Mapped[int] = mapped_column(default=0)
     maybe_count: Mapped[int] = mapped_column(default=0)
     no_count: Mapped[int] = mapped_column(default=0)
+    # The guests of the members who are going.
+    guest_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    waitlist_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    last_rsvp_number: Mapped[int] = mapped_column(default=0, server_default="0")
+    rsvps_requested_at: Mapped[datetime | None]
     # The iCalendar SEQUENCE.
     sequence: Mapped[int] = mapped_column(default=0)
     # NULL when no reminder is pending.
@@ -94,14 +141,44 @@ class Event(ThreadSubject, Base):
 
 class Rsvp(Base):
     __tablename__ = "rsvps"
-    __table_args__ = (Index(None, "event_id", "answer", "answered_at", "user_id"),)
+    __table_args__ = (Index(None, "event_id", "answer", "number", "user_id"),)
 
     event_id: Mapped[UUID] = mapped_column(
         ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
     answer: Mapped[RsvpAnswer]
+    # 0 unless the member is going or waitlisted.
+    guest_count: Mapped[int] = mapped_column(server_default="0")
+    # Orders an event's answers, and so its waitlist, regardless of the workers' clocks.
+    number: Mapped[int] = mapped_column(server_default="0")
     answered_at: Mapped[CreationTime]
+
+
+class TaskSignup(Base):
+    __tablename__ = "task_signups"
+
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
+    )
+    task_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[CreationTime]
+
+
+def select_signup_titles() -> Select[str]:
+    """Select the title of the task of each `TaskSignup`."""
+    task = (
+        func.jsonb_to_recordset(Event.tasks)
+        .table_valued(column("id", Uuid), column("title", Text))
+        .render_derived(with_types=True)
+    )
+    return (
+        select(task.c.title)
+        .select_from(TaskSignup)
+        .join(Event)
+        .join(task, task.c.id == TaskSignup.task_id)
+    )
 
 
 class CalendarFeed(Base):

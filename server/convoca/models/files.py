@@ -44,6 +44,17 @@ class File(Searchable, Base):
     uploader: Mapped[User | None] = relationship(lazy="joined")
 
 
+class EventAttachment(Base):
+    __tablename__ = "event_attachments"
+
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
+    )
+    file_id: Mapped[UUID] = mapped_column(
+        ForeignKey("files.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 class Directory(Searchable, Base):
     """A directory of the file store. The root directory, "/", has no row."""
 

@@ -37,6 +37,10 @@ EMAILED_KINDS = [
     *EMAILED_POLL_KINDS,
     NotificationKind.EVENT_CHANGED,
     NotificationKind.EVENT_CANCELLED,
+    NotificationKind.SERIES_CHANGED,
+    NotificationKind.SERIES_CANCELLED,
+    NotificationKind.WAITLIST_PROMOTED,
+    NotificationKind.RSVP_REQUESTED,
 ]
 
 

@@ -11,6 +11,7 @@ from convoca.core.locks import lock_row
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.models.communities import Community
 from convoca.models.discussions import Post, PostStatus
+from convoca.models.events import TaskSignup, select_signup_titles
 from convoca.models.files import File
 from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
@@ -27,6 +28,15 @@ POST_AUTHOR_NAME = (
     .where(Post.id == Notification.post_id, Post.status == PostStatus.VISIBLE)
     .scalar_subquery()
 )
+TASK_TITLES = func.array(
+    select_signup_titles()
+    .where(
+        Notification.kind == NotificationKind.EVENT_REMINDER,
+        TaskSignup.event_id == Notification.ref_id,
+        TaskSignup.user_id == Notification.user_id,
+    )
+    .scalar_subquery()
+)
 
 
 async def list_notifications(
@@ -38,6 +48,7 @@ async def list_notifications(
             func.coalesce(Notification.community_name, Community.name).label("visible_name"),
             TARGET_TITLE.label("title"),
             POST_AUTHOR_NAME.label("author_name"),
+            TASK_TITLES.label("task_titles"),
         )
         .join(Community, Community.id == Notification.community_id)
         .where(Notification.user_id == actor.id, IS_VISIBLE)
@@ -62,10 +73,11 @@ async def list_notifications(
             community_name=community_name,
             title=title,
             author_name=author_name,
+            task_titles=task_titles,
             created_at=notification.created_at,
             read_at=notification.read_at,
         )
-        for notification, community_name, title, author_name in result.rows
+        for notification, community_name, title, author_name, task_titles in result.rows
     ]
     return Page(items=items, next_cursor=result.next_cursor)
 

@@ -41,6 +41,10 @@ KINDS_BY_REF_TYPE = {
         NotificationKind.EVENT_CHANGED,
         NotificationKind.EVENT_CANCELLED,
         NotificationKind.EVENT_REMINDER,
+        NotificationKind.SERIES_CHANGED,
+        NotificationKind.SERIES_CANCELLED,
+        NotificationKind.WAITLIST_PROMOTED,
+        NotificationKind.RSVP_REQUESTED,
     ],
     RefType.THREAD: [
         NotificationKind.THREAD_CREATED,

@@ -26,6 +26,7 @@ class NotificationResponse(ResponseModel):
     community_name: str
     title: str = Field(description="Title of the target. Empty if the target has none.")
     author_name: str | None = Field(description="Author of the post that postId names.")
+    task_titles: list[str] = Field(description="The recipient's tasks, in an event reminder.")
     created_at: datetime
     read_at: datetime | None
 

@@ -9,7 +9,7 @@ from convoca.models.announcements import Announcement
 from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.conversation import Reaction, ThreadSubscription, UserBlock
 from convoca.models.discussions import Post, Thread
-from convoca.models.events import Event, Rsvp
+from convoca.models.events import Event, Rsvp, TaskSignup
 from convoca.models.files import File
 from convoca.models.images import Image
 from convoca.models.moderation import Appeal, Report
@@ -122,7 +122,12 @@ def select_personal_records(user_id: UUID) -> Sections:
         "pollAddenda": select(
             PollAddendum.poll_id, PollAddendum.text, PollAddendum.created_at
         ).filter_by(author_id=user_id),
-        "rsvps": select(Rsvp.event_id, Rsvp.answer, Rsvp.answered_at).filter_by(user_id=user_id),
+        "rsvps": select(Rsvp.event_id, Rsvp.answer, Rsvp.guest_count, Rsvp.answered_at).filter_by(
+            user_id=user_id
+        ),
+        "taskSignups": select(
+            TaskSignup.event_id, TaskSignup.task_id, TaskSignup.created_at
+        ).filter_by(user_id=user_id),
         "reports": select(
             Report.target_type, Report.reason, Report.note, Report.created_at
         ).filter_by(reporter_id=user_id),

@@ -17,16 +17,17 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR, distinct_on
 
 from convoca.announcements.queries import IS_PUBLISHED
 from convoca.authorization.filters import match_ids
+from convoca.core.clock import get_current_time
 from convoca.core.formatted_text import TextFormat, convert_to_plain_text
 from convoca.discussions.mentions import render_mentions
 from convoca.discussions.read_state import IS_VISIBLE_POST
 from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
-from convoca.models.events import Event
+from convoca.models.events import Event, EventStatus
 from convoca.models.files import Directory, File
 from convoca.models.polls import Poll
 from convoca.models.translations import Translatable
@@ -122,7 +123,30 @@ def select_poll_matches(terms: SearchTerms, language: Language | None) -> MatchS
     ).where(match_vector(Poll.search_vector, terms.every_word))
 
 
-def select_event_matches(terms: SearchTerms, language: Language | None) -> MatchSelect:
+def select_matching_event_ids(terms: SearchTerms, community_ids: list[UUID]) -> Select[UUID]:
+    """Of a series, select only the next matching occurrence, or else the closest one."""
+    now = get_current_time()
+    series_key = func.coalesce(Event.series_id, Event.id)
+    return (
+        select(Event.id)
+        .where(
+            match_ids(Event.community_id, community_ids),
+            match_vector(Event.search_vector, terms.every_word),
+        )
+        .ext(distinct_on(series_key))
+        .order_by(
+            series_key,
+            Event.status == EventStatus.CANCELLED,
+            Event.ends_at <= now,
+            func.greatest(Event.starts_at - now, now - Event.starts_at),
+        )
+        .correlate(None)
+    )
+
+
+def select_event_matches(
+    terms: SearchTerms, language: Language | None, community_ids: list[UUID]
+) -> MatchSelect:
     return select_matches(
         SearchResultType.EVENT,
         Event,
@@ -130,7 +154,7 @@ def select_event_matches(terms: SearchTerms, language: Language | None) -> Match
         created_at=Event.created_at,
         location=Event.translate_column(Event.location, language),
         body=Event.translate_column(Event.description, language),
-    ).where(match_vector(Event.search_vector, terms.every_word))
+    ).where(Event.id.in_(select_matching_event_ids(terms, community_ids)))
 
 
 def select_file_matches(terms: SearchTerms) -> MatchSelect:

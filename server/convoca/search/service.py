@@ -32,12 +32,15 @@ def select_page(
 
 
 def list_match_statements(
-    terms: SearchTerms, language: Language | None, candidate_thread_ids: set[UUID] | None
+    terms: SearchTerms,
+    language: Language | None,
+    community_ids: list[UUID],
+    candidate_thread_ids: set[UUID] | None,
 ) -> list[MatchSelect]:
     return [
         queries.select_announcement_matches(terms, language),
         queries.select_poll_matches(terms, language),
-        queries.select_event_matches(terms, language),
+        queries.select_event_matches(terms, language, community_ids),
         queries.select_file_matches(terms),
         queries.select_directory_matches(terms),
         queries.select_thread_matches(terms, language, candidate_thread_ids),
@@ -66,7 +69,7 @@ async def search_community(
 
     await session.execute(CONFIGURE_PLANNER)
     statements = list_match_statements(
-        terms, actor.language, await find_candidate_thread_ids(session, terms)
+        terms, actor.language, community_ids, await find_candidate_thread_ids(session, terms)
     )
     # Each type has its own limit, so that a frequent word is not looked up in every item.
     pages = union_all(

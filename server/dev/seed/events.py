@@ -2,9 +2,10 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.events.editing import cancel_event
 from convoca.events.rsvps import set_rsvp
-from convoca.events.schemas import EventContent, EventCreate, RsvpRequest
-from convoca.events.service import cancel_event, create_event
+from convoca.events.schemas import EventContent, EventCreate, RequestedAnswer, RsvpRequest
+from convoca.events.service import create_event
 from convoca.models.events import RsvpAnswer
 from dev.seed.clock import backdate_clock, get_local_date, get_local_time
 from dev.seed.communities import ELM_STREET, OAK_SCHOOL, REPAIRS_TEAM, CommunitySeed
@@ -121,11 +122,12 @@ EVENTS = [
 
 async def seed_rsvps(session: AsyncSession, seed: EventSeed) -> None:
     title = seed.content.title
-    answers = (
-        [RsvpAnswer.GOING] * seed.going_count
-        + [RsvpAnswer.MAYBE] * seed.maybe_count
-        + [RsvpAnswer.NO] * seed.no_count
-    )
+    counts: dict[RequestedAnswer, int] = {
+        RsvpAnswer.GOING: seed.going_count,
+        RsvpAnswer.MAYBE: seed.maybe_count,
+        RsvpAnswer.NO: seed.no_count,
+    }
+    answers = [answer for answer, count in counts.items() for _ in range(count)]
     if seed.are_test_logins_going:
         for actor in seed.community.list_test_logins():
             await set_rsvp(

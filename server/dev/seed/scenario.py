@@ -15,6 +15,7 @@ from dev.seed.notifications import cancel_pending_pushes, mark_old_notifications
 from dev.seed.polls.elections import seed_elections
 from dev.seed.polls.paper_polls import seed_paper_polls
 from dev.seed.polls.service import seed_polls
+from dev.seed.series import seed_series
 from dev.seed.users import seed_users
 
 
@@ -32,6 +33,7 @@ async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None
     await seed_elections(session, adapters.ballot_key_store)
     await seed_paper_polls(session, adapters.ballot_key_store)
     await seed_events(session)
+    await seed_series(session)
     await seed_discussions(session)
     await seed_conversation(session, adapters.file_storage)
     await seed_moderation(session)

@@ -178,7 +178,11 @@ class Scenario:
         return (await self.factory.create_post(await self.create_thread_id(), self.member))["id"]
 
     async def create_event_id(self):
-        return (await self.factory.create_event(self.community))["id"]
+        tasks = [{"id": await self.get_value("task_id"), "title": "Snacks"}]
+        return (await self.factory.create_event(self.community, tasks=tasks))["id"]
+
+    async def create_task_id(self):
+        return str(uuid4())
 
     async def create_feed_community_id(self):
         path = f"/communities/{self.community.id}"

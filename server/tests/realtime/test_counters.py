@@ -9,7 +9,13 @@ async def test_rsvp_sends_the_answer_counts(factory, open_socket, community, org
             "type": "rsvp.changed",
             "communityId": community.id,
             "refId": event["id"],
-            "counts": {"goingCount": 1, "maybeCount": 0, "noCount": 0},
+            "counts": {
+                "goingCount": 1,
+                "maybeCount": 0,
+                "noCount": 0,
+                "guestCount": 0,
+                "waitlistCount": 0,
+            },
         }
     ]
 

@@ -1,0 +1,50 @@
+from datetime import date
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from convoca.core.schemas import CalendarDate, RequestModel, ResponseModel, TimeZoneName
+from convoca.models.events import Frequency, MonthlyPattern
+
+MAX_OCCURRENCE_COUNT = 120
+
+
+class SeriesScope(StrEnum):
+    """Whether a request applies to one event, or also to the later occurrences of its series."""
+
+    THIS = auto()
+    FOLLOWING = auto()
+
+
+class Recurrence(RequestModel):
+    frequency: Frequency
+    interval: int = Field(default=1, ge=1, le=52, description="In weeks or months.")
+    weekdays: set[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default_factory=set, description="Monday is 1. Defaults to the weekday of the start."
+    )
+    monthly_pattern: MonthlyPattern = Field(
+        default=MonthlyPattern.DATE,
+        description="What each month shares with the start. A month without that date uses its "
+        "last day, and a fifth weekday counts as the last.",
+    )
+    until: CalendarDate = Field(description="Inclusive, in timeZone.")
+    time_zone: TimeZoneName
+    excluded_dates: set[CalendarDate] = Field(default_factory=set, max_length=MAX_OCCURRENCE_COUNT)
+
+
+class RecurrencePreviewRequest(RequestModel):
+    start_date: CalendarDate
+    recurrence: Recurrence
+
+
+class RecurrencePreview(ResponseModel):
+    dates: list[date] = Field(description="Includes those in excludedDates.")
+
+
+class SeriesSummary(ResponseModel):
+    id: UUID
+    frequency: Frequency
+    interval: int
+    last_date: date | None = Field(description="Of the last occurrence that is not cancelled.")
