@@ -17,7 +17,7 @@ from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
 from convoca.notifications.kinds import REF_TYPES_BY_KIND, get_category
 from convoca.notifications.schemas import NotificationResponse, UnreadCount
-from convoca.notifications.visibility import IS_VISIBLE, TARGET_TITLE
+from convoca.notifications.visibility import IS_BATCH, IS_VISIBLE, TARGET_TITLE
 
 MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=180)
@@ -118,7 +118,7 @@ async def mark_post_notifications_read(
 ) -> None:
     await session.execute(
         build_unread_update(actor)
-        .where(Notification.post_id.in_(post_ids))
+        .where(Notification.post_id.in_(post_ids), ~IS_BATCH)
         .values(read_at=get_current_time())
     )
 
