@@ -7,6 +7,7 @@ import {
   serverLost,
   serverReached,
 } from '../reducers/connectivity';
+import { selectLanguage } from '../reducers/preferences';
 import { selectToken, sessionExpired, signedOut } from '../reducers/session';
 import { type ApiFailure, describeFailure, type FailureCode } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
@@ -58,7 +59,11 @@ export async function sendRequest<Data>(
   if (!selectHasNetwork(getState())) return { error: { failureCode: 'offline' } };
 
   const token = selectToken(getState());
-  const headers = { ...buildAuthorizationHeaders(token), ...config.headers };
+  const headers = {
+    'Accept-Language': selectLanguage(getState()),
+    ...buildAuthorizationHeaders(token),
+    ...config.headers,
+  };
   try {
     const { data } = await httpClient.request<Data>({ ...config, baseURL: apiUrl, headers });
     if (!selectIsServerReachable(getState())) dispatch(serverReached());

@@ -10,13 +10,16 @@ import { runThunk } from './effects';
 
 const { getProfile, updateProfile } = accountApi.endpoints;
 
-/** The server writes e-mails and pushes, and chooses translations, by the account's language. */
+/** The server writes e-mails and pushes in the account's language. */
 function* sendLanguageChange(): SagaIterator {
   const locale: Language | null = yield select(selectUnsyncedLanguage);
   if (!locale) return;
   const { error } = yield call(runThunk, updateProfile.initiate({ locale }, { track: false }));
-  if (error) return;
-  yield put(languageSynced(locale));
+  if (!error) yield put(languageSynced(locale));
+}
+
+/** Each response holds the members' translations for the language of its request. */
+function* refetchContent(): SagaIterator {
   yield put(baseApi.util.invalidateTags(TAG_TYPES.filter((type) => type !== 'Profile')));
 }
 
@@ -35,6 +38,7 @@ export function* syncProfile(): SagaIterator {
     [languageChosen.type, connectionRestored.type, networkChanged.type],
     sendLanguageChange,
   );
+  yield takeEvery(languageChosen.type, refetchContent);
   // The subscription lasts for the session, so each invalidation of its tag refetches the profile.
   yield fork(runThunk, getProfile.initiate());
   yield call(sendLanguageChange);

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { AnnouncementDetail } from '../../src/api/schema';
+import { languageChosen } from '../../src/reducers/preferences';
 import { buildAnnouncement } from '../builders/announcements';
 import { buildManagedCommunity, buildPage } from '../builders/common';
 import { buildEvent } from '../builders/events';
 import { buildPoll } from '../builders/polls';
 import { listRequestBodies, server } from '../support/fakeServer';
 import { pressSheetButton } from '../support/openSheet';
-import { pressControl, renderScreen, typeText } from '../support/renderApp';
+import { advanceTime, pressControl, renderScreen, typeText } from '../support/renderApp';
 import { renderPoll, submitBallot } from './Polls/renderPoll';
 
 const CREATE_URL = '/communities/elm/announcements';
@@ -111,6 +112,21 @@ describe('formatting', () => {
 });
 
 describe('reading a translation', () => {
+  it('follows a change of the language on this phone', async () => {
+    const { store } = await renderAnnouncement('Announcement');
+    server
+      .onGet(ANNOUNCEMENT_URL)
+      .reply(({ headers }) => [
+        200,
+        buildAnnouncement(headers?.['Accept-Language'] === 'es' ? SPANISH : ORIGINAL),
+      ]);
+
+    await act(async () => store.dispatch(languageChosen('es')));
+    await advanceTime(500);
+
+    expect(screen.getByText('Llenen botellas.')).toBeOnTheScreen();
+  });
+
   it('shows the original on request', async () => {
     await renderAnnouncement('Announcement', {
       ...SPANISH,

@@ -1,6 +1,6 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -9,6 +9,7 @@ from fastapi import Depends, Request
 from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.accept_language import parse_accept_language
 from convoca.authorization.archives import is_writing_request
 from convoca.authorization.filters import match_ids
 from convoca.authorization.tokens import ClaimedSessionId
@@ -135,7 +136,10 @@ async def load_member_actors(
 async def get_current_actor(
     session_id: ClaimedSessionId, session: DatabaseSession, request: Request
 ) -> Actor:
-    return await load_actor(session, session_id, is_writing=is_writing_request(request))
+    actor = await load_actor(session, session_id, is_writing=is_writing_request(request))
+    # Each of a user's phones has a language of its own.
+    requested_language = parse_accept_language(request.headers.get("Accept-Language", ""))
+    return replace(actor, language=requested_language or actor.language)
 
 
 async def get_current_user(session_id: ClaimedSessionId, session: DatabaseSession) -> User:

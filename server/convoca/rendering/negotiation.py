@@ -1,30 +1,14 @@
 """Chooses a page's language and time zone from its request."""
 
-import re
 from typing import Annotated
 
 from fastapi import Depends, Header, Query
 
+from convoca.authorization.accept_language import parse_accept_language
 from convoca.authorization.actor import CurrentUser
 from convoca.core.schemas import TimeZoneName
 from convoca.models.users import Language
 from convoca.rendering.localizer import Localizer
-
-LANGUAGE_RANGE = re.compile(
-    rf"\s*(?P<language>{'|'.join(Language)})(?:-[\w-]+)?\s*"
-    r"(?:;\s*q=(?P<quality>[01](?:\.\d*)?)\s*)?"
-)
-
-
-def parse_accept_language(header: str) -> Language | None:
-    """Return the supported language with the highest quality above 0, the first one in a tie."""
-    matches = filter(None, map(LANGUAGE_RANGE.fullmatch, header.lower().split(",")))
-    best_language, best_quality = None, 0.0
-    for match in matches:
-        quality = float(match["quality"] or 1)
-        if quality > best_quality:
-            best_language, best_quality = Language(match["language"]), quality
-    return best_language
 
 
 async def get_requested_language(

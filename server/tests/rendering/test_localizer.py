@@ -2,9 +2,9 @@ from datetime import UTC, date, datetime
 
 import pytest
 
+from convoca.authorization.accept_language import parse_accept_language
 from convoca.models.users import Language
 from convoca.rendering.localizer import Localizer
-from convoca.rendering.negotiation import parse_accept_language
 
 INSTANT = datetime(2031, 3, 1, 2, 30, tzinfo=UTC)
 

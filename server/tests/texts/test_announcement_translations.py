@@ -36,6 +36,12 @@ async def test_reader_of_another_language_gets_the_original(factory, member, pat
     assert (detail["title"], detail["original"]) == ("Water off Tuesday", None)
 
 
+async def test_language_of_the_request_overrides_that_of_the_account(client, member, path):
+    response = await client.get(path, headers={"Accept-Language": "es"}, auth=member)
+
+    assert response.json()["title"] == "Corte de agua"
+
+
 async def test_list_has_a_plain_translated_excerpt(factory, community, spanish_reader, path):
     [row] = await factory.list_items(f"/communities/{community.id}/announcements", spanish_reader)
 

@@ -17,7 +17,7 @@ import { Column } from '../layout/Flex';
 import { FormattedText } from '../text/FormattedText';
 import { type FormatCommand, FormattingToolbar } from './FormattingToolbar';
 
-type InputProps = Pick<TextFieldProps, 'label' | 'placeholder' | 'error'>;
+type InputProps = Pick<TextFieldProps, 'label' | 'placeholder' | 'error' | 'style'>;
 
 type FormattedTextFieldProps = InputProps & {
   value: string;

@@ -65,7 +65,7 @@ export function TranslationFields({
   showsErrors,
   onChange,
 }: TranslationFieldsProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { texts } = draft;
   const source = buildSource(fields);
   const remove = useConfirmedAction(
@@ -83,6 +83,7 @@ export function TranslationFields({
     const inputProps = {
       label: formatLabelInLanguage(field.label, language),
       value: texts[key] ?? '',
+      style: styles[i18n.dir(language)],
       error: showsErrors ? findTranslationError(field, fields, texts) : undefined,
       onChangeText: (text: string) =>
         onChange({ ...draft, source, texts: { ...texts, [key]: text } }),
@@ -121,5 +122,8 @@ export function TranslationFields({
 }
 
 const styles = StyleSheet.create({
+  // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right' },
   panel: { padding: 16, borderRadius: RADIUS.card },
 });
