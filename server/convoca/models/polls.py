@@ -145,7 +145,7 @@ class Poll(ThreadSubject, Base):
         return max(1, ceil(Fraction(self.quorum_percent * self.eligible_count, 100)))
 
     def get_text(self, language: Language | None) -> PollText:
-        translated_options = self.get_translation(language).get("options", [])
+        translated_options: list[dict[str, str]] = self.get_translation(language).get("options", [])
         return PollText(
             question=self.translate_field("question", language),
             description=self.translate_field("description", language),
