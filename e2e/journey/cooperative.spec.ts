@@ -146,7 +146,7 @@ test('two tellers count the papers, and a resident prints the record', async () 
   await pressButton(jorge, /^Record of this vote/);
   const record = await openPrintedPage(jorge, 'Print');
   for (const expectedText of [
-    /Elected:\W*Lena Berg\W+and\W+Sara Kim/,
+    /Elected:\W*Lena Berg · Sara Kim/,
     /Eligible voters\s*5/,
     /Ballots cast\s*4/,
     /In the app\s*1/,
