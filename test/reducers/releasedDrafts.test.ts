@@ -50,8 +50,12 @@ const VERSION_1_JSON = `{
   "inviteCode": null
 }`;
 
-async function startUpgradedApp(name: keyof RootStackParams, params: object) {
-  await AsyncStorage.setItem('convoca.state', VERSION_1_JSON);
+async function startUpgradedApp(
+  name: keyof RootStackParams,
+  params: object,
+  json = VERSION_1_JSON,
+) {
+  await AsyncStorage.setItem('convoca.state', json);
   await startApp(createFakeAdapters({ token: 'token-1' }), [{ name: 'Tabs' }, { name, params }]);
 }
 
@@ -85,7 +89,9 @@ it('shows the anonymity and quorum that a poll has gained, instead of reverting 
 
 it('keeps the attachments that an announcement draft added and removed', async () => {
   const attachments = [buildFile(), buildFile({ id: 'quote', name: 'Quote.pdf' })];
-  server.onAny('/announcements/water').reply(200, buildAnnouncement({ attachments }));
+  server
+    .onAny('/announcements/water')
+    .reply(200, buildAnnouncement({ attachments, textFormat: 'plain' }));
   await startUpgradedApp('AnnouncementEditor', { announcementId: 'water' });
 
   await pressControl('Save');
@@ -106,5 +112,18 @@ it('corrects an event that the released app published without a response', async
   expect(listRequestBodies('post', '/communities/elm/events')).toMatchObject([{ id: 'request-3' }]);
   expect(listRequestBodies('put', '/events/request-3')).toMatchObject([
     { title: 'Picnic', startsAt: '2027-02-02T00:00:00.000Z' },
+  ]);
+});
+
+it('keeps the text of a draft plain', async () => {
+  const state = JSON.parse(VERSION_1_JSON);
+  state.drafts['event:elm'].description = '# 4B brings **plates**';
+  server.onPost('/communities/elm/events').reply(201, buildEvent({ id: 'request-3' }));
+  await startUpgradedApp('EventEditor', { communityId: 'elm' }, JSON.stringify(state));
+
+  await pressControl('Publish');
+
+  expect(listRequestBodies('post', '/communities/elm/events')).toMatchObject([
+    { description: '# 4B brings **plates**', textFormat: 'plain' },
   ]);
 });

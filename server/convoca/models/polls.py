@@ -2,7 +2,6 @@ import secrets
 from datetime import datetime
 from enum import StrEnum, auto
 from fractions import Fraction
-from itertools import zip_longest
 from math import ceil
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -145,15 +144,13 @@ class Poll(ThreadSubject, Base):
         return max(1, ceil(Fraction(self.quorum_percent * self.eligible_count, 100)))
 
     def get_text(self, language: Language | None) -> PollText:
-        translated_options: list[dict[str, str]] = self.get_translation(language).get("options", [])
+        translated_options = self.get_translation(language).get("options") or self.options
         return PollText(
             question=self.translate_field("question", language),
             description=self.translate_field("description", language),
             options=[
                 option | {name: value for name, value in translated.items() if value}
-                for option, translated in zip_longest(
-                    self.options, translated_options, fillvalue={}
-                )
+                for option, translated in zip(self.options, translated_options, strict=True)
             ],
         )
 

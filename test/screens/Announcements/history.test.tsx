@@ -55,6 +55,8 @@ it('opens the text that was confirmed before an edit', async () => {
     version: 1,
     title: 'Water off Monday',
     body: 'For one hour.',
+    textFormat: 'plain',
+    translations: {},
     attachmentNames: [],
     publishedAt: '2027-01-04T15:00:00Z',
     isCurrent: false,

@@ -120,6 +120,7 @@ describe('after the first ballot', () => {
       quorumPercent: null,
       quorumCount: null,
       paperBallots: false,
+      translations: { en: null, es: null, ar: null, fr: null, ru: null },
       closesAt: '2027-01-20T23:00:00.000Z',
     });
   });
