@@ -20,16 +20,27 @@ async def test_applicants_email_address_does_not_reach_the_organizer(factory):
     assert item["user"] == {"id": applicant.id, "displayName": "Sam Okafor"}
 
 
-async def test_only_sign_in_and_the_own_profile_have_an_email_field(app):
+async def test_only_sign_in_the_own_profile_and_the_roster_have_an_email_field(app):
     schemas = app.openapi()["components"]["schemas"]
 
     schema_names = {
         name
         for name, schema in schemas.items()
-        if any("email" in field.lower() for field in schema.get("properties", {}))
+        for field in schema.get("properties", {})
+        if "email" in field.lower() and field != "emailIncludesText"
     }
 
-    assert schema_names == {"CodeRequest", "CodeVerification", "Profile"}
+    assert schema_names == {
+        "CodeRequest",
+        "CodeVerification",
+        "Profile",
+        # The address that an organizer entered, never that of an account.
+        "ImportEntry",
+        "OwnRosterEntry",
+        "RosterEntryCreate",
+        "RosterEntryResponse",
+        "RosterEntryUpdate",
+    }
 
 
 async def test_name_leaves_every_response_before_the_erasure_job_runs(

@@ -17,8 +17,9 @@ import { getEntryPerson } from './entryTexts';
 
 function describeVote(entry: OwnRosterEntry): string {
   if (entry.isDesignatedVoter) return i18n.t('roster.ownDesignation');
-  if (!entry.hasHouseholdVoter)
+  if (!entry.hasHouseholdVoter) {
     return i18n.t(entry.isVoting ? 'roster.canVote' : 'roster.nonVoting');
+  }
   const voter = getEntryPerson({ displayName: entry.householdVoterName });
   return joinDetails(
     !entry.isVoting && i18n.t('roster.nonVoting'),
