@@ -7,9 +7,12 @@ import type {
   EventDetail,
   EventSummary,
   EventUpdate,
+  PageAttendee,
   PageEventSummary,
-  PageUserSummary,
+  RecurrencePreview,
+  RecurrencePreviewRequest,
   RsvpAnswer,
+  SeriesScope,
 } from './schema';
 
 export type EventFilter = {
@@ -18,6 +21,10 @@ export type EventFilter = {
   startsBefore?: string;
   limit?: number;
 };
+
+export type AttendeeFilter = RsvpAnswer | 'unanswered';
+type ScopedId = { id: string; scope?: SeriesScope };
+type RsvpChange = { eventId: string; answer: RsvpAnswer; guestCount?: number };
 
 export const getEventTags = (id: string): Tag[] => [{ type: 'Event', id }, 'Events', 'Dashboard'];
 
@@ -36,18 +43,24 @@ export const eventsApi = baseApi.injectEndpoints({
       providesTags: (event, _error, id) => [
         { type: 'Event', id },
         { type: 'Thread', id: event?.threadId },
+        event?.series && { type: 'Event', id: event.series.id },
       ],
     }),
-    listAttendees: build.infiniteQuery<PageUserSummary, { id: string; answer: RsvpAnswer }, Cursor>(
-      {
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg: { id, answer }, pageParam: cursor }) => ({
-          url: `/events/${id}/attendees`,
-          params: { answer, cursor },
-        }),
-        providesTags: (_page, _error, { id }) => [{ type: 'Event', id }],
-      },
-    ),
+    listAttendees: build.infiniteQuery<
+      PageAttendee,
+      { id: string; answer: AttendeeFilter },
+      Cursor
+    >({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg: { id, answer }, pageParam: cursor }) =>
+        answer === 'unanswered'
+          ? { url: `/events/${id}/unanswered-members`, params: { cursor } }
+          : { url: `/events/${id}/attendees`, params: { answer, cursor } },
+      providesTags: (_page, _error, { id }) => [{ type: 'Event', id }],
+    }),
+    previewRecurrence: build.query<RecurrencePreview, RecurrencePreviewRequest>({
+      query: (data) => ({ method: 'POST', url: '/recurrence-preview', data }),
+    }),
     createEvent: build.mutation<EventDetail, EventCreate & { communityId: string }>({
       query: ({ communityId, ...data }) => ({
         method: 'POST',
@@ -60,23 +73,48 @@ export const eventsApi = baseApi.injectEndpoints({
         pollId ? { type: 'Poll', id: pollId } : null,
       ],
     }),
-    updateEvent: build.mutation<EventDetail, EventUpdate & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PUT', url: `/events/${id}`, data }),
+    updateEvent: build.mutation<EventDetail, EventUpdate & ScopedId>({
+      query: ({ id, scope, ...data }) => ({
+        method: 'PUT',
+        url: `/events/${id}`,
+        params: { scope },
+        data,
+      }),
       invalidatesTags: (_result, _error, { id }) => getEventTags(id),
     }),
-    cancelEvent: build.mutation<EventDetail, string>({
-      query: (id) => ({ method: 'POST', url: `/events/${id}/cancel` }),
-      invalidatesTags: (event, _error, id) => [
+    cancelEvent: build.mutation<EventDetail, ScopedId>({
+      query: ({ id, scope }) => ({
+        method: 'POST',
+        url: `/events/${id}/cancel`,
+        params: { scope },
+      }),
+      invalidatesTags: (event, _error, { id }) => [
         ...getEventTags(id),
         event?.pollId ? { type: 'Poll', id: event.pollId } : null,
       ],
     }),
-    setRsvp: build.mutation<EventSummary, { eventId: string; answer: RsvpAnswer }>({
-      query: ({ eventId, answer }) => ({
-        method: 'PUT',
-        url: `/events/${eventId}/rsvp`,
-        data: { answer, utcOffsetMinutes: getUtcOffsetMinutes() },
+    deleteEvent: build.mutation<void, ScopedId>({
+      query: ({ id, scope }) => ({ method: 'DELETE', url: `/events/${id}`, params: { scope } }),
+      invalidatesTags: ['Events', 'Dashboard', 'Poll'],
+    }),
+    requestRsvps: build.mutation<void, string>({
+      query: (id) => ({ method: 'POST', url: `/events/${id}/reminder` }),
+      invalidatesTags: (_result, _error, id) => [{ type: 'Event', id }],
+    }),
+    setTaskSignup: build.mutation<void, { eventId: string; taskId: string; isSignedUp: boolean }>({
+      query: ({ eventId, taskId, isSignedUp }) => ({
+        method: isSignedUp ? 'PUT' : 'DELETE',
+        url: `/events/${eventId}/tasks/${taskId}/signup`,
       }),
+      invalidatesTags: (_result, _error, { eventId }) => [{ type: 'Event', id: eventId }],
+    }),
+    setRsvp: build.mutation<EventSummary, RsvpChange>({
+      query({ eventId, answer, guestCount }) {
+        const party = { guestCount, utcOffsetMinutes: getUtcOffsetMinutes() };
+        return answer === 'waitlisted'
+          ? { method: 'PUT', url: `/events/${eventId}/waitlist-entry`, data: party }
+          : { method: 'PUT', url: `/events/${eventId}/rsvp`, data: { answer, ...party } };
+      },
       invalidatesTags: (_result, _error, { eventId }) => [
         ...getEventTags(eventId),
         'Notifications',
@@ -111,6 +149,10 @@ export const {
   useCreateEventMutation,
   useUpdateEventMutation,
   useCancelEventMutation,
+  useDeleteEventMutation,
+  usePreviewRecurrenceQuery,
+  useRequestRsvpsMutation,
+  useSetTaskSignupMutation,
   useGetCalendarFeedQuery,
   useCreateCalendarFeedMutation,
   useRevokeCalendarFeedMutation,

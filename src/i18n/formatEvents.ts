@@ -1,4 +1,4 @@
-import type { EventSummary } from '../api/schema';
+import type { EventSummary, SeriesSummary } from '../api/schema';
 import { formatCalendarDate, getLastDate } from '../utils/dates';
 import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from './formatDates';
 import { joinDetails } from './joinDetails';
@@ -29,4 +29,13 @@ export function listScheduleLines(event: EventSummary): { date: string; time: st
     },
     { date: formatLongDate(endsAt), time: joinDetails(i18n.t('events.ends'), formatTime(endsAt)) },
   ];
+}
+
+export function formatFrequency({ frequency, interval }: SeriesSummary): string {
+  if (interval === 1) return i18n.t(`series.frequencies.${frequency}`);
+  return i18n.t(`series.intervals.${frequency}`, { count: interval });
+}
+
+export function formatGuestCount(count = 0): string {
+  return count > 0 ? i18n.t('guests.count', { count }) : '';
 }

@@ -34,7 +34,12 @@ type QueuedThread = QueuedMessage & {
   communityId: string;
   title: string;
 };
-export type QueuedRsvp = QueuedItemBase & { kind: 'rsvp'; eventId: string; answer: RsvpAnswer };
+export type QueuedRsvp = QueuedItemBase & {
+  kind: 'rsvp';
+  eventId: string;
+  answer: RsvpAnswer;
+  guestCount?: number;
+};
 export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 
 /** Replaces a discarded message, which the server may have stored before a response was lost. */

@@ -2,8 +2,22 @@ import dayjs from 'dayjs';
 import type { EventDetail, EventSummary } from '../api/schema';
 import { formatCalendarDate, getLastDate } from './dates';
 
-export function isEventFull({ capacity, goingCount }: EventSummary): boolean {
-  return capacity !== null && goingCount >= capacity;
+export const SERIES_SCOPES = ['this', 'following'] as const;
+
+export function getFreeCapacity({ capacity, goingCount, guestCount }: EventSummary): number {
+  return (capacity ?? Infinity) - goingCount - guestCount;
+}
+
+export function isEventFull(event: EventSummary): boolean {
+  return getFreeCapacity(event) <= 0;
+}
+
+export function hasStarted({ startsAt }: EventSummary): boolean {
+  return !dayjs().isBefore(startsAt);
+}
+
+export function canChangeFollowing(event: EventDetail): boolean {
+  return event.series !== null && !hasStarted(event);
 }
 
 /** `hasEnded` waits for the last time zone, but an all-day event ends at the viewer's midnight. */

@@ -14,6 +14,9 @@ import { ListRow } from '../layout/ListRow';
 function renderBadge(event: EventSummary, t: TFunction) {
   if (event.status === 'cancelled') return <Badge tone="red" label={t('events.cancelled')} />;
   if (event.myAnswer === 'going') return <Badge tone="green" label={t('events.answers.going')} />;
+  if (event.myAnswer === 'waitlisted') {
+    return <Badge tone="amber" label={t('events.answers.waitlisted')} />;
+  }
   if (isEventFull(event)) return <Badge tone="amber" label={t('events.full')} />;
   if (event.myAnswer === 'maybe') return <Badge tone="amber" label={t('events.answers.maybe')} />;
   return null;

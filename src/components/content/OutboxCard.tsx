@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenContent } from '../../hooks/useOpenContent';
+import { formatGuestCount } from '../../i18n/formatEvents';
+import { joinDetails } from '../../i18n/joinDetails';
 import {
   getSubjectId,
   type OutboxItem,
@@ -44,7 +46,11 @@ export function OutboxCard({ item }: { item: OutboxItem }) {
       ) : (
         <SubjectLink item={item} />
       )}
-      <UserText>{item.kind === 'rsvp' ? t(`events.answers.${item.answer}`) : item.body}</UserText>
+      <UserText>
+        {item.kind === 'rsvp'
+          ? joinDetails(t(`events.answers.${item.answer}`), formatGuestCount(item.guestCount))
+          : item.body}
+      </UserText>
       {item.kind !== 'rsvp' && <ImageGrid images={item.photos ?? []} />}
       <OutboxStatus item={item} />
     </Card>

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { flattenPages, type Page } from '../../api/paging';
-import type { Recipient, UserSummary } from '../../api/schema';
+import type { Attendee, Recipient, UserSummary } from '../../api/schema';
 import { useCommunityNames } from '../../hooks/useCommunities';
+import { formatGuestCount } from '../../i18n/formatEvents';
 import { joinDetails } from '../../i18n/joinDetails';
 import { EmptyState } from '../states/EmptyState';
 import { PagedList, type PagedQuery } from '../states/PagedList';
 import { PersonRow } from './PersonRow';
 
-type ListedPerson = UserSummary & Partial<Recipient>;
+type ListedPerson = UserSummary & Partial<Recipient & Attendee>;
 type PersonListProps = {
   query: PagedQuery & { currentData?: { pages: Page<ListedPerson>[] } };
   header: ReactNode;
@@ -16,7 +17,12 @@ type PersonListProps = {
 
 function ListedPersonRow({ person }: { person: ListedPerson }) {
   const communityNames = useCommunityNames(person.subCommunityIds ?? []);
-  return <PersonRow user={person} subtitle={joinDetails(...communityNames)} />;
+  return (
+    <PersonRow
+      user={person}
+      subtitle={joinDetails(...communityNames, formatGuestCount(person.guestCount))}
+    />
+  );
 }
 
 export function PersonList({ query, header }: PersonListProps) {

@@ -4,8 +4,9 @@ import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
+import { Row } from '../layout/Flex';
 import { AppText } from '../text/AppText';
-import type { ChoiceProps } from './ChoiceList';
+import type { Choice, ChoiceProps } from './ChoiceList';
 
 const NEIGHBOR_PREVIEW_WIDTH = 80;
 const HIT_SLOP = { top: 6, bottom: 6 };
@@ -23,6 +24,40 @@ export function AddChip({ label, onPress }: { label: string; onPress(): void }) 
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+type ToggleChipsProps<Value> = {
+  choices: Choice<Value>[];
+  values: Value[];
+  onChange(values: Value[]): void;
+};
+
+export function ToggleChips<Value>({ choices, values, onChange }: ToggleChipsProps<Value>) {
+  const colors = useColors();
+  const checkedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const defaultColors = { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <Row wrap gap={8}>
+      {choices.map(({ value, label }) => {
+        const isChecked = values.includes(value);
+        const otherValues = values.filter((otherValue) => otherValue !== value);
+        return (
+          <Touchable
+            key={String(value)}
+            role="checkbox"
+            aria-checked={isChecked}
+            hitSlop={4}
+            style={[styles.chip, isChecked ? checkedColors : defaultColors]}
+            onPress={() => onChange(isChecked ? otherValues : [...otherValues, value])}
+          >
+            <AppText variant="control" color={isChecked ? 'onAccent' : 'neutral'}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
   );
 }
 

@@ -27,6 +27,8 @@ const KIND_ICONS: Partial<Record<NotificationKind, TonedIcon>> = {
   member_mentioned: { icon: 'at', tone: 'blue' },
   poll_closed: { icon: 'poll', tone: 'primary' },
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
+  series_cancelled: { icon: 'calendar-remove-outline', tone: 'red' },
+  waitlist_promoted: { icon: 'calendar-check-outline', tone: 'green' },
   report_filed: { icon: 'flag-outline', tone: 'red' },
   content_auto_hidden: { icon: 'eye-off-outline', tone: 'red' },
   appeal_filed: { icon: 'scale-balance', tone: 'amber' },
@@ -100,6 +102,11 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       }
       onPress={() => openNotification(notification)}
     >
+      {notification.taskTitles.map((taskTitle, index) => (
+        <Caption key={index} color="green">
+          {t('tasks.reminder', { title: taskTitle })}
+        </Caption>
+      ))}
       <Caption>{joinDetails(communityLabel, formatAge(createdAt))}</Caption>
     </ListRow>
   );

@@ -20,6 +20,7 @@ import results from './results.json';
 import roster from './roster.json';
 import search from './search.json';
 import seats from './seats.json';
+import series from './series.json';
 import servers from './servers.json';
 import sharing from './sharing.json';
 import texts from './texts.json';
@@ -47,6 +48,7 @@ export const fr = {
   ...roster,
   ...search,
   ...seats,
+  ...series,
   ...servers,
   ...sharing,
   ...texts,

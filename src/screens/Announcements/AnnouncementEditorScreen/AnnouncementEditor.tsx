@@ -1,9 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementDetail } from '../../../api/schema';
+import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormFormattedTextField } from '../../../components/forms/FormattedTextField';
 import { FormScopeField, FormSwitch, FormTextField } from '../../../components/forms/FormFields';
+import { FormPhotosField } from '../../../components/forms/FormPhotosField';
 import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { RowGroup } from '../../../components/layout/Card';
 import { Notice } from '../../../components/states/Notice';
@@ -12,7 +14,6 @@ import { TranslationTabs, usePublishLabel } from '../../../components/translatio
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useDraftUploads } from '../../../hooks/useDraftUploads';
 import { type AnnouncementValues, listAnnouncementTextFields } from './announcementForm';
-import { AttachmentsField } from './AttachmentsField';
 
 type AnnouncementEditorProps = {
   form: DraftForm<AnnouncementValues>;
@@ -25,13 +26,13 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
   const uploader = useDraftUploads(form.draftKey, (file) =>
     form.setValue('addedAttachments', [...form.getValues('addedAttachments'), file]),
   );
-  const [communityId, requiresAck, attachments] = useWatch({
+  const [communityId, requiresAck, addedAttachments, removedAttachmentIds] = useWatch({
     control,
-    name: ['communityId', 'requiresAck', 'addedAttachments'],
+    name: ['communityId', 'requiresAck', 'addedAttachments', 'removedAttachmentIds'],
   });
   const publishLabel = usePublishLabel(control);
   const mayBeAcknowledged = announcement?.requiresAck || announcement?.hasAcknowledgedVersions;
-  const hasFiles = attachments.length + uploader.uploads.length > 0;
+  const hasFiles = addedAttachments.length + uploader.uploads.length > 0;
 
   return (
     <EditorScreen
@@ -76,10 +77,14 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
           )}
         </RowGroup>
         <AttachmentsField
-          control={control}
+          communityId={communityId}
           savedAttachments={announcement?.attachments ?? []}
           uploader={uploader}
-        />
+          changes={{ addedAttachments, removedAttachmentIds }}
+          onChange={form.setValues}
+        >
+          <FormPhotosField control={control} name="photos" />
+        </AttachmentsField>
         <MoreOptions>
           <AddTranslationRow />
         </MoreOptions>

@@ -3,6 +3,7 @@ import { LIMITS } from '../../../api/limits';
 import type { AnnouncementDetail, AnnouncementTextResponse } from '../../../api/schema';
 import { formatImageLabel } from '../../../components/images/formatImageLabel';
 import { i18n } from '../../../i18n';
+import { ATTACHMENT_CHANGES_SCHEMA } from '../../../utils/attachments';
 import type { MergeField, MergeFields } from '../../../utils/merge';
 import { buildImageSelection, DRAFT_PHOTOS_SCHEMA } from '../../../utils/photos';
 import {
@@ -46,11 +47,7 @@ export const ANNOUNCEMENT_SCHEMA = z
     body: buildTextSchema(LIMITS.AnnouncementCreate.body),
     requiresAck: z.boolean(),
     resetAcknowledgements: z.boolean(),
-    // Changes instead of the whole list, so that another organizer's attachments stay.
-    addedAttachments: z.array(
-      z.object({ id: z.string(), name: z.string(), sizeBytes: z.number() }),
-    ),
-    removedAttachmentIds: z.array(z.string()),
+    ...ATTACHMENT_CHANGES_SCHEMA.shape,
     photos: DRAFT_PHOTOS_SCHEMA,
     ...TEXT_SCHEMA_FIELDS,
   })

@@ -6,6 +6,7 @@ import {
 import type { AnnouncementDetail } from '../../../api/schema';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
 import { usePhotoUpload } from '../../../hooks/usePhotos';
+import { listRemovedAttachmentIds, listUnsavedAttachments } from '../../../utils/attachments';
 import { buildImageSelection } from '../../../utils/photos';
 import { buildTextContent } from '../../../utils/translationValues';
 import {
@@ -45,11 +46,9 @@ export function useAnnouncementResource(): CreatableResource<
     mergeFields: buildAnnouncementMergeFields(),
     buildValues: (announcement) => buildAnnouncementValues(announcement.communityId, announcement),
     scopeName: 'communityId',
-    detachValues: ({ addedAttachments, photos }, { attachments, images }) => ({
-      photos: photos.filter((photo) => !images.some(({ id }) => id === photo.id)),
-      addedAttachments: addedAttachments.filter(
-        (file) => !attachments.some(({ id }) => id === file.id),
-      ),
+    detachValues: (values, { attachments, images }) => ({
+      photos: values.photos.filter((photo) => !images.some(({ id }) => id === photo.id)),
+      addedAttachments: listUnsavedAttachments(values, attachments),
     }),
     fetchItem: (id) => getAnnouncement(id).unwrap(),
     async createItem(id, values) {
@@ -68,9 +67,7 @@ export function useAnnouncementResource(): CreatableResource<
         expectedVersion: version,
         ...buildContent(values),
         resetAcknowledgements: values.resetAcknowledgements,
-        removedAttachmentIds: attachments
-          .map((file) => file.id)
-          .filter((fileId) => values.removedAttachmentIds.includes(fileId)),
+        removedAttachmentIds: listRemovedAttachmentIds(values, attachments),
       }).unwrap();
     },
   };

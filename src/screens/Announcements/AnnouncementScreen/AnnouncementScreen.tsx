@@ -8,6 +8,7 @@ import {
 import type { AnnouncementDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
+import { Attachment } from '../../../components/content/Attachment';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { Byline } from '../../../components/content/PersonRow';
@@ -31,7 +32,6 @@ import { playConfirmationHaptic } from '../../../utils/feedback';
 import { AcknowledgementCard } from './AcknowledgementCard';
 import { AnnouncementFallback } from './AnnouncementFallback';
 import { AnnouncementMenu } from './AnnouncementMenu';
-import { Attachment } from './Attachment';
 
 type AcknowledgementFooterProps = { announcement: AnnouncementDetail; isFetching: boolean };
 

@@ -1,4 +1,7 @@
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { EventDetail } from '../../../api/schema';
+import { AttachmentsField } from '../../../components/forms/AttachmentsField';
 import { EditorScreen } from '../../../components/forms/EditorScreen';
 import { FormFormattedTextField } from '../../../components/forms/FormattedTextField';
 import { FormScopeField, FormTextField } from '../../../components/forms/FormFields';
@@ -6,23 +9,48 @@ import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { AddTranslationRow } from '../../../components/translations/AddTranslationRow';
 import { TranslationTabs, usePublishLabel } from '../../../components/translations/TranslationTabs';
 import type { DraftForm } from '../../../hooks/useDraftForm';
+import { useDraftUploads } from '../../../hooks/useDraftUploads';
+import { canChangeFollowing } from '../../../utils/events';
+import { EditScopeField } from './EditScopeField';
 import type { EventValues } from './eventForm';
 import { listEventTextFields } from './eventTranslations';
+import { RecurrenceFields } from './RecurrenceFields';
 import { ScheduleFields } from './ScheduleFields';
+import { TaskFields } from './TaskFields';
 
-type EventEditorProps = { form: DraftForm<EventValues>; isNew?: boolean; hasScopeField?: boolean };
+type EventEditorProps = {
+  form: DraftForm<EventValues>;
+  event?: EventDetail;
+  hasScopeField?: boolean;
+};
 
-export function EventEditor({ form, isNew, hasScopeField }: EventEditorProps) {
+function hasAdvancedValues({ recurrence, maxGuestsPerMember, tasks }: EventValues): boolean {
+  return recurrence.frequency !== 'none' || maxGuestsPerMember !== '' || tasks.length > 0;
+}
+
+export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
   const { t } = useTranslation();
   const { control } = form;
   const publishLabel = usePublishLabel(control);
+  const { errors } = useFormState({ control });
+  const uploader = useDraftUploads(form.draftKey, (file) =>
+    form.setValue('addedAttachments', [...form.getValues('addedAttachments'), file]),
+  );
+  const [communityId, addedAttachments, removedAttachmentIds] = useWatch({
+    control,
+    name: ['communityId', 'addedAttachments', 'removedAttachmentIds'],
+  });
+  const savedAttachments = event?.attachments ?? [];
+  const hasFiles = savedAttachments.length + addedAttachments.length + uploader.uploads.length > 0;
 
   return (
     <EditorScreen
-      title={isNew ? t('events.new') : t('events.edit')}
-      submitLabel={isNew ? publishLabel : t('common.save')}
+      title={event ? t('events.edit') : t('events.new')}
+      submitLabel={event ? t('common.save') : publishLabel}
+      isSubmitDisabled={uploader.uploads.length > 0}
       form={form}
     >
+      {event && canChangeFollowing(event) && <EditScopeField control={control} />}
       <TranslationTabs form={form} listFields={listEventTextFields}>
         <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
         <ScheduleFields form={form} />
@@ -36,8 +64,9 @@ export function EventEditor({ form, isNew, hasScopeField }: EventEditorProps) {
           <FormScopeField
             control={control}
             name="communityId"
-            communityId={form.getValues('communityId')}
+            communityId={communityId}
             requiredRole="organizer"
+            lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
           />
         )}
         <FormTextField
@@ -52,7 +81,26 @@ export function EventEditor({ form, isNew, hasScopeField }: EventEditorProps) {
           formatName="textFormat"
           label={t('common.optionalDescription')}
         />
-        <MoreOptions>
+        <MoreOptions
+          isInUse={hasFiles || hasAdvancedValues(form.getValues())}
+          hasError={Boolean(errors.recurrence ?? errors.maxGuestsPerMember ?? errors.tasks)}
+        >
+          {!event && <RecurrenceFields form={form} />}
+          <FormTextField
+            control={control}
+            name="maxGuestsPerMember"
+            label={t('guests.limitLabel')}
+            hint={t('guests.limitHint')}
+            inputMode="numeric"
+          />
+          <TaskFields control={control} />
+          <AttachmentsField
+            communityId={communityId}
+            savedAttachments={savedAttachments}
+            uploader={uploader}
+            changes={{ addedAttachments, removedAttachmentIds }}
+            onChange={form.setValues}
+          />
           <AddTranslationRow />
         </MoreOptions>
       </TranslationTabs>

@@ -21,7 +21,7 @@ function CreateForm({ draftKey, defaultValues, pollId }: CreateFormProps) {
     defaultValues,
     onCreated: ({ id }) => replaceScreen(navigation, 'Event', { eventId: id }),
   });
-  return <EventEditor isNew form={form} hasScopeField={!pollId} />;
+  return <EventEditor form={form} hasScopeField={!pollId} />;
 }
 
 /** Creates an event at one slot of a date poll. Each slot has a draft of its own. */
@@ -46,7 +46,7 @@ function EditForm({ event }: { event: EventDetail }) {
     item: event,
     onSaved: () => closeScreen(navigation),
   });
-  return <EventEditor form={form} />;
+  return <EventEditor form={form} event={event} />;
 }
 
 function EditFormLoader({ eventId }: { eventId: string }) {

@@ -5,7 +5,9 @@ import type { EventCreate, EventDetail } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { ATTACHMENT_CHANGES_SCHEMA } from '../../../utils/attachments';
 import { buildEveningSpan, formatCalendarDate, getLastDate } from '../../../utils/dates';
+import { SERIES_SCOPES } from '../../../utils/events';
 import type { MergeField, MergeFields } from '../../../utils/merge';
 import {
   buildTranslationMergeFields,
@@ -17,8 +19,20 @@ import {
   addFieldError,
   buildOptionalNumberSchema,
   buildTextSchema,
+  findWholeNumberError,
 } from '../../../utils/validation';
 import { listEventTextFields, readEventTextValues } from './eventTranslations';
+import { NO_RECURRENCE, RECURRENCE_SCHEMA } from './recurrenceValues';
+
+const TASK_SCHEMA = z.object({
+  taskId: z.string(),
+  title: buildTextSchema(LIMITS.TaskRequest.title),
+  slotCount: z
+    .string()
+    .superRefine((text, context) =>
+      addFieldError(context, [], findWholeNumberError(text, LIMITS.TaskRequest.slotCount)),
+    ),
+});
 
 export const EVENT_SCHEMA = z
   .object({
@@ -32,6 +46,11 @@ export const EVENT_SCHEMA = z
     endsAt: z.string(),
     startDate: z.string(),
     endDate: z.string(),
+    recurrence: RECURRENCE_SCHEMA,
+    editScope: z.enum(SERIES_SCOPES),
+    maxGuestsPerMember: buildOptionalNumberSchema(LIMITS.EventCreate.maxGuestsPerMember),
+    tasks: z.array(TASK_SCHEMA),
+    ...ATTACHMENT_CHANGES_SCHEMA.shape,
     ...TEXT_SCHEMA_FIELDS,
   })
   .superRefine((values, context) => checkTranslations(values, listEventTextFields(values), context))
@@ -62,6 +81,12 @@ export function buildEventValues(
     description: content.description ?? '',
     ...NEW_TEXT_VALUES,
     capacity: String(content.capacity ?? ''),
+    maxGuestsPerMember: String(content.maxGuestsPerMember || ''),
+    recurrence: NO_RECURRENCE,
+    editScope: 'this',
+    tasks: [],
+    addedAttachments: [],
+    removedAttachmentIds: [],
     allDay: content.allDay ?? false,
     startsAt,
     endsAt,
@@ -71,7 +96,15 @@ export function buildEventValues(
 }
 
 export function convertToEventValues(event: EventDetail): EventValues {
-  return { ...buildEventValues(event.communityId, event), ...readEventTextValues(event) };
+  return {
+    ...buildEventValues(event.communityId, event),
+    ...readEventTextValues(event),
+    tasks: event.tasks.map(({ id, title, slotCount }) => ({
+      taskId: id,
+      title,
+      slotCount: String(slotCount),
+    })),
+  };
 }
 
 function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventValues): string {
@@ -95,6 +128,19 @@ export function buildEventMergeFields(): MergeFields<EventValues> {
     textFormat: formattedDescription,
     ...buildTranslationMergeFields(),
     capacity: { label: i18n.t('events.capacity'), formatValue: ({ capacity }) => capacity },
+    maxGuestsPerMember: {
+      label: i18n.t('guests.limitLabel'),
+      formatValue: ({ maxGuestsPerMember }) => maxGuestsPerMember,
+    },
+    tasks: {
+      label: i18n.t('tasks.title'),
+      formatValue: ({ tasks }) =>
+        tasks.map(({ title, slotCount }) => joinDetails(title, slotCount)).join('\n'),
+    },
+    recurrence: null,
+    editScope: null,
+    addedAttachments: null,
+    removedAttachmentIds: null,
     allDay: schedule,
     startsAt: schedule,
     endsAt: schedule,

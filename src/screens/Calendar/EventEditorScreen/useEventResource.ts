@@ -5,6 +5,7 @@ import {
 } from '../../../api/events';
 import type { EventDetail } from '../../../api/schema';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
+import { listRemovedAttachmentIds, listUnsavedAttachments } from '../../../utils/attachments';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
 import { omitTextValues } from '../../../utils/translationValues';
 import {
@@ -14,12 +15,22 @@ import {
   type EventValues,
 } from './eventForm';
 import { buildEventTextContent } from './eventTranslations';
+import { useRecurrenceBuilder } from './recurrenceValues';
 
 function buildContent(values: EventValues) {
+  const { recurrence, editScope, addedAttachments, removedAttachmentIds, ...otherValues } =
+    omitTextValues(values);
   return {
-    ...omitTextValues(values),
+    ...otherValues,
     ...buildEventTextContent(values),
     capacity: parseNonNegativeInteger(values.capacity).value ?? null,
+    maxGuestsPerMember: parseNonNegativeInteger(values.maxGuestsPerMember).value ?? 0,
+    tasks: values.tasks.map(({ taskId, title, slotCount }) => ({
+      id: taskId,
+      title,
+      slotCount: parseNonNegativeInteger(slotCount).value ?? 1,
+    })),
+    attachmentIds: addedAttachments.map(({ id }) => id),
   };
 }
 
@@ -28,14 +39,35 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
   const [getEvent] = useLazyGetEventQuery();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
+  const buildRecurrence = useRecurrenceBuilder();
   return {
     schema: EVENT_SCHEMA,
     mergeFields: buildEventMergeFields(),
     buildValues: convertToEventValues,
     scopeName: 'communityId',
+    fieldsByFailure: {
+      too_many_occurrences: 'recurrence.until',
+      no_occurrences: 'recurrence.until',
+    },
+    detachValues: (values, { attachments }) => ({
+      addedAttachments: listUnsavedAttachments(values, attachments),
+    }),
     fetchItem: (id) => getEvent(id).unwrap(),
-    createItem: (id, values) => createEvent({ id, pollId, ...buildContent(values) }).unwrap(),
-    updateItem: ({ id, version }, values) =>
-      updateEvent({ id, expectedVersion: version, ...buildContent(values) }).unwrap(),
+    createItem: (id, values) =>
+      createEvent({
+        id,
+        pollId,
+        recurrence: buildRecurrence(values.recurrence),
+        ...buildContent(values),
+      }).unwrap(),
+    updateItem: ({ id, version, attachments }, values) =>
+      updateEvent({
+        id,
+        expectedVersion: version,
+        // Publishing a series again after a lost response corrects all its occurrences.
+        scope: values.recurrence.frequency === 'none' ? values.editScope : 'following',
+        removedAttachmentIds: listRemovedAttachmentIds(values, attachments),
+        ...buildContent(values),
+      }).unwrap(),
   };
 }

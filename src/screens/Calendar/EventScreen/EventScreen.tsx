@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useCancelEventMutation, useGetEventQuery } from '../../../api/events';
+import { useGetEventQuery } from '../../../api/events';
 import type { EventDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
+import { Attachment } from '../../../components/content/Attachment';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { DateTile } from '../../../components/graphics/Tile';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { Notice } from '../../../components/states/Notice';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import { Caption } from '../../../components/text/AppText';
@@ -16,51 +16,14 @@ import { FormattedText } from '../../../components/text/FormattedText';
 import { UserText } from '../../../components/text/UserText';
 import { TranslationStatus } from '../../../components/translations/TranslationStatus';
 import type { ScreenProps } from '../../../constants/routes';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useExport } from '../../../hooks/useDownloads';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
-import { useShareLink } from '../../../hooks/useShareLink';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
+import { EventMenu } from './EventMenu';
 import { PollLink } from './PollLink';
 import { RsvpSection } from './RsvpSection';
-
-function EventMenu({ event }: { event: EventDetail }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [cancelEvent] = useCancelEventMutation();
-  const cancel = useConfirmedAction(
-    {
-      title: t('events.cancelTitle'),
-      message: t('events.cancelMessage'),
-      confirmLabel: t('events.cancel'),
-    },
-    () => cancelEvent(event.id).unwrap(),
-  );
-  const shareLink = useShareLink('event', event.id, event.title);
-  const isEditable = event.canManage && event.status !== 'cancelled';
-
-  return (
-    <MenuButton
-      actions={[
-        shareLink,
-        isEditable && {
-          icon: 'pencil-outline',
-          label: t('common.edit'),
-          onPress: () => navigation.navigate('EventEditor', { eventId: event.id }),
-        },
-        isEditable && {
-          icon: 'calendar-remove-outline',
-          label: t('events.cancel'),
-          isDestructive: true,
-          onPress: cancel.run,
-        },
-      ]}
-    />
-  );
-}
 
 function ExportButtons({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
@@ -128,6 +91,9 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           </FormattedText>
         )}
         <RsvpSection event={event} />
+        {event.attachments.map((file) => (
+          <Attachment key={file.id} file={file} />
+        ))}
         {event.pollId && <PollLink pollId={event.pollId} />}
         <DiscussionLink threadId={event.threadId} replyCount={event.replyCount} />
       </ScrollBody>

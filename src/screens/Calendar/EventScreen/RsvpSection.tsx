@@ -1,7 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { EventDetail, RsvpAnswer } from '../../../api/schema';
+import type { EventDetail } from '../../../api/schema';
 import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { OutboxStatus } from '../../../components/content/OutboxStatus';
 import { Avatar } from '../../../components/graphics/Avatar';
@@ -15,17 +14,26 @@ import { AppText, Caption } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsArchived } from '../../../hooks/useCommunities';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { formatGuestCount } from '../../../i18n/formatEvents';
 import { formatNumber } from '../../../i18n/formatNumbers';
-import { itemQueued, selectQueuedRsvp } from '../../../reducers/outbox';
-import { hasEndedLocally, isEventFull } from '../../../utils/events';
-import { playConfirmationHaptic } from '../../../utils/feedback';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { getFreeCapacity, hasEndedLocally, hasStarted, isEventFull } from '../../../utils/events';
 import { RSVP_CHOICES } from '../rsvpChoices';
+import { GuestRow } from './GuestRow';
+import { TaskSection } from './TaskSection';
+import { useOwnRsvp } from './useOwnRsvp';
+import { WaitlistBanner } from './WaitlistBanner';
 
 function AttendanceCard({ event, isClosed }: { event: EventDetail; isClosed: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { goingCount, firstAttendees } = event;
+  const { goingCount, guestCount, unansweredCount, firstAttendees } = event;
+  const details = joinDetails(
+    formatGuestCount(guestCount),
+    unansweredCount && !isClosed
+      ? t('attendees.unansweredCount', { count: unansweredCount })
+      : null,
+  );
   const capacity = isClosed ? null : event.capacity;
   return (
     <Card onPress={() => navigation.navigate('Attendees', { eventId: event.id })}>
@@ -41,34 +49,23 @@ function AttendanceCard({ event, isClosed }: { event: EventDetail; isClosed: boo
         {capacity === null && <Icon name="chevron-right" color="neutral" />}
         {capacity !== null && isEventFull(event) && <Badge tone="amber" label={t('events.full')} />}
         {capacity !== null && !isEventFull(event) && (
-          <Caption>{t('events.spotsLeft', { count: capacity - goingCount })}</Caption>
+          <Caption>{t('events.spotsLeft', { count: getFreeCapacity(event) })}</Caption>
         )}
       </SpreadRow>
-      {capacity !== null && <ProgressBar color="green" share={goingCount / capacity} />}
+      {capacity !== null && (
+        <ProgressBar color="green" share={(goingCount + guestCount) / capacity} />
+      )}
+      {details !== '' && <Caption>{details}</Caption>}
     </Card>
   );
 }
 
 export function RsvpSection({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const queuedRsvp = useAppSelector((state) => selectQueuedRsvp(state, event.id));
-  const pendingAnswer = queuedRsvp?.failureCode ? undefined : queuedRsvp?.answer;
+  const rsvp = useOwnRsvp(event);
+  const { queuedRsvp, pendingAnswer } = rsvp;
   const isArchived = useIsArchived(event.communityId);
   const isClosed = isArchived || event.status === 'cancelled' || hasEndedLocally(event);
-
-  function queueAnswer(answer: RsvpAnswer) {
-    playConfirmationHaptic();
-    dispatch(
-      itemQueued({
-        kind: 'rsvp',
-        id: randomUUID(),
-        eventId: event.id,
-        subjectTitle: event.title,
-        answer,
-      }),
-    );
-  }
 
   return (
     <>
@@ -82,14 +79,23 @@ export function RsvpSection({ event }: { event: EventDetail }) {
             tone={answer === pendingAnswer ? 'neutral' : tone}
             label={t(`events.answers.${answer}`)}
             detail={formatNumber(event[countField])}
-            isChecked={answer === (pendingAnswer ?? event.myAnswer)}
+            isChecked={answer === rsvp.answer}
             isDisabled={isClosed}
-            onPress={() => queueAnswer(answer)}
+            onPress={() => rsvp.queueAnswer(answer)}
           />
         ))}
       </AnswerTileRow>
+      {!isClosed && rsvp.hasGuestChoice && (
+        <GuestRow
+          guestCount={rsvp.guestCount}
+          maximum={event.maxGuestsPerMember}
+          onChange={rsvp.setGuestCount}
+        />
+      )}
+      {!isClosed && !hasStarted(event) && <WaitlistBanner event={event} rsvp={rsvp} />}
       {queuedRsvp && <OutboxStatus item={queuedRsvp} />}
       <AttendanceCard event={event} isClosed={isClosed} />
+      <TaskSection event={event} isClosed={isClosed} />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { ActivityIndicator } from 'react-native-paper';
-import type { FileMetadata } from '../../../api/schema';
-import { FileTile } from '../../../components/content/FileTile';
-import { ImagePreview } from '../../../components/content/ImagePreview';
-import { Icon } from '../../../components/graphics/Icon';
-import { RowGroup } from '../../../components/layout/Card';
-import { ListRow } from '../../../components/layout/ListRow';
-import { useFileDownload } from '../../../hooks/useDownloads';
-import { formatFileSize } from '../../../i18n/formatNumbers';
+import type { FileMetadata } from '../../api/schema';
+import { FileTile } from './FileTile';
+import { ImagePreview } from './ImagePreview';
+import { Icon } from '../graphics/Icon';
+import { RowGroup } from '../layout/Card';
+import { ListRow } from '../layout/ListRow';
+import { useFileDownload } from '../../hooks/useDownloads';
+import { formatFileSize } from '../../i18n/formatNumbers';
 
 export function Attachment({ file }: { file: FileMetadata }) {
   const { open } = useFileDownload(file.id);
