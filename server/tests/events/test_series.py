@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 import vobject
 
@@ -31,8 +33,12 @@ async def occurrences(create_series):
     return await create_series()
 
 
-def build_hour(start):
-    return {"startsAt": f"{start}:00Z", "endsAt": f"{start}:00-01:00"}
+def build_one_hour_span(start):
+    starts_at = datetime.fromisoformat(f"{start}:00Z")
+    return {
+        "startsAt": starts_at.isoformat(),
+        "endsAt": (starts_at + timedelta(hours=1)).isoformat(),
+    }
 
 
 async def read_feed(client, url):
@@ -51,7 +57,7 @@ async def test_feed_keeps_its_uids_when_following_occurrences_move(
     first, second, third = (f"{event['id']}@convoca" for event in occurrences)
     before = await read_feed(client, url)
 
-    await update_event(occurrences[1], "following", **build_hour("2031-03-25T19"))
+    await update_event(occurrences[1], "following", **build_one_hour_span("2031-03-25T19"))
 
     assert before == [(first, "03-18T18", "0"), (second, "03-25T18", "0"), (third, "04-01T17", "0")]
     after = await read_feed(client, url)
@@ -61,7 +67,7 @@ async def test_feed_keeps_its_uids_when_following_occurrences_move(
 async def test_following_occurrence_keeps_its_rsvps_and_unedited_fields(
     factory, update_event, get_event, occurrences, member
 ):
-    await update_event(occurrences[1], location="Gym", **build_hour("2031-03-26T10"))
+    await update_event(occurrences[1], location="Gym", **build_one_hour_span("2031-03-26T10"))
     await factory.set_rsvp(occurrences[1], member)
 
     await update_event(occurrences[0], "following", title="Practice")
@@ -108,7 +114,7 @@ async def test_moving_a_series_from_tuesday_to_wednesday(
 ):
     first, *_ = await create_series(recurrence)
 
-    await update_event(first, "following", **build_hour("2031-03-19T18"))
+    await update_event(first, "following", **build_one_hour_span("2031-03-19T18"))
 
     assert [event["startsAt"][5:10] for event in await list_events()] == expected_dates
 

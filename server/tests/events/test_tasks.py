@@ -73,12 +73,11 @@ async def test_attendee_csv_lists_answers_and_tasks_as_text(
     client, factory, event, community, organizer
 ):
     await factory.set_rsvp(event, await factory.create_member(community, name="=1+1"))
-    await factory.send_request("PATCH", "/me", organizer, json={"displayName": "Olga"})
 
     response = await client.get(f"/events/{event['id']}/attendees.csv", auth=organizer)
 
     assert response.content.decode("utf-8-sig").splitlines() == [
         '"Name","Answer","Guests","Tasks"',
         '"\'=1+1","Going",0,""',
-        '"Sam Okafor","",0,"Snacks"',
+        '"María Ortiz","",0,"Snacks"',
     ]

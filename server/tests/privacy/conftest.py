@@ -29,8 +29,10 @@ async def create_content_activity(factory, community, account):
     announcement = await factory.create_announcement(community)
     announcement_path = f"/announcements/{announcement['id']}"
     await factory.send_request("PUT", f"{announcement_path}/acknowledgement", account)
-    event = await factory.create_event(community)
+    event = await factory.create_event(community, tasks=[{"title": "Snacks"}])
     await factory.set_rsvp(event, account)
+    signup_path = f"/events/{event['id']}/tasks/{event['tasks'][0]['id']}/signup"
+    await factory.send_request("PUT", signup_path, account)
     thread = await factory.create_thread(community)
     thread_path = f"/threads/{thread['id']}"
     await factory.send_request(

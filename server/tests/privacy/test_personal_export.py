@@ -34,6 +34,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "events": 1,
         "pollAddenda": 1,
         "rsvps": 1,
+        "taskSignups": 1,
         "files": 1,
         "reports": 2,
         "appeals": 1,

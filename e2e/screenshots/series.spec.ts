@@ -1,0 +1,40 @@
+import { captureScreens } from './captureScreens';
+
+captureScreens('event series', async (driver) => {
+  const { page, t, pressControl, selectMenuAction, captureScreen } = driver;
+
+  async function scrollToText(text: string) {
+    await page
+      .getByText(text, { exact: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView());
+  }
+
+  await driver.signIn('dana');
+  await driver.openCommunity('calendar');
+  await pressControl(t('events.listView'), 'radio');
+  await pressControl('Garden work day');
+  await captureScreen('series-event');
+  await scrollToText(t('tasks.title'));
+  await captureScreen('series-tasks');
+  await pressControl(t('events.goingCount', { count: 9 }));
+  await pressControl(t('events.answers.unanswered'), 'radio');
+  await captureScreen('series-unanswered');
+  await driver.goBack();
+  await selectMenuAction(t('events.cancel'));
+  await captureScreen('series-cancel');
+  await driver.closeOverlay();
+  await selectMenuAction(t('common.edit'));
+  await pressControl(t('series.scopes.following'), 'radio');
+  await captureScreen('series-edit');
+  await driver.closeOverlay();
+  await driver.goBack();
+
+  await pressControl(t('events.new'));
+  await pressControl(t('common.advancedOptions'));
+  await pressControl(t('series.repeat'));
+  await pressControl(t('series.frequencies.weekly'), 'radio');
+  await page.getByText(t('series.previewHint')).waitFor();
+  await scrollToText(t('series.repeat'));
+  await captureScreen('series-editor');
+});

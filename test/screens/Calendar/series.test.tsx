@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import { buildManagedCommunity, buildPage } from '../../builders/common';
+import { buildEvent } from '../../builders/events';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pickDateTime, pressControl, renderScreen, typeText } from '../../support/renderApp';
+
+const CREATE_URL = '/communities/elm/events';
+const OCCURRENCE = buildEvent({
+  canManage: true,
+  canDelete: true,
+  series: { id: 'series', frequency: 'weekly', interval: 2, lastDate: '2027-06-22' },
+});
+
+describe('a new series', () => {
+  beforeEach(async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onPost(CREATE_URL).reply(201, OCCURRENCE);
+    server.onPost('/recurrence-preview').reply(200, { dates: ['2027-01-29', '2027-02-26'] });
+    await renderScreen('EventEditor', { communityId: 'elm' });
+    await typeText('Title', 'Training');
+    await pickDateTime(/^Starts: /, '2027-01-29T19:00');
+    await pressControl('More options');
+    await pressControl(/^Repeat: /);
+    await pressControl('Every month', 'radio');
+  });
+
+  it('sends the rule with the time zone and the skipped dates', async () => {
+    await pressControl('On the last Friday', 'radio');
+    await pressControl('Feb 26', 'checkbox');
+
+    await pressControl('Publish');
+
+    const recurrence = {
+      frequency: 'monthly',
+      monthlyPattern: 'last_weekday',
+      until: '2027-04-29',
+      timeZone: 'America/New_York',
+      excludedDates: ['2027-02-26'],
+    };
+    expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ recurrence }]);
+  });
+
+  it('explains a rule with too many dates', async () => {
+    server.onPost('/recurrence-preview').reply(422, { code: 'too_many_occurrences' });
+
+    await pickDateTime(/^Last date: /, '2040-01-01T00:00');
+
+    expect(screen.getByText(/at most 120 times/)).toBeOnTheScreen();
+  });
+});
+
+describe('an occurrence', () => {
+  beforeEach(() => {
+    server.onGet('/events/meeting').reply(200, OCCURRENCE);
+  });
+
+  it('is edited alone by default', async () => {
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    await renderScreen('EventEditor', { eventId: 'meeting' });
+
+    await pressControl('Save');
+
+    expect(server.history.put).toMatchObject([{ params: { scope: 'this' } }]);
+  });
+
+  it('is deleted with the chosen scope', async () => {
+    server.onDelete('/events/meeting').reply(204);
+    await renderScreen('Event', { eventId: 'meeting' });
+    await pressControl('More options');
+    await pressControl('Delete event');
+
+    await pressControl('This and following');
+
+    expect(server.history.delete).toMatchObject([{ params: { scope: 'following' } }]);
+  });
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import type { EventDetail } from '../../../src/api/schema';
+import { buildPage, DANA } from '../../builders/common';
+import { buildEvent } from '../../builders/events';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressControl, renderScreen, setOnline } from '../../support/renderApp';
+
+const EVENT_URL = '/events/meeting';
+const TASK = { id: 'snacks', title: 'Snacks', slotCount: 1, volunteers: [], isSignedUp: false };
+
+function renderEvent(overrides: Partial<EventDetail>) {
+  server.onGet(EVENT_URL).reply(200, buildEvent(overrides));
+  return renderScreen('Event', { eventId: 'meeting' });
+}
+
+it('sends a party that joined the waitlist offline after reconnecting', async () => {
+  server.onPut(`${EVENT_URL}/waitlist-entry`).reply(200, buildEvent());
+  await renderEvent({ capacity: 3, goingCount: 1, guestCount: 1, maxGuestsPerMember: 2 });
+  await setOnline(false);
+  await pressControl('Add a guest');
+  await pressControl('Join waitlist');
+  expect(screen.getByText('Joining the waitlist')).toBeOnTheScreen();
+
+  await setOnline(true);
+
+  expect(listRequestBodies('put', `${EVENT_URL}/waitlist-entry`)).toEqual([
+    { guestCount: 1, utcOffsetMinutes: -300 },
+  ]);
+});
+
+it('shows the position on the waitlist', async () => {
+  await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'waitlisted', waitlistPosition: 2 });
+
+  expect(screen.getByText("You're number 2 on the waitlist")).toBeOnTheScreen();
+});
+
+it('keeps the earlier party when another guest is refused', async () => {
+  server.onPut(`${EVENT_URL}/rsvp`).reply(409, { code: 'event_full' });
+  await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'going', maxGuestsPerMember: 2 });
+
+  await pressControl('Add a guest');
+
+  expect(screen.getByText('Not sent: Event is full')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Remove a guest' })).toBeDisabled();
+});
+
+it('shows who took the last slot after a refused sign-up', async () => {
+  await renderEvent({ tasks: [TASK] });
+  server.onPut(`${EVENT_URL}/tasks/snacks/signup`).reply(409, { code: 'task_full' });
+  server.onGet(EVENT_URL).reply(200, buildEvent({ tasks: [{ ...TASK, volunteers: [DANA] }] }));
+
+  await pressControl('Sign up');
+
+  expect(screen.getByText('1 of 1 · Dana Reyes')).toBeOnTheScreen();
+});
+
+it('reminds the other members who have not answered', async () => {
+  const event = buildEvent({ canManage: true, canRemind: true, unansweredCount: 3 });
+  server.onGet(EVENT_URL).reply(200, event);
+  server.onGet(/attendees|unanswered-members/).reply(200, buildPage([DANA]));
+  server.onPost(`${EVENT_URL}/reminder`).reply(204);
+  await renderScreen('Attendees', { eventId: 'meeting' });
+  await pressControl('No answer', 'radio');
+  server.onGet(EVENT_URL).reply(200, { ...event, canRemind: false });
+
+  await pressControl('Remind 2 people');
+
+  expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
+});
