@@ -118,6 +118,12 @@ async def test_file_past_the_row_limit_is_refused(roster):
     assert (await roster.preview_file("Name\n" + "Ana\n" * 20_001))["code"] == "roster_too_large"
 
 
+async def test_workbook_past_the_row_limit_is_refused(roster):
+    content = save_workbook(build_workbook([["Name"], *[["Ana"]] * 20_100]))
+
+    assert (await roster.preview_file(content))["code"] == "roster_too_large"
+
+
 async def test_file_at_the_row_limit_is_accepted(roster):
     response = await roster.upload_file("import-preview", "Name,Note\n" + ",vacant\n" * 20_000)
 

@@ -13,6 +13,7 @@ from convoca.roster.imports.rows import (
     SpreadsheetRow,
     build_rows,
     collect_rows,
+    require_row_count,
 )
 from convoca.roster.imports.schemas import MAX_COLUMN_COUNT
 from convoca.roster.imports.vocabulary import recognize_fields
@@ -20,6 +21,7 @@ from convoca.roster.imports.vocabulary import recognize_fields
 MAX_UNPACKED_BYTES = 30 * 1024**2
 MAX_SHEET_COUNT = 10
 ZERO_PADDED_FORMAT = re.compile("0+")
+CELL_VALUE_END = re.compile(rb"[^>]</[vt]>")
 # openpyxl does not report merged cells in its streaming mode.
 MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]+[0-9]+:[A-Z]+[0-9]+)"')
 
@@ -53,6 +55,11 @@ def score_sheet(sheet: Worksheet) -> tuple[int, int]:
     return (2, 0) if field_count > 1 else (field_count, len(rows))
 
 
+def count_filled_rows(sheet_xml: bytes) -> int:
+    """Estimate the row count without parsing, which takes seconds to reach the row limit."""
+    return sum(bool(CELL_VALUE_END.search(row_xml)) for row_xml in sheet_xml.split(b"</row>"))
+
+
 def fill_merged_cells(rows: list[SpreadsheetRow], sheet_xml: bytes) -> None:
     """Repeat the value of a vertically merged cell, such as a unit, in each of its rows."""
     ranges = (CellRange(reference.decode()) for reference in MERGED_RANGE.findall(sheet_xml))
@@ -79,9 +86,12 @@ def parse_workbook_rows(reader: ExcelReader) -> list[SpreadsheetRow]:
     reader.read()
     sheets = [sheet for sheet in reader.wb.worksheets if sheet.sheet_state == "visible"]
     sheet = max(sheets[:MAX_SHEET_COUNT], key=score_sheet)
-    rows = collect_rows(parse_sheet_rows(sheet, MAX_ROW_NUMBER))
     paths = {child.name: relation.target for child, relation in reader.parser.find_sheets()}
-    fill_merged_cells(rows, reader.archive.read(paths[sheet.title]))
+    sheet_xml = reader.archive.read(paths[sheet.title])
+    require_row_count(count_filled_rows(sheet_xml) - HEADER_SEARCH_ROW_COUNT)
+
+    rows = collect_rows(parse_sheet_rows(sheet, MAX_ROW_NUMBER))
+    fill_merged_cells(rows, sheet_xml)
     return rows
 
 
