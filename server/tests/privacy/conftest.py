@@ -148,7 +148,7 @@ async def activity(factory, community, member):
         "/dashboard",
         "/notifications",
     ]
-    await create_teller_activity(factory, community, account)
+    await create_teller_activity(factory, own_community, account)
     await create_announcement_history(factory, own_community, account)
     await create_moderation_activity(factory, community, account, member)
     await create_roster_activity(factory, community, account)

@@ -29,7 +29,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "reactions": 1,
         "threadSubscriptions": 1,
         "blocks": 1,
-        "polls": 2,
+        "polls": 3,
         "ballots": 1,
         "events": 1,
         "pollAddenda": 1,
