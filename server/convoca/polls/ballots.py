@@ -12,10 +12,10 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.polls import BallotCounter, Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.notifications.inbox import mark_poll_notifications_read
-from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
+from convoca.polls.access import Participation, lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.ballot_storage import find_answer, save_answer
-from convoca.polls.kinds.registry import ANSWER_ADAPTER, check_answer
+from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, check_answer
 from convoca.polls.lifecycle import require_status
 from convoca.polls.schemas import BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
@@ -78,6 +78,39 @@ async def count_submission(session: AsyncSession, poll_id: UUID, *, new_ballot_c
     )
 
 
+def check_ballot(
+    poll: Poll, participation: Participation, answer: Answer, *, expected_revision: int
+) -> None:
+    require_status(poll, PollStatus.OPEN)
+    if not participation.is_eligible:
+        code = ErrorCode.PAPER_ISSUED if participation.has_paper_ballot else ErrorCode.NOT_ELIGIBLE
+        raise ConflictError(code, f"the user has no app ballot in poll_id={poll.id}")
+    if poll.revision != expected_revision:
+        raise ConflictError(ErrorCode.POLL_CHANGED, f"the poll is now at revision={poll.revision}")
+    check_answer(poll, answer)
+
+
+async def save_ballot(
+    session: AsyncSession,
+    key_store: BallotKeyStore,
+    actor: Actor,
+    poll: Poll,
+    request: BallotRequest,
+) -> None:
+    claim = await claim_ballot(session, match_voter(poll.id, actor.id, request.voter_id))
+    if claim.is_first_ballot:
+        await mark_poll_notifications_read(session, actor=actor, poll_id=poll.id)
+    else:
+        await count_ballot_change(session, poll.id, claim.voter_id)
+
+    answer = request.answer.model_dump()
+    await save_answer(session, key_store, poll, answer, voter_id=claim.voter_id, caster_id=actor.id)
+    await count_submission(session, poll.id, new_ballot_count=int(claim.is_first_ballot))
+    # Without live results, an event for a changed ballot would reveal only the time of the change.
+    if claim.is_first_ballot or poll.live_results:
+        await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
+
+
 async def cast_ballot(
     session: AsyncSession,
     *,
@@ -89,23 +122,9 @@ async def cast_ballot(
     poll, _ = await sync_and_get_poll(session, key_store, actor, poll_id)
     expected_revision = poll.revision if request.poll_revision is None else request.poll_revision
 
-    poll, _ = await lock_and_reload_poll(session, actor, poll_id)
-    require_status(poll, PollStatus.OPEN)
-    claim = await claim_ballot(session, match_voter(poll_id, actor.id, request.voter_id))
-    if poll.revision != expected_revision:
-        raise ConflictError(ErrorCode.POLL_CHANGED, f"the poll is now at revision={poll.revision}")
-    check_answer(poll, request.answer)
-    if claim.is_first_ballot:
-        await mark_poll_notifications_read(session, actor=actor, poll_id=poll_id)
-    else:
-        await count_ballot_change(session, poll_id, claim.voter_id)
-
-    answer = request.answer.model_dump()
-    await save_answer(session, key_store, poll, answer, voter_id=claim.voter_id, caster_id=actor.id)
-    await count_submission(session, poll_id, new_ballot_count=int(claim.is_first_ballot))
-    # Without live results, an event for a changed ballot would reveal only the time of the change.
-    if claim.is_first_ballot or poll.live_results:
-        await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll_id)
+    poll, participation = await lock_and_reload_poll(session, actor, poll_id)
+    check_ballot(poll, participation, request.answer, expected_revision=expected_revision)
+    await save_ballot(session, key_store, actor, poll, request)
     return OwnBallot(answer=request.answer)
 
 
