@@ -7,7 +7,10 @@ from sqlalchemy import event
 from convoca.models.communities import Community
 
 ITEM_COUNT = 3
-PATH_OVERRIDES = {"/polls/{poll_id}/voters": "/polls/{paper_poll_id}/voters"}
+PATH_OVERRIDES = {
+    "/events/{event_id}/unanswered-members": "/events/{unanswered_event_id}/unanswered-members",
+    "/polls/{poll_id}/voters": "/polls/{paper_poll_id}/voters",
+}
 QUERY_PARAMETERS_BY_LIST_PATH = {
     "/announcements/{announcement_id}/recipients": {},
     "/announcements/{announcement_id}/versions": {},
@@ -125,6 +128,7 @@ async def path_ids(factory, community):
         "poll_id": poll["id"],
         "post_id": post["id"],
         "thread_id": poll["threadId"],
+        "unanswered_event_id": (await factory.create_event(community))["id"],
     }
 
 

@@ -23,10 +23,15 @@ async def set_rsvp(
 
 @router.put("/events/{event_id}/waitlist-entry")
 async def join_waitlist(
-    session: DatabaseSession, actor: CurrentActor, event_id: UUID, request: PartyRequest
+    session: DatabaseSession,
+    actor: CurrentActor,
+    event_id: UUID,
+    request: PartyRequest | None = None,
 ) -> EventSummary:
     """A party that fits is going at once. An RSVP of `maybe` or `no` leaves the waitlist."""
-    return await rsvps.join_waitlist(session, actor=actor, event_id=event_id, request=request)
+    return await rsvps.join_waitlist(
+        session, actor=actor, event_id=event_id, request=request or PartyRequest()
+    )
 
 
 @router.get("/events/{event_id}/attendees")

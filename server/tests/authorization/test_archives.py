@@ -15,7 +15,7 @@ ACCOUNT_RESOURCES = {"auth", "me", "invites", "links", "notifications"}
 def writes_to_sub_community(row):
     is_outside_sub_community = (
         row.path.split("/")[1] in ACCOUNT_RESOURCES
-        or row.path == "/communities"
+        or row.path in ("/communities", "/recurrence-preview")
         or row.path.startswith("/roster-entries")
         or "root_id" in row.path_value_names.values()
     )

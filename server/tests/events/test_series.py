@@ -10,7 +10,7 @@ def start_shortly_before_the_series(clock):
 
 
 @pytest.fixture
-def create_series(factory, community, list_events):
+def create_series(factory, community, list_events, get_event):
     """The default is Tuesdays at 19:00 in Berlin: 18 and 25 March, and 1 April in summer time."""
 
     async def create_and_list_occurrences(recurrence=None, **fields):
@@ -23,7 +23,7 @@ def create_series(factory, community, list_events):
             recurrence=defaults | (recurrence or {}),
             **fields,
         )
-        return await list_events()
+        return [await get_event(event) for event in await list_events()]
 
     return create_and_list_occurrences
 

@@ -58,7 +58,7 @@ it('reminds the other members who have not answered', async () => {
   const event = buildEvent({ canManage: true, canRemind: true, unansweredCount: 3 });
   server.onGet(EVENT_URL).reply(200, event);
   server.onGet(/attendees|unanswered-members/).reply(200, buildPage([DANA]));
-  server.onPost(`${EVENT_URL}/reminder`).reply(204);
+  server.onPost(`${EVENT_URL}/reminder`).reply(204, '');
   await renderScreen('Attendees', { eventId: 'meeting' });
   await pressControl('No answer', 'radio');
   server.onGet(EVENT_URL).reply(200, { ...event, canRemind: false });
