@@ -75,6 +75,17 @@ async def test_language_added_after_the_first_ballot_is_dated(first_ballot, edit
     assert list(detail["lateTranslationTimes"]) == ["fr"]
 
 
+async def test_printed_record_says_that_a_translation_came_late(
+    client, factory, community, organizer, poll, first_ballot, edit_poll
+):
+    await edit_poll(translations={"fr": FRENCH})
+    await factory.send_request("POST", f"/polls/{poll['id']}/close", organizer)
+
+    response = await client.get(f"/polls/{poll['id']}/print?language=fr", auth=organizer)
+
+    assert "après le début du vote" in response.text
+
+
 async def test_added_language_keeps_the_option_ids_and_revision(poll, edit_poll):
     detail = (await edit_poll(translations={"fr": FRENCH})).json()
 

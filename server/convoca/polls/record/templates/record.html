@@ -11,6 +11,9 @@
 {% for option in poll.options if option.description %}
   <p class="caption user-text"><strong>{{ record.format_label(option.id) }}</strong> · {{ option.description }}</p>
 {% endfor %}
+{% if localizer.language in poll.late_translation_times %}
+  <p class="caption">{{ t("poll_record.late_translation", date=localizer.format_date(poll.late_translation_times[localizer.language])) }}</p>
+{% endif %}
 {% if poll.original %}
   <section class="card">
     <p class="caption">{{ t("poll_record.original") }}</p>
