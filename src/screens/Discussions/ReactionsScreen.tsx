@@ -9,19 +9,19 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
-import { ReactionIcon } from './ReactionIcon';
+import { ReactionEmoji } from './ReactionEmoji';
 
 export function ReactionsScreen({ route }: ScreenProps<'Reactions'>) {
   const { t } = useTranslation();
   const query = useListReactionsInfiniteQuery(route.params.postId);
 
   function renderReaction({ user, kind }: ReactionResponse) {
-    const icon = (
+    const emoji = (
       <View accessible role="img" aria-label={t(`reactions.kinds.${kind}`)}>
-        <ReactionIcon kind={kind} size={24} />
+        <ReactionEmoji kind={kind} size={22} />
       </View>
     );
-    return <PersonRow user={user} trailing={icon} />;
+    return <PersonRow user={user} trailing={emoji} />;
   }
 
   return (

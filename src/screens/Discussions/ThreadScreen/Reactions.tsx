@@ -8,7 +8,7 @@ import { formatNumber } from '../../../i18n/formatNumbers';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { RADIUS, TOUCH_TARGET } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
-import { REACTION_KINDS, ReactionIcon } from '../ReactionIcon';
+import { REACTION_KINDS, ReactionEmoji } from '../ReactionEmoji';
 
 type ReactionsProps = { reactions: ReactionCount[]; onPress(kind: ReactionKind): void };
 
@@ -33,7 +33,7 @@ export function ReactionChips({ reactions, onPress }: ReactionsProps) {
         style={[styles.chip, chipColors]}
         onPress={() => onPress(kind)}
       >
-        <ReactionIcon kind={kind} size={17} />
+        <ReactionEmoji kind={kind} size={15} />
         <AppText variant="captionStrong" color={isOwn ? 'primary' : 'text'}>
           {formatNumber(count)}
         </AppText>
@@ -65,7 +65,7 @@ export function ReactionPicker({ reactions, onPress }: ReactionsProps) {
         style={[styles.choice, { backgroundColor, borderColor }]}
         onPress={() => onPress(kind)}
       >
-        <ReactionIcon kind={kind} size={26} />
+        <ReactionEmoji kind={kind} size={23} />
       </GuardedTouchable>
     );
   }

@@ -1,7 +1,7 @@
 import { useSetReactionMutation } from '../../../api/conversation';
 import type { PostResponse, ReactionCount, ReactionKind } from '../../../api/schema';
 import { useAction } from '../../../hooks/useAction';
-import { REACTION_KINDS } from '../ReactionIcon';
+import { REACTION_KINDS } from '../ReactionEmoji';
 
 /** Lists a post's reactions in display order. They include the change that is being sent. */
 export function useReactions(post: PostResponse) {
