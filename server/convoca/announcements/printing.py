@@ -4,6 +4,7 @@ from fastapi.responses import HTMLResponse
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.adapters.file_storage import FileStorage
 from convoca.announcements.queries import get_visible_announcement
 from convoca.announcements.receipts import (
     build_recipients,
@@ -16,6 +17,7 @@ from convoca.core.database import get_deletable_row
 from convoca.core.formatted_text import convert_to_html
 from convoca.core.settings import Settings
 from convoca.files.attachments import list_attachments
+from convoca.images.embedding import list_embedded_images
 from convoca.models.communities import Community, Membership
 from convoca.rendering.html import render_page
 from convoca.rendering.localizer import Localizer
@@ -25,6 +27,7 @@ from convoca.rendering.qr_codes import render_qr_code
 async def render_notice(
     session: AsyncSession,
     settings: Settings,
+    storage: FileStorage,
     localizer: Localizer,
     *,
     actor: Actor,
@@ -44,6 +47,7 @@ async def render_notice(
         announcement=announcement,
         title=text.title,
         body=convert_to_html(text.body, announcement.text_format),
+        images=await list_embedded_images(session, storage, announcement.images),
         attachment_names=[file.name for file in attachments if not file.is_hidden],
         qr_code=render_qr_code(settings.build_public_url(f"/links/announcement/{announcement_id}")),
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from fastapi.responses import HTMLResponse
 
+from convoca.adapters.container import AppAdapters
 from convoca.announcements import editing, history, printing, queries, receipts, service
 from convoca.announcements.schemas import (
     Acknowledgement,
@@ -149,12 +150,18 @@ async def get_reminder_reach(
 async def print_announcement(
     session: DatabaseSession,
     settings: AppSettings,
+    adapters: AppAdapters,
     actor: CurrentActor,
     localizer: PrintLocalizer,
     announcement_id: UUID,
 ) -> HTMLResponse:
     return await printing.render_notice(
-        session, settings, localizer, actor=actor, announcement_id=announcement_id
+        session,
+        settings,
+        adapters.file_storage,
+        localizer,
+        actor=actor,
+        announcement_id=announcement_id,
     )
 
 

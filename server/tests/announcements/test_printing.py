@@ -1,4 +1,5 @@
 import re
+from base64 import b64decode
 
 import pytest
 
@@ -17,6 +18,17 @@ async def test_notice_escapes_the_text(client, factory, community, member):
 
     assert "&lt;i&gt;Lift" in response.text
     assert "A &lt;img&gt; B" in response.text
+
+
+async def test_notice_embeds_its_photo(client, factory, community, member):
+    image = await factory.upload_image(community)
+    announcement = await factory.create_announcement(community, imageIds=[image["id"]])
+    thumbnail = await client.get(f"/images/{image['id']}/thumbnail", auth=member)
+
+    response = await client.get(f"/announcements/{announcement['id']}/print", auth=member)
+
+    [encoded_image] = re.findall(r'<img src="data:image/jpeg;base64,(.*?)"', response.text)
+    assert b64decode(encoded_image) == thumbnail.content
 
 
 async def test_notice_does_not_name_the_author(client, announcement, path, member):

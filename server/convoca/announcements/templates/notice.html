@@ -7,6 +7,13 @@
 {% block content %}
 <h1 dir="auto">{{ title }}</h1>
 <div class="notice-body">{{ body }}</div>
+{% if images %}
+<div class="notice-images">
+  {% for image in images %}
+  <img src="{{ image.data_url }}" alt="{{ image.description }}">
+  {% endfor %}
+</div>
+{% endif %}
 {% if announcement.edited_at %}
 <p class="caption">{{ t("notice.edited", time=localizer.format_datetime(announcement.edited_at)) }}</p>
 {% endif %}
