@@ -17,7 +17,7 @@ captureScreens('event series', async (driver) => {
   await captureScreen('series-event');
   await scrollToText(t('tasks.title'));
   await captureScreen('series-tasks');
-  await pressControl(t('events.goingCount', { count: 9 }));
+  await pressControl(t('events.full'));
   await pressControl(t('events.answers.unanswered'), 'radio');
   await captureScreen('series-unanswered');
   await driver.goBack();

@@ -21,6 +21,7 @@ COLUMNS_WITHOUT_USER_IDS = {
     "notifications.ref_id",
     "roster_entries.household_id",
     "roster_entries.import_key",
+    "task_signups.task_id",
     "threads.subject_id",
 }
 

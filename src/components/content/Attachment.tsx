@@ -1,12 +1,12 @@
 import { ActivityIndicator } from 'react-native-paper';
 import type { FileMetadata } from '../../api/schema';
-import { FileTile } from './FileTile';
-import { ImagePreview } from './ImagePreview';
+import { useFileDownload } from '../../hooks/useDownloads';
+import { formatFileSize } from '../../i18n/formatNumbers';
 import { Icon } from '../graphics/Icon';
 import { RowGroup } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
-import { useFileDownload } from '../../hooks/useDownloads';
-import { formatFileSize } from '../../i18n/formatNumbers';
+import { FileTile } from './FileTile';
+import { ImagePreview } from './ImagePreview';
 
 export function Attachment({ file }: { file: FileMetadata }) {
   const { open } = useFileDownload(file.id);

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteFileMutation } from '../../api/files';
 import { LIMITS } from '../../api/limits';
 import type { FileMetadata } from '../../api/schema';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useAction } from '../../hooks/useAction';
+import { useDraftUploads } from '../../hooks/useDraftUploads';
+import { formatFileSize } from '../../i18n/formatNumbers';
 import { type AttachmentChanges, listUnsavedAttachments } from '../../utils/attachments';
+import { showErrorToast } from '../../utils/feedback';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { FileTile } from '../content/FileTile';
 import { UploadRow } from '../content/UploadRow';
 import { RowGroup } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
-import { useAdapters } from '../../context/AdaptersContext';
-import { useAction } from '../../hooks/useAction';
-import { useDraftUploads } from '../../hooks/useDraftUploads';
-import { formatFileSize } from '../../i18n/formatNumbers';
-import { showErrorToast } from '../../utils/feedback';
 
 const MAX_ATTACHMENT_COUNT = LIMITS.AnnouncementCreate.attachmentIds.maxItems;
 
