@@ -3,10 +3,11 @@ from typing import Literal
 from pydantic import Field
 from sqlalchemy import ColumnElement
 
-from convoca.core.schemas import MultiLine, RequestModel
+from convoca.core.schemas import RequestModel
+from convoca.core.text import is_blank_text
 from convoca.models.polls import Ballot
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
-from convoca.polls.kinds.rules import require_no_options
+from convoca.polls.kinds.rules import require_no_options, require_valid
 from convoca.polls.options import OptionContent
 from convoca.polls.tally.base import TallyBase
 
@@ -19,7 +20,7 @@ class OpenTextConfig(RequestModel):
 
 class OpenTextAnswer(RequestModel):
     kind: Literal["open_text"]
-    text: MultiLine = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
+    text: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
 
 
 class OpenTextTally(TallyBase):
@@ -37,7 +38,8 @@ class OpenTextKind(PollKindDefinition[OpenTextConfig, OpenTextAnswer, OpenTextTa
     def check_answer(
         self, answer: OpenTextAnswer, option_ids: list[str], config: OpenTextConfig
     ) -> None:
-        """Accept any answer: its model declares all of its rules."""
+        # Not a rule of the model, which also parses stored answers that predate it.
+        require_valid(not is_blank_text(answer.text), "text must contain a visible character")
 
     def tally_answers(self, poll: TallyInput[OpenTextConfig]) -> OpenTextTally:
         return OpenTextTally()
