@@ -83,3 +83,9 @@ def select_subtree_ids(community_id: IdExpression) -> Select[UUID]:
         )
         .correlate(None)
     )
+
+
+def select_tree_ids(community_id: UUID) -> Select[UUID]:
+    """Select the ids of all communities with the same root as `community_id`."""
+    root_id = select(Community.root_id).filter_by(id=community_id).correlate(None)
+    return select_subtree_ids(root_id.scalar_subquery())

@@ -1,10 +1,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import select_tree_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.files.deletion import delete_files
@@ -20,6 +21,15 @@ IS_UNUSED_ATTACHMENT = and_(
     File.announcement_id.is_(None),
     ~exists().where(EventAttachment.file_id == File.id),
 )
+
+
+def match_unused_attachments(uploader_id: UUID, community_id: UUID) -> ColumnElement[bool]:
+    """A draft's audience can change after an upload, so this covers the community's whole tree."""
+    return and_(
+        IS_UNUSED_ATTACHMENT,
+        File.uploader_id == uploader_id,
+        File.community_id.in_(select_tree_ids(community_id)),
+    )
 
 
 def require_available_attachments(file_ids: set[UUID], *, available_ids: set[UUID]) -> None:
@@ -59,14 +69,11 @@ async def add_attachments(
 ) -> None:
     """Attach the actor's uploads in `file_ids`. An id that is already attached has no effect."""
     is_attached = File.announcement_id == announcement.id
+    is_unused = match_unused_attachments(actor.id, announcement.community_id)
     attached_ids = await session.scalars(
         update(File)
-        .where(
-            File.id.in_(file_ids),
-            File.community_id == announcement.community_id,
-            or_(is_attached, and_(IS_UNUSED_ATTACHMENT, File.uploader_id == actor.id)),
-        )
-        .values(announcement_id=announcement.id)
+        .where(File.id.in_(file_ids), is_attached | is_unused)
+        .values(announcement_id=announcement.id, community_id=announcement.community_id)
         .returning(File.id)
     )
     require_available_attachments(file_ids, available_ids=set(attached_ids))

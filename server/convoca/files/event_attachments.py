@@ -3,16 +3,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
-from convoca.core.locks import add_row_lock
 from convoca.files.attachments import (
     IS_UNUSED_ATTACHMENT,
     list_visible_attachments,
+    match_unused_attachments,
     require_attachment_limit,
     require_available_attachments,
 )
@@ -45,15 +45,15 @@ async def add_event_attachments(
     """Attach the actor's uploads in `file_ids`. An id that is already attached has no effect."""
     if not file_ids:
         return
-    uploads = select(File.id).where(
-        File.id.in_(file_ids),
-        File.community_id == events[0].community_id,
-        File.uploader_id == actor.id,
-        IS_UNUSED_ATTACHMENT,
+    community_id = events[0].community_id
+    upload_ids = await session.scalars(
+        update(File)
+        .where(File.id.in_(file_ids), match_unused_attachments(actor.id, community_id))
+        .values(community_id=community_id)
+        .returning(File.id)
     )
-    upload_ids = set(await session.scalars(add_row_lock(uploads, File)))
     attached_ids = await list_attached_file_ids(session, events)
-    require_available_attachments(file_ids, available_ids=upload_ids | attached_ids)
+    require_available_attachments(file_ids, available_ids={*upload_ids, *attached_ids})
 
     rows = [{"event_id": event.id, "file_id": file_id} for event in events for file_id in file_ids]
     await session.execute(insert(EventAttachment).values(rows).on_conflict_do_nothing())

@@ -81,13 +81,13 @@ async def test_attachment_has_the_scope_of_its_announcement(client, factory, com
 async def test_unavailable_file_cannot_be_attached(
     client, factory, community, attachment, organizer, kind
 ):
-    building = await factory.create_sub_community(community)
+    other_community = await factory.create_community(organizer)
     other_organizer = await factory.create_member(community, role="organizer")
     files = {
         "unknown": {"id": str(uuid4())},
         "already attached": attachment,
         "in the tree": await factory.upload_file(community),
-        "other community": await factory.upload_file(building, isAttachment=True),
+        "other community": await factory.upload_file(other_community, isAttachment=True),
         "other uploader": await factory.upload_file(community, other_organizer, isAttachment=True),
     }
 
@@ -156,3 +156,17 @@ async def test_job_deletes_only_attachments_unused_for_30_days(
     await run_job("delete_stored_bytes")
 
     assert read_stored_files() == [b"Notice", b"Recent", b"Statutes"]
+
+
+@pytest.mark.parametrize("creation_method", ["create_announcement", "create_event"])
+async def test_attachment_takes_the_audience_of_its_item(
+    client, factory, community, member, attachment, creation_method
+):
+    building = await factory.create_sub_community(community)
+    resident = await factory.create_member(community)
+    await factory.add_member(building, resident)
+
+    await getattr(factory, creation_method)(building, attachmentIds=[attachment["id"]])
+
+    assert await get_download_status(client, attachment, resident) == 200
+    assert await get_download_status(client, attachment, member) == 404
