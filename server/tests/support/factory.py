@@ -161,11 +161,8 @@ class Factory:
         )
 
     async def create_thread(self, community, author=None, **fields):
-        """Start a thread without leaving a notification for each member."""
         defaults = {"title": "Rent reduction", "body": "What should we ask for?"}
-        thread = await self.create_content(community, "threads", defaults | fields, author)
-        await self.execute_statement(delete(Notification).filter_by(kind="thread_created"))
-        return thread
+        return await self.create_content(community, "threads", defaults | fields, author)
 
     async def create_post(self, thread_id, author, body="I kept a log.", **fields):
         return await self.send_request(
