@@ -31,6 +31,7 @@ from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
 from convoca.notifications.router import router as notifications_router
 from convoca.pages.router import router as pages_router
+from convoca.pins.router import router as pins_router
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.paper.router import router as paper_ballots_router
 from convoca.polls.record.router import router as poll_record_router
@@ -69,6 +70,7 @@ ROUTERS = [
     ical_router,
     files_router,
     images_router,
+    pins_router,
     moderation_router,
     notifications_router,
     dashboard_router,

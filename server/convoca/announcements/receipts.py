@@ -111,9 +111,9 @@ async def get_tracked_announcement(
 
 def select_current_recipients(
     announcement: Announcement, *, acknowledged: bool
-) -> Select[UUID, str | None]:
+) -> Select[UUID, str | None, UUID | None]:
     return (
-        select(User.id, User.display_name)
+        select(User.id, User.display_name, User.photo_id)
         .join(Membership, match_membership(User.id, announcement.community_id))
         .where(User.id.in_(select_recipient_ids(announcement.id, acknowledged=acknowledged)))
     )
@@ -123,13 +123,18 @@ async def build_recipients(
     session: AsyncSession,
     actor: Actor,
     community: Community,
-    user_rows: Sequence[tuple[UUID, str | None]],
+    user_rows: Sequence[tuple[UUID, str | None, UUID | None]],
 ) -> list[Recipient]:
     user_ids = [user_id for user_id, _ in user_rows]
     sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
     recipients = [
-        Recipient(id=user_id, display_name=name or "", sub_community_ids=sub_community_ids[user_id])
-        for user_id, name in user_rows
+        Recipient(
+            id=user_id,
+            display_name=name or "",
+            photo_id=photo_id,
+            sub_community_ids=sub_community_ids[user_id],
+        )
+        for user_id, name, photo_id in user_rows
     ]
     await assign_name_tags(session, community.id, recipients)
     return recipients

@@ -12,6 +12,7 @@ ROUTES_ALLOWED_IN_ARCHIVE = {
     "PUT /communities/{community_id}/notification-preferences/{category}",
     "POST /communities/{community_id}/calendar-feed",
     "DELETE /communities/{community_id}/calendar-feed",
+    "DELETE /communities/{community_id}/checklist",
     # The archive's name, and who can read it.
     "PATCH /communities/{community_id}",
     "DELETE /communities/{community_id}",

@@ -58,6 +58,11 @@ def can_see_community_name(actor: Actor, community: Community) -> bool:
     )
 
 
+def can_see_details(actor: Actor, community: Community) -> bool:
+    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
+    return actor.is_member(community.id) or community.is_open or is_moderator
+
+
 async def get_listed_community(
     session: AsyncSession, actor: Actor, community_id: UUID
 ) -> Community:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.communities.queries import can_see_details
+from convoca.authorization.permissions import can_see_details
 from convoca.core.schemas import ResponseModel
 from convoca.models.communities import Community
 from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType

@@ -8,12 +8,14 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, select_subtree_ids
 from convoca.authorization.permissions import (
     can_see_community_name,
+    can_see_details,
     get_listed_community,
     require_membership,
 )
 from convoca.communities.schemas import CommunityResponse
 from convoca.core.pagination import Page
 from convoca.core.text import build_natural_sort_key
+from convoca.images.covers import read_cover
 from convoca.models.communities import Community, Membership, Role
 
 
@@ -46,11 +48,6 @@ def can_have_sub_communities(community: Community) -> bool:
     return community.parent_id in (None, community.root_id)
 
 
-def can_see_details(actor: Actor, community: Community) -> bool:
-    is_moderator = actor.has_inherited_role(community, Role.MODERATOR)
-    return actor.is_member(community.id) or community.is_open or is_moderator
-
-
 def build_community_response(
     actor: Actor, community: Community, *, was_removed: bool = False
 ) -> CommunityResponse:
@@ -64,6 +61,8 @@ def build_community_response(
         root_id=community.root_id,
         name=community.name,
         description=community.description if shows_details else "",
+        cover=read_cover(community) if shows_details else None,
+        has_checklist=community.has_checklist and is_organizer and community.created_by == actor.id,
         language=community.language,
         member_count=community.member_count if shows_details else None,
         requires_approval=community.requires_approval,

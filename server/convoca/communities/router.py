@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from convoca.authorization.actor import CurrentActor
-from convoca.communities import queries, service
+from convoca.communities import checklist, covers, queries, service
 from convoca.communities.schemas import (
+    Checklist,
     CommunityCreate,
     CommunityResponse,
     CommunityUpdate,
@@ -14,6 +15,7 @@ from convoca.communities.schemas import (
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page
 from convoca.core.settings import AppSettings
+from convoca.images.covers import CoverRequest
 
 router = APIRouter(tags=["communities"])
 
@@ -62,3 +64,24 @@ async def replace_invite_code(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID
 ) -> CommunityResponse:
     return await service.replace_invite_code(session, actor=actor, community_id=community_id)
+
+
+@router.put("/communities/{community_id}/cover", status_code=HTTPStatus.NO_CONTENT)
+async def set_cover(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID, request: CoverRequest
+) -> None:
+    await covers.set_cover(session, actor=actor, community_id=community_id, request=request)
+
+
+@router.get("/communities/{community_id}/checklist")
+async def get_checklist(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> Checklist:
+    return await checklist.get_checklist(session, actor=actor, community_id=community_id)
+
+
+@router.delete("/communities/{community_id}/checklist", status_code=HTTPStatus.NO_CONTENT)
+async def dismiss_checklist(
+    session: DatabaseSession, actor: CurrentActor, community_id: UUID
+) -> None:
+    await checklist.dismiss_checklist(session, actor=actor, community_id=community_id)

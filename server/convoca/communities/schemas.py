@@ -7,6 +7,7 @@ from pydantic import Field
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.schemas import ResponseModel, SingleLine
+from convoca.images.covers import Cover
 from convoca.models.communities import Role
 from convoca.models.users import Language
 
@@ -48,6 +49,8 @@ class CommunityResponse(ResponseModel):
     root_id: UUID
     name: str
     description: str
+    cover: Cover | None = Field(default=None, description="Null until an organizer chooses one.")
+    has_checklist: bool = Field(default=False, description="Only for the community's creator.")
     language: Language
     member_count: int | None = Field(description="Null if the viewer may see only the name.")
     requires_approval: bool
@@ -66,3 +69,12 @@ class CommunityResponse(ResponseModel):
     can_moderate: bool
     can_manage: bool
     can_add_sub_community: bool
+
+
+class Checklist(ResponseModel):
+    """The first steps in a new community."""
+
+    has_cover: bool
+    has_members: bool
+    has_announcement: bool
+    has_poll: bool

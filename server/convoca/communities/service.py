@@ -66,7 +66,9 @@ async def create_community(
         return await build_creator_response(session, actor, community)
     await authorize_root_creation(session, settings, actor.id)
 
-    community = Community(**request.model_dump(), root_id=request.id, created_by=actor.id)
+    community = Community(
+        **request.model_dump(), root_id=request.id, created_by=actor.id, has_checklist=True
+    )
     assign_invite_code(community)
     session.add(community)
     await start_membership(session, community, actor.id, Role.ORGANIZER)

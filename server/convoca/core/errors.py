@@ -93,6 +93,7 @@ class ErrorCode(StrEnum):
     IMAGE_TOO_LARGE = auto()
     INVALID_IMAGE = auto()
     IMAGE_UNAVAILABLE = auto()
+    PIN_LIMIT_REACHED = auto()
     NAME_TAKEN = auto()
     DIRECTORY_NOT_EMPTY = auto()
 

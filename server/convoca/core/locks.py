@@ -24,6 +24,7 @@ class LockScope(IntEnum):
     CLIENT_ID = 5
     VOTER_ACCOUNTS = 6
     BACKUP = 7
+    PINS = 8
 
 
 async def acquire_lock(

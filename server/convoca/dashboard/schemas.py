@@ -9,6 +9,7 @@ from convoca.discussions.schemas import ThreadSummary
 from convoca.events.schemas import EventSummary, UtcOffsetMinutes
 from convoca.files.schemas import FileMetadata
 from convoca.polls.schemas import PollDetail
+from convoca.users.schemas import UserSummary
 
 # Handling an item makes room for the next one, so nothing is lost beyond these limits.
 TASK_SECTION_LIMIT = 20
@@ -50,3 +51,18 @@ class Dashboard(ResponseModel):
     events: list[EventSummary] = Field(max_length=TASK_SECTION_LIMIT)
     files: list[FileMetadata] = Field(max_length=ACTIVITY_SECTION_LIMIT)
     threads: list[ThreadSummary] = Field(max_length=ACTIVITY_SECTION_LIMIT)
+
+
+class OverviewQuery(RequestModel):
+    utc_offset_minutes: UtcOffsetMinutes = 0
+
+
+class CommunityOverview(ResponseModel):
+    """What awaits the viewer in a root community and those below it."""
+
+    community_id: UUID
+    unacknowledged_count: int
+    poll_count: int
+    review_count: int
+    next_event: EventSummary | None
+    first_staff: list[UserSummary] = Field(description="Some of the organizers and moderators.")

@@ -2,6 +2,7 @@
 
 from convoca.events.reminders import choose_reminder_time
 from convoca.events.schemas import EventContent, EventTranslationRequest, TaskRequest
+from convoca.images.covers import CoverRequest, apply_cover
 from convoca.models.events import Event, StoredTask
 from convoca.models.users import Language
 from convoca.texts.editing import apply_translations
@@ -19,6 +20,8 @@ def apply_content(event: Event, content: EventContent) -> None:
     event.capacity = content.capacity
     if content.max_guests_per_member is not None:
         event.max_guests_per_member = content.max_guests_per_member
+    if content.cover is not None:
+        apply_cover(event, content.cover)
     if content.tasks is not None:
         event.tasks = [
             StoredTask(id=str(task.id), title=task.title, slot_count=task.slot_count)
@@ -45,6 +48,7 @@ def read_content(event: Event) -> EventContent:
         capacity=event.capacity,
         max_guests_per_member=event.max_guests_per_member,
         tasks=[TaskRequest.model_validate(task) for task in event.tasks],
+        cover=CoverRequest(scene=event.cover_scene, image_id=event.cover_image_id),
         all_day=event.all_day,
         starts_at=event.starts_at,
         ends_at=event.ends_at,

@@ -14,6 +14,7 @@ from convoca.events.schemas import EventDetail, EventTextResponse, EventTranslat
 from convoca.events.series_schemas import SeriesSummary
 from convoca.events.tasks import list_tasks
 from convoca.files.event_attachments import HAS_ATTACHMENTS, list_event_attachments
+from convoca.images.covers import read_cover
 from convoca.models.communities import Community, Role
 from convoca.models.events import Event, EventSeries, EventStatus, Rsvp, RsvpAnswer
 from convoca.models.users import User
@@ -113,6 +114,7 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         translation_language=language,
         original=EventTextResponse.model_validate(event) if language else None,
         translations=build_translation_responses(event, EventTranslation),
+        cover=read_cover(event),
         poll_id=event.poll_id,
         thread_id=event.thread_id,
         reply_count=event.reply_count,

@@ -19,6 +19,7 @@ from convoca.events.series import SeriesEdit, find_moved_date, merge_content
 from convoca.events.series_schemas import SeriesScope
 from convoca.events.tasks import delete_signups_of_removed_tasks
 from convoca.files.event_attachments import add_event_attachments, remove_event_attachments
+from convoca.images.covers import claim_event_cover
 from convoca.models.events import Event, EventSeries, EventStatus
 from convoca.models.notifications import NotificationKind
 from convoca.texts.editing import restore_original_fields
@@ -77,6 +78,7 @@ async def update_event(
     await require_not_muted(session, actor, event.community_id)
 
     increment_version(event, request.expected_version)
+    await claim_event_cover(session, actor, event.community_id, request.cover)
     restore_original_fields(event, request, actor.language)
     old_values = {other.id: get_alerting_values(other) for other in events}
     old_content = read_content(event)

@@ -148,6 +148,21 @@ async def list_events(
     return Page(items=items, next_cursor=result.next_cursor)
 
 
+def match_upcoming_events(
+    community_ids: list[UUID], utc_offset_minutes: int
+) -> ColumnElement[bool]:
+    """For a query that starts from `select_events_with_rsvp`."""
+    viewer_start = build_viewer_time(Event.starts_at, utc_offset_minutes)
+    now = get_current_time()
+    return and_(
+        match_ids(Event.community_id, community_ids),
+        Event.status == EventStatus.SCHEDULED,
+        match_ending_after(now, utc_offset_minutes),
+        viewer_start < now + UPCOMING_PERIOD,
+        Rsvp.answer.is_distinct_from(RsvpAnswer.NO),
+    )
+
+
 async def list_upcoming_events(
     session: AsyncSession,
     *,
@@ -156,18 +171,10 @@ async def list_upcoming_events(
     utc_offset_minutes: int,
     limit: int,
 ) -> list[EventSummary]:
-    now = get_current_time()
-    viewer_start = build_viewer_time(Event.starts_at, utc_offset_minutes)
     rows = await session.execute(
         select_summaries(actor_id=actor.id)
-        .where(
-            match_ids(Event.community_id, community_ids),
-            Event.status == EventStatus.SCHEDULED,
-            match_ending_after(now, utc_offset_minutes),
-            viewer_start < now + UPCOMING_PERIOD,
-            Rsvp.answer.is_distinct_from(RsvpAnswer.NO),
-        )
-        .order_by(viewer_start)
+        .where(match_upcoming_events(community_ids, utc_offset_minutes))
+        .order_by(build_viewer_time(Event.starts_at, utc_offset_minutes))
         .limit(limit)
     )
     return [build_summary(actor, *row) for row in rows]

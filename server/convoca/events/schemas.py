@@ -11,6 +11,7 @@ from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseMo
 from convoca.events.series_schemas import Recurrence, SeriesSummary
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
+from convoca.images.covers import Cover, CoverRequest
 from convoca.models.events import EventStatus, RsvpAnswer
 from convoca.texts.schemas import (
     TranslatableDetail,
@@ -61,6 +62,9 @@ class EventContent(EventTextRequest, TranslatableRequest[EventTranslationRequest
         default=None, max_length=20, description="If omitted, an edit keeps the tasks."
     )
     attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
+    cover: CoverRequest | None = Field(
+        default=None, description="If omitted, an edit keeps the cover."
+    )
     all_day: bool = False
     starts_at: Instant | None = None
     ends_at: Instant | None = None
@@ -173,6 +177,7 @@ class EventTranslation(EventTextResponse, TranslationResponse):
 
 class EventDetail(EventSummary, TranslatableDetail[EventTextResponse, EventTranslation]):
     description: str
+    cover: Cover | None = None
     poll_id: UUID | None = None
     thread_id: UUID
     reply_count: int

@@ -23,6 +23,7 @@ from convoca.events.recurrence import (
 from convoca.events.schemas import EventContent, EventCreate
 from convoca.events.series_schemas import Recurrence
 from convoca.files.event_attachments import add_event_attachments
+from convoca.images.covers import claim_event_cover
 from convoca.models.communities import Community, Role
 from convoca.models.discussions import SubjectType
 from convoca.models.events import Event, EventSeries
@@ -90,6 +91,7 @@ async def create_event(
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
     if request.poll_id:
         await lock_poll_without_event(session, poll_id=request.poll_id, community_id=community_id)
+    await claim_event_cover(session, actor, community_id, request.cover)
 
     if request.recurrence:
         events = await insert_series(session, actor, community_id, request, request.recurrence)

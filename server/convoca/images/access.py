@@ -1,17 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
-from convoca.authorization.permissions import can_see_community_name, can_see_hidden_content
+from convoca.authorization.permissions import (
+    can_see_community_name,
+    can_see_details,
+    can_see_hidden_content,
+)
 from convoca.authorization.reviews import can_review_target
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import NotFoundError
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.discussions import Post, PostStatus
+from convoca.models.events import Event
 from convoca.models.images import Image, ImageUsage
 from convoca.models.moderation import TargetType
 
@@ -46,6 +51,12 @@ async def can_read_profile_photo(session: AsyncSession, actor: Actor, image: Ima
     return image.uploader_id == actor.id or bool(await session.scalar(select(or_(*relations))))
 
 
+def match_readable_event_cover(actor: Actor, image_id: UUID) -> ColumnElement[bool]:
+    return exists().where(
+        Event.cover_image_id == image_id, match_ids(Event.community_id, actor.community_ids)
+    )
+
+
 async def can_read_image(session: AsyncSession, actor: Actor, image: Image) -> bool:
     if image.usage is ImageUsage.UNUSED:
         is_in_scope = image.community_id is None or actor.is_member(image.community_id)
@@ -54,7 +65,9 @@ async def can_read_image(session: AsyncSession, actor: Actor, image: Image) -> b
         return await can_read_profile_photo(session, actor, image)
     if image.usage is ImageUsage.COVER:
         community = await get_deletable_row(session, Community, image.community_id)
-        return can_see_community_name(actor, community)
+        return can_see_community_name(actor, community) and can_see_details(actor, community)
+    if image.usage is ImageUsage.EVENT_COVER:
+        return bool(await session.scalar(select(match_readable_event_cover(actor, image.id))))
     return await can_read_inline_image(session, actor, image, image.community_id)
 
 

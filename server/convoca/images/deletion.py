@@ -3,10 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument, delete
+from sqlalchemy import ColumnExpressionArgument, delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.models.events import Event
 from convoca.models.files import StorageDeletion
 from convoca.models.images import IS_ORPHANED_IMAGE, Image, ImageUsage
 
@@ -25,6 +26,8 @@ async def delete_ownerless_images(session: AsyncSession) -> None:
     cutoff = get_current_time() - UNUSED_IMAGE_LIFETIME
     await delete_images(session, Image.usage == ImageUsage.UNUSED, Image.created_at < cutoff)
     await delete_images(session, IS_ORPHANED_IMAGE)
+    has_event = exists().where(Event.cover_image_id == Image.id)
+    await delete_images(session, Image.usage == ImageUsage.EVENT_COVER, ~has_event)
 
 
 async def delete_personal_images(session: AsyncSession, user_id: UUID) -> None:
@@ -32,6 +35,6 @@ async def delete_personal_images(session: AsyncSession, user_id: UUID) -> None:
     await delete_images(
         session,
         Image.uploader_id == user_id,
-        Image.usage != ImageUsage.COVER,
+        Image.usage.not_in([ImageUsage.COVER, ImageUsage.EVENT_COVER]),
         Image.announcement_id.is_(None),
     )

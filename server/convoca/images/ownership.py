@@ -17,13 +17,17 @@ from convoca.models.images import Image, ImageUsage
 OwnerColumn = InstrumentedAttribute[UUID | None]
 
 
+def match_community_tree(community_id: UUID) -> ColumnElement[bool]:
+    root_id = select(Community.root_id).filter_by(id=community_id).correlate(None)
+    return Image.community_id.in_(select_subtree_ids(root_id.scalar_subquery()))
+
+
 def match_unused_uploads(uploader_id: UUID, community_id: UUID | None) -> ColumnElement[bool]:
     """A draft's audience can change after an upload, so this covers the community's whole tree."""
     is_unused = and_(Image.uploader_id == uploader_id, Image.usage == ImageUsage.UNUSED)
     if community_id is None:
         return is_unused & Image.community_id.is_(None)
-    root_id = select(Community.root_id).filter_by(id=community_id).correlate(None)
-    return is_unused & Image.community_id.in_(select_subtree_ids(root_id.scalar_subquery()))
+    return is_unused & match_community_tree(community_id)
 
 
 async def claim_image(
@@ -46,6 +50,26 @@ async def claim_image(
             f"image_id={image_id} is not an unused upload of this user to this community",
         )
     return image
+
+
+async def replace_image(
+    session: AsyncSession,
+    usage: ImageUsage,
+    *,
+    old_id: UUID | None,
+    new_id: UUID | None,
+    uploader_id: UUID,
+    community_id: UUID | None,
+) -> None:
+    """Claim `new_id` and delete `old_id`, for a locked owner that has at most one image."""
+    if new_id == old_id:
+        return
+    if new_id:
+        await claim_image(
+            session, new_id, usage, uploader_id=uploader_id, community_id=community_id
+        )
+    if old_id:
+        await delete_images(session, Image.id == old_id)
 
 
 async def set_inline_images(

@@ -42,6 +42,7 @@ async def list_members(
             user_id=user.id,
             display_name=summaries[user.id].display_name,
             name_tag=summaries[user.id].name_tag,
+            photo_id=user.photo_id,
             role=get_role(staff_roles, user.id),
             sub_community_ids=sub_community_ids[user.id],
             joined_at=joined_at,

@@ -8,7 +8,7 @@ from convoca.core.pagination import PageRequest
 from convoca.core.schemas import MultiLine, RequestModel, ResponseModel
 from convoca.models.communities import Role
 from convoca.roster.schemas import RosterMatch
-from convoca.users.schemas import NameTag, UserSummary
+from convoca.users.schemas import NameTag, PhotoId, UserSummary
 
 
 class JoinStatus(StrEnum):
@@ -48,6 +48,7 @@ class Member(ResponseModel):
     user_id: UUID
     display_name: str
     name_tag: NameTag = None
+    photo_id: PhotoId = None
     role: Role = Field(description="The highest role, including roles inherited from ancestors.")
     sub_community_ids: list[UUID]
     joined_at: datetime

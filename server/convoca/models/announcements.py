@@ -13,8 +13,10 @@ from convoca.models.base import (
     Base,
     CommunityId,
     CreationTime,
+    Pinnable,
     PrimaryKey,
     UserId,
+    define_pin_index,
 )
 from convoca.models.discussions import ThreadSubject
 from convoca.models.images import Image, InlineImages, define_inline_images
@@ -34,9 +36,9 @@ class AnnouncementText(NamedTuple):
     body: str
 
 
-class Announcement(ThreadSubject, Base):
+class Announcement(Pinnable, ThreadSubject, Base):
     __tablename__ = "announcements"
-    __table_args__ = (Index(None, "community_id", "published_at", "id"),)
+    __table_args__ = (Index(None, "community_id", "published_at", "id"), define_pin_index())
 
     title: Mapped[str]
     body: Mapped[str]

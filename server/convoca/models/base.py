@@ -3,7 +3,17 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    Text,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -44,6 +54,21 @@ AttributedUserId = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 ]
 CommunityId = Annotated[UUID, mapped_column(ForeignKey("communities.id", ondelete="CASCADE"))]
+# use_alter breaks the cycle with the foreign keys of the images table.
+OptionalImageId = Annotated[
+    UUID | None,
+    mapped_column(ForeignKey("images.id", ondelete="SET NULL", use_alter=True), index=True),
+]
+
+
+class Pinnable:
+    """A row that organizers can pin to its community's home. It needs `define_pin_index`."""
+
+    pinned_at: Mapped[datetime | None]
+
+
+def define_pin_index() -> Index:
+    return Index(None, "community_id", "pinned_at", postgresql_where=text("pinned_at IS NOT NULL"))
 
 
 class Versioned:

@@ -15,6 +15,7 @@ from convoca.models.base import (
     UserId,
     Versioned,
 )
+from convoca.models.covers import Covered
 from convoca.models.users import Language
 
 
@@ -33,7 +34,7 @@ class Role(StrEnum):
         return self.rank >= other.rank
 
 
-class Community(Versioned, Base):
+class Community(Covered, Versioned, Base):
     __tablename__ = "communities"
 
     id: Mapped[PrimaryKey]
@@ -57,6 +58,8 @@ class Community(Versioned, Base):
     invite_expires_at: Mapped[datetime | None]
     requires_approval: Mapped[bool] = mapped_column(default=False)
     join_question: Mapped[str] = mapped_column(default="")
+    # True until the creator dismisses the setup checklist.
+    has_checklist: Mapped[bool] = mapped_column(server_default="false")
 
     # Sub-communities only: members of the parent can join without an organizer.
     is_open: Mapped[bool] = mapped_column(default=False)

@@ -11,9 +11,11 @@ from convoca.models.base import (
     Base,
     CommunityId,
     CreationTime,
+    Pinnable,
     PrimaryKey,
     UserId,
     Versioned,
+    define_pin_index,
 )
 from convoca.models.images import Image, InlineImages, define_inline_images
 from convoca.models.search import Searchable
@@ -34,12 +36,13 @@ class PostStatus(StrEnum):
     DELETED = auto()
 
 
-class Thread(Searchable, Translated, Base):
+class Thread(Pinnable, Searchable, Translated, Base):
     __tablename__ = "threads"
     __table_args__ = (
         Index(None, "community_id", "last_activity_at", "id"),
         Index(None, "last_activity_at"),
         Index(None, "created_at", "id"),
+        define_pin_index(),
     )
 
     id: Mapped[PrimaryKey]

@@ -15,6 +15,7 @@ from convoca.models.base import (
     PrimaryKey,
     UserId,
 )
+from convoca.models.covers import Covered
 from convoca.models.discussions import ThreadSubject
 from convoca.models.users import Language
 
@@ -68,7 +69,7 @@ class EventSeries(Base):
     time_zone: Mapped[str]
 
 
-class Event(ThreadSubject, Base):
+class Event(Covered, ThreadSubject, Base):
     __tablename__ = "events"
     __table_args__ = (
         Index(None, "community_id", "starts_at", "id"),

@@ -9,20 +9,23 @@ from convoca.models.base import (
     Base,
     CommunityId,
     CreationTime,
+    Pinnable,
     PrimaryKey,
     UserId,
+    define_pin_index,
 )
 from convoca.models.search import Searchable
 from convoca.models.users import User
 
 
-class File(Searchable, Base):
+class File(Pinnable, Searchable, Base):
     __tablename__ = "files"
     __table_args__ = (
         UniqueConstraint("community_id", "directory_path", "name"),
         Index(None, "community_id", "directory_path", "sort_key", "id"),
         Index(None, "community_id", "created_at"),
         Index(None, "created_at"),
+        define_pin_index(),
     )
 
     id: Mapped[PrimaryKey]

@@ -15,6 +15,8 @@ class ImageUsage(StrEnum):
     # Of a post or an announcement.
     INLINE = auto()
     COVER = auto()
+    # Shared by the occurrences of a series, and by an event and its duplicates.
+    EVENT_COVER = auto()
     PROFILE = auto()
 
 

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from convoca.models.base import Base, CreationTime, PrimaryKey
+from convoca.models.base import Base, CreationTime, OptionalImageId, PrimaryKey
 
 
 class Language(StrEnum):
@@ -22,6 +22,7 @@ class User(Base):
     # a new user has chosen one.
     email: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str | None]
+    photo_id: Mapped[OptionalImageId]
     locale: Mapped[Language] = mapped_column(default=Language.EN)
     email_alerts_enabled: Mapped[bool] = mapped_column(server_default="true")
     deletion_requested_at: Mapped[datetime | None]

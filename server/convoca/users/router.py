@@ -7,7 +7,7 @@ from convoca.authorization.actor import CurrentActor, CurrentUser
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.users import blocks, service
-from convoca.users.schemas import Profile, ProfileUpdate, UserSummary
+from convoca.users.schemas import Profile, ProfilePhotoRequest, ProfileUpdate, UserSummary
 
 router = APIRouter(tags=["users"])
 
@@ -22,6 +22,14 @@ async def update_profile(
     session: DatabaseSession, user: CurrentUser, request: ProfileUpdate
 ) -> Profile:
     await service.update_profile(session, user=user, request=request)
+    return Profile.model_validate(user)
+
+
+@router.put("/me/photo")
+async def update_profile_photo(
+    session: DatabaseSession, user: CurrentUser, request: ProfilePhotoRequest
+) -> Profile:
+    await service.update_photo(session, user=user, image_id=request.image_id)
     return Profile.model_validate(user)
 
 

@@ -14,6 +14,7 @@ NameTag = Annotated[
         exclude_if=lambda name_tag: name_tag is None,
     ),
 ]
+PhotoId = Annotated[UUID | None, Field(exclude_if=lambda photo_id: photo_id is None)]
 
 
 class UserSummary(ResponseModel):
@@ -22,13 +23,19 @@ class UserSummary(ResponseModel):
     id: UUID
     display_name: str
     name_tag: NameTag = None
+    photo_id: PhotoId = None
 
 
 class Profile(ResponseModel):
     id: UUID
     email: str
     display_name: str | None
+    photo_id: PhotoId = None
     locale: Language
+
+
+class ProfilePhotoRequest(RequestModel):
+    image_id: UUID | None = Field(description="An upload without a community. Null removes it.")
 
 
 class ProfileUpdate(RequestModel):
@@ -44,7 +51,7 @@ class ProfileUpdate(RequestModel):
 
 
 def summarize_member(user: User) -> UserSummary:
-    return UserSummary(id=user.id, display_name=user.display_name or "")
+    return UserSummary(id=user.id, display_name=user.display_name or "", photo_id=user.photo_id)
 
 
 def summarize_user(user: User | None) -> UserSummary | None:

@@ -6,6 +6,8 @@ from convoca.events.editing import cancel_event
 from convoca.events.rsvps import set_rsvp
 from convoca.events.schemas import EventContent, EventCreate, RequestedAnswer, RsvpRequest
 from convoca.events.service import create_event
+from convoca.images.covers import CoverRequest
+from convoca.models.covers import CoverScene
 from convoca.models.events import RsvpAnswer
 from dev.seed.clock import backdate_clock, get_local_date, get_local_time
 from dev.seed.communities import ELM_STREET, OAK_SCHOOL, REPAIRS_TEAM, CommunitySeed
@@ -85,6 +87,7 @@ EVENTS = [
     EventSeed(
         EventContent(
             title="Potluck dinner",
+            cover=CoverRequest(scene=CoverScene.DINNER),
             location="Community room, 42 Elm Street",
             starts_at=get_local_time(-5, 18),
             ends_at=get_local_time(-5, 21),
@@ -107,6 +110,7 @@ EVENTS = [
     EventSeed(
         EventContent(
             title="Bake sale",
+            cover=CoverRequest(scene=CoverScene.MARKET),
             location="School gym",
             starts_at=get_local_time(9, 15),
             ends_at=get_local_time(9, 17),

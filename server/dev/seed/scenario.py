@@ -10,6 +10,7 @@ from dev.seed.cooperative import seed_cooperative
 from dev.seed.discussions import seed_discussions
 from dev.seed.events import seed_events
 from dev.seed.files import seed_files
+from dev.seed.identity import seed_identity
 from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import cancel_pending_pushes, mark_old_notifications_read
 from dev.seed.polls.elections import seed_elections
@@ -37,5 +38,6 @@ async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None
     await seed_discussions(session)
     await seed_conversation(session, adapters.file_storage)
     await seed_moderation(session)
+    await seed_identity(session, adapters.file_storage)
     await mark_old_notifications_read(session)
     await cancel_pending_pushes(session)

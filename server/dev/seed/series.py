@@ -7,6 +7,8 @@ from convoca.events.schemas import EventCreate, PartyRequest, TaskRequest
 from convoca.events.series_schemas import Recurrence
 from convoca.events.service import create_event
 from convoca.events.tasks import create_signup
+from convoca.images.covers import CoverRequest
+from convoca.models.covers import CoverScene
 from convoca.models.events import Frequency
 from dev.seed.clock import backdate_clock, get_local_date, get_local_time
 from dev.seed.communities import ELM_STREET
@@ -32,6 +34,7 @@ async def seed_series(session: AsyncSession) -> None:
         capacity=12,
         max_guests_per_member=2,
         tasks=TASKS,
+        cover=CoverRequest(scene=CoverScene.GARDEN),
         recurrence=Recurrence(
             frequency=Frequency.WEEKLY, until=get_local_date(57), time_zone="UTC"
         ),

@@ -91,6 +91,9 @@ class Scenario:
     async def create_community_id(self):
         return self.community.id
 
+    async def create_pin_type(self):
+        return "announcement"
+
     async def create_content_type(self):
         return "announcement"
 
