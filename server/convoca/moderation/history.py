@@ -23,7 +23,8 @@ from convoca.moderation.schemas import (
 )
 from convoca.moderation.scope import QueueScope, load_queue_scope
 from convoca.moderation.targets import TargetKey, get_target_key, load_targets
-from convoca.users.schemas import summarize_user
+from convoca.users.display_names import assign_name_tags
+from convoca.users.schemas import UserSummary, summarize_user
 
 APPEALED_ACTIONS = (
     select(ModerationAction)
@@ -142,6 +143,10 @@ async def fetch_actions(
     return Page(items=items, next_cursor=result.next_cursor)
 
 
+def list_named_users(actions: list[ActionResponse]) -> list[UserSummary]:
+    return [user for action in actions for user in (action.affected_user, action.moderator) if user]
+
+
 async def list_actions(
     session: AsyncSession,
     *,
@@ -155,6 +160,7 @@ async def list_actions(
     actions = await fetch_actions(session, scope, page, statement)
     targets = [action.target for action in actions.items if action.target]
     await assign_encrypted_bodies(session, key_store, targets)
+    await assign_name_tags(session, community_id, list_named_users(actions.items))
     return actions
 
 
@@ -163,7 +169,9 @@ async def list_appealed_actions(
 ) -> Page[ActionResponse]:
     scope = await load_queue_scope(session, actor, community_id)
     statement = APPEALED_ACTIONS.where(scope.match_decidable(ModerationAction))
-    return await fetch_actions(session, scope, page, statement)
+    actions = await fetch_actions(session, scope, page, statement)
+    await assign_name_tags(session, community_id, list_named_users(actions.items))
+    return actions
 
 
 async def list_own_actions(

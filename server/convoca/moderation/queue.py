@@ -28,6 +28,7 @@ from convoca.moderation.reported_texts import add_reported_text, load_text_copie
 from convoca.moderation.schemas import QueueCounts, ReportedItem, Target
 from convoca.moderation.scope import QueueScope, load_queue_scope
 from convoca.moderation.targets import TargetKey, load_targets
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_user
 
 IS_OPEN_REPORT = Report.status == ReportStatus.OPEN
@@ -138,6 +139,8 @@ async def list_reported_items(
         )
         for case in cases
     ]
+    users = [item.affected_user for item in items if item.affected_user]
+    await assign_name_tags(session, community_id, users)
     return Page(items=items, next_cursor=result.next_cursor)
 
 

@@ -67,3 +67,23 @@ async def test_applicant_with_the_name_of_a_member_gets_a_tag(factory, organizer
     (item,) = await factory.list_items(f"/communities/{community.id}/join-requests", organizer)
 
     assert re.fullmatch("[A-Z]{4}", item["user"]["nameTag"])
+
+
+async def test_report_tells_its_member_from_one_with_the_same_name(
+    factory, community, organizer, member, same_name_member
+):
+    await factory.create_report(community, same_name_member, "user", member.id)
+
+    (item,) = await factory.list_items(f"/communities/{community.id}/reports", organizer)
+
+    assert re.fullmatch("[A-Z]{4}", item["affectedUser"]["nameTag"])
+
+
+async def test_decision_tells_its_member_from_one_with_the_same_name(
+    factory, community, organizer, member, same_name_member
+):
+    await factory.moderate_target(community, "mute", "user", member.id, organizer)
+
+    (item,) = await factory.list_items(f"/communities/{community.id}/moderation-actions", organizer)
+
+    assert re.fullmatch("[A-Z]{4}", item["affectedUser"]["nameTag"])
