@@ -162,6 +162,8 @@ async def edit_post(
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, f"post_id={post_id} is {post.status}")
     await consume_attempt(session, POSTS_PER_USER, actor.id)
 
+    if "mentions" not in content.model_fields_set:
+        content.mentions = (await get_own_post(session, actor, thread, post_id)).mentions
     previous_body, has_new_images = post.body, content.changes_images(post.images)
     post.body = content.body
     post.search_text = build_search_text(content.body)

@@ -26,6 +26,7 @@ from convoca.polls.lifecycle import (
     require_status,
     sync_poll_status,
 )
+from convoca.polls.omitted_terms import restore_omitted_terms
 from convoca.polls.reminders import choose_reminder_time
 from convoca.polls.schemas import OutcomeRequest, PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.polls.translations import (
@@ -157,8 +158,9 @@ async def update_poll(
     await require_not_muted(session, actor, poll.community_id)
 
     increment_version(poll, request.expected_version)
-    require_same_voting_rights(poll, request)
     restore_original_wording(poll, request, actor.language)
+    restore_omitted_terms(poll, request)
+    require_same_voting_rights(poll, request)
     is_original_changed = has_new_wording(poll, request)
     has_new_terms = not has_same_terms(poll, request)
     if has_new_terms or is_original_changed:

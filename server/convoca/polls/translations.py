@@ -2,7 +2,7 @@ from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.polls import Poll
 from convoca.models.users import Language
-from convoca.polls.options import OptionContent
+from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.schemas import PollUpdate
 from convoca.texts.editing import apply_translations, restore_original_fields
 
@@ -10,9 +10,16 @@ from convoca.texts.editing import apply_translations, restore_original_fields
 def restore_original_wording(poll: Poll, request: PollUpdate, language: Language | None) -> None:
     """Extend `restore_original_fields` to the labels of the options."""
     restore_original_fields(poll, request, language)
-    translated_options = map(OptionContent.model_validate, poll.get_text(language).options)
-    if request.translations is None and request.options == list(translated_options):
-        request.options = [OptionContent.model_validate(option) for option in poll.options]
+    if request.translations is not None:
+        return
+    original_options = OPTIONS_ADAPTER.validate_python(poll.options)
+    translated_options = OPTIONS_ADAPTER.validate_python(poll.get_text(language).options)
+    original_labels = {
+        translated.label: original.label
+        for translated, original in zip(translated_options, original_options, strict=True)
+    }
+    for option in request.options:
+        option.label = original_labels.get(option.label, option.label)
 
 
 def has_new_wording(poll: Poll, request: PollUpdate) -> bool:

@@ -44,6 +44,14 @@ async def test_edit_does_not_alert_again(factory, member, organizer, post, menti
     assert await factory.list_notification_kinds(member) == []
 
 
+async def test_edit_without_the_mentions_field_keeps_them(factory, organizer, post, mentions):
+    edit = {"body": f"{BODY} At six."}
+
+    edited_post = await factory.send_request("PATCH", f"/posts/{post['id']}", organizer, json=edit)
+
+    assert edited_post["mentions"] == mentions
+
+
 async def test_someone_outside_the_community_stays_plain_text(factory, community, member, mentions):
     thread = await factory.create_thread(await factory.create_sub_community(community))
 

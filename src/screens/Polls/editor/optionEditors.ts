@@ -49,8 +49,7 @@ export const LABEL_OPTIONS: OptionEditor = {
       );
     });
   },
-  buildOptions: ({ options }) =>
-    options.map(({ label, description }) => ({ label, description: description || undefined })),
+  buildOptions: ({ options }) => options,
   readOptions: (options) => ({
     options: options.map(({ label, description = '' }) => ({ label, description })),
   }),

@@ -63,8 +63,8 @@ describe('question step', () => {
     await pressControl('Remove Option 2');
 
     expect((await publishWithDefaultRules()).options).toEqual([
-      { label: 'Roof' },
-      { label: 'Lift' },
+      { label: 'Roof', description: '' },
+      { label: 'Lift', description: '' },
     ]);
   });
 

@@ -113,7 +113,11 @@ describe('after the first ballot', () => {
       question: 'What should we repair first?',
       description: '',
       expectedVersion: 1,
-      options: [{ label: 'Roof' }, { label: 'Boiler' }, { label: 'Lift' }],
+      options: [
+        { label: 'Roof', description: '' },
+        { label: 'Boiler', description: '' },
+        { label: 'Lift', description: '' },
+      ],
       anonymous: false,
       liveResults: false,
       electorate: 'members',
