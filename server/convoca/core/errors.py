@@ -81,6 +81,7 @@ class ErrorCode(StrEnum):
     TOO_MANY_GUESTS = auto()
     TOO_MANY_OCCURRENCES = auto()
     NO_OCCURRENCES = auto()
+    RECURRENCE_CONFLICT = auto()
     TASK_FULL = auto()
     CALENDAR_FEED_DISABLED = auto()
 

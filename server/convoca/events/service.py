@@ -3,6 +3,7 @@
 from dataclasses import replace
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -10,12 +11,14 @@ from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.permissions import require_role
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import prevent_deletion
 from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.events.alerts import publish_event_change
 from convoca.events.content import apply_content
 from convoca.events.poll_links import lock_poll_without_event, publish_link_change
 from convoca.events.recurrence import (
+    LocalSchedule,
     build_schedule_fields,
     convert_to_local_schedule,
     list_occurrence_dates,
@@ -29,6 +32,30 @@ from convoca.models.discussions import SubjectType
 from convoca.models.events import Event, EventSeries
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
+
+
+def list_schedules(request: EventCreate) -> list[LocalSchedule]:
+    """List the occurrences of the requested series. A single event has none."""
+    if request.recurrence is None:
+        return []
+    schedule = convert_to_local_schedule(
+        request.get_interval(), request.recurrence.time_zone, all_day=request.all_day
+    )
+    dates = list_occurrence_dates(request.recurrence, schedule.start_date)
+    return [replace(schedule, start_date=start_date) for start_date in dates]
+
+
+async def require_same_occurrences(
+    session: AsyncSession, event: Event, request: EventCreate
+) -> None:
+    """A client saves the other changes of a retry as an edit, but no edit adds or drops dates."""
+    planned_dates = await session.scalars(
+        select(Event.planned_date).join(EventSeries).where(EventSeries.id == event.series_id)
+    )
+    if set(planned_dates) != {schedule.start_date for schedule in list_schedules(request)}:
+        raise ConflictError(
+            ErrorCode.RECURRENCE_CONFLICT, f"event_id={event.id} exists with other occurrences"
+        )
 
 
 async def insert_event(
@@ -52,8 +79,6 @@ async def insert_series(
 ) -> list[Event]:
     """Return the occurrences in order. The first has `request.id`."""
     time_zone = recurrence.time_zone
-    schedule = convert_to_local_schedule(request.get_interval(), time_zone, all_day=request.all_day)
-    dates = list_occurrence_dates(recurrence, schedule.start_date)
     await prevent_deletion(session, Community, community_id)
     series = EventSeries(
         community_id=community_id,
@@ -66,14 +91,14 @@ async def insert_series(
     await session.flush()
 
     events = []
-    for index, start_date in enumerate(dates):
+    for index, schedule in enumerate(list_schedules(request)):
         event = Event(
             id=request.id if index == 0 else uuid4(),
             community_id=community_id,
             series_id=series.id,
-            planned_date=start_date,
+            planned_date=schedule.start_date,
         )
-        schedule_fields = build_schedule_fields(replace(schedule, start_date=start_date), time_zone)
+        schedule_fields = build_schedule_fields(schedule, time_zone)
         await insert_event(session, actor, event, request.model_copy(update=schedule_fields))
         events.append(event)
     return events
@@ -83,9 +108,10 @@ async def create_event(
     session: AsyncSession, *, actor: Actor, community_id: UUID, request: EventCreate
 ) -> None:
     require_role(actor, community_id, Role.ORGANIZER)
-    if await find_earlier_creation(
+    if earlier_event := await find_earlier_creation(
         session, Event, request.id, author_id=actor.id, community_id=community_id
     ):
+        await require_same_occurrences(session, earlier_event, request)
         return
     await require_not_muted(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)

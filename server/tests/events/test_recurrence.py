@@ -67,6 +67,15 @@ async def test_repeated_request_creates_one_series_with_one_alert(
     assert await factory.list_notification_kinds(member) == ["event_created"]
 
 
+async def test_retry_that_adds_a_recurrence_is_refused(client, event, community, organizer):
+    body = {name: event[name] for name in ("id", "title", "startsAt", "endsAt")}
+    body["recurrence"] = {"frequency": "weekly", "until": "2099-03-31"} | BERLIN
+
+    response = await client.post(f"/communities/{community.id}/events", json=body, auth=organizer)
+
+    assert response.json()["code"] == "recurrence_conflict"
+
+
 @pytest.mark.parametrize(
     ("pattern", "expected_dates"),
     [
