@@ -21,6 +21,18 @@ function launchPicker(source: PhotoSource, maxCount: number) {
 }
 
 export function createPhotoStore({ savePhoto, ...photoFiles }: PhotoFiles): PhotoStore {
+  async function saveAssets(assets: ImagePicker.ImagePickerAsset[] | null, maxCount: number) {
+    const photos = [];
+    // Older Android pickers ignore `selectionLimit`.
+    for (const asset of assets?.slice(0, maxCount) ?? []) {
+      const id = randomUUID();
+      await savePhoto(id, (await removeMetadata(asset, MAX_SIDE_LENGTH)).uri);
+      const { width, height } = asset;
+      photos.push({ id, width, height, description: '', isLocal: true });
+    }
+    return photos;
+  }
+
   return {
     ...photoFiles,
 
@@ -29,15 +41,12 @@ export function createPhotoStore({ savePhoto, ...photoFiles }: PhotoFiles): Phot
 
     async pickPhotos(source, maxCount) {
       const { assets } = await launchPicker(source, maxCount);
-      const photos = [];
-      // Older Android pickers ignore `selectionLimit`.
-      for (const asset of assets?.slice(0, maxCount) ?? []) {
-        const id = randomUUID();
-        await savePhoto(id, (await removeMetadata(asset, MAX_SIDE_LENGTH)).uri);
-        const { width, height } = asset;
-        photos.push({ id, width, height, description: '', isLocal: true });
-      }
-      return photos;
+      return saveAssets(assets, maxCount);
+    },
+
+    async recoverPhotos(maxCount) {
+      const result = await ImagePicker.getPendingResultAsync();
+      return result && 'assets' in result ? saveAssets(result.assets, maxCount) : [];
     },
   };
 }

@@ -44,6 +44,8 @@ export type PhotoSource = 'library' | 'camera';
 export interface PhotoStore {
   requestCameraPermission(): Promise<boolean>;
   pickPhotos(source: PhotoSource, maxCount: number): Promise<DraftPhoto[]>;
+  /** Returns, once, the result of a picker during which Android closed the app. */
+  recoverPhotos(maxCount: number): Promise<DraftPhoto[]>;
   getPhotoUri(id: string): string;
   listPhotoIds(): string[];
   deletePhoto(id: string): void;

@@ -57,6 +57,7 @@ function createFakeServerAdapters(token: string | null) {
     photoStore: {
       requestCameraPermission: jest.fn(async (): Promise<boolean> => true),
       pickPhotos: jest.fn(async (): Promise<DraftPhoto[]> => []),
+      recoverPhotos: jest.fn(async (): Promise<DraftPhoto[]> => []),
       getPhotoUri: (id: string) => `file:///photos/${id}`,
       listPhotoIds: jest.fn((): string[] => []),
       deletePhoto: jest.fn(),

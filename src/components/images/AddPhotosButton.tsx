@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useAction } from '../../hooks/useAction';
 import { usePhotoPicker } from '../../hooks/usePhotos';
-import { showErrorToast } from '../../utils/feedback';
+import { showErrorToast, showSuccessToast } from '../../utils/feedback';
 import type { DraftPhoto } from '../../utils/photos';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -18,18 +20,24 @@ type AddPhotosButtonProps = {
 
 export function AddPhotosButton({ photoCount, onAdd, isLabelHidden }: AddPhotosButtonProps) {
   const { t } = useTranslation();
+  const { photoStore } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
-  const { actions, isBusy } = usePhotoPicker(MAX_PHOTO_COUNT - photoCount, onAdd);
+  const remainingCount = MAX_PHOTO_COUNT - photoCount;
+  const { actions, isBusy } = usePhotoPicker(remainingCount, onAdd);
 
-  function openSheet() {
-    if (photoCount < MAX_PHOTO_COUNT) setIsOpen(true);
-    else showErrorToast(t('photos.limit', { maximum: MAX_PHOTO_COUNT }));
-  }
+  const addPhotos = useAction(async () => {
+    if (remainingCount <= 0) return showErrorToast(t('photos.limit', { maximum: MAX_PHOTO_COUNT }));
+    // Recovered on a tap, because a mount could add the photos to the draft of another thread.
+    const recoveredPhotos = await photoStore.recoverPhotos(remainingCount);
+    if (recoveredPhotos.length === 0) return setIsOpen(true);
+    onAdd(recoveredPhotos);
+    showSuccessToast(t('photos.recovered'));
+  });
 
   const buttonProps = {
     icon: 'camera-outline',
     label: t('photos.add'),
-    onPress: openSheet,
+    onPress: addPhotos.run,
   } as const;
   return (
     <>

@@ -87,6 +87,16 @@ describe('a reply with a photo', () => {
     expect(adapters.photoStore.pickPhotos).toHaveBeenLastCalledWith('camera', 3);
   });
 
+  it('recovers a shot during which Android closed the app', async () => {
+    const shot = buildImage({ id: 'door', isLocal: true });
+    adapters.photoStore.recoverPhotos.mockResolvedValueOnce([shot]);
+
+    await pressControl('Add photos');
+    await pressControl('Send');
+
+    expect(listRequestBodies('post', POSTS_URL)).toMatchObject([{ imageIds: ['mold', 'door'] }]);
+  });
+
   it('explains a denied camera permission', async () => {
     adapters.photoStore.requestCameraPermission.mockResolvedValue(false);
 
