@@ -1,7 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Text, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    SmallInteger,
+    Text,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from convoca.models.base import (
@@ -59,6 +69,8 @@ class RosterEntry(Versioned, Base):
 
     # A hash of the imported name and household, by which a later import finds an edited entry.
     import_key: Mapped[UUID | None]
+    # Set by the erasure, so that an import can hold back the rows that may be this person.
+    erased_checksums: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     invited_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     search_text: Mapped[str] = mapped_column(deferred=True)

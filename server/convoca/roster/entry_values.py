@@ -16,6 +16,8 @@ from convoca.roster.schemas import RosterEntryFields
 
 # Keeps an index row below PostgreSQL's size limit.
 MAX_SORT_LABEL_LENGTH = 200
+# So small that countless names share each checksum, and none can be recovered from it.
+CHECKSUM_MODULUS = 2**14
 LAST_CODE_POINT = "\U0010ffff"
 # A space between two digits separates two numbers: "1 12" is not "11 2".
 NON_SEPARATING_SPACE = re.compile(r"(?<![0-9]) | (?![0-9])")
@@ -37,6 +39,11 @@ def build_name_key(name: str) -> str:
 
 def build_import_key(name_key: str, household_id: UUID | None) -> UUID:
     return uuid5(household_id or NAMESPACE_OID, name_key)
+
+
+def build_checksums(name_key: str, import_key: UUID | None) -> set[int]:
+    keys = [build_import_key(name_key, household_id=None), import_key]
+    return {key.int % CHECKSUM_MODULUS for key in keys if key}
 
 
 def build_sort_key(label: str | None, household_id: UUID | None) -> str:

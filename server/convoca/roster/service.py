@@ -12,7 +12,7 @@ from convoca.models.roster import RosterEntry
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 from convoca.roster.access import lock_entry, lock_roster
-from convoca.roster.entry_values import apply_entry_fields
+from convoca.roster.entry_values import apply_entry_fields, build_checksums, build_name_key
 from convoca.roster.schemas import (
     MAX_ENTRY_COUNT,
     RosterEntryCreate,
@@ -91,6 +91,10 @@ async def delete_entry(session: AsyncSession, entry: RosterEntry) -> None:
 
 async def erase_entry(session: AsyncSession, entry: RosterEntry) -> None:
     """Clear what identifies the person. The household and its vote remain."""
+    name_key = build_name_key(entry.display_name or "")
+    entry.erased_checksums = sorted(
+        build_checksums(name_key, entry.import_key).union(entry.erased_checksums or [])
+    )
     entry.display_name = None
     entry.email = None
     entry.language = None

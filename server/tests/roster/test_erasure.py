@@ -41,3 +41,18 @@ async def test_old_file_does_not_restore_an_erased_entry(roster, delete_linked_a
 
     assert result["problems"][0]["code"] == "erased_entry"
     assert await roster.list_names() == [None]
+
+
+@pytest.mark.parametrize("changes", [{}, {"household": "4B"}, {"displayName": "Samuel Okafor"}])
+async def test_file_without_households_adds_everyone_but_the_erased_person(
+    factory, roster, member, changes
+):
+    await roster.import_file("Name\nSam Okafor")
+    [entry] = await factory.list_items(roster.path, roster.organizer)
+    await roster.update_entry(entry, **changes)
+    await roster.link_entry(entry, member)
+    await factory.send_request("POST", "/me/deletion-request", member, json={})
+
+    await roster.import_file("Name\nSAM OKAFOR\nAna García")
+
+    assert await roster.list_names() == [None, "Ana García"]

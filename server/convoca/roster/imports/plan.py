@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from convoca.models.roster import RosterEntry
-from convoca.roster.entry_values import build_import_key, build_name_key
+from convoca.roster.entry_values import build_checksums, build_import_key, build_name_key
 from convoca.roster.imports.row_parser import (
     InvalidRowError,
     ParsedRow,
@@ -105,6 +105,20 @@ def match_entries(
     return matches
 
 
+def find_erased_row_numbers(
+    rows: Mapping[Identity, ParsedRow], entries: Sequence[RosterEntry]
+) -> set[int]:
+    """Find the rows that share a household or a checksum with an erased entry."""
+    household_ids = {entry.household_id for entry in entries if entry.display_name is None} - {None}
+    checksums = {checksum for entry in entries for checksum in entry.erased_checksums or []}
+    return {
+        row.number
+        for identity, row in rows.items()
+        if row.household_id in household_ids
+        or (checksums and checksums & build_checksums(identity.name_key, identity.import_key))
+    }
+
+
 def have_conflict(first_value: object, second_value: object) -> bool:
     return None not in (first_value, second_value) and first_value != second_value
 
@@ -125,7 +139,7 @@ def plan_import(
     )
     rows, problems = parse_rows(table, parser)
     matches = match_entries(rows, entries)
-    erased_household_ids = {entry.household_id for entry in entries if entry.display_name is None}
+    erased_row_numbers = find_erased_row_numbers(rows, entries)
 
     plan = ImportPlan(rows=[], existing_entries_by_row_number={}, problems=problems)
     for row in rows.values():
@@ -136,7 +150,7 @@ def plan_import(
         elif entry and not have_conflict(entry.email, row.fields.email):
             # A move, a second unit or a namesake: only the organizer can tell.
             problems.append(build_problem(row.number, ImportProblemCode.OTHER_HOUSEHOLD, name))
-        elif row.household_id and row.household_id in erased_household_ids:
+        elif row.number in erased_row_numbers:
             # An old file must not restore a person who has deleted their account.
             problems.append(build_problem(row.number, ImportProblemCode.ERASED_ENTRY, name))
         else:
