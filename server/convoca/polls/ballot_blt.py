@@ -4,11 +4,9 @@ from collections import Counter
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.errors import NotFoundError
 from convoca.models.polls import Poll, PollStatus
 from convoca.polls.ballot_storage import list_plaintext_answers
-from convoca.polls.kinds.ranked import RankedConfig
-from convoca.polls.kinds.registry import CONFIG_ADAPTER
+from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.lifecycle import require_status
 
 
@@ -19,8 +17,7 @@ def quote_text(text: str) -> str:
 
 async def render_ballot_blt(session: AsyncSession, *, poll: Poll) -> str:
     config = CONFIG_ADAPTER.validate_python(poll.config)
-    if not isinstance(config, RankedConfig):
-        raise NotFoundError
+    seat_count = get_kind_definition(poll.kind).get_blt_seat_count(config)
     require_status(poll, PollStatus.CLOSED)
 
     numbers = {option_id: number for number, option_id in enumerate(poll.option_ids, start=1)}
@@ -33,7 +30,7 @@ async def render_ballot_blt(session: AsyncSession, *, poll: Poll) -> str:
         for ranking, ballot_count in sorted(ballot_counts.items())
     ]
     lines = [
-        f"{len(numbers)} {config.seat_count}",
+        f"{len(numbers)} {seat_count}",
         *ballot_lines,
         "0",
         *(quote_text(option["label"]) for option in poll.options),

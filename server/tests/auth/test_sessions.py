@@ -1,5 +1,4 @@
 from dataclasses import replace
-from datetime import timedelta
 
 import pytest
 from jwt.utils import base64url_encode
@@ -8,7 +7,6 @@ from sqlalchemy import select
 
 from convoca.auth.service import delete_expired_credentials
 from convoca.authorization.tokens import encode_session_token
-from convoca.core.clock import get_current_time
 from convoca.models.auth import SignInCode, UserSession
 
 
@@ -44,11 +42,10 @@ async def test_deletion_request_revokes_a_pending_code(client, account, request_
     assert response.status_code == 401
 
 
-async def test_expired_token_is_rejected(client, settings, account, user_session):
-    user_session.expires_at = get_current_time() - timedelta(seconds=1)
-    token = encode_session_token(settings, user_session)
+async def test_expired_token_is_rejected(client, clock, account):
+    clock.advance_time(days=180, seconds=1)
 
-    response = await client.get("/me", auth=replace(account, token=token))
+    response = await client.get("/me", auth=account)
 
     assert response.json()["code"] == "unauthenticated"
 

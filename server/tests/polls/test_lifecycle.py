@@ -1,11 +1,11 @@
-from datetime import datetime, timedelta
-from itertools import count
+from datetime import datetime
 
 import pytest
 from sqlalchemy import select
 
 from convoca.core.clock import get_current_time
 from convoca.models.polls import Ballot, Poll
+from convoca.polls.ballots import lock_and_reload_poll
 from tests.polls.support import get_error
 
 
@@ -28,11 +28,13 @@ async def test_ballot_before_the_opening_is_refused(upcoming_poll, member):
 
 
 async def test_opening_time_passing_during_a_request_does_not_make_the_voter_ineligible(
-    upcoming_poll, member, monkeypatch
+    clock, upcoming_poll, member, monkeypatch
 ):
-    opens_at = datetime.fromisoformat(upcoming_poll.body["opensAt"])
-    instants = (opens_at + timedelta(microseconds=offset) for offset in count(-1))
-    monkeypatch.setattr("convoca.polls.lifecycle.get_current_time", lambda: next(instants))
+    async def advance_time_then_lock(*arguments):
+        clock.advance_time(days=2)
+        return await lock_and_reload_poll(*arguments)
+
+    monkeypatch.setattr("convoca.polls.ballots.lock_and_reload_poll", advance_time_then_lock)
 
     response = await upcoming_poll.send_ballot(member)
 

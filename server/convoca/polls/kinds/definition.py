@@ -5,7 +5,7 @@ from typing import Any, Generic, TypeVar
 
 from sqlalchemy import ColumnElement, literal
 
-from convoca.core.errors import ErrorCode, InvalidInputError
+from convoca.core.errors import ErrorCode, InvalidInputError, NotFoundError
 from convoca.polls.options import OptionContent
 
 ConfigT = TypeVar("ConfigT")
@@ -62,6 +62,10 @@ class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
     def parse_marks(self, marks: list[str]) -> dict[str, object]:
         """Return the answer fields of a paper with `marks`, if papers can be entered as totals."""
         raise InvalidInputError(ErrorCode.INVALID_ANSWER, "this kind takes answers, not totals")
+
+    def get_blt_seat_count(self, config: ConfigT) -> int:
+        """Return the seat count of a BLT file. Only a kind whose answers are rankings has one."""
+        raise NotFoundError
 
     def get_comments(self, answer: AnswerT) -> dict[str, str]:
         """Return the answer's free texts by option id. The key is "" in a kind without options."""

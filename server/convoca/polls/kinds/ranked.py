@@ -45,3 +45,6 @@ class RankedKind(PollKindDefinition[RankedConfig, RankedAnswer, RankedTally]):
     def list_csv_cells(self, answer: RankedAnswer, option_ids: list[str]) -> list[Cell]:
         ranks = {option_id: rank for rank, option_id in enumerate(answer.option_ids, start=1)}
         return [ranks.get(option_id, "") for option_id in option_ids]
+
+    def get_blt_seat_count(self, config: RankedConfig) -> int:
+        return config.seat_count

@@ -35,7 +35,19 @@ class PollSeed:
 
     def build_request(self) -> PollCreate:
         return PollCreate.model_validate(
-            {"id": derive_id(self.question), **vars(self)}, extra="ignore"
+            {
+                "id": derive_id(self.question),
+                "kind": self.kind,
+                "question": self.question,
+                "description": self.description,
+                "options": self.options,
+                "config": self.config,
+                "anonymous": self.anonymous,
+                "quorum_percent": self.quorum_percent,
+                "opens_at": self.opens_at,
+                "closes_at": self.closes_at,
+                "translations": self.translations,
+            }
         )
 
 
