@@ -125,7 +125,7 @@ async def build_recipients(
     community: Community,
     user_rows: Sequence[tuple[UUID, str | None, UUID | None]],
 ) -> list[Recipient]:
-    user_ids = [user_id for user_id, _ in user_rows]
+    user_ids = [user_id for user_id, *_ in user_rows]
     sub_community_ids = await list_sub_community_ids(session, actor, community, user_ids)
     recipients = [
         Recipient(
