@@ -1,11 +1,12 @@
 import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/toolkit';
-import { createSagaMiddleware } from 'redux-saga';
+import { createSagaMiddleware, type Task } from 'redux-saga';
 import type { Adapters } from './adapters/types';
 import { baseApi } from './api/baseApi';
 import { buildOfflineCache, offlineCacheSlice } from './api/offlineCache';
 import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
 import { runIsolated } from './sagas/effects';
 import { applyLanguage } from './sagas/language';
+import { resumeRevocationUntil } from './sagas/revocation';
 import { runRootSaga } from './sagas/rootSaga';
 
 const reduceSlices = combineReducers({
@@ -48,7 +49,11 @@ export function createStore(adapters: Adapters) {
     return sagaMiddleware.run(runIsolated, () => applyLanguage(adapters)).toPromise();
   }
 
-  return { ...store, startSagas, applyStoredLanguage };
+  function startRevocation(deadlineMs: number): Task {
+    return sagaMiddleware.run(runIsolated, () => resumeRevocationUntil(adapters, deadlineMs));
+  }
+
+  return { ...store, startSagas, applyStoredLanguage, startRevocation };
 }
 
 export type AppStore = ReturnType<typeof createStore>;

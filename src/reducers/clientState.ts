@@ -1,7 +1,7 @@
 import { createAction, createSelector, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
-import { linksSlice, selectInviteCode } from './links';
+import { linksSlice, selectContentLink, selectInviteCode } from './links';
 import { outboxSlice, selectOutboxEntries } from './outbox';
 import { preferencesSlice } from './preferences';
 import { selectProfile, sessionSlice } from './session';
@@ -28,8 +28,9 @@ export const selectStoredState = createSelector(
     selectUploads,
     selectProfile,
     selectInviteCode,
+    selectContentLink,
   ],
-  (drafts, preferences, outbox, uploads, profile, inviteCode) => ({
+  (drafts, preferences, outbox, uploads, profile, inviteCode, contentLink) => ({
     version: 2 as const,
     drafts,
     preferences,
@@ -37,6 +38,7 @@ export const selectStoredState = createSelector(
     uploads,
     profile,
     inviteCode,
+    contentLink,
   }),
 );
 
@@ -55,6 +57,6 @@ export function applyStoredState<State extends ClientState>(
     outbox: stored.outbox,
     uploads: { ...state.uploads, items: stored.uploads },
     session: { ...state.session, profile: stored.profile },
-    links: { ...state.links, inviteCode: stored.inviteCode },
+    links: { ...state.links, inviteCode: stored.inviteCode, contentLink: stored.contentLink },
   };
 }

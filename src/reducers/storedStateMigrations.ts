@@ -73,6 +73,7 @@ function migrateToVersion2(stored: StoredStateVersion1): StoredState {
     ...stored,
     version: 2,
     uploads: [],
+    contentLink: null,
     drafts: migrateDrafts(stored.drafts),
     preferences: { ...stored.preferences, syncedLanguage: stored.profile?.locale ?? null },
   };

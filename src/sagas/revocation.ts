@@ -1,5 +1,5 @@
 import type { SagaIterator } from 'redux-saga';
-import { call } from 'redux-saga/effects';
+import { call, delay, race } from 'redux-saga/effects';
 import type { Adapters } from '../adapters/types';
 import { accountApi } from '../api/account';
 import { runIsolated, runThunk, waitBeforeRetry } from './effects';
@@ -22,4 +22,10 @@ export function* revokeSession({ endedSessionStorage }: Adapters, token: string)
 export function* resumeRevocation(adapters: Adapters): SagaIterator {
   const token: string | null = yield call(adapters.endedSessionStorage.readToken);
   if (token) yield call(revokeSession, adapters, token);
+}
+
+export function* resumeRevocationUntil(adapters: Adapters, deadlineMs: number): SagaIterator {
+  const timeoutMs = deadlineMs - Date.now();
+  if (timeoutMs > 0) yield race([call(resumeRevocation, adapters), delay(timeoutMs)]);
+  yield call(adapters.endedSessionStorage.deleteToken);
 }

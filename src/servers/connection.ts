@@ -1,8 +1,10 @@
+import type { Task } from 'redux-saga';
 import type { Adapters, DeviceAdapters, SavedServer } from '../adapters/types';
 import { languageChosen, selectLanguage } from '../reducers/preferences';
 import { selectIsRestored, selectToken } from '../reducers/session';
 import { deleteStorage } from '../sagas/persistence';
 import { type AppStore, createStore } from '../store';
+import type { PendingRevocation } from './serverList';
 
 /** The `apiUrl` until the user has chosen a server. That connection only holds the language. */
 export const NO_SERVER_URL = '';
@@ -15,8 +17,12 @@ export type Connection = {
   stopSagas(): void;
 };
 
+function createAdapters(device: DeviceAdapters, server: SavedServer): Adapters {
+  return { ...device, ...server, ...device.createServerAdapters(server) };
+}
+
 export function openConnection(device: DeviceAdapters, server: SavedServer): Connection {
-  const adapters = { ...device, ...server, ...device.createServerAdapters(server) };
+  const adapters = createAdapters(device, server);
   const store = createStore(adapters);
   return { server, adapters, store, stopSagas: store.startSagas() };
 }
@@ -48,5 +54,10 @@ export function copyLanguage(source: Connection, destination: Connection): void 
 export async function deleteConnection({ adapters, stopSagas }: Connection): Promise<void> {
   stopSagas();
   await deleteStorage(adapters.storageSuffix);
-  await adapters.endedSessionStorage.deleteToken();
+}
+
+/** Its store runs no other saga, so it writes nothing to storage. */
+export function startRevocation(device: DeviceAdapters, revocation: PendingRevocation): Task {
+  const store = createStore(createAdapters(device, revocation.server));
+  return store.startRevocation(revocation.deadlineMs);
 }

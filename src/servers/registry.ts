@@ -11,10 +11,18 @@ import {
   isSignedIn,
   NO_SERVER_URL,
   openConnection,
+  startRevocation,
   waitUntilRestored,
 } from './connection';
 import { findPushConnection } from './pushRouting';
-import { buildSavedServer, loadServerList, writeServerList } from './serverList';
+import {
+  buildSavedServer,
+  loadServerList,
+  type PendingRevocation,
+  writeServerList,
+} from './serverList';
+
+const REVOCATION_TIMEOUT_MS = 14 * 24 * 60 * 60 * 1000;
 
 type RegistryState = {
   /** One for each saved server. Each delivers its outbox, whether or not it is on screen. */
@@ -29,6 +37,7 @@ type RegistryState = {
 export class ServerRegistry {
   private state: RegistryState = { connections: [], activeConnection: null, pendingLink: null };
   private readonly listeners = new Set<() => void>();
+  private readonly pendingRevocations = new Set<PendingRevocation>();
   private cleanups: (() => void)[] = [];
 
   constructor(private readonly device: DeviceAdapters) {}
@@ -41,7 +50,7 @@ export class ServerRegistry {
   };
 
   async start(): Promise<void> {
-    const { servers, activeApiUrl } = await loadServerList(this.device);
+    const { servers, activeApiUrl, pendingRevocations = [] } = await loadServerList(this.device);
     const connections = servers.map((server) => this.connectServer(server));
     this.updateState({ connections });
     const activeConnection =
@@ -51,6 +60,7 @@ export class ServerRegistry {
     await activeConnection.store.applyStoredLanguage();
 
     this.updateState({ activeConnection });
+    for (const revocation of pendingRevocations) void this.runRevocation(revocation);
     this.cleanups.push(
       this.device.subscribeToLinks((url) => this.routeAppLink(url)),
       this.device.push.subscribeToTaps((data) => this.routePushTap(data)),
@@ -85,6 +95,18 @@ export class ServerRegistry {
     const connections = this.state.connections.filter((other) => other !== connection);
     this.updateState({ connections });
     await deleteConnection(connection);
+    const deadlineMs = Date.now() + REVOCATION_TIMEOUT_MS;
+    void this.runRevocation({ server: connection.server, deadlineMs });
+    await this.saveServerList();
+  }
+
+  private async runRevocation(revocation: PendingRevocation): Promise<void> {
+    this.pendingRevocations.add(revocation);
+    const task = startRevocation(this.device, revocation);
+    this.cleanups.push(() => task.cancel());
+    await task.toPromise();
+    if (task.isCancelled()) return;
+    this.pendingRevocations.delete(revocation);
     await this.saveServerList();
   }
 
@@ -98,6 +120,7 @@ export class ServerRegistry {
     return writeServerList({
       servers: connections.map(({ server }) => server),
       activeApiUrl: activeConnection?.server.apiUrl ?? null,
+      pendingRevocations: [...this.pendingRevocations],
     });
   }
 

@@ -7,7 +7,14 @@ import { showErrorToast } from '../utils/feedback';
 export const SERVER_LIST_KEY = 'convoca.servers';
 export const LEGACY_STORAGE_SUFFIX = '';
 
-export type ServerList = { servers: SavedServer[]; activeApiUrl: string | null };
+/** A removed server that may not have received its sign-out. */
+export type PendingRevocation = { server: SavedServer; deadlineMs: number };
+
+export type ServerList = {
+  servers: SavedServer[];
+  activeApiUrl: string | null;
+  pendingRevocations?: PendingRevocation[];
+};
 
 /** SecureStore accepts only letters, digits, ".", "-" and "_" in a key. */
 function escapeStorageKey(text: string): string {

@@ -22,6 +22,7 @@ export function buildStoredState(overrides: Partial<StoredState> = {}): StoredSt
     preferences: { language: null, syncedLanguage: 'en', pushPermission: 'undetermined' },
     profile: MARIA,
     inviteCode: null,
+    contentLink: null,
     ...overrides,
   };
 }
@@ -56,6 +57,7 @@ export function buildCommunity(overrides: Partial<CommunityResponse> = {}): Comm
     joinQuestion: '',
     isOpen: false,
     isArchived: false,
+    hasChecklist: false,
     membersCanUpload: false,
     calendarFeedEnabled: false,
     emailIncludesText: false,

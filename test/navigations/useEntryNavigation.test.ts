@@ -53,6 +53,15 @@ describe('links', () => {
     expect(screen.getByDisplayValue('K7MQ4XPD')).toBeOnTheScreen();
   });
 
+  it('keeps a content link through a restart until the user has signed in', async () => {
+    await openLink(await startApp(), 'convoca://open?type=poll&id=repairs');
+    const app = await restartApp();
+
+    await openLink(app, SIGN_IN_LINK);
+
+    expect(getTopRoute(app)).toMatchObject({ name: 'Poll', params: { pollId: 'repairs' } });
+  });
+
   it('verifies the address and code of a sign-in link', async () => {
     const app = await startApp();
 

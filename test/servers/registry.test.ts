@@ -44,6 +44,16 @@ async function signOut() {
   await pressSheetButton('Sign out');
 }
 
+async function signOutAndRemoveSecondServer() {
+  await signInToBothServers();
+  await signOut();
+  await openFirstServer();
+  await pressControl('Settings', TAB_ROLE);
+  await pressControl(/Change server/);
+  await pressControl('Remove garden.example');
+  await pressSheetButton('Remove');
+}
+
 beforeEach(() => {
   adapters = createFakeAdapters({ token: 'token-1' });
   server.onPost('/auth/sign-out').reply(204, '');
@@ -183,15 +193,31 @@ describe('sign-out from one server', () => {
   });
 
   it('lets the user remove every trace of that server', async () => {
-    await signInToBothServers();
-    await signOut();
-    await openFirstServer();
-    await pressControl('Settings', TAB_ROLE);
-    await pressControl(/Change server/);
-
-    await pressControl('Remove garden.example');
-    await pressSheetButton('Remove');
+    await signOutAndRemoveSecondServer();
 
     expect(`${await AsyncStorage.getAllKeys()} ${await dumpStorage()}`).not.toContain('garden');
+  });
+});
+
+describe('a sign-out that has not reached a removed server', () => {
+  async function restartAfterRemoval(restartTime: string) {
+    server.onPost('/auth/sign-out').reply(500);
+    await signOutAndRemoveSecondServer();
+    jest.setSystemTime(new Date(restartTime));
+    await restartApp(adapters);
+    server.resetHistory();
+    await advanceTime(5000);
+  }
+
+  it('is retried after a restart', async () => {
+    await restartAfterRemoval('2027-01-09T15:00:00Z');
+
+    expect(listTokensSentTo(SECOND_API_URL)).toEqual(['Bearer garden-token']);
+  });
+
+  it('is abandoned after 14 days', async () => {
+    await restartAfterRemoval('2027-01-23T15:00:00Z');
+
+    expect(listRequestsTo(SECOND_API_URL)).toEqual([]);
   });
 });
