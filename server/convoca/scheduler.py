@@ -27,6 +27,7 @@ from convoca.polls.ballot_keys import destroy_key_if_unused, select_poll_ids_wit
 from convoca.polls.lifecycle import select_due_poll_ids, sync_poll_status
 from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
 from convoca.privacy.deletion import erase_user, select_erasable_user_ids
+from convoca.realtime.resumption import delete_old_events
 
 
 def define_jobs(adapters: Adapters) -> dict[str, Job]:
@@ -55,6 +56,7 @@ def define_jobs(adapters: Adapters) -> dict[str, Job]:
         ),
         "delete_expired_credentials": BatchJob(600, delete_expired_credentials),
         "delete_expired_counters": BatchJob(600, delete_expired_counters),
+        "delete_old_events": BatchJob(600, delete_old_events),
         "delete_old_notifications": BatchJob(3600, delete_old_notifications),
     }
 

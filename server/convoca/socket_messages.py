@@ -1,9 +1,10 @@
-"""Lists the socket's messages, and the features that load the counts for counter events."""
+"""Lists the socket's messages, and the features that load the data that they carry."""
 
 from functools import partial
 
 from fastapi import APIRouter
 
+from convoca.announcements.changes import NewAnnouncementEvent, build_announcement_deliveries
 from convoca.announcements.counters import (
     AcknowledgementCountsEvent,
     build_acknowledgement_deliveries,
@@ -11,14 +12,17 @@ from convoca.announcements.counters import (
 from convoca.communities.counters import MemberCountsEvent, build_member_deliveries
 from convoca.discussions.counters import ReactionCountsEvent, build_reaction_deliveries
 from convoca.events.counters import RsvpCountsEvent, build_rsvp_deliveries
+from convoca.notifications.counters import UnreadCountEvent, build_unread_count_deliveries
+from convoca.polls.changes import PollChangeEvent, build_poll_change_deliveries
 from convoca.polls.counters import PollCountsEvent, build_poll_deliveries
 from convoca.polls.live_results import LiveResultsCache
-from convoca.realtime.hub import CounterBuilders
+from convoca.realtime.hub import DeliveryBuilders
 from convoca.realtime.schemas import (
     AuthenticationMessage,
     ReadyMessage,
     RealtimeEvent,
     RealtimeEventType,
+    SubscriptionMessage,
 )
 
 SocketMessage = (
@@ -26,9 +30,12 @@ SocketMessage = (
     | RealtimeEvent
     | AcknowledgementCountsEvent
     | MemberCountsEvent
+    | NewAnnouncementEvent
+    | PollChangeEvent
     | PollCountsEvent
     | ReactionCountsEvent
     | RsvpCountsEvent
+    | UnreadCountEvent
 )
 
 # OpenAPI cannot describe a WebSocket, so its message types are published as a webhook.
@@ -36,14 +43,17 @@ webhooks = APIRouter()
 
 
 @webhooks.post("socket", response_model=SocketMessage)
-def exchange_socket_messages(message: AuthenticationMessage) -> None:
-    """On the WebSocket `/socket`, the client sends one message and then only receives."""
+def exchange_socket_messages(message: AuthenticationMessage | SubscriptionMessage) -> None:
+    """On the WebSocket `/socket`, the client authenticates and then sends its subscriptions."""
 
 
-def define_counter_builders(cache: LiveResultsCache) -> CounterBuilders:
+def define_delivery_builders(cache: LiveResultsCache) -> DeliveryBuilders:
     return {
         RealtimeEventType.ACKNOWLEDGEMENT_CREATED: build_acknowledgement_deliveries,
+        RealtimeEventType.ANNOUNCEMENT_UPDATED: build_announcement_deliveries,
         RealtimeEventType.MEMBERS_CHANGED: build_member_deliveries,
+        RealtimeEventType.NOTIFICATION_CREATED: build_unread_count_deliveries,
+        RealtimeEventType.POLL_STATUS_CHANGED: build_poll_change_deliveries,
         RealtimeEventType.POLL_UPDATED: partial(build_poll_deliveries, cache=cache),
         RealtimeEventType.REACTIONS_CHANGED: build_reaction_deliveries,
         RealtimeEventType.RSVP_CHANGED: build_rsvp_deliveries,

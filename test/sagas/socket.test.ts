@@ -50,7 +50,7 @@ describe('connection', () => {
     socket.dropConnection();
     await advanceTime(1000);
 
-    socket.emitMessage({ type: 'ready' });
+    socket.emitMessage({ type: 'ready', isCurrent: false, refetchDelayMs: 0 });
     socket.dropConnection();
     await advanceTime(1000);
 
@@ -80,7 +80,7 @@ describe('messages', () => {
   it('refetches open screens on ready', async () => {
     const { adapters } = await renderScreen('Tabs');
 
-    adapters.socket.emitMessage({ type: 'ready' });
+    adapters.socket.emitMessage({ type: 'ready', isCurrent: false, refetchDelayMs: 0 });
     await advanceTime(600);
 
     expect(countRequests('/dashboard')).toBe(2);

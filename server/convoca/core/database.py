@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
+from starlette.requests import ClientDisconnect
 
 from convoca.core.errors import NotFoundError
 from convoca.core.logs import log_error_without_message
@@ -19,6 +20,8 @@ from convoca.core.transaction_queue import TransactionQueue
 RowT = TypeVar("RowT")
 SessionFactory = async_sessionmaker[AsyncSession]
 AFTER_COMMIT_INFO_KEY = "after_commit_callbacks"
+# Requests leave these free for socket events, deliveries, jobs and the health check.
+RESERVED_CONNECTION_COUNT = 3
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -27,7 +30,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         "postgresql+asyncpg://",
         # JIT compilation takes longer than any of these queries runs.
         connect_args={"dsn": settings.database_url, "server_settings": {"jit": "off"}},
-        pool_size=settings.database_pool_size,
+        pool_size=settings.database_pool_size + RESERVED_CONNECTION_COUNT,
         max_overflow=0,
         hide_parameters=True,
     )
@@ -69,10 +72,13 @@ async def commit_transaction(session: AsyncSession) -> None:
 
 async def begin_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     queue: TransactionQueue = request.app.state.transaction_queue
+    is_read = request.method == "GET"
     async with (
-        queue.acquire_slot(is_read=request.method == "GET"),
+        queue.acquire_slot(is_read=is_read),
         request.app.state.session_factory() as session,
     ):
+        if is_read and await request.is_disconnected():
+            raise ClientDisconnect
         yield session
         await commit_transaction(session)
 

@@ -13,6 +13,7 @@ from starlette.requests import ClientDisconnect
 from convoca.core.errors import ApiError, ErrorCode
 from convoca.core.logs import get_sqlstate, log_error_without_message
 from convoca.core.schemas import ResponseModel
+from convoca.core.transaction_queue import ServerBusyError
 
 logger = logging.getLogger(__name__)
 
@@ -22,6 +23,7 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
 }
 MAX_REPORTED_VALIDATION_ERRORS = 5
+BUSY_RETRY_SECONDS = 5
 # SQLSTATE classes: connection exception, transaction rollback, insufficient resources, shutdown.
 RETRYABLE_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 CONNECTION_ERRORS = (
@@ -80,6 +82,14 @@ async def handle_unavailable_database(_: Request, error: Exception) -> JSONRespo
     )
 
 
+async def handle_busy_server(_request: Request, _error: ServerBusyError) -> JSONResponse:
+    response = build_error_response(
+        HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, "too many queued requests"
+    )
+    response.headers["Retry-After"] = str(BUSY_RETRY_SECONDS)
+    return response
+
+
 async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
     sqlstate = get_sqlstate(error)
     if error.connection_invalidated or sqlstate.startswith(RETRYABLE_SQLSTATE_CLASSES):
@@ -94,6 +104,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(ClientDisconnect)(handle_client_disconnect)
+    app.exception_handler(ServerBusyError)(handle_busy_server)
     app.exception_handler(DBAPIError)(handle_database_error)
     for error_class in CONNECTION_ERRORS:
         app.exception_handler(error_class)(handle_unavailable_database)

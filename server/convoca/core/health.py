@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from convoca.core.database import DatabaseSession
+from convoca.core.database import AppSessionFactory
 from convoca.core.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -14,6 +14,8 @@ class Health(ResponseModel):
 
 
 @router.get("/health")
-async def check_health(session: DatabaseSession) -> Health:
-    await session.execute(select(1))
+async def check_health(session_factory: AppSessionFactory) -> Health:
+    # Bypasses the transaction queue, so that a busy server does not seem to be down.
+    async with session_factory() as session:
+        await session.execute(select(1))
     return Health()

@@ -3,10 +3,13 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from math import ceil
 
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-
-QUEUE_TIMEOUT_SECONDS = 30
+# Well below the app's timeout of 15 seconds, after which it would report the server as unreachable.
+QUEUE_TIMEOUT_SECONDS = 5
 MAX_READ_SHARE = 0.75
+
+
+class ServerBusyError(Exception):
+    """The request has not started, so the client can repeat it."""
 
 
 class TransactionQueue:
@@ -28,5 +31,5 @@ class TransactionQueue:
                         await stack.enter_async_context(self.read_slots)
                     await stack.enter_async_context(self.slots)
             except TimeoutError as error:
-                raise PoolTimeoutError from error
+                raise ServerBusyError from error
             yield

@@ -1,10 +1,21 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Update, and_, delete, func, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Update,
+    and_,
+    delete,
+    func,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import IdExpression
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.locks import lock_row
@@ -82,13 +93,17 @@ async def list_notifications(
     return Page(items=items, next_cursor=result.next_cursor)
 
 
-async def count_unread(session: AsyncSession, *, actor: Actor) -> UnreadCount:
-    unread = (
+def build_unread_count(user_id: IdExpression) -> ColumnElement[int]:
+    unread_ids = (
         select(Notification.id)
-        .where(Notification.user_id == actor.id, Notification.read_at.is_(None), IS_VISIBLE)
+        .where(Notification.user_id == user_id, Notification.read_at.is_(None), IS_VISIBLE)
         .limit(MAX_UNREAD_COUNT)
     )
-    result = await session.execute(select(func.count()).select_from(unread.subquery()))
+    return func.cardinality(func.array(unread_ids.scalar_subquery()))
+
+
+async def count_unread(session: AsyncSession, *, actor: Actor) -> UnreadCount:
+    result = await session.execute(select(build_unread_count(actor.id)))
     return UnreadCount(count=result.scalar_one())
 
 

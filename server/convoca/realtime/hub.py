@@ -1,6 +1,7 @@
-import asyncio
+from collections import defaultdict
 from collections.abc import Awaitable, Callable, Collection, Mapping
-from dataclasses import dataclass, field
+from dataclasses import replace
+from time import monotonic
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -12,45 +13,29 @@ from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
 from convoca.core.logs import log_error_without_message
 from convoca.models.auth import UserSession
-from convoca.realtime.audience import Audience, load_audiences
+from convoca.realtime.audience import Audience, Candidates, load_audiences
 from convoca.realtime.schemas import (
+    CounterEvent,
     Delivery,
     Envelope,
     ReadyMessage,
     RealtimeEvent,
     RealtimeEventType,
+    SocketEvent,
 )
+from convoca.realtime.subscriber import Subscriber
 
-# Loads the counts of an event's ref_id, and assigns them to the actors who may see them.
-CounterBuilder = Callable[[AsyncSession, UUID, Collection[Actor]], Awaitable[list[Delivery]]]
-CounterBuilders = Mapping[RealtimeEventType, CounterBuilder]
+# Loads the data of an event's ref_id, and assigns it to the actors who may see it.
+# All actors of one call have the same language.
+DeliveryBuilder = Callable[[AsyncSession, UUID, Collection[Actor]], Awaitable[list[Delivery]]]
+DeliveryBuilders = Mapping[RealtimeEventType, DeliveryBuilder]
 
-READY_MESSAGE = ReadyMessage().model_dump_json()
-
-
-@dataclass(eq=False)
-class Subscriber:
-    """One socket's outgoing messages. A newer message replaces the queued one of its event."""
-
-    user_id: UUID
-    session_id: UUID
-    is_revoked: bool = False
-    queued_messages: dict[RealtimeEvent | None, str] = field(default_factory=dict)
-    has_changed: asyncio.Event = field(default_factory=asyncio.Event)
-
-    def enqueue_message(self, message: str, event: RealtimeEvent | None = None) -> None:
-        self.queued_messages[event] = message
-        self.has_changed.set()
-
-    def mark_revoked(self) -> None:
-        self.is_revoked = True
-        self.has_changed.set()
-
-    async def dequeue_messages(self) -> list[str]:
-        await self.has_changed.wait()
-        self.has_changed.clear()
-        messages, self.queued_messages = list(self.queued_messages.values()), {}
-        return messages
+# The worker's time for one client that refetches Home, and for one that refetches everything.
+EVENT_REFETCH_MS = 12
+FULL_REFETCH_SECONDS = 0.025
+# Below these, the worker serves all refetches at once.
+MIN_SPREAD_AUDIENCE_SIZE = 25
+MIN_SPREAD_BACKLOG_SECONDS = 1
 
 
 def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
@@ -60,35 +45,96 @@ def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
     )
 
 
+def serialize_message(message: SocketEvent, audience_size: int) -> str:
+    if audience_size >= MIN_SPREAD_AUDIENCE_SIZE:
+        message = message.model_copy(update={"refetch_window_ms": audience_size * EVENT_REFETCH_MS})
+    return message.model_dump_json(by_alias=True)
+
+
+def split_by_language(audience: Audience) -> list[Audience]:
+    groups: defaultdict[str | None, Audience] = defaultdict(dict)
+    for subscriber, actor in audience.items():
+        language = subscriber.language
+        is_account_language = language is actor.language
+        groups[language][subscriber] = (
+            actor if is_account_language else replace(actor, language=language)
+        )
+    return list(groups.values())
+
+
 class Hub:
     """The open sockets of one worker."""
 
-    def __init__(self, counter_builders: CounterBuilders) -> None:
-        self.counter_builders = counter_builders
+    def __init__(self, delivery_builders: DeliveryBuilders) -> None:
+        self.delivery_builders = delivery_builders
         self.subscribers: set[Subscriber] = set()
+        self.subscribers_by_user_id: dict[UUID, set[Subscriber]] = {}
+        self.refetch_backlog_end_time = 0.0
 
-    def count_user_sockets(self, user_id: UUID) -> int:
-        return sum(subscriber.user_id == user_id for subscriber in self.subscribers)
+    def add_subscriber(self, subscriber: Subscriber) -> None:
+        self.subscribers.add(subscriber)
+        self.subscribers_by_user_id.setdefault(subscriber.user_id, set()).add(subscriber)
+
+    def remove_subscriber(self, subscriber: Subscriber) -> None:
+        self.subscribers.remove(subscriber)
+        self.subscribers_by_user_id[subscriber.user_id].remove(subscriber)
+        if not self.subscribers_by_user_id[subscriber.user_id]:
+            del self.subscribers_by_user_id[subscriber.user_id]
+
+    def get_user_subscribers(self, user_id: UUID) -> set[Subscriber]:
+        return self.subscribers_by_user_id.get(user_id, set())
+
+    def reserve_refetch_delay_ms(self) -> int:
+        """Schedule one client's full refetch after those of the clients before it."""
+        now = monotonic()
+        start_time = max(self.refetch_backlog_end_time, now)
+        self.refetch_backlog_end_time = start_time + FULL_REFETCH_SECONDS
+        return round(max(start_time - now - MIN_SPREAD_BACKLOG_SECONDS, 0) * 1000)
+
+    def enqueue_ready(self, subscriber: Subscriber, *, is_current: bool) -> None:
+        delay_ms = 0 if is_current else self.reserve_refetch_delay_ms()
+        message = ReadyMessage(is_current=is_current, refetch_delay_ms=delay_ms)
+        subscriber.enqueue_message(message.model_dump_json(by_alias=True))
 
     def broadcast_ready(self) -> None:
         for subscriber in self.subscribers:
-            subscriber.enqueue_message(READY_MESSAGE)
+            self.enqueue_ready(subscriber, is_current=False)
 
     async def close_revoked_sockets(self, session: AsyncSession) -> None:
         session_ids = {subscriber.session_id for subscriber in self.subscribers}
         active_ids = await session.scalars(select_active_session_ids(session_ids))
-        revoked_ids = session_ids.difference(active_ids)
+        revoked_ids = session_ids.difference(active_ids.all())
         for subscriber in self.subscribers:
             if subscriber.session_id in revoked_ids:
                 subscriber.mark_revoked()
 
+    def list_candidates(self, envelope: Envelope) -> list[Subscriber]:
+        if envelope.user_id is not None:
+            return list(self.get_user_subscribers(envelope.user_id))
+        return [
+            subscriber
+            for subscriber in self.subscribers
+            if subscriber.accepts_event(envelope.event)
+        ]
+
+    def dequeue_new_watches(self) -> Candidates:
+        subscribers_by_event = defaultdict(list)
+        for subscriber in self.subscribers:
+            while subscriber.newly_watched_events:
+                subscribers_by_event[subscriber.newly_watched_events.pop()].append(subscriber)
+        return {
+            Envelope(event=event): subscribers
+            for event, subscribers in subscribers_by_event.items()
+        }
+
     async def build_deliveries(
         self, session: AsyncSession, event: RealtimeEvent, audience: Audience
     ) -> list[Delivery]:
-        if event.type not in self.counter_builders:
-            return [Delivery(event, set(audience))]
+        actors = {actor.id: actor for actor in audience.values()}
+        if event.type not in self.delivery_builders:
+            return [Delivery(None, set(actors))]
         try:
-            return await self.counter_builders[event.type](session, event.ref_id, audience.values())
+            return await self.delivery_builders[event.type](session, event.ref_id, actors.values())
         except SQLAlchemyError:
             # The listener reconnects, and then tells every client to refetch.
             raise
@@ -96,18 +142,20 @@ class Hub:
             log_error_without_message(f"Event {event.type} for ref_id={event.ref_id}", error)
             return []
 
-    def enqueue_delivery(self, event: RealtimeEvent, delivery: Delivery) -> None:
-        message = delivery.message.model_dump_json(by_alias=True)
-        for subscriber in self.subscribers:
-            if subscriber.user_id in delivery.user_ids and not subscriber.is_revoked:
-                subscriber.enqueue_message(message, event)
-
-    async def deliver_envelopes(
-        self, session: AsyncSession, envelopes: Collection[Envelope]
+    async def deliver_event(
+        self, session: AsyncSession, event: RealtimeEvent, audience: Audience
     ) -> None:
-        if not envelopes:
-            return
-        user_ids = {subscriber.user_id for subscriber in self.subscribers}
-        for event, audience in (await load_audiences(session, envelopes, user_ids)).items():
-            for delivery in await self.build_deliveries(session, event, audience):
-                self.enqueue_delivery(event, delivery)
+        for group in split_by_language(audience):
+            for delivery in await self.build_deliveries(session, event, group):
+                message = delivery.message or event
+                # A watch can name an item together with a community that it is not in.
+                if isinstance(message, CounterEvent) and message.community_id != event.community_id:
+                    continue
+                text = serialize_message(message, len(audience))
+                for subscriber in group:
+                    if subscriber.user_id in delivery.user_ids:
+                        subscriber.enqueue_message(text, event)
+
+    async def deliver_envelopes(self, session: AsyncSession, candidates: Candidates) -> None:
+        for event, audience in (await load_audiences(session, candidates)).items():
+            await self.deliver_event(session, event, audience)

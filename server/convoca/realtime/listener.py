@@ -5,9 +5,10 @@ from itertools import count
 import asyncpg
 
 from convoca.core.database import SessionFactory
+from convoca.realtime.audience import Candidates
 from convoca.realtime.hub import Hub
 from convoca.realtime.publisher import NOTIFY_CHANNEL
-from convoca.realtime.schemas import Envelope
+from convoca.realtime.schemas import COUNTER_TYPES, Envelope
 
 logger = logging.getLogger(__name__)
 
@@ -30,14 +31,15 @@ async def relay_events(database_url: str, session_factory: SessionFactory, hub: 
     pending_envelopes: dict[str, Envelope] = {}
 
     def record_payload(_connection: object, _pid: int, _channel: str, payload: object) -> None:
-        pending_envelopes[str(payload)] = Envelope.model_validate_json(str(payload))
+        if payload not in pending_envelopes:
+            pending_envelopes[str(payload)] = Envelope.model_validate_json(str(payload))
 
-    def dequeue_envelopes(*, includes_counters: bool) -> list[Envelope]:
-        return [
-            pending_envelopes.pop(payload)
+    def dequeue_candidates(*, is_counter: bool) -> Candidates:
+        return {
+            pending_envelopes.pop(payload): hub.list_candidates(envelope)
             for payload, envelope in list(pending_envelopes.items())
-            if includes_counters or envelope.event.type not in hub.counter_builders
-        ]
+            if (envelope.event.type in COUNTER_TYPES) is is_counter
+        }
 
     connection = await asyncpg.connect(database_url)
     try:
@@ -48,11 +50,15 @@ async def relay_events(database_url: str, session_factory: SessionFactory, hub: 
             is_full_tick = tick_index % TICKS_PER_FULL_TICK == 0
             if is_full_tick:
                 await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
-            envelopes = dequeue_envelopes(includes_counters=is_full_tick)
-            if hub.subscribers and (envelopes or is_full_tick):
+            # Content goes first, so that an opening does not wait for the unread counts.
+            batches = [dequeue_candidates(is_counter=False)]
+            if is_full_tick:
+                batches.append(hub.dequeue_new_watches() | dequeue_candidates(is_counter=True))
+            if hub.subscribers and (batches[0] or is_full_tick):
                 async with session_factory() as session:
                     await hub.close_revoked_sockets(session)
-                    await hub.deliver_envelopes(session, envelopes)
+                    for candidates in filter(None, batches):
+                        await hub.deliver_envelopes(session, candidates)
     finally:
         connection.terminate()
 

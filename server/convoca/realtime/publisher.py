@@ -5,10 +5,23 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.clock import get_current_time
 from convoca.realtime.schemas import Envelope, RealtimeEvent, RealtimeEventType
 
 NOTIFY_CHANNEL = "convoca_events"
 NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+RECORD_AND_NOTIFY = text("""
+    INSERT INTO recent_events (community_id, user_id, is_for_staff, created_at)
+    VALUES (:community_id, :user_id, :is_for_staff, :created_at)
+    RETURNING pg_notify(:channel, :payload)
+""")
+# A row would store the time of an anonymous ballot, and a notification is its own record.
+UNRECORDED_TYPES = {RealtimeEventType.POLL_UPDATED, RealtimeEventType.NOTIFICATION_CREATED}
+STAFF_TYPES = {
+    RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
+    RealtimeEventType.JOIN_REQUESTS_CHANGED,
+    RealtimeEventType.MODERATION_CHANGED,
+}
 
 
 async def publish_event(
@@ -26,9 +39,17 @@ async def publish_event(
     envelope = Envelope(
         event=event, user_id=user_id, notified_at=notified_at, excluded_user_id=excluded_user_id
     )
-    await session.execute(
-        NOTIFY, {"channel": NOTIFY_CHANNEL, "payload": envelope.model_dump_json()}
-    )
+    parameters = {"channel": NOTIFY_CHANNEL, "payload": envelope.model_dump_json()}
+    if event_type in UNRECORDED_TYPES:
+        await session.execute(NOTIFY, parameters)
+        return
+    record = {
+        "community_id": None if user_id else community_id,
+        "user_id": user_id,
+        "is_for_staff": event_type in STAFF_TYPES,
+        "created_at": get_current_time(),
+    }
+    await session.execute(RECORD_AND_NOTIFY, parameters | record)
 
 
 async def publish_access_change(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:

@@ -1,5 +1,6 @@
 import asyncio
-from contextlib import suppress
+from contextlib import ExitStack, suppress
+from typing import TypeVar
 
 from asyncpg import PostgresError
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
@@ -8,43 +9,73 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from convoca.authorization.actor import load_actor
 from convoca.authorization.tokens import decode_session_id
-from convoca.core.database import AppSessionFactory, SessionFactory
 from convoca.core.errors import UnauthenticatedError
-from convoca.core.settings import AppSettings, Settings
-from convoca.realtime.hub import READY_MESSAGE, Hub, Subscriber
-from convoca.realtime.schemas import AuthenticationMessage
+from convoca.core.transaction_queue import ServerBusyError
+from convoca.realtime.hub import Hub
+from convoca.realtime.resumption import has_missed_events
+from convoca.realtime.schemas import AuthenticationMessage, SubscriptionMessage
+from convoca.realtime.subscriber import Subscriber
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_SOCKETS_PER_USER = 10
 
+MessageT = TypeVar("MessageT", bound=SubscriptionMessage)
+
 router = APIRouter()
 
 
-async def receive_token(websocket: WebSocket) -> str:
+async def receive_message(websocket: WebSocket, model: type[MessageT]) -> MessageT:
+    frame = await websocket.receive()
+    if frame["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    try:
+        return model.model_validate_json(frame.get("text") or "")
+    except ValidationError as error:
+        reason = f"expected {model.__name__}"
+        raise WebSocketException(status.WS_1002_PROTOCOL_ERROR, reason) from error
+
+
+async def receive_authentication(websocket: WebSocket) -> AuthenticationMessage:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            frame = await websocket.receive()
-        if frame["type"] == "websocket.disconnect":
-            raise WebSocketDisconnect
-        return AuthenticationMessage.model_validate_json(frame.get("text") or "").token
-    except (TimeoutError, ValidationError) as error:
+            return await receive_message(websocket, AuthenticationMessage)
+    except TimeoutError as error:
         raise WebSocketException(status.WS_1002_PROTOCOL_ERROR, "expected a token") from error
 
 
-async def authenticate_socket(
-    websocket: WebSocket, settings: Settings, session_factory: SessionFactory
+async def register_subscriber(
+    websocket: WebSocket, message: AuthenticationMessage, cleanup: ExitStack
 ) -> Subscriber:
-    token = await receive_token(websocket)
+    state = websocket.app.state
+    hub: Hub = state.hub
+    session_id = decode_session_id(state.settings, message.token)
+    # A request-scoped session would hold a pooled connection for the socket's lifetime.
+    async with (
+        state.transaction_queue.acquire_slot(is_read=True),
+        state.session_factory() as session,
+    ):
+        actor = await load_actor(session, session_id)
+        if len(hub.get_user_subscribers(actor.id)) >= MAX_SOCKETS_PER_USER:
+            raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "too many sockets")
+
+        subscriber = Subscriber(user_id=actor.id, session_id=session_id, language=actor.language)
+        subscriber.apply_subscription(message)
+        # Added before the check, so that every event is either delivered or reported as missed.
+        hub.add_subscriber(subscriber)
+        cleanup.callback(hub.remove_subscriber, subscriber)
+        has_missed = await has_missed_events(session, actor, message.data_age_seconds)
+    hub.enqueue_ready(subscriber, is_current=not has_missed)
+    return subscriber
+
+
+async def authenticate_socket(websocket: WebSocket, cleanup: ExitStack) -> Subscriber:
+    message = await receive_authentication(websocket)
     try:
-        session_id = decode_session_id(settings, token)
-        # A request-scoped session would hold a pooled connection for the socket's lifetime.
-        async with session_factory() as session:
-            actor = await load_actor(session, session_id)
+        return await register_subscriber(websocket, message, cleanup)
     except UnauthenticatedError as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthenticated") from error
-    except (OSError, PostgresError, SQLAlchemyError) as error:
+    except (OSError, PostgresError, SQLAlchemyError, ServerBusyError) as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database unavailable") from error
-    return Subscriber(user_id=actor.id, session_id=session_id)
 
 
 async def send_messages(websocket: WebSocket, subscriber: Subscriber) -> None:
@@ -56,25 +87,11 @@ async def send_messages(websocket: WebSocket, subscriber: Subscriber) -> None:
 
 
 @router.websocket("/socket")
-async def serve_socket(
-    websocket: WebSocket, settings: AppSettings, session_factory: AppSessionFactory
-) -> None:
-    hub: Hub = websocket.app.state.hub
+async def serve_socket(websocket: WebSocket) -> None:
     await websocket.accept()
-    try:
-        subscriber = await authenticate_socket(websocket, settings, session_factory)
-    except WebSocketDisconnect:
-        return
-    if hub.count_user_sockets(subscriber.user_id) >= MAX_SOCKETS_PER_USER:
-        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "too many sockets")
-
-    hub.subscribers.add(subscriber)
-    subscriber.enqueue_message(READY_MESSAGE)
-    sender = asyncio.create_task(send_messages(websocket, subscriber))
-    try:
-        frame = await websocket.receive()
-    finally:
-        hub.subscribers.remove(subscriber)
-        sender.cancel()
-    if frame["type"] != "websocket.disconnect":
-        raise WebSocketException(status.WS_1003_UNSUPPORTED_DATA, "only one message is accepted")
+    with suppress(WebSocketDisconnect), ExitStack() as cleanup:
+        subscriber = await authenticate_socket(websocket, cleanup)
+        sender = asyncio.create_task(send_messages(websocket, subscriber))
+        cleanup.callback(sender.cancel)
+        while True:
+            subscriber.apply_subscription(await receive_message(websocket, SubscriptionMessage))

@@ -1,12 +1,13 @@
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
-from typing import Literal
+from typing import Literal, get_args
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
 
 from convoca.core.schemas import RequestModel, ResponseModel
+from convoca.models.users import Language
 
 
 class RealtimeEventType(StrEnum):
@@ -33,28 +34,51 @@ class RealtimeEventType(StrEnum):
     PROFILE_UPDATED = "profile.updated"
 
 
-class RealtimeEvent(ResponseModel):
+# These change with every member's action, so they are sent only on each full tick.
+COUNTER_TYPES = {
+    RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
+    RealtimeEventType.MEMBERS_CHANGED,
+    RealtimeEventType.NOTIFICATION_CREATED,
+    RealtimeEventType.POLL_UPDATED,
+    RealtimeEventType.REACTIONS_CHANGED,
+    RealtimeEventType.RSVP_CHANGED,
+}
+# Home does not show these counters, so they go only to the sockets that watch them.
+WatchedType = Literal[RealtimeEventType.POLL_UPDATED, RealtimeEventType.REACTIONS_CHANGED]
+WATCHED_TYPES = set(get_args(WatchedType))
+MAX_WATCH_COUNT = 20
+
+
+class SocketEvent(ResponseModel):
+    ref_id: UUID
+    refetch_window_ms: int | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="Set for a large audience. A client refetches at a random time within it.",
+    )
+
+
+class RealtimeEvent(SocketEvent):
     """Tells a client what to refetch. It carries ids only."""
 
     model_config = ConfigDict(frozen=True)
 
     type: RealtimeEventType
     community_id: UUID | None = Field(description="Null for profile.updated.")
-    ref_id: UUID
 
 
-class CounterEvent(ResponseModel):
+class CounterEvent(SocketEvent):
     """Carries the current counts, so that a client needs no refetch."""
 
     community_id: UUID
-    ref_id: UUID
 
 
 @dataclass(frozen=True)
 class Delivery:
     """One message, which is serialized once for all of its recipients."""
 
-    message: RealtimeEvent | CounterEvent
+    # None sends the published event, which makes them refetch.
+    message: SocketEvent | None
     user_ids: set[UUID]
 
 
@@ -62,10 +86,39 @@ class ReadyMessage(ResponseModel):
     """Sent after authentication, and again whenever events may have been missed."""
 
     type: Literal["ready"] = "ready"
+    is_current: bool = Field(description="If false, the client refetches everything.")
+    refetch_delay_ms: int = Field(description="Grows with the number of clients that refetch.")
 
 
-class AuthenticationMessage(RequestModel):
+class Watch(RequestModel):
+    type: WatchedType
+    community_id: UUID
+    ref_id: UUID | None = Field(
+        default=None, description="One item, whose current counts follow. Null is every item."
+    )
+
+    def matches_event(self, event: RealtimeEvent) -> bool:
+        return (
+            self.type is event.type
+            and self.community_id == event.community_id
+            and self.ref_id in (None, event.ref_id)
+        )
+
+
+class SubscriptionMessage(RequestModel):
+    """Describes what the client shows. Each one replaces the previous one."""
+
+    language: Language | None = Field(default=None, description="Defaults to the account's.")
+    watches: list[Watch] | None = Field(
+        default=None, max_length=MAX_WATCH_COUNT, description="Null receives every counter."
+    )
+
+
+class AuthenticationMessage(SubscriptionMessage):
     token: str = Field(max_length=1000)
+    data_age_seconds: float | None = Field(
+        default=None, description="The time since the client's data was last known to be current."
+    )
 
 
 class Envelope(BaseModel):

@@ -19,6 +19,7 @@ COLUMNS_WITHOUT_USER_IDS = {
     "announcements.last_edit_id",
     "notifications.post_id",
     "notifications.ref_id",
+    "recent_events.community_id",
     "roster_entries.household_id",
     "roster_entries.import_key",
     "task_signups.task_id",

@@ -28,9 +28,9 @@ class SocketClient:
         self.session_factory = session_factory
         self.user_id = None
 
-    async def send_token(self, account):
+    async def send_token(self, account, **fields):
         self.user_id = account.id
-        await self.connection.send(json.dumps({"token": account.token}))
+        await self.connection.send(json.dumps({"token": account.token, **fields}))
 
     async def receive_message(self):
         return json.loads(await asyncio.wait_for(self.connection.recv(), TIMEOUT_SECONDS))
@@ -40,7 +40,10 @@ class SocketClient:
         return self.connection.close_code
 
     async def drain_events(self):
-        """Return all events committed so far: those that arrive before a sentinel event."""
+        """Return all events committed so far. The counters of a tick follow its sentinel."""
+        return await self.receive_until_sentinel() + await self.receive_until_sentinel()
+
+    async def receive_until_sentinel(self):
         sentinel_id = uuid4()
         async with self.session_factory.begin() as session:
             await publish_access_change(session, sentinel_id, self.user_id)
@@ -100,13 +103,13 @@ async def second_worker(worker, settings, adapters):
 
 @pytest.fixture
 async def open_socket(worker, session_factory):
-    async def connect_client(account=None, worker=worker):
+    async def connect_client(account=None, worker=worker, **fields):
         """Connect to `worker`. With `account`, also authenticate and discard earlier events."""
         connection = await stack.enter_async_context(connect(worker.socket_url, proxy=None))
         socket_client = SocketClient(connection, session_factory)
         if account:
-            await socket_client.send_token(account)
-            assert await socket_client.receive_message() == {"type": "ready"}
+            await socket_client.send_token(account, **fields)
+            assert (await socket_client.receive_message())["type"] == "ready"
             await socket_client.drain_events()
         return socket_client
 

@@ -17,11 +17,11 @@ async def pause_listener(hub):
     """Suspend the listener, so that all events of the block fall into one interval."""
     is_paused, is_resumed = asyncio.Event(), asyncio.Event()
 
-    async def wait_until_resumed(_session, _envelopes):
+    async def wait_until_resumed(_session):
         is_paused.set()
         await is_resumed.wait()
 
-    with patch.object(hub, "deliver_envelopes", wait_until_resumed):
+    with patch.object(hub, "close_revoked_sockets", wait_until_resumed):
         await asyncio.wait_for(is_paused.wait(), TIMEOUT_SECONDS)
     try:
         yield
@@ -37,7 +37,7 @@ async def test_event_reaches_the_sockets_of_every_worker_once(
     await factory.create_thread(community)
 
     event_types = [await socket.drain_event_types() for socket in sockets]
-    assert event_types == [["post.created"], ["post.created"]]
+    assert event_types == [["post.created"], ["post.created", "notification.created"]]
 
 
 async def test_ballots_within_one_interval_are_coalesced(
@@ -89,5 +89,5 @@ async def test_terminated_listener_sends_ready_and_resumes_delivery(
     first_message = await socket.receive_message()
     await factory.create_thread(community)
 
-    assert first_message == {"type": "ready"}
-    assert await socket.drain_event_types() == ["post.created"]
+    assert (first_message["type"], first_message["isCurrent"]) == ("ready", False)
+    assert await socket.drain_event_types() == ["post.created", "notification.created"]

@@ -107,4 +107,4 @@ async def test_failing_count_does_not_interrupt_other_events(
     await cast_vote(poll, member)
     await factory.create_thread(community)
 
-    assert await socket.drain_event_types() == ["post.created"]
+    assert await socket.drain_event_types() == ["post.created", "notification.created"]
