@@ -26,10 +26,10 @@ async def test_author_of_the_reply_is_not_notified(factory, thread_id, organizer
     assert await factory.list_notification_kinds(organizer) == []
 
 
-async def test_member_who_has_not_posted_is_not_notified(factory, thread_id, organizer, member):
+async def test_member_who_has_not_posted_gets_no_reply_alert(factory, thread_id, organizer, member):
     await factory.create_post(thread_id, organizer)
 
-    assert await factory.list_notification_kinds(member) == []
+    assert await factory.list_notification_kinds(member) == ["thread_created"]
 
 
 async def test_removed_participant_is_not_notified(

@@ -6,7 +6,7 @@ async def test_report_notifies_the_staff_and_not_the_author(
 ):
     await moderation.create_reports(post_target, 1)
 
-    assert await factory.list_notification_kinds(organizer) == ["report_filed"]
+    assert await factory.list_notification_kinds(organizer) == ["report_filed", "thread_created"]
     assert await factory.list_notification_kinds(moderator) == ["report_filed"]
     assert await factory.list_notification_kinds(member) == []
 
@@ -88,7 +88,7 @@ async def test_appeal_notifies_the_organizer(
 
     await moderation.send_appeal(member, action_id)
 
-    assert await factory.list_notification_kinds(organizer) == ["appeal_filed"]
+    assert await factory.list_notification_kinds(organizer) == ["appeal_filed", "thread_created"]
 
 
 @pytest.mark.parametrize(

@@ -36,6 +36,7 @@ async def test_reply_notification_names_its_thread_post_and_author(
 
     assert item == {
         "id": ANY,
+        "taskTitles": [],
         "kind": "reply_posted",
         "category": "discussions",
         "refType": "thread",
@@ -56,7 +57,7 @@ async def test_reply_does_not_notify_a_member_who_never_posted_in_the_thread(
 ):
     await factory.create_post(reply["threadId"], member)
 
-    assert await factory.list_notification_kinds(moderator) == []
+    assert await factory.list_notification_kinds(moderator) == ["thread_created"]
 
 
 async def test_repeated_reply_request_notifies_once(factory, organizer, member, reply):

@@ -44,3 +44,12 @@ async def test_only_a_new_text_outdates_a_translation(
     detail = await factory.send_request("PUT", f"/events/{event['id']}", organizer, json=body)
 
     assert detail["translations"]["es"]["isOutdated"] is is_outdated
+
+
+async def test_edit_without_a_format_keeps_a_plain_text_plain(factory, community, organizer):
+    event = await factory.create_event(community, textFormat="plain")
+    body = {name: event[name] for name in ("title", "startsAt", "endsAt")} | {"description": "# 4B"}
+
+    detail = await factory.send_request("PUT", f"/events/{event['id']}", organizer, json=body)
+
+    assert detail["textFormat"] == "plain"

@@ -141,3 +141,12 @@ async def test_export_holds_the_original_in_any_language(
     [record] = export["polls"]
     assert list_labels(record) == ["Roof", "Wi-Fi"]
     assert record["translations"]["es"]["question"] == "¿Qué reparamos?"
+
+
+async def test_edit_without_a_format_keeps_a_plain_text_plain(factory, community, organizer):
+    poll = await factory.create_poll(community, textFormat="plain")
+    body = build_edit(poll, description="# 4B")
+
+    detail = await factory.send_request("PUT", f"/polls/{poll['id']}", organizer, json=body)
+
+    assert detail["textFormat"] == "plain"
