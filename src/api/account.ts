@@ -8,6 +8,7 @@ import type {
   DeletionRequest,
   Health,
   Profile,
+  ProfilePhotoRequest,
   ProfileUpdate,
   SignInResponse,
 } from './schema';
@@ -34,6 +35,10 @@ export const accountApi = baseApi.injectEndpoints({
     updateProfile: build.mutation<Profile, ProfileUpdate>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
     }),
+    updateProfilePhoto: build.mutation<Profile, ProfilePhotoRequest>({
+      query: (data) => ({ method: 'PUT', url: '/me/photo', data }),
+      invalidatesTags: ['Profile', 'Members'],
+    }),
     previewDeletion: build.query<DeletionPreview, void>({
       query: () => '/me/deletion-preview',
       providesTags: ['Members'],
@@ -48,6 +53,7 @@ export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useUpdateProfileMutation,
+  useUpdateProfilePhotoMutation,
   usePreviewDeletionQuery,
   useRequestDeletionMutation,
 } = accountApi;

@@ -6,6 +6,7 @@ import { dashboardApi } from './dashboard';
 import { discussionsApi } from './discussions';
 import { eventsApi } from './events';
 import { filesApi } from './files';
+import { identityApi } from './identity';
 import { membershipsApi } from './memberships';
 import { moderationApi } from './moderation';
 import { notificationsApi } from './notifications';
@@ -81,6 +82,11 @@ function redactEmails<Data extends { pages: Page<RosterEntryResponse>[] }>(data:
 export const OFFLINE_ENDPOINTS = [
   keepOffline(communitiesApi.endpoints.listCommunities, listNoIds, { isEntryPoint: true }),
   keepOffline(dashboardApi.endpoints.getDashboard, listDashboardIds, { isEntryPoint: true }),
+  keepOffline(identityApi.endpoints.listOverviews, (overviews) =>
+    overviews.flatMap((overview) => listDetailIds(overview.nextEvent ?? overview)),
+  ),
+  keepOffline(identityApi.endpoints.getChecklist, listArgumentIds),
+  keepOffline(identityApi.endpoints.listPins, listArgumentIds),
   keepOffline(listAnnouncements, listArgumentIds),
   keepOffline(getAnnouncement, listDetailIds),
   keepOffline(listRecipients, (_data, { id }, findParentIds) => findParentIds(getAnnouncement, id)),

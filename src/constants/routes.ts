@@ -21,7 +21,9 @@ export type RootStackParams = {
   JoinOrCreate: { code?: string } | undefined;
   AwaitingApproval: InCommunity;
   Community: InCommunity & { initialTab?: CommunityTabName };
+  CommunityAbout: InCommunity;
   CommunitySettings: InCommunity;
+  CoverEditor: InCommunity;
   SubCommunities: InCommunity;
   SubCommunityEditor: InCommunity;
   MemberDirectory: InCommunity;
@@ -45,7 +47,7 @@ export type RootStackParams = {
   Recipients: { announcementId: string; acknowledged: boolean };
 
   Poll: { pollId: string };
-  PollEditor: InCommunity | { pollId: string } | { tiedPollId: string };
+  PollEditor: InCommunity | { pollId: string } | { tiedPollId: string } | { sourcePollId: string };
   PollVoters: { pollId: string };
   PaperCount: { pollId: string };
   PollVotes: { pollId: string };
@@ -62,6 +64,7 @@ export type RootStackParams = {
   EventEditor:
     | (InCommunity & { startDate?: string })
     | { eventId: string }
+    | { sourceEventId: string }
     | { pollId: string; optionId: string };
   Attendees: { eventId: string };
   CalendarFeed: InCommunity;

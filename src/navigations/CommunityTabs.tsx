@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommunityLoader } from '../components/content/CommunityLoader';
 import { wrapTabInErrorBoundary } from '../components/states/ErrorBoundaries';
@@ -7,6 +7,7 @@ import type { CommunityTabName, CommunityTabProps, ScreenProps } from '../consta
 import { AnnouncementListScreen } from '../screens/Announcements/AnnouncementListScreen';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen/CalendarScreen';
 import { CommunityHomeScreen } from '../screens/Communities/CommunityHomeScreen/CommunityHomeScreen';
+import { CommunityTab } from '../screens/Communities/CommunityHomeScreen/CommunityTab';
 import { ThreadListScreen } from '../screens/Discussions/ThreadListScreen';
 import { FileListScreen } from '../screens/Files/FileListScreen/FileListScreen';
 import { MemberListScreen } from '../screens/Members/MemberListScreen/MemberListScreen';
@@ -14,6 +15,8 @@ import { PollListScreen } from '../screens/Polls/PollListScreen';
 import { TabBar, type TabItem } from './TabBar';
 
 const Tabs = createBottomTabNavigator<Record<CommunityTabName, undefined>>();
+
+const HOME_TAB = 'Announcements';
 
 const TAB_SCREENS: [CommunityTabName, ComponentType<CommunityTabProps>][] = [
   ['Announcements', AnnouncementListScreen],
@@ -26,6 +29,8 @@ const TAB_SCREENS: [CommunityTabName, ComponentType<CommunityTabProps>][] = [
 
 export function CommunityTabs({ route, navigation }: ScreenProps<'Community'>) {
   const { t } = useTranslation();
+  const { communityId, initialTab = HOME_TAB } = route.params;
+  const [isHeaderExpanded, setIsHeaderExpanded] = useState(initialTab === HOME_TAB);
 
   const items: Record<CommunityTabName, TabItem> = {
     Announcements: {
@@ -49,22 +54,31 @@ export function CommunityTabs({ route, navigation }: ScreenProps<'Community'>) {
   };
 
   return (
-    <CommunityLoader communityId={route.params.communityId}>
+    <CommunityLoader communityId={communityId}>
       {(community) => (
         <CommunityHomeScreen
           community={community}
+          isHeaderExpanded={isHeaderExpanded}
           onSelectCommunity={(id) => navigation.setParams({ communityId: id })}
         >
           <Tabs.Navigator
             screenLayout={wrapTabInErrorBoundary}
-            initialRouteName={route.params.initialTab}
+            initialRouteName={initialTab}
             backBehavior="none"
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <TabBar {...props} items={items} />}
           >
             {TAB_SCREENS.map(([name, TabScreen]) => (
               <Tabs.Screen key={name} name={name}>
-                {() => <TabScreen key={community.id} community={community} />}
+                {() => (
+                  <CommunityTab
+                    key={community.id}
+                    isHome={name === HOME_TAB}
+                    onHeaderExpandedChange={setIsHeaderExpanded}
+                  >
+                    <TabScreen community={community} />
+                  </CommunityTab>
+                )}
               </Tabs.Screen>
             ))}
           </Tabs.Navigator>

@@ -16,7 +16,9 @@ import { CalendarFeedScreen } from '../screens/Calendar/CalendarFeedScreen';
 import { EventEditorScreen } from '../screens/Calendar/EventEditorScreen/EventEditorScreen';
 import { EventScreen } from '../screens/Calendar/EventScreen/EventScreen';
 import { AwaitingApprovalScreen } from '../screens/Communities/AwaitingApprovalScreen';
+import { CommunityAboutScreen } from '../screens/Communities/CommunityAboutScreen';
 import { CommunitySettingsScreen } from '../screens/Communities/CommunitySettingsScreen';
+import { CoverEditorScreen } from '../screens/Communities/CoverEditorScreen';
 import { JoinOrCreateScreen } from '../screens/Communities/JoinOrCreateScreen/JoinOrCreateScreen';
 import { SearchScreen } from '../screens/Communities/SearchScreen';
 import { SubCommunitiesScreen } from '../screens/Communities/SubCommunitiesScreen';
@@ -75,6 +77,7 @@ const SIGNED_OUT_SCREENS = (
 // Editors use only the modal animation, because a native modal would cover sheets and toasts.
 const EDITOR_SCREENS = (
   <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+    <Stack.Screen name="CoverEditor" component={CoverEditorScreen} />
     <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
     <Stack.Screen name="SubCommunityEditor" component={SubCommunityEditorScreen} />
     <Stack.Screen name="RosterEntryEditor" component={RosterEntryEditorScreen} />
@@ -100,6 +103,7 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="JoinOrCreate" component={JoinOrCreateScreen} />
     <Stack.Screen name="AwaitingApproval" component={AwaitingApprovalScreen} />
     <Stack.Screen name="SubCommunities" component={SubCommunitiesScreen} />
+    <Stack.Screen name="CommunityAbout" component={CommunityAboutScreen} />
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="MemberDirectory" component={MemberDirectoryScreen} />
     <Stack.Screen name="AddMembers" component={AddMembersScreen} />

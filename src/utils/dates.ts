@@ -32,3 +32,16 @@ export function moveSpan(span: TimeSpan, startsAt: string): TimeSpan {
     endsAt: dayjs(startsAt).add(dayjs(span.endsAt).diff(span.startsAt)).toISOString(),
   };
 }
+
+/** Returns the smallest number of weeks that moves `start` into the future. */
+export function countWeeksUntilFuture(start: dayjs.ConfigType): number {
+  return dayjs().isBefore(start) ? 0 : dayjs().diff(start, 'week') + 1;
+}
+
+/** Keeps the weekday and the local time of day. */
+export function addWeeks({ startsAt, endsAt }: TimeSpan, weekCount: number): TimeSpan {
+  return {
+    startsAt: dayjs(startsAt).add(weekCount, 'week').toISOString(),
+    endsAt: dayjs(endsAt).add(weekCount, 'week').toISOString(),
+  };
+}

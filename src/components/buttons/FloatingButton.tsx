@@ -1,25 +1,61 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { ScrollStateContext } from '../../context/ScrollStateContext';
+import { useAnimatedFlag } from '../../hooks/useAnimatedFlag';
+import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
-import { Button } from './Button';
+import { Icon } from '../graphics/Icon';
+import { AppText } from '../text/AppText';
+import { GuardedTouchable } from './GuardedTouchable';
+
+const MAX_LABEL_WIDTH = 236;
 
 type FloatingButtonProps = { label: string; onPress(): void };
 
+/** Shrinks to its icon while the list below it is scrolled. */
 export function FloatingButton({ label, onPress }: FloatingButtonProps) {
   const colors = useColors();
+  const expansion = useAnimatedFlag(!useContext(ScrollStateContext).isScrolled);
+  const labelStyle = useAnimatedStyle(() => ({
+    maxWidth: MAX_LABEL_WIDTH * expansion.value,
+    opacity: expansion.value,
+  }));
+  const colorStyle = { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.shadow}` };
   return (
-    <View style={[styles.button, { boxShadow: `0 6px 16px ${colors.shadow}` }]}>
-      <Button icon="plus" label={label} onPress={onPress} />
+    <View style={styles.anchor}>
+      <GuardedTouchable
+        actionKey={label}
+        aria-label={label}
+        style={[styles.button, colorStyle]}
+        onPress={onPress}
+      >
+        <Icon name="plus" color="onAccent" size={22} />
+        <Animated.View style={[styles.labelFrame, labelStyle]}>
+          <AppText
+            variant="button"
+            color="onAccent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </Animated.View>
+      </GuardedTouchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', end: SCREEN_MARGIN, bottom: SCREEN_MARGIN },
   button: {
-    position: 'absolute',
-    end: SCREEN_MARGIN,
-    bottom: SCREEN_MARGIN,
-    maxWidth: '85%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 15,
     borderRadius: RADIUS.button,
   },
+  labelFrame: { overflow: 'hidden' },
+  label: { paddingStart: 8, paddingEnd: 4 },
 });

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
+import { IsOnCoverContext } from '../../context/IsOnCoverContext';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
@@ -15,15 +17,11 @@ type IconButtonProps = {
   isDisabled?: boolean;
 };
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color = 'text',
-  background,
-  isDisabled,
-}: IconButtonProps) {
+const COVER_COLORS = { color: 'onBrand', background: 'scrim' } as const;
+
+export function IconButton({ icon, label, onPress, isDisabled, ...colorProps }: IconButtonProps) {
   const colors = useColors();
+  const { color = 'text', background } = useContext(IsOnCoverContext) ? COVER_COLORS : colorProps;
   return (
     <GuardedTouchable
       actionKey={label}

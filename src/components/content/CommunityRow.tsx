@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { CommunityResponse } from '../../api/schema';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatCommunityName } from '../../hooks/useCommunities';
+import { useCommunityCover } from '../../hooks/useCovers';
 import { joinDetails } from '../../i18n/joinDetails';
-import { CommunityAvatar } from '../graphics/Avatar';
+import { CoverThumbnail } from '../covers/CoverImage';
 import { IconTile } from '../graphics/Tile';
 import { ListRow } from '../layout/ListRow';
 
@@ -14,7 +15,8 @@ export function CommunityRow({ community, isIndented }: CommunityRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatName = useFormatCommunityName();
-  const { id, name, memberCount, role, parentId, isArchived } = community;
+  const cover = useCommunityCover(community);
+  const { id, memberCount, role, parentId, isArchived } = community;
   // A removed member cannot rejoin an open sub-community.
   const isOpen = community.isOpen && community.canJoin;
   const accessLabel = isOpen ? t('communities.open') : t('communities.closed');
@@ -29,7 +31,7 @@ export function CommunityRow({ community, isIndented }: CommunityRowProps) {
               tone={role && !isArchived ? 'primary' : 'neutral'}
             />
           ) : (
-            <CommunityAvatar name={name} />
+            <CoverThumbnail cover={cover} />
           )
         }
         title={formatName(community)}

@@ -1,21 +1,15 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { formatUserName, type NamedUser } from '../../i18n/formatNames';
-import { Avatar } from '../graphics/Avatar';
+import { Avatar, type AvatarUser } from '../graphics/Avatar';
 import { Column, Row } from '../layout/Flex';
 import { ListRow } from '../layout/ListRow';
 import { AppText, Caption } from '../text/AppText';
 
-type Person = NamedUser | null;
+type Person = (NamedUser & AvatarUser) | null;
 type PersonRowProps = Omit<ComponentProps<typeof ListRow>, 'title'> & { user: Person };
 
 export function PersonRow({ user, ...rowProps }: PersonRowProps) {
-  return (
-    <ListRow
-      title={formatUserName(user)}
-      leading={<Avatar name={user?.displayName} />}
-      {...rowProps}
-    />
-  );
+  return <ListRow title={formatUserName(user)} leading={<Avatar user={user} />} {...rowProps} />;
 }
 
 type BylineProps = PropsWithChildren<{ user: Person; detail: string }>;
@@ -23,7 +17,7 @@ type BylineProps = PropsWithChildren<{ user: Person; detail: string }>;
 export function Byline({ user, detail, children }: BylineProps) {
   return (
     <Row>
-      <Avatar name={user?.displayName} />
+      <Avatar user={user} />
       <Column gap={0} fill>
         <AppText variant="label">{formatUserName(user)}</AppText>
         {detail !== '' && <Caption>{detail}</Caption>}

@@ -1,18 +1,24 @@
-import type { ColorName, Tone } from '../../theme/colors';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme/colors';
 import { FONTS } from '../../theme/typography';
+import { chooseByHash } from '../../utils/hash';
 import { getInitials } from '../../utils/text';
+import { StoredImage } from '../images/StoredImage';
 import { AppText } from '../text/AppText';
 import { Icon } from './Icon';
 import { Tile } from './Tile';
 
-const AVATAR_TONES: Tone[] = ['blue', 'amber', 'green', 'plum', 'red', 'primary'];
+const AVATAR_TONES = ['blue', 'amber', 'green', 'plum', 'red', 'primary'] as const;
 
-function chooseTone(name: string): Tone {
-  const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'blue';
-}
+/** A member or a roster entry holds its account in `userId`. A candidate has only a name. */
+export type AvatarUser = {
+  displayName: string | null;
+  id?: string;
+  userId?: string | null;
+  photoId?: string | null;
+};
 
-type AvatarProps = { name: string | null | undefined; size?: number };
+type AvatarProps = { user: AvatarUser | null | undefined; size?: number };
 
 function Initials({ name, size, color }: { name: string; size: number; color: ColorName }) {
   const font = { fontFamily: FONTS.semibold, fontSize: size * 0.36, lineHeight: size * 0.6 };
@@ -23,14 +29,23 @@ function Initials({ name, size, color }: { name: string; size: number; color: Co
   );
 }
 
-export function Avatar({ name, size = 40 }: AvatarProps) {
-  const tone = name ? chooseTone(name) : 'neutral';
+export function Avatar({ user, size = 40 }: AvatarProps) {
+  const name = user?.displayName;
+  const tone = name ? chooseByHash(AVATAR_TONES, user.userId ?? user.id ?? name) : 'neutral';
   return (
     <Tile isRound size={size} background={`${tone}Container`}>
       {name ? (
         <Initials name={name} size={size} color={tone} />
       ) : (
         <Icon name="account-outline" color={tone} size={size / 2} />
+      )}
+      {/* The initials remain below the photo, for as long as it has not loaded. */}
+      {user?.photoId && (
+        <StoredImage
+          aria-hidden
+          image={{ id: user.photoId }}
+          style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
+        />
       )}
     </Tile>
   );

@@ -11,7 +11,22 @@ import type { Choice, ChoiceProps } from './ChoiceList';
 const NEIGHBOR_PREVIEW_WIDTH = 80;
 const HIT_SLOP = { top: 6, bottom: 6 };
 
-export function AddChip({ label, onPress }: { label: string; onPress(): void }) {
+type ChipProps = { label: string; onPress(): void };
+
+export function LinkChip({ label, onPress }: ChipProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, styles.linkChip, { borderColor: colors.outline }]}
+      onPress={onPress}
+    >
+      <AppText variant="control">{label}</AppText>
+    </Touchable>
+  );
+}
+
+export function AddChip({ label, onPress }: ChipProps) {
   const colors = useColors();
   return (
     <Touchable
@@ -132,5 +147,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  linkChip: { maxWidth: '100%' },
   addChip: { gap: 4, paddingStart: 10, borderStyle: 'dashed' },
 });

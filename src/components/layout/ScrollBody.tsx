@@ -7,6 +7,7 @@ import {
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
 import { ScrollRefContext } from '../../context/ScrollRefContext';
+import { ScrollStateContext } from '../../context/ScrollStateContext';
 import { useAction } from '../../hooks/useAction';
 import { useBottomBarHeight } from '../../hooks/useBottomBarHeight';
 import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
@@ -17,6 +18,7 @@ const CARET_CLEARANCE = 48;
 type ScrollBodyProps = PropsWithChildren<{ hasFloatingButton?: boolean; onRefresh?(): unknown }>;
 
 export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBodyProps) {
+  const { onScroll } = useContext(ScrollStateContext);
   const refresh = useAction(async () => onRefresh?.());
   const footerHeight = useContext(FooterHeightContext);
   const bottomBarHeight = useBottomBarHeight();
@@ -27,6 +29,7 @@ export function ScrollBody({ hasFloatingButton, onRefresh, children }: ScrollBod
       bottomOffset={footerHeight + CARET_CLEARANCE}
       extraKeyboardSpace={-bottomBarHeight}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} />

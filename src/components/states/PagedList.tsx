@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Fragment, type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { ScrollStateContext } from '../../context/ScrollStateContext';
 import { useAction } from '../../hooks/useAction';
 import { FLOATING_BUTTON_CLEARANCE, GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { Button } from '../buttons/Button';
@@ -61,6 +62,7 @@ export function PagedList<Item>({
   viewabilityConfig,
   onViewableItemsChanged,
 }: PagedListProps<Item>) {
+  const { onScroll } = useContext(ScrollStateContext);
   const refresh = useAction(async () => query.refetch());
   const fallback = <QueryFallback query={query} skeleton={layout === 'cards' ? 'cards' : 'rows'} />;
 
@@ -93,6 +95,7 @@ export function PagedList<Item>({
         ListEmptyComponent={isEmptinessConfirmed(query) ? empty : fallback}
         ListFooterComponent={query.hasNextPage ? <NextPageIndicator query={query} /> : footer}
         contentContainerStyle={styles.content}
+        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={layout === 'rows' ? 'on-drag' : 'none'}
         maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}

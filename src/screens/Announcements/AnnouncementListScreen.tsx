@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListAnnouncementsInfiniteQuery } from '../../api/announcements';
+import { useListPinsQuery } from '../../api/identity';
 import { flattenPages } from '../../api/paging';
 import type { AnnouncementSummary } from '../../api/schema';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
@@ -21,6 +22,7 @@ import { formatUserName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
 import { DeletedAnnouncementsLink } from './DeletedAnnouncementsLink';
+import { PinnedItems } from './PinnedItems';
 
 function StatusBadge({ announcement }: { announcement: AnnouncementSummary }) {
   const { t } = useTranslation();
@@ -81,6 +83,7 @@ export function AnnouncementListScreen({ community }: CommunityTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListAnnouncementsInfiniteQuery(community.id);
+  const { currentData: pins = [] } = useListPinsQuery(community.id);
   const emptyMessage = community.canPublish
     ? t('announcements.emptyOrganizer')
     : t('announcements.emptyMember');
@@ -93,6 +96,7 @@ export function AnnouncementListScreen({ community }: CommunityTabProps) {
         items={flattenPages(query.currentData)}
         getKey={(announcement) => announcement.id}
         renderItem={(announcement) => <AnnouncementCard announcement={announcement} />}
+        header={pins.length > 0 && <PinnedItems pins={pins} />}
         footer={<DeletedAnnouncementsLink communityId={community.id} />}
         empty={
           <EmptyState

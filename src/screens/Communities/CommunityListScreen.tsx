@@ -1,40 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useListCommunitiesQuery } from '../../api/communities';
+import { useListOverviewsQuery } from '../../api/identity';
 import { useListOwnJoinRequestsQuery } from '../../api/memberships';
-import { Button } from '../../components/buttons/Button';
-import { CommunityRow } from '../../components/content/CommunityRow';
+import { IconButton } from '../../components/buttons/IconButton';
 import { NoCommunityState } from '../../components/content/NoCommunityState';
 import { PendingRequestList } from '../../components/content/PendingRequestList';
-import { RowGroup } from '../../components/layout/Card';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommunityTree, useRootCommunities } from '../../hooks/useCommunities';
-
-function JoinedTree({ rootId }: { rootId: string }) {
-  const joinedCommunities = useCommunityTree(rootId).filter(
-    ({ role, isArchived }) => role !== null && !isArchived,
-  );
-  return (
-    <RowGroup>
-      {joinedCommunities.map((community) => (
-        <CommunityRow
-          key={community.id}
-          community={community}
-          isIndented={community.parentId !== null}
-        />
-      ))}
-    </RowGroup>
-  );
-}
+import { useRootCommunities } from '../../hooks/useCommunities';
+import { CommunityCard } from './CommunityCard';
 
 export function CommunityListScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListCommunitiesQuery();
   const requestsQuery = useListOwnJoinRequestsQuery();
+  // Any activity invalidates the overviews, so they are loaded only while they can be seen.
+  const overviewsQuery = useListOverviewsQuery(undefined, { skip: !useIsFocused() });
   const roots = useRootCommunities();
 
   function renderContent() {
@@ -42,23 +28,39 @@ export function CommunityListScreen() {
     if (roots.length === 0) return <NoCommunityState />;
     return (
       <>
-        {roots.map(({ id }) => (
-          <JoinedTree key={id} rootId={id} />
+        {roots.map((root) => (
+          <CommunityCard
+            key={root.id}
+            community={root}
+            overview={overviewsQuery.data?.find(({ communityId }) => communityId === root.id)}
+          />
         ))}
         <PendingRequestList />
-        <Button
-          variant="tonal"
-          icon="plus"
-          label={t('communities.joinOrCreate')}
-          onPress={() => navigation.navigate('JoinOrCreate')}
-        />
       </>
     );
   }
 
+  const header = (
+    <TabHeader title={t('tabs.communities')}>
+      {roots.length > 0 && (
+        <IconButton
+          icon="plus"
+          color="primary"
+          background="primaryContainer"
+          label={t('communities.joinOrCreate')}
+          onPress={() => navigation.navigate('JoinOrCreate')}
+        />
+      )}
+    </TabHeader>
+  );
+
   return (
-    <Screen hasTabBar header={<TabHeader title={t('tabs.communities')} />}>
-      <ScrollBody onRefresh={() => Promise.all([query.refetch(), requestsQuery.refetch()])}>
+    <Screen hasTabBar header={header}>
+      <ScrollBody
+        onRefresh={() =>
+          Promise.all([query.refetch(), requestsQuery.refetch(), overviewsQuery.refetch()])
+        }
+      >
         {renderContent()}
       </ScrollBody>
     </Screen>

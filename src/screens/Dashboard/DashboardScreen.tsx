@@ -19,6 +19,8 @@ import { getLocalEnd } from '../../utils/events';
 import { CommunitySwitcher } from './CommunitySwitcher';
 import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardSections } from './DashboardSections';
+import { SetupChecklists } from './SetupChecklists';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 function hasItems({ reviews, announcements, polls, events, files, threads }: Dashboard): boolean {
   return [reviews, announcements, polls, events, files, threads].some((items) => items.length > 0);
@@ -31,11 +33,12 @@ export function DashboardScreen() {
   const [selectedId, setSelectedId] = useState<string>();
   const community = useCommunity(selectedId);
   const query = useGetDashboardQuery({ communityId: community?.id });
+  const shownData = useValueWhileFocused(query.currentData);
   const { hasPassedOffline } = useOfflineClock();
-  const dashboard = query.currentData && {
-    ...query.currentData,
-    polls: query.currentData.polls.filter(({ closesAt }) => !hasPassedOffline(closesAt)),
-    events: query.currentData.events.filter((event) => !hasPassedOffline(getLocalEnd(event))),
+  const dashboard = shownData && {
+    ...shownData,
+    polls: shownData.polls.filter(({ closesAt }) => !hasPassedOffline(closesAt)),
+    events: shownData.events.filter((event) => !hasPassedOffline(getLocalEnd(event))),
   };
 
   function renderContent() {
@@ -52,7 +55,7 @@ export function DashboardScreen() {
         hitSlop={5}
         onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
       >
-        <Avatar name={profile?.displayName} size={38} />
+        <Avatar user={profile} size={38} />
       </Touchable>
     </TabHeader>
   );
@@ -67,6 +70,7 @@ export function DashboardScreen() {
         )}
         <RosterMatchPrompt communityId={community?.rootId} />
         {renderContent()}
+        {dashboard && <SetupChecklists rootId={community?.rootId} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementSummary, Dashboard } from '../../api/schema';
 import { RowGroup } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { SectionTitle } from '../../components/text/SectionTitle';
+import { AnimatedItem } from './AnimatedItem';
 import {
   NewAnnouncementRow,
   NewFileRow,
@@ -16,13 +17,17 @@ import {
 import { EarlierAnnouncements } from './EarlierAnnouncements';
 import { ReviewRow } from './ReviewRow';
 
-function Section({ title, children }: PropsWithChildren<{ title: string }>) {
-  if (Children.count(children) === 0) return null;
+function Section({ title, children }: { title: string; children: ReactElement[] }) {
+  if (children.length === 0) return null;
   return (
-    <>
+    <AnimatedItem>
       <SectionTitle title={title} />
-      <RowGroup>{children}</RowGroup>
-    </>
+      <RowGroup>
+        {children.map((row) => (
+          <AnimatedItem key={row.key}>{row}</AnimatedItem>
+        ))}
+      </RowGroup>
+    </AnimatedItem>
   );
 }
 
@@ -64,7 +69,9 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
         ))}
       </RowGroup>
       {pinnedAnnouncements.map((announcement) => (
-        <PinnedAnnouncementCard key={announcement.id} announcement={announcement} />
+        <AnimatedItem key={announcement.id}>
+          <PinnedAnnouncementCard announcement={announcement} />
+        </AnimatedItem>
       ))}
       <Section title={t('dashboard.polls')}>
         {dashboard.polls.map((poll) => (

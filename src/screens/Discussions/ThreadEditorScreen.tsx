@@ -53,12 +53,14 @@ export function ThreadEditorScreen({ route, navigation }: ScreenProps<'ThreadEdi
         control={form.control}
         name="title"
         label={t('common.title')}
+        placeholder={t('editors.examples.threadTitle')}
         autoFocusIfEmpty
       />
       <FormTextField
         control={form.control}
         name="body"
         label={t('common.message')}
+        placeholder={t('editors.examples.threadBody')}
         multiline
         onChangeText={mentionInput.changeText}
       />

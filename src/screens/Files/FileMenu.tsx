@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFileDownload } from '../../hooks/useDownloads';
+import { usePinAction } from '../../hooks/usePinAction';
 import { MoveSheet } from './MoveSheet';
 import { NameSheet } from './NameSheet';
 import { preserveExtension, ROOT_PATH } from './paths';
@@ -21,6 +22,7 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
   const { open, share, canOpenInViewer } = useFileDownload(id);
   const isMember = Boolean(useCommunity(communityId)?.role);
   const isEditable = canManage && !file.isHidden;
+  const pinAction = usePinAction('file', file);
   const closeSheet = () => setOpenSheet(undefined);
 
   const deletion = useConfirmedAction(
@@ -44,6 +46,7 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
         actions={[
           canOpenInViewer && { icon: 'open-in-new', label: t('sharing.open'), onPress: open.run },
           { icon: 'tray-arrow-down', label: t('files.download'), onPress: share.run },
+          !file.isHidden && file.directoryPath !== null && pinAction,
           isEditable && {
             icon: 'pencil-outline',
             label: t('files.rename'),

@@ -3,6 +3,7 @@ import { EditorScreen } from '../../components/forms/EditorScreen';
 import type { ScreenProps } from '../../constants/routes';
 import { closeScreen } from '../../utils/navigation';
 import { DisplayNameField } from './DisplayNameField';
+import { ProfilePhotoButton } from './ProfilePhotoButton';
 import { useDisplayNameForm } from './useDisplayNameForm';
 
 export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>) {
@@ -10,7 +11,9 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>) {
   const form = useDisplayNameForm(() => closeScreen(navigation));
   return (
     <EditorScreen title={t('profile.editName')} submitLabel={t('common.save')} form={form}>
-      <DisplayNameField form={form} />
+      <DisplayNameField form={form}>
+        <ProfilePhotoButton />
+      </DisplayNameField>
     </EditorScreen>
   );
 }

@@ -43,7 +43,7 @@ export function SettingsScreen() {
       <ScrollBody>
         <RowGroup>
           <ListRow
-            leading={<Avatar name={profile?.displayName} size={52} />}
+            leading={<Avatar user={profile} size={52} />}
             title={profile?.displayName ?? ''}
             subtitle={profile?.email}
             trailing={<Icon name="pencil-outline" color="neutral" />}

@@ -10,6 +10,7 @@ import emailAlerts from './emailAlerts.json';
 import errors from './errors.json';
 import events from './events.json';
 import files from './files.json';
+import identity from './identity.json';
 import members from './members.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
@@ -38,6 +39,7 @@ export const es = {
   ...errors,
   ...events,
   ...files,
+  ...identity,
   ...members,
   ...moderation,
   ...notifications,

@@ -45,12 +45,19 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
         <Notice icon="history" tone="amber" message={t('announcements.versionsKept')} />
       )}
       <TranslationTabs form={form} listFields={listAnnouncementTextFields}>
-        <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('common.title')}
+          placeholder={t('editors.examples.announcementTitle')}
+          autoFocusIfEmpty
+        />
         <FormFormattedTextField
           control={control}
           name="body"
           formatName="textFormat"
           label={t('common.message')}
+          placeholder={t('editors.examples.announcementBody')}
         />
         {!announcement && (
           <FormScopeField

@@ -4,6 +4,7 @@ import type { AnnouncementDetail } from '../../../api/schema';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { usePinAction } from '../../../hooks/usePinAction';
 import { usePrint } from '../../../hooks/usePrint';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { copyText } from '../../../utils/clipboard';
@@ -16,6 +17,7 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
   const { id, communityId, canManage, isOwn } = announcement;
   const [deleteAnnouncement] = useDeleteAnnouncementMutation();
   const isPublished = announcement.status === 'published';
+  const pinAction = usePinAction('announcement', announcement);
   const shareLink = useShareLink('announcement', id, announcement.title);
   const notice = usePrint(`/announcements/${id}/print`, announcement.title);
   const deletion = useConfirmedAction(
@@ -40,7 +42,7 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
             label: t('common.edit'),
             onPress: () => navigation.navigate('AnnouncementEditor', { announcementId: id }),
           },
-        ...(isPublished ? [shareLink, ...notice.menuActions] : []),
+        ...(isPublished ? [pinAction, shareLink, ...notice.menuActions] : []),
         {
           icon: 'content-copy',
           label: t('common.copyText'),

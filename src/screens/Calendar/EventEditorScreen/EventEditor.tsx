@@ -11,6 +11,7 @@ import { TranslationTabs, usePublishLabel } from '../../../components/translatio
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useDraftUploads } from '../../../hooks/useDraftUploads';
 import { canChangeFollowing } from '../../../utils/events';
+import { CoverField } from './CoverField';
 import { EditScopeField } from './EditScopeField';
 import type { EventValues } from './eventForm';
 import { listEventTextFields } from './eventTranslations';
@@ -24,8 +25,13 @@ type EventEditorProps = {
   hasScopeField?: boolean;
 };
 
-function hasAdvancedValues({ recurrence, maxGuestsPerMember, tasks }: EventValues): boolean {
-  return recurrence.frequency !== 'none' || maxGuestsPerMember !== '' || tasks.length > 0;
+function hasAdvancedValues({ recurrence, maxGuestsPerMember, tasks, cover }: EventValues): boolean {
+  return (
+    recurrence.frequency !== 'none' ||
+    maxGuestsPerMember !== '' ||
+    tasks.length > 0 ||
+    cover !== null
+  );
 }
 
 export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
@@ -52,13 +58,20 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
     >
       {event && canChangeFollowing(event) && <EditScopeField control={control} />}
       <TranslationTabs form={form} listFields={listEventTextFields}>
-        <FormTextField control={control} name="title" label={t('common.title')} autoFocusIfEmpty />
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('common.title')}
+          placeholder={t('editors.examples.eventTitle')}
+          autoFocusIfEmpty
+        />
         <ScheduleFields form={form} />
         <FormTextField
           control={control}
           name="location"
           icon="map-marker-outline"
           label={t('events.location')}
+          placeholder={t('editors.examples.eventLocation')}
         />
         {hasScopeField && (
           <FormScopeField
@@ -94,6 +107,7 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
             inputMode="numeric"
           />
           <TaskFields control={control} />
+          <CoverField control={control} />
           <AttachmentsField
             communityId={communityId}
             savedAttachments={savedAttachments}

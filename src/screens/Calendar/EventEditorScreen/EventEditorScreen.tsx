@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
+import { buildDuplicateValues } from './buildDuplicateValues';
 import { EventEditor } from './EventEditor';
 import { buildEventValues, type EventValues } from './eventForm';
 import { useEventResource } from './useEventResource';
@@ -38,6 +39,19 @@ function SlotFormLoader({ pollId, optionId }: { pollId: string; optionId: string
   );
 }
 
+/** A duplicate has a draft of its own, so it cannot overwrite that of another new event. */
+function DuplicateFormLoader({ sourceEventId }: { sourceEventId: string }) {
+  const query = useGetEventQuery(sourceEventId);
+  const event = query.currentData;
+  if (!event) return <FallbackScreen query={query} />;
+  return (
+    <CreateForm
+      draftKey={`event:${event.communityId}:duplicate:${event.id}`}
+      defaultValues={buildDuplicateValues(event)}
+    />
+  );
+}
+
 function EditForm({ event }: { event: EventDetail }) {
   const navigation = useAppNavigation();
   const form = useEditForm({
@@ -57,6 +71,7 @@ function EditFormLoader({ eventId }: { eventId: string }) {
 
 export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>) {
   if ('eventId' in params) return <EditFormLoader {...params} />;
+  if ('sourceEventId' in params) return <DuplicateFormLoader {...params} />;
   if ('pollId' in params) return <SlotFormLoader {...params} />;
   const defaultValues = buildEventValues(params.communityId, { startDate: params.startDate });
   return <CreateForm draftKey={`event:${params.communityId}`} defaultValues={defaultValues} />;

@@ -6,6 +6,7 @@ import { i18n } from '../../../i18n';
 import { formatDateTime, formatShortDate } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { ATTACHMENT_CHANGES_SCHEMA } from '../../../utils/attachments';
+import { COVER_SCHEMA } from '../../../utils/covers';
 import { buildEveningSpan, formatCalendarDate, getLastDate } from '../../../utils/dates';
 import { SERIES_SCOPES } from '../../../utils/events';
 import type { MergeField, MergeFields } from '../../../utils/merge';
@@ -50,6 +51,7 @@ export const EVENT_SCHEMA = z
     editScope: z.enum(SERIES_SCOPES),
     maxGuestsPerMember: buildOptionalNumberSchema(LIMITS.EventCreate.maxGuestsPerMember),
     tasks: z.array(TASK_SCHEMA),
+    cover: COVER_SCHEMA.nullable(),
     ...ATTACHMENT_CHANGES_SCHEMA.shape,
     ...TEXT_SCHEMA_FIELDS,
   })
@@ -85,6 +87,7 @@ export function buildEventValues(
     recurrence: NO_RECURRENCE,
     editScope: 'this',
     tasks: [],
+    cover: content.cover ?? null,
     addedAttachments: [],
     removedAttachmentIds: [],
     allDay: content.allDay ?? false,
@@ -113,6 +116,11 @@ function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventV
   return joinDetails(i18n.t('events.allDay'), dateRange);
 }
 
+function formatCover({ cover }: EventValues): string {
+  if (!cover) return '';
+  return cover.scene ? i18n.t(`covers.scenes.${cover.scene}`) : i18n.t('covers.photo');
+}
+
 export function buildEventMergeFields(): MergeFields<EventValues> {
   const formattedDescription: MergeField<EventValues> = {
     label: i18n.t('common.optionalDescription'),
@@ -136,6 +144,11 @@ export function buildEventMergeFields(): MergeFields<EventValues> {
       label: i18n.t('tasks.title'),
       formatValue: ({ tasks }) =>
         tasks.map(({ title, slotCount }) => joinDetails(title, slotCount)).join('\n'),
+    },
+    cover: {
+      label: i18n.t('covers.title'),
+      formatValue: formatCover,
+      getContent: ({ cover }) => cover?.scene ?? cover?.imageId,
     },
     recurrence: null,
     editScope: null,

@@ -4,6 +4,7 @@ import {
   useUpdateEventMutation,
 } from '../../../api/events';
 import type { EventDetail } from '../../../api/schema';
+import { useCoverUpload } from '../../../hooks/useCovers';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
 import { listRemovedAttachmentIds, listUnsavedAttachments } from '../../../utils/attachments';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
@@ -39,6 +40,7 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
   const [getEvent] = useLazyGetEventQuery();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
+  const uploadCover = useCoverUpload();
   const buildRecurrence = useRecurrenceBuilder();
   return {
     schema: EVENT_SCHEMA,
@@ -53,14 +55,15 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
       addedAttachments: listUnsavedAttachments(values, attachments),
     }),
     fetchItem: (id) => getEvent(id).unwrap(),
-    createItem: (id, values) =>
+    createItem: async (id, values) =>
       createEvent({
         id,
         pollId,
         recurrence: buildRecurrence(values.recurrence),
         ...buildContent(values),
+        cover: await uploadCover(values.cover, values.communityId),
       }).unwrap(),
-    updateItem: ({ id, version, attachments }, values) =>
+    updateItem: async ({ id, version, attachments }, values) =>
       updateEvent({
         id,
         expectedVersion: version,
@@ -68,6 +71,7 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
         scope: values.recurrence.frequency === 'none' ? values.editScope : 'following',
         removedAttachmentIds: listRemovedAttachmentIds(values, attachments),
         ...buildContent(values),
+        cover: await uploadCover(values.cover, values.communityId),
       }).unwrap(),
   };
 }

@@ -3,6 +3,7 @@ import { useCancelEventMutation, useDeleteEventMutation } from '../../../api/eve
 import type { EventDetail } from '../../../api/schema';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCommunity } from '../../../hooks/useCommunities';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { closeScreen } from '../../../utils/navigation';
 import { useScopedAction } from './useScopedAction';
@@ -34,6 +35,7 @@ export function EventMenu({ event }: { event: EventDetail }) {
     },
   );
   const shareLink = useShareLink('event', event.id, event.title);
+  const canPublish = Boolean(useCommunity(event.communityId)?.canPublish);
   const isEditable = event.canManage && event.status !== 'cancelled';
 
   return (
@@ -45,6 +47,11 @@ export function EventMenu({ event }: { event: EventDetail }) {
             icon: 'pencil-outline',
             label: t('common.edit'),
             onPress: () => navigation.navigate('EventEditor', { eventId: event.id }),
+          },
+          canPublish && {
+            icon: 'content-duplicate',
+            label: t('editors.duplicate'),
+            onPress: () => navigation.navigate('EventEditor', { sourceEventId: event.id }),
           },
           isEditable && {
             icon: 'calendar-remove-outline',

@@ -6,7 +6,6 @@ import { Attachment } from '../../../components/content/Attachment';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
 import { DateTile } from '../../../components/graphics/Tile';
 import { Column, Row } from '../../../components/layout/Flex';
-import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Notice } from '../../../components/states/Notice';
@@ -16,12 +15,13 @@ import { FormattedText } from '../../../components/text/FormattedText';
 import { UserText } from '../../../components/text/UserText';
 import { TranslationStatus } from '../../../components/translations/TranslationStatus';
 import type { ScreenProps } from '../../../constants/routes';
+import { ScrollStateContext, useScrollState } from '../../../context/ScrollStateContext';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { useExport } from '../../../hooks/useDownloads';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
-import { EventMenu } from './EventMenu';
+import { EventHeader } from './EventHeader';
 import { PollLink } from './PollLink';
 import { RsvpSection } from './RsvpSection';
 
@@ -55,6 +55,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const query = useGetEventQuery(route.params.eventId);
   const [event, originalToggle] = useOriginalToggle(query.currentData);
   const communityLabel = useCommunityLabel(event?.communityId);
+  const scrollState = useScrollState();
 
   if (!event) return <FallbackScreen title={t('contentTypes.event')} query={query} />;
   const start = event.startDate ?? event.startsAt;
@@ -62,41 +63,43 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
 
   return (
     <Screen
-      header={
-        <Header title={t('contentTypes.event')}>
-          <EventMenu event={event} />
-        </Header>
-      }
+      header={<EventHeader event={event} isScrolled={scrollState.isScrolled} />}
       footer={!isCancelled && <ExportButtons event={event} />}
     >
-      <ScrollBody onRefresh={query.refetch}>
-        <Row>
-          <DateTile date={start} tone={isCancelled ? 'neutral' : 'green'} />
-          <Column gap={0} fill>
-            <UserText variant="headline">{event.title}</UserText>
-            <Caption>{communityLabel}</Caption>
-          </Column>
-        </Row>
-        <TranslationStatus item={event} toggle={originalToggle} />
-        {isCancelled && (
-          <Notice icon="calendar-remove-outline" tone="red" message={t('errors.event_cancelled')} />
-        )}
-        {!isCancelled && hasEndedLocally(event) && (
-          <Notice icon="history" tone="neutral" message={t('errors.event_ended')} />
-        )}
-        <EventFacts event={event} />
-        {event.description !== '' && (
-          <FormattedText format={event.textFormat} selectable>
-            {event.description}
-          </FormattedText>
-        )}
-        <RsvpSection event={event} />
-        {event.attachments.map((file) => (
-          <Attachment key={file.id} file={file} />
-        ))}
-        {event.pollId && <PollLink pollId={event.pollId} />}
-        <DiscussionLink threadId={event.threadId} replyCount={event.replyCount} />
-      </ScrollBody>
+      <ScrollStateContext value={scrollState}>
+        <ScrollBody onRefresh={query.refetch}>
+          <Row>
+            <DateTile date={start} tone={isCancelled ? 'neutral' : 'green'} />
+            <Column gap={0} fill>
+              <UserText variant="headline">{event.title}</UserText>
+              <Caption>{communityLabel}</Caption>
+            </Column>
+          </Row>
+          <TranslationStatus item={event} toggle={originalToggle} />
+          {isCancelled && (
+            <Notice
+              icon="calendar-remove-outline"
+              tone="red"
+              message={t('errors.event_cancelled')}
+            />
+          )}
+          {!isCancelled && hasEndedLocally(event) && (
+            <Notice icon="history" tone="neutral" message={t('errors.event_ended')} />
+          )}
+          <EventFacts event={event} />
+          {event.description !== '' && (
+            <FormattedText format={event.textFormat} selectable>
+              {event.description}
+            </FormattedText>
+          )}
+          <RsvpSection event={event} />
+          {event.attachments.map((file) => (
+            <Attachment key={file.id} file={file} />
+          ))}
+          {event.pollId && <PollLink pollId={event.pollId} />}
+          <DiscussionLink threadId={event.threadId} replyCount={event.replyCount} />
+        </ScrollBody>
+      </ScrollStateContext>
     </Screen>
   );
 }

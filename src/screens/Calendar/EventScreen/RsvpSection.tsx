@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { EventDetail } from '../../../api/schema';
 import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { OutboxStatus } from '../../../components/content/OutboxStatus';
-import { Avatar } from '../../../components/graphics/Avatar';
+import { AvatarStack } from '../../../components/graphics/AvatarStack';
 import { Badge } from '../../../components/graphics/Badge';
 import { Icon } from '../../../components/graphics/Icon';
 import { ProgressBar } from '../../../components/graphics/ProgressBar';
@@ -39,9 +39,7 @@ function AttendanceCard({ event, isClosed }: { event: EventDetail; isClosed: boo
     <Card onPress={() => navigation.navigate('Attendees', { eventId: event.id })}>
       <SpreadRow>
         <Row gap={4}>
-          {firstAttendees.map(({ id, displayName }) => (
-            <Avatar key={id} name={displayName} size={30} />
-          ))}
+          <AvatarStack users={firstAttendees} />
           <AppText variant="label" style={styles.goingCount}>
             {t('events.goingCount', { count: goingCount })}
           </AppText>

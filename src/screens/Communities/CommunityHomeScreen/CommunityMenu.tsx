@@ -54,6 +54,12 @@ export function CommunityMenu({ community }: CommunityTabProps) {
           count: counts && counts.reportCount + counts.appealCount,
           onPress: () => navigation.navigate('Moderation', params),
         },
+        community.canManage &&
+          !community.isArchived && {
+            icon: 'image-outline',
+            label: t('covers.change'),
+            onPress: () => navigation.navigate('CoverEditor', params),
+          },
         community.canManage && {
           icon: 'cog-outline',
           label: t('communities.settings'),

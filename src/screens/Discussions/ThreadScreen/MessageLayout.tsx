@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/graphics/Avatar';
+import { Avatar, type AvatarUser } from '../../../components/graphics/Avatar';
 import { ImageGrid } from '../../../components/images/ImageGrid';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
@@ -9,23 +9,17 @@ import type { Message } from '../../../reducers/outbox';
 import { buildMessageSpans } from '../../../utils/mentions';
 
 type MessageLayoutProps = PropsWithChildren<{
-  avatarName: string | null | undefined;
+  author: AvatarUser | null;
   name: string;
   details?: ReactNode;
   message: Message;
 }>;
 
-export function MessageLayout({
-  avatarName,
-  name,
-  details,
-  message,
-  children,
-}: MessageLayoutProps) {
+export function MessageLayout({ author, name, details, message, children }: MessageLayoutProps) {
   const { body, mentions = [], photos = [] } = message;
   return (
     <Row gap={10} style={styles.message}>
-      <Avatar name={avatarName} size={32} />
+      <Avatar user={author} size={32} />
       <Column gap={0} fill>
         <Row wrap gap={0} style={styles.heading}>
           <AppText variant="label">{name}</AppText>

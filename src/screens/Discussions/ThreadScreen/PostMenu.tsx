@@ -97,7 +97,7 @@ export function PostMenu({ thread, post, onClose }: PostMenuProps) {
     <ActionSheet actions={actions} onClose={onClose}>
       <Quote>
         <Row>
-          <Avatar name={post.author?.displayName} size={32} />
+          <Avatar user={post.author} size={32} />
           <UserText fill numberOfLines={2}>
             {body || t('photos.photo')}
           </UserText>

@@ -81,7 +81,7 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
     <GestureDetector gesture={longPress}>
       <View role="article" collapsable={false}>
         <MessageLayout
-          avatarName={post.author?.displayName}
+          author={post.author}
           name={post.isOwn ? t('common.you') : formatUserName(post.author)}
           details={details}
           message={convertToMessage(post)}

@@ -11,7 +11,7 @@ export function QueuedPostView({ thread, post }: { thread: ThreadDetail; post: Q
   const { profile } = useSession();
   const { startEdit } = useComposerActions(thread.id);
   return (
-    <MessageLayout avatarName={profile?.displayName} name={t('common.you')} message={post}>
+    <MessageLayout author={profile} name={t('common.you')} message={post}>
       <OutboxStatus item={post} onEdit={thread.mute ? undefined : () => startEdit(post.id, post)} />
     </MessageLayout>
   );

@@ -9,6 +9,7 @@ import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useUnexpiredMute } from '../../../hooks/useActiveMute';
 import { useIsArchived } from '../../../hooks/useCommunities';
+import { usePinAction } from '../../../hooks/usePinAction';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
 import { SubscriptionButton } from './SubscriptionButton';
@@ -21,6 +22,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const mute = useUnexpiredMute(currentData?.mute);
   const thread = useMemo(() => currentData && { ...currentData, mute }, [currentData, mute]);
   const isArchived = useIsArchived(thread?.communityId);
+  const pinAction = usePinAction('thread', thread);
   const title = t('contentTypes.thread');
 
   if (!thread) return <FallbackScreen title={title} query={query} />;
@@ -29,6 +31,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
       <SubscriptionButton thread={thread} />
       <MenuButton
         actions={[
+          Boolean(thread.title) && pinAction,
           thread.canEditTitle &&
             !isArchived &&
             !thread.mute && {

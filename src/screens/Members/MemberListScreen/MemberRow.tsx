@@ -22,7 +22,7 @@ export function MemberRow({ community, member }: CommunityTabProps & { member: M
   return (
     <>
       <ListRow
-        leading={<Avatar name={member.displayName} />}
+        leading={<Avatar user={member} />}
         title={member.userId === profile?.id ? t('members.you', { name }) : name}
         subtitle={joinDetails(
           member.isHidden && t('moderation.hidden'),

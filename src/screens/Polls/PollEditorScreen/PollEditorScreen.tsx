@@ -9,6 +9,7 @@ import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildNewPollValues, type PollValues } from '../editor/pollValues';
 import { hasBallots } from '../turnout';
+import { buildDuplicateValues } from './buildDuplicateValues';
 import { buildRunoffValues } from './buildRunoffValues';
 import { LockedEditor } from './LockedEditor';
 import { SteppedForm } from './SteppedForm';
@@ -66,8 +67,22 @@ function RunoffFormLoader({ tiedPollId }: { tiedPollId: string }) {
   );
 }
 
+/** A duplicate has a draft of its own, so it cannot overwrite that of another new poll. */
+function DuplicateFormLoader({ sourcePollId }: { sourcePollId: string }) {
+  const query = useGetPollQuery(sourcePollId);
+  const poll = query.currentData;
+  if (!poll) return <FallbackScreen query={query} />;
+  return (
+    <CreateForm
+      draftKey={`poll:${poll.communityId}:duplicate:${poll.id}`}
+      defaultValues={buildDuplicateValues(poll)}
+    />
+  );
+}
+
 export function PollEditorScreen({ route: { params } }: ScreenProps<'PollEditor'>) {
   if ('pollId' in params) return <EditFormLoader {...params} />;
+  if ('sourcePollId' in params) return <DuplicateFormLoader {...params} />;
   if ('tiedPollId' in params) return <RunoffFormLoader {...params} />;
   const { communityId } = params;
   return (

@@ -22,6 +22,7 @@ export function QuestionStep({ form: { control } }: PollStepProps) {
         control={control}
         name="question"
         label={isStatement ? t('pollEditor.statement') : t('pollEditor.question')}
+        placeholder={t(`editors.examples.questions.${kind}`)}
         autoFocusIfEmpty
       />
       <options.Fields control={control} />

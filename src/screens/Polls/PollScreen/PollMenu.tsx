@@ -6,6 +6,7 @@ import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { hasBallots } from '../turnout';
@@ -18,6 +19,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const { fileSharing } = useAdapters();
   const [endPoll] = useEndPollMutation();
   const { id, status, results, canManage } = poll;
+  const canPublish = Boolean(useCommunity(poll.communityId)?.canPublish);
   const isEditable = canManage && (status === 'draft' || status === 'open');
 
   const shareLink = useShareLink('poll', id, poll.question);
@@ -66,6 +68,11 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
               label: t('addenda.add'),
               onPress: () => navigation.navigate('PollAddendum', { pollId: id }),
             },
+          canPublish && {
+            icon: 'content-duplicate',
+            label: t('editors.duplicate'),
+            onPress: () => navigation.navigate('PollEditor', { sourcePollId: id }),
+          },
           poll.isTeller &&
             (status === 'draft' || status === 'open') && {
               icon: 'printer-outline',

@@ -22,6 +22,7 @@ import { RulesCard } from './RulesCard';
 import { RunoffButton } from './RunoffButton';
 import { TellerLink } from './TellerLink';
 import { TurnoutCard } from './TurnoutCard';
+import { VoteConfirmation } from './VoteConfirmation';
 
 type StatusViewProps = {
   poll: PollDetail;
@@ -82,9 +83,7 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
         );
       }
       return (
-        <Notice
-          icon="check-circle"
-          tone="green"
+        <VoteConfirmation
           message={poll.liveResults ? t('polls.votedLive') : t('polls.votedHidden')}
         />
       );

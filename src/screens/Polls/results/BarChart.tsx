@@ -4,6 +4,7 @@ import { ProgressBar } from '../../../components/graphics/ProgressBar';
 import { Card } from '../../../components/layout/Card';
 import { Column, Row, SpreadRow } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
+import { GrowingBar } from './GrowingBar';
 import type { ResultRow } from './resultRows';
 
 type LabeledBarProps = { row: ResultRow; isWinner: boolean; isOwn?: boolean; markerShare?: number };
@@ -24,11 +25,13 @@ export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProp
           {row.valueText}
         </AppText>
       </SpreadRow>
-      <ProgressBar
-        share={row.share}
-        color={isWinner ? 'primary' : 'neutral'}
-        markerShare={markerShare}
-      />
+      <GrowingBar>
+        <ProgressBar
+          share={row.share}
+          color={isWinner ? 'primary' : 'neutral'}
+          markerShare={markerShare}
+        />
+      </GrowingBar>
     </Column>
   );
 }

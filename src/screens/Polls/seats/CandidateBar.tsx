@@ -6,6 +6,7 @@ import { Column, Row, SpreadRow } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import type { IconName } from '../../../constants/icons';
 import type { ColorName, Tone } from '../../../theme/colors';
+import { GrowingBar } from '../results/GrowingBar';
 
 /** `leading` replaces `elected` while the poll is open. */
 export type CandidateStatus = 'elected' | 'leading' | 'tied' | 'excluded';
@@ -31,7 +32,7 @@ export function CandidateBar({ label, valueText, status, isOwn, ...barProps }: C
   const appearance = status && APPEARANCES[status];
   return (
     <Row gap={10}>
-      <Avatar name={label} size={36} />
+      <Avatar user={{ displayName: label }} size={36} />
       <Column gap={4} fill>
         <SpreadRow>
           <Row wrap gap={6}>
@@ -47,7 +48,9 @@ export function CandidateBar({ label, valueText, status, isOwn, ...barProps }: C
           </Row>
           <Caption>{valueText}</Caption>
         </SpreadRow>
-        <ProgressBar color={appearance?.bar ?? 'neutral'} {...barProps} />
+        <GrowingBar>
+          <ProgressBar color={appearance?.bar ?? 'neutral'} {...barProps} />
+        </GrowingBar>
       </Column>
     </Row>
   );

@@ -23,7 +23,7 @@ function EntryHeading({ entry }: { entry: RosterEntryResponse }) {
   const { t } = useTranslation();
   return (
     <Column gap={8} style={styles.heading}>
-      <Avatar name={entry.displayName} size={72} />
+      <Avatar user={entry} size={72} />
       <AppText variant="headline" align="center">
         {formatUserName(getEntryPerson(entry))}
       </AppText>
