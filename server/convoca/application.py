@@ -26,6 +26,10 @@ from convoca.events.ical_router import router as ical_router
 from convoca.events.router import router as events_router
 from convoca.files.router import router as files_router
 from convoca.images.router import router as images_router
+from convoca.meetings.agenda_router import router as agenda_router
+from convoca.meetings.attendance_router import router as meeting_attendance_router
+from convoca.meetings.minutes_router import router as minutes_router
+from convoca.meetings.router import router as meetings_router
 from convoca.memberships.roster_router import router as roster_accounts_router
 from convoca.memberships.router import router as memberships_router
 from convoca.moderation.router import router as moderation_router
@@ -68,6 +72,10 @@ ROUTERS = [
     events_router,
     attendance_router,
     ical_router,
+    meetings_router,
+    agenda_router,
+    meeting_attendance_router,
+    minutes_router,
     files_router,
     images_router,
     pins_router,

@@ -12,6 +12,12 @@ from convoca.announcements.counters import (
 from convoca.communities.counters import MemberCountsEvent, build_member_deliveries
 from convoca.discussions.counters import ReactionCountsEvent, build_reaction_deliveries
 from convoca.events.counters import RsvpCountsEvent, build_rsvp_deliveries
+from convoca.meetings.counters import (
+    AgendaEvent,
+    AttendanceCountsEvent,
+    build_agenda_deliveries,
+    build_attendance_deliveries,
+)
 from convoca.notifications.counters import UnreadCountEvent, build_unread_count_deliveries
 from convoca.polls.changes import PollChangeEvent, build_poll_change_deliveries
 from convoca.polls.counters import PollCountsEvent, build_poll_deliveries
@@ -29,6 +35,8 @@ SocketMessage = (
     ReadyMessage
     | RealtimeEvent
     | AcknowledgementCountsEvent
+    | AgendaEvent
+    | AttendanceCountsEvent
     | MemberCountsEvent
     | NewAnnouncementEvent
     | PollChangeEvent
@@ -50,6 +58,8 @@ def exchange_socket_messages(message: AuthenticationMessage | SubscriptionMessag
 def define_delivery_builders(cache: LiveResultsCache) -> DeliveryBuilders:
     return {
         RealtimeEventType.ACKNOWLEDGEMENT_CREATED: build_acknowledgement_deliveries,
+        RealtimeEventType.AGENDA_CHANGED: build_agenda_deliveries,
+        RealtimeEventType.ATTENDANCE_CHANGED: build_attendance_deliveries,
         RealtimeEventType.ANNOUNCEMENT_UPDATED: build_announcement_deliveries,
         RealtimeEventType.MEMBERS_CHANGED: build_member_deliveries,
         RealtimeEventType.NOTIFICATION_CREATED: build_unread_count_deliveries,

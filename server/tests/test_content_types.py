@@ -15,6 +15,8 @@ EXEMPTIONS = {
     ("alerts", "directories"): "Only its files cause alerts.",
     ("moderation", "directories"): "Organizers rename or delete it.",
     ("moderation", "events"): "Only organizers write it, and any of them can cancel it.",
+    ("alerts", "meetings"): "Its alerts name its event.",
+    ("moderation", "meetings"): "Only organizers write it.",
     ("personal export", "directories"): "It is the community's structure.",
     ("erasure", "threads"): "Its author is that of its first post.",
 }

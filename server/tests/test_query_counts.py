@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import event
 
 from convoca.models.communities import Community
+from tests.support.meetings import create_meeting
 
 ITEM_COUNT = 3
 PATH_OVERRIDES = {
@@ -21,6 +22,7 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/communities/{community_id}/files": {},
     "/communities/{community_id}/join-requests": {},
     "/communities/{community_id}/members": {},
+    "/communities/{community_id}/minutes": {},
     "/communities/{community_id}/moderation-actions": {},
     "/communities/{community_id}/polls": {},
     "/communities/{community_id}/reports": {},
@@ -32,6 +34,8 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
     "/me/blocks": {},
     "/me/join-requests": {},
     "/me/moderation-actions": {},
+    "/meetings/{meeting_id}/attendance": {},
+    "/meetings/{meeting_id}/minutes/attendees": {},
     "/notifications": {},
     "/polls/{poll_id}/comments": {},
     "/polls/{poll_id}/voters": {},
@@ -114,6 +118,9 @@ async def path_ids(factory, community):
         link_path = f"/roster-entries/{entry['id']}/user"
         await factory.send_request("PUT", link_path, author, json={"userId": author.id})
         await factory.set_rsvp(meeting, author)
+        general_meeting = await create_meeting(factory, community)
+        await general_meeting.start_meeting(*authors)
+        await general_meeting.finalize_minutes()
         await create_announcement_history(factory, community, announcement, author)
         await factory.cast_ballot(poll, author, text="The boiler")
         await create_moderation_cases(factory, community, poll["threadId"], author)
@@ -124,6 +131,7 @@ async def path_ids(factory, community):
         "announcement_id": announcement["id"],
         "community_id": community.id,
         "event_id": meeting["id"],
+        "meeting_id": general_meeting.id,
         "paper_poll_id": (await factory.create_poll(community, paperBallots=True))["id"],
         "poll_id": poll["id"],
         "post_id": post["id"],

@@ -11,11 +11,12 @@ async def test_seed_fills_every_section_of_the_dashboard(
     body = await sign_in("maria@example.org")
     maria = Account(body["user"]["id"], "maria@example.org", body["token"])
     dashboard = await factory.get_json("/dashboard", maria)
-    sections = ["announcements", "polls", "events", "files", "threads"]
+    sections = ["meetings", "announcements", "polls", "events", "files", "threads"]
     assert {section: len(dashboard[section]) for section in sections} == {
+        "meetings": 1,
         "announcements": 1,
-        "polls": 2,
-        "events": 2,
+        "polls": 3,
+        "events": 3,
         "files": 1,
         "threads": 1,
     }

@@ -13,8 +13,10 @@ import { sendRequest } from './client';
 
 /** A plural tag covers a feature's lists. A singular tag has the id of one item. */
 export const TAG_TYPES = [
+  'AgendaItem',
   'Announcement',
   'Announcements',
+  'Attendance',
   'Ballot',
   'Blocks',
   'CalendarFeed',
@@ -24,7 +26,9 @@ export const TAG_TYPES = [
   'Events',
   'Files',
   'JoinRequests',
+  'Meeting',
   'Members',
+  'Minutes',
   'Moderation',
   'Notifications',
   'Poll',

@@ -13,3 +13,5 @@ export const FEATURE_ICONS: Record<NotificationCategory, TonedIcon> = {
   files: { icon: 'file-document-outline', tone: 'plum' },
   moderation: { icon: 'shield-outline', tone: 'red' },
 };
+
+export const MINUTES_ICON: TonedIcon = { icon: 'script-text-outline', tone: 'primary' };

@@ -47,6 +47,17 @@ function getStaleTags(message: SocketMessage): readonly Tag[] {
       return ['Files', 'Dashboard', 'Notifications'];
     case 'members.changed':
       return ['Members'];
+    case 'meeting.updated':
+    case 'participation.changed':
+      return [{ type: 'Meeting', id: message.refId }];
+    case 'agenda_item.updated':
+      return [{ type: 'AgendaItem', id: message.refId }];
+    case 'attendance.changed':
+      return [{ type: 'Attendance', id: message.refId }];
+    case 'agenda.changed':
+      return [{ type: 'Minutes', id: message.refId }];
+    case 'minutes.updated':
+      return ['Minutes', 'Files'];
     case 'roster.changed':
       return ['Roster'];
     case 'community.updated':

@@ -22,10 +22,12 @@ from convoca.texts.schemas import (
 )
 from convoca.users.schemas import UserSummary
 
+MAX_BODY_LENGTH = 10_000
+
 
 class AnnouncementTextRequest(RequestModel):
     title: SingleLine = Field(min_length=1, max_length=120)
-    body: MultiLine = Field(min_length=1, max_length=10000)
+    body: MultiLine = Field(min_length=1, max_length=MAX_BODY_LENGTH)
 
 
 class AnnouncementTranslationRequest(AnnouncementTextRequest, TranslationRequest):

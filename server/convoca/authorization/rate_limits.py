@@ -27,6 +27,10 @@ CODES_PER_EMAIL = RateLimit("codes_per_email", 5, timedelta(minutes=15))
 # Allows 500 people behind one router to request 5 codes each.
 CODES_PER_IP_ADDRESS = RateLimit("codes_per_ip_address", 2500, timedelta(minutes=15))
 WRONG_INVITE_CODES_PER_USER = RateLimit("wrong_invite_codes_per_user", 20, timedelta(hours=1))
+WRONG_CHECK_IN_CODES_PER_USER = RateLimit(
+    "wrong_check_in_codes_per_user", 10, timedelta(minutes=15)
+)
+PROXY_REQUESTS_PER_USER = RateLimit("proxy_requests_per_user", 10, timedelta(hours=1))
 JOINS_PER_USER = RateLimit("joins_per_user", 30, timedelta(hours=1))
 POSTS_PER_USER = RateLimit("posts_per_user", 120, timedelta(minutes=1))
 REACTIONS_PER_USER = RateLimit("reactions_per_user", 120, timedelta(minutes=1))

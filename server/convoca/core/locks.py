@@ -25,6 +25,7 @@ class LockScope(IntEnum):
     VOTER_ACCOUNTS = 6
     BACKUP = 7
     PINS = 8
+    MEETING = 9
 
 
 async def acquire_lock(

@@ -8,6 +8,7 @@ from convoca.core.schemas import RequestModel, ResponseModel
 from convoca.discussions.schemas import ThreadSummary
 from convoca.events.schemas import EventSummary, UtcOffsetMinutes
 from convoca.files.schemas import FileMetadata
+from convoca.meetings.schemas import MeetingSummary
 from convoca.polls.schemas import PollDetail
 from convoca.users.schemas import UserSummary
 
@@ -36,6 +37,7 @@ class ReviewQueue(ResponseModel):
 
 
 class Dashboard(ResponseModel):
+    meetings: list[MeetingSummary] = Field(default_factory=list, description="Those in progress.")
     reviews: list[ReviewQueue]
     announcements: list[AnnouncementSummary] = Field(
         description="The unacknowledged ones, the unseen ones, then those from before joining."

@@ -17,6 +17,7 @@ from convoca.dashboard.schemas import (
 from convoca.discussions.thread_lists import list_unread_threads
 from convoca.events.queries import list_upcoming_events
 from convoca.files.queries import list_unseen_files
+from convoca.meetings.details import list_meetings_in_progress
 from convoca.polls.queries import count_polls_awaiting_vote, list_polls_awaiting_vote
 
 ACTIVITY_PERIOD = timedelta(days=14)
@@ -44,6 +45,7 @@ async def get_dashboard(session: AsyncSession, *, actor: Actor, query: Dashboard
     task_counts = [announcements.counts[Group.UNACKNOWLEDGED], poll_count]
 
     return Dashboard(
+        meetings=await list_meetings_in_progress(session, actor=actor, community_ids=community_ids),
         reviews=await list_review_queues(session, actor=actor, community_ids=joined_ids),
         announcements=announcements.items,
         earlier_announcement_ids=announcements.earlier_ids,

@@ -15,11 +15,13 @@ from convoca.events.series_schemas import SeriesScope
 from convoca.files.event_attachments import list_attached_file_ids, remove_event_attachments
 from convoca.models.discussions import Thread
 from convoca.models.events import Event, EventSeries, Rsvp, TaskSignup
+from convoca.models.meetings import Meeting
 
 # Such an event holds members' contributions, so it can be cancelled but not deleted.
 IS_EVENT_IN_USE = or_(
     exists().where(Rsvp.event_id == Event.id).correlate(Event),
     exists().where(TaskSignup.event_id == Event.id),
+    exists().where(Meeting.event_id == Event.id).correlate(Event),
     exists().where(Thread.id == Event.thread_id, Thread.last_post_number > 0),
 )
 

@@ -10,13 +10,14 @@ from convoca.events.deletion import IS_EVENT_IN_USE
 from convoca.events.queries import has_ended, select_events_with_rsvp
 from convoca.events.recurrence import get_time_zone
 from convoca.events.reminders import can_request_rsvps
-from convoca.events.schemas import EventDetail, EventTextResponse, EventTranslation
+from convoca.events.schemas import EventDetail, EventMeeting, EventTextResponse, EventTranslation
 from convoca.events.series_schemas import SeriesSummary
 from convoca.events.tasks import list_tasks
 from convoca.files.event_attachments import HAS_ATTACHMENTS, list_event_attachments
 from convoca.images.covers import read_cover
 from convoca.models.communities import Community, Role
 from convoca.models.events import Event, EventSeries, EventStatus, Rsvp, RsvpAnswer
+from convoca.models.meetings import Meeting
 from convoca.models.users import User
 from convoca.texts.schemas import build_translation_responses
 from convoca.users.schemas import UserSummary, summarize_member
@@ -74,7 +75,10 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
             MEMBER_COUNT.label("member_count"),
             IS_EVENT_IN_USE.label("is_in_use"),
             HAS_ATTACHMENTS.label("has_attachments"),
+            Meeting.id.label("meeting_id"),
+            Meeting.status.label("meeting_status"),
         )
+        .outerjoin(Meeting, Meeting.event_id == Event.id)
         .where(Event.id == event_id)
         .execution_options(populate_existing=True)
     )
@@ -127,6 +131,9 @@ async def get_event(session: AsyncSession, *, actor: Actor, event_id: UUID) -> E
         max_guests_per_member=event.max_guests_per_member,
         first_attendees=await list_first_attendees(session, event_id),
         series=await get_series_summary(session, event.series_id) if event.series_id else None,
+        meeting=EventMeeting(id=row.meeting_id, status=row.meeting_status)
+        if row.meeting_id
+        else None,
         tasks=await list_tasks(session, actor, event),
         attachments=(
             await list_event_attachments(session, actor, event_id) if row.has_attachments else []

@@ -13,6 +13,7 @@ from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.images.covers import Cover, CoverRequest
 from convoca.models.events import EventStatus, RsvpAnswer
+from convoca.models.meetings import MeetingStatus
 from convoca.texts.schemas import (
     TranslatableDetail,
     TranslatableRequest,
@@ -175,6 +176,11 @@ class EventTranslation(EventTextResponse, TranslationResponse):
     pass
 
 
+class EventMeeting(ResponseModel):
+    id: UUID
+    status: MeetingStatus
+
+
 class EventDetail(EventSummary, TranslatableDetail[EventTextResponse, EventTranslation]):
     description: str
     cover: Cover | None = None
@@ -190,6 +196,7 @@ class EventDetail(EventSummary, TranslatableDetail[EventTextResponse, EventTrans
     max_guests_per_member: int
     first_attendees: list[UserSummary]
     series: SeriesSummary | None
+    meeting: EventMeeting | None = None
     tasks: list[TaskResponse]
     attachments: list[FileMetadata]
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import select_tree_ids
@@ -19,6 +20,7 @@ MAX_ATTACHMENT_COUNT = 10
 IS_UNUSED_ATTACHMENT = and_(
     File.directory_path.is_(None),
     File.announcement_id.is_(None),
+    File.agenda_item_id.is_(None),
     ~exists().where(EventAttachment.file_id == File.id),
 )
 
@@ -64,20 +66,37 @@ async def list_attachment_ids(session: AsyncSession, announcement_id: UUID) -> s
     return set(await session.scalars(select(File.id).filter_by(announcement_id=announcement_id)))
 
 
+async def attach_files(
+    session: AsyncSession,
+    actor: Actor,
+    owner_column: InstrumentedAttribute[UUID | None],
+    owner_id: UUID,
+    file_ids: set[UUID],
+    *,
+    community_id: UUID,
+) -> None:
+    """Attach the actor's uploads in `file_ids`. An id that is already attached has no effect."""
+    await session.execute(
+        update(File)
+        .where(File.id.in_(file_ids), match_unused_attachments(actor.id, community_id))
+        .values({owner_column: owner_id, File.community_id: community_id})
+    )
+    attached_ids = set(await session.scalars(select(File.id).where(owner_column == owner_id)))
+    require_available_attachments(file_ids, available_ids=attached_ids)
+    require_attachment_limit(len(attached_ids))
+
+
 async def add_attachments(
     session: AsyncSession, actor: Actor, announcement: Announcement, file_ids: set[UUID]
 ) -> None:
-    """Attach the actor's uploads in `file_ids`. An id that is already attached has no effect."""
-    is_attached = File.announcement_id == announcement.id
-    is_unused = match_unused_attachments(actor.id, announcement.community_id)
-    attached_ids = await session.scalars(
-        update(File)
-        .where(File.id.in_(file_ids), is_attached | is_unused)
-        .values(announcement_id=announcement.id, community_id=announcement.community_id)
-        .returning(File.id)
+    await attach_files(
+        session,
+        actor,
+        File.announcement_id,
+        announcement.id,
+        file_ids,
+        community_id=announcement.community_id,
     )
-    require_available_attachments(file_ids, available_ids=set(attached_ids))
-    require_attachment_limit(len(await list_attachment_ids(session, announcement.id)))
 
 
 async def delete_unused_attachments(session: AsyncSession) -> None:

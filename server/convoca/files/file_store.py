@@ -16,6 +16,7 @@ from convoca.files.queries import can_manage_entry, match_restricted_files, matc
 from convoca.files.schemas import DirectoryResponse, FileStore
 from convoca.models.communities import Community
 from convoca.models.files import Directory, File
+from convoca.models.meetings import Meeting, MeetingStatus
 from convoca.storage.quota import QUOTA_BYTES, get_used_bytes
 
 
@@ -64,11 +65,19 @@ async def list_directories(
     ]
 
 
+async def count_final_minutes(session: AsyncSession, community_id: UUID) -> int:
+    statement = select(func.count()).where(
+        Meeting.community_id == community_id, Meeting.status == MeetingStatus.FINAL
+    )
+    return (await session.execute(statement)).scalar_one()
+
+
 async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: UUID) -> FileStore:
     require_membership(actor, community_id)
     community = await get_deletable_row(session, Community, community_id)
     return FileStore(
         directories=await list_directories(session, actor, community_id),
+        minutes_count=await count_final_minutes(session, community_id),
         used_bytes=await get_used_bytes(session, community),
         quota_bytes=QUOTA_BYTES,
     )

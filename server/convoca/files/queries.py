@@ -64,6 +64,8 @@ async def is_attached_to_event(session: AsyncSession, file_id: UUID) -> bool:
 
 
 async def can_read_attachment(session: AsyncSession, actor: Actor, file: File) -> bool:
+    if file.agenda_item_id is not None:
+        return True
     if file.announcement_id is None:
         return file.uploader_id == actor.id or await is_attached_to_event(session, file.id)
     announcement = await get_deletable_row(session, Announcement, file.announcement_id)

@@ -73,5 +73,6 @@ class DirectoryResponse(ResponseModel):
 
 class FileStore(ResponseModel):
     directories: list[DirectoryResponse]
+    minutes_count: int = 0
     used_bytes: int
     quota_bytes: int

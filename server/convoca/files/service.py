@@ -69,10 +69,10 @@ async def update_file(
 
 async def delete_file(session: AsyncSession, *, actor: Actor, file_id: UUID) -> None:
     file = await lock_managed_file(session, actor, file_id)
-    if file.announcement_id is not None or await is_attached_to_event(session, file_id):
+    if file.announcement_id or file.agenda_item_id or await is_attached_to_event(session, file_id):
         raise ConflictError(
             ErrorCode.CONTENT_UNAVAILABLE,
-            f"file_id={file_id} is attached to an announcement or event",
+            f"file_id={file_id} is attached to an announcement, event or agenda item",
         )
 
     await delete_files(session, File.id == file_id)

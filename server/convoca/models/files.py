@@ -36,6 +36,9 @@ class File(Pinnable, Searchable, Base):
     announcement_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("announcements.id", ondelete="CASCADE"), index=True
     )
+    agenda_item_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("agenda_items.id", ondelete="CASCADE"), index=True
+    )
     name: Mapped[str]
     sort_key: Mapped[str] = mapped_column(Text(collation="C"), deferred=True)
     mime: Mapped[str]

@@ -118,6 +118,22 @@ class Poll(ThreadSubject, Base):
     eligible_count: Mapped[int] = mapped_column(default=0)
     issued_paper_count: Mapped[int] = mapped_column(default=0)
 
+    # A meeting's poll is opened by its chair. Its quorum is measured against `eligible_count`.
+    meeting_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("meetings.id", ondelete="CASCADE", use_alter=True), index=True
+    )
+    agenda_item_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("agenda_items.id", ondelete="CASCADE", use_alter=True), index=True
+    )
+    # Set in an amendment.
+    motion_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("polls.id", ondelete="CASCADE"), index=True
+    )
+    # An amended motion's first wording, or the wording that an opened amendment would replace.
+    previous_wording: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
+    proxy_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    is_show_of_hands: Mapped[bool] = mapped_column(default=False, server_default="false")
+
     outcome_text: Mapped[str | None]
     outcome_author_id: Mapped[AttributedUserId]
     outcome_published_at: Mapped[datetime | None]
@@ -137,8 +153,15 @@ class Poll(ThreadSubject, Base):
         return self.ballot_count > 0 or self.issued_paper_count > 0
 
     @property
+    def is_amendable(self) -> bool:
+        is_motion = self.kind in (PollKind.YES_NO, PollKind.YES_NO_ABSTAIN)
+        return is_motion and self.motion_id is None and self.status is PollStatus.DRAFT
+
+    @property
     def required_ballot_count(self) -> int | None:
         """The turnout that reaches the quorum. For a percentage, it is known from the opening."""
+        if self.meeting_id:
+            return None
         if self.quorum_percent is None or self.status is PollStatus.DRAFT:
             return self.quorum_count
         return max(1, ceil(Fraction(self.quorum_percent * self.eligible_count, 100)))

@@ -45,6 +45,10 @@ KINDS_BY_REF_TYPE = {
         NotificationKind.SERIES_CANCELLED,
         NotificationKind.WAITLIST_PROMOTED,
         NotificationKind.RSVP_REQUESTED,
+        NotificationKind.PROXY_REQUESTED,
+        NotificationKind.PROXY_CONFIRMED,
+        NotificationKind.PROXY_ENDED,
+        NotificationKind.MINUTES_PUBLISHED,
     ],
     RefType.THREAD: [
         NotificationKind.THREAD_CREATED,

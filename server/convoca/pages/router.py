@@ -55,6 +55,21 @@ async def open_server_link(settings: AppSettings, localizer: PublicLocalizer) ->
     )
 
 
+@router.get("/links/check-in/{meeting_id}/{code}")
+async def open_check_in_link(
+    settings: AppSettings, localizer: PublicLocalizer, meeting_id: UUID, code: InviteCode
+) -> HTMLResponse:
+    return render_page(
+        "pages/templates/content.html",
+        localizer,
+        settings=settings,
+        title_key="meeting",
+        app_link=build_app_link(
+            settings, "open", type="meeting", id=str(meeting_id), code=normalize_code(code)
+        ),
+    )
+
+
 @router.get("/links/{content_type}/{content_id}")
 async def open_content_link(
     settings: AppSettings,

@@ -19,7 +19,14 @@ from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.paper.tellers import is_teller
-from convoca.polls.schemas import Addendum, PollDetail, PollLot, PollOutcome, PollTellers
+from convoca.polls.schemas import (
+    Addendum,
+    MeetingVote,
+    PollDetail,
+    PollLot,
+    PollOutcome,
+    PollTellers,
+)
 from convoca.polls.snapshots import get_final_results
 from convoca.polls.text_schemas import PollTextResponse, PollTranslation
 from convoca.texts.schemas import build_translation_responses
@@ -75,6 +82,8 @@ def build_detail(
         electorate=poll.electorate,
         opens_at=poll.opens_at,
         closes_at=poll.closes_at,
+        meeting_id=poll.meeting_id,
+        meeting_vote=MeetingVote.model_validate(poll) if poll.meeting_id else None,
         ballot_count=poll.ballot_count,
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,
@@ -115,8 +124,8 @@ async def get_users_by_id(session: AsyncSession, *user_ids: UUID | None) -> dict
     return {user.id: user for user in users}
 
 
-async def get_tellers(session: AsyncSession, poll: Poll) -> PollTellers:
-    count = await get_deletable_row(session, PaperCount, poll.id)
+async def get_tellers(session: AsyncSession, poll_id: UUID) -> PollTellers:
+    count = await get_deletable_row(session, PaperCount, poll_id)
     users = await get_users_by_id(session, count.entered_by_id, count.confirmed_by_id)
     return PollTellers(
         entered_by=summarize_user(users.get(count.entered_by_id)),
@@ -138,7 +147,7 @@ async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -
             select(Event.id).filter_by(poll_id=poll.id, status=EventStatus.SCHEDULED)
         )
     if poll.status is PollStatus.CLOSED and poll.issued_paper_count > 0:
-        detail.tellers = await get_tellers(session, poll)
+        detail.tellers = await get_tellers(session, poll.id)
     if poll.outcome_text and poll.outcome_published_at:
         detail.outcome = PollOutcome(
             text=poll.outcome_text,

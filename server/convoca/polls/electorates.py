@@ -83,7 +83,9 @@ async def get_ineligibility_reason(
     ):
         return IneligibilityReason.HAS_PROXY
     if poll.electorate is Electorate.MEMBERS:
-        return IneligibilityReason.JOINED_LATER
+        return (
+            IneligibilityReason.NOT_PRESENT if poll.meeting_id else IneligibilityReason.JOINED_LATER
+        )
 
     entry = await session.scalar(
         select(RosterEntry)
@@ -98,4 +100,6 @@ async def get_ineligibility_reason(
         return IneligibilityReason.NO_HOUSEHOLD
     if poll.electorate is Electorate.HOUSEHOLDS and not entry.is_designated_voter:
         return IneligibilityReason.NOT_DESIGNATED_VOTER
+    if poll.meeting_id:
+        return IneligibilityReason.NOT_PRESENT
     return IneligibilityReason.NOT_LISTED_AT_OPENING

@@ -17,15 +17,17 @@ from convoca.core.logs import log_error_without_message
 from convoca.models.base import inline_enum
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus, StoredAnswer
-from convoca.models.voters import PaperCount
+from convoca.models.voters import EligibleVoter, PaperCount
 from convoca.notifications.service import create_notifications
 from convoca.polls.ballot_changes import delete_ballot_change_counters
 from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unused
 from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
 from convoca.polls.comment_targets import store_target_texts
 from convoca.polls.electorates import VoterSelection, select_electorate, store_voters
+from convoca.polls.kinds.motion import MotionTally
+from convoca.polls.meeting_terms import amend_motion
 from convoca.polls.paper.tellers import notify_tellers
-from convoca.polls.snapshots import store_final_snapshot
+from convoca.polls.snapshots import get_final_results, store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -64,11 +66,28 @@ async def lock_poll(session: AsyncSession, poll_id: UUID) -> Poll | None:
     return await session.get(Poll, poll_id, populate_existing=True)
 
 
+async def publish_poll_change(session: AsyncSession, poll: Poll) -> None:
+    community_id = poll.community_id
+    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
+    if poll.meeting_id:
+        await publish_event(
+            session, RealtimeEventType.AGENDA_CHANGED, community_id, poll.meeting_id
+        )
+
+
 async def notify_poll_change(
     session: AsyncSession, poll: Poll, kind: NotificationKind, *, actor_id: UUID | None
 ) -> None:
-    await create_notifications(session, kind, poll.community_id, poll.id, actor_id=actor_id)
-    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id)
+    caster_ids = select(EligibleVoter.caster_id).filter_by(poll_id=poll.id)
+    await create_notifications(
+        session,
+        kind,
+        poll.community_id,
+        poll.id,
+        actor_id=actor_id,
+        recipient_ids=caster_ids if poll.meeting_id else None,
+    )
+    await publish_poll_change(session, poll)
 
 
 async def open_poll(session: AsyncSession, poll: Poll, voters: VoterSelection) -> None:
@@ -90,7 +109,7 @@ async def unlink_voters(
 
 def record_early_end(poll: Poll, ended_by_id: UUID | None) -> None:
     poll.closes_at = get_current_time()
-    poll.ended_early = True
+    poll.ended_early = poll.meeting_id is None
     poll.ended_by_id = ended_by_id
 
 
@@ -98,7 +117,25 @@ async def start_paper_count(session: AsyncSession, poll: Poll) -> None:
     poll.status = PollStatus.COUNTING
     session.add(PaperCount(poll_id=poll.id))
     await notify_tellers(session, poll, actor_id=poll.ended_by_id)
-    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id)
+    await publish_poll_change(session, poll)
+
+
+async def apply_amendment_result(session: AsyncSession, amendment: Poll, motion_id: UUID) -> None:
+    tally = (await get_final_results(session, amendment)).tally
+    motion = await lock_poll(session, motion_id)
+    if isinstance(tally, MotionTally) and tally.passed and motion and motion.is_amendable:
+        await amend_motion(session, motion, amendment)
+        await publish_poll_change(session, motion)
+
+
+async def publish_final_results(
+    session: AsyncSession, poll: Poll, *, actor_id: UUID | None
+) -> None:
+    """Close a locked poll whose snapshot has been stored."""
+    poll.status = PollStatus.CLOSED
+    if poll.motion_id:
+        await apply_amendment_result(session, poll, poll.motion_id)
+    await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=actor_id)
 
 
 async def close_locked_poll(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:
@@ -111,8 +148,7 @@ async def close_locked_poll(session: AsyncSession, key_store: BallotKeyStore, po
         return
 
     await store_final_snapshot(session, poll, answers)
-    poll.status = PollStatus.CLOSED
-    await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=poll.ended_by_id)
+    await publish_final_results(session, poll, actor_id=poll.ended_by_id)
 
 
 async def cancel_locked_poll(session: AsyncSession, key_store: BallotKeyStore, poll: Poll) -> None:

@@ -39,6 +39,7 @@ def build_summary(actor: Actor, view: PollView) -> PollSummary:
         electorate=poll.electorate,
         opens_at=poll.opens_at,
         closes_at=poll.closes_at,
+        meeting_id=poll.meeting_id,
         ballot_count=poll.ballot_count,
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,

@@ -5,6 +5,7 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import PageRequest, fetch_page
 from convoca.models.polls import Ballot, PollStatus
 from convoca.models.users import User
+from convoca.models.voters import EligibleVoter
 from convoca.polls.access import PollView
 from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
 from convoca.polls.live_results import LiveResultsCache
@@ -42,16 +43,20 @@ async def list_named_votes(
         raise ConflictError(ErrorCode.RESULTS_HIDDEN, f"poll_id={poll.id} is anonymous")
 
     statement = (
-        select(Ballot.answer, Nullable(User)).outerjoin(User).where(Ballot.poll_id == poll.id)
+        select(Ballot.answer, Nullable(User), Nullable(EligibleVoter.has_proxy))
+        .outerjoin_from(Ballot, User)
+        .outerjoin_from(Ballot, EligibleVoter, EligibleVoter.id == Ballot.voter_id)
+        .where(Ballot.poll_id == poll.id)
     )
     result = await fetch_page(session, statement, page, sort_keys=[Ballot.cast_at, Ballot.id])
     hidden_texts = await list_hidden_texts(session, poll)
     items = [
         NamedVote(
             voter=summarize_user(voter),
+            is_proxy=bool(has_proxy),
             answer=parse_and_redact_answer(answer, hidden_texts, OMISSION_MARK),
         )
-        for answer, voter in result.rows
+        for answer, voter, has_proxy in result.rows
     ]
     await assign_name_tags(session, poll.community_id, [item.voter for item in items if item.voter])
     return NamedVotePage(

@@ -17,12 +17,14 @@ from convoca.polls import (
     comments,
     details,
     electorates,
+    own_voters,
     queries,
     results,
     service,
 )
 from convoca.polls.access import SyncedPollView
 from convoca.polls.live_results import AppLiveResultsCache
+from convoca.polls.own_voters import OwnVoter
 from convoca.polls.schemas import (
     AddendumCreate,
     BallotQuery,
@@ -153,6 +155,13 @@ async def publish_outcome(
         session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
     )
     return await details.reload_poll_detail(session, cache, actor, poll_id)
+
+
+@router.get("/polls/{poll_id}/own-voters")
+async def list_own_voters(
+    session: DatabaseSession, actor: CurrentActor, view: SyncedPollView
+) -> list[OwnVoter]:
+    return await own_voters.list_own_voters(session, actor=actor, poll=view.poll)
 
 
 @router.get("/polls/{poll_id}/ballot")

@@ -7,6 +7,7 @@ from pydantic import Field, model_validator
 
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
+from convoca.core.formatted_text import TextFormat
 from convoca.core.pagination import Page, PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel
 from convoca.core.text import build_comparison_key
@@ -152,6 +153,7 @@ class OwnBallot(ResponseModel):
 
 class NamedVote(ResponseModel):
     voter: UserSummary | None
+    is_proxy: bool = Field(default=False, description="`voter` cast it for someone else.")
     answer: Answer
 
 
@@ -182,6 +184,7 @@ class IneligibilityReason(StrEnum):
     NOT_DESIGNATED_VOTER = auto()
     NOT_LISTED_AT_OPENING = auto()
     HAS_PROXY = auto()
+    NOT_PRESENT = auto()
 
 
 class PollTellers(ResponseModel):
@@ -217,6 +220,22 @@ class PollLot(ResponseModel):
     seed: str | None = Field(description="Null until the poll has closed.")
 
 
+class Wording(ResponseModel):
+    question: str
+    description: str
+    text_format: TextFormat
+
+
+class MeetingVote(ResponseModel):
+    agenda_item_id: UUID
+    motion_id: UUID | None = Field(description="Set in an amendment.")
+    previous_wording: Wording | None = Field(
+        description="An amended motion's first wording, or what an opened amendment replaces."
+    )
+    proxy_count: int = Field(description="Those of eligibleCount who are represented.")
+    is_show_of_hands: bool
+
+
 class PollSummary(ResponseModel):
     id: UUID
     version: int
@@ -228,6 +247,10 @@ class PollSummary(ResponseModel):
     electorate: Electorate
     opens_at: datetime
     closes_at: datetime
+    meeting_id: UUID | None = Field(
+        default=None,
+        description="Such a poll's times are far ahead until the chair opens and closes it.",
+    )
     ballot_count: int
     eligible_count: int
     reply_count: int
@@ -252,6 +275,7 @@ class PollDetail(PollSummary, TranslatableDetail[PollTextResponse, PollTranslati
     paper_ballots: bool
     issued_paper_count: int
     is_teller: bool
+    meeting_vote: MeetingVote | None = None
     tellers: PollTellers | None = Field(default=None, description="Set once papers are confirmed.")
     ineligibility_reason: IneligibilityReason | None = None
     live_results: bool

@@ -1,4 +1,5 @@
 from secrets import token_urlsafe
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,9 +23,15 @@ from convoca.polls.lifecycle import (
     close_locked_poll,
     lock_poll,
     notify_poll_change,
+    publish_poll_change,
     record_early_end,
     require_status,
     sync_poll_status,
+)
+from convoca.polls.meeting_terms import (
+    apply_meeting_terms,
+    require_amendment_kind,
+    require_unrecorded_wording,
 )
 from convoca.polls.omitted_terms import restore_omitted_terms
 from convoca.polls.reminders import choose_reminder_time
@@ -34,12 +41,16 @@ from convoca.polls.translations import (
     restore_original_wording,
     update_translations,
 )
-from convoca.realtime.publisher import publish_event
-from convoca.realtime.schemas import RealtimeEventType
 from convoca.texts.editing import apply_translations
 
 # Every ballot repeats the option ids, so their length sets the cost of a recount.
 OPTION_ID_BYTES = 6
+
+
+class AgendaLink(NamedTuple):
+    meeting_id: UUID
+    item_id: UUID
+    motion_id: UUID | None
 
 
 def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
@@ -104,6 +115,7 @@ async def create_poll(
     actor: Actor,
     community_id: UUID,
     request: PollCreate,
+    agenda_link: AgendaLink | None = None,
 ) -> None:
     require_role(actor, community_id, Role.ORGANIZER)
     if await find_earlier_creation(
@@ -116,6 +128,8 @@ async def create_poll(
     poll = Poll(
         id=request.id, community_id=community_id, author_id=actor.id, status=PollStatus.DRAFT
     )
+    if agenda_link:
+        poll.meeting_id, poll.agenda_item_id, poll.motion_id = agenda_link
     apply_terms(poll, request)
     apply_description_and_schedule(poll, request)
     apply_translations(poll, request, is_original_changed=True)
@@ -124,7 +138,7 @@ async def create_poll(
     )
     session.add(poll)
     await copy_titles_to_thread(session, poll)
-    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
+    await publish_poll_change(session, poll)
     await sync_poll_status(session, poll.id, key_store=key_store)
 
 
@@ -160,6 +174,10 @@ async def update_poll(
     increment_version(poll, request.expected_version)
     restore_original_wording(poll, request, actor.language)
     restore_omitted_terms(poll, request)
+    if poll.meeting_id:
+        await require_unrecorded_wording(session, poll)
+        require_amendment_kind(poll, request.kind)
+        request = apply_meeting_terms(request, poll.electorate)
     require_same_voting_rights(poll, request)
     is_original_changed = has_new_wording(poll, request)
     has_new_terms = not has_same_terms(poll, request)
@@ -174,7 +192,7 @@ async def update_poll(
     apply_description_and_schedule(poll, request)
     update_translations(poll, request, is_original_changed=is_original_changed)
     await copy_titles_to_thread(session, poll)
-    await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll_id)
+    await publish_poll_change(session, poll)
     await sync_poll_status(session, poll.id, key_store=key_store)
 
 
@@ -233,6 +251,4 @@ async def publish_outcome(
             session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
         )
     else:
-        await publish_event(
-            session, RealtimeEventType.POLL_STATUS_CHANGED, poll.community_id, poll.id
-        )
+        await publish_poll_change(session, poll)

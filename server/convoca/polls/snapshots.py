@@ -46,6 +46,8 @@ async def store_final_snapshot(
 
 
 def reaches_quorum(poll: Poll, turnout: int) -> bool | None:
+    if poll.meeting_id and poll.quorum_count:
+        return poll.eligible_count >= poll.quorum_count
     required_count = poll.required_ballot_count
     return None if required_count is None else turnout >= required_count
 

@@ -24,6 +24,7 @@ from convoca.polls.access import build_poll_view, select_poll_views
 from convoca.polls.details import get_poll_record
 from convoca.polls.lifecycle import sync_community_polls
 from convoca.privacy.event_records import select_event_records
+from convoca.privacy.meeting_records import select_meeting_records
 from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
 from convoca.privacy.roster_records import select_roster_records
 
@@ -153,6 +154,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Event.poll_id,
         ).where(Event.community_id.in_(community_ids)),
         **select_event_records(community_ids),
+        **select_meeting_records(community_ids),
         "directories": select(Directory.community_id, Directory.path).where(
             Directory.community_id.in_(community_ids)
         ),

@@ -14,6 +14,7 @@ from convoca.discussions.mentions import index_mentions_of_user
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.images.deletion import delete_personal_images
+from convoca.meetings.attendance_records import erase_recorded_names
 from convoca.memberships.join_requests import delete_all_join_requests
 from convoca.memberships.roster_accounts import erase_linked_entry
 from convoca.memberships.service import (
@@ -100,6 +101,7 @@ async def request_deletion(
     # The row lock makes `lock_active_user` wait, so that no membership starts meanwhile.
     await lock_row(session, User, user.id)
     await delete_all_join_requests(session, user.id)
+    await erase_recorded_names(session, user.id)
     for community in await list_root_communities(session, user.id):
         await lock_memberships(session, community)
         await erase_linked_entry(session, community.id, user.id)

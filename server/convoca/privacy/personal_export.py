@@ -17,6 +17,7 @@ from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll, PollAddendum
 from convoca.models.roster import RosterEntry, RosterRejection
 from convoca.models.users import User
+from convoca.privacy.meeting_records import select_personal_meeting_records
 from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, render_export
 from convoca.privacy.roster_records import select_roster_records
 from convoca.users.schemas import Profile
@@ -128,6 +129,7 @@ def select_personal_records(user_id: UUID) -> Sections:
         "taskSignups": select(
             TaskSignup.event_id, TaskSignup.task_id, TaskSignup.created_at
         ).filter_by(user_id=user_id),
+        **select_personal_meeting_records(user_id),
         "reports": select(
             Report.target_type, Report.reason, Report.note, Report.created_at
         ).filter_by(reporter_id=user_id),

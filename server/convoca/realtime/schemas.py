@@ -20,6 +20,13 @@ class RealtimeEventType(StrEnum):
     POLL_UPDATED = "poll.updated"
     RSVP_CHANGED = "rsvp.changed"
     EVENT_UPDATED = "event.updated"
+    MEETING_UPDATED = "meeting.updated"
+    AGENDA_ITEM_UPDATED = "agenda_item.updated"
+    # refId is the meeting in these four.
+    AGENDA_CHANGED = "agenda.changed"
+    ATTENDANCE_CHANGED = "attendance.changed"
+    PARTICIPATION_CHANGED = "participation.changed"
+    MINUTES_UPDATED = "minutes.updated"
     ANNOUNCEMENT_UPDATED = "announcement.updated"
     ACKNOWLEDGEMENT_CREATED = "acknowledgement.created"
     POLL_STATUS_CHANGED = "poll.status_changed"
@@ -37,6 +44,7 @@ class RealtimeEventType(StrEnum):
 # These change with every member's action, so they are sent only on each full tick.
 COUNTER_TYPES = {
     RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
+    RealtimeEventType.ATTENDANCE_CHANGED,
     RealtimeEventType.MEMBERS_CHANGED,
     RealtimeEventType.NOTIFICATION_CREATED,
     RealtimeEventType.POLL_UPDATED,

@@ -29,6 +29,7 @@ from convoca.models.announcements import Announcement
 from convoca.models.discussions import Post, SubjectType, Thread
 from convoca.models.events import Event, EventStatus
 from convoca.models.files import Directory, File
+from convoca.models.meetings import Meeting, MeetingStatus
 from convoca.models.polls import Poll
 from convoca.models.translations import Translatable
 from convoca.models.users import Language
@@ -55,7 +56,7 @@ class Match(NamedTuple):
         return " · ".join(filter(None, [self.location, body, self.details]))
 
 
-MatchSelect = Select[str, UUID, UUID, str, datetime, str, str, str, str, UUID]
+MatchSelect = Select[str, UUID, UUID, str, datetime | None, str, str, str, str, UUID]
 
 NO_TEXT = literal("")
 NO_POST_ID = cast(null(), Uuid())
@@ -63,10 +64,10 @@ NO_POST_ID = cast(null(), Uuid())
 
 def select_matches(
     result_type: SearchResultType,
-    model: type[Announcement | Directory | Event | File | Poll | Thread],
+    model: type[Announcement | Directory | Event | File | Meeting | Poll | Thread],
     *,
     title: SQLColumnExpression[str],
-    created_at: SQLColumnExpression[datetime],
+    created_at: SQLColumnExpression[datetime | None],
     location: SQLColumnExpression[str] = NO_TEXT,
     body: SQLColumnExpression[str] = NO_TEXT,
     details: SQLColumnExpression[str] = NO_TEXT,
@@ -155,6 +156,18 @@ def select_event_matches(
         location=Event.translate_column(Event.location, language),
         body=Event.translate_column(Event.description, language),
     ).where(Event.id.in_(select_matching_event_ids(terms, community_ids)))
+
+
+def select_minutes_matches(terms: SearchTerms) -> MatchSelect:
+    return select_matches(
+        SearchResultType.MINUTES,
+        Meeting,
+        title=Meeting.title,
+        created_at=Meeting.finalized_at,
+        body=Meeting.minutes_text,
+    ).where(
+        Meeting.status == MeetingStatus.FINAL, match_vector(Meeting.search_vector, terms.every_word)
+    )
 
 
 def select_file_matches(terms: SearchTerms) -> MatchSelect:

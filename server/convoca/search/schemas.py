@@ -15,6 +15,7 @@ class SearchResultType(StrEnum):
     EVENT = auto()
     FILE = auto()
     DIRECTORY = auto()
+    MINUTES = auto()
 
 
 class SearchQuery(PageRequest):

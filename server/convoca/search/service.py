@@ -41,6 +41,7 @@ def list_match_statements(
         queries.select_announcement_matches(terms, language),
         queries.select_poll_matches(terms, language),
         queries.select_event_matches(terms, language, community_ids),
+        queries.select_minutes_matches(terms),
         queries.select_file_matches(terms),
         queries.select_directory_matches(terms),
         queries.select_thread_matches(terms, language, candidate_thread_ids),

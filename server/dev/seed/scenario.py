@@ -11,6 +11,7 @@ from dev.seed.discussions import seed_discussions
 from dev.seed.events import seed_events
 from dev.seed.files import seed_files
 from dev.seed.identity import seed_identity
+from dev.seed.meetings import seed_meetings
 from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import cancel_pending_pushes, mark_old_notifications_read
 from dev.seed.polls.elections import seed_elections
@@ -35,6 +36,7 @@ async def seed_empty_database(session: AsyncSession, adapters: Adapters) -> None
     await seed_paper_polls(session, adapters.ballot_key_store)
     await seed_events(session)
     await seed_series(session)
+    await seed_meetings(session, adapters.ballot_key_store)
     await seed_discussions(session)
     await seed_conversation(session, adapters.file_storage)
     await seed_moderation(session)

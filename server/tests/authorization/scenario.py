@@ -9,6 +9,7 @@ from convoca.auth.schemas import CodeRequest
 from convoca.auth.service import create_pending_code, generate_code
 from convoca.notifications.unsubscribe_tokens import encode_unsubscribe_token
 from tests.authorization.matrix import PLACEHOLDER
+from tests.authorization.meeting_scenario import MeetingScenario
 from tests.support.factory import format_time_from_now
 from tests.support.images import build_image_bytes
 
@@ -36,7 +37,7 @@ async def send_row_request(client, row, request, account):
     )
 
 
-class Scenario:
+class Scenario(MeetingScenario):
     def __init__(self, factory, community, member):
         self.factory = factory
         self.community = community

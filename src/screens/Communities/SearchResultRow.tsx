@@ -4,7 +4,7 @@ import type { ExcerptSegment, SearchResult, SearchResultType } from '../../api/s
 import { IconTile } from '../../components/graphics/Tile';
 import { ListRow } from '../../components/layout/ListRow';
 import { Caption } from '../../components/text/AppText';
-import { FEATURE_ICONS, type TonedIcon } from '../../constants/icons';
+import { FEATURE_ICONS, MINUTES_ICON, type TonedIcon } from '../../constants/icons';
 import { useCommunityLabel } from '../../hooks/useCommunities';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { usePushScreen } from '../../hooks/usePushScreen';
@@ -21,6 +21,7 @@ const RESULT_ICONS: Record<SearchResultType, TonedIcon> = {
   event: FEATURE_ICONS.events,
   file: { ...FEATURE_ICONS.files, icon: 'file-document-outline' },
   directory: FEATURE_ICONS.files,
+  minutes: MINUTES_ICON,
 };
 
 function Excerpt({ segments }: { segments: ExcerptSegment[] }) {

@@ -11,13 +11,16 @@ from convoca.authorization.versions import increment_version, require_version
 from convoca.core.clock import get_current_time
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.users import User
 from convoca.models.voters import PaperCount
 from convoca.polls.ballot_storage import list_plaintext_answers, replace_with_unlinked_ballots
 from convoca.polls.ballots import count_submission
-from convoca.polls.lifecycle import notify_poll_change, require_status, sync_poll_status
+from convoca.polls.lifecycle import (
+    publish_final_results,
+    require_status,
+    sync_poll_status,
+)
 from convoca.polls.paper.answers import convert_to_answers
 from convoca.polls.paper.schemas import PaperCountDetail, PaperCountUpdate, Papers
 from convoca.polls.paper.tellers import is_sole_organizer, notify_tellers, require_teller
@@ -97,8 +100,7 @@ async def publish_combined_results(
         session, poll, answers, paper_count=len(paper_answers), spoiled_count=papers.spoiled_count
     )
     await count_submission(session, poll.id, new_ballot_count=papers.entered_count)
-    poll.status = PollStatus.CLOSED
-    await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=actor_id)
+    await publish_final_results(session, poll, actor_id=actor_id)
 
 
 async def confirm_papers(

@@ -28,6 +28,25 @@
 
 {% macro render_number_fact(key, number) %}{{ render_fact(key, localizer.format_number(number)) }}{% endmacro %}
 
+{% macro render_quorum(required_count, is_reached) %}
+  {% if required_count %}
+    {% set key = "quorum_reached" if is_reached else "quorum_missed" %}
+    {{ render_fact("quorum", t("poll_record." ~ key, number=localizer.format_number(required_count))) }}
+  {% else %}
+    {{ render_fact("quorum", t("poll_record.quorum_none")) }}
+  {% endif %}
+{% endmacro %}
+
+{% macro render_previous_wording(meeting_vote) %}
+  {% set wording = meeting_vote.previous_wording %}
+  {% if wording %}
+    <div class="caption">
+      <p>{{ t("poll_record.replaced_wording" if meeting_vote.motion_id else "poll_record.first_wording") }} <bdi>{{ wording.question }}</bdi></p>
+      {% if wording.description %}{{ convert_to_html(wording.description, wording.text_format) }}{% endif %}
+    </div>
+  {% endif %}
+{% endmacro %}
+
 {% macro render_statement(title, statement) %}
   <section class="card">
     <p class="caption">{{ title }} · {{ format_user(statement.author) }} · {{ localizer.format_datetime(statement.published_at) }}</p>

@@ -24,6 +24,7 @@
     {% endfor %}
   </section>
 {% endif %}
+{% if poll.meeting_vote %}{{ record.render_previous_wording(poll.meeting_vote) }}{% endif %}
 {% for addendum in poll.addenda %}
   {{ record.render_statement(t("poll_record.addendum"), addendum) }}
 {% endfor %}

@@ -11,7 +11,12 @@
 
 <div class="fact-columns">
   <dl class="facts">
-    {{ record.render_number_fact("eligible", results.eligible_count) }}
+    {% if poll.meeting_vote %}
+      {{ record.render_number_fact("present", results.eligible_count - poll.meeting_vote.proxy_count) }}
+      {{ record.render_number_fact("by_proxy", poll.meeting_vote.proxy_count) }}
+    {% else %}
+      {{ record.render_number_fact("eligible", results.eligible_count) }}
+    {% endif %}
     {{ record.render_number_fact("cast", results.ballot_count + results.spoiled_count) }}
     {% if poll.paper_ballots %}
       {{ record.render_number_fact("app_ballots", results.ballot_count - results.paper_count) }}
@@ -23,13 +28,17 @@
       {% set is_reached = results.ballot_count + results.spoiled_count >= poll.required_ballot_count %}
       {% set key = "quorum_reached" if is_reached else "quorum_missed" %}
       {{ record.render_fact("quorum", t("poll_record." ~ key, number=localizer.format_number(poll.required_ballot_count))) }}
-    {% elif results.quorum_reached is none %}
-      {{ record.render_fact("quorum", t("poll_record.quorum_none")) }}
+    {% else %}
+      {{ record.render_quorum(poll.quorum_count, results.quorum_reached) }}
     {% endif %}
   </dl>
   <dl class="facts">
     {{ record.render_fact("electorate", t("poll_record.electorate_" ~ poll.electorate)) }}
-    {{ record.render_fact("voting", t("poll_record.anonymous" if poll.anonymous else "poll_record.named")) }}
+    {% if poll.meeting_vote and poll.meeting_vote.is_show_of_hands %}
+      {{ record.render_fact("voting", t("poll_record.show_of_hands")) }}
+    {% else %}
+      {{ record.render_fact("voting", t("poll_record.anonymous" if poll.anonymous else "poll_record.named")) }}
+    {% endif %}
     {{ record.render_fact("opened", localizer.format_datetime(poll.opens_at)) }}
     {{ record.render_fact("closed", localizer.format_datetime(poll.closes_at)) }}
     {% if poll.ended_early %}{{ record.render_fact("closed_by", record.format_user(poll.ended_by)) }}{% endif %}

@@ -1,0 +1,105 @@
+"""The attendance in the minutes. It is recorded at each vote, at a check-out and at the end."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, case, func, literal, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from convoca.meetings.people import Person, select_people
+from convoca.meetings.quorum import count_current_attendance, match_attendees
+from convoca.models.meetings import AttendanceRecord, AttendanceRole, Meeting, Participant
+from convoca.models.roster import RosterEntry
+
+RECORD_SORT_KEYS = (
+    func.coalesce(AttendanceRecord.display_name, ""),
+    AttendanceRecord.participant_id,
+)
+
+
+async def record_attendance(
+    session: AsyncSession, meeting: Meeting, *, only_people: list[Person] | None = None
+) -> None:
+    people = select_people(meeting)
+    role = case(
+        (people.c.is_represented, AttendanceRole.REPRESENTED.value),
+        (people.c.is_voter, AttendanceRole.VOTER.value),
+        else_=AttendanceRole.NON_VOTER.value,
+    )
+    rows = select(
+        people.c.participant_id,
+        literal(meeting.id).label("meeting_id"),
+        role.label("role"),
+        func.coalesce(people.c.household_id, people.c.participant_id).label("vote_key"),
+        case((people.c.is_represented, people.c.holder_id)).label("holder_id"),
+        people.c.account_id,
+        people.c.display_name,
+        people.c.household,
+    ).where(match_attendees(people))
+    if only_people is not None:
+        rows = rows.where(people.c.voter_id.in_([person.voter_id for person in only_people]))
+
+    statement = insert(AttendanceRecord).from_select(rows.selected_columns.keys(), rows)
+    # Voting in person replaces an earlier record as represented or without a vote.
+    await session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["participant_id"],
+            set_={name: statement.excluded[name] for name in ("role", "vote_key", "holder_id")},
+            where=(statement.excluded.role == AttendanceRole.VOTER)
+            & (AttendanceRecord.role != AttendanceRole.VOTER),
+        )
+    )
+    counts = await count_current_attendance(session, meeting)
+    voter_count = counts.present_count + counts.proxy_count
+    meeting.peak_voter_count = max(meeting.peak_voter_count, voter_count)
+    # A voter who is removed later stays in the attendance, and so must stay in its total.
+    meeting.eligible_count = max(meeting.eligible_count, counts.eligible_count)
+
+
+async def store_final_attendance(session: AsyncSession, meeting: Meeting) -> None:
+    await record_attendance(session, meeting)
+    vote_count = func.count(AttendanceRecord.vote_key.distinct())
+    result = await session.execute(
+        select(
+            vote_count.filter(AttendanceRecord.role == AttendanceRole.VOTER).label("present_count"),
+            vote_count.filter(AttendanceRecord.role != AttendanceRole.NON_VOTER).label("total"),
+        ).where(AttendanceRecord.meeting_id == meeting.id)
+    )
+    counts = result.one()
+    meeting.present_count = counts.present_count
+    meeting.proxy_count = counts.total - counts.present_count
+
+
+def select_recorded_attendees(
+    meeting_id: UUID,
+) -> Select[UUID, str | None, str | None, AttendanceRole, str | None]:
+    holder = aliased(AttendanceRecord)
+    return (
+        select(
+            AttendanceRecord.participant_id.label("id"),
+            AttendanceRecord.display_name,
+            AttendanceRecord.household,
+            AttendanceRecord.role,
+            holder.display_name.label("holder_name"),
+        )
+        .outerjoin(holder, holder.participant_id == AttendanceRecord.holder_id)
+        .where(AttendanceRecord.meeting_id == meeting_id)
+    )
+
+
+async def erase_recorded_names(session: AsyncSession, user_id: UUID) -> None:
+    """Call it while the user's roster entries are still linked."""
+    linked_participant_ids = (
+        select(Participant.id).join(RosterEntry).where(RosterEntry.user_id == user_id)
+    )
+    await session.execute(
+        update(AttendanceRecord)
+        .where(
+            or_(
+                AttendanceRecord.account_id == user_id,
+                AttendanceRecord.participant_id.in_(linked_participant_ids),
+            )
+        )
+        .values(display_name=None)
+    )

@@ -1,0 +1,68 @@
+"""Socket events that keep a meeting's screens current without a request."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.meetings.agenda_queries import (
+    build_agenda,
+    list_pending_ballots_by_caster,
+    load_agenda,
+)
+from convoca.meetings.agenda_schemas import Agenda
+from convoca.meetings.attendance_schemas import AttendanceCounts
+from convoca.meetings.quorum import get_attendance_counts
+from convoca.models.meetings import Meeting
+from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+
+
+class AttendanceCountsEvent(CounterEvent):
+    type: Literal[RealtimeEventType.ATTENDANCE_CHANGED] = RealtimeEventType.ATTENDANCE_CHANGED
+    counts: AttendanceCounts
+
+
+class AgendaEvent(CounterEvent):
+    type: Literal[RealtimeEventType.AGENDA_CHANGED] = RealtimeEventType.AGENDA_CHANGED
+    agenda: Agenda
+
+
+async def build_attendance_deliveries(
+    session: AsyncSession, meeting_id: UUID, actors: Collection[Actor]
+) -> list[Delivery]:
+    meeting = await session.get(Meeting, meeting_id)
+    if meeting is None:
+        return []
+    event = AttendanceCountsEvent(
+        community_id=meeting.community_id,
+        ref_id=meeting_id,
+        counts=await get_attendance_counts(session, meeting),
+    )
+    return [Delivery(event, {actor.id for actor in actors})]
+
+
+async def build_agenda_deliveries(
+    session: AsyncSession, meeting_id: UUID, actors: Collection[Actor]
+) -> list[Delivery]:
+    meeting = await session.get(Meeting, meeting_id)
+    if meeting is None:
+        return []
+    agenda = await load_agenda(session, meeting)
+    ballots = await list_pending_ballots_by_caster(session, agenda, [actor.id for actor in actors])
+    user_ids_by_view = defaultdict(set)
+    for actor in actors:
+        user_ids_by_view[actor.language, tuple(ballots[actor.id])].add(actor.id)
+    return [
+        Delivery(
+            AgendaEvent(
+                community_id=meeting.community_id,
+                ref_id=meeting_id,
+                agenda=build_agenda(agenda, language, pending_ballots),
+            ),
+            user_ids,
+        )
+        for (language, pending_ballots), user_ids in user_ids_by_view.items()
+    ]

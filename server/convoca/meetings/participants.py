@@ -1,0 +1,82 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from convoca.authorization.actor import Actor
+from convoca.authorization.filters import match_search_words
+from convoca.core.locks import prevent_deletion
+from convoca.core.pagination import Page, fetch_page
+from convoca.meetings.access import get_meeting_with_role
+from convoca.meetings.attendance_schemas import ParticipantResponse, ProxySummary
+from convoca.meetings.people import Person, select_people
+from convoca.models.communities import Community, Role
+from convoca.models.meetings import Meeting, Participant
+from convoca.models.roster import RosterEntry
+from convoca.polls.paper.schemas import VoterQuery
+from convoca.users.display_names import assign_name_tags
+from convoca.users.schemas import UserSummary
+
+
+async def save_participant(
+    session: AsyncSession, meeting: Meeting, person: Person, **changes: object
+) -> UUID:
+    """Create or update the row of `person`, and return its id."""
+    if person.roster_entry_id:
+        await prevent_deletion(session, RosterEntry, person.roster_entry_id)
+    id_column_name = "roster_entry_id" if person.roster_entry_id else "user_id"
+    values = {"meeting_id": meeting.id, **changes}
+    result = await session.execute(
+        insert(Participant)
+        .values({id_column_name: person.voter_id, **values})
+        .on_conflict_do_update(index_elements=["meeting_id", "voter_id"], set_=values)
+        .returning(Participant.id)
+    )
+    return result.scalar_one()
+
+
+def build_participant(person: Person) -> ParticipantResponse:
+    status = person.proxy_status
+    return ParticipantResponse(
+        voter_id=person.voter_id,
+        display_name=person.display_name,
+        household=person.household,
+        has_account=person.account_id is not None,
+        is_voter=person.is_voter,
+        can_become_voter=person.household_id is not None and not person.is_voter,
+        is_present=person.is_present,
+        presence_changed_at=person.presence_changed_at,
+        proxy=ProxySummary(holder_name=person.holder_name, status=status) if status else None,
+        is_represented=person.is_represented,
+    )
+
+
+async def list_participants(
+    session: AsyncSession, *, actor: Actor, meeting_id: UUID, query: VoterQuery
+) -> Page[ParticipantResponse]:
+    meeting = await get_meeting_with_role(session, actor, meeting_id, Role.ORGANIZER)
+    people = select_people(meeting)
+    statement = (
+        select(Community.name, people)
+        .outerjoin_from(people, Community, Community.id == people.c.sub_community_id)
+        .where(match_search_words(people.c.search_text, query.query))
+    )
+    page = await fetch_page(
+        session, statement, query, sort_keys=[people.c.sort_key, people.c.voter_id]
+    )
+    rows = [(Person(*columns), sub_community_name) for sub_community_name, *columns in page.rows]
+    accounts = [
+        UserSummary(id=person.voter_id, display_name=person.display_name or "")
+        for person, _ in rows
+        if person.roster_entry_id is None
+    ]
+    await assign_name_tags(session, meeting.community_id, accounts)
+    name_tags = {account.id: account.name_tag for account in accounts}
+    items = [
+        build_participant(person).model_copy(
+            update={"sub_community_name": name, "name_tag": name_tags.get(person.voter_id)}
+        )
+        for person, name in rows
+    ]
+    return Page(items=items, next_cursor=page.next_cursor)

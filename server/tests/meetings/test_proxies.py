@@ -1,0 +1,59 @@
+from tests.polls.support import get_error
+from tests.support.meetings import create_meeting
+
+
+async def send_acceptance(meeting, giver, holder):
+    return await meeting.send_request("POST", f"{meeting.path}/proxies/{giver.id}/accept", holder)
+
+
+async def test_proxies_are_off_by_default(factory, community, ana, ruth):
+    meeting = await create_meeting(factory, community)
+
+    assert get_error(await meeting.send_proxy(ruth, ana)) == (409, "proxies_off")
+
+
+async def test_request_counts_once_accepted(meeting, ana, ruth):
+    await meeting.check_in(ana)
+    await meeting.send_proxy(ruth, ana, ruth)
+    assert await meeting.get_counts() == (1, 0)
+
+    await send_acceptance(meeting, ruth, ana)
+
+    assert await meeting.get_counts() == (1, 1)
+
+
+async def test_repeated_request_alerts_the_holder_once(factory, meeting, ana, ruth):
+    await meeting.send_proxy(ruth, ana, ruth)
+    await meeting.send_proxy(ruth, ana, ruth)
+
+    assert await factory.list_notification_kinds(ana) == ["proxy_requested"]
+
+
+async def test_proxy_does_not_count_while_its_giver_is_present(meeting, motion, ruth):
+    await meeting.check_in(ruth)
+
+    assert await meeting.get_counts() == (2, 0)
+
+
+async def test_proxy_does_not_count_after_its_holder_leaves(meeting, motion, ana):
+    await meeting.check_out(ana)
+
+    assert await meeting.get_counts() == (0, 0)
+
+
+async def test_acceptance_checks_the_limit_again(meeting, ana, ruth, member):
+    await meeting.send_proxy(ruth, ana, ruth)
+    await meeting.send_proxy(member, ana)
+
+    assert get_error(await send_acceptance(meeting, ruth, ana)) == (409, "proxy_limit_reached")
+
+
+async def test_proxy_cannot_be_passed_on(meeting, motion, ana, ruth, member):
+    assert get_error(await meeting.send_proxy(ana, member)) == (409, "proxy_not_transferable")
+    assert get_error(await meeting.send_proxy(member, ruth)) == (409, "proxy_not_transferable")
+
+
+async def test_limit_cannot_fall_below_the_held_proxies(meeting, motion):
+    response = await meeting.send_request("PUT", f"/events/{meeting.event_id}/meeting")
+
+    assert get_error(response) == (409, "proxy_limit_too_low")

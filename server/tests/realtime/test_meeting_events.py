@@ -1,0 +1,31 @@
+from tests.support.meetings import create_meeting
+
+
+async def test_check_in_sends_other_members_only_the_counts(
+    factory, community, organizer, member, open_socket
+):
+    meeting = await create_meeting(factory, community)
+    socket = await open_socket(member)
+
+    await meeting.check_in(organizer)
+
+    [event] = await socket.drain_events()
+    assert (event["type"], event["counts"]["presentCount"]) == ("attendance.changed", 1)
+
+
+async def test_opening_tells_each_member_their_own_ballots(
+    factory, community, organizer, member, open_socket
+):
+    meeting = await create_meeting(factory, community)
+    motion = await meeting.add_motion()
+    await meeting.start_meeting(member)
+    sockets = [await open_socket(member), await open_socket(organizer)]
+
+    await meeting.execute_poll_action(motion, "open")
+
+    assert [
+        event["agenda"]["items"][0]["votes"][0]["pendingVoterIds"]
+        for socket in sockets
+        for event in await socket.drain_events()
+        if event["type"] == "agenda.changed"
+    ] == [[None], []]
