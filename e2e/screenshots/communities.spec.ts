@@ -133,7 +133,7 @@ captureScreens(
     failRequests,
     captureScreen,
   }) => {
-    const reportedText = { title: '', body: 'They are the worst neighbors.' };
+    const reportedText = { title: '', body: 'They are the worst neighbors.', images: [] };
     await patchItems<ReportedItem>(/\/reports$/, ({ target }) => ({
       target: target?.type === 'post' ? { ...target, reportedText } : target,
     }));

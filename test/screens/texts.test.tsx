@@ -166,6 +166,7 @@ describe('reading a translation', () => {
       textFormat: 'plain',
       translations: { es: SPANISH },
       attachmentNames: [],
+      images: [],
       publishedAt: '2027-01-08T13:00:00Z',
     };
     server.onGet(`${ANNOUNCEMENT_URL}/versions`).reply(200, buildPage([version]));

@@ -34,6 +34,8 @@ class TextChange:
 
     added_file_ids: set[UUID]
     removed_file_ids: set[UUID]
+    # False if the edit only adds translations, which leaves every acknowledged text unchanged.
+    outdates_acknowledgements: bool
 
 
 def has_new_original(announcement: Announcement, request: AnnouncementUpdate) -> bool:
@@ -48,10 +50,14 @@ async def find_text_change(
     added_ids = request.attachment_ids - attached_ids
     removed_ids = request.removed_attachment_ids & attached_ids
     translations = merge_translations(announcement, request, is_original_changed=False)
-    has_new_translations = translations.current != announcement.translations
-    has_new_files = added_ids or removed_ids or request.changes_images(announcement.images)
-    if has_new_original(announcement, request) or has_new_translations or has_new_files:
-        return TextChange(added_ids, removed_ids)
+    keeps_translations = all(
+        translations.current.get(language) == text
+        for language, text in announcement.translations.items()
+    )
+    has_new_files = bool(added_ids or removed_ids) or request.changes_images(announcement.images)
+    is_reworded = has_new_original(announcement, request) or has_new_files or not keeps_translations
+    if is_reworded or translations.current != announcement.translations:
+        return TextChange(added_ids, removed_ids, outdates_acknowledgements=is_reworded)
     return None
 
 
@@ -67,7 +73,9 @@ async def record_text_change(
 ) -> None:
     announcement.edited_at = get_current_time()
     announcement.text_version = None
-    announcement.outdated_acknowledgement_count = announcement.acknowledged_count
+    if change.outdates_acknowledgements:
+        announcement.wording_version = announcement.version
+        announcement.outdated_acknowledgement_count = announcement.acknowledged_count
     await delete_files(session, File.id.in_(change.removed_file_ids))
     await add_attachments(session, actor, announcement, change.added_file_ids)
     await copy_titles_to_thread(session, announcement)

@@ -14,6 +14,7 @@ from convoca.announcements.schemas import (
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import get_content, require_membership
 from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.images.schemas import parse_images
 from convoca.models.announcements import (
     Announcement,
     AnnouncementReceipt,
@@ -69,6 +70,7 @@ async def store_text_version(session: AsyncSession, announcement: Announcement) 
             text_format=announcement.text_format,
             translations=announcement.translations,
             attachment_names_by_id={str(file_id): name for file_id, name in attachments},
+            images=announcement.images,
             published_at=announcement.edited_at or announcement.published_at,
         )
     )
@@ -117,8 +119,9 @@ async def list_versions(
                 for file_id, name in text.attachment_names_by_id.items()
                 if UUID(file_id) not in hidden_file_ids
             ),
+            images=parse_images(text.images),
             published_at=text.published_at,
-            is_current=text.version == announcement.text_version,
+            is_current=text.version >= announcement.wording_version,
             is_acknowledged_by_viewer=text.version in own_versions,
         )
         for (text,) in result.rows

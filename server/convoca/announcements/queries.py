@@ -120,6 +120,7 @@ async def get_announcement(
             select(AnnouncementVersion.version).filter_by(announcement_id=announcement_id)
         )
     )
+    wording_version = announcement.wording_version
     own_version = receipt.acknowledged_version if receipt else None
     summary = build_summary(actor, announcement, is_seen, acknowledged_at)
     language = announcement.get_translation_language(actor.language)
@@ -154,8 +155,8 @@ async def get_announcement(
         and announcement.requires_ack
         and is_reminder_interval_over(announcement),
         has_acknowledged_versions=bool(acknowledged_versions),
-        has_earlier_versions=bool(acknowledged_versions - {announcement.text_version}),
-        is_acknowledgement_outdated=own_version not in (None, announcement.text_version),
+        has_earlier_versions=any(version < wording_version for version in acknowledged_versions),
+        is_acknowledgement_outdated=own_version is not None and own_version < wording_version,
         outdated_acknowledgement_count=(
             announcement.outdated_acknowledgement_count if is_organizer else None
         ),

@@ -120,6 +120,7 @@ class AnnouncementVersionResponse(ResponseModel):
     text_format: TextFormat
     translations: dict[Language, AnnouncementTextResponse]
     attachment_names: list[str]
+    images: list[ImageResponse]
     published_at: datetime
     is_current: bool
     is_acknowledged_by_viewer: bool

@@ -13,6 +13,7 @@ from convoca.authorization.permissions import (
 from convoca.authorization.reviews import can_review_target
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import NotFoundError
+from convoca.images.quotes import IS_QUOTED_BY_VERSION
 from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.communities import Community, JoinRequest, Membership
 from convoca.models.discussions import Post, PostStatus
@@ -37,6 +38,9 @@ async def can_read_inline_image(
 
     if not actor.is_member(community_id):
         return await can_review_target(session, actor, community_id, target_type, owner.id)
+    if is_visible and image.usage is ImageUsage.REMOVED:
+        quoted_id = select(Image.id).where(Image.id == image.id, IS_QUOTED_BY_VERSION)
+        is_visible = await session.scalar(quoted_id) is not None
     return is_visible or can_see_hidden_content(actor, community_id, owner.author_id)
 
 

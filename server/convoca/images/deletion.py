@@ -7,6 +7,7 @@ from sqlalchemy import ColumnExpressionArgument, delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.images.quotes import IS_QUOTED_BY_REPORT, IS_QUOTED_BY_VERSION
 from convoca.models.events import Event
 from convoca.models.files import StorageDeletion
 from convoca.models.images import IS_ORPHANED_IMAGE, Image, ImageUsage
@@ -26,6 +27,9 @@ async def delete_ownerless_images(session: AsyncSession) -> None:
     cutoff = get_current_time() - UNUSED_IMAGE_LIFETIME
     await delete_images(session, Image.usage == ImageUsage.UNUSED, Image.created_at < cutoff)
     await delete_images(session, IS_ORPHANED_IMAGE)
+    await delete_images(
+        session, Image.usage == ImageUsage.REMOVED, ~IS_QUOTED_BY_REPORT, ~IS_QUOTED_BY_VERSION
+    )
     has_event = exists().where(Event.cover_image_id == Image.id)
     await delete_images(session, Image.usage == ImageUsage.EVENT_COVER, ~has_event)
 

@@ -84,7 +84,9 @@ async def set_inline_images(
     """Replace the images of a locked or new owner."""
     if selection.image_ids is None:
         return
-    owned_images = await session.scalars(select(Image).where(owner_column == owner_id))
+    owned_images = await session.scalars(
+        select(Image).where(owner_column == owner_id, Image.usage == ImageUsage.INLINE)
+    )
     previous_images = {image.id: image for image in owned_images}
 
     for sort_index, (image_id, description) in enumerate(selection.list_described_ids()):
@@ -94,5 +96,5 @@ async def set_inline_images(
         setattr(image, owner_column.key, owner_id)
         image.sort_index = sort_index
         image.description = description
-    if previous_images:
-        await delete_images(session, Image.id.in_(previous_images))
+    for image in previous_images.values():
+        image.usage = ImageUsage.REMOVED

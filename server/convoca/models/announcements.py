@@ -19,7 +19,7 @@ from convoca.models.base import (
     define_pin_index,
 )
 from convoca.models.discussions import ThreadSubject
-from convoca.models.images import Image, InlineImages, define_inline_images
+from convoca.models.images import Image, InlineImages, QuotedImages, define_inline_images
 from convoca.models.translations import StoredTextFormat, TranslationsByLanguage
 from convoca.models.users import Language, User
 
@@ -50,6 +50,8 @@ class Announcement(Pinnable, ThreadSubject, Base):
     outdated_acknowledgement_count: Mapped[int] = mapped_column(default=0)
     # The AnnouncementVersion that holds the current text. NULL until someone acknowledges it.
     text_version: Mapped[int | None]
+    # The acknowledgements of earlier versions are outdated. An added translation does not raise it.
+    wording_version: Mapped[int] = mapped_column(default=1)
     published_at: Mapped[CreationTime]
     edited_at: Mapped[datetime | None]
     last_edit_id: Mapped[UUID | None]
@@ -90,6 +92,7 @@ class AnnouncementVersion(Base):
     text_format: Mapped[StoredTextFormat]
     translations: Mapped[TranslationsByLanguage]
     attachment_names_by_id: Mapped[dict[str, str]] = mapped_column(JSONB)
+    images: Mapped[QuotedImages]
     published_at: Mapped[datetime]
 
 

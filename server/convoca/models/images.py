@@ -1,11 +1,12 @@
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import JSON, ColumnElement, ForeignKey, Index, func, literal_column, select, text
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
-from convoca.models.base import AttributedUserId, Base, CreationTime, PrimaryKey
+from convoca.models.base import AttributedUserId, Base, CreationTime, PrimaryKey, inline_enum
 
 
 class ImageUsage(StrEnum):
@@ -14,6 +15,8 @@ class ImageUsage(StrEnum):
     UNUSED = auto()
     # Of a post or an announcement.
     INLINE = auto()
+    # Removed from its post or announcement, and kept while a report or a version quotes it.
+    REMOVED = auto()
     COVER = auto()
     # Shared by the occurrences of a series, and by an event and its duplicates.
     EVENT_COVER = auto()
@@ -57,6 +60,7 @@ class Image(Base):
 
 # A JSON array in display order, or None without images.
 InlineImages = list[dict[str, object]] | None
+QuotedImages = Annotated[InlineImages, mapped_column(JSONB(none_as_null=True))]
 
 
 def define_inline_images(is_owned: ColumnElement[bool]) -> Mapped[InlineImages]:
@@ -67,6 +71,5 @@ def define_inline_images(is_owned: ColumnElement[bool]) -> Mapped[InlineImages]:
         JSON,
     )
     images = select(func.json_agg(aggregate_order_by(fields, Image.sort_index), type_=JSON))
-    return column_property(
-        images.where(is_owned).correlate_except(Image).scalar_subquery(), expire_on_flush=False
-    )
+    images = images.where(is_owned, Image.usage == inline_enum(ImageUsage.INLINE))
+    return column_property(images.correlate_except(Image).scalar_subquery(), expire_on_flush=False)

@@ -14,6 +14,7 @@ from convoca.models.base import (
     PrimaryKey,
     UserId,
 )
+from convoca.models.images import QuotedImages
 from convoca.models.users import User
 
 
@@ -86,6 +87,7 @@ class Report(Base):
     # The target's text at the time of the report. NULL where no copy is kept.
     reported_title: Mapped[str | None]
     reported_body: Mapped[str | None]
+    reported_images: Mapped[QuotedImages]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
     created_at: Mapped[CreationTime]
 

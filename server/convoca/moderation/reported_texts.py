@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_ids
 from convoca.discussions.mentions import render_mentions_for_community
+from convoca.images.schemas import ImageResponse, parse_images
 from convoca.models.discussions import Post, Thread
 from convoca.models.moderation import Report, ReportStatus, TargetType
 from convoca.moderation.schemas import ReportedText, Target
@@ -22,12 +23,14 @@ TEXT_COLUMNS = (
     Report.target_id,
     Report.reported_title,
     Report.reported_body,
+    Report.reported_images,
 )
 
 
 class TextCopy(NamedTuple):
     title: str | None
     body: str
+    images: list[ImageResponse]
     reported_at: datetime
 
 
@@ -36,6 +39,7 @@ def copy_reported_text(report: Report, target: Target) -> None:
     if target.type in (TargetType.USER, TargetType.COMMENT):
         return
     report.reported_body = target.body
+    report.reported_images = [image.model_dump(mode="json") for image in target.images]
     if target.type is TargetType.POST:
         # The stored body holds no names, which must not outlast their accounts.
         report.reported_body = select(Post.body).filter_by(id=target.id).scalar_subquery()
@@ -62,7 +66,8 @@ async def load_text_copies(
     copies = defaultdict(list)
     for row in await session.execute(statement):
         key = TargetKey(row.community_id, row.target_type, row.target_id)
-        copies[key].append(TextCopy(row.reported_title, row.body, row.reported_at))
+        images = parse_images(row.reported_images)
+        copies[key].append(TextCopy(row.reported_title, row.body, images, row.reported_at))
     return copies
 
 
@@ -70,8 +75,8 @@ def add_reported_text(target: Target, copies: Iterable[TextCopy]) -> Target:
     """Return `target` with the first of `copies` that differs from its current text."""
     for copy in copies:
         title = copy.title or target.title
-        if (title, copy.body) != (target.title, target.body):
-            text = ReportedText(title=title, body=copy.body)
+        if (title, copy.body, copy.images) != (target.title, target.body, target.images):
+            text = ReportedText(title=title, body=copy.body, images=copy.images)
             return target.model_copy(update={"reported_text": text})
     return target
 
@@ -80,7 +85,7 @@ async def erase_reported_texts(session: AsyncSession, *conditions: ColumnElement
     await session.execute(
         update(Report)
         .where(HAS_REPORTED_TEXT, *conditions)
-        .values(reported_title=None, reported_body=None)
+        .values(reported_title=None, reported_body=None, reported_images=None)
     )
 
 

@@ -61,6 +61,7 @@ class OwnActionQuery(PageRequest):
 class ReportedText(ResponseModel):
     title: str
     body: str
+    images: list[ImageResponse]
 
 
 class Target(ResponseModel):

@@ -52,6 +52,7 @@ def select_announcement_history(community_ids: list[UUID]) -> Sections:
             AnnouncementVersion.text_format,
             AnnouncementVersion.translations,
             AnnouncementVersion.attachment_names_by_id,
+            AnnouncementVersion.images,
             AnnouncementVersion.published_at,
         )
         .where(AnnouncementVersion.announcement_id.in_(announcement_ids))

@@ -77,7 +77,12 @@ async def test_report_stored_at_revision_0001_keeps_its_values(engine_at_revisio
         await connection.run_sync(upgrade_schema, "head")
         report = (await connection.execute(select(Report))).mappings().one()
 
-    assert report == {**REPORT_AT_REVISION_0001, "reported_title": None, "reported_body": None}
+    assert report == {
+        **REPORT_AT_REVISION_0001,
+        "reported_title": None,
+        "reported_body": None,
+        "reported_images": None,
+    }
 
 
 async def list_upgraded_hides(engine):

@@ -4,7 +4,7 @@ from sqlalchemy import update
 from convoca.models.moderation import Report
 from tests.support.database import find_tables_containing
 
-REPORTED_POST = {"title": "Rent reduction", "body": "Their number is 555-0142."}
+REPORTED_POST = {"title": "Rent reduction", "body": "Their number is 555-0142.", "images": []}
 
 
 @pytest.fixture
@@ -52,6 +52,7 @@ async def test_queue_shows_an_edited_announcement_as_it_was_reported(
     assert await get_queued_text(moderation) == {
         "title": "Water off Tuesday",
         "body": "Fill some bottles.",
+        "images": [],
     }
 
 
@@ -63,7 +64,7 @@ async def test_queue_shows_a_renamed_file_as_it_was_reported(
 
     await factory.send_request("PATCH", f"/files/{file_id}", organizer, json={"name": "Notes.pdf"})
 
-    assert await get_queued_text(moderation) == {"title": "Minutes.pdf", "body": ""}
+    assert await get_queued_text(moderation) == {"title": "Minutes.pdf", "body": "", "images": []}
 
 
 @pytest.mark.parametrize(

@@ -129,6 +129,36 @@ async def test_confirmed_translation_stays_readable_after_its_edit(
     assert (await factory.get_json(path, spanish_reader))["isAcknowledgementOutdated"] is True
 
 
+async def test_added_language_outdates_no_confirmation(factory, member, path, edit_announcement):
+    await factory.send_request("PUT", f"{path}/acknowledgement", member)
+
+    await edit_announcement(translations={"fr": FRENCH})
+
+    detail = await factory.get_json(path, member)
+    assert (detail["isAcknowledgementOutdated"], detail["hasEarlierVersions"]) == (False, False)
+
+
+async def test_added_language_counts_no_outdated_confirmation(
+    factory, spanish_reader, path, edit_announcement
+):
+    await factory.send_request("PUT", f"{path}/acknowledgement", spanish_reader)
+
+    detail = await edit_announcement(translations={"fr": FRENCH})
+
+    assert detail["outdatedAcknowledgementCount"] == 0
+
+
+async def test_added_language_is_not_part_of_an_earlier_confirmation(
+    factory, spanish_reader, path, edit_announcement
+):
+    await factory.send_request("PUT", f"{path}/acknowledgement", spanish_reader)
+
+    await edit_announcement(translations={"fr": FRENCH})
+
+    [version] = await factory.list_items(f"{path}/versions", spanish_reader)
+    assert version["translations"] == {"es": SPANISH}
+
+
 async def test_client_without_translations_cannot_save_one_as_the_original(
     spanish_organizer, edit_announcement
 ):

@@ -5,6 +5,7 @@ import { flattenPages } from '../../api/paging';
 import type { AnnouncementVersionResponse, Language } from '../../api/schema';
 import { Badge } from '../../components/graphics/Badge';
 import { Icon } from '../../components/graphics/Icon';
+import { ImageGrid } from '../../components/images/ImageGrid';
 import { ChipRow } from '../../components/inputs/ChipRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Row, SpreadRow } from '../../components/layout/Flex';
@@ -50,6 +51,7 @@ function VersionCard({ version }: { version: AnnouncementVersionResponse }) {
       <FormattedText format={version.textFormat} selectable>
         {body}
       </FormattedText>
+      <ImageGrid images={version.images} />
       {version.attachmentNames.map((name, index) => (
         <Row key={index} gap={6}>
           <Icon name="paperclip" color="neutral" size={18} />

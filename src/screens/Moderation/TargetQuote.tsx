@@ -18,11 +18,12 @@ type TargetQuoteProps = Pick<
   'target' | 'targetType' | 'affectedUser' | 'communityId'
 >;
 
-function TargetText({ type, title, body }: ReportedText & { type: TargetType }) {
+function TargetText({ type, title, body, images }: ReportedText & { type: TargetType }) {
   return (
     <>
       {title !== '' && type !== 'post' && <UserText variant="label">{title}</UserText>}
       {body !== '' && <UserText>{body}</UserText>}
+      <ImageGrid images={images} />
     </>
   );
 }
@@ -75,7 +76,6 @@ export function TargetQuote({ target, targetType, affectedUser, communityId }: T
         </>
       )}
       {renderContent()}
-      {target && <ImageGrid images={target.images} />}
     </Quote>
   );
 }

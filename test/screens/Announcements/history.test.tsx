@@ -58,6 +58,7 @@ it('opens the text that was confirmed before an edit', async () => {
     textFormat: 'plain',
     translations: {},
     attachmentNames: [],
+    images: [],
     publishedAt: '2027-01-04T15:00:00Z',
     isCurrent: false,
     isAcknowledgedByViewer: true,

@@ -31,7 +31,7 @@ describe('reports', () => {
   });
 
   it('shows the reported text beside the edited one', async () => {
-    const reportedText = { title: 'Broken boiler', body: 'Call 555-0100.' };
+    const reportedText = { title: 'Broken boiler', body: 'Call 555-0100.', images: [] };
 
     await renderReports({ target: buildTarget({ reportedText }) });
 
