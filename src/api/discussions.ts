@@ -16,6 +16,7 @@ export const POST_PAGE_SIZE = 50;
 /** A list that opens at a post also loads this many posts above it. */
 const LEADING_POST_COUNT = 20;
 
+export const UNREAD_COUNT_TAGS: Tag[] = ['Threads', 'Dashboard', 'Notifications'];
 export const getThreadTags = (id: string): Tag[] => [{ type: 'Thread', id }, 'Threads'];
 
 type InThread = { threadId: string };
@@ -75,10 +76,10 @@ export const discussionsApi = baseApi.injectEndpoints({
       invalidatesTags: (_result, _error, { id }) => getThreadTags(id),
     }),
     markPostsRead: build.mutation<void, InThread & { postIds: string[] }>({
-      query: ({ threadId, ...data }) => ({
+      query: ({ threadId, postIds }) => ({
         method: 'PUT',
         url: `/threads/${threadId}/read-marker`,
-        data,
+        data: { postIds },
       }),
       onQueryStarted({ threadId, postIds }, { dispatch }) {
         dispatch(

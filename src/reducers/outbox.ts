@@ -1,4 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { LIMITS } from '../api/limits';
 import type { MentionedMember, RsvpAnswer } from '../api/schema';
 import type { FailureCode } from '../utils/errors';
 import type { DraftPhoto } from '../utils/photos';
@@ -44,11 +45,24 @@ export type OutboxItem = QueuedPost | QueuedThread | QueuedRsvp;
 
 /** Replaces a discarded message, which the server may have stored before a response was lost. */
 type QueuedDeletion = QueuedItemBase & { kind: 'deletion'; threadId: string };
-export type OutboxEntry = OutboxItem | QueuedDeletion;
+/** Posts that the user has read while the server was unreachable. */
+type QueuedReadMarker = QueuedItemBase & {
+  kind: 'readMarker';
+  threadId: string;
+  postIds: string[];
+};
+export type OutboxEntry = OutboxItem | QueuedDeletion | QueuedReadMarker;
 
 export type QueuedPhoto = { id: string; itemId: string; communityId?: string };
 
+const MAX_READ_POST_COUNT = LIMITS.ReadMarkerUpdate.postIds.maxItems;
+
 const initialState: OutboxEntry[] = [];
+
+/** The user sees only items. Any other entry is dropped without a notice if it is refused. */
+export function isOutboxItem(entry: OutboxEntry): entry is OutboxItem {
+  return entry.kind !== 'deletion' && entry.kind !== 'readMarker';
+}
 
 /** Returns the id of the thread or event within which entries keep their order. */
 export function getSubjectId(entry: OutboxEntry): string {
@@ -57,6 +71,7 @@ export function getSubjectId(entry: OutboxEntry): string {
     case 'deletion':
       return entry.threadId;
     case 'thread':
+    case 'readMarker':
       return entry.id;
     case 'rsvp':
       return entry.eventId;
@@ -99,6 +114,14 @@ export const outboxSlice = createSlice({
       const isSuperseded = (entry: OutboxEntry) =>
         payload.kind === 'rsvp' && isRsvpForEvent(entry, payload.eventId);
       return [...state.filter((entry) => !isSuperseded(entry)), payload];
+    },
+    readMarkerQueued(state, { payload }: PayloadAction<QueuedReadMarker>) {
+      const marker = state
+        .filter((entry) => entry.kind === 'readMarker')
+        .filter(({ threadId }) => threadId === payload.threadId)
+        .find(({ postIds }) => postIds.length + payload.postIds.length <= MAX_READ_POST_COUNT);
+      if (marker) marker.postIds.push(...payload.postIds);
+      else state.push(payload);
     },
     itemRefused(state, { payload }: PayloadAction<{ id: string; failureCode: FailureCode }>) {
       const entry = findEntry(state, payload.id);
@@ -143,7 +166,7 @@ export const outboxSlice = createSlice({
     selectOutboxEntries: (state) => state,
     selectOutboxEntry: findEntry,
     selectOutbox: createSelector([(state: OutboxEntry[]) => state], (entries) =>
-      entries.filter((entry) => entry.kind !== 'deletion'),
+      entries.filter(isOutboxItem),
     ),
     selectNextPendingEntry: findNextPendingEntry,
     selectNextQueuedPhoto: (state) => state.map(findUnsentPhoto).find(Boolean),
@@ -155,6 +178,7 @@ export const outboxSlice = createSlice({
 
 export const {
   itemQueued,
+  readMarkerQueued,
   itemRefused,
   itemRetried,
   queuedPhotoUploaded,

@@ -1,11 +1,12 @@
 import type { SagaIterator } from 'redux-saga';
 import { all, call, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
-import { discussionsApi } from '../api/discussions';
+import { discussionsApi, UNREAD_COUNT_TAGS } from '../api/discussions';
 import { eventsApi } from '../api/events';
 import { networkChanged, selectIsOnline, serverReached } from '../reducers/connectivity';
 import {
   getSubjectId,
+  isOutboxItem,
   itemDiscarded,
   itemQueued,
   itemRefused,
@@ -14,6 +15,7 @@ import {
   type OutboxEntry,
   queuedPhotoUploaded,
   queuedPostEdited,
+  readMarkerQueued,
   selectNextPendingEntry,
   selectOutboxEntry,
 } from '../reducers/outbox';
@@ -33,11 +35,12 @@ export const USER_ACTION_TYPES = [
   queuedPostEdited.type,
   itemDiscarded.type,
 ];
-const ENTRY_CHANGE_TYPES = [...USER_ACTION_TYPES, queuedPhotoUploaded.type];
+const ENTRY_CHANGE_TYPES = [...USER_ACTION_TYPES, queuedPhotoUploaded.type, readMarkerQueued.type];
 const UNTRACKED = { track: false };
 
 function listRequestThunks(entry: OutboxEntry) {
-  const { createPost, editPost, deletePost, createThread } = discussionsApi.endpoints;
+  const { createPost, editPost, deletePost, createThread, markPostsRead } =
+    discussionsApi.endpoints;
   switch (entry.kind) {
     case 'post': {
       const creation = createPost.initiate(entry, UNTRACKED);
@@ -49,6 +52,8 @@ function listRequestThunks(entry: OutboxEntry) {
       return [eventsApi.endpoints.setRsvp.initiate(entry, UNTRACKED)];
     case 'deletion':
       return [deletePost.initiate(entry, UNTRACKED)];
+    case 'readMarker':
+      return [markPostsRead.initiate(entry, UNTRACKED)];
   }
 }
 
@@ -70,12 +75,13 @@ function* deliverEntry(entry: OutboxEntry): SagaIterator<boolean> {
   if (failureCode && TRANSIENT_FAILURE_CODES.includes(failureCode)) return false;
 
   // A deletion is refused if the server never received the message.
-  if (failureCode && entry.kind !== 'deletion') {
+  if (failureCode && isOutboxItem(entry)) {
     yield put(itemRefused({ id: entry.id, failureCode }));
     showErrorToast(describeFailure(failureCode));
   } else {
     yield put(itemRemoved(entry.id));
   }
+  if (entry.kind === 'readMarker') yield put(baseApi.util.invalidateTags(UNREAD_COUNT_TAGS));
   return true;
 }
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPost, buildThread } from '../../builders/discussions';
+import { restartApp } from '../../support/device';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import '../../support/listLayout';
 import { pullToRefresh } from '../../support/pullToRefresh';
@@ -59,12 +60,26 @@ it('marks only the posts that were on screen as read', async () => {
 
 it('sends the read posts again after a failure', async () => {
   serveThread([]);
-  server.onPut(READ_MARKER_URL).reply(500);
+  const statuses = [500, 204];
+  server.onPut(READ_MARKER_URL).reply(() => [statuses.shift() ?? 404, '']);
   await openThread();
 
   await advanceTime(4000);
 
   expect(listReadPostIds()).toEqual(['boiler', 'boiler']);
+});
+
+it('sends the posts that were read offline at the next connection, after a restart', async () => {
+  serveThread([]);
+  const { adapters } = await openThread();
+  await setOnline(false);
+  await pressControl('Back');
+  await restartApp(adapters);
+  server.resetHistory();
+
+  await setOnline(true);
+
+  expect(listRequestBodies('put', READ_MARKER_URL)).toEqual([{ postIds: ['boiler'] }]);
 });
 
 it('keeps a post marked as new after the server has recorded it as read', async () => {

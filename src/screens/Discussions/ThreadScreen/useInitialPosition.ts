@@ -13,13 +13,29 @@ export type ListPosition = {
 };
 
 const POST_LIST_ARGUMENT = z.object({ threadId: z.string(), fromPostId: z.string().optional() });
+const POST_LIST_DATA = z.object({
+  pages: z.array(z.object({ items: z.array(z.object({ id: z.string() })) })),
+});
 
 function findLatestStoredList(responses: OfflineResponses, threadId: string) {
   return Object.values(responses)
     .filter(({ endpointName }) => endpointName === discussionsApi.endpoints.listPosts.name)
     .sort((first, second) => second.fetchTime - first.fetchTime)
-    .map(({ arg }) => POST_LIST_ARGUMENT.parse(arg))
-    .find((argument) => argument.threadId === threadId);
+    .map(({ arg, data }) => ({ ...POST_LIST_ARGUMENT.parse(arg), data }))
+    .find((list) => list.threadId === threadId);
+}
+
+/** A stored list that lacks `postId` opens where it opened last. */
+function findOfflinePosition(
+  responses: OfflineResponses,
+  threadId: string,
+  postId: string | undefined,
+): ListPosition | undefined {
+  const list = findLatestStoredList(responses, threadId);
+  if (!list) return undefined;
+  const { pages } = POST_LIST_DATA.parse(list.data);
+  const hasPost = pages.some(({ items }) => items.some(({ id }) => id === postId));
+  return { fromPostId: list.fromPostId, postId: hasPost ? postId : list.fromPostId };
 }
 
 /** Opens the list at `initialPostId`, or offline at the part of the thread that the phone has. */
@@ -29,14 +45,16 @@ export function useInitialPosition(
   postCount: number,
 ): ListPosition {
   const { getState } = useAppStore();
-  const [offlineList] = useState(() =>
-    selectIsOnline(getState())
-      ? undefined
-      : findLatestStoredList(selectOfflineResponses(getState()), threadId),
-  );
   // The root post, at the beginning, has the thread's id.
   const postId = initialPostId === threadId ? undefined : initialPostId;
-  const onlineList = { fromPostId: postCount > POST_PAGE_SIZE ? postId : undefined };
-  const { fromPostId } = offlineList ?? onlineList;
-  return useMemo(() => ({ fromPostId, postId }), [fromPostId, postId]);
+  const fromPostId = postCount > POST_PAGE_SIZE ? postId : undefined;
+  const [offlinePosition] = useState(() =>
+    selectIsOnline(getState())
+      ? undefined
+      : findOfflinePosition(selectOfflineResponses(getState()), threadId, postId),
+  );
+  return useMemo(
+    () => offlinePosition ?? { fromPostId, postId },
+    [offlinePosition, fromPostId, postId],
+  );
 }

@@ -1,35 +1,37 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useCallback, useRef, useState } from 'react';
 import { baseApi } from '../../../api/baseApi';
-import { discussionsApi } from '../../../api/discussions';
+import { discussionsApi, UNREAD_COUNT_TAGS } from '../../../api/discussions';
 import { LIMITS } from '../../../api/limits';
-import { useAppStore } from '../../../hooks/useStore';
-import { selectIsOnline } from '../../../reducers/connectivity';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { readMarkerQueued } from '../../../reducers/outbox';
 
 const SEND_INTERVAL_MS = 2000;
 const MAX_BATCH_SIZE = LIMITS.ReadMarkerUpdate.postIds.maxItems;
 
 /** Collects the posts that were on screen, and sends them at intervals and when the user leaves. */
 export function useReadMarker(threadId: string) {
-  const { dispatch, getState } = useAppStore();
+  const dispatch = useAppDispatch();
   const [readPostIds, setReadPostIds] = useState<ReadonlySet<string>>(new Set());
   const unsentPostIds = useRef(new Set<string>());
 
   useFocusEffect(
     useCallback(() => {
       async function sendReadPosts() {
-        if (unsentPostIds.current.size === 0 || !selectIsOnline(getState())) return;
+        if (unsentPostIds.current.size === 0) return;
         const postIds = [...unsentPostIds.current].slice(0, MAX_BATCH_SIZE);
         postIds.forEach((id) => unsentPostIds.current.delete(id));
         const { error } = await dispatch(
           discussionsApi.endpoints.markPostsRead.initiate({ threadId, postIds }, { track: false }),
         );
-        if (error) postIds.forEach((id) => unsentPostIds.current.add(id));
+        if (!error) return;
+        dispatch(readMarkerQueued({ kind: 'readMarker', id: randomUUID(), threadId, postIds }));
       }
 
       async function refreshUnreadCounts() {
         await Promise.all([sendReadPosts(), ...dispatch(baseApi.util.getRunningMutationsThunk())]);
-        dispatch(baseApi.util.invalidateTags(['Threads', 'Dashboard', 'Notifications']));
+        dispatch(baseApi.util.invalidateTags(UNREAD_COUNT_TAGS));
       }
 
       const timer = setInterval(sendReadPosts, SEND_INTERVAL_MS);
@@ -37,7 +39,7 @@ export function useReadMarker(threadId: string) {
         clearInterval(timer);
         void refreshUnreadCounts();
       };
-    }, [dispatch, getState, threadId]),
+    }, [dispatch, threadId]),
   );
 
   function markPostsRead(postIds: string[]) {
