@@ -36,7 +36,7 @@ import { loadStorage, persistChanges } from './persistence';
 import { deleteUnusedPhotos } from './photos';
 import { syncProfile } from './profile';
 import { registerForPush } from './push';
-import { resumeRevocation, revokeSession } from './revocation';
+import { createSessionRevoker } from './revocation';
 import { maintainSocket } from './socket';
 import { deliverUploads } from './uploads';
 
@@ -79,12 +79,13 @@ function* clearSessionData({
 }
 
 export function* runRootSaga(adapters: Adapters): SagaIterator {
+  const { revokeSession, resumeRevocations } = createSessionRevoker(adapters.endedSessionStorage);
   yield call(runIsolated, () => loadStorage(adapters.storageSuffix));
   yield fork(runIsolated, () => persistChanges(adapters.storageSuffix));
   yield fork(runIsolated, () => deleteUnusedPhotos(adapters.photoStore));
   yield fork(runIsolated, watchConnectivity);
   yield fork(runIsolated, dispatchDeviceEvents);
-  yield fork(runIsolated, () => resumeRevocation(adapters));
+  yield fork(runIsolated, resumeRevocations);
   yield takeLatest(languageChosen.type, () => runIsolated(() => applyLanguage(adapters)));
   yield put(sessionRestored((yield call(runIsolated, adapters.tokenStorage.readToken)) ?? null));
 
@@ -93,7 +94,7 @@ export function* runRootSaga(adapters: Adapters): SagaIterator {
     if (token) yield call(runUntilSessionEnds, adapters);
     // This also runs on a start without a token, when the previous user's data can still be stored.
     yield fork(clearSessionData, adapters);
-    if (token) yield fork(runIsolated, () => revokeSession(adapters, token));
+    if (token) yield fork(runIsolated, () => revokeSession(token));
     yield take(signedIn.type);
   }
 }

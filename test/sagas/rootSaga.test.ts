@@ -112,6 +112,22 @@ describe('sign-out', () => {
     expect(await adapters.endedSessionStorage.readToken()).toBeNull();
   });
 
+  it('revokes two ended sessions after a restart', async () => {
+    server.onPost('/auth/sign-out').reply(500);
+    await renderScreen('Tabs', undefined, { adapters });
+    await signOut();
+    await signInAs(LUC);
+    await setOnline(false);
+    await signOut();
+    await restartApp(adapters);
+    server.onPost('/auth/sign-out').reply(204, '');
+    server.resetHistory();
+
+    await setOnline(true);
+
+    expect(listRevocations()).toEqual(['Bearer token-1', 'Bearer token-2']);
+  });
+
   it('keeps the unrevoked token only in the secure store', async () => {
     await signOutOffline();
 
