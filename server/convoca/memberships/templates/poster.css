@@ -1,3 +1,5 @@
+@page { @bottom-center { content: none; } }
+
 .poster { text-align: center; text-wrap: balance; }
 .poster p { margin: 0; }
 .wordmark { display: flex; align-items: center; justify-content: center; gap: 6pt; color: var(--brand); font-size: 15pt; font-weight: 700; }

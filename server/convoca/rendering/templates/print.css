@@ -1,5 +1,8 @@
 /* Printers drop backgrounds and many have no color, so the design uses only type and borders. */
-@page { margin: 15mm; }
+@page {
+  margin: 15mm;
+  @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 8.5pt system-ui, sans-serif; }
+}
 
 :root { --brand: #1f1670; --text: #17152e; --neutral: #55526b; --outline: #c9c6da; }
 
@@ -35,7 +38,7 @@ thead th { border-bottom: 1pt solid var(--text); font-size: 9pt; }
 .masthead { display: flex; justify-content: space-between; gap: 16pt; padding-bottom: 6pt; border-bottom: 2pt solid var(--brand); color: var(--brand); font-size: 13pt; font-weight: 700; }
 .masthead bdi { min-width: 0; }
 .masthead span { flex: none; font-weight: 400; }
-.colophon { display: flex; align-items: center; gap: 6pt; margin-top: 18pt; color: var(--neutral); font-size: 8.5pt; break-inside: avoid; }
+.colophon { display: flex; align-items: center; gap: 6pt; margin-top: 18pt; color: var(--neutral); font-size: 8.5pt; break-before: avoid; break-inside: avoid; }
 .logo { width: 13pt; color: var(--brand); }
 
 .caption { color: var(--neutral); font-size: 10pt; }
@@ -50,6 +53,6 @@ thead th { border-bottom: 1pt solid var(--text); font-size: 9pt; }
 .facts dt { color: var(--neutral); }
 .facts dd { min-width: 0; margin: 0; }
 .checkbox { display: inline-block; width: 13pt; height: 13pt; border: 1pt solid; border-radius: 3pt; vertical-align: middle; }
-.signatures { display: flex; gap: 24pt; padding-top: 44pt; break-inside: avoid; }
+.signatures { display: flex; gap: 24pt; padding-top: 44pt; break-before: avoid; break-inside: avoid; }
 .signatures > * { flex: 1; padding-top: 3pt; border-top: 0.75pt solid var(--text); color: var(--neutral); font-size: 9pt; }
 .page-break { break-before: page; }

@@ -16,4 +16,11 @@
 {% import "polls/paper/templates/fields.html" as fields with context %}
 {% include "polls/paper/templates/kinds/" ~ poll.kind ~ ".html" %}
 <p class="card caption">{{ t("blank_ballot.privacy") }}</p>
+{# Between the boxes, the descriptions would spread a voter's marks over several sheets. #}
+{% for option in poll.options if option.description %}
+  <section class="option-description">
+    {{ fields.render_option(option) }}
+    <p class="caption user-text">{{ option.description }}</p>
+  </section>
+{% endfor %}
 {% endblock %}

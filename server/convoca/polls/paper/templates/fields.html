@@ -6,14 +6,11 @@
   {% else %}
     <strong><bdi>{{ option.label }}</bdi></strong>
   {% endif %}
-  {% if option.description %}
-    <div class="caption user-text">{{ option.description }}</div>
-  {% endif %}
 {% endmacro %}
 
 {# One row per option, with a box under each of `headings`, or with a single box. #}
 {% macro render_options(headings=[], box_class="") %}
-<table class="marks">
+<table class="marks{{ ' compact' if poll.options | length > 10 }}">
   {% if headings %}
     <thead><tr><td></td>{% for heading in headings %}<th class="mark">{{ heading }}</th>{% endfor %}</tr></thead>
   {% endif %}

@@ -5,6 +5,7 @@
 .counts .winner { font-weight: 700; }
 .rounds { font-size: 9.5pt; break-inside: avoid; }
 .round-notes { font-size: 10pt; }
+.round-notes li { break-inside: avoid; }
 .lot-value { font: 8.5pt ui-monospace, monospace; overflow-wrap: anywhere; }
 .fact-columns { display: grid; grid-template-columns: 2fr 3fr; gap: 18pt; align-items: start; font-size: 10pt; break-inside: avoid; }
 .fact-columns .facts { grid-template-columns: fit-content(60%) 1fr; }
