@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateActionMutation } from '../../api/moderation';
-import type { ActionCreate, UserSummary } from '../../api/schema';
+import type { ActionCreate } from '../../api/schema';
 import type { ReportTarget } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
-import { formatUserName } from '../../i18n/formatNames';
+import { formatUserName, type NamedUser } from '../../i18n/formatNames';
 import { showSuccessToast } from '../../utils/feedback';
 import { Button } from '../buttons/Button';
 import { SegmentedControl } from '../inputs/SegmentedControl';
@@ -17,7 +17,7 @@ const MUTE_DURATIONS_DAYS = [1, 7, 30] as const;
 
 type MuteSheetProps = {
   target: ReportTarget;
-  user: Pick<UserSummary, 'displayName'> | null;
+  user: NamedUser | null;
   canHideContent?: boolean;
   onClose(): void;
 };

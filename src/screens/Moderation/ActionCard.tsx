@@ -12,6 +12,7 @@ import type { TonedIcon } from '../../constants/icons';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatAge, formatDateTime, formatShortDate } from '../../i18n/formatDates';
+import { formatUserName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { showSuccessToast } from '../../utils/feedback';
 import { AppealDetails } from './AppealDetails';
@@ -88,7 +89,9 @@ function ActionButtons({ action }: { action: ActionResponse }) {
 export function ActionSummary({ action }: { action: ActionResponse }) {
   const { t } = useTranslation();
   const details = joinDetails(
-    action.isAutomatic ? t('moderation.automatic') : action.moderator?.displayName,
+    action.isAutomatic
+      ? t('moderation.automatic')
+      : action.moderator && formatUserName(action.moderator),
     action.isSuperseded
       ? t('moderation.superseded')
       : action.until && t('moderation.until', { date: formatDateTime(action.until) }),
