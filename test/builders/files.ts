@@ -32,7 +32,13 @@ export function buildDirectory(overrides: Partial<DirectoryResponse> = {}): Dire
 }
 
 export function buildFileStore(overrides: Partial<FileStore> = {}): FileStore {
-  return { directories: [], usedBytes: 2 * 1024 ** 2, quotaBytes: 5 * 1024 ** 3, ...overrides };
+  return {
+    directories: [],
+    minutesCount: 0,
+    usedBytes: 2 * 1024 ** 2,
+    quotaBytes: 5 * 1024 ** 3,
+    ...overrides,
+  };
 }
 
 export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile {
