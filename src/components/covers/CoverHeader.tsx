@@ -14,7 +14,7 @@ import { Header } from '../layout/Header';
 import { CoverImage } from './CoverImage';
 
 const SHORT_WINDOW_HEIGHT = 700;
-const COLLAPSED_TINT_OPACITY = 0.78;
+const COLLAPSED_TINT_OPACITY = 0.87;
 
 /** Keeps the status bar readable, whatever part of a cover lies below it. */
 function StatusBarBackdrop({ isDark }: { isDark: boolean }) {

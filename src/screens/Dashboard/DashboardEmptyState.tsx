@@ -5,10 +5,13 @@ import { Button } from '../../components/buttons/Button';
 import { CommunityRow } from '../../components/content/CommunityRow';
 import { NoCommunityState } from '../../components/content/NoCommunityState';
 import { RowGroup } from '../../components/layout/Card';
+import { SpreadRow } from '../../components/layout/Flex';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryFallback';
+import { AppText } from '../../components/text/AppText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRootCommunities } from '../../hooks/useCommunities';
+import { useOpenChecklist } from './useOpenChecklist';
 
 export function DashboardEmptyState({
   selectedCommunity,
@@ -22,11 +25,21 @@ export function DashboardEmptyState({
   const managedCommunity = (selectedCommunity ? [selectedCommunity] : communities).find(
     ({ canManage }) => canManage,
   );
+  const checklist = useOpenChecklist(managedCommunity);
 
   if (!query.currentData || (communities.length === 0 && query.isFetching)) {
     return <QueryFallback query={query} skeleton="cards" />;
   }
   if (communities.length === 0) return <NoCommunityState />;
+
+  const inviteButton = managedCommunity && (
+    <Button
+      variant="tonal"
+      icon="account-plus-outline"
+      label={t('invites.title')}
+      onPress={() => navigation.navigate('Invite', { communityId: managedCommunity.id })}
+    />
+  );
   return (
     <>
       {!selectedCommunity && (
@@ -36,21 +49,22 @@ export function DashboardEmptyState({
           ))}
         </RowGroup>
       )}
-      <EmptyState
-        icon="check-bold"
-        tone="green"
-        title={t('dashboard.emptyTitle')}
-        message={t('dashboard.emptyMessage')}
-      >
-        {managedCommunity && (
-          <Button
-            variant="tonal"
-            icon="account-plus-outline"
-            label={t('invites.title')}
-            onPress={() => navigation.navigate('Invite', { communityId: managedCommunity.id })}
-          />
-        )}
-      </EmptyState>
+      {/* The illustration would push the checklist, which follows, off the screen. */}
+      {checklist ? (
+        <SpreadRow>
+          <AppText variant="headline">{t('dashboard.emptyTitle')}</AppText>
+          {checklist.hasMembers && inviteButton}
+        </SpreadRow>
+      ) : (
+        <EmptyState
+          icon="check-bold"
+          tone="green"
+          title={t('dashboard.emptyTitle')}
+          message={t('dashboard.emptyMessage')}
+        >
+          {inviteButton}
+        </EmptyState>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDismissChecklistMutation, useGetChecklistQuery } from '../../api/identity';
+import { useDismissChecklistMutation } from '../../api/identity';
 import type { Checklist, CommunityResponse } from '../../api/schema';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
@@ -17,6 +17,7 @@ import { useCommunityCover } from '../../hooks/useCovers';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { GAP, TOUCH_TARGET } from '../../theme/metrics';
 import { AnimatedItem } from './AnimatedItem';
+import { useOpenChecklist } from './useOpenChecklist';
 
 const STEPS = [
   { name: 'hasCover', routeName: 'CoverEditor' },
@@ -62,12 +63,12 @@ function ChecklistCard({ community }: { community: CommunityResponse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cover = useCommunityCover(community);
-  const { currentData: checklist } = useGetChecklistQuery(community.id);
+  const checklist = useOpenChecklist(community);
   const [dismissChecklist] = useDismissChecklistMutation();
   const dismissal = useAction(() => dismissChecklist(community.id).unwrap());
-  const doneCount = STEPS.filter(({ name }) => checklist?.[name]).length;
 
-  if (!checklist || doneCount === STEPS.length) return null;
+  if (!checklist) return null;
+  const doneCount = STEPS.filter(({ name }) => checklist[name]).length;
   return (
     <AnimatedItem>
       <CoverCard cover={cover}>
