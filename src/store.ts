@@ -4,6 +4,7 @@ import type { Adapters } from './adapters/types';
 import { baseApi } from './api/baseApi';
 import { buildOfflineCache, offlineCacheSlice } from './api/offlineCache';
 import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
+import { socketSlice } from './reducers/socket';
 import { runIsolated } from './sagas/effects';
 import { applyLanguage } from './sagas/language';
 import { resumeRevocationUntil } from './sagas/revocation';
@@ -13,6 +14,7 @@ const reduceSlices = combineReducers({
   ...clientReducers,
   api: baseApi.reducer,
   offlineCache: offlineCacheSlice.reducer,
+  socket: socketSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reduceSlices>;

@@ -1,13 +1,9 @@
-import type { SocketHandlers } from './types';
+import type { SocketConnection, SocketHandlers } from './types';
 
-export function openWebSocket(
-  url: string,
-  firstMessage: string,
-  handlers: SocketHandlers,
-): () => void {
+export function openWebSocket(url: string, handlers: SocketHandlers): SocketConnection {
   const socket = new WebSocket(url);
-  socket.onopen = () => socket.send(firstMessage);
+  socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
   socket.onclose = (event) => handlers.onClose(event.code);
-  return () => socket.close();
+  return socket;
 }

@@ -67,7 +67,12 @@ export interface LayoutDirection {
   applyDirection(isRtl: boolean): Promise<void>;
 }
 
-export type SocketHandlers = { onMessage(data: string): void; onClose(code: number): void };
+export type SocketHandlers = {
+  onOpen(): void;
+  onMessage(data: string): void;
+  onClose(code: number): void;
+};
+export type SocketConnection = { send(data: string): void; close(): void };
 
 export type DateTimePickerProps = {
   mode: 'date' | 'time' | 'datetime';
@@ -109,7 +114,7 @@ export interface DeviceAdapters extends ServerSettings {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** The first day of the device's week, from 0 for Sunday. */
   getFirstWeekday(): number;
-  openSocket(url: string, firstMessage: string, handlers: SocketHandlers): Unsubscribe;
+  openSocket(url: string, handlers: SocketHandlers): SocketConnection;
   /** Also reports the link that launched the app. */
   subscribeToLinks(onLink: (url: string) => void): Unsubscribe;
 }

@@ -25,6 +25,7 @@ export const TAG_TYPES = [
   'Event',
   'Events',
   'Files',
+  'Inbox',
   'JoinRequests',
   'Meeting',
   'Members',
@@ -40,6 +41,7 @@ export const TAG_TYPES = [
   'Recipients',
   'Roster',
   'Server',
+  'TaskCounts',
   'Thread',
   'Threads',
 ] as const;

@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 import type { ClientState } from '../reducers/clientState';
 import {
+  readRefusedAsBusy,
   selectHasNetwork,
   selectIsServerReachable,
   serverLost,
@@ -14,6 +15,7 @@ import { showErrorToast } from '../utils/feedback';
 import type { ErrorResponse } from './schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_BUSY_RETRY_COUNT = 3;
 
 /** Statuses that a reverse proxy can send without the API's JSON body. */
 const FAILURE_CODES_BY_STATUS: Record<number, FailureCode> = {
@@ -42,9 +44,29 @@ function readErrorBody({ data, headers }: AxiosResponse): ErrorResponse | undefi
   return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 
+/** A busy server sends Retry-After, and has not started the request. */
+function findRetryAfterMs(error: unknown): number | null {
+  if (!isAxiosError(error) || error.response?.status !== 503) return null;
+  const isFromApi = readErrorBody(error.response)?.code === 'service_unavailable';
+  return (isFromApi && Number(error.response.headers['retry-after']) * 1000) || null;
+}
+
+async function sendWithBusyRetries<Data>(config: AxiosRequestConfig): Promise<Data> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    try {
+      return (await httpClient.request<Data>(config)).data;
+    } catch (error) {
+      const retryAfterMs = findRetryAfterMs(error);
+      if (retryAfterMs === null || retryCount === MAX_BUSY_RETRY_COUNT) throw error;
+      await new Promise((resolve) => setTimeout(resolve, retryAfterMs * (1 + Math.random())));
+    }
+  }
+}
+
 function readFailureCode(error: unknown): FailureCode {
   if (!isAxiosError(error)) return 'internal_error';
   if (!error.response) return 'offline';
+  if (findRetryAfterMs(error)) return 'service_unavailable';
   const { status } = error.response;
   const data = readErrorBody(error.response);
   if (data?.code === 'service_unavailable') return 'offline';
@@ -65,13 +87,16 @@ export async function sendRequest<Data>(
     ...config.headers,
   };
   try {
-    const { data } = await httpClient.request<Data>({ ...config, baseURL: apiUrl, headers });
+    const data = await sendWithBusyRetries<Data>({ ...config, baseURL: apiUrl, headers });
     if (!selectIsServerReachable(getState())) dispatch(serverReached());
     return { data };
   } catch (error) {
     const failureCode = readFailureCode(error);
     const isCurrentToken = token !== null && token === selectToken(getState());
     if (failureCode === 'offline' && !config.signal?.aborted) dispatch(serverLost());
+    if (failureCode === 'service_unavailable' && (config.method ?? 'GET') === 'GET') {
+      dispatch(readRefusedAsBusy());
+    }
     if (failureCode === 'unauthenticated' && isCurrentToken) dispatch(sessionExpired());
     if (failureCode === 'account_deleted' && isCurrentToken) {
       dispatch(signedOut());

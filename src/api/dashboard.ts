@@ -9,7 +9,10 @@ export const dashboardApi = baseApi.injectEndpoints({
         url: '/dashboard',
         params: { communityId, utcOffsetMinutes: getUtcOffsetMinutes() },
       }),
-      providesTags: ['Dashboard'],
+      providesTags: (dashboard) => [
+        'Dashboard',
+        dashboard?.unlistedTaskCount ? 'TaskCounts' : null,
+      ],
     }),
   }),
 });

@@ -11,7 +11,7 @@ export const identityApi = baseApi.injectEndpoints({
         url: '/dashboard/communities',
         params: { utcOffsetMinutes: getUtcOffsetMinutes() },
       }),
-      providesTags: ['Dashboard', 'Communities'],
+      providesTags: ['Dashboard', 'Communities', 'TaskCounts'],
     }),
     setCover: build.mutation<void, CoverRequest & { communityId: string }>({
       query: ({ communityId, ...data }) => ({
@@ -23,7 +23,7 @@ export const identityApi = baseApi.injectEndpoints({
     }),
     getChecklist: build.query<Checklist, string>({
       query: (communityId) => `/communities/${communityId}/checklist`,
-      providesTags: ['Communities', 'Members', 'Dashboard'],
+      providesTags: ['Communities', 'Members', 'Dashboard', 'TaskCounts'],
     }),
     dismissChecklist: build.mutation<void, string>({
       query: (communityId) => ({ method: 'DELETE', url: `/communities/${communityId}/checklist` }),

@@ -15,7 +15,7 @@ export const notificationsApi = baseApi.injectEndpoints({
     listNotifications: build.infiniteQuery<PageNotificationResponse, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ pageParam: cursor }) => ({ url: '/notifications', params: { cursor } }),
-      providesTags: ['Notifications'],
+      providesTags: ['Notifications', 'Inbox'],
     }),
     getUnreadCount: build.query<UnreadCount, void>({
       query: () => '/notifications/unread-count',

@@ -2,6 +2,7 @@ import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   AddendumCreate,
+  BallotReceipt,
   BallotRequest,
   OutcomeRequest,
   OwnBallot,
@@ -58,7 +59,8 @@ export const pollsApi = baseApi.injectEndpoints({
     getOwnBallot: build.query<OwnBallot, string>({
       query: (id) => `/polls/${id}/ballot`,
       providesTags: (_ballot, _error, id) => [{ type: 'Ballot', id }],
-      keepUnusedDataFor: 0,
+      // Only long enough for the screen to subscribe to a ballot that has just been cast.
+      keepUnusedDataFor: 1,
     }),
     listNamedVotes: build.infiniteQuery<NamedVotePage, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,
@@ -100,19 +102,18 @@ export const pollsApi = baseApi.injectEndpoints({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/outcome`, data }),
       invalidatesTags: (_result, _error, { id }) => [{ type: 'Poll', id }],
     }),
-    castBallot: build.mutation<OwnBallot, BallotRequest & { id: string }>({
+    castBallot: build.mutation<BallotReceipt, BallotRequest & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
-      // After a success, removeVotedPoll updates the dashboard.
-      invalidatesTags: (_result, error, { id }) => [
-        ...getPollTags(id).filter((tag) => error || tag !== 'Dashboard'),
-        'Notifications',
-      ],
-      // A slow or failed refetch must not leave the previous vote, or none, on the screen.
+      // After a success, applyBallot updates the other cached responses.
+      invalidatesTags: (_result, error, { id }) =>
+        error ? [...getPollTags(id), 'Notifications'] : [],
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);
         if (!response) return;
-        const { updateQueryData } = pollsApi.util;
-        dispatch(updateQueryData('getOwnBallot', id, () => response.data));
+        const { updateQueryData, upsertQueryEntries } = pollsApi.util;
+        dispatch(
+          upsertQueryEntries([{ endpointName: 'getOwnBallot', arg: id, value: response.data }]),
+        );
         dispatch(updateQueryData('getPoll', id, (poll) => ({ ...poll, hasVoted: true })));
       },
     }),

@@ -24,6 +24,8 @@ export const connectivitySlice = createSlice({
 export const appForegrounded = createAction('connectivity/appForegrounded');
 /** Follows `serverReached` at a limited rate. Retries wait for this action. */
 export const connectionRestored = createAction('connectivity/connectionRestored');
+/** The server was too busy for every attempt of a read. */
+export const readRefusedAsBusy = createAction('connectivity/readRefusedAsBusy');
 export const { networkChanged, serverReached, serverLost } = connectivitySlice.actions;
 export const { selectHasNetwork, selectIsServerReachable, selectIsOnline } =
   connectivitySlice.selectors;

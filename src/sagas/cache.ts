@@ -2,13 +2,12 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import type { SagaIterator } from 'redux-saga';
 import { call, fork, put, select, takeEvery } from 'redux-saga/effects';
 import { announcementsApi } from '../api/announcements';
-import { updateResponses } from '../api/cacheUpdates';
 import { dashboardApi } from '../api/dashboard';
 import { eventsApi } from '../api/events';
-import { LIMITS } from '../api/limits';
 import { selectOfflineResponse } from '../api/offlineCache';
 import { pollsApi } from '../api/polls';
 import type { Dashboard } from '../api/schema';
+import { applyBallot } from './ballots';
 import { copyDetailsToLists } from './cachedRows';
 import { runThunk } from './effects';
 import { serveOfflineResponses } from './offlineResponses';
@@ -39,26 +38,12 @@ function* prefetchDashboardDetails({ payload }: PayloadAction<Dashboard>): SagaI
   }
 }
 
-/** Updates the cached dashboard, which avoids one request per ballot. */
-function* removeVotedPoll(pollId: string): SagaIterator {
-  const { getDashboard } = dashboardApi.endpoints;
-  let isTruncated = false;
-  yield call(
-    runThunk,
-    updateResponses(getDashboard, (dashboard) => {
-      isTruncated ||= dashboard.polls.length === LIMITS.Dashboard.polls.maxItems;
-      dashboard.polls = dashboard.polls.filter(({ id }) => id !== pollId);
-    }),
-  );
-  if (isTruncated) yield put(dashboardApi.util.invalidateTags(['Dashboard']));
-}
-
 export function* maintainCache(): SagaIterator {
   yield fork(serveOfflineResponses);
   yield fork(copyDetailsToLists);
   yield takeEvery(dashboardLoaded, cacheDashboardPolls);
   yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
-  yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta }) =>
-    removeVotedPoll(meta.arg.originalArgs.id),
+  yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta, payload }) =>
+    applyBallot(meta.arg.originalArgs.id, payload),
   );
 }

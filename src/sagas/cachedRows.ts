@@ -68,9 +68,8 @@ function* updateEventLists({ payload }: PayloadAction<EventSummary>): SagaIterat
   yield call(runThunk, update);
 }
 
-function* updatePollLists({ payload }: PayloadAction<PollSummary>): SagaIterator {
-  const update = updateResponses(listPolls, (list) => updateRow(list, payload));
-  yield call(runThunk, update);
+export function buildPollListUpdate(poll: PollSummary) {
+  return updateResponses(listPolls, (list) => updateRow(list, poll));
 }
 
 function* updateAnnouncementLists({ payload }: PayloadAction<AnnouncementSummary>): SagaIterator {
@@ -89,7 +88,7 @@ export function buildReactionUpdate(threadId: string, postId: string, counts: Re
 /** A list that no screen shows is not refetched, and would contradict a newer detail offline. */
 export function* copyDetailsToLists(): SagaIterator {
   yield takeEvery(eventReceived, updateEventLists);
-  yield takeEvery(getPoll.matchFulfilled, updatePollLists);
+  yield takeEvery(getPoll.matchFulfilled, ({ payload }) => runThunk(buildPollListUpdate(payload)));
   yield takeEvery(getAnnouncement.matchFulfilled, updateAnnouncementLists);
   yield takeEvery(conversationApi.endpoints.setReaction.matchFulfilled, ({ meta, payload }) => {
     const { threadId, postId } = meta.arg.originalArgs;

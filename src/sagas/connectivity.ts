@@ -1,11 +1,12 @@
 import type { SagaIterator } from 'redux-saga';
-import { call, put, select, takeEvery, takeLeading, throttle } from 'redux-saga/effects';
+import { call, delay, put, select, takeEvery, takeLeading, throttle } from 'redux-saga/effects';
 import { accountApi } from '../api/account';
 import { baseApi, TAG_TYPES } from '../api/baseApi';
 import {
   appForegrounded,
   connectionRestored,
   networkChanged,
+  readRefusedAsBusy,
   selectIsOnline,
   selectIsServerReachable,
   serverLost,
@@ -15,6 +16,13 @@ import { runThunk, waitBeforeRetry } from './effects';
 
 /** When one route fails while others succeed, every refetch loses and reaches the server again. */
 const MIN_RECOVERY_INTERVAL_MS = 10_000;
+const MIN_OVERLOAD_DELAY_MS = 30_000;
+
+export const FULL_REFETCH_ACTION_TYPES = [
+  connectionRestored.type,
+  networkChanged.type,
+  appForegrounded.type,
+];
 
 function* probeUntilReachable(): SagaIterator {
   for (let attemptIndex = 0; !(yield select(selectIsServerReachable)); attemptIndex += 1) {
@@ -27,13 +35,16 @@ function* refetchOpenScreens(): SagaIterator {
   if (yield select(selectIsOnline)) yield put(baseApi.util.invalidateTags([...TAG_TYPES]));
 }
 
+function* refetchAfterOverload(): SagaIterator {
+  yield delay(MIN_OVERLOAD_DELAY_MS * (1 + Math.random()));
+  yield call(refetchOpenScreens);
+}
+
 export function* watchConnectivity(): SagaIterator {
   yield takeLeading(serverLost.type, probeUntilReachable);
   yield throttle(MIN_RECOVERY_INTERVAL_MS, serverReached.type, function* () {
     yield put(connectionRestored());
   });
-  yield takeEvery(
-    [connectionRestored.type, networkChanged.type, appForegrounded.type],
-    refetchOpenScreens,
-  );
+  yield takeEvery(FULL_REFETCH_ACTION_TYPES, refetchOpenScreens);
+  yield takeLeading(readRefusedAsBusy.type, refetchAfterOverload);
 }

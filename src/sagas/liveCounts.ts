@@ -1,11 +1,11 @@
-import type { Channel, SagaIterator } from 'redux-saga';
-import { all, call, flush, take } from 'redux-saga/effects';
+import type { SagaIterator } from 'redux-saga';
+import { call } from 'redux-saga/effects';
 import { announcementsApi } from '../api/announcements';
-import { baseApi } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { communitiesApi } from '../api/communities';
 import { dashboardApi } from '../api/dashboard';
 import { eventsApi } from '../api/events';
+import { notificationsApi } from '../api/notifications';
 import { flattenPages } from '../api/paging';
 import { pollsApi } from '../api/polls';
 import type {
@@ -19,6 +19,7 @@ import type {
   PollSummary,
   ReactionCountsEvent,
   RsvpCountsEvent,
+  UnreadCountEvent,
 } from '../api/schema';
 import { buildReactionUpdate } from './cachedRows';
 import { runThunk } from './effects';
@@ -28,12 +29,14 @@ export type CounterEvent =
   | MemberCountsEvent
   | PollCountsEvent
   | ReactionCountsEvent
-  | RsvpCountsEvent;
+  | RsvpCountsEvent
+  | UnreadCountEvent;
 
 const { getAnnouncement, listAnnouncements } = announcementsApi.endpoints;
 const { listCommunities } = communitiesApi.endpoints;
 const { getDashboard } = dashboardApi.endpoints;
 const { getEvent, listEvents } = eventsApi.endpoints;
+const { getUnreadCount } = notificationsApi.endpoints;
 const { getPoll, listPolls } = pollsApi.endpoints;
 
 function buildAnnouncementUpdates({ refId, counts }: AcknowledgementCountsEvent) {
@@ -89,6 +92,8 @@ function buildCacheUpdates(event: CounterEvent): ReturnType<typeof updateRespons
       return buildAnnouncementUpdates(event);
     case 'members.changed':
       return buildCommunityUpdates(event);
+    case 'notification.created':
+      return [updateResponses(getUnreadCount, (unread) => (unread.count = event.unreadCount))];
     case 'poll.updated':
       return buildPollUpdates(event);
     case 'reactions.changed':
@@ -102,12 +107,7 @@ function buildCacheUpdates(event: CounterEvent): ReturnType<typeof updateRespons
   }
 }
 
-/** Writes the counts of each event into every cached row of its item. */
-export function* applyCounterEvents(events: Channel<CounterEvent>): SagaIterator {
-  while (true) {
-    const batch: CounterEvent[] = [yield take(events), ...(yield flush(events))];
-    // A running query may have read older counts, and would overwrite these.
-    yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
-    for (const update of batch.flatMap(buildCacheUpdates)) yield call(runThunk, update);
-  }
+/** Writes the event's counts into every cached row of its item. */
+export function* applyCounterEvent(event: CounterEvent): SagaIterator {
+  for (const update of buildCacheUpdates(event)) yield call(runThunk, update);
 }

@@ -27,6 +27,7 @@ const TRANSIENT_FAILURE_CODES: FailureCode[] = [
   'offline',
   'internal_error',
   'rate_limited',
+  'service_unavailable',
   'unauthenticated',
 ];
 export const USER_ACTION_TYPES = [

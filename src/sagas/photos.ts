@@ -13,7 +13,7 @@ import {
   queuedPostEdited,
   selectNextQueuedPhoto,
 } from '../reducers/outbox';
-import { describeFailure, getFailureCode } from '../utils/errors';
+import { describeFailure, getFailureCode, isServerUnavailable } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
 import { runThunk, waitBeforeRetry } from './effects';
 import { USER_ACTION_TYPES } from './outbox';
@@ -26,7 +26,7 @@ function* uploadQueuedPhoto({ itemId, ...params }: QueuedPhoto): SagaIterator<bo
     yield put(queuedPhotoUploaded(params.id));
   } catch (error) {
     const failureCode = getFailureCode(error);
-    if (failureCode === 'offline') return false;
+    if (isServerUnavailable(failureCode)) return false;
     yield put(itemRefused({ id: itemId, failureCode }));
     showErrorToast(describeFailure(failureCode));
   } finally {

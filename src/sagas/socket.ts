@@ -1,32 +1,107 @@
-import { buffers, channel, eventChannel, type SagaIterator } from 'redux-saga';
-import { call, fork, put, race, select, take } from 'redux-saga/effects';
-import type { Adapters } from '../adapters/types';
+import { buffers, type Channel, channel, type SagaIterator } from 'redux-saga';
+import { call, fork, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import type { Adapters, SocketConnection } from '../adapters/types';
 import { accountApi } from '../api/account';
-import type { AuthenticationMessage } from '../api/schema';
+import { LIMITS } from '../api/limits';
+import type { AuthenticationMessage, SubscriptionMessage, Watch } from '../api/schema';
 import { appForegrounded, networkChanged, connectionRestored } from '../reducers/connectivity';
+import { languageChosen, selectLanguage } from '../reducers/preferences';
 import { selectToken, sessionExpired } from '../reducers/session';
-import { getFailureCode } from '../utils/errors';
+import {
+  selectWatches,
+  socketClosed,
+  socketReady,
+  watchAdded,
+  watchRemoved,
+} from '../reducers/socket';
+import { getFailureCode, isServerUnavailable } from '../utils/errors';
+import { FULL_REFETCH_ACTION_TYPES } from './connectivity';
 import { runThunk, waitBeforeRetry, waitForMutations } from './effects';
-import { processMessages, type SocketMessage } from './socketEvents';
+import { processMessages } from './socketEvents';
+import type { SocketMessage } from './staleTags';
 
 const SESSION_REVOKED_CLOSE_CODE = 1008;
+const SERVER_RESTART_CLOSE_CODE = 1012;
+
+type SocketSignal =
+  { kind: 'open' } | { kind: 'message'; message: SocketMessage } | { kind: 'close'; code: number };
+
+/** The state that outlasts a connection. */
+type SocketSession = {
+  messages: Channel<SocketMessage>;
+  attemptIndex: number;
+  /** Every event before this time has been received, or is covered by a refetch. */
+  syncTime: number;
+};
+
+function* buildSubscription(): SagaIterator<SubscriptionMessage> {
+  const watches: Watch[] = yield select(selectWatches);
+  return {
+    language: yield select(selectLanguage),
+    watches: watches.slice(-LIMITS.SubscriptionMessage.watches.maxItems),
+  };
+}
+
+function* sendMessages(connection: SocketConnection, { syncTime }: SocketSession): SagaIterator {
+  const authentication: AuthenticationMessage = {
+    token: yield select(selectToken),
+    dataAgeSeconds: (Date.now() - syncTime) / 1000,
+    ...(yield call(buildSubscription)),
+  };
+  connection.send(JSON.stringify(authentication));
+  while (true) {
+    // After an outage, the write makes a dead socket report its close, and keeps a healthy one.
+    yield take([watchAdded.type, watchRemoved.type, languageChosen.type, connectionRestored.type]);
+    connection.send(JSON.stringify(yield call(buildSubscription)));
+  }
+}
+
+/** Forwards the messages, and returns the close code. */
+function* receiveMessages(
+  signals: Channel<SocketSignal>,
+  session: SocketSession,
+): SagaIterator<number> {
+  let isReady = false;
+  while (true) {
+    const signal: Exclude<SocketSignal, { kind: 'open' }> = yield take(signals);
+    if (signal.kind === 'close') {
+      // With any other code, the socket may have been dead since its last message.
+      if (isReady && signal.code === SERVER_RESTART_CLOSE_CODE) session.syncTime = Date.now();
+      return signal.code;
+    }
+
+    if (signal.message.type === 'ready') {
+      isReady = true;
+      session.attemptIndex = 0;
+      yield put(socketReady());
+    }
+    if (isReady) session.syncTime = Date.now();
+    yield put(session.messages, signal.message);
+  }
+}
 
 /** Keeps one socket open, and returns its close code. */
 function* waitForSocketClose(
   { apiUrl, openSocket }: Adapters,
-  onMessage: (message: SocketMessage) => void,
+  session: SocketSession,
 ): SagaIterator<number> {
-  const authentication: AuthenticationMessage = { token: yield select(selectToken) };
-  const closeCodeChannel = eventChannel<number>((emit) =>
-    openSocket(`${apiUrl.replace(/^http/, 'ws')}/socket`, JSON.stringify(authentication), {
-      onMessage: (data) => onMessage(JSON.parse(data)),
-      onClose: emit,
-    }),
-  );
+  const signals = channel<SocketSignal>(buffers.expanding());
+  const connection = openSocket(`${apiUrl.replace(/^http/, 'ws')}/socket`, {
+    onOpen: () => signals.put({ kind: 'open' }),
+    onMessage: (data) => signals.put({ kind: 'message', message: JSON.parse(data) }),
+    onClose: (code) => signals.put({ kind: 'close', code }),
+  });
   try {
-    return yield take(closeCodeChannel);
+    const firstSignal: SocketSignal = yield take(signals);
+    if (firstSignal.kind === 'close') return firstSignal.code;
+    const [closeCode] = yield race([
+      call(receiveMessages, signals, session),
+      call(sendMessages, connection, session),
+    ]);
+    return closeCode;
   } finally {
-    closeCodeChannel.close();
+    connection.close();
+    yield put(socketClosed());
   }
 }
 
@@ -36,29 +111,30 @@ function* endRevokedSession(): SagaIterator {
   // Only a response tells whether the account is deleted, in which case sendRequest signs out.
   const request = accountApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true });
   const { error } = yield call(runThunk, request);
-  if (getFailureCode(error) !== 'offline') yield put(sessionExpired());
+  if (!isServerUnavailable(getFailureCode(error))) yield put(sessionExpired());
 }
 
 export function* maintainSocket(adapters: Adapters): SagaIterator {
-  const messages = channel<SocketMessage>(buffers.expanding());
-  yield fork(processMessages, messages);
-
-  let attemptIndex = 0;
-  function handleMessage(message: SocketMessage) {
-    attemptIndex = 0;
-    messages.put(message);
-  }
+  const session: SocketSession = {
+    messages: channel(buffers.expanding()),
+    attemptIndex: 0,
+    syncTime: Date.now(),
+  };
+  yield fork(processMessages, session.messages);
+  yield takeEvery(FULL_REFETCH_ACTION_TYPES, () => {
+    session.syncTime = Date.now();
+  });
 
   while (true) {
     const { closeCode, reconnectAction } = yield race({
-      closeCode: call(waitForSocketClose, adapters, handleMessage),
+      closeCode: call(waitForSocketClose, adapters, session),
       // After these, a socket can be dead without ever reporting it.
-      reconnectAction: take([appForegrounded.type, networkChanged.type, connectionRestored.type]),
+      reconnectAction: take([appForegrounded.type, networkChanged.type]),
     });
     if (closeCode === SESSION_REVOKED_CLOSE_CODE) yield call(endRevokedSession);
     if (!reconnectAction) {
-      yield call(waitBeforeRetry, attemptIndex);
-      attemptIndex += 1;
+      yield call(waitBeforeRetry, session.attemptIndex);
+      session.attemptIndex += 1;
     }
   }
 }

@@ -14,6 +14,10 @@ export function getFailureCode(error: unknown): FailureCode {
   return isApiFailure(error) ? error.failureCode : 'internal_error';
 }
 
+export function isServerUnavailable(failureCode: FailureCode): boolean {
+  return failureCode === 'offline' || failureCode === 'service_unavailable';
+}
+
 export function describeFailure(failureCode: FailureCode): string {
   // A newer server can send a code that this release does not know.
   return i18n.t([`errors.${failureCode}`, 'errors.internal_error']);

@@ -62,3 +62,38 @@ it('refetches at most once per 10 seconds when one route fails and another succe
 
   expect(listRequestBodies('get', '/dashboard')).toHaveLength(4);
 });
+
+describe('with a busy server', () => {
+  const BUSY_REPLY = [503, { code: 'service_unavailable' }, { 'retry-after': '2' }] as const;
+
+  it('loads the screen after Retry-After', async () => {
+    server.onGet('/announcements/water').replyOnce(...BUSY_REPLY);
+    server.onGet('/announcements/water').reply(200, buildAnnouncement());
+    await renderScreen('Announcement', { announcementId: 'water' });
+
+    await advanceTime(4100);
+
+    expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+  });
+
+  describe('after four refused attempts', () => {
+    beforeEach(async () => {
+      server.onGet('/announcements/water').reply(...BUSY_REPLY);
+      await renderScreen('Announcement', { announcementId: 'water' });
+      await advanceTime(13_000);
+    });
+
+    it('says that the server is busy, and not that the phone is offline', () => {
+      expect(screen.getByText('The server is busy. Please try again.')).toBeOnTheScreen();
+      expect(screen.queryByText(/^You're offline/)).toBeNull();
+    });
+
+    it('loads the screen within a minute', async () => {
+      server.onGet('/announcements/water').reply(200, buildAnnouncement());
+
+      await advanceTime(60_000);
+
+      expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+    });
+  });
+});

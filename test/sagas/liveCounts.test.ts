@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { PollCountsEvent, RsvpCountsEvent } from '../../src/api/schema';
-import type { SocketMessage } from '../../src/sagas/socketEvents';
+import type { SocketMessage } from '../../src/sagas/staleTags';
 import { buildAnnouncement } from '../builders/announcements';
 import { buildDashboard, buildPage } from '../builders/common';
 import { buildEvent } from '../builders/events';

@@ -1,9 +1,14 @@
 import type { SocketHandlers } from '../../src/adapters/types';
-import type { SocketMessage } from '../../src/sagas/socketEvents';
+import type { SocketMessage } from '../../src/sagas/staleTags';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
-type Connection = { url: string; firstMessage: string; handlers: SocketHandlers; isOpen: boolean };
+type Connection = {
+  url: string;
+  sentMessages: object[];
+  handlers: SocketHandlers;
+  isOpen: boolean;
+};
 
 /** Records each connection that the app opens, and emits scripted events on the open one. */
 export function createFakeSocket() {
@@ -12,11 +17,15 @@ export function createFakeSocket() {
 
   return {
     connections,
-    open(url: string, firstMessage: string, handlers: SocketHandlers) {
-      const connection = { url, firstMessage, handlers, isOpen: true };
+    open(url: string, handlers: SocketHandlers) {
+      const connection: Connection = { url, sentMessages: [], handlers, isOpen: true };
       connections.push(connection);
-      return () => {
-        connection.isOpen = false;
+      handlers.onOpen();
+      return {
+        send: (data: string) => connection.sentMessages.push(JSON.parse(data)),
+        close() {
+          connection.isOpen = false;
+        },
       };
     },
     emitMessage: (message: SocketMessage) =>

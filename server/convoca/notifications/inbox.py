@@ -27,10 +27,9 @@ from convoca.models.files import File
 from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
 from convoca.notifications.kinds import REF_TYPES_BY_KIND, get_category
-from convoca.notifications.schemas import NotificationResponse, UnreadCount
+from convoca.notifications.schemas import MAX_UNREAD_COUNT, NotificationResponse, UnreadCount
 from convoca.notifications.visibility import IS_BATCH, IS_VISIBLE, TARGET_TITLE
 
-MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=180)
 
 POST_AUTHOR_NAME = (
@@ -140,11 +139,16 @@ async def mark_post_notifications_read(
 
 async def mark_poll_notifications_read(
     session: AsyncSession, *, actor: Actor, poll_id: UUID
-) -> None:
+) -> int:
+    """Return the number of notifications that were unread."""
     # The current time would record when the actor cast a ballot, which may be anonymous.
-    await session.execute(
-        build_unread_update(actor).filter_by(ref_id=poll_id).values(read_at=Notification.created_at)
+    marked_ids = await session.scalars(
+        build_unread_update(actor)
+        .filter_by(ref_id=poll_id)
+        .values(read_at=Notification.created_at)
+        .returning(Notification.id)
     )
+    return len(marked_ids.all())
 
 
 async def mark_poll_reminders_read(

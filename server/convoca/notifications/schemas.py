@@ -13,6 +13,8 @@ from convoca.models.notifications import (
 )
 from convoca.notifications.kinds import RefType
 
+MAX_UNREAD_COUNT = 100
+
 
 class NotificationResponse(ResponseModel):
     id: UUID
@@ -32,7 +34,7 @@ class NotificationResponse(ResponseModel):
 
 
 class UnreadCount(ResponseModel):
-    count: int = Field(description="At most 100.")
+    count: int = Field(le=MAX_UNREAD_COUNT)
 
 
 class PreferenceResponse(ResponseModel):

@@ -17,7 +17,7 @@ from convoca.polls.ballot_changes import count_ballot_change
 from convoca.polls.ballot_storage import find_answer, save_answer
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, check_answer
 from convoca.polls.lifecycle import require_status
-from convoca.polls.schemas import BallotRequest, OwnBallot
+from convoca.polls.schemas import BallotReceipt, BallotRequest, OwnBallot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -96,10 +96,11 @@ async def save_ballot(
     actor: Actor,
     poll: Poll,
     request: BallotRequest,
-) -> None:
+) -> BallotReceipt:
     claim = await claim_ballot(session, match_voter(poll.id, actor.id, request.voter_id))
+    read_alert_count = 0
     if claim.is_first_ballot:
-        await mark_poll_notifications_read(session, actor=actor, poll_id=poll.id)
+        read_alert_count = await mark_poll_notifications_read(session, actor=actor, poll_id=poll.id)
     else:
         await count_ballot_change(session, poll.id, claim.voter_id)
 
@@ -109,6 +110,7 @@ async def save_ballot(
     # Without live results, an event for a changed ballot would reveal only the time of the change.
     if claim.is_first_ballot or poll.live_results:
         await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
+    return BallotReceipt(answer=request.answer, read_alert_count=read_alert_count)
 
 
 async def cast_ballot(
@@ -118,14 +120,13 @@ async def cast_ballot(
     actor: Actor,
     poll_id: UUID,
     request: BallotRequest,
-) -> OwnBallot:
+) -> BallotReceipt:
     poll, _ = await sync_and_get_poll(session, key_store, actor, poll_id)
     expected_revision = poll.revision if request.poll_revision is None else request.poll_revision
 
     poll, participation = await lock_and_reload_poll(session, actor, poll_id)
     check_ballot(poll, participation, request.answer, expected_revision=expected_revision)
-    await save_ballot(session, key_store, actor, poll, request)
-    return OwnBallot(answer=request.answer)
+    return await save_ballot(session, key_store, actor, poll, request)
 
 
 async def get_own_ballot(

@@ -28,6 +28,7 @@ from convoca.polls.own_voters import OwnVoter
 from convoca.polls.schemas import (
     AddendumCreate,
     BallotQuery,
+    BallotReceipt,
     BallotRequest,
     CommentPage,
     CommentQuery,
@@ -184,7 +185,7 @@ async def cast_ballot(
     actor: CurrentActor,
     poll_id: UUID,
     request: BallotRequest,
-) -> OwnBallot:
+) -> BallotReceipt:
     return await ballots.cast_ballot(
         session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
     )

@@ -151,6 +151,10 @@ class OwnBallot(ResponseModel):
     )
 
 
+class BallotReceipt(OwnBallot):
+    read_alert_count: int = Field(description="The voter's alerts that this ballot marked as read.")
+
+
 class NamedVote(ResponseModel):
     voter: UserSummary | None
     is_proxy: bool = Field(default=False, description="`voter` cast it for someone else.")

@@ -16,6 +16,7 @@ import { Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import type { CommunityTabProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useWatchedCounts } from '../../hooks/useWatchedCounts';
 import { joinDetails } from '../../i18n/joinDetails';
 import { getShare } from '../../utils/numbers';
 import { PollBadges, PollDeadline, usePollStatus } from './PollBadges';
@@ -64,6 +65,7 @@ export function PollListScreen({ community }: CommunityTabProps) {
   const navigation = useAppNavigation();
   const [phase, setPhase] = useState<PollPhase>('open');
   const query = useListPollsInfiniteQuery({ communityId: community.id, phase });
+  useWatchedCounts('poll.updated', community.id);
   const emptyMessage = community.canPublish ? t('polls.emptyOrganizer') : t('polls.emptyMember');
 
   return (

@@ -12,7 +12,7 @@ export function servePoll(poll: PollDetail, ownAnswer: OwnBallot['answer'] = nul
   server.onPut('/polls/repairs/ballot').reply(({ data }) => {
     const { answer } = JSON.parse(data);
     servePoll({ ...poll, hasVoted: true }, answer);
-    return [200, { answer }];
+    return [200, { answer, readAlertCount: 0 }];
   });
 }
 

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { useUnexpiredMute } from '../../../hooks/useActiveMute';
 import { useIsArchived } from '../../../hooks/useCommunities';
 import { usePinAction } from '../../../hooks/usePinAction';
+import { useWatchedCounts } from '../../../hooks/useWatchedCounts';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
 import { SubscriptionButton } from './SubscriptionButton';
@@ -23,6 +24,7 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const thread = useMemo(() => currentData && { ...currentData, mute }, [currentData, mute]);
   const isArchived = useIsArchived(thread?.communityId);
   const pinAction = usePinAction('thread', thread);
+  useWatchedCounts('reactions.changed', thread?.communityId);
   const title = t('contentTypes.thread');
 
   if (!thread) return <FallbackScreen title={title} query={query} />;

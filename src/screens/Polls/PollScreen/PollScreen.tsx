@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetOwnBallotQuery, useGetPollQuery } from '../../../api/polls';
+import { useGetOwnBallotQuery } from '../../../api/polls';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
+import { useLivePoll } from '../../../hooks/useLivePoll';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { BallotView } from './BallotView';
 import { OriginalToggleContext } from './OriginalToggleContext';
@@ -13,9 +14,12 @@ export function PollScreen({ route }: ScreenProps<'Poll'>) {
   const { t } = useTranslation();
   const { pollId } = route.params;
   const [isChangingVote, setIsChangingVote] = useState(false);
-  const query = useGetPollQuery(pollId);
+  const query = useLivePoll(pollId);
   const [poll, originalToggle] = useOriginalToggle(query.currentData);
-  const ballotQuery = useGetOwnBallotQuery(pollId, { skip: !poll?.hasVoted });
+  const ballotQuery = useGetOwnBallotQuery(pollId, {
+    skip: !poll?.hasVoted,
+    refetchOnMountOrArgChange: false,
+  });
   const ownAnswer = ballotQuery.currentData?.answer ?? null;
   useBallotDraftCleanup(poll);
 

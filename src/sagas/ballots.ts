@@ -1,0 +1,47 @@
+import type { SagaIterator } from 'redux-saga';
+import { call, put, select } from 'redux-saga/effects';
+import { baseApi, type Tag } from '../api/baseApi';
+import { updateResponses } from '../api/cacheUpdates';
+import { dashboardApi } from '../api/dashboard';
+import { LIMITS } from '../api/limits';
+import { notificationsApi } from '../api/notifications';
+import { flattenPages } from '../api/paging';
+import { pollsApi } from '../api/polls';
+import type { BallotReceipt, PollDetail } from '../api/schema';
+import { selectIsSocketReady } from '../reducers/socket';
+import { runThunk } from './effects';
+
+/** Above this, a voter waits a few seconds for the socket's results instead of causing a recount. */
+const MAX_RECOUNT_ELIGIBLE_COUNT = 200;
+
+const { getDashboard } = dashboardApi.endpoints;
+const { getUnreadCount } = notificationsApi.endpoints;
+const { getPoll, listPolls } = pollsApi.endpoints;
+
+const needsResultsRequest = (poll: PollDetail) =>
+  poll.liveResults && (poll.anonymous || poll.eligibleCount <= MAX_RECOUNT_ELIGIBLE_COUNT);
+
+/** Writes the effects of an accepted ballot into the cache, so that it needs no refetch. */
+export function* applyBallot(pollId: string, { readAlertCount }: BallotReceipt): SagaIterator {
+  const staleTags: Tag[] = ['Inbox', 'TaskCounts'];
+  const updates = [
+    updateResponses(getDashboard, (dashboard) => {
+      dashboard.polls = dashboard.polls.filter(({ id }) => id !== pollId);
+    }),
+    updateResponses(listPolls, (list) => {
+      const row = flattenPages(list).find(({ id }) => id === pollId);
+      if (row) row.hasVoted = true;
+    }),
+    updateResponses(getUnreadCount, (unread) => {
+      if (unread.count === LIMITS.UnreadCount.count.maximum) staleTags.push('Notifications');
+      else unread.count = Math.max(unread.count - readAlertCount, 0);
+    }),
+  ];
+  for (const update of updates) yield call(runThunk, update);
+
+  const { data: poll }: { data?: PollDetail } = yield select(getPoll.select(pollId));
+  if (!poll || needsResultsRequest(poll) || !(yield select(selectIsSocketReady))) {
+    staleTags.push({ type: 'Poll', id: pollId });
+  }
+  yield put(baseApi.util.invalidateTags(staleTags));
+}

@@ -1,0 +1,149 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationsApi } from '../../src/api/notifications';
+import type { PollChangeEvent, PollDetail } from '../../src/api/schema';
+import type { SocketMessage } from '../../src/sagas/staleTags';
+import { buildAnnouncement } from '../builders/announcements';
+import { buildClosedPoll, buildPluralityResults, buildPoll } from '../builders/polls';
+import { servePoll, submitBallot } from '../screens/Polls/renderPoll';
+import { server } from '../support/fakeServer';
+import { advanceTime, renderScreen } from '../support/renderApp';
+
+const SECRET_POLL = buildPoll({ anonymous: true, liveResults: false });
+const CLOSED_POLL = {
+  ...buildClosedPoll(buildPluralityResults()),
+  anonymous: true,
+  hasVoted: true,
+};
+
+let app: Awaited<ReturnType<typeof renderScreen>>;
+
+const listRequests = () => server.history.map(({ method, url }) => `${method} ${url}`);
+const getUnreadCount = () =>
+  notificationsApi.endpoints.getUnreadCount.select()(app.store.getState()).data?.count;
+
+function buildPollChange(poll: PollDetail | null, isAwaitingVote = false): PollChangeEvent {
+  return {
+    type: 'poll.status_changed',
+    communityId: 'elm',
+    refId: 'repairs',
+    poll,
+    isAwaitingVote,
+  };
+}
+
+async function emitMessage(message: SocketMessage) {
+  act(() => app.adapters.socket.emitMessage(message));
+  await advanceTime(1000);
+}
+
+async function pressText(text: string) {
+  await advanceTime(1000);
+  fireEvent.press(screen.getByText(text));
+  await advanceTime(1000);
+}
+
+async function voteInOpenedPoll(poll: PollDetail) {
+  await emitMessage(buildPollChange(poll, true));
+  await pressText(poll.question);
+  await pressText(poll.options[0]?.label ?? '');
+  await submitBallot();
+}
+
+beforeEach(async () => {
+  servePoll(SECRET_POLL);
+  app = await renderScreen('Tabs');
+  await emitMessage({ type: 'ready', isCurrent: true, refetchDelayMs: 0 });
+  server.resetHistory();
+});
+
+it('sends only the ballot from the opening of a poll to its result', async () => {
+  await voteInOpenedPoll(SECRET_POLL);
+
+  await emitMessage(buildPollChange(CLOSED_POLL));
+
+  expect(screen.getByText('Results')).toBeOnTheScreen();
+  expect(listRequests()).toEqual(['put /polls/repairs/ballot']);
+});
+
+it.each([
+  { eligibleCount: 48, expectedRequestCount: 2 },
+  { eligibleCount: 5000, expectedRequestCount: 1 },
+])(
+  'sends $expectedRequestCount requests for live results among $eligibleCount voters',
+  async ({ eligibleCount, expectedRequestCount }) => {
+    await voteInOpenedPoll(buildPoll({ anonymous: false, liveResults: true, eligibleCount }));
+
+    expect(listRequests()).toHaveLength(expectedRequestCount);
+  },
+);
+
+it('watches the turnout of the poll on the screen', async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+
+  await pressText(SECRET_POLL.question);
+
+  expect(app.adapters.socket.connections[0]?.sentMessages.at(-1)).toEqual({
+    language: 'en',
+    watches: [{ type: 'poll.updated', communityId: 'elm', refId: 'repairs' }],
+  });
+});
+
+it('fetches a received poll after a gap in the connection', async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+  act(() => app.adapters.socket.dropConnection());
+
+  await pressText(SECRET_POLL.question);
+
+  expect(listRequests()).toEqual(['get /polls/repairs']);
+});
+
+it('keeps a vote when an earlier change arrives after it', async () => {
+  await voteInOpenedPoll(SECRET_POLL);
+
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+
+  expect(screen.getByText('Change my vote')).toBeOnTheScreen();
+});
+
+it('removes a closed poll from Home', async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+
+  await emitMessage(buildPollChange(CLOSED_POLL));
+
+  expect(screen.queryByText(SECRET_POLL.question)).toBeNull();
+});
+
+it('sends no request for a poll in which the member cannot vote', async () => {
+  await emitMessage(buildPollChange(null));
+
+  expect(listRequests()).toEqual([]);
+});
+
+it('shows a new announcement on Home without a request', async () => {
+  const announcement = buildAnnouncement({ requiresAck: true, isSeen: false });
+
+  await emitMessage({
+    type: 'announcement.updated',
+    communityId: 'elm',
+    refId: 'water',
+    announcement,
+  });
+
+  expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+  expect(listRequests()).toEqual([]);
+});
+
+it('takes the unread count from an alert', async () => {
+  await emitMessage({ type: 'notification.created', refId: 'repairs', unreadCount: 3 });
+
+  expect([getUnreadCount(), listRequests()]).toEqual([3, []]);
+});
+
+it('subtracts the alerts that a ballot marks as read', async () => {
+  await emitMessage({ type: 'notification.created', refId: 'repairs', unreadCount: 3 });
+  server.onPut('/polls/repairs/ballot').reply(200, { answer: null, readAlertCount: 1 });
+
+  await voteInOpenedPoll(SECRET_POLL);
+
+  expect(getUnreadCount()).toBe(2);
+});
