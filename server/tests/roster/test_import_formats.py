@@ -128,3 +128,13 @@ async def test_file_at_the_row_limit_is_accepted(roster):
     response = await roster.upload_file("import-preview", "Name,Note\n" + ",vacant\n" * 20_000)
 
     assert response.status_code == 200
+
+
+async def test_second_surname_and_door_continue_the_previous_column(roster):
+    content = "Nombre;Primer apellido;Segundo apellido;Piso;Puerta\nAna;García;Ruiz;3;B"
+
+    preview = await roster.preview_file(content)
+
+    assert pick_fields(preview["entries"], "displayName", "household") == [
+        ("Ana García Ruiz", "3 B")
+    ]

@@ -10,6 +10,7 @@ from convoca.models.users import Language
 from convoca.roster.imports.schemas import ImportField
 
 MAX_TERM_LENGTH = 60
+CONTINUABLE_FIELDS = {ImportField.FIRST_NAME, ImportField.LAST_NAME, ImportField.HOUSEHOLD}
 PARENTHESIZED_TEXT = re.compile(r"\(.*?\)")
 WORD = re.compile(r"[^\W_]+")
 # Makes "Unit No." and "N° d'appartement" equal to "Unit" and "Appartement".
@@ -44,7 +45,7 @@ def get_term_ranks(key: str) -> dict[str, int]:
 
 
 def recognize_fields(headers: Mapping[int, str]) -> dict[int, ImportField]:
-    """Map column indexes to fields, with at most one column per field."""
+    """Map column indexes to fields. A field has one column, or two that are joined."""
     terms = {index: normalize_term(header) for index, header in headers.items()}
     indexes: dict[ImportField, int] = {}
     for field in ImportField:
@@ -59,7 +60,13 @@ def recognize_fields(headers: Mapping[int, str]) -> dict[int, ImportField]:
     elif ImportField.DISPLAY_NAME in indexes:
         indexes = {field: index for field, index in indexes.items() if field not in name_parts}
     # "Address" is the household, or the building if another column has the household.
-    return {index: field for field, index in reversed(indexes.items())}
+    fields = {index: field for field, index in reversed(indexes.items())}
+    # "Puerta" continues the column "Piso", which alone would make a whole floor one household.
+    return fields | {
+        index: fields[index - 1]
+        for index, term in terms.items()
+        if term in get_term_ranks("continuation") and fields.get(index - 1) in CONTINUABLE_FIELDS
+    }
 
 
 @lru_cache
