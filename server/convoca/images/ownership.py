@@ -6,11 +6,10 @@ from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.filters import select_tree_ids
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.images.deletion import delete_images
 from convoca.images.schemas import ImageSelection
-from convoca.models.communities import Community
 from convoca.models.images import Image, ImageUsage
 
 # Image.post_id or Image.announcement_id.
@@ -18,8 +17,7 @@ OwnerColumn = InstrumentedAttribute[UUID | None]
 
 
 def match_community_tree(community_id: UUID) -> ColumnElement[bool]:
-    root_id = select(Community.root_id).filter_by(id=community_id).correlate(None)
-    return Image.community_id.in_(select_subtree_ids(root_id.scalar_subquery()))
+    return Image.community_id.in_(select_tree_ids(community_id))
 
 
 def match_unused_uploads(uploader_id: UUID, community_id: UUID | None) -> ColumnElement[bool]:

@@ -18,6 +18,7 @@ from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
+from convoca.polls.kinds.registry import CONFIG_ADAPTER
 from convoca.polls.lifecycle import (
     cancel_locked_poll,
     close_locked_poll,
@@ -34,6 +35,7 @@ from convoca.polls.meeting_terms import (
     require_unrecorded_wording,
 )
 from convoca.polls.omitted_terms import restore_omitted_terms
+from convoca.polls.options import OptionContent
 from convoca.polls.reminders import choose_reminder_time
 from convoca.polls.schemas import OutcomeRequest, PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.polls.translations import (
@@ -54,8 +56,12 @@ class AgendaLink(NamedTuple):
 
 
 def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
-    current_terms = PollTerms.model_validate(poll, from_attributes=True)
-    return current_terms.model_dump() == terms.model_dump(include=set(PollTerms.model_fields))
+    # Not validated as PollTerms, because a stored poll can predate one of its rules.
+    stored_terms = {name: getattr(poll, name) for name in PollTerms.model_fields} | {
+        "options": [OptionContent.model_validate(option) for option in poll.options],
+        "config": CONFIG_ADAPTER.validate_python(poll.config),
+    }
+    return all(getattr(terms, name) == value for name, value in stored_terms.items())
 
 
 def require_same_voting_rights(poll: Poll, terms: PollTerms) -> None:
