@@ -21,7 +21,7 @@ export function SavedServerRow({ connection, isActive, onPress }: SavedServerRow
     {
       title: t('servers.removeTitle'),
       message: t('servers.removeMessage', { host }),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('servers.confirmRemove'),
     },
     () => registry.removeConnection(connection),
   );
