@@ -1,3 +1,4 @@
+import { agendaApi } from './agenda';
 import { announcementsApi } from './announcements';
 import type { QueryEndpoint } from './baseApi';
 import { communitiesApi } from './communities';
@@ -7,7 +8,9 @@ import { discussionsApi } from './discussions';
 import { eventsApi } from './events';
 import { filesApi } from './files';
 import { identityApi } from './identity';
+import { meetingsApi } from './meetings';
 import { membershipsApi } from './memberships';
+import { minutesApi } from './minutes';
 import { moderationApi } from './moderation';
 import { notificationsApi } from './notifications';
 import { flattenPages, type Page } from './paging';
@@ -54,8 +57,15 @@ const listFilterIds = (_data: unknown, filter: InCommunity) => [filter.community
 const listDetailIds = (detail: InCommunity) => [detail.communityId];
 const listRowIds = (data: { pages: Page<InCommunity>[] }) =>
   flattenPages(data).flatMap(listDetailIds);
-const listDashboardIds = ({ announcements, polls, events, files, threads }: Dashboard) =>
-  [...announcements, ...polls, ...events, ...files, ...threads].flatMap(listDetailIds);
+const listDashboardIds = ({
+  meetings = [],
+  announcements,
+  polls,
+  events,
+  files,
+  threads,
+}: Dashboard) =>
+  [...meetings, ...announcements, ...polls, ...events, ...files, ...threads].flatMap(listDetailIds);
 
 /** A declined applicant is alerted about a community that they never joined. */
 function listNotificationIds(data: { pages: Page<NotificationResponse>[] }): string[] {
@@ -107,6 +117,10 @@ export const OFFLINE_ENDPOINTS = [
   keepOffline(listEvents, listFilterIds),
   keepOffline(getEvent, listDetailIds),
   keepOffline(listAttendees, (_data, { id }, findParentIds) => findParentIds(getEvent, id)),
+  keepOffline(meetingsApi.endpoints.getMeeting, listDetailIds),
+  keepOffline(agendaApi.endpoints.getAgendaItem, listDetailIds),
+  keepOffline(minutesApi.endpoints.listMinutes, listArgumentIds),
+  keepOffline(minutesApi.endpoints.getMinutes, listDetailIds),
   keepOffline(filesApi.endpoints.getFileStore, listArgumentIds),
   keepOffline(filesApi.endpoints.listFiles, listFilterIds),
   keepOffline(filesApi.endpoints.getFile, listDetailIds),

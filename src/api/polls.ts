@@ -107,13 +107,15 @@ export const pollsApi = baseApi.injectEndpoints({
       // After a success, applyBallot updates the other cached responses.
       invalidatesTags: (_result, error, { id }) =>
         error ? [...getPollTags(id), 'Notifications'] : [],
-      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+      async onQueryStarted({ id, voterId }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);
         if (!response) return;
         const { updateQueryData, upsertQueryEntries } = pollsApi.util;
-        dispatch(
-          upsertQueryEntries([{ endpointName: 'getOwnBallot', arg: id, value: response.data }]),
-        );
+        if (!voterId) {
+          dispatch(
+            upsertQueryEntries([{ endpointName: 'getOwnBallot', arg: id, value: response.data }]),
+          );
+        }
         dispatch(updateQueryData('getPoll', id, (poll) => ({ ...poll, hasVoted: true })));
       },
     }),

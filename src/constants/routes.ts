@@ -8,6 +8,7 @@ export type CommunityTabName =
   'Announcements' | 'Polls' | 'Discussions' | 'Calendar' | 'Files' | 'Members';
 
 type InCommunity = { communityId: string };
+type InMeeting = { meetingId: string };
 
 export type ReportTarget = Pick<ReportCreate, 'communityId' | 'targetType' | 'targetId'>;
 
@@ -47,7 +48,11 @@ export type RootStackParams = {
   Recipients: { announcementId: string; acknowledged: boolean };
 
   Poll: { pollId: string };
-  PollEditor: InCommunity | { pollId: string } | { tiedPollId: string } | { sourcePollId: string };
+  PollEditor:
+    | (InCommunity & { agendaItemId?: string })
+    | { pollId: string }
+    | { tiedPollId: string }
+    | { sourcePollId: string };
   PollVoters: { pollId: string };
   PaperCount: { pollId: string };
   PollVotes: { pollId: string };
@@ -68,6 +73,21 @@ export type RootStackParams = {
     | { pollId: string; optionId: string };
   Attendees: { eventId: string };
   CalendarFeed: InCommunity;
+
+  Meeting: InMeeting & { code?: string };
+  MeetingRules: InMeeting | (InCommunity & { eventId: string });
+  AgendaItem: InMeeting & { itemId: string };
+  AgendaItemEditor: (InMeeting & InCommunity) | { itemId: string };
+  AmendmentEditor: { motionId: string };
+  ProxyHolder: InMeeting & InCommunity & { voterId: string };
+  SignedProxy: InMeeting & { voterId: string };
+  Chair: InMeeting;
+  ShowOfHands: InMeeting & { pollId: string };
+  NoteEditor: { itemId: string; noteId: string };
+  Minutes: InMeeting;
+  MinutesAttendees: InMeeting;
+  MinutesCorrection: InMeeting;
+  MinutesList: InCommunity;
 
   File: { fileId: string };
   Directory: InCommunity & { directoryId: string };

@@ -1,6 +1,12 @@
 import { createContext, useContext } from 'react';
 
-export type Confirmation = { title: string; message: string; confirmLabel: string };
+export type Confirmation = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to `danger`. */
+  variant?: 'danger' | 'filled';
+};
 
 export const ConfirmContext = createContext<(confirmation: Confirmation) => Promise<boolean>>(
   () => {

@@ -15,6 +15,8 @@ export function useOpenContent() {
         return pushScreen('Thread', { threadId: id });
       case 'event':
         return pushScreen('Event', { eventId: id });
+      case 'minutes':
+        return pushScreen('Minutes', { meetingId: id });
       case 'file':
         return pushScreen('File', { fileId: id });
     }

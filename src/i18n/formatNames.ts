@@ -9,6 +9,14 @@ export function formatUserName(user: NamedUser | null | undefined): string {
   return user.nameTag ? `${name} #${user.nameTag}` : name;
 }
 
+export function formatVoterName(voter: {
+  displayName: string | null;
+  household?: string | null;
+}): string {
+  const name = voter.displayName ?? i18n.t('members.deleted');
+  return voter.household ? `${name} (${voter.household})` : name;
+}
+
 /** Puts the parent's name before a name that another of `communities` has too. */
 export function formatCommunityName(
   { id, name, parentId }: CommunityResponse,

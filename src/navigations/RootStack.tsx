@@ -29,6 +29,20 @@ import { ThreadScreen } from '../screens/Discussions/ThreadScreen/ThreadScreen';
 import { ThreadTitleScreen } from '../screens/Discussions/ThreadTitleScreen';
 import { DirectoryScreen } from '../screens/Files/DirectoryScreen';
 import { FileScreen } from '../screens/Files/FileScreen';
+import { AgendaItemEditorScreen } from '../screens/Meetings/AgendaItemEditorScreen';
+import { AgendaItemScreen } from '../screens/Meetings/AgendaItemScreen';
+import { AmendmentEditorScreen } from '../screens/Meetings/AmendmentEditorScreen';
+import { ChairScreen } from '../screens/Meetings/ChairScreen/ChairScreen';
+import { MeetingRulesScreen } from '../screens/Meetings/MeetingRulesScreen';
+import { MeetingScreen } from '../screens/Meetings/MeetingScreen/MeetingScreen';
+import { MinutesAttendeesScreen } from '../screens/Meetings/MinutesAttendeesScreen';
+import { MinutesCorrectionScreen } from '../screens/Meetings/MinutesCorrectionScreen';
+import { MinutesListScreen } from '../screens/Meetings/MinutesListScreen';
+import { MinutesScreen } from '../screens/Meetings/MinutesScreen/MinutesScreen';
+import { NoteEditorScreen } from '../screens/Meetings/notes/NoteEditorScreen';
+import { ProxyHolderScreen } from '../screens/Meetings/ProxyHolderScreen';
+import { ShowOfHandsScreen } from '../screens/Meetings/ShowOfHandsScreen';
+import { SignedProxyScreen } from '../screens/Meetings/SignedProxyScreen';
 import { AddMembersScreen } from '../screens/Members/AddMembersScreen';
 import { InviteScreen } from '../screens/Members/InviteScreen';
 import { JoinRequestsScreen } from '../screens/Members/JoinRequestsScreen';
@@ -127,6 +141,20 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="Event" component={EventScreen} />
     <Stack.Screen name="Attendees" component={AttendeesScreen} />
     <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
+    <Stack.Screen name="Meeting" component={MeetingScreen} />
+    <Stack.Screen name="MeetingRules" component={MeetingRulesScreen} />
+    <Stack.Screen name="AgendaItem" component={AgendaItemScreen} />
+    <Stack.Screen name="AgendaItemEditor" component={AgendaItemEditorScreen} />
+    <Stack.Screen name="AmendmentEditor" component={AmendmentEditorScreen} />
+    <Stack.Screen name="ProxyHolder" component={ProxyHolderScreen} />
+    <Stack.Screen name="SignedProxy" component={SignedProxyScreen} />
+    <Stack.Screen name="Chair" component={ChairScreen} />
+    <Stack.Screen name="ShowOfHands" component={ShowOfHandsScreen} />
+    <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+    <Stack.Screen name="Minutes" component={MinutesScreen} />
+    <Stack.Screen name="MinutesAttendees" component={MinutesAttendeesScreen} />
+    <Stack.Screen name="MinutesCorrection" component={MinutesCorrectionScreen} />
+    <Stack.Screen name="MinutesList" component={MinutesListScreen} />
     <Stack.Screen name="File" component={FileScreen} />
     <Stack.Screen name="Directory" component={DirectoryScreen} />
     <Stack.Screen name="Moderation" component={ModerationScreen} />

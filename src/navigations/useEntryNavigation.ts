@@ -60,9 +60,11 @@ export function useEntryNavigation(): void {
   const openContent = useEffectEvent(useOpenContent());
   useEffect(() => {
     if (!contentLink) return;
-    openContent(contentLink.type, contentLink.id);
+    const { type, id, code } = contentLink;
+    if (type === 'meeting') navigation.navigate('Meeting', { meetingId: id, code });
+    else openContent(type, id);
     dispatch(contentLinkHandled());
-  }, [contentLink, dispatch]);
+  }, [contentLink, dispatch, navigation]);
 
   const handlePushTap = useEffectEvent((data: unknown) => {
     const { data: target } = PUSH_DATA_SCHEMA.safeParse(data);

@@ -11,6 +11,7 @@ import { pollsApi } from '../api/polls';
 import type {
   AcknowledgementCountsEvent,
   AnnouncementSummary,
+  AttendanceCountsEvent,
   CommunityResponse,
   EventSummary,
   MemberCountsEvent,
@@ -23,9 +24,11 @@ import type {
 } from '../api/schema';
 import { buildReactionUpdate } from './cachedRows';
 import { runThunk } from './effects';
+import { buildMeetingUpdate } from './meetings';
 
 export type CounterEvent =
   | AcknowledgementCountsEvent
+  | AttendanceCountsEvent
   | MemberCountsEvent
   | PollCountsEvent
   | ReactionCountsEvent
@@ -90,6 +93,8 @@ function buildCacheUpdates(event: CounterEvent): ReturnType<typeof updateRespons
   switch (event.type) {
     case 'acknowledgement.created':
       return buildAnnouncementUpdates(event);
+    case 'attendance.changed':
+      return [buildMeetingUpdate(event.refId, event.counts)];
     case 'members.changed':
       return buildCommunityUpdates(event);
     case 'notification.created':

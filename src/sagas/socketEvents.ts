@@ -6,6 +6,7 @@ import { receivedPollsOutdated } from '../reducers/socket';
 import { runThunk } from './effects';
 import { applyNewAnnouncement, applyPollChange } from './liveContent';
 import { applyCounterEvent } from './liveCounts';
+import { buildMeetingUpdate } from './meetings';
 import { getStaleTags, type SocketEvent, type SocketMessage } from './staleTags';
 
 const MIN_REFETCH_WINDOW_MS = 300;
@@ -42,6 +43,7 @@ function* applyEvent(event: SocketEvent): SagaIterator {
   if (changesPollWithoutCarryingIt(event)) yield put(receivedPollsOutdated());
   if ('poll' in event) yield call(applyPollChange, event);
   if ('announcement' in event) yield call(applyNewAnnouncement, event);
+  if ('agenda' in event) yield call(runThunk, buildMeetingUpdate(event.refId, event.agenda));
   if ('counts' in event || 'unreadCount' in event) yield call(applyCounterEvent, event);
 }
 

@@ -4,6 +4,7 @@ import { getThreadTags } from '../api/discussions';
 import { getEventTags } from '../api/events';
 import { getPollTags } from '../api/polls';
 import type {
+  AgendaEvent,
   NewAnnouncementEvent,
   PollChangeEvent,
   ReadyMessage,
@@ -13,7 +14,8 @@ import type {
 import type { CounterEvent } from './liveCounts';
 
 type RefetchEvent = RealtimeEvent & { type: Exclude<RealtimeEventType, CounterEvent['type']> };
-export type SocketEvent = RefetchEvent | CounterEvent | PollChangeEvent | NewAnnouncementEvent;
+export type SocketEvent =
+  RefetchEvent | CounterEvent | PollChangeEvent | NewAnnouncementEvent | AgendaEvent;
 export type SocketMessage = ReadyMessage | SocketEvent;
 
 function getPollChangeTags({ refId: id, poll, isAwaitingVote }: PollChangeEvent): Tag[] {

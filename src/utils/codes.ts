@@ -46,3 +46,7 @@ export function normalizeCode(text: string, kind: CodeKind): string {
     .replace(kind === 'digits' ? /\D/g : /[^A-Z0-9]/g, '')
     .slice(0, CODE_LENGTH);
 }
+
+export function groupCode(code: string): string {
+  return `${code.slice(0, 4)} ${code.slice(4)}`;
+}

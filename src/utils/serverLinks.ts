@@ -1,9 +1,14 @@
 import { convertDigitsToAscii } from './text';
 import { normalizeApiUrl, type UrlPolicy } from './urls';
 
-const CONTENT_TYPES = ['announcement', 'poll', 'event'] as const;
+const CONTENT_TYPES = ['announcement', 'poll', 'event', 'meeting'] as const;
 
-export type ContentTarget = { type: (typeof CONTENT_TYPES)[number]; id: string };
+export type ContentTarget = {
+  type: (typeof CONTENT_TYPES)[number];
+  id: string;
+  /** A meeting's check-in code. */
+  code?: string;
+};
 export type LinkTarget =
   { type: 'signIn'; email: string; code: string } | { type: 'join'; code: string } | ContentTarget;
 
@@ -26,7 +31,8 @@ function parseTarget(action: string, parameters: URLSearchParams): LinkTarget | 
   const email = parameters.get('email');
   if (action === 'sign-in' && code && email) return { type: 'signIn', email, code };
   if (action === 'join' && code) return { type: 'join', code };
-  return parseContentTarget(parameters.get('type'), parameters.get('id'));
+  const target = parseContentTarget(parameters.get('type'), parameters.get('id'));
+  return target?.type === 'meeting' && code ? { ...target, code } : target;
 }
 
 export function isAppLink(url: string): boolean {

@@ -12,6 +12,7 @@ import { GuardedTouchable } from './GuardedTouchable';
 const BUTTON_COLORS = {
   filled: { background: 'primary', content: 'onAccent' },
   tonal: { background: 'primaryContainer', content: 'primary' },
+  highlight: { background: 'highlight', content: 'brand' },
   danger: { background: 'redContainer', content: 'red' },
   text: { background: undefined, content: 'primary' },
   disabled: { background: 'neutralContainer', content: 'neutral' },

@@ -35,7 +35,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           <AppText variant="headline">{current.title}</AppText>
           <AppText color="neutral">{current.message}</AppText>
           <Button
-            variant="danger"
+            variant={current.variant ?? 'danger'}
             label={current.confirmLabel}
             onPress={() => closeWithAnswer(true)}
           />

@@ -22,8 +22,11 @@ import { DashboardSections } from './DashboardSections';
 import { SetupChecklists } from './SetupChecklists';
 import { useValueWhileFocused } from './useValueWhileFocused';
 
-function hasItems({ reviews, announcements, polls, events, files, threads }: Dashboard): boolean {
-  return [reviews, announcements, polls, events, files, threads].some((items) => items.length > 0);
+function hasItems(dashboard: Dashboard): boolean {
+  const { meetings = [], reviews, announcements, polls, events, files, threads } = dashboard;
+  return [meetings, reviews, announcements, polls, events, files, threads].some(
+    (items) => items.length > 0,
+  );
 }
 
 export function DashboardScreen() {

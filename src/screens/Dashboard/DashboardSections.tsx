@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementSummary, Dashboard } from '../../api/schema';
+import { MeetingCard } from '../../components/content/MeetingCard';
 import { RowGroup } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { SectionTitle } from '../../components/text/SectionTitle';
@@ -60,6 +61,11 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
 
   return (
     <>
+      {dashboard.meetings?.map((meeting) => (
+        <AnimatedItem key={meeting.id}>
+          <MeetingCard meeting={meeting} />
+        </AnimatedItem>
+      ))}
       <AppText variant="display">
         {taskCount > 0 ? t('dashboard.taskCount', { count: taskCount }) : t('dashboard.noTasks')}
       </AppText>

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { baseApi } from '../../api/baseApi';
 import { useReplaceInviteCodeMutation } from '../../api/communities';
 import { Button } from '../../components/buttons/Button';
 import { CommunityLoader } from '../../components/content/CommunityLoader';
+import { QrCode } from '../../components/graphics/QrCode';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
@@ -17,8 +17,6 @@ import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppDispatch } from '../../hooks/useStore';
-import { LIGHT_COLORS } from '../../theme/colors';
-import { RADIUS } from '../../theme/metrics';
 import { copyText } from '../../utils/clipboard';
 import { JoinRequestsLink } from './JoinRequestsLink';
 import { PosterButton } from './PosterButton';
@@ -60,18 +58,8 @@ function Invitation({ community }: CommunityTabProps) {
           <AppText variant="title" align="center">
             {community.name}
           </AppText>
-          <View
-            accessible
-            role="img"
-            aria-label={t('invites.qrCode')}
-            style={[styles.qrCode, isExpired && styles.expired]}
-          >
-            <QRCode
-              value={link}
-              size={184}
-              color={LIGHT_COLORS.brand}
-              backgroundColor={LIGHT_COLORS.surface}
-            />
+          <View style={isExpired && styles.expired}>
+            <QrCode value={link} label={t('invites.qrCode')} />
           </View>
           <AppText variant="display" color="primary" align="center" style={styles.code}>
             {groupedCode}
@@ -134,8 +122,6 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: 24 },
-  // Scanners need dark modules on a light background, also in dark mode.
-  qrCode: { padding: 16, borderRadius: RADIUS.card, backgroundColor: LIGHT_COLORS.surface },
   expired: { opacity: 0.2 },
   code: { letterSpacing: 3, writingDirection: 'ltr' },
 });

@@ -4,6 +4,7 @@ import type { CommunityResponse } from '../../api/schema';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useAction } from '../../hooks/useAction';
 import { formatShortDate } from '../../i18n/formatDates';
+import { groupCode } from '../../utils/codes';
 
 export function useInvitation({ name, language, inviteCode, inviteExpiresAt }: CommunityResponse) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function useInvitation({ name, language, inviteCode, inviteExpiresAt }: C
     link,
     isExpired,
     share,
-    groupedCode: `${code.slice(0, 4)} ${code.slice(4)}`,
+    groupedCode: groupCode(code),
     expiryLabel: isExpired
       ? t('invites.expired')
       : t('invites.validUntil', { date: formatShortDate(inviteExpiresAt) }),

@@ -8,6 +8,7 @@ import { formatDateTime, formatShortDate, formatTimeLeft } from '../../i18n/form
 import { joinDetails } from '../../i18n/joinDetails';
 import { isWithinNextDay } from '../../utils/dates';
 import { POLL_KINDS } from './kinds';
+import { describeCancellation } from './turnout';
 
 /** Offline, a stored poll counts as closed once its closing time has passed. */
 export function usePollStatus({ status, closesAt }: PollSummary): PollStatus {
@@ -25,14 +26,22 @@ export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: b
 
   switch (status) {
     case 'draft':
+      if (poll.meetingId) return <Caption>{t('meetingVotes.atMeeting')}</Caption>;
       return <Caption>{t('polls.opens', { date: formatDate(poll.opensAt) })}</Caption>;
     case 'cancelled':
-      return <Badge tone="red" label={t('polls.cancelled')} />;
+      return (
+        <Badge
+          tone="red"
+          label={poll.meetingId ? describeCancellation(poll) : t('polls.cancelled')}
+        />
+      );
     case 'counting':
       return <Badge tone="amber" icon="timer-sand" label={t('paperCount.status')} />;
     case 'closed':
       return <Caption>{t('polls.closedAt', { date: formatDate(poll.closesAt) })}</Caption>;
     case 'open':
+      if (poll.meetingId)
+        return <Badge tone="red" icon="access-point" label={t('meetingVotes.voting')} />;
       if (!isWithinNextDay(poll.closesAt)) return <Caption>{closesLabel}</Caption>;
       return (
         <Badge

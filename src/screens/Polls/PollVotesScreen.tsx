@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { flattenPages } from '../../api/paging';
 import { useGetPollQuery, useListNamedVotesInfiniteQuery } from '../../api/polls';
 import { PersonRow } from '../../components/content/PersonRow';
+import { Badge } from '../../components/graphics/Badge';
 import { Column } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -28,8 +29,11 @@ export function PollVotesScreen({ route }: ScreenProps<'PollVotes'>) {
         query={query}
         items={flattenPages(query.currentData)}
         getKey={(_vote, index) => String(index)}
-        renderItem={({ voter, answer }) => (
-          <PersonRow user={voter}>
+        renderItem={({ voter, answer, isProxy }) => (
+          <PersonRow
+            user={voter}
+            badge={isProxy && <Badge tone="blue" label={t('proxies.badge')} />}
+          >
             <Caption>{formatAnswer(poll, answer)}</Caption>
           </PersonRow>
         )}

@@ -11,6 +11,7 @@ import errors from './errors.json';
 import events from './events.json';
 import files from './files.json';
 import identity from './identity.json';
+import meetings from './meetings.json';
 import members from './members.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
@@ -40,6 +41,7 @@ export const en = {
   ...events,
   ...files,
   ...identity,
+  ...meetings,
   ...members,
   ...moderation,
   ...notifications,

@@ -48,6 +48,17 @@ export function EventMenu({ event }: { event: EventDetail }) {
             label: t('common.edit'),
             onPress: () => navigation.navigate('EventEditor', { eventId: event.id }),
           },
+          isEditable &&
+            !event.meeting &&
+            !event.hasEnded && {
+              icon: 'format-list-numbered',
+              label: t('meetings.add'),
+              onPress: () =>
+                navigation.navigate('MeetingRules', {
+                  eventId: event.id,
+                  communityId: event.communityId,
+                }),
+            },
           canPublish && {
             icon: 'content-duplicate',
             label: t('editors.duplicate'),

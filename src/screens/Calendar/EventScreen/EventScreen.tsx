@@ -22,6 +22,7 @@ import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
 import { EventHeader } from './EventHeader';
+import { MeetingLink } from './MeetingLink';
 import { PollLink } from './PollLink';
 import { RsvpSection } from './RsvpSection';
 
@@ -87,6 +88,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
             <Notice icon="history" tone="neutral" message={t('errors.event_ended')} />
           )}
           <EventFacts event={event} />
+          {event.meeting && <MeetingLink meeting={event.meeting} />}
           {event.description !== '' && (
             <FormattedText format={event.textFormat} selectable>
               {event.description}

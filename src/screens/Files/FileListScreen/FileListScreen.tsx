@@ -26,6 +26,7 @@ import { FileMenu } from '../FileMenu';
 import { ROOT_PATH } from '../paths';
 import { DirectoryHeading } from './DirectoryHeading';
 import { DirectoryRow } from './DirectoryRow';
+import { MinutesRow } from './MinutesRow';
 import { UploadButton } from './UploadButton';
 
 function FileRow({ file }: { file: FileMetadata }) {
@@ -68,6 +69,7 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
   );
   const mute = useActiveMute(community.id);
   const canUpload = community.canUpload && !mute;
+  const showsMinutes = !directory && Boolean(storeQuery.currentData?.minutesCount);
   const parent = directories.find(({ path }) => path === directory?.parentPath);
   const openParent = directory && (() => setDirectoryId(parent?.id));
   useHardwareBack(useIsFocused() ? openParent : undefined);
@@ -91,6 +93,7 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
         <QueryFallback query={storeQuery} skeleton="rows" />
       )}
       <RowGroup>
+        {showsMinutes && <MinutesRow communityId={community.id} />}
         {subdirectories.map((subdirectory) => (
           <DirectoryRow
             key={subdirectory.id}
@@ -114,7 +117,9 @@ export function FileListScreen({ community, initialDirectoryId }: FileListScreen
         renderItem={(file) => <FileRow file={file} />}
         header={header}
         empty={
-          !storeQuery.currentData || subdirectories.length + uploads.length > 0 ? null : (
+          !storeQuery.currentData ||
+          showsMinutes ||
+          subdirectories.length + uploads.length > 0 ? null : (
             <EmptyState
               icon="folder"
               tone="plum"

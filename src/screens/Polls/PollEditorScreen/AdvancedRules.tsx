@@ -37,6 +37,7 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
   const sizes = useGetElectorateSizesQuery(communityId).currentData;
   const { RuleFields, hasSeats, options } = getKindDefinition(kind).editor;
   const isOpen = poll?.status === 'open';
+  const isInMeeting = Boolean(getValues('agendaItemId'));
 
   return (
     <MoreOptions
@@ -58,11 +59,13 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
           inputMode="numeric"
         />
       )}
-      {!isOpen && <ElectorateField control={control} sizes={sizes} />}
-      <QuorumField
-        control={control}
-        eligibleCount={isOpen ? poll.eligibleCount : sizes?.[electorate]}
-      />
+      {!isOpen && !isInMeeting && <ElectorateField control={control} sizes={sizes} />}
+      {!isInMeeting && (
+        <QuorumField
+          control={control}
+          eligibleCount={isOpen ? poll.eligibleCount : sizes?.[electorate]}
+        />
+      )}
       {RuleFields && <RuleFields control={control} />}
       {!isOpen && (
         <RowGroup>
@@ -72,12 +75,14 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
             label={t('paperBallots.title')}
             hint={t('paperBallots.editorHint')}
           />
-          <FormSwitch
-            control={control}
-            name="opensLater"
-            label={t('pollEditor.opensLater')}
-            hint={t('pollEditor.opensLaterHint')}
-          />
+          {!isInMeeting && (
+            <FormSwitch
+              control={control}
+              name="opensLater"
+              label={t('pollEditor.opensLater')}
+              hint={t('pollEditor.opensLaterHint')}
+            />
+          )}
         </RowGroup>
       )}
       {opensLater && (

@@ -5,14 +5,18 @@ import { SelectField } from '../../../components/inputs/SelectField';
 import { Notice } from '../../../components/states/Notice';
 import type { PollFieldsProps } from '../editor/pollValues';
 
-type ElectorateFieldProps = PollFieldsProps & { sizes: ElectorateSizes | undefined };
+type SizesProps = { sizes: ElectorateSizes | undefined };
+type ElectorateSelectProps = SizesProps & {
+  value: Electorate;
+  hint?: string;
+  onChange(value: Electorate): void;
+};
 
 const ELECTORATES: Electorate[] = ['members', 'roster', 'households'];
 
 /** Renders nothing in a community without a roster. */
-export function ElectorateField({ control, sizes }: ElectorateFieldProps) {
+export function ElectorateSelect({ sizes, value, hint, onChange }: ElectorateSelectProps) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'electorate' }).field;
   const choices = ELECTORATES.filter(
     (electorate) => electorate === 'members' || electorate === value || sizes?.[electorate],
   ).map((electorate) => ({
@@ -27,7 +31,7 @@ export function ElectorateField({ control, sizes }: ElectorateFieldProps) {
       <SelectField
         icon="home-group"
         label={t('electorates.label')}
-        hint={t('electorates.hint')}
+        hint={hint}
         choices={choices}
         value={value}
         onChange={onChange}
@@ -36,5 +40,18 @@ export function ElectorateField({ control, sizes }: ElectorateFieldProps) {
         <Notice icon="alert-outline" tone="amber" message={t('electorates.empty')} />
       )}
     </>
+  );
+}
+
+export function ElectorateField({ control, sizes }: PollFieldsProps & SizesProps) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'electorate' }).field;
+  return (
+    <ElectorateSelect
+      sizes={sizes}
+      value={value}
+      hint={t('electorates.hint')}
+      onChange={onChange}
+    />
   );
 }

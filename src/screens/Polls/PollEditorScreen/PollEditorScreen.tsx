@@ -1,4 +1,6 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
+import { useGetMeetingQuery } from '../../../api/meetings';
 import { useGetPollQuery } from '../../../api/polls';
 import type { PollDetail } from '../../../api/schema';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
@@ -21,7 +23,8 @@ function CreateForm({ draftKey, defaultValues }: { draftKey: string; defaultValu
     draftKey,
     resource: usePollResource(),
     defaultValues,
-    onCreated: ({ id }) => replaceScreen(navigation, 'Poll', { pollId: id }),
+    onCreated: ({ id, meetingId }) =>
+      meetingId ? closeScreen(navigation) : replaceScreen(navigation, 'Poll', { pollId: id }),
   });
   return <SteppedForm form={form} />;
 }
@@ -58,11 +61,18 @@ function EditFormLoader({ pollId }: { pollId: string }) {
 function RunoffFormLoader({ tiedPollId }: { tiedPollId: string }) {
   const query = useGetPollQuery(tiedPollId);
   const poll = query.currentData;
+  const meetingQuery = useGetMeetingQuery(poll?.meetingId ?? skipToken);
+  const meeting = meetingQuery.currentData;
   if (!poll) return <FallbackScreen query={query} />;
+  if (poll.meetingId && !meeting) return <FallbackScreen query={meetingQuery} />;
+
+  // After its meeting, a runoff is an ordinary poll.
+  const agendaItemId =
+    meeting?.status === 'in_progress' ? poll.meetingVote?.agendaItemId : undefined;
   return (
     <CreateForm
       draftKey={`poll:${poll.communityId}:runoff:${poll.id}`}
-      defaultValues={buildRunoffValues(poll)}
+      defaultValues={{ ...buildRunoffValues(poll), agendaItemId }}
     />
   );
 }
@@ -84,8 +94,11 @@ export function PollEditorScreen({ route: { params } }: ScreenProps<'PollEditor'
   if ('pollId' in params) return <EditFormLoader {...params} />;
   if ('sourcePollId' in params) return <DuplicateFormLoader {...params} />;
   if ('tiedPollId' in params) return <RunoffFormLoader {...params} />;
-  const { communityId } = params;
+  const { communityId, agendaItemId } = params;
   return (
-    <CreateForm draftKey={`poll:${communityId}`} defaultValues={buildNewPollValues(communityId)} />
+    <CreateForm
+      draftKey={agendaItemId ? `poll:${communityId}:item:${agendaItemId}` : `poll:${communityId}`}
+      defaultValues={{ ...buildNewPollValues(communityId), agendaItemId }}
+    />
   );
 }

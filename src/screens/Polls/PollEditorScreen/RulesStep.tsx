@@ -18,6 +18,7 @@ export function RulesStep({ form, poll }: PollStepProps) {
     control,
     name: ['communityId', 'anonymous', 'liveResults', 'paperBallots'],
   });
+  const isInMeeting = Boolean(form.getValues('agendaItemId'));
 
   function setAnonymous(isAnonymous: boolean) {
     setValue('anonymous', isAnonymous);
@@ -26,7 +27,7 @@ export function RulesStep({ form, poll }: PollStepProps) {
 
   return (
     <>
-      {!poll && (
+      {!poll && !isInMeeting && (
         <FormScopeField
           control={control}
           name="communityId"
@@ -34,12 +35,16 @@ export function RulesStep({ form, poll }: PollStepProps) {
           requiredRole="organizer"
         />
       )}
-      <FormDateTimeField
-        control={control}
-        name="closesAt"
-        mode="datetime"
-        label={t('pollEditor.closesAt')}
-      />
+      {isInMeeting ? (
+        <Notice icon="gavel" tone="primary" message={t('meetingVotes.waitsForChair')} />
+      ) : (
+        <FormDateTimeField
+          control={control}
+          name="closesAt"
+          mode="datetime"
+          label={t('pollEditor.closesAt')}
+        />
+      )}
       {paperBallots ? (
         <Notice icon="incognito" tone="blue" message={t('paperBallots.editorNotice')} />
       ) : (

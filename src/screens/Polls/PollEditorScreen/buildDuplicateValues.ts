@@ -11,5 +11,5 @@ export function buildDuplicateValues(poll: PollDetail): PollValues {
     ...values.slots.map(({ startsAt }) => countWeeksUntilFuture(startsAt)),
   );
   const slots = values.slots.map((slot) => addWeeks(slot, weekCount));
-  return { ...values, slots, opensLater, opensAt, closesAt };
+  return { ...values, slots, opensLater, opensAt, closesAt, agendaItemId: undefined };
 }

@@ -25,6 +25,7 @@ export function convertToPollValues(shownPoll: PollDetail): PollValues {
     quorumPercent: String(poll.quorumPercent ?? ''),
     quorumCount: String(poll.quorumCount ?? ''),
     paperBallots: poll.paperBallots,
-    opensLater: poll.status === 'draft',
+    opensLater: poll.status === 'draft' && !poll.meetingId,
+    agendaItemId: poll.meetingVote?.agendaItemId,
   };
 }

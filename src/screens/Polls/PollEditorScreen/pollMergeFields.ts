@@ -55,6 +55,7 @@ export function buildPollMergeFields(): MergeFields<PollValues> {
   };
   return {
     communityId: null,
+    agendaItemId: null,
     question: { label: i18n.t('pollEditor.question'), formatValue: ({ question }) => question },
     description: formattedDescription,
     textFormat: formattedDescription,

@@ -25,7 +25,11 @@ export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) 
     quorum && findWholeNumberError(quorum, limits[values.quorumFieldName]),
   );
   addFieldError(context, ['opensAt'], opensInPast && i18n.t('pollEditor.opensInPast'));
-  addFieldError(context, ['closesAt'], !isScheduleValid && i18n.t('pollEditor.invalidSchedule'));
+  addFieldError(
+    context,
+    ['closesAt'],
+    !isScheduleValid && !values.agendaItemId && i18n.t('pollEditor.invalidSchedule'),
+  );
 
   const { editor } = getKindDefinition(values.kind);
   editor.options.checkOptions(values, context);

@@ -1,3 +1,4 @@
+import { useCreateItemPollMutation } from '../../../api/meetingVotes';
 import {
   useCreatePollMutation,
   useLazyGetPollQuery,
@@ -14,6 +15,7 @@ import { POLL_SCHEMA } from './pollSchema';
 export function usePollResource(): CreatableResource<PollValues, PollDetail> {
   const [getPoll] = useLazyGetPollQuery();
   const [createPoll] = useCreatePollMutation();
+  const [createItemPoll] = useCreateItemPollMutation();
   const [updatePoll] = useUpdatePollMutation();
   return {
     schema: POLL_SCHEMA,
@@ -21,8 +23,12 @@ export function usePollResource(): CreatableResource<PollValues, PollDetail> {
     buildValues: convertToPollValues,
     scopeName: 'communityId',
     fetchItem: (id) => getPoll(id).unwrap(),
-    createItem: (id, values) =>
-      createPoll({ id, communityId: values.communityId, ...buildPollContent(values) }).unwrap(),
+    createItem(id, values) {
+      const { communityId, agendaItemId: itemId } = values;
+      const request = { id, ...buildPollContent(values) };
+      if (itemId) return createItemPoll({ itemId, ...request }).unwrap();
+      return createPoll({ communityId, ...request }).unwrap();
+    },
     updateItem: ({ id, version }, values) =>
       updatePoll({ id, expectedVersion: version, ...buildPollContent(values) }).unwrap(),
   };

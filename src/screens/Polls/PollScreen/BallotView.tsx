@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showsTurnoutOnBallot, useCastBallotMutation } from '../../../api/polls';
 import type { PollDetail } from '../../../api/schema';
@@ -21,6 +22,10 @@ import { useBallotDraft } from './useBallotDraft';
 type BallotViewProps = {
   poll: PollDetail;
   ownAnswer: Answer | null;
+  /** The voter for whom the viewer casts this ballot by proxy. */
+  giverId?: string;
+  /** Says whose ballot this is. */
+  children?: ReactNode;
   onClose(): void;
 };
 
@@ -38,14 +43,14 @@ function PrivacyNotice({ poll }: { poll: PollDetail }) {
   return <Notice icon="incognito" tone="blue" message={t('ballots.anonymousNotice')} />;
 }
 
-export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
+export function BallotView({ poll, ownAnswer, giverId, onClose, children }: BallotViewProps) {
   const { t } = useTranslation();
-  const draft = useBallotDraft(poll, ownAnswer);
+  const draft = useBallotDraft(poll, ownAnswer, { isProxy: Boolean(giverId) });
   const [castBallot] = useCastBallotMutation();
   const { answer, errorMessage } = buildAnswer(poll, draft.values);
   const { ballot } = getKindDefinition(poll.kind);
 
-  useLeaveConfirmation(poll.anonymous && draft.isEdited, {
+  useLeaveConfirmation(!draft.isStored && draft.isEdited, {
     title: t('ballots.leaveTitle'),
     message: t('ballots.leaveMessage'),
     confirmLabel: t('ballots.leave'),
@@ -58,7 +63,12 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
 
   const submit = useAction(async () => {
     if (!answer) return;
-    await castBallot({ id: poll.id, answer, pollRevision: poll.revision }).unwrap();
+    await castBallot({
+      id: poll.id,
+      answer,
+      voterId: giverId,
+      pollRevision: poll.revision,
+    }).unwrap();
     showSuccessToast(t('ballots.recorded'));
     closeBallot();
   });
@@ -98,7 +108,7 @@ export function BallotView({ poll, ownAnswer, onClose }: BallotViewProps) {
   );
 
   return (
-    <PollLayout poll={poll} title={t('contentTypes.poll')} footer={footer}>
+    <PollLayout poll={poll} title={t('contentTypes.poll')} banner={children} footer={footer}>
       {draft.hasUnsentChange && (
         <Notice
           icon="pencil-outline"

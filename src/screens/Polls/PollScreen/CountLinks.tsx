@@ -19,7 +19,7 @@ export function CountLinks({ poll }: { poll: PollDetail }) {
   const navigation = useAppNavigation();
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const describedOptions = poll.options.filter(({ description }) => description);
-  const hasVisibleBallots = Boolean(poll.results?.ballotCount);
+  const hasVisibleBallots = Boolean(poll.results?.ballotCount) && !poll.meetingVote?.isShowOfHands;
   const method = describeMethod(poll);
 
   return (

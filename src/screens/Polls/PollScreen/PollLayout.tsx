@@ -17,15 +17,18 @@ import { formatSeatCount } from '../seats/seatCount';
 import { AddendumCard } from './AddendumCard';
 import { OriginalToggleContext } from './OriginalToggleContext';
 import { PollMenu } from './PollMenu';
+import { PreviousWording } from './PreviousWording';
 
 type PollLayoutProps = PropsWithChildren<{
   poll: PollDetail;
   title: string;
   footer?: ReactNode;
+  /** Shown above the question. */
+  banner?: ReactNode;
   onRefresh?(): unknown;
 }>;
 
-export function PollLayout({ poll, title, footer, onRefresh, children }: PollLayoutProps) {
+export function PollLayout({ poll, title, footer, banner, onRefresh, children }: PollLayoutProps) {
   const originalToggle = useContext(OriginalToggleContext);
   const communityLabel = useCommunityLabel(poll.communityId);
   return (
@@ -38,6 +41,7 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
       footer={footer}
     >
       <ScrollBody onRefresh={onRefresh}>
+        {banner}
         <Column gap={8}>
           <PollBadges poll={poll} kindDetail={formatSeatCount(poll.config)} />
           <UserText variant="headline">{poll.question}</UserText>
@@ -50,6 +54,7 @@ export function PollLayout({ poll, title, footer, onRefresh, children }: PollLay
         {poll.description !== '' && (
           <FormattedText format={poll.textFormat}>{poll.description}</FormattedText>
         )}
+        {poll.meetingVote && <PreviousWording meetingVote={poll.meetingVote} />}
         {poll.addenda.map((addendum) => (
           <AddendumCard key={addendum.id} addendum={addendum} />
         ))}

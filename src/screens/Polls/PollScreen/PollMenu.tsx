@@ -57,11 +57,12 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
       <MenuButton
         actions={[
           shareLink,
-          isEditable && {
-            icon: 'pencil-outline',
-            label: t('common.edit'),
-            onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
-          },
+          isEditable &&
+            (status === 'draft' || !poll.meetingId) && {
+              icon: 'pencil-outline',
+              label: t('common.edit'),
+              onPress: () => navigation.navigate('PollEditor', { pollId: poll.id }),
+            },
           isEditable &&
             hasBallots(poll) && {
               icon: 'note-plus-outline',

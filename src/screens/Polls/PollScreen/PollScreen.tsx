@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useListOwnVotersQuery } from '../../../api/meetingVotes';
 import { useGetOwnBallotQuery } from '../../../api/polls';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useLivePoll } from '../../../hooks/useLivePoll';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { BallotView } from './BallotView';
+import { HolderBallots } from './HolderBallots';
 import { OriginalToggleContext } from './OriginalToggleContext';
 import { StatusView } from './StatusView';
 import { useBallotDraftCleanup } from './useBallotDraft';
@@ -21,9 +23,22 @@ export function PollScreen({ route }: ScreenProps<'Poll'>) {
     refetchOnMountOrArgChange: false,
   });
   const ownAnswer = ballotQuery.currentData?.answer ?? null;
+  const mayHoldProxies = Boolean(poll?.canVote && poll.meetingVote?.proxyCount);
+  const votersQuery = useListOwnVotersQuery(pollId, { skip: !mayHoldProxies });
+  const voters = votersQuery.currentData;
   useBallotDraftCleanup(poll);
 
   if (!poll) return <FallbackScreen title={t('contentTypes.poll')} query={query} />;
+  if (mayHoldProxies && !voters) {
+    return <FallbackScreen title={t('contentTypes.poll')} query={votersQuery} />;
+  }
+  if (mayHoldProxies && voters?.some(({ hasProxy }) => hasProxy)) {
+    return (
+      <OriginalToggleContext value={originalToggle}>
+        <HolderBallots poll={poll} voters={voters} onRefresh={query.refetch} />
+      </OriginalToggleContext>
+    );
+  }
   if (poll.canVote && (!poll.hasVoted || isChangingVote)) {
     if (isChangingVote && !ballotQuery.currentData) {
       return <FallbackScreen title={t('contentTypes.poll')} query={ballotQuery} />;

@@ -15,6 +15,7 @@ import { formatOption } from '../pollOptions';
 import { findRunoff } from '../seats/runoff';
 import { CountLinks } from './CountLinks';
 import { EventLink } from './EventLink';
+import { MeetingRow } from './MeetingRow';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
@@ -37,8 +38,15 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
 
   switch (poll.status) {
     case 'draft':
-      return <Notice icon="clock-outline" tone="amber" message={t('polls.upcomingNotice')} />;
+      return (
+        <Notice
+          icon="clock-outline"
+          tone="amber"
+          message={t(poll.meetingId ? 'meetingVotes.waitsForChair' : 'polls.upcomingNotice')}
+        />
+      );
     case 'cancelled':
+      if (poll.meetingId && poll.eligibleCount === 0) return null;
       return (
         <Notice
           icon="cancel"
@@ -52,6 +60,15 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
     case 'counting':
       return <Notice icon="timer-sand" tone="amber" message={t('errors.poll_counting')} />;
     case 'closed':
+      if (poll.meetingVote?.isShowOfHands) {
+        return (
+          <Notice
+            icon="hand-back-right-outline"
+            tone="blue"
+            message={t('meetingVotes.showOfHands')}
+          />
+        );
+      }
       if (poll.hasVoted && !poll.endedEarly) return null;
       return (
         <Notice
@@ -121,6 +138,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
           onPress={() => navigation.navigate('PaperCount', { pollId: poll.id })}
         />
       )}
+      {poll.meetingId && <MeetingRow meetingId={poll.meetingId} />}
       {poll.eventId && <EventLink eventId={poll.eventId} />}
       {results && <ResultView poll={poll} results={results} ownAnswer={shownAnswer} />}
       {!results && !poll.hasVoted && (

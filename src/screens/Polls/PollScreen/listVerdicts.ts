@@ -21,7 +21,7 @@ export function listVerdicts(poll: PollDetail, results: PollResults): Verdict[] 
   const noQuorumVerdict: Verdict = {
     style: 'undecided',
     title: i18n.t('results.noQuorum'),
-    detail: i18n.t('results.noQuorumDetail'),
+    detail: i18n.t(poll.meetingId ? 'meetingVotes.noQuorumDetail' : 'results.noQuorumDetail'),
   };
   return verdict.style === 'summary' ? [noQuorumVerdict, verdict] : [noQuorumVerdict];
 }

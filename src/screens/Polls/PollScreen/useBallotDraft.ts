@@ -8,14 +8,19 @@ import type { Answer, BallotDraft } from '../ballots/ballotDraft';
 
 const getDraftKey = (pollId: string) => `ballot:${pollId}`;
 
-/** The draft of an anonymous ballot stays in component state, and so never reaches the disk. */
-export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
+/** The draft of an anonymous or proxy ballot stays in component state, and never reaches the disk. */
+export function useBallotDraft(
+  poll: PollDetail,
+  ownAnswer: Answer | null,
+  { isProxy }: { isProxy: boolean },
+) {
+  const isStored = !poll.anonymous && !isProxy;
   const terms = { revision: poll.revision, optionsKey: poll.options.map(({ id }) => id).join() };
   const initialDraft = { ...terms, values: convertToDraft(ownAnswer) };
   const storedDraft = useDraft(getDraftKey(poll.id), initialDraft);
   const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
   // A change that was never submitted must not pass for the recorded vote.
-  const draft = editedDraft ?? (poll.hasVoted ? initialDraft : storedDraft.values);
+  const draft = editedDraft ?? (poll.hasVoted || isProxy ? initialDraft : storedDraft.values);
   const isOutdated = draft.revision !== poll.revision;
   // A changed question gets new option ids, after which only the text still applies.
   const hasSameOptions = poll.options.length > 0 && draft.optionsKey === terms.optionsKey;
@@ -31,19 +36,21 @@ export function useBallotDraft(poll: PollDetail, ownAnswer: Answer | null) {
   function update(changes: Partial<BallotDraft>) {
     const newDraft = { ...terms, values: { ...values, ...changes } };
     setEditedDraft(newDraft);
-    if (!poll.anonymous) storedDraft.update(newDraft);
+    if (isStored) storedDraft.update(newDraft);
   }
 
   function clear() {
     setEditedDraft(undefined);
-    storedDraft.clear();
+    if (isStored) storedDraft.clear();
   }
 
   return {
     values,
     isOutdated,
     isEdited: differsFromInitial(values),
-    hasUnsentChange: poll.hasVoted && !editedDraft && differsFromInitial(storedDraft.values.values),
+    isStored,
+    hasUnsentChange:
+      isStored && poll.hasVoted && !editedDraft && differsFromInitial(storedDraft.values.values),
     update,
     clear,
     acceptRevision: () => update({}),

@@ -7,6 +7,8 @@ import { NEW_TEXT_VALUES, type TextValues } from '../../../utils/translationValu
 /** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
 export type PollValues = TextValues & {
   communityId: string;
+  /** Set for a meeting's poll, whose times, electorate and quorum come from the meeting. */
+  agendaItemId?: string;
   kind: PollKind;
   question: string;
   description: string;

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useChangeMeetingStatusMutation, useSetCurrentItemMutation } from '../../../api/meetings';
+import { useCloseVoteMutation, useOpenVoteMutation } from '../../../api/meetingVotes';
+import type { MeetingDetail } from '../../../api/schema';
+import { useConfirm } from '../../../context/ConfirmContext';
+import { useAction } from '../../../hooks/useAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { listVotes } from '../agenda';
+import type { NoteDraft } from '../notes/useNoteDraft';
+import { useQuorumCheck } from '../useQuorumCheck';
+
+export function useChairActions(meeting: MeetingDetail, noteDraft: NoteDraft) {
+  const { t } = useTranslation();
+  const holdVote = useQuorumCheck();
+  const [changeStatus] = useChangeMeetingStatusMutation();
+  const [setCurrentItem] = useSetCurrentItemMutation();
+  const [openVote] = useOpenVoteMutation();
+  const [closeVote] = useCloseVoteMutation();
+  const confirm = useConfirm();
+  const meetingId = meeting.id;
+  const hasUnopenedVotes = listVotes(meeting).some(({ status }) => status === 'draft');
+
+  return {
+    start: useConfirmedAction(
+      {
+        title: t('chair.startTitle'),
+        message: t('chair.startMessage'),
+        confirmLabel: t('chair.start'),
+        variant: 'filled',
+      },
+      () => changeStatus({ meetingId, action: 'start' }).unwrap(),
+    ),
+    move: useAction(async (itemId: string) => {
+      await noteDraft.saveNote();
+      await setCurrentItem({ meetingId, itemId }).unwrap();
+    }),
+    open: useAction((pollId: string) =>
+      holdVote((allowsNoQuorum) => openVote({ pollId, allowsNoQuorum }).unwrap()),
+    ),
+    close: useAction(async (pollId: string) => {
+      const isConfirmed = await confirm({
+        title: t('chair.closeTitle'),
+        message: t('chair.closeMessage'),
+        confirmLabel: t('chair.close'),
+        variant: 'filled',
+      });
+      if (isConfirmed) await closeVote(pollId).unwrap();
+    }),
+    end: useConfirmedAction(
+      {
+        title: t('chair.endTitle'),
+        message: hasUnopenedVotes ? t('chair.endUnopenedMessage') : t('chair.endMessage'),
+        confirmLabel: t('chair.end'),
+      },
+      async () => {
+        await noteDraft.saveNote();
+        await changeStatus({ meetingId, action: 'end' }).unwrap();
+      },
+    ),
+  };
+}
+
+export type ChairActions = ReturnType<typeof useChairActions>;

@@ -1,0 +1,67 @@
+import type { PollDetail } from '../../../api/schema';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Icon } from '../../../components/graphics/Icon';
+import { IconTile } from '../../../components/graphics/Tile';
+import { Column, Row } from '../../../components/layout/Flex';
+import { AppText, Caption } from '../../../components/text/AppText';
+import { UserText } from '../../../components/text/UserText';
+import type { TonedIcon } from '../../../constants/icons';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { getKindDefinition } from '../../Polls/kinds';
+import { listVerdicts } from '../../Polls/PollScreen/listVerdicts';
+import type { Verdict } from '../../Polls/results/verdicts';
+import { describeCancellation } from '../../Polls/turnout';
+import { describeVoteType } from '../agenda';
+
+const VERDICT_ICONS: Record<Verdict['style'], TonedIcon> = {
+  passed: { icon: 'check', tone: 'green' },
+  failed: { icon: 'close', tone: 'red' },
+  winner: { icon: 'trophy-outline', tone: 'primary' },
+  summary: { icon: 'chart-bar', tone: 'primary' },
+  undecided: { icon: 'minus', tone: 'neutral' },
+};
+
+function describeResult(poll: PollDetail): Verdict {
+  const { results } = poll;
+  const verdict = results && listVerdicts(poll, results)[0];
+  if (!results || !verdict) {
+    const title =
+      poll.status === 'counting' ? i18n.t('paperCount.status') : describeCancellation(poll);
+    return { style: 'undecided', title, detail: '' };
+  }
+  const rows =
+    results.ballotCount > 0 ? getKindDefinition(poll.kind).result.listRows(poll, results) : [];
+  const detail = joinDetails(
+    ...rows.map(({ label, valueText }) => `${label}: ${valueText}`),
+    poll.meetingVote?.isShowOfHands && i18n.t('meetingVotes.showOfHands'),
+  );
+  return { ...verdict, detail };
+}
+
+export function RecordedVote({ poll }: { poll: PollDetail }) {
+  const navigation = useAppNavigation();
+  const { style, title, detail } = describeResult(poll);
+  const voteType = describeVoteType({
+    kind: poll.kind,
+    motionId: poll.meetingVote?.motionId ?? null,
+    isAmended: Boolean(poll.meetingVote?.previousWording),
+  });
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Poll', { pollId: poll.id })}>
+      <Row>
+        <IconTile {...VERDICT_ICONS[style]} />
+        <Column gap={2} fill>
+          <AppText variant="label">
+            {style === 'winner' ? title : joinDetails(voteType, title)}
+          </AppText>
+          <UserText>{poll.question}</UserText>
+          {detail !== '' && <Caption>{detail}</Caption>}
+        </Column>
+        <Icon name="chevron-right" color="neutral" />
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  useGetAgendaItemQuery,
+  useLazyGetAgendaItemQuery,
+  useUpdateNoteMutation,
+} from '../../../api/agenda';
+import { LIMITS } from '../../../api/limits';
+import type { NoteResponse } from '../../../api/schema';
+import { EditorScreen } from '../../../components/forms/EditorScreen';
+import { FormTextField } from '../../../components/forms/FormFields';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { ErrorState } from '../../../components/states/ErrorState';
+import { FallbackScreen } from '../../../components/states/QueryFallback';
+import type { ScreenProps } from '../../../constants/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useEditForm } from '../../../hooks/useEditForm';
+import { closeScreen } from '../../../utils/navigation';
+import { buildTextSchema } from '../../../utils/validation';
+
+const SCHEMA = z.object({ text: buildTextSchema(LIMITS.NoteUpdate.text) });
+
+function NoteEditor({ note, communityId }: { note: NoteResponse; communityId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [getItem] = useLazyGetAgendaItemQuery();
+  const [updateNote] = useUpdateNoteMutation();
+  const form = useEditForm({
+    draftKey: `note:${communityId}:${note.id}`,
+    resource: {
+      schema: SCHEMA,
+      mergeFields: { text: { label: t('notes.name'), formatValue: ({ text }) => text } },
+      buildValues: ({ text }) => ({ text }),
+      async fetchItem(noteId) {
+        const { notes } = await getItem(note.itemId).unwrap();
+        return notes.find(({ id }) => id === noteId) ?? note;
+      },
+      updateItem: ({ id, version }, { text }) =>
+        updateNote({ id, expectedVersion: version, text }).unwrap(),
+    },
+    item: note,
+    onSaved: () => closeScreen(navigation),
+  });
+  return (
+    <EditorScreen title={t('notes.title')} submitLabel={t('common.save')} form={form}>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('notes.name')}
+        multiline
+        autoFocus
+      />
+    </EditorScreen>
+  );
+}
+
+export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>) {
+  const query = useGetAgendaItemQuery(params.itemId);
+  const item = query.currentData;
+  const note = item?.notes.find(({ id }) => id === params.noteId);
+
+  if (!item || (!note && query.isFetching)) return <FallbackScreen query={query} />;
+  if (note) return <NoteEditor note={note} communityId={item.communityId} />;
+  return (
+    <Screen header={<Header />}>
+      <ErrorState failureCode="not_found" onRetry={query.refetch} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { useCreateNoteMutation } from '../../../api/agenda';
+import type { MeetingDetail } from '../../../api/schema';
+import { useDraft } from '../../../hooks/useDraft';
+import { getFailureCode } from '../../../utils/errors';
+import { isBlankText } from '../../../utils/invisibleCharacters';
+
+/** An organizer's unsaved note. It stays with its item when another organizer moves the agenda on. */
+export function useNoteDraft({ id, communityId }: Pick<MeetingDetail, 'id' | 'communityId'>) {
+  const draft = useDraft(`note:${communityId}:${id}`, { id: '', itemId: '', text: '' });
+  const [createNote] = useCreateNoteMutation();
+  const { itemId, text } = draft.values;
+
+  function changeText(shownItemId: string, newText: string) {
+    if (newText === '') draft.clear();
+    else draft.update({ id: draft.values.id || randomUUID(), itemId: shownItemId, text: newText });
+  }
+
+  async function saveNote() {
+    if (isBlankText(text)) return;
+    try {
+      await createNote(draft.values).unwrap();
+    } catch (error) {
+      // Someone has edited the note of an earlier attempt, so this text becomes another one.
+      if (getFailureCode(error) === 'version_conflict') draft.update({ id: randomUUID() });
+      throw error;
+    }
+    draft.clear();
+  }
+
+  return { itemId, text, changeText, saveNote };
+}
+
+export type NoteDraft = ReturnType<typeof useNoteDraft>;
