@@ -160,6 +160,30 @@ describe('the editor', () => {
     });
   });
 
+  async function describeOptionAndGoBack(description: string) {
+    await openMoreOptions();
+    await pressControl('Describe the options');
+    await typeText('About Bo (optional)', description);
+    await pressControl('Back');
+  }
+
+  it('shows a statement only under More options', async () => {
+    await describeOptionAndGoBack('Treasurer');
+    expect(screen.queryByDisplayValue('Treasurer')).not.toBeOnTheScreen();
+
+    await pressControl('Next');
+
+    expect(await screen.findByDisplayValue('Treasurer')).toBeOnTheScreen();
+  });
+
+  it('shows a statement beside its option when it is too long to continue', async () => {
+    await describeOptionAndGoBack('a'.repeat(5000));
+
+    await pressControl('Next');
+
+    expect(await screen.findByText(/^Too long by/)).toBeOnTheScreen();
+  });
+
   it('refuses more seats than options', async () => {
     await openMoreOptions();
 

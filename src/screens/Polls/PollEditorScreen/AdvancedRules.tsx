@@ -24,7 +24,10 @@ const ADVANCED_FIELD_NAMES: (keyof PollValues)[] = [
 
 function hasAdvancedRules(values: PollValues): boolean {
   const defaultValues = buildNewPollValues(values.communityId);
-  return ADVANCED_FIELD_NAMES.some((name) => values[name] !== defaultValues[name]);
+  return (
+    ADVANCED_FIELD_NAMES.some((name) => values[name] !== defaultValues[name]) ||
+    values.options.some(({ description }) => description)
+  );
 }
 
 export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFormProps) {

@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../api/limits';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/forms/FormFields';
+import { findLengthError } from '../../../utils/validation';
 import type { PollFieldsProps } from './pollValues';
+
+export function findDescriptionError(description = ''): string | undefined {
+  return findLengthError(description, LIMITS.OptionContent.description);
+}
 
 export function OptionDescriptionField({ control, index }: PollFieldsProps & { index: number }) {
   const { t } = useTranslation();

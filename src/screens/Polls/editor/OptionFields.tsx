@@ -2,7 +2,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormFields';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
-import { OptionDescriptionField } from './OptionDescriptionFields';
+import { findDescriptionError, OptionDescriptionField } from './OptionDescriptionFields';
 import { OptionList } from './OptionList';
 import type { PollFieldsProps } from './pollValues';
 
@@ -21,7 +21,8 @@ export function OptionFields({ control }: PollFieldsProps) {
               name={`options.${index}.label`}
               label={label}
             />
-            {Boolean(fields[index]?.description) && (
+            {/* An invalid description blocks Next, so it must be correctable in this step. */}
+            {Boolean(findDescriptionError(fields[index]?.description)) && (
               <OptionDescriptionField control={control} index={index} />
             )}
           </>

@@ -5,7 +5,7 @@ import type { OptionContent, PollOption } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { buildComparisonKey } from '../../../utils/invisibleCharacters';
 import { addFieldError, findLengthError } from '../../../utils/validation';
-import { OptionDescriptionFields } from './OptionDescriptionFields';
+import { findDescriptionError, OptionDescriptionFields } from './OptionDescriptionFields';
 import { OptionFields } from './OptionFields';
 import type { PollFieldsProps, PollValues } from './pollValues';
 
@@ -42,11 +42,7 @@ export const LABEL_OPTIONS: OptionEditor = {
         findLengthError(label, { ...LIMITS.OptionContent.label, minLength: 1 }) ??
         findDuplicateError(labels, index);
       addFieldError(context, ['options', index, 'label'], errorMessage);
-      addFieldError(
-        context,
-        ['options', index, 'description'],
-        findLengthError(description, LIMITS.OptionContent.description),
-      );
+      addFieldError(context, ['options', index, 'description'], findDescriptionError(description));
     });
   },
   buildOptions: ({ options }) => options,
