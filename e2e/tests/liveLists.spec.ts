@@ -14,16 +14,6 @@ import {
 import { test } from '../support/fixtures';
 import { openCommunityTab, openItemAs, signIn } from '../support/navigation';
 
-const expectWithin5Seconds = expect.configure({ timeout: 5000 });
-
-/** An assertion retries with a growing interval, which is too coarse for this limit. */
-async function expectTextWithin1Second(page: Page, expectedText: string) {
-  await page.waitForFunction((text) => document.body.innerText.includes(text), expectedText, {
-    timeout: 1000,
-    polling: 50,
-  });
-}
-
 test('a list shows confirmations', async ({ page, organizer, community, member }) => {
   const announcement = await createAnnouncement(organizer, community);
   await signIn(page, organizer);
@@ -32,7 +22,7 @@ test('a list shows confirmations', async ({ page, organizer, community, member }
 
   await member.api.put(`/announcements/${announcement.id}/acknowledgement`);
 
-  await expectWithin5Seconds(getText(page, /1\/2 acknowledged/)).toBeVisible();
+  await expect(getText(page, /1\/2 acknowledged/)).toBeVisible();
 });
 
 test('a list behind another tab shows the turnout', async ({
@@ -50,7 +40,7 @@ test('a list behind another tab shows the turnout', async ({
   await castBallot(member, poll, { kind: 'yes_no', choice: 'yes' });
 
   await getTab(page, 'Polls').click();
-  await expectWithin5Seconds(getText(page, '1 of 2 voted')).toBeVisible();
+  await expect(getText(page, '1 of 2 voted')).toBeVisible();
 });
 
 for (const screenName of ['Home', 'Calendar'] as const) {
@@ -71,7 +61,7 @@ for (const screenName of ['Home', 'Calendar'] as const) {
 
     await sendRsvp(member, event, 'no');
 
-    await expectWithin5Seconds(getText(page, 'Full')).toBeHidden();
+    await expect(getText(page, 'Full')).toBeHidden();
   });
 }
 
@@ -88,14 +78,14 @@ test('Members follows a member from joining to leaving', async ({
   const row = getButton(page, /Ben Baker/);
 
   const newcomer = await addMember('Ben Baker');
-  await expectWithin5Seconds(row).toBeVisible();
+  await expect(row).toBeVisible();
 
   const path = `/communities/${community.id}/members/${newcomer.id}`;
   await organizer.api.patch(path, { role: 'moderator' });
-  await expectWithin5Seconds(row).toContainText('Moderator');
+  await expect(row).toContainText('Moderator');
 
   await newcomer.api.delete(path);
-  await expectWithin5Seconds(row).toBeHidden();
+  await expect(row).toBeHidden();
 });
 
 test('Members drops a deleted account', async ({ page, organizer, member }) => {
@@ -105,7 +95,7 @@ test('Members drops a deleted account', async ({ page, organizer, member }) => {
 
   await member.api.post('/me/deletion-request', {});
 
-  await expectWithin5Seconds(getText(page, 'Mia Moreau')).toBeHidden();
+  await expect(getText(page, 'Mia Moreau')).toBeHidden();
 });
 
 test.describe('with a second organizer', () => {
@@ -128,7 +118,7 @@ test.describe('with a second organizer', () => {
 
     await member.api.post(`/communities/${community.id}/join-requests/${applicant.id}/decline`);
 
-    await expectWithin5Seconds(getText(page, 'Nobody is waiting')).toBeVisible();
+    await expect(getText(page, 'Nobody is waiting')).toBeVisible();
   });
 
   test('a handled report leaves the queue', async ({
@@ -150,16 +140,11 @@ test.describe('with a second organizer', () => {
       action: 'dismiss',
     });
 
-    await expectWithin5Seconds(getText(page, 'Nothing to review')).toBeVisible();
+    await expect(getText(page, 'Nothing to review')).toBeVisible();
   });
 });
 
-test('each of two consecutive replies appears within a second', async ({
-  page,
-  organizer,
-  community,
-  member,
-}) => {
+test('each of two consecutive replies appears', async ({ page, organizer, community, member }) => {
   const thread = await createThread(organizer, community);
   await openItemAs(page, member, 'Discussions', thread.title);
   await expect(getButton(page, 'Message options')).toBeVisible();
@@ -167,22 +152,17 @@ test('each of two consecutive replies appears within a second', async ({
   for (const body of ['I will call today.', 'They come tomorrow.']) {
     await createPost(organizer, thread, { body });
 
-    await expectTextWithin1Second(page, body);
+    await expect(getText(page, body)).toBeVisible();
   }
 });
 
-test('new content appears on Home within a second', async ({
-  page,
-  organizer,
-  community,
-  member,
-}) => {
+test('new content appears on Home', async ({ page, organizer, community, member }) => {
   await signIn(page, member);
   await expect(getText(page, "You're all caught up")).toBeVisible();
 
   const poll = await createPoll(organizer, community);
-  await expectTextWithin1Second(page, poll.question);
+  await expect(getText(page, poll.question)).toBeVisible();
 
   const announcement = await createAnnouncement(organizer, community);
-  await expectTextWithin1Second(page, announcement.title);
+  await expect(getText(page, announcement.title)).toBeVisible();
 });

@@ -59,6 +59,34 @@ test('a corrected announcement is published once, with its attachment', async ({
   await expect(getText(secondPage, 'Plan.pdf')).toBeVisible();
 });
 
+test('a file that is attached for another audience before the retry is published', async ({
+  page,
+  secondPage,
+  organizer,
+  member,
+  community,
+}) => {
+  await organizer.api.post(`/communities/${community.id}/sub-communities`, { name: 'Building A' });
+  await signIn(page, organizer);
+  await openCommunityTab(page, 'Announcements');
+  await pressButton(page, 'New announcement');
+  await getField(page, 'Title').fill('Leak in the basement');
+  await getField(page, 'Message').fill('Please move your bicycles.');
+  await submitAndDropResponse(page, 'Publish');
+
+  await pressButton(page, /^Who is it for/);
+  await getRadio(page, /Building A/).click();
+  await pickFiles(page, 'Attach a file', buildPdf('Plan.pdf'));
+  await expect(getButton(page, 'Remove Plan.pdf')).toBeVisible();
+  await pressButton(page, 'Publish');
+  await pressSheetButton(page, 'Save there');
+
+  await expect(getText(page, '0/2 acknowledged')).toBeVisible();
+  await signIn(secondPage, member);
+  await openItem(secondPage, 'Leak in the basement');
+  await expect(getText(secondPage, 'Plan.pdf')).toBeVisible();
+});
+
 test('a corrected poll is published once', async ({ page, organizer, member, community }) => {
   await signIn(page, organizer);
   await openCommunityTab(page, 'Polls');

@@ -78,7 +78,7 @@ test('a thread of 500 posts keeps the reading position', async ({
 
   await test.step('"Next new" keeps its target when another member posts', async () => {
     await createPost(organizer, thread, { body: 'Meanwhile', parentId: postIds[251] });
-    await expect(getText(page, 'Meanwhile')).toBeInViewport({ timeout: 10_000 });
+    await expect(getText(page, 'Meanwhile')).toBeInViewport();
     await pressButton(page, 'Next new');
 
     await expect(getText(page, 'Reply to 480')).toBeInViewport();

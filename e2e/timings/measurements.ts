@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-const CACHE_WRITE_DELAY_MS = 4_000;
+import { waitUntilStored } from '../support/offline';
 
 /** Returns the milliseconds from a click on `control` to the first frame that shows `text`. */
 export async function timeClick(control: Locator, text: string): Promise<number> {
@@ -25,8 +24,8 @@ export async function timeRestart(page: Page, text: string): Promise<number> {
 }
 
 /** Leaves every later request unanswered, so that whatever appears came from the cache. */
-export async function stallApi(page: Page) {
-  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+export async function stallApi(page: Page, cachedText: string) {
+  await waitUntilStored(page, JSON.stringify(cachedText));
   await page.route('**', (route) =>
     route.request().resourceType() === 'xhr' ? undefined : route.continue(),
   );
@@ -38,7 +37,8 @@ export async function countMountedRows(page: Page, rows: Locator, screenCount: n
   await page.mouse.move(195, 500);
   for (let index = 0; index < screenCount; index += 1) {
     await page.mouse.wheel(0, 700);
-    await page.waitForTimeout(150);
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(null))));
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     rowCounts.push(await rows.count());
   }
   return Math.max(...rowCounts);

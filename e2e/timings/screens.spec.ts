@@ -37,7 +37,7 @@ async function timeScreen(
 ) {
   const firstVisitMs = await timeClick(await findControl(), text);
   const otherFigures = await measureExtraMetrics();
-  await stallApi(page);
+  await stallApi(page, text);
   await page.goto('/');
   const cachedMs = await timeClick(await findControl(), text);
   printMetrics({ firstVisitMs, cachedMs, ...otherFigures });
@@ -46,8 +46,9 @@ async function timeScreen(
 test('dashboard', async ({ page }) => {
   const { api } = await signInMember(page);
   const { polls } = await api.get<Dashboard>('/dashboard');
-  await stallApi(page);
-  printMetrics({ cachedStartMs: await timeRestart(page, polls[0]?.question ?? '') });
+  const question = polls[0]?.question ?? '';
+  await stallApi(page, question);
+  printMetrics({ cachedStartMs: await timeRestart(page, question) });
 });
 
 test('member directory', async ({ page }) => {
