@@ -53,7 +53,7 @@ export function DashboardEmptyState({
       {checklist ? (
         <SpreadRow>
           <AppText variant="headline">{t('dashboard.emptyTitle')}</AppText>
-          {checklist.hasMembers && inviteButton}
+          {inviteButton}
         </SpreadRow>
       ) : (
         <EmptyState
