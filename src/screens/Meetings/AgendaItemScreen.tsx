@@ -83,8 +83,9 @@ export function AgendaItemScreen({ route }: ScreenProps<'AgendaItem'>) {
   const item = query.currentData;
   const meeting = meetingQuery.currentData;
 
-  if (!item || !meeting)
+  if (!item || !meeting) {
     return <FallbackScreen title={t('agenda.title')} query={item ? meetingQuery : query} />;
+  }
   const index = meeting.items.findIndex(({ id }) => id === itemId);
   const summary = meeting.items[index];
   return (

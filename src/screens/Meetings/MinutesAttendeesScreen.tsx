@@ -15,6 +15,7 @@ import { describeProxy } from './proxies';
 
 function describeRole({ role, holderName }: RecordedAttendee): string | undefined {
   if (role === 'represented') return describeProxy({ status: 'accepted', holderName });
+  if (holderName) return i18n.t('minutes.partlyRepresented', { name: holderName });
   return role === 'non_voter' ? i18n.t('attendance.noVote') : undefined;
 }
 

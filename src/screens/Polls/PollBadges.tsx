@@ -40,8 +40,9 @@ export function PollDeadline({ poll, hasTime }: { poll: PollSummary; hasTime?: b
     case 'closed':
       return <Caption>{t('polls.closedAt', { date: formatDate(poll.closesAt) })}</Caption>;
     case 'open':
-      if (poll.meetingId)
+      if (poll.meetingId) {
         return <Badge tone="red" icon="access-point" label={t('meetingVotes.voting')} />;
+      }
       if (!isWithinNextDay(poll.closesAt)) return <Caption>{closesLabel}</Caption>;
       return (
         <Badge

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetAgendaItemQuery } from '../../../api/agenda';
+import { useSetPresenceMutation } from '../../../api/meetings';
 import type { AgendaItemSummary, MeetingDetail } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Card } from '../../../components/layout/Card';
@@ -10,6 +11,7 @@ import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import type { IconName } from '../../../constants/icons';
+import { useAction } from '../../../hooks/useAction';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { TOUCH_TARGET } from '../../../theme/metrics';
 import { getCurrentIndex } from '../agenda';
@@ -46,6 +48,25 @@ function MoveButton({ icon, target, onMove }: MoveButtonProps) {
   );
 }
 
+function OwnCheckInNotice({ meeting: { id, participation } }: { meeting: MeetingDetail }) {
+  const { t } = useTranslation();
+  const [setPresence] = useSetPresenceMutation();
+  const checkIn = useAction((voterId: string) =>
+    setPresence({ meetingId: id, voterId, isPresent: true }).unwrap(),
+  );
+
+  if (!participation || participation.isPresent) return null;
+  return (
+    <Notice
+      icon="account-alert-outline"
+      tone="amber"
+      message={t('chair.notCheckedIn')}
+      actionLabel={t('attendance.checkInSelf')}
+      onAction={() => checkIn.run(participation.voterId)}
+    />
+  );
+}
+
 export function CurrentItemPanel({ meeting, noteDraft, onMove }: CurrentItemPanelProps) {
   const { t } = useTranslation();
   const { items } = meeting;
@@ -69,6 +90,7 @@ export function CurrentItemPanel({ meeting, noteDraft, onMove }: CurrentItemPane
         </Column>
         <MoveButton icon="chevron-right" target={items[index + 1]} onMove={onMove} />
       </Row>
+      <OwnCheckInNotice meeting={meeting} />
       {meeting.quorumReached === false && (
         <Notice icon="alert-outline" tone="amber" message={t('meetingVotes.noQuorumMessage')} />
       )}

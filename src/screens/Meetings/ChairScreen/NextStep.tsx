@@ -6,18 +6,24 @@ import { canOpenVote, getCurrentIndex, listVotes } from '../agenda';
 import type { ChairActions } from './useChairActions';
 
 type NextStepProps = { meeting: MeetingDetail; actions: ChairActions };
-type Step = { label: string; hint?: string; isBusy: boolean; run(): void };
+type Step = { label: string; hint?: string; isBusy?: boolean; run(): void };
 
 function findNextStep({
   meeting,
-  actions: { start, close, open, move, end },
+  actions: { start, close, open, move, end, countPapers },
 }: NextStepProps): Step {
   if (meeting.status === 'planned') {
     return { ...start, label: i18n.t('chair.start'), hint: i18n.t('chair.startHint') };
   }
   const openVote = listVotes(meeting).find(({ status }) => status === 'open');
-  if (openVote)
-    return { ...close, label: i18n.t('chair.close'), run: () => close.run(openVote.id) };
+  if (openVote) {
+    return {
+      ...close,
+      label: i18n.t('chair.close'),
+      hint: openVote.question,
+      run: () => close.run(openVote.id),
+    };
+  }
 
   const index = getCurrentIndex(meeting);
   const votes = meeting.items[index]?.votes ?? [];
@@ -25,6 +31,14 @@ function findNextStep({
   if (nextVote) {
     const label = nextVote.motionId ? i18n.t('chair.openAmendment') : i18n.t('chair.open');
     return { ...open, label, hint: nextVote.question, run: () => open.run(nextVote.id) };
+  }
+
+  const uncountedAmendment = votes.find(
+    ({ motionId, status }) => motionId && status === 'counting',
+  );
+  if (uncountedAmendment) {
+    const { id, question } = uncountedAmendment;
+    return { label: i18n.t('paperCount.title'), hint: question, run: () => countPapers(id) };
   }
 
   const isCounting = votes.some(({ status }) => status === 'counting');

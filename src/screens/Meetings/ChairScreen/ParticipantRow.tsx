@@ -44,7 +44,7 @@ export function ParticipantRow({ meeting, person }: ParticipantRowProps) {
   const canGiveProxy = person.isVoter && meeting.maxProxiesPerHolder !== null;
 
   function renderStatus() {
-    if (person.isPresent)
+    if (person.isPresent) {
       return (
         <Badge
           tone={person.isVoter ? 'green' : 'neutral'}
@@ -52,6 +52,7 @@ export function ParticipantRow({ meeting, person }: ParticipantRowProps) {
           label={t('attendance.here')}
         />
       );
+    }
     if (person.isRepresented) return <Badge tone="blue" label={t('proxies.badge')} />;
     return (
       <Button

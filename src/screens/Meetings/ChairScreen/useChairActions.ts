@@ -4,6 +4,7 @@ import { useCloseVoteMutation, useOpenVoteMutation } from '../../../api/meetingV
 import type { MeetingDetail } from '../../../api/schema';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { listVotes } from '../agenda';
 import type { NoteDraft } from '../notes/useNoteDraft';
@@ -11,6 +12,7 @@ import { useQuorumCheck } from '../useQuorumCheck';
 
 export function useChairActions(meeting: MeetingDetail, noteDraft: NoteDraft) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const holdVote = useQuorumCheck();
   const [changeStatus] = useChangeMeetingStatusMutation();
   const [setCurrentItem] = useSetCurrentItemMutation();
@@ -46,6 +48,7 @@ export function useChairActions(meeting: MeetingDetail, noteDraft: NoteDraft) {
       });
       if (isConfirmed) await closeVote(pollId).unwrap();
     }),
+    countPapers: (pollId: string) => navigation.navigate('PaperCount', { pollId }),
     end: useConfirmedAction(
       {
         title: t('chair.endTitle'),

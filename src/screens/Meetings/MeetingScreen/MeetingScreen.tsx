@@ -39,10 +39,12 @@ function StatusNotice({ meeting }: { meeting: MeetingDetail }) {
     const message = status === 'ended' ? t('meetings.awaitingMinutes') : t('errors.meeting_ended');
     return <Notice icon="flag-checkered" tone="neutral" message={message} />;
   }
-  if (!participation)
+  if (!participation) {
     return <Notice icon="information-outline" tone="amber" message={t('errors.not_on_roster')} />;
-  if (!participation.isPresent)
+  }
+  if (!participation.isPresent) {
     return isCheckInTime(meeting) && <CheckInCard meetingId={meeting.id} />;
+  }
 
   const givers = heldProxies.filter(({ isRepresented }) => isRepresented);
   const sentences = [

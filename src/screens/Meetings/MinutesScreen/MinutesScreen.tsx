@@ -140,7 +140,7 @@ function MinutesView({ minutes, onRefresh }: { minutes: Minutes; onRefresh(): un
   );
 
   function renderNoteControl(itemId: string) {
-    if (itemId === (noteDraft.itemId || selectedItemId)) {
+    if (itemId === (noteDraft.itemId ?? selectedItemId)) {
       return <NoteComposer draft={noteDraft} itemId={itemId} label={t('notes.title')} />;
     }
     return <TextLink label={t('notes.add')} onPress={() => selectItem.run(itemId)} />;

@@ -1,15 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 import { useCreateNoteMutation } from '../../../api/agenda';
-import type { MeetingDetail } from '../../../api/schema';
+import type { MeetingDetail, Minutes } from '../../../api/schema';
 import { useDraft } from '../../../hooks/useDraft';
 import { getFailureCode } from '../../../utils/errors';
 import { isBlankText } from '../../../utils/invisibleCharacters';
 
 /** An organizer's unsaved note. It stays with its item when another organizer moves the agenda on. */
-export function useNoteDraft({ id, communityId }: Pick<MeetingDetail, 'id' | 'communityId'>) {
+export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes) {
   const draft = useDraft(`note:${communityId}:${id}`, { id: '', itemId: '', text: '' });
   const [createNote] = useCreateNoteMutation();
-  const { itemId, text } = draft.values;
+  const { text } = draft.values;
+  // A note whose item has been deleted moves to the last item.
+  const item = items.find((candidate) => candidate.id === draft.values.itemId) ?? items.at(-1);
+  const itemId = text === '' ? undefined : item?.id;
 
   function changeText(shownItemId: string, newText: string) {
     if (newText === '') draft.clear();
@@ -17,9 +20,9 @@ export function useNoteDraft({ id, communityId }: Pick<MeetingDetail, 'id' | 'co
   }
 
   async function saveNote() {
-    if (isBlankText(text)) return;
+    if (!itemId || isBlankText(text)) return;
     try {
-      await createNote(draft.values).unwrap();
+      await createNote({ ...draft.values, itemId }).unwrap();
     } catch (error) {
       // Someone has edited the note of an earlier attempt, so this text becomes another one.
       if (getFailureCode(error) === 'version_conflict') draft.update({ id: randomUUID() });
