@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -45,14 +45,27 @@ async def can_read_inline_image(
 
 
 async def can_read_profile_photo(session: AsyncSession, actor: Actor, image: Image) -> bool:
-    """The user's name is shown where they are or were a member, or have asked to join."""
-    relations = (
+    """A photo shows where its user is or was a member, or has asked to join.
+
+    Its URL names no community, so a hide in any of the actor's communities applies.
+    """
+    if image.uploader_id == actor.id:
+        return True
+    membership, join_request = (
         exists().where(
             model.user_id == image.uploader_id, match_ids(model.community_id, actor.community_ids)
         )
         for model in (Membership, JoinRequest)
     )
-    return image.uploader_id == actor.id or bool(await session.scalar(select(or_(*relations))))
+    unmoderated_ids = [
+        community_id
+        for community_id in actor.community_ids
+        if not can_see_hidden_content(actor, community_id, image.uploader_id)
+    ]
+    hide = membership.where(
+        Membership.is_hidden, match_ids(Membership.community_id, unmoderated_ids)
+    )
+    return bool(await session.scalar(select((membership | join_request) & ~hide)))
 
 
 def match_readable_event_cover(actor: Actor, image_id: UUID) -> ColumnElement[bool]:

@@ -31,3 +31,24 @@ async def test_deletion_request_erases_the_photo(factory, member, count_stored_f
     await factory.send_request("POST", "/me/deletion-request", member, json={})
 
     assert await count_stored_files() == 0
+
+
+async def test_hiding_a_member_hides_their_photo_from_other_members(
+    factory, community, member, moderator, photo, get_image_status
+):
+    viewers = [member, moderator, await factory.create_member(community)]
+
+    await factory.moderate_target(community, "hide", "user", member.id)
+
+    assert [await get_image_status(photo, viewer) for viewer in viewers] == [200, 200, 404]
+
+
+async def test_hide_leaves_the_photo_visible_outside_its_community(
+    factory, community, member, photo, get_image_status
+):
+    building = await factory.create_sub_community(community)
+    await factory.add_member(building, member)
+
+    await factory.moderate_target(building, "hide", "user", member.id)
+
+    assert await get_image_status(photo, await factory.create_member(community)) == 200
