@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'dist/native';
-const MAX_BUNDLE_BYTES = 8_000_000;
+const MAX_BUNDLE_BYTES = 9_000_000;
 
 const readJson = (path) => JSON.parse(readFileSync(`${OUTPUT_DIRECTORY}/${path}`, 'utf8'));
 

@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from dataclasses import replace
 from uuid import UUID
 
@@ -25,7 +26,7 @@ from convoca.polls.details import get_poll_record
 from convoca.polls.lifecycle import sync_community_polls
 from convoca.privacy.event_records import select_event_records
 from convoca.privacy.meeting_records import select_meeting_records
-from convoca.privacy.records import BALLOT_ANSWER, Sections, render_export
+from convoca.privacy.records import BALLOT_ANSWER, Sections, generate_export
 from convoca.privacy.roster_records import select_roster_records
 
 AUTHOR_NAME = User.display_name.label("author_name")
@@ -183,10 +184,10 @@ async def list_poll_records(
 
 async def export_community_records(
     session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, community_id: UUID
-) -> bytes:
+) -> AsyncIterator[bytes]:
     """Export a community, and those below it of which the organizer is a member."""
     require_role(actor, community_id, Role.ORGANIZER)
     community_ids = await list_joined_subtree_ids(session, actor, community_id)
     await sync_community_polls(session, key_store, community_ids)
     polls = await list_poll_records(session, actor, community_ids)
-    return await render_export(session, select_community_records(community_ids), polls=polls)
+    return generate_export(session, select_community_records(community_ids), polls=polls)

@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from uuid import UUID
 
 from sqlalchemy import case, select
@@ -18,7 +19,7 @@ from convoca.models.polls import Ballot, Poll, PollAddendum
 from convoca.models.roster import RosterEntry, RosterRejection
 from convoca.models.users import User
 from convoca.privacy.meeting_records import select_personal_meeting_records
-from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, render_export
+from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, generate_export
 from convoca.privacy.roster_records import select_roster_records
 from convoca.users.schemas import Profile
 
@@ -145,9 +146,9 @@ def select_personal_records(user_id: UUID) -> Sections:
     }
 
 
-async def export_personal_data(session: AsyncSession, *, user: User) -> bytes:
+async def export_personal_data(session: AsyncSession, *, user: User) -> AsyncIterator[bytes]:
     sections = {**select_personal_records(user.id), **select_published_records(user.id)}
-    return await render_export(
+    return generate_export(
         session,
         sections,
         profile=Profile.model_validate(user),

@@ -1,6 +1,6 @@
 """Turns SELECT statements into the JSON document of an export."""
 
-from collections.abc import Mapping
+from collections.abc import AsyncIterator, Mapping
 from typing import Any
 
 from pydantic import TypeAdapter
@@ -17,6 +17,9 @@ from convoca.polls.comment_targets import parse_and_redact_answer
 from convoca.polls.options import OPTIONS_ADAPTER
 
 EXPORT_FORMAT_VERSION = 1
+# The worker serves other requests between two batches.
+BATCH_ROW_COUNT = 200
+ROW_SEPARATOR = b",\n    "
 
 Sections = Mapping[str, Select[*tuple[Any, ...]]]
 
@@ -58,14 +61,28 @@ BALLOT_ANSWER = func.jsonb_build_array(Ballot.answer, HIDDEN_TEXTS, type_=Redact
 POLL_OPTIONS = type_coerce(Poll.options, ParsedJson(OPTIONS_ADAPTER))
 
 
-async def render_export(session: AsyncSession, sections: Sections, **other_fields: object) -> bytes:
-    document = {
-        "formatVersion": EXPORT_FORMAT_VERSION,
-        "exportedAt": get_current_time(),
-        **other_fields,
-    }
+async def generate_section(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+) -> AsyncIterator[bytes]:
+    """Yield the rows as a JSON array with one row per line, in batches."""
+    result = await session.stream(statement.execution_options(yield_per=BATCH_ROW_COUNT))
+    field_names = list(map(to_camel, result.keys()))
+    yield b"["
+    separator = b"\n    "
+    async for rows in result.partitions():
+        lines = [to_json(dict(zip(field_names, row, strict=True)), by_alias=True) for row in rows]
+        yield separator + ROW_SEPARATOR.join(lines)
+        separator = ROW_SEPARATOR
+    yield b"\n  ]"
+
+
+async def generate_export(
+    session: AsyncSession, sections: Sections, **other_fields: object
+) -> AsyncIterator[bytes]:
+    header = {"formatVersion": EXPORT_FORMAT_VERSION, "exportedAt": get_current_time()}
+    yield to_json(header | other_fields, indent=2, by_alias=True).removesuffix(b"\n}")
     for section_name, statement in sections.items():
-        result = await session.execute(statement)
-        field_names = list(map(to_camel, result.keys()))
-        document[section_name] = [dict(zip(field_names, row, strict=True)) for row in result]
-    return to_json(document, indent=2, by_alias=True)
+        yield b",\n  " + to_json(section_name) + b": "
+        async for chunk in generate_section(session, statement):
+            yield chunk
+    yield b"\n}"

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Response
 from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import CurrentActor, CurrentUser
 from convoca.core.database import DatabaseSession
-from convoca.core.downloads import build_download_response
+from convoca.core.downloads import spool_download_response
 from convoca.privacy import community_export, deletion, personal_export
 from convoca.privacy.schemas import DeletionPreview, DeletionRequest
 
@@ -28,15 +28,19 @@ async def request_deletion(
 
 @router.get("/me/export", response_class=Response)
 async def export_personal_data(session: DatabaseSession, user: CurrentUser) -> Response:
-    content = await personal_export.export_personal_data(session, user=user)
-    return build_download_response(content, file_name="my-data.json", media_type="application/json")
+    chunks = await personal_export.export_personal_data(session, user=user)
+    return await spool_download_response(
+        chunks, file_name="my-data.json", media_type="application/json"
+    )
 
 
 @router.get("/communities/{community_id}/export", response_class=Response)
 async def export_community_records(
     session: DatabaseSession, key_store: AppBallotKeyStore, actor: CurrentActor, community_id: UUID
 ) -> Response:
-    content = await community_export.export_community_records(
+    chunks = await community_export.export_community_records(
         session, key_store=key_store, actor=actor, community_id=community_id
     )
-    return build_download_response(content, file_name="records.json", media_type="application/json")
+    return await spool_download_response(
+        chunks, file_name="records.json", media_type="application/json"
+    )
