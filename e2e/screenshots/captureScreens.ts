@@ -8,6 +8,7 @@ import { fr } from '../../src/i18n/locales/fr';
 import { ru } from '../../src/i18n/locales/ru';
 import { getTab } from '../support/controls';
 import { openSignInLink } from '../support/navigation';
+import { trackPendingQueries, waitForStableScreen } from './screenStability';
 
 const VARIANTS = {
   light: { locale: 'en-US' },
@@ -34,6 +35,8 @@ const i18n = createInstance(
 );
 
 function createDriver(page: Page, t: TFunction, variantName: string) {
+  const pendingQueries = trackPendingQueries(page);
+
   /** Clicks the first control whose name contains `name`, inside the open sheet if there is one. */
   async function pressControl(
     name: string,
@@ -114,9 +117,10 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
     },
 
     async captureScreen(name: string, { isLoading = false } = {}) {
-      if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
-      // Lets secondary requests and list measurement finish.
-      await page.waitForTimeout(400);
+      // The queries of a loading state never get a response.
+      if (isLoading) pendingQueries.clear();
+      else await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await waitForStableScreen(page, pendingQueries);
       await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
     },
   };

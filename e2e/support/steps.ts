@@ -75,8 +75,11 @@ function getDragHandle(page: Page, optionLabel: string) {
 }
 
 export async function startDrag(page: Page, optionLabel: string) {
+  const arrow = getButton(page, `Move ${optionLabel} down`);
+  const getWidth = () => arrow.evaluate((element) => element.getBoundingClientRect().width);
   await getDragHandle(page, optionLabel).hover();
+  const initialWidth = await getWidth();
   await page.mouse.down();
-  // A drag starts after a press of 200 ms.
-  await page.waitForTimeout(1000);
+  // A long press starts the drag, which enlarges the row.
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth);
 }

@@ -1,0 +1,23 @@
+import { expect, type Page, type Request } from '@playwright/test';
+
+/** Returns a set that holds the page's GET requests to the API until they end. */
+export function trackPendingQueries(page: Page): Set<Request> {
+  const requests = new Set<Request>();
+  page.on('request', (request) => {
+    if (request.method() === 'GET' && request.resourceType() === 'xhr') requests.add(request);
+  });
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('framenavigated', () => requests.clear());
+  return requests;
+}
+
+/** Waits until no query is pending and two consecutive screenshots are equal. */
+export async function waitForStableScreen(page: Page, pendingQueries: Set<Request>) {
+  await expect(async () => {
+    expect(pendingQueries.size).toBe(0);
+    const firstImage = await page.screenshot({ animations: 'disabled' });
+    const secondImage = await page.screenshot({ animations: 'disabled' });
+    expect(secondImage.equals(firstImage)).toBe(true);
+  }).toPass({ intervals: [100], timeout: 20_000 });
+}
