@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { sendRequest } from '../../api/client';
 import { useConfirm } from '../../context/ConfirmContext';
 import { getFailureCode } from '../../utils/errors';
 

@@ -1,0 +1,116 @@
+import { act, screen } from '@testing-library/react-native';
+import type { MeetingDetail, OwnVoter } from '../../../src/api/schema';
+import { buildMeeting, buildMinutes, buildParticipant, buildVote } from '../../builders/meetings';
+import { buildPollOfKind } from '../../builders/polls';
+import { listRequestBodies, server } from '../../support/fakeServer';
+import { advanceTime, pressControl, renderScreen, typeText } from '../../support/renderApp';
+import { servePoll } from '../Polls/renderPoll';
+import { emitAgenda, serveMeeting } from './serveMeeting';
+
+const countMeetingRequests = () =>
+  server.history.get.filter(({ url }) => url === '/meetings/annual').length;
+
+function renderMeeting(meeting: MeetingDetail) {
+  serveMeeting(meeting);
+  return renderScreen('Meeting', { meetingId: 'annual' });
+}
+
+async function enterCode(code: string) {
+  await renderMeeting(buildMeeting({ participation: buildParticipant({ isPresent: false }) }));
+  await pressControl('Check in');
+  await typeText('Check-in code for the room', code);
+}
+
+it('follows the chair without a request', async () => {
+  const { adapters } = await renderMeeting(buildMeeting());
+  await advanceTime(1000);
+  const expectedRequestCount = countMeetingRequests();
+
+  await emitAgenda(adapters, buildMeeting({ currentItemId: 'board' }));
+
+  expect(screen.getByText('Now · Item 2 of 3')).toBeOnTheScreen();
+  expect(countMeetingRequests()).toBe(expectedRequestCount);
+});
+
+it('takes the quorum meter from the socket', async () => {
+  const { adapters } = await renderMeeting(buildMeeting());
+  await advanceTime(1000);
+  const counts = { ...buildMinutes().attendance, presentCount: 30, quorumReached: false };
+
+  act(() =>
+    adapters.socket.emitMessage({
+      type: 'attendance.changed',
+      communityId: 'elm',
+      refId: 'annual',
+      counts,
+    }),
+  );
+  await advanceTime(1000);
+
+  expect(screen.getByText('36 of 120 households')).toBeOnTheScreen();
+  expect(screen.getByText('No quorum')).toBeOnTheScreen();
+});
+
+it('checks in with the last digit of the code', async () => {
+  server.onPost('/meetings/annual/check-in').reply(200, buildMeeting());
+
+  await enterCode('4829 1377');
+
+  expect(screen.getByText('You are checked in.')).toBeOnTheScreen();
+});
+
+it('explains a wrong code', async () => {
+  server.onPost('/meetings/annual/check-in').reply(409, { code: 'wrong_check_in_code' });
+
+  await enterCode('11111111');
+
+  expect(screen.getByText(/isn't the code for this meeting/)).toBeOnTheScreen();
+});
+
+it('lets a holder cast each ballot separately', async () => {
+  const meetingVote = {
+    agendaItemId: 'roof',
+    motionId: null,
+    previousWording: null,
+    proxyCount: 1,
+    isShowOfHands: false,
+  };
+  const voters: OwnVoter[] = [
+    { id: 'ana', hasProxy: false, displayName: 'Ana', household: '4B', status: 'pending' },
+    { id: 'ruth', hasProxy: true, displayName: 'Ruth', household: '4C', status: 'pending' },
+  ];
+  servePoll(buildPollOfKind('yes_no', { meetingId: 'annual', meetingVote }));
+  server.onGet('/polls/repairs/own-voters').reply(200, voters);
+  await renderMeeting(
+    buildMeeting({}, [buildVote({ status: 'open', pendingVoterIds: [null, 'ruth'] })]),
+  );
+  await pressControl('Vote now · 2 ballots');
+
+  for (const [label, choice] of [
+    ['Your own vote', 'Yes'],
+    ['For Ruth (4C), by proxy', 'No'],
+  ] as const) {
+    expect(screen.getByText(label)).toBeOnTheScreen();
+    await pressControl(choice, 'radio');
+    await pressControl('Submit vote');
+  }
+  await pressControl('Go to the meeting');
+
+  const ballots = listRequestBodies('put', '/polls/repairs/ballot');
+  expect(ballots.map(({ voterId, answer }) => [voterId, answer.choice])).toEqual([
+    [undefined, 'yes'],
+    ['ruth', 'no'],
+  ]);
+  expect(screen.getByRole('button', { name: 'View the vote' })).toBeOnTheScreen();
+});
+
+it('repeats the id of a notice whose response was lost', async () => {
+  server.onPost('/meetings/annual/notice').reply(500, { code: 'internal_error' });
+  await renderMeeting(buildMeeting({ status: 'planned', currentItemId: null, canManage: true }));
+
+  for (const label of ['Send the notice', 'Send', 'Send the notice', 'Send'])
+    await pressControl(label);
+
+  const [first, second] = listRequestBodies('post', '/meetings/annual/notice');
+  expect(second.id).toBe(first.id);
+});
