@@ -38,8 +38,8 @@ const FORM_DRAFT_KEY_VERSION_1 =
 const FORMATTED_DRAFT_KEY = /^(announcement|event|poll):/;
 
 /**
- * Version 1 held every field, and not the values from which the user started. The new draft has no
- * `baseValues`, so a save asks about each field that differs from the server's.
+ * Version 1 held every field, and not the values from which the user started. Without
+ * `baseValues`, a save asks about each field that differs from the server's.
  */
 function migrateFormDraft(key: string, draft: FormDraftVersion1): object {
   const { requestId, attachments, initialAttachmentIds = [], ...otherValues } = draft;
@@ -56,7 +56,9 @@ function migrateFormDraft(key: string, draft: FormDraftVersion1): object {
   const hasPlainText = FORMATTED_DRAFT_KEY.test(key) && Boolean(draft.body ?? draft.description);
   const formatChanges = hasPlainText && { textFormat: 'plain' };
   const values = { ...otherValues, ...formatChanges, ...attachmentChanges, ...optionChanges };
-  return { requestId, values, baseValues: {}, sentValues: [values] };
+  // A published outcome is never empty, so an empty one on the server is not a conflict.
+  const baseValues = key.startsWith('outcome:') ? { text: '' } : {};
+  return { requestId, values, baseValues, sentValues: [values] };
 }
 
 function migrateDrafts(drafts: StoredStateVersion1['drafts']): StoredState['drafts'] {

@@ -54,6 +54,15 @@ describe('a state of version 1', () => {
     });
   });
 
+  it('bases an outcome draft on an empty text, so that a first outcome is no conflict', async () => {
+    const outcomeDrafts = { 'outcome:repairs': { text: 'We call the roofer.' } };
+    const json = JSON.stringify({ ...JSON.parse(VERSION_1_JSON), drafts: outcomeDrafts });
+
+    const { drafts } = await loadStoredJson(json);
+
+    expect(drafts['outcome:repairs']).toMatchObject({ baseValues: { text: '' } });
+  });
+
   it('keeps the outbox in order', async () => {
     const { outbox } = await loadStoredJson(VERSION_1_JSON);
 
