@@ -68,8 +68,6 @@ export function FormDateTimeField<Values extends FieldValues>({
 type ScopeFieldProps = {
   communityId: string;
   requiredRole: 'member' | 'organizer';
-  /** Explains why the current choice cannot change. */
-  lockReason?: string;
 };
 
 /** Chooses who receives new content, among the communities in the tree of `communityId`. */
@@ -78,7 +76,6 @@ export function FormScopeField<Values extends FieldValues>({
   name,
   communityId,
   requiredRole,
-  lockReason,
 }: FieldBinding<Values, string> & ScopeFieldProps) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name }).field;
@@ -88,7 +85,6 @@ export function FormScopeField<Values extends FieldValues>({
     .filter((community) =>
       requiredRole === 'organizer' ? community.canPublish : community.role !== null,
     )
-    .filter((community) => !lockReason || community.id === value)
     .map((community) => ({
       value: community.id,
       label: formatName(community),
@@ -98,7 +94,6 @@ export function FormScopeField<Values extends FieldValues>({
     <SelectField<string>
       icon="account-group-outline"
       label={t('common.audience')}
-      hint={lockReason}
       choices={choices}
       value={value}
       onChange={onChange}

@@ -32,7 +32,6 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
   });
   const publishLabel = usePublishLabel(control);
   const mayBeAcknowledged = announcement?.requiresAck || announcement?.hasAcknowledgedVersions;
-  const hasFiles = addedAttachments.length + uploader.uploads.length > 0;
 
   return (
     <EditorScreen
@@ -65,7 +64,6 @@ export function AnnouncementEditor({ form, announcement }: AnnouncementEditorPro
             name="communityId"
             communityId={communityId}
             requiredRole="organizer"
-            lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
           />
         )}
         <RowGroup>

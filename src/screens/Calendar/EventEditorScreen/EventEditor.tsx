@@ -79,7 +79,6 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
             name="communityId"
             communityId={communityId}
             requiredRole="organizer"
-            lockReason={hasFiles ? t('announcements.scopeLocked') : undefined}
           />
         )}
         <FormTextField
