@@ -25,17 +25,9 @@ function findLatestStoredList(responses: OfflineResponses, threadId: string) {
     .find((list) => list.threadId === threadId);
 }
 
-/** A stored list that lacks `postId` opens where it opened last. */
-function findOfflinePosition(
-  responses: OfflineResponses,
-  threadId: string,
-  postId: string | undefined,
-): ListPosition | undefined {
-  const list = findLatestStoredList(responses, threadId);
-  if (!list) return undefined;
-  const { pages } = POST_LIST_DATA.parse(list.data);
-  const hasPost = pages.some(({ items }) => items.some(({ id }) => id === postId));
-  return { fromPostId: list.fromPostId, postId: hasPost ? postId : list.fromPostId };
+function containsPost(data: unknown, postId: string | undefined): boolean {
+  const { pages } = POST_LIST_DATA.parse(data);
+  return pages.some(({ items }) => items.some(({ id }) => id === postId));
 }
 
 /** Opens the list at `initialPostId`, or offline at the part of the thread that the phone has. */
@@ -45,16 +37,17 @@ export function useInitialPosition(
   postCount: number,
 ): ListPosition {
   const { getState } = useAppStore();
-  // The root post, at the beginning, has the thread's id.
-  const postId = initialPostId === threadId ? undefined : initialPostId;
-  const fromPostId = postCount > POST_PAGE_SIZE ? postId : undefined;
-  const [offlinePosition] = useState(() =>
+  const [offlineList] = useState(() =>
     selectIsOnline(getState())
       ? undefined
-      : findOfflinePosition(selectOfflineResponses(getState()), threadId, postId),
+      : findLatestStoredList(selectOfflineResponses(getState()), threadId),
   );
-  return useMemo(
-    () => offlinePosition ?? { fromPostId, postId },
-    [offlinePosition, fromPostId, postId],
-  );
+  // The root post, at the beginning, has the thread's id.
+  const postId = initialPostId === threadId ? undefined : initialPostId;
+  const hasSeveralPages = postCount > POST_PAGE_SIZE;
+  return useMemo(() => {
+    if (!offlineList) return { fromPostId: hasSeveralPages ? postId : undefined, postId };
+    const { fromPostId, data } = offlineList;
+    return { fromPostId, postId: containsPost(data, postId) ? postId : fromPostId };
+  }, [offlineList, hasSeveralPages, postId]);
 }
