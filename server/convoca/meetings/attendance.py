@@ -87,20 +87,17 @@ async def check_out_person(
         givers = await list_givers(session, meeting, person)
         await record_attendance(session, meeting, only_people=[person, *givers])
     await save_participant(
-        session,
-        meeting,
-        person,
-        is_present=False,
-        presence_changed_at=None if is_undo else now,
-        household_id=None,
+        session, meeting, person, is_present=False, presence_changed_at=None if is_undo else now
     )
+    if not person.has_valid_proxy:
+        await save_participant(session, meeting, person, household_id=None)
     await publish_presence_change(session, meeting, await list_household(session, meeting, person))
 
 
 async def designate_household_voter(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, voter_id: UUID
 ) -> None:
-    """Check the person in, and give them their household's vote until they leave."""
+    """Check the person in as their household's voter, until they leave without a proxy."""
     meeting = await lock_meeting(session, actor, meeting_id, *ACTIVE_STATUSES)
     person = await get_person(session, meeting, voter_id)
     if person.household_id is None:

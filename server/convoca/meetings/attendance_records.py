@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from convoca.meetings.people import Person, select_people
+from convoca.meetings.people import Person, Selection, select_people
 from convoca.meetings.quorum import count_current_attendance, match_attendees
 from convoca.models.meetings import AttendanceRecord, AttendanceRole, Meeting, Participant
 from convoca.models.roster import RosterEntry
@@ -16,6 +16,27 @@ RECORD_SORT_KEYS = (
     func.coalesce(AttendanceRecord.display_name, ""),
     AttendanceRecord.participant_id,
 )
+
+
+async def merge_records(session: AsyncSession, rows: Selection) -> None:
+    """A record keeps its highest role (voter, represented, non-voter) and its first holder."""
+    statement = insert(AttendanceRecord).from_select(rows.selected_columns.keys(), rows)
+    new_record = statement.excluded
+    keeps_role = or_(
+        AttendanceRecord.role == AttendanceRole.VOTER, new_record.role == AttendanceRole.NON_VOTER
+    )
+    changes = {
+        "role": case((keeps_role, AttendanceRecord.role), else_=new_record.role),
+        "vote_key": case((keeps_role, AttendanceRecord.vote_key), else_=new_record.vote_key),
+        "holder_id": func.coalesce(AttendanceRecord.holder_id, new_record.holder_id),
+    }
+    await session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["participant_id"],
+            set_=changes,
+            where=AttendanceRecord.role != new_record.role,
+        )
+    )
 
 
 async def record_attendance(
@@ -40,16 +61,7 @@ async def record_attendance(
     if only_people is not None:
         rows = rows.where(people.c.voter_id.in_([person.voter_id for person in only_people]))
 
-    statement = insert(AttendanceRecord).from_select(rows.selected_columns.keys(), rows)
-    # Voting in person replaces an earlier record as represented or without a vote.
-    await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=["participant_id"],
-            set_={name: statement.excluded[name] for name in ("role", "vote_key", "holder_id")},
-            where=(statement.excluded.role == AttendanceRole.VOTER)
-            & (AttendanceRecord.role != AttendanceRole.VOTER),
-        )
-    )
+    await merge_records(session, rows)
     counts = await count_current_attendance(session, meeting)
     voter_count = counts.present_count + counts.proxy_count
     meeting.peak_voter_count = max(meeting.peak_voter_count, voter_count)
@@ -69,6 +81,7 @@ async def store_final_attendance(session: AsyncSession, meeting: Meeting) -> Non
     counts = result.one()
     meeting.present_count = counts.present_count
     meeting.proxy_count = counts.total - counts.present_count
+    meeting.eligible_count = max(meeting.eligible_count, counts.total)
 
 
 def select_recorded_attendees(
@@ -89,7 +102,7 @@ def select_recorded_attendees(
 
 
 async def erase_recorded_names(session: AsyncSession, user_id: UUID) -> None:
-    """Call it while the user's roster entries are still linked."""
+    """A record made before the account was linked is found only while it is still linked."""
     linked_participant_ids = (
         select(Participant.id).join(RosterEntry).where(RosterEntry.user_id == user_id)
     )
@@ -103,3 +116,4 @@ async def erase_recorded_names(session: AsyncSession, user_id: UUID) -> None:
         )
         .values(display_name=None)
     )
+    await session.execute(update(Meeting).filter_by(chair_id=user_id).values(chair_name=None))

@@ -21,7 +21,7 @@ from convoca.polls.access import build_poll_view, select_poll_views
 from convoca.polls.details import build_detail, list_addenda_by_poll_id
 from convoca.polls.schemas import Addendum, PollDetail
 from convoca.polls.snapshots import Snapshot, build_results
-from convoca.users.schemas import summarize_user
+from convoca.users.schemas import UserSummary, summarize_user
 
 
 async def list_recorded_polls(
@@ -86,6 +86,13 @@ async def list_corrections(session: AsyncSession, meeting_id: UUID) -> list[Adde
     ]
 
 
+async def find_chair(session: AsyncSession, meeting: Meeting) -> UserSummary | None:
+    chair = summarize_user(await session.get(User, meeting.chair_id)) if meeting.chair_id else None
+    if chair and meeting.chair_name:
+        chair.display_name = meeting.chair_name
+    return chair
+
+
 async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) -> Minutes:
     meeting = await get_content(session, actor, Meeting, meeting_id)
     if meeting.status is not MeetingStatus.FINAL:
@@ -94,7 +101,6 @@ async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) 
     assert meeting.started_at is not None
     assert meeting.ended_at is not None
 
-    chair = await session.get(User, meeting.chair_id) if meeting.chair_id else None
     return Minutes(
         id=meeting.id,
         community_id=meeting.community_id,
@@ -103,7 +109,7 @@ async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) 
         started_at=meeting.started_at,
         ended_at=meeting.ended_at,
         finalized_at=meeting.finalized_at,
-        chair=summarize_user(chair),
+        chair=await find_chair(session, meeting),
         electorate=meeting.electorate,
         quorum_count=meeting.quorum_count,
         attendance=await get_attendance_counts(session, meeting),

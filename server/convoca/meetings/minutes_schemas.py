@@ -40,4 +40,4 @@ class RecordedAttendee(ResponseModel):
     display_name: str | None = Field(description="Null after the account's deletion.")
     household: str | None
     role: AttendanceRole
-    holder_name: str | None
+    holder_name: str | None = Field(description="Also set if a voter was represented in part.")

@@ -94,6 +94,7 @@ def match_household_voters(meeting_id: UUID) -> ColumnElement[bool]:
             participant.meeting_id == meeting_id,
             participant.household_id.is_not(None),
             participant.household_id == entry.household_id,
+            participant.is_present | (participant.proxy_status != ProxyStatus.REQUESTED),
             entry.is_voting,
         )
     )
@@ -120,7 +121,7 @@ def select_entries(meeting_id: UUID, community_id: UUID, *, by_household: bool) 
     ).where(match_roster_scope(community_id))
 
 
-# Building this statement costs more than running it.
+# Building this statement costs more than running it. It depends only on the arguments.
 @lru_cache(maxsize=100)
 def build_people_subquery(meeting_id: UUID, community_id: UUID, electorate: Electorate) -> Subquery:
     if electorate is Electorate.MEMBERS:

@@ -27,6 +27,8 @@ def select_counted_voters(people: Subquery) -> VoterSelection:
     ).where(match_attendees(people), people.c.is_voter)
 
 
+# This caches the statement, never its result: every check-in runs it, and building it costs more.
+# `people` is compared by identity, and `select_people` reuses one per meeting and electorate.
 @lru_cache(maxsize=100)
 def select_attendance_counts(people: Subquery) -> Select[int, int, int, int]:
     voters = select_counted_voters(people).subquery()

@@ -62,6 +62,8 @@ class Meeting(Searchable, Versioned, Base):
         ForeignKey("agenda_items.id", ondelete="SET NULL", use_alter=True)
     )
     chair_id: Mapped[AttributedUserId]
+    # Copied when the minutes become final. Deleting the chair's account sets it to NULL.
+    chair_name: Mapped[str | None]
     started_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
     finalized_at: Mapped[datetime | None]
@@ -145,7 +147,7 @@ class Participant(Base):
     )
     is_present: Mapped[bool] = mapped_column(default=False)
     presence_changed_at: Mapped[datetime | None]
-    # The household for which this person votes while present, instead of its designated voter.
+    # The household for which this person votes, while present or by proxy, instead of its voter.
     household_id: Mapped[UUID | None]
     holder_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("meeting_participants.id", ondelete="SET NULL"), index=True
@@ -165,7 +167,7 @@ class AttendanceRecord(Base):
     role: Mapped[AttendanceRole]
     # Equal for people who shared one vote, as the members of a household do.
     vote_key: Mapped[UUID]
-    # The `participant_id` of the proxy holder, if `role` is represented.
+    # The `participant_id` of the first proxy holder, also if the person attended in part.
     holder_id: Mapped[UUID | None]
     # Deleting this account sets `display_name` to NULL.
     account_id: Mapped[AttributedUserId]

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.core.csv_text import render_csv
 from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.users import User
+from convoca.polls.ballot_storage import IS_PROXY_BALLOT
 from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
 from convoca.polls.kinds.definition import Cell
 from convoca.polls.kinds.registry import Answer, get_kind_definition
@@ -23,6 +24,11 @@ def build_header(poll: Poll) -> Sequence[Cell]:
     if get_kind_definition(poll.kind).has_option_comments:
         return ["voter", *columns, *(f"{label} (comment)" for label in labels)]
     return ["voter", *columns]
+
+
+def format_voter(caster_name: str | None, *, is_proxy: bool) -> str:
+    name = caster_name or ""
+    return f"{name} (proxy)".lstrip() if is_proxy else name
 
 
 def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
@@ -41,11 +47,17 @@ async def render_ballot_csv(session: AsyncSession, *, poll: Poll) -> str:
 
     hidden_texts = await list_hidden_texts(session, poll)
     ballots = await session.execute(
-        select(Ballot.answer, User.display_name).outerjoin(User).where(Ballot.poll_id == poll.id)
+        select(Ballot.answer, User.display_name, IS_PROXY_BALLOT)
+        .outerjoin_from(Ballot, User)
+        .where(Ballot.poll_id == poll.id)
     )
     rows = [
-        build_row(poll, parse_and_redact_answer(answer, hidden_texts), voter_name or "")
-        for answer, voter_name in ballots
+        build_row(
+            poll,
+            parse_and_redact_answer(answer, hidden_texts),
+            format_voter(caster_name, is_proxy=is_proxy),
+        )
+        for answer, caster_name, is_proxy in ballots
     ]
     rows.sort(key=lambda row: [str(cell) for cell in row])
     return render_csv([build_header(poll), *rows])

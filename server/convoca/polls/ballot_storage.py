@@ -4,7 +4,7 @@ from random import SystemRandom
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import ColumnElement, Text, cast, delete, func, select
+from sqlalchemy import ColumnElement, Text, cast, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +17,11 @@ from convoca.polls.ballot_keys import create_or_get_key, get_key
 
 # Limits memory use: a padded answer with comments can have 60 kB.
 DECRYPTION_BATCH_SIZE = 500
+
+# A named ballot carries its caster's name, so without this mark a holder seems to vote twice.
+IS_PROXY_BALLOT = (
+    exists().where(EligibleVoter.id == Ballot.voter_id, EligibleVoter.has_proxy).label("is_proxy")
+)
 
 
 async def save_answer(

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, insert, literal, or_, select
+from sqlalchemy import Select, exists, func, insert, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -74,6 +74,17 @@ async def get_electorate_sizes(
     )
 
 
+async def has_other_voter(session: AsyncSession, poll: Poll, entry: RosterEntry) -> bool:
+    """Whether another entry has the household's vote, on the roster or in this poll."""
+    is_substituted = exists().where(
+        EligibleVoter.poll_id == poll.id,
+        EligibleVoter.roster_entry_id == RosterEntry.id,
+        RosterEntry.household_id == entry.household_id,
+        RosterEntry.id != entry.id,
+    )
+    return not entry.is_designated_voter or bool(await session.scalar(select(is_substituted)))
+
+
 async def get_ineligibility_reason(
     session: AsyncSession, poll: Poll, user_id: UUID
 ) -> IneligibilityReason:
@@ -98,7 +109,7 @@ async def get_ineligibility_reason(
         return IneligibilityReason.NON_VOTING_ENTRY
     if poll.electorate is Electorate.HOUSEHOLDS and entry.household_id is None:
         return IneligibilityReason.NO_HOUSEHOLD
-    if poll.electorate is Electorate.HOUSEHOLDS and not entry.is_designated_voter:
+    if poll.electorate is Electorate.HOUSEHOLDS and await has_other_voter(session, poll, entry):
         return IneligibilityReason.NOT_DESIGNATED_VOTER
     if poll.meeting_id:
         return IneligibilityReason.NOT_PRESENT

@@ -37,6 +37,13 @@ async def has_amendment(session: AsyncSession, motion: Poll, *statuses: PollStat
     return bool(await session.scalar(select(condition)))
 
 
+async def require_no_amendment(session: AsyncSession, motion: Poll, *statuses: PollStatus) -> None:
+    if await has_amendment(session, motion, *statuses):
+        raise ConflictError(
+            ErrorCode.AMENDMENT_PENDING, f"poll_id={motion.id} has an undecided amendment"
+        )
+
+
 async def require_unrecorded_wording(session: AsyncSession, poll: Poll) -> None:
     if poll.status is not PollStatus.DRAFT or await has_amendment(
         session, poll, PollStatus.OPEN, PollStatus.COUNTING, PollStatus.CLOSED
@@ -46,9 +53,13 @@ async def require_unrecorded_wording(session: AsyncSession, poll: Poll) -> None:
         )
 
 
-def require_amendment_kind(poll: Poll, kind: PollKind) -> None:
-    if poll.motion_id and kind is not poll.kind:
+async def require_changeable_kind(session: AsyncSession, poll: Poll, kind: PollKind) -> None:
+    if kind is poll.kind:
+        return
+    if poll.motion_id:
         raise InvalidInputError(ErrorCode.INVALID_INPUT, f"an amendment keeps kind={poll.kind}")
+    # Otherwise the poll would wait for an amendment that can no longer open.
+    await require_no_amendment(session, poll, PollStatus.DRAFT)
 
 
 def serialize_wording(poll: Poll) -> dict[str, str]:

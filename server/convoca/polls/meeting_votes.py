@@ -20,7 +20,7 @@ from convoca.polls.lifecycle import (
     record_early_end,
     require_status,
 )
-from convoca.polls.meeting_terms import has_amendment, serialize_wording
+from convoca.polls.meeting_terms import require_no_amendment, serialize_wording
 from convoca.polls.paper.answers import convert_to_answers
 from convoca.polls.paper.schemas import Papers, PaperTotals
 from convoca.polls.snapshots import (
@@ -38,13 +38,6 @@ async def lock_amendable_motion(session: AsyncSession, motion_id: UUID) -> Poll:
             ErrorCode.MOTION_NOT_AMENDABLE, f"poll_id={motion_id} is not an unopened motion"
         )
     return motion
-
-
-async def require_no_amendment(session: AsyncSession, motion: Poll, *statuses: PollStatus) -> None:
-    if await has_amendment(session, motion, *statuses):
-        raise ConflictError(
-            ErrorCode.AMENDMENT_PENDING, f"poll_id={motion.id} has an undecided amendment"
-        )
 
 
 async def open_meeting_poll(

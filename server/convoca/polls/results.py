@@ -5,8 +5,8 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import PageRequest, fetch_page
 from convoca.models.polls import Ballot, PollStatus
 from convoca.models.users import User
-from convoca.models.voters import EligibleVoter
 from convoca.polls.access import PollView
+from convoca.polls.ballot_storage import IS_PROXY_BALLOT
 from convoca.polls.comment_targets import list_hidden_texts, parse_and_redact_answer
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.schemas import NamedVote, NamedVotePage, PollResults
@@ -43,9 +43,8 @@ async def list_named_votes(
         raise ConflictError(ErrorCode.RESULTS_HIDDEN, f"poll_id={poll.id} is anonymous")
 
     statement = (
-        select(Ballot.answer, Nullable(User), Nullable(EligibleVoter.has_proxy))
+        select(Ballot.answer, Nullable(User), IS_PROXY_BALLOT)
         .outerjoin_from(Ballot, User)
-        .outerjoin_from(Ballot, EligibleVoter, EligibleVoter.id == Ballot.voter_id)
         .where(Ballot.poll_id == poll.id)
     )
     result = await fetch_page(session, statement, page, sort_keys=[Ballot.cast_at, Ballot.id])
@@ -53,10 +52,10 @@ async def list_named_votes(
     items = [
         NamedVote(
             voter=summarize_user(voter),
-            is_proxy=bool(has_proxy),
+            is_proxy=is_proxy,
             answer=parse_and_redact_answer(answer, hidden_texts, OMISSION_MARK),
         )
-        for answer, voter, has_proxy in result.rows
+        for answer, voter, is_proxy in result.rows
     ]
     await assign_name_tags(session, poll.community_id, [item.voter for item in items if item.voter])
     return NamedVotePage(

@@ -31,7 +31,7 @@ from convoca.polls.lifecycle import (
 )
 from convoca.polls.meeting_terms import (
     apply_meeting_terms,
-    require_amendment_kind,
+    require_changeable_kind,
     require_unrecorded_wording,
 )
 from convoca.polls.omitted_terms import restore_omitted_terms
@@ -182,7 +182,7 @@ async def update_poll(
     restore_omitted_terms(poll, request)
     if poll.meeting_id:
         await require_unrecorded_wording(session, poll)
-        require_amendment_kind(poll, request.kind)
+        await require_changeable_kind(session, poll, request.kind)
         request = apply_meeting_terms(request, poll.electorate)
     require_same_voting_rights(poll, request)
     is_original_changed = has_new_wording(poll, request)

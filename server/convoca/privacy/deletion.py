@@ -126,6 +126,8 @@ async def erase_user(session: AsyncSession, user_id: UUID) -> None:
         return
     await delete_files(session, IS_UNUSED_ATTACHMENT, File.uploader_id == user_id)
     await delete_personal_images(session, user_id)
+    # A vote that opened during `request_deletion` can have recorded the name afterwards.
+    await erase_recorded_names(session, user_id)
     target = {"target_type": TargetType.USER, "target_id": user_id}
     await session.execute(delete(Report).filter_by(**target))
     await session.execute(delete(ModerationAction).filter_by(**target))

@@ -55,7 +55,7 @@ def select_meeting_records(community_ids: list[UUID]) -> Sections:
             Meeting.quorum_count,
             Meeting.max_proxies_per_holder,
             Meeting.notice_id,
-            User.display_name.label("chair_name"),
+            func.coalesce(Meeting.chair_name, User.display_name).label("chair_name"),
             Meeting.started_at,
             Meeting.ended_at,
             Meeting.finalized_at,

@@ -32,6 +32,7 @@ def create_meetings() -> None:
         build_parent_column("event_id", "events"),
         build_reference_column("notice_id", "announcements"),
         build_reference_column("chair_id", "users"),
+        sa.Column("chair_name", sa.Text()),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("electorate", sa.String(40), nullable=False),
         sa.Column("quorum_count", sa.Integer()),

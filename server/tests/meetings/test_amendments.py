@@ -83,3 +83,9 @@ async def test_amended_motion_cannot_be_edited(meeting, motion, amendment, ana):
     await meeting.hold_vote(amendment, ana, "yes")
 
     assert get_error(await send_edit(meeting, motion)) == (409, "wording_on_record")
+
+
+async def test_motion_keeps_its_kind_while_an_amendment_waits(meeting, motion, amendment):
+    response = await send_edit(meeting, motion, kind="open_text")
+
+    assert get_error(response) == (409, "amendment_pending")

@@ -1,4 +1,5 @@
 from tests.polls.support import get_error
+from tests.support.meetings import create_meeting
 
 ARABIC_DIGITS = str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩")
 
@@ -73,6 +74,52 @@ async def test_household_proxy_is_suspended_while_a_substitute_votes(household_m
     await household_meeting.check_out(entries["Jorge"])
 
     assert await household_meeting.get_counts() == (1, 1)
+
+
+async def test_substitute_who_leaves_a_proxy_keeps_the_vote(household_meeting, entries):
+    await household_meeting.check_in(entries["Yusuf"])
+    await designate_voter(household_meeting, entries["Jorge"])
+    await household_meeting.send_proxy(entries["Jorge"], entries["Yusuf"])
+
+    await household_meeting.check_out(entries["Jorge"])
+
+    assert await household_meeting.get_counts() == (1, 1)
+
+
+async def test_revoking_an_absent_substitutes_proxy_returns_the_vote(household_meeting, entries):
+    await household_meeting.check_in(entries["Ana"])
+    await designate_voter(household_meeting, entries["Jorge"])
+    await household_meeting.send_proxy(entries["Jorge"], entries["Yusuf"])
+    await household_meeting.check_out(entries["Jorge"])
+
+    path = f"{household_meeting.path}/proxies/{entries['Jorge'].id}"
+    await household_meeting.execute_request("DELETE", path)
+
+    assert await household_meeting.get_counts() == (1, 0)
+
+
+async def test_substituted_voter_is_told_that_another_votes(household_meeting, entries, ana):
+    await designate_voter(household_meeting, entries["Jorge"])
+    await household_meeting.start_meeting(entries["Ana"])
+    motion = await household_meeting.add_motion()
+
+    await household_meeting.execute_poll_action(motion, "open")
+
+    poll = await household_meeting.get_poll(motion, ana)
+    assert poll["ineligibilityReason"] == "not_designated_voter"
+
+
+async def test_roster_electorate_counts_each_entry(factory, community, entries):
+    meeting = await create_meeting(
+        factory, community, electorate="roster", quorumCount=3, maxProxiesPerHolder=1
+    )
+    await meeting.start_meeting(entries["Ana"], entries["Jorge"])
+    await meeting.send_proxy(entries["Yusuf"], entries["Jorge"])
+
+    body = await meeting.get_json()
+
+    assert (body["presentCount"], body["proxyCount"]) == (2, 1)
+    assert (body["eligibleCount"], body["quorumReached"]) == (3, True)
 
 
 async def test_removing_a_substitute_returns_the_vote(household_meeting, entries):

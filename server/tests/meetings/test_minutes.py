@@ -84,6 +84,60 @@ async def test_giver_who_arrived_late_is_counted_once(meeting, motion, ana, ruth
     assert await get_attendance(meeting) == (2, 0, True)
 
 
+async def test_late_givers_holder_stays_on_record(client, meeting, motion, organizer, ana, ruth):
+    await meeting.hold_vote(motion, ana, "yes")
+    await meeting.check_in(ruth)
+    await meeting.end_meeting()
+
+    response = await client.get(f"{meeting.path}/minutes/print", auth=organizer)
+
+    assert "for part of the meeting represented by \u2068Ana" in response.text
+
+
+async def test_holder_of_a_voter_who_left_is_on_record(meeting, motion, ana, ruth):
+    await meeting.check_in(ruth)
+    await meeting.hold_vote(motion, ana, "yes")
+    await meeting.check_out(ruth)
+    await meeting.end_meeting()
+
+    _, giver = (await meeting.get_json("/minutes/attendees"))["items"]
+
+    assert (giver["role"], giver["holderName"]) == ("voter", "Ana")
+
+
+async def test_attendance_never_exceeds_the_eligible_count(
+    factory, community, meeting, motion, organizer, ana
+):
+    await meeting.hold_vote(motion, ana, "yes")
+    await factory.remove_member(community, ana)
+    await meeting.check_in(organizer, await factory.create_member(community))
+
+    await meeting.end_meeting()
+
+    body = await meeting.get_json()
+    assert (body["presentCount"], body["proxyCount"], body["eligibleCount"]) == (3, 1, 4)
+
+
+async def test_final_minutes_keep_the_chairs_name(meeting, motion):
+    await meeting.execute_request("PATCH", "/me", displayName="Dana")
+    await meeting.finalize_minutes()
+
+    await meeting.execute_request("PATCH", "/me", displayName="Sam")
+
+    assert (await meeting.get_json("/minutes"))["chair"]["displayName"] == "Dana"
+
+
+async def test_account_deletion_removes_the_chairs_name(factory, community, meeting, motion, ana):
+    await meeting.finalize_minutes()
+
+    await meeting.execute_request(
+        "POST", "/me/deletion-request", successorIds={community.id: ana.id}
+    )
+
+    export = await factory.get_json(f"/communities/{community.id}/export", ana)
+    assert export["meetings"][0]["chairName"] is None
+
+
 async def test_voter_removed_after_a_vote_stays_in_the_attendance(
     factory, community, meeting, motion, ana
 ):

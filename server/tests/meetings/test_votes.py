@@ -1,3 +1,5 @@
+import pytest
+
 from tests.polls.support import get_error
 
 
@@ -11,6 +13,15 @@ async def send_proxy_ballot(meeting, poll, holder, account):
 async def send_hands(meeting, poll, **counts):
     totals = {"paperCount": sum(counts.values()), "markCounts": counts}
     return await meeting.send_poll_action(poll, "show-of-hands", totals=totals)
+
+
+@pytest.fixture
+async def proxy_vote(factory, meeting, motion, ana):
+    """The closed motion, on which Ana voted yes for herself and no for Ruth."""
+    await meeting.execute_poll_action(motion, "open")
+    await factory.cast_ballot(motion, ana, choice="yes")
+    await send_proxy_ballot(meeting, motion, ana, ana)
+    return await meeting.execute_poll_action(motion, "close")
 
 
 async def test_poll_waits_for_the_chair(meeting, motion, clock):
@@ -38,17 +49,19 @@ async def test_holder_keeps_the_ballot_of_a_giver_who_arrives_late(meeting, moti
     assert (await send_proxy_ballot(meeting, motion, ana, ana)).status_code == 200
 
 
-async def test_named_votes_mark_a_proxy_ballot(factory, meeting, motion, ana):
-    await meeting.execute_poll_action(motion, "open")
-    await factory.cast_ballot(motion, ana, choice="yes")
-    await send_proxy_ballot(meeting, motion, ana, ana)
-
-    votes = await factory.list_items(f"/polls/{motion['id']}/votes", ana)
+async def test_named_votes_mark_a_proxy_ballot(factory, proxy_vote, ana):
+    votes = await factory.list_items(f"/polls/{proxy_vote['id']}/votes", ana)
 
     assert [(vote["answer"]["choice"], vote["isProxy"]) for vote in votes] == [
         ("yes", False),
         ("no", True),
     ]
+
+
+async def test_ballot_csv_marks_a_proxy_ballot(client, proxy_vote, ana):
+    response = await client.get(f"/polls/{proxy_vote['id']}/ballots.csv", auth=ana)
+
+    assert response.text.splitlines()[1:] == ['"Ana","yes"', '"Ana (proxy)","no"']
 
 
 async def test_quorum_is_that_of_the_opening_and_not_the_turnout(meeting, motion, ana):
@@ -125,3 +138,24 @@ async def test_secret_vote_cannot_be_a_show_of_hands(meeting, motion):
     response = await send_hands(meeting, await meeting.add_motion(anonymous=True), yes=1)
 
     assert get_error(response) == (409, "show_of_hands_unavailable")
+
+
+async def test_only_the_holder_reads_a_secret_proxy_ballot(
+    factory, meeting, motion, organizer, ana, ruth
+):
+    poll = await meeting.add_motion(anonymous=True)
+    await meeting.execute_poll_action(poll, "open")
+    await send_proxy_ballot(meeting, poll, ana, ana)
+    _, giver = await factory.get_json(f"/polls/{poll['id']}/own-voters", ana)
+    path = f"/polls/{poll['id']}/ballot"
+
+    ballots = [
+        await factory.get_json(path, account, voterId=giver["id"])
+        for account in (ana, ruth, organizer)
+    ]
+
+    assert [ballot["answer"] for ballot in ballots] == [
+        {"kind": "yes_no_abstain", "choice": "no"},
+        None,
+        None,
+    ]

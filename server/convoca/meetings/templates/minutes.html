@@ -74,7 +74,9 @@
       <tr>
         <td><bdi>{{ attendee.display_name or t("members.deleted") }}</bdi></td>
         <td><bdi>{{ attendee.household or "" }}</bdi></td>
-        <td>{{ t("minutes.role_" ~ attendee.role, name=(attendee.holder_name or t("members.deleted")) | isolate_direction) }}</td>
+        {% set holder_name = (attendee.holder_name or t("members.deleted")) | isolate_direction %}
+        {% set role = "partly_represented" if attendee.role == "voter" and attendee.holder_name else attendee.role %}
+        <td>{{ t("minutes.role_" ~ role, name=holder_name) }}</td>
       </tr>
     {% endfor %}
   </table>
