@@ -2,16 +2,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { useListPinsQuery, useSetPinnedMutation } from '../api/identity';
 import type { PinType } from '../api/schema';
-import type { MenuActions } from '../components/overlays/ActionSheet';
 import { showSuccessToast } from '../utils/feedback';
 import { useAction } from './useAction';
 import { useCommunity } from './useCommunities';
 
 /** Returns the menu action that pins or unpins `item`, or false unless the user can. */
-export function usePinAction(
-  type: PinType,
-  item: { id: string; communityId: string } | undefined,
-): MenuActions[number] {
+export function usePinAction(type: PinType, item: { id: string; communityId: string } | undefined) {
   const { t } = useTranslation();
   const community = useCommunity(item?.communityId);
   const { currentData: pins } = useListPinsQuery(community?.canPublish ? community.id : skipToken, {
@@ -30,5 +26,5 @@ export function usePinAction(
     icon: isPinned ? 'pin-off-outline' : 'pin-outline',
     label: t(isPinned ? 'pins.remove' : 'pins.add'),
     onPress: () => toggle.run(item.id, item.communityId),
-  };
+  } as const;
 }

@@ -1,5 +1,3 @@
-import type { Choice } from '../components/inputs/ChoiceList';
-
 /** Chooses one of `choices`, always the same one for the same `key`. */
 export function chooseByHash<Choice>(choices: readonly [Choice, ...Choice[]], key: string): Choice {
   const hash = [...key].reduce((sum, character) => sum + character.charCodeAt(0), 0);
