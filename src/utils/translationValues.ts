@@ -28,7 +28,7 @@ export type TranslationDraft = {
 
 export type TranslationName = `${Language}Translation`;
 /** Each language is a form field of its own, so that two organizers' translations merge. */
-export type TranslationValues = Record<TranslationName, TranslationDraft | null>;
+type TranslationValues = Record<TranslationName, TranslationDraft | null>;
 export type TextValues = TranslationValues & { textFormat: TextFormat };
 
 export const getTranslationName = (language: Language): TranslationName => `${language}Translation`;
@@ -77,6 +77,23 @@ function listFilledEntries(draft: TranslationDraft | null): [string, string][] {
 export function findTranslation(values: TranslationValues, language: Language) {
   const draft = values[getTranslationName(language)];
   return listFilledEntries(draft).length > 0 ? draft : null;
+}
+
+/** `newKeys` maps old keys to new ones. A renamed text replaces one that has its new key. */
+export function renameTextKeys(
+  values: TranslationValues,
+  newKeys: Map<string, string>,
+): TranslationValues {
+  return mapLanguagesToFields((language) => {
+    const draft = values[getTranslationName(language)];
+    const texts: TextsByKey = {};
+    for (const [key, text] of Object.entries(draft?.texts ?? {})) {
+      const newKey = newKeys.get(key);
+      if (newKey) texts[newKey] = text;
+      else texts[key] ??= text;
+    }
+    return draft && { ...draft, texts };
+  });
 }
 
 export function findTranslationError(

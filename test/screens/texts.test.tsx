@@ -288,6 +288,37 @@ describe('writing a translation', () => {
   });
 });
 
+describe('a reworded poll option', () => {
+  beforeEach(async () => {
+    server
+      .onAny('/polls/repairs')
+      .reply(200, buildPoll({ translations: { es: POLL_TRANSLATION } }));
+    await renderScreen('PollEditor', { pollId: 'repairs' });
+  });
+
+  it('keeps its translation, which becomes outdated', async () => {
+    await typeText('Option 1', 'Roof and gutters');
+    await pressControl('Next');
+
+    expect((await saveEdit('/polls/repairs')).translations.es).toMatchObject({
+      options: [{ label: 'Techo' }, { label: 'Caldera' }, { label: 'Ascensor' }],
+      matchesOriginal: false,
+    });
+  });
+
+  it('keeps its translation before its first save', async () => {
+    await pressControl('Add an option');
+    await typeText('Option 4', 'Dor');
+    await pressControl(/^Español/, 'radio');
+    await typeText('“Dor” in Spanish', 'Puerta');
+    await pressControl('Original', 'radio');
+    await typeText('Option 4', 'Door');
+    await pressControl('Next');
+
+    expect((await saveEdit('/polls/repairs')).translations.es.options[3].label).toBe('Puerta');
+  });
+});
+
 describe('a poll with ballots', () => {
   beforeEach(async () => {
     server

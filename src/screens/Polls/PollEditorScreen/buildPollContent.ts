@@ -18,6 +18,7 @@ export function buildPollContent(values: PollValues): PollUpdate {
   return {
     kind,
     ...wording,
+    options: wording.options.map(({ translationKey, ...option }) => option),
     ...buildPollTextContent(values, wording),
     electorate,
     paperBallots,

@@ -7,9 +7,9 @@ import { addFieldError, findLengthError, findWholeNumberError } from '../../../u
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { getPollWording } from './buildPollContent';
-import { listPollTextFields } from './pollTranslations';
+import { applySavedKeys, listPollTextFields } from './pollTranslations';
 
-export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) => {
+function checkPollValues(values: PollValues, context: z.RefinementCtx): void {
   const limits = LIMITS.PollCreate;
   const quorum = values[values.quorumFieldName].trim();
   const closesAt = dayjs(values.closesAt);
@@ -35,4 +35,9 @@ export const POLL_SCHEMA = z.custom<PollValues>().superRefine((values, context) 
   editor.options.checkOptions(values, context);
   editor.checkConfig?.(values, context);
   checkTranslations(values, listPollTextFields(getPollWording(values)), context);
-});
+}
+
+export const POLL_SCHEMA = z
+  .custom<PollValues>()
+  .superRefine(checkPollValues)
+  .overwrite(applySavedKeys);

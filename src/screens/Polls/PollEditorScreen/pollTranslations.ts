@@ -5,18 +5,23 @@ import { buildComparisonKey } from '../../../utils/invisibleCharacters';
 import {
   buildTextContent,
   readTextValues,
+  renameTextKeys,
   type TextsByKey,
   type TextValues,
   type TranslatedField,
 } from '../../../utils/translationValues';
+import type { PollValues, TranslationKey } from '../editor/pollValues';
 
-export type PollWording = { question: string; description: string; options: OptionContent[] };
+type KeyedOption = OptionContent & TranslationKey;
+export type PollWording = { question: string; description: string; options: KeyedOption[] };
 
 // An index would give an option its neighbour's translation after another option is removed.
-const getLabelKey = ({ label }: OptionContent) => `label:${buildComparisonKey(label)}`;
-const getDescriptionKey = ({ label }: OptionContent) => `description:${buildComparisonKey(label)}`;
+const getOptionKey = (option: KeyedOption) =>
+  buildComparisonKey(option.translationKey || option.label);
+const getLabelKey = (option: KeyedOption) => `label:${getOptionKey(option)}`;
+const getDescriptionKey = (option: KeyedOption) => `description:${getOptionKey(option)}`;
 
-function listOptionFields(option: OptionContent): TranslatedField[] {
+function listOptionFields(option: KeyedOption): TranslatedField[] {
   const { label, description = '' } = option;
   const limits = LIMITS.OptionTranslationRequest;
   if (!label) return [];
@@ -90,4 +95,17 @@ export function buildPollTextContent(values: TextValues, wording: PollWording) {
       description: texts[getDescriptionKey(option)] ?? '',
     })),
   }));
+}
+
+/** Returns `values` with the keys that the saved poll will have, so that the two can be merged. */
+export function applySavedKeys(values: PollValues): PollValues {
+  const newKeys = new Map(
+    values.options.flatMap((option) =>
+      [getLabelKey, getDescriptionKey].map(
+        (getKey) => [getKey(option), getKey({ label: option.label })] as const,
+      ),
+    ),
+  );
+  const options = values.options.map((option) => ({ ...option, translationKey: option.label }));
+  return { ...values, ...renameTextKeys(values, newKeys), options };
 }

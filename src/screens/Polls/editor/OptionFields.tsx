@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormFields';
@@ -27,7 +28,7 @@ export function OptionFields({ control }: PollFieldsProps) {
             )}
           </>
         )}
-        onAdd={() => append({ label: '', description: '' })}
+        onAdd={() => append({ label: '', description: '', translationKey: randomUUID() })}
         onRemove={remove}
       />
     </FieldFrame>

@@ -47,6 +47,10 @@ export const LABEL_OPTIONS: OptionEditor = {
   },
   buildOptions: ({ options }) => options,
   readOptions: (options) => ({
-    options: options.map(({ label, description = '' }) => ({ label, description })),
+    options: options.map(({ label, description = '' }) => ({
+      label,
+      description,
+      translationKey: label,
+    })),
   }),
 };

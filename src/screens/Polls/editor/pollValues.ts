@@ -4,6 +4,9 @@ import type { Electorate, PassThreshold, PollKind, ThresholdBase } from '../../.
 import { buildEveningSpan, type TimeSpan } from '../../../utils/dates';
 import { NEW_TEXT_VALUES, type TextValues } from '../../../utils/translationValues';
 
+/** Links an option to its translations while its label changes. A saved option's is its label. */
+export type TranslationKey = { translationKey?: string };
+
 /** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
 export type PollValues = TextValues & {
   communityId: string;
@@ -12,7 +15,7 @@ export type PollValues = TextValues & {
   kind: PollKind;
   question: string;
   description: string;
-  options: { label: string; description: string }[];
+  options: ({ label: string; description: string } & TranslationKey)[];
   slots: TimeSpan[];
   hasAllDaySlots: boolean;
   maxChoices: string;
@@ -60,8 +63,8 @@ export function buildNewPollValues(communityId: string): PollValues {
     description: '',
     ...NEW_TEXT_VALUES,
     options: [
-      { label: '', description: '' },
-      { label: '', description: '' },
+      { label: '', description: '', translationKey: 'new-option-1' },
+      { label: '', description: '', translationKey: 'new-option-2' },
     ],
     slots: [buildEveningSpan(nextHour.add(7, 'day')), buildEveningSpan(nextHour.add(8, 'day'))],
     hasAllDaySlots: false,
