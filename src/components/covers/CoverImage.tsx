@@ -4,7 +4,7 @@ import { Svg } from 'react-native-svg';
 import type { CoverScene } from '../../api/schema';
 import { useColors } from '../../theme/themes';
 import type { DraftCover } from '../../utils/covers';
-import { StoredImage } from '../images/StoredImage';
+import { type ImageVariant, StoredImage } from '../images/StoredImage';
 import { SCENES } from './scenes';
 
 /** A frame of this shape crops only the sky of a scene. */
@@ -20,26 +20,34 @@ const Scene = memo(function Scene({ name }: { name: CoverScene }) {
   );
 });
 
-type CoverImageProps = { cover: DraftCover; style?: StyleProp<ViewStyle> };
+type CoverImageProps = {
+  cover: DraftCover;
+  style?: StyleProp<ViewStyle>;
+  /** A banner is about 1,200 pixels wide on a 3× screen, and a thumbnail at most 720. */
+  variant?: ImageVariant;
+};
 
 /** Fills its frame, which is a full-width banner unless `style` gives another size. */
 export function CoverImage({
   cover: { scene, imageId, isLocal },
   style = styles.banner,
+  variant = 'full',
 }: CoverImageProps) {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.brand }, style]}>
       <View style={StyleSheet.absoluteFill}>
         {scene && <Scene name={scene} />}
-        {imageId && <StoredImage image={{ id: imageId, isLocal }} style={styles.photo} />}
+        {imageId && (
+          <StoredImage image={{ id: imageId, isLocal }} variant={variant} style={styles.photo} />
+        )}
       </View>
     </View>
   );
 }
 
 export function CoverThumbnail({ cover }: { cover: DraftCover }) {
-  return <CoverImage cover={cover} style={styles.thumbnail} />;
+  return <CoverImage cover={cover} variant="thumbnail" style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

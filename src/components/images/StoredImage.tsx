@@ -6,9 +6,11 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../reducers/connectivity';
 import type { DraftPhoto } from '../../utils/photos';
 
+export type ImageVariant = 'thumbnail' | 'full';
+
 type StoredImageProps = Omit<ImageProps, 'source'> & {
   image: Pick<DraftPhoto, 'id' | 'isLocal'>;
-  variant?: 'thumbnail' | 'full';
+  variant?: ImageVariant;
 };
 
 /** An image of the server or the photo store. It is never cached on disk. */
