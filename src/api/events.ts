@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { getUtcOffsetMinutes } from '../utils/dates';
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
@@ -61,11 +62,14 @@ export const eventsApi = baseApi.injectEndpoints({
     previewRecurrence: build.query<RecurrencePreview, RecurrencePreviewRequest>({
       query: (data) => ({ method: 'POST', url: '/recurrence-preview', data }),
     }),
-    createEvent: build.mutation<EventDetail, EventCreate & { communityId: string }>({
+    createEvent: build.mutation<
+      EventDetail,
+      Omit<EventCreate, 'timeZone'> & { communityId: string }
+    >({
       query: ({ communityId, ...data }) => ({
         method: 'POST',
         url: `/communities/${communityId}/events`,
-        data,
+        data: { ...data, timeZone: getCalendars()[0].timeZone ?? undefined },
       }),
       invalidatesTags: (_result, _error, { pollId }) => [
         'Events',

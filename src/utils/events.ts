@@ -12,8 +12,8 @@ export function isEventFull(event: EventSummary): boolean {
   return getFreeCapacity(event) <= 0;
 }
 
-export function hasStarted({ startsAt }: EventSummary): boolean {
-  return !dayjs().isBefore(startsAt);
+export function hasStarted(event: EventSummary): boolean {
+  return !dayjs().isBefore(getLocalStart(event));
 }
 
 export function canChangeFollowing(event: EventDetail): boolean {

@@ -1,5 +1,5 @@
 import type { EventSummary } from '../../src/api/schema';
-import { isEventFull, occursOnDate } from '../../src/utils/events';
+import { hasStarted, isEventFull, occursOnDate } from '../../src/utils/events';
 import { buildAllDayEvent, buildEvent } from '../builders/events';
 
 describe('isEventFull', () => {
@@ -10,6 +10,17 @@ describe('isEventFull', () => {
     [true, 3, 2],
   ])('is %s for goingCount=%d and capacity=%s', (expected, goingCount, capacity) => {
     expect(isEventFull(buildEvent({ goingCount, capacity }))).toBe(expected);
+  });
+});
+
+describe('hasStarted', () => {
+  it.each([
+    [false, '2027-03-09T23:59-05:00'],
+    [true, '2027-03-10T00:00-05:00'],
+  ])('is %s for an all-day event on 2027-03-10 at %s', (expected, currentTime) => {
+    jest.setSystemTime(new Date(currentTime));
+
+    expect(hasStarted(buildAllDayEvent())).toBe(expected);
   });
 });
 

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,6 +19,8 @@ from convoca.models.events import Event
 
 
 def has_started(event: Event) -> bool:
+    if event.all_day:
+        return event.starts_at.replace(tzinfo=ZoneInfo(event.time_zone)) <= get_current_time()
     return event.starts_at <= get_current_time()
 
 

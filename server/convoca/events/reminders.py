@@ -9,7 +9,7 @@ from convoca.authorization.filters import select_member_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import add_row_lock
-from convoca.events.access import get_managed_event, has_started, require_not_ended
+from convoca.events.access import get_managed_event, require_not_ended
 from convoca.events.alerts import notify_attendees
 from convoca.events.queries import require_scheduled
 from convoca.models.communities import Membership
@@ -19,7 +19,7 @@ from convoca.notifications.service import create_notifications
 
 # The reminder uses the first lead time that still lies in the future.
 REMINDER_LEAD_TIMES = [timedelta(days=1), timedelta(hours=1)]
-# An all-day event has no time zone. 16:00 UTC is daytime from the Americas to the Middle East.
+# 16:00 UTC is daytime from the Americas to the Middle East.
 ALL_DAY_REMINDER_LEAD_TIMES = [timedelta(hours=8)]
 RSVP_REQUEST_INTERVAL = timedelta(days=1)
 
@@ -41,7 +41,8 @@ async def send_event_reminder(session: AsyncSession, event_id: UUID) -> None:
 
     event = await session.get_one(Event, event_id)
     event.remind_at = None
-    if not has_started(event):
+    # Not `has_started`: from UTC+8 eastward, an all-day event has started by 16:00 UTC.
+    if event.starts_at > get_current_time():
         await notify_attendees(session, [event], NotificationKind.EVENT_REMINDER, actor_id=None)
 
 

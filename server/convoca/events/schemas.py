@@ -7,12 +7,19 @@ from pydantic import Field, model_validator
 from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.pagination import PageRequest
-from convoca.core.schemas import CalendarDate, Instant, RequestModel, ResponseModel, SingleLine
+from convoca.core.schemas import (
+    CalendarDate,
+    Instant,
+    RequestModel,
+    ResponseModel,
+    SingleLine,
+    TimeZoneName,
+)
 from convoca.events.series_schemas import Recurrence, SeriesSummary
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.images.covers import Cover, CoverRequest
-from convoca.models.events import EventStatus, RsvpAnswer
+from convoca.models.events import LAST_TIME_ZONE, EventStatus, RsvpAnswer
 from convoca.models.meetings import MeetingStatus
 from convoca.texts.schemas import (
     TranslatableDetail,
@@ -95,6 +102,10 @@ class EventContent(EventTextRequest, TranslatableRequest[EventTranslationRequest
 
 
 class EventCreate(EventContent, IdempotentRequest):
+    time_zone: TimeZoneName = Field(
+        default=LAST_TIME_ZONE,
+        description="An all-day event starts at its midnight. A series uses recurrence.timeZone.",
+    )
     recurrence: Recurrence | None = Field(
         default=None, description="Creates a series, whose first occurrence gets the id."
     )

@@ -97,6 +97,7 @@ async def insert_series(
             community_id=community_id,
             series_id=series.id,
             planned_date=schedule.start_date,
+            time_zone=time_zone,
         )
         schedule_fields = build_schedule_fields(schedule, time_zone)
         await insert_event(session, actor, event, request.model_copy(update=schedule_fields))
@@ -122,7 +123,7 @@ async def create_event(
     if request.recurrence:
         events = await insert_series(session, actor, community_id, request, request.recurrence)
     else:
-        events = [Event(id=request.id, community_id=community_id)]
+        events = [Event(id=request.id, community_id=community_id, time_zone=request.time_zone)]
         await insert_event(session, actor, events[0], request)
     first_event = events[0]
     first_event.poll_id = request.poll_id

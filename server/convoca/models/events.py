@@ -19,6 +19,9 @@ from convoca.models.covers import Covered
 from convoca.models.discussions import ThreadSubject
 from convoca.models.users import Language
 
+# UTC-12, where a calendar date begins last.
+LAST_TIME_ZONE = "Etc/GMT+12"
+
 
 class EventStatus(StrEnum):
     SCHEDULED = auto()
@@ -84,6 +87,8 @@ class Event(Covered, ThreadSubject, Base):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     all_day: Mapped[bool] = mapped_column(default=False)
+    # The creator's. An all-day event starts at midnight in this zone.
+    time_zone: Mapped[str] = mapped_column(default=LAST_TIME_ZONE, server_default=LAST_TIME_ZONE)
     # Limits going_count and guest_count together.
     capacity: Mapped[int | None]
     max_guests_per_member: Mapped[int] = mapped_column(default=0, server_default="0")

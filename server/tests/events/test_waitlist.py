@@ -127,3 +127,59 @@ async def test_concurrent_answers_and_promotions_never_exceed_the_capacity(
     assert [user["id"] for user in event["firstAttendees"]] == [
         account.id for account in waiting_members[1:]
     ]
+
+
+@pytest.fixture
+async def full_all_day_event(clock, factory, community, member, time_zone):
+    clock.set_time("2026-03-01T12:00Z")
+    event = await factory.create_event(
+        community,
+        allDay=True,
+        startDate="2026-03-05",
+        endDate="2026-03-05",
+        timeZone=time_zone,
+        capacity=1,
+    )
+    await factory.set_rsvp(event, member)
+    return event
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "current_time", "expected_answer"),
+    [
+        ("America/New_York", "2026-03-04T23:59-05:00", "going"),
+        ("Asia/Tokyo", "2026-03-05T00:00+09:00", "waitlisted"),
+    ],
+)
+async def test_all_day_event_promotes_until_its_local_midnight(
+    clock,
+    factory,
+    send_party,
+    get_event,
+    full_all_day_event,
+    organizer,
+    member,
+    current_time,
+    expected_answer,
+):
+    await send_party(full_all_day_event, organizer)
+    clock.set_time(current_time)
+
+    await factory.set_rsvp(full_all_day_event, member, "no")
+
+    assert (await get_event(full_all_day_event))["myAnswer"] == expected_answer
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "current_time", "expected_code"),
+    [
+        ("America/New_York", "2026-03-04T23:59-05:00", None),
+        ("Asia/Tokyo", "2026-03-05T00:00+09:00", "event_started"),
+    ],
+)
+async def test_all_day_waitlist_can_be_joined_until_its_local_midnight(
+    clock, send_party, full_all_day_event, organizer, current_time, expected_code
+):
+    clock.set_time(current_time)
+
+    assert (await send_party(full_all_day_event, organizer)).get("code") == expected_code

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildAllDayEvent, buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
@@ -31,6 +32,16 @@ describe('a new event', () => {
     expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
       { allDay: false, startsAt, endsAt },
     ]);
+  });
+
+  it("sends the phone's time zone", async () => {
+    jest
+      .mocked(getCalendars)
+      .mockReturnValue([{ ...getCalendars()[0], timeZone: 'America/New_York' }]);
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ timeZone: 'America/New_York' }]);
   });
 
   it('keeps the chosen day when All day is switched on', async () => {
