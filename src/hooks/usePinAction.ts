@@ -21,7 +21,7 @@ export function usePinAction(type: PinType, item: { id: string; communityId: str
     showSuccessToast(t(isPinned ? 'pins.removed' : 'pins.added'));
   });
 
-  if (!item || !community?.canPublish) return false;
+  if (!item || !community?.canPublish) return false as const;
   return {
     icon: isPinned ? 'pin-off-outline' : 'pin-outline',
     label: t(isPinned ? 'pins.remove' : 'pins.add'),
