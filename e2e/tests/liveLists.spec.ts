@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { getButton, getTab, getText, selectMenuAction } from '../support/controls';
 import {
   buildRootPostTarget,

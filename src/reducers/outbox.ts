@@ -1,5 +1,4 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { LIMITS } from '../api/limits';
 import type { MentionedMember, RsvpAnswer } from '../api/schema';
 import type { FailureCode } from '../utils/errors';
 import type { DraftPhoto } from '../utils/photos';
@@ -54,8 +53,6 @@ type QueuedReadMarker = QueuedItemBase & {
 export type OutboxEntry = OutboxItem | QueuedDeletion | QueuedReadMarker;
 
 export type QueuedPhoto = { id: string; itemId: string; communityId?: string };
-
-const MAX_READ_POST_COUNT = LIMITS.ReadMarkerUpdate.postIds.maxItems;
 
 const initialState: OutboxEntry[] = [];
 
@@ -118,8 +115,7 @@ export const outboxSlice = createSlice({
     readMarkerQueued(state, { payload }: PayloadAction<QueuedReadMarker>) {
       const marker = state
         .filter((entry) => entry.kind === 'readMarker')
-        .filter(({ threadId }) => threadId === payload.threadId)
-        .find(({ postIds }) => postIds.length + payload.postIds.length <= MAX_READ_POST_COUNT);
+        .find(({ threadId }) => threadId === payload.threadId);
       if (marker) marker.postIds.push(...payload.postIds);
       else state.push(payload);
     },

@@ -3,6 +3,7 @@ import { all, call, put, race, select, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
 import { discussionsApi, UNREAD_COUNT_TAGS } from '../api/discussions';
 import { eventsApi } from '../api/events';
+import { LIMITS } from '../api/limits';
 import { networkChanged, selectIsOnline, serverReached } from '../reducers/connectivity';
 import {
   getSubjectId,
@@ -39,6 +40,12 @@ export const USER_ACTION_TYPES = [
 const ENTRY_CHANGE_TYPES = [...USER_ACTION_TYPES, queuedPhotoUploaded.type, readMarkerQueued.type];
 const UNTRACKED = { track: false };
 
+function splitIntoBatches(ids: string[], batchSize: number): string[][] {
+  return Array.from({ length: Math.ceil(ids.length / batchSize) }, (_, index) =>
+    ids.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 function listRequestThunks(entry: OutboxEntry) {
   const { createPost, editPost, deletePost, createThread, markPostsRead } =
     discussionsApi.endpoints;
@@ -54,7 +61,9 @@ function listRequestThunks(entry: OutboxEntry) {
     case 'deletion':
       return [deletePost.initiate(entry, UNTRACKED)];
     case 'readMarker':
-      return [markPostsRead.initiate(entry, UNTRACKED)];
+      return splitIntoBatches(entry.postIds, LIMITS.ReadMarkerUpdate.postIds.maxItems).map(
+        (postIds) => markPostsRead.initiate({ ...entry, postIds }, UNTRACKED),
+      );
   }
 }
 

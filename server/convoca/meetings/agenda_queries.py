@@ -26,6 +26,7 @@ from convoca.models.meetings import AgendaItem, AgendaNote, Meeting, MeetingStat
 from convoca.models.polls import Poll, PollStatus, TallySnapshot
 from convoca.models.users import Language
 from convoca.models.voters import EligibleVoter, VoterStatus
+from convoca.polls.meeting_votes import is_amendable
 from convoca.polls.snapshots import reaches_quorum
 
 ATTACHMENT_COUNT = (
@@ -124,7 +125,7 @@ def build_agenda(
             anonymous=poll.anonymous,
             paper_ballots=poll.paper_ballots,
             motion_id=poll.motion_id,
-            is_amendable=poll.is_amendable,
+            is_amendable=is_amendable(poll),
             is_amended=poll.motion_id is None and poll.previous_wording is not None,
             quorum_reached=quorum_reached,
             passed=None if quorum_reached is False else agenda.decisions_by_poll[poll],

@@ -153,11 +153,6 @@ class Poll(ThreadSubject, Base):
         return self.ballot_count > 0 or self.issued_paper_count > 0
 
     @property
-    def is_amendable(self) -> bool:
-        is_motion = self.kind in (PollKind.YES_NO, PollKind.YES_NO_ABSTAIN)
-        return is_motion and self.motion_id is None and self.status is PollStatus.DRAFT
-
-    @property
     def required_ballot_count(self) -> int | None:
         """The turnout that reaches the quorum. For a percentage, it is known from the opening."""
         if self.meeting_id:

@@ -24,8 +24,8 @@ from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unus
 from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
 from convoca.polls.comment_targets import store_target_texts
 from convoca.polls.electorates import VoterSelection, select_electorate, store_voters
-from convoca.polls.kinds.motion import MotionTally
 from convoca.polls.meeting_terms import amend_motion
+from convoca.polls.meeting_votes import is_amendable
 from convoca.polls.paper.tellers import notify_tellers
 from convoca.polls.snapshots import get_final_results, store_final_snapshot
 from convoca.realtime.publisher import publish_event
@@ -123,7 +123,7 @@ async def start_paper_count(session: AsyncSession, poll: Poll) -> None:
 async def apply_amendment_result(session: AsyncSession, amendment: Poll, motion_id: UUID) -> None:
     tally = (await get_final_results(session, amendment)).tally
     motion = await lock_poll(session, motion_id)
-    if isinstance(tally, MotionTally) and tally.passed and motion and motion.is_amendable:
+    if tally and tally.has_passed() and motion and is_amendable(motion):
         await amend_motion(session, motion, amendment)
         await publish_poll_change(session, motion)
 

@@ -12,6 +12,7 @@ from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter
 from convoca.polls.ballots import count_submission
 from convoca.polls.electorates import VoterSelection
+from convoca.polls.kinds.registry import get_kind_definition
 from convoca.polls.lifecycle import (
     lock_poll,
     open_poll,
@@ -31,9 +32,14 @@ from convoca.polls.snapshots import (
 )
 
 
+def is_amendable(poll: Poll) -> bool:
+    is_unopened_motion = poll.motion_id is None and poll.status is PollStatus.DRAFT
+    return is_unopened_motion and get_kind_definition(poll.kind).accepts_amendments
+
+
 async def lock_amendable_motion(session: AsyncSession, motion_id: UUID) -> Poll:
     motion = await lock_poll(session, motion_id)
-    if motion is None or not motion.is_amendable:
+    if motion is None or not is_amendable(motion):
         raise ConflictError(
             ErrorCode.MOTION_NOT_AMENDABLE, f"poll_id={motion_id} is not an unopened motion"
         )

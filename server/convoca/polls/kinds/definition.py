@@ -34,6 +34,7 @@ class TallyInput(Generic[ConfigT]):
 class PollKindDefinition(ABC, Generic[ConfigT, AnswerT, TallyT_co]):
     """All that the rest of the server knows about a poll kind."""
 
+    accepts_amendments = False
     draws_lots = False
     has_option_comments = False
     # Of each free text in an answer. Encrypted ballots are padded to hold it.

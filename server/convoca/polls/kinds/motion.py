@@ -53,6 +53,9 @@ class MotionTally(TallyBase):
     )
     passed: bool | None = Field(description="Null without ballots or below quorum.")
 
+    def has_passed(self) -> bool:
+        return self.passed is True
+
     def remove_decision(self) -> Self:
         return self.model_copy(update={"passed": None})
 
@@ -88,6 +91,8 @@ def tally_motion(
 
 
 class MotionKind(PollKindDefinition[MotionConfig, MotionAnswer, MotionTally]):
+    accepts_amendments = True
+
     def check_options(self, options: list[OptionContent], config: MotionConfig) -> None:
         require_no_options(options)
 

@@ -9,6 +9,10 @@ ScoreT = TypeVar("ScoreT", int, tuple[int, int])
 
 
 class TallyBase(ResponseModel):
+    def has_passed(self) -> bool:
+        """Only a vote for or against one proposal can pass."""
+        return False
+
     def remove_decision(self) -> Self:
         """Return the same counts without a winner, for a poll that is below its quorum."""
         return self
