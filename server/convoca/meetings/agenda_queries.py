@@ -26,7 +26,7 @@ from convoca.models.meetings import AgendaItem, AgendaNote, Meeting, MeetingStat
 from convoca.models.polls import Poll, PollStatus, TallySnapshot
 from convoca.models.users import Language
 from convoca.models.voters import EligibleVoter, VoterStatus
-from convoca.polls.meeting_votes import is_amendable
+from convoca.polls.meeting_terms import is_amendable
 from convoca.polls.snapshots import reaches_quorum
 
 ATTACHMENT_COUNT = (

@@ -24,8 +24,7 @@ from convoca.polls.ballot_keys import BallotKeyMissingError, destroy_key_if_unus
 from convoca.polls.ballot_storage import list_answers, replace_with_unlinked_ballots
 from convoca.polls.comment_targets import store_target_texts
 from convoca.polls.electorates import VoterSelection, select_electorate, store_voters
-from convoca.polls.meeting_terms import amend_motion
-from convoca.polls.meeting_votes import is_amendable
+from convoca.polls.meeting_terms import amend_motion, is_amendable
 from convoca.polls.paper.tellers import notify_tellers
 from convoca.polls.snapshots import get_final_results, store_final_snapshot
 from convoca.realtime.publisher import publish_event

@@ -10,6 +10,7 @@ from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError
 from convoca.discussions.subject_threads import copy_titles_to_thread
 from convoca.models.polls import Poll, PollKind, PollStatus
 from convoca.models.voters import Electorate
+from convoca.polls.kinds.registry import get_kind_definition
 from convoca.polls.schemas import PollContent, Wording
 from convoca.texts.editing import update_search_text
 
@@ -64,6 +65,11 @@ async def require_changeable_kind(session: AsyncSession, poll: Poll, kind: PollK
 
 def serialize_wording(poll: Poll) -> dict[str, str]:
     return Wording.model_validate(poll).model_dump(mode="json")
+
+
+def is_amendable(poll: Poll) -> bool:
+    is_unopened_motion = poll.motion_id is None and poll.status is PollStatus.DRAFT
+    return is_unopened_motion and get_kind_definition(poll.kind).accepts_amendments
 
 
 async def amend_motion(session: AsyncSession, motion: Poll, amendment: Poll) -> None:

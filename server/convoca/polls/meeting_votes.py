@@ -12,7 +12,6 @@ from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter
 from convoca.polls.ballots import count_submission
 from convoca.polls.electorates import VoterSelection
-from convoca.polls.kinds.registry import get_kind_definition
 from convoca.polls.lifecycle import (
     lock_poll,
     open_poll,
@@ -21,7 +20,7 @@ from convoca.polls.lifecycle import (
     record_early_end,
     require_status,
 )
-from convoca.polls.meeting_terms import require_no_amendment, serialize_wording
+from convoca.polls.meeting_terms import is_amendable, require_no_amendment, serialize_wording
 from convoca.polls.paper.answers import convert_to_answers
 from convoca.polls.paper.schemas import Papers, PaperTotals
 from convoca.polls.snapshots import (
@@ -30,11 +29,6 @@ from convoca.polls.snapshots import (
     get_final_results,
     store_final_snapshot,
 )
-
-
-def is_amendable(poll: Poll) -> bool:
-    is_unopened_motion = poll.motion_id is None and poll.status is PollStatus.DRAFT
-    return is_unopened_motion and get_kind_definition(poll.kind).accepts_amendments
 
 
 async def lock_amendable_motion(session: AsyncSession, motion_id: UUID) -> Poll:
