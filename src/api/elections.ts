@@ -11,7 +11,7 @@ import type {
 
 type InPoll = { pollId: string };
 
-export const electionsApi = baseApi.injectEndpoints({
+const electionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getElectorateSizes: build.query<ElectorateSizes, string>({
       query: (communityId) => `/communities/${communityId}/electorates`,

@@ -8,8 +8,8 @@ import type { ServerInfo } from './schema';
 /** The server's API_VERSION that this app needs. */
 const API_VERSION = 2;
 
-export type VersionProblem = 'appTooOld' | 'serverTooOld';
-export type ServerStatus = { versionProblem?: VersionProblem; info?: ServerInfo };
+type VersionProblem = 'appTooOld' | 'serverTooOld';
+type ServerStatus = { versionProblem?: VersionProblem; info?: ServerInfo };
 
 const WEB_URL_SCHEMA = z.string().regex(/^https?:\/\//);
 const VERSIONS_SCHEMA = z.object({ apiVersion: z.number(), minApiVersion: z.number() });

@@ -4,13 +4,13 @@ import { i18n } from '../i18n';
 import { STORED_STATE_KEY } from '../sagas/persistence';
 import { showErrorToast } from '../utils/feedback';
 
-export const SERVER_LIST_KEY = 'convoca.servers';
+const SERVER_LIST_KEY = 'convoca.servers';
 export const LEGACY_STORAGE_SUFFIX = '';
 
 /** A removed server that may not have received its sign-out. */
 export type PendingRevocation = { server: SavedServer; deadlineMs: number };
 
-export type ServerList = {
+type ServerList = {
   servers: SavedServer[];
   activeApiUrl: string | null;
   pendingRevocations?: PendingRevocation[];
