@@ -4,6 +4,7 @@ import pytest
 
 from tests.polls.elections.support import ElectionDriver
 from tests.support.factory import Account
+from tests.support.meetings import create_meeting
 from tests.support.roster import RosterClient
 
 COMMUNITY_RESOURCES = [
@@ -94,6 +95,15 @@ async def create_poll_activity(factory, community, account):
     return [path, f"{path}/votes", f"{path}/comments", f"{path}/ballots.csv", f"{path}/print"]
 
 
+async def create_meeting_activity(factory, community, account):
+    meeting = await create_meeting(factory, community)
+    await meeting.start_meeting(account)
+    await meeting.finalize_minutes()
+    path = f"{meeting.path}/minutes"
+    await meeting.execute_request("POST", f"{path}/corrections", text="It ended at nine.")
+    return [path, f"{path}/attendees", f"{path}/print", f"{meeting.path}/attendance"]
+
+
 async def create_moderation_activity(factory, community, account, member):
     await factory.create_report(community, account, "user", member.id)
     await factory.moderate_target(community, "mute", "user", member.id, account)
@@ -144,6 +154,7 @@ async def activity(factory, community, member):
         *await create_content_activity(factory, own_community, account),
         *await create_conversation_activity(factory, own_community, account, member),
         *await create_poll_activity(factory, own_community, account),
+        *await create_meeting_activity(factory, own_community, account),
         *(f"/communities/{community.id}/{resource}" for resource in COMMUNITY_RESOURCES),
         "/dashboard",
         "/notifications",

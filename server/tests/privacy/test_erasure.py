@@ -12,11 +12,15 @@ TABLES = Base.metadata.sorted_tables
 # Columns without a foreign key. A new one belongs in one of these sets.
 COLUMNS_CLEARED_BY_THE_JOB = {
     "deliveries.ref_id",
+    "meeting_participants.voter_id",
     "moderation_actions.target_id",
     "reports.target_id",
 }
 COLUMNS_WITHOUT_USER_IDS = {
     "announcements.last_edit_id",
+    "attendance_records.holder_id",
+    "attendance_records.vote_key",
+    "meeting_participants.household_id",
     "notifications.post_id",
     "notifications.ref_id",
     "recent_events.community_id",

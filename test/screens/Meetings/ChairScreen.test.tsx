@@ -49,7 +49,7 @@ it('moves one item on a double tap', async () => {
 
 it('asks before opening a vote without a quorum', async () => {
   server.onPost('/polls/repairs/open').replyOnce(409, { code: 'no_quorum' });
-  server.onPost('/polls/repairs/open').reply(204);
+  server.onPost('/polls/repairs/open').reply(204, '');
   await renderChair([buildVote()]);
 
   await pressControl('Open the vote');
@@ -68,7 +68,7 @@ it('reminds the chair to check in', async () => {
 });
 
 it('keeps a typed note with its item when another organizer moves on', async () => {
-  server.onPost('/agenda-items/roof/notes').reply(204);
+  server.onPost('/agenda-items/roof/notes').reply(204, '');
   const { adapters } = await renderChair();
   await typeText('Notes for the minutes', 'Two quotes');
 

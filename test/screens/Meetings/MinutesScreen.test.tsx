@@ -28,7 +28,7 @@ it('offers no notes in final minutes', async () => {
 
 it('adds a correction to final minutes', async () => {
   const url = '/meetings/annual/minutes/corrections';
-  server.onPost(url).reply(204);
+  server.onPost(url).reply(204, '');
   await renderMinutes({ finalizedAt: FINALIZED_AT });
 
   await pressControl('Add a correction');
