@@ -15,7 +15,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { ActionSheet, MenuButton } from '../../../components/overlays/ActionSheet';
 import { Notice } from '../../../components/states/Notice';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
-import { AppText, Caption } from '../../../components/text/AppText';
+import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
@@ -176,13 +176,8 @@ function MinutesView({ minutes, onRefresh }: { minutes: Minutes; onRefresh(): un
           <Notice icon="eye-off-outline" tone="amber" message={t('minutes.draftNotice')} />
         )}
         {minutes.items.map((item, index) => (
-          <Card key={item.id} gap={8}>
-            <Row gap={6}>
-              <AppText variant="title">{`${formatNumber(index + 1)}.`}</AppText>
-              <UserText variant="title" fill>
-                {item.title}
-              </UserText>
-            </Row>
+          <Card key={item.id}>
+            <UserText variant="title">{`${formatNumber(index + 1)}. ${item.title}`}</UserText>
             {item.body !== '' && (
               <UserText color="neutral" hasLinks>
                 {item.body}
