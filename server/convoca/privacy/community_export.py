@@ -22,6 +22,7 @@ from convoca.models.polls import Ballot, Poll, PollStatus
 from convoca.models.roster import RosterEntry
 from convoca.models.users import User
 from convoca.polls.access import build_poll_view, select_poll_views
+from convoca.polls.ballot_storage import IS_PROXY_BALLOT
 from convoca.polls.details import get_poll_record
 from convoca.polls.lifecycle import sync_community_polls
 from convoca.privacy.event_records import select_event_records
@@ -109,7 +110,9 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
         .where(Announcement.community_id.in_(community_ids)),
         **select_announcement_history(community_ids),
         **select_roster_records(RosterEntry.community_id.in_(community_ids)),
-        "namedBallots": select(Ballot.poll_id, User.display_name.label("voter_name"), BALLOT_ANSWER)
+        "namedBallots": select(
+            Ballot.poll_id, User.display_name.label("voter_name"), IS_PROXY_BALLOT, BALLOT_ANSWER
+        )
         .join(Poll, Poll.id == Ballot.poll_id)
         .outerjoin(User, User.id == Ballot.caster_id)
         .where(

@@ -18,6 +18,7 @@ from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll, PollAddendum
 from convoca.models.roster import RosterEntry, RosterRejection
 from convoca.models.users import User
+from convoca.polls.ballot_storage import IS_PROXY_BALLOT
 from convoca.privacy.meeting_records import select_personal_meeting_records
 from convoca.privacy.records import BALLOT_ANSWER, POLL_OPTIONS, Sections, generate_export
 from convoca.privacy.roster_records import select_roster_records
@@ -117,7 +118,12 @@ def select_personal_records(user_id: UUID) -> Sections:
         ).where(acknowledgements.c.user_id == user_id),
         **select_conversation_records(user_id),
         "ballots": select(
-            Ballot.poll_id, Poll.question, POLL_OPTIONS, BALLOT_ANSWER, Ballot.updated_at
+            Ballot.poll_id,
+            Poll.question,
+            POLL_OPTIONS,
+            IS_PROXY_BALLOT,
+            BALLOT_ANSWER,
+            Ballot.updated_at,
         )
         .join(Poll)
         .where(Ballot.caster_id == user_id, ~Poll.anonymous),

@@ -64,6 +64,15 @@ async def test_ballot_csv_marks_a_proxy_ballot(client, proxy_vote, ana):
     assert response.text.splitlines()[1:] == ['"Ana","yes"', '"Ana (proxy)","no"']
 
 
+async def test_exports_mark_a_proxy_ballot(factory, community, proxy_vote, organizer, ana):
+    community_export = await factory.get_json(f"/communities/{community.id}/export", organizer)
+    personal_export = await factory.get_json("/me/export", ana)
+
+    for ballots in (community_export["namedBallots"], personal_export["ballots"]):
+        marks = {ballot["answer"]["choice"]: ballot["isProxy"] for ballot in ballots}
+        assert marks == {"yes": False, "no": True}
+
+
 async def test_quorum_is_that_of_the_opening_and_not_the_turnout(meeting, motion, ana):
     results = (await meeting.hold_vote(motion, ana, "yes"))["results"]
 

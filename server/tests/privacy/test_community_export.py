@@ -65,6 +65,7 @@ async def test_closed_named_poll_has_results_and_ballots(factory, community, exp
         {
             "pollId": poll["id"],
             "voterName": "Dana Reyes",
+            "isProxy": False,
             "answer": {"kind": "single_choice", "optionId": poll["options"][0]["id"]},
         }
     ]
