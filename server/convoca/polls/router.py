@@ -17,6 +17,7 @@ from convoca.polls import (
     comments,
     details,
     electorates,
+    outcomes,
     own_voters,
     queries,
     results,
@@ -152,7 +153,7 @@ async def publish_outcome(
     poll_id: UUID,
     request: OutcomeRequest,
 ) -> PollDetail:
-    await service.publish_outcome(
+    await outcomes.publish_outcome(
         session, key_store=key_store, actor=actor, poll_id=poll_id, request=request
     )
     return await details.reload_poll_detail(session, cache, actor, poll_id)

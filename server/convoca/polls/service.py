@@ -16,14 +16,12 @@ from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError, Not
 from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.models.communities import Role
 from convoca.models.discussions import SubjectType
-from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.polls.kinds.registry import CONFIG_ADAPTER
 from convoca.polls.lifecycle import (
     cancel_locked_poll,
     close_locked_poll,
     lock_poll,
-    notify_poll_change,
     publish_poll_change,
     record_early_end,
     require_status,
@@ -37,7 +35,7 @@ from convoca.polls.meeting_terms import (
 from convoca.polls.omitted_terms import restore_omitted_terms
 from convoca.polls.options import OptionContent
 from convoca.polls.reminders import choose_reminder_time
-from convoca.polls.schemas import OutcomeRequest, PollContent, PollCreate, PollTerms, PollUpdate
+from convoca.polls.schemas import PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.polls.translations import (
     has_new_wording,
     restore_original_wording,
@@ -232,29 +230,3 @@ async def cancel_poll_as_operator(
     record_early_end(poll, ended_by_id=None)
     poll.ended_by_operator = True
     await cancel_locked_poll(session, key_store, poll)
-
-
-async def publish_outcome(
-    session: AsyncSession,
-    *,
-    key_store: BallotKeyStore,
-    actor: Actor,
-    poll_id: UUID,
-    request: OutcomeRequest,
-) -> None:
-    poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.CLOSED)
-    await require_not_muted(session, actor, poll.community_id)
-    increment_version(poll, request.expected_version)
-    if request.text == poll.outcome_text:
-        return
-
-    is_first_outcome = poll.outcome_text is None
-    poll.outcome_text = request.text
-    poll.outcome_author_id = actor.id
-    poll.outcome_published_at = get_current_time()
-    if is_first_outcome or request.notify_again:
-        await notify_poll_change(
-            session, poll, NotificationKind.POLL_OUTCOME_PUBLISHED, actor_id=actor.id
-        )
-    else:
-        await publish_poll_change(session, poll)

@@ -8,9 +8,10 @@ from convoca.core.clock import get_current_time
 from convoca.models.polls import Poll
 from convoca.polls.ballots import cast_ballot
 from convoca.polls.lifecycle import sync_poll_status
+from convoca.polls.outcomes import publish_outcome
 from convoca.polls.reminders import select_poll_ids_due_for_reminder, send_poll_reminder
 from convoca.polls.schemas import BallotRequest, OutcomeRequest
-from convoca.polls.service import cancel_poll, create_poll, publish_outcome
+from convoca.polls.service import cancel_poll, create_poll
 from dev.seed.clock import backdate_clock
 from dev.seed.polls.definition import PollSeed, build_answer_fields
 from dev.seed.polls.ended_polls import CANCELLED_POLL, CLOSED_POLLS
