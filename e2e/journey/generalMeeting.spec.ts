@@ -53,7 +53,8 @@ async function confirmStep(label: string) {
 
 async function searchAttendance(name: string) {
   await olga.getByLabel('Search by name').fill(name);
-  await expect(getButton(olga, /^Options for/)).toHaveAccessibleName(`Options for ${name}`);
+  await expect(getButton(olga, `Options for ${name}`)).toBeVisible();
+  await expect(getButton(olga, /^Options for/)).toHaveCount(1);
 }
 
 async function selectCandidates(page: Page, ...names: string[]) {
