@@ -42,7 +42,8 @@ export function AnnouncementMenu({ announcement }: { announcement: AnnouncementD
             label: t('common.edit'),
             onPress: () => navigation.navigate('AnnouncementEditor', { announcementId: id }),
           },
-        ...(isPublished ? [pinAction, shareLink, ...notice.menuActions] : []),
+        isPublished && pinAction,
+        ...(isPublished ? [shareLink, ...notice.menuActions] : []),
         {
           icon: 'content-copy',
           label: t('common.copyText'),
