@@ -1,0 +1,71 @@
+// The benchmark's client (server/benchmarks/audience/) sends the requests that these tests expect.
+import { expect, type Page } from '@playwright/test';
+import HOME_PATHS from '../../server/benchmarks/audience/home_paths.json';
+import { getRadio, getText } from '../support/controls';
+import { castBallot, createAnnouncement, createPoll } from '../support/factories';
+import { test } from '../support/fixtures';
+import { openItem, signIn } from '../support/navigation';
+import { submitVote } from '../support/steps';
+import type { User } from '../support/users';
+
+/** Longer than any refetch delay of a small audience. */
+const MAX_REFETCH_DELAY_MS = 2000;
+const START_ONLY_REQUESTS = ['GET /communities', 'PUT /me/device-token'];
+
+/** Starts the app on Home, and returns the growing list of its requests. */
+async function startApp(page: Page, member: User): Promise<string[]> {
+  await page.clock.install();
+  await signIn(page, member);
+  await page.goto('about:blank');
+
+  const requests: string[] = [];
+  page.on('request', (request) => {
+    const { pathname } = new URL(request.url());
+    if (request.resourceType() === 'xhr') requests.push(`${request.method()} ${pathname}`);
+  });
+  let isReady = false;
+  await page.routeWebSocket('**/socket', (socket) =>
+    socket.connectToServer().onMessage((data) => {
+      // The member joined seconds ago, which the server counts as a possibly missed event.
+      socket.send(String(data).replace('"isCurrent":false', '"isCurrent":true'));
+      isReady = true;
+    }),
+  );
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect.poll(() => isReady).toBe(true);
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await page.clock.runFor(MAX_REFETCH_DELAY_MS);
+  return requests;
+}
+
+test('a start of the app fetches Home and registers for pushes', async ({ page, member }) => {
+  const requests = await startApp(page, member);
+
+  expect(requests.sort()).toEqual(
+    [...HOME_PATHS.map((path) => `GET ${path}`), ...START_ONLY_REQUESTS].sort(),
+  );
+});
+
+test('the ballot is the only request from the opening to the result', async ({
+  page,
+  organizer,
+  community,
+  member,
+}) => {
+  const requests = await startApp(page, member);
+  const startIndex = requests.length;
+
+  const announcement = await createAnnouncement(organizer, community);
+  await expect(getText(page, announcement.title)).toBeVisible();
+  const poll = await createPoll(organizer, community, { anonymous: true, liveResults: false });
+  await openItem(page, poll.question);
+  await getRadio(page, 'Yes').click();
+  await submitVote(page);
+  await castBallot(organizer, poll, { kind: 'yes_no', choice: 'yes' });
+  await expect(getText(page, '2 of 2 voted')).toBeVisible();
+  await organizer.api.post(`/polls/${poll.id}/close`);
+  await expect(getText(page, 'Results')).toBeVisible();
+  await page.clock.runFor(MAX_REFETCH_DELAY_MS);
+
+  expect(requests.slice(startIndex)).toEqual([`PUT /polls/${poll.id}/ballot`]);
+});
