@@ -62,8 +62,9 @@ async function selectCandidates(page: Page, ...names: string[]) {
 }
 
 async function fillFields(page: Page, values: Record<string, number>) {
-  for (const [label, value] of Object.entries(values))
+  for (const [label, value] of Object.entries(values)) {
     await getField(page, label).fill(String(value));
+  }
 }
 
 test.beforeAll(async ({ browser }) => {

@@ -108,8 +108,9 @@ it('repeats the id of a notice whose response was lost', async () => {
   server.onPost('/meetings/annual/notice').reply(500, { code: 'internal_error' });
   await renderMeeting(buildMeeting({ status: 'planned', currentItemId: null, canManage: true }));
 
-  for (const label of ['Send the notice', 'Send', 'Send the notice', 'Send'])
+  for (const label of ['Send the notice', 'Send', 'Send the notice', 'Send']) {
     await pressControl(label);
+  }
 
   const [first, second] = listRequestBodies('post', '/meetings/annual/notice');
   expect(second.id).toBe(first.id);
