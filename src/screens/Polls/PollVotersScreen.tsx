@@ -31,7 +31,9 @@ function VoterRow({ poll, voter }: { poll: PollDetail; voter: Voter }) {
   const user = displayName === null ? null : { displayName, nameTag };
   const name = formatUserName(user);
   const isOpen = poll.status === 'open';
-  const rowProps = { user, subtitle: joinDetails(voter.household, voter.subCommunityName) };
+  const proxyLabel = voter.hasProxy && t('minutes.byProxy');
+  const subtitle = joinDetails(voter.household, voter.subCommunityName, proxyLabel);
+  const rowProps = { user, subtitle };
 
   const setIssued = (isIssued: boolean) =>
     setPaperBallot({ pollId: poll.id, voterId: voter.id, isIssued }).unwrap();

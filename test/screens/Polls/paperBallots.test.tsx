@@ -13,7 +13,7 @@ const TERMS: Partial<PollDetail> = {
 };
 const PAPER_URL = '/polls/repairs/voters/ruth/paper-ballot';
 
-function serveVoter(status: Voter['status']) {
+function serveVoter(status: Voter['status'], overrides: Partial<Voter> = {}) {
   const voter: Voter = {
     id: 'ruth',
     displayName: 'Ruth Weiss',
@@ -21,12 +21,13 @@ function serveVoter(status: Voter['status']) {
     subCommunityName: null,
     hasProxy: false,
     status,
+    ...overrides,
   };
   server.onGet('/polls/repairs/voters').reply(200, buildPage([voter]));
 }
 
-async function openVoterList(status: Voter['status']) {
-  serveVoter(status);
+async function openVoterList(status: Voter['status'], overrides: Partial<Voter> = {}) {
+  serveVoter(status, overrides);
   const app = await renderPoll(buildPoll({ ...TERMS, isTeller: true }));
   await pressControl(/^Paper ballots/);
   return app;
@@ -51,6 +52,12 @@ it('shows how many ballots came from each source', async () => {
 
   expect(screen.getByText('11 of 48 households voted')).toBeOnTheScreen();
   expect(screen.getByText('7 in the app, 3 on paper · 1 spoiled')).toBeOnTheScreen();
+});
+
+it('tells the teller that an absent voter votes by proxy', async () => {
+  await openVoterList('pending', { hasProxy: true });
+
+  expect(screen.getByText(/by proxy/)).toBeOnTheScreen();
 });
 
 it('hands out a paper', async () => {
