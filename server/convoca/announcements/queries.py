@@ -13,6 +13,9 @@ from convoca.announcements.schemas import (
     AnnouncementTranslation,
 )
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import (
+    IdExpression,
+)
 from convoca.authorization.permissions import (
     can_see_hidden_content,
     get_content,
@@ -40,7 +43,7 @@ REMINDER_INTERVAL = timedelta(days=1)
 IS_PUBLISHED = Announcement.status == AnnouncementStatus.PUBLISHED
 
 
-def match_receipt(user_id: UUID) -> ColumnElement[bool]:
+def match_receipt(user_id: IdExpression) -> ColumnElement[bool]:
     return and_(
         AnnouncementReceipt.announcement_id == Announcement.id,
         AnnouncementReceipt.user_id == user_id,
@@ -48,7 +51,7 @@ def match_receipt(user_id: UUID) -> ColumnElement[bool]:
 
 
 def select_announcements_with_receipt(
-    user_id: UUID,
+    user_id: IdExpression,
 ) -> Select[Announcement, bool | None, datetime | None]:
     return (
         select(

@@ -1,16 +1,18 @@
 """SQL fragments that restrict a query to members, roles or a community subtree."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    BindParameter,
     ColumnElement,
     Select,
     SQLColumnExpression,
     Uuid,
     and_,
     any_,
+    bindparam,
     literal,
     or_,
     select,
@@ -21,13 +23,17 @@ from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 
 IdExpression = UUID | SQLColumnExpression[UUID]
+IdsExpression = Collection[UUID] | BindParameter[Sequence[UUID]]
+
+ID_ARRAY: ARRAY[UUID] = ARRAY(Uuid)
+# For the prebuilt statements.
+VIEWER_ID_PARAMETER = bindparam("viewer_id", type_=Uuid)
+COMMUNITY_IDS_PARAMETER = bindparam("community_ids", type_=ID_ARRAY)
 
 
-def match_ids(
-    column: SQLColumnExpression[UUID | None], ids: Collection[UUID]
-) -> ColumnElement[bool]:
+def match_ids(column: SQLColumnExpression[UUID | None], ids: IdsExpression) -> ColumnElement[bool]:
     """Unlike IN, the SQL is the same for any number of `ids`, so PostgreSQL reuses its plan."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    return column == any_(ids if isinstance(ids, BindParameter) else literal(list(ids), ID_ARRAY))
 
 
 def match_membership(user_id: IdExpression, community_id: IdExpression) -> ColumnElement[bool]:

@@ -3,6 +3,8 @@
 from collections import Counter
 from dataclasses import dataclass
 from enum import IntEnum
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, case, func, select
@@ -16,7 +18,13 @@ from convoca.announcements.queries import (
 )
 from convoca.announcements.schemas import AnnouncementSummary
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+    IdsExpression,
+    match_ids,
+)
 from convoca.models.announcements import Announcement, AnnouncementReceipt
 
 
@@ -47,7 +55,9 @@ class PendingAnnouncements:
     counts: Counter[Group]
 
 
-def select_pending_ids(user_id: UUID, community_ids: list[UUID]) -> Select[UUID, int, int, int]:
+def select_pending_ids(
+    user_id: IdExpression, community_ids: IdsExpression
+) -> Select[UUID, int, int, int]:
     return (
         select(
             Announcement.id,
@@ -62,16 +72,24 @@ def select_pending_ids(user_id: UUID, community_ids: list[UUID]) -> Select[UUID,
     )
 
 
-async def load_pending_announcements(
-    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
-) -> PendingAnnouncements:
-    pending = select_pending_ids(actor.id, community_ids).subquery()
-    result = await session.execute(
-        select_announcements_with_receipt(actor.id)
+# Prebuilt, because the dashboard exceeds its budget when each request builds it.
+@cache
+def select_pending_announcements(limit: int) -> Select[*tuple[Any, ...]]:
+    pending = select_pending_ids(VIEWER_ID_PARAMETER, COMMUNITY_IDS_PARAMETER).subquery()
+    return (
+        select_announcements_with_receipt(VIEWER_ID_PARAMETER)
         .add_columns(pending.c.group, pending.c.group_size)
         .join(pending, pending.c.id == Announcement.id)
         .where(pending.c.rank <= limit)
         .order_by(pending.c.group, pending.c.rank)
+    )
+
+
+async def load_pending_announcements(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
+) -> PendingAnnouncements:
+    result = await session.execute(
+        select_pending_announcements(limit), {"viewer_id": actor.id, "community_ids": community_ids}
     )
     rows = result.all()
     return PendingAnnouncements(

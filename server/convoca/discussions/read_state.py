@@ -7,7 +7,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids, match_membership
+from convoca.authorization.filters import (
+    IdExpression,
+    match_ids,
+    match_membership,
+)
 from convoca.authorization.permissions import get_content
 from convoca.core.locks import prevent_deletion
 from convoca.discussions.schemas import ReadMarkerUpdate
@@ -30,7 +34,7 @@ IS_UNREAD_POST = and_(
 )
 
 
-def select_threads_with_marker(user_id: UUID) -> Select[Thread]:
+def select_threads_with_marker(user_id: IdExpression) -> Select[Thread]:
     """Select the user's threads, joined with their membership and their read marker."""
     return (
         select(Thread)

@@ -1,11 +1,17 @@
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+    match_ids,
+)
 from convoca.authorization.permissions import require_membership
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.core.text import EXCERPT_LENGTH, build_excerpt
@@ -17,14 +23,15 @@ from convoca.discussions.read_state import (
     select_threads_with_marker,
 )
 from convoca.discussions.schemas import ThreadSummary
+from convoca.models.base import inline_integer
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, Thread
-from convoca.models.users import User
+from convoca.models.users import Language, User
 from convoca.users.blocks import match_blocked_user
 
 
 def select_summaries(
-    actor: Actor, post_condition: ColumnElement[bool]
+    user_id: IdExpression, language: Language | None, post_condition: ColumnElement[bool]
 ) -> Select[Thread, int, str, str | None]:
     """Select the threads with a post that meets `post_condition`, quoting the latest such post."""
     latest_post = (
@@ -37,10 +44,10 @@ def select_summaries(
     )
     unread_count = select(func.count(Post.id)).where(IS_UNREAD_POST).correlate_except(Post)
     is_blocked = match_blocked_user(latest_post.c.author_id, blocker_id=Membership.user_id)
-    excerpt = func.left(render_mentions(latest_post.c.body, actor.language), EXCERPT_LENGTH)
+    excerpt = func.left(render_mentions(latest_post.c.body, language), EXCERPT_LENGTH)
     author_name = select(User.display_name).where(User.id == latest_post.c.author_id)
     return (
-        select_threads_with_marker(actor.id)
+        select_threads_with_marker(user_id)
         .join_from(Thread, latest_post, true())
         .add_columns(
             unread_count.label("unread_count"),
@@ -72,7 +79,9 @@ async def list_threads(
     session: AsyncSession, *, actor: Actor, community_id: UUID, page: PageRequest
 ) -> Page[ThreadSummary]:
     require_membership(actor, community_id)
-    statement = select_summaries(actor, IS_VISIBLE_POST).where(Thread.community_id == community_id)
+    statement = select_summaries(actor.id, actor.language, IS_VISIBLE_POST).where(
+        Thread.community_id == community_id
+    )
     result = await fetch_page(
         session, statement, page, sort_keys=[Thread.last_activity_at, Thread.id], descending=True
     )
@@ -81,18 +90,29 @@ async def list_threads(
     )
 
 
-async def list_unread_threads(
-    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
-) -> list[ThreadSummary]:
-    rows = await session.execute(
-        select_summaries(actor, IS_UNREAD_POST)
+# Prebuilt, because building it takes a unit of the dashboard's budget.
+@cache
+def select_unread_summaries(
+    language: Language | None, limit: int
+) -> Select[Thread, int, str, str | None]:
+    return (
+        select_summaries(VIEWER_ID_PARAMETER, language, IS_UNREAD_POST)
         .where(
-            match_ids(Thread.community_id, community_ids),
-            Thread.last_activity_at > since,
+            match_ids(Thread.community_id, COMMUNITY_IDS_PARAMETER),
+            Thread.last_activity_at > bindparam("since"),
             Thread.last_activity_at > Membership.joined_at,
             Thread.last_post_number > LAST_READ_NUMBER,
         )
         .order_by(Thread.last_activity_at.desc())
-        .limit(limit)
+        .limit(inline_integer(limit))
+    )
+
+
+async def list_unread_threads(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
+) -> list[ThreadSummary]:
+    rows = await session.execute(
+        select_unread_summaries(actor.language, limit),
+        {"viewer_id": actor.id, "community_ids": community_ids, "since": since},
     )
     return [build_summary(actor, *row) for row in rows]

@@ -1,11 +1,17 @@
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, false, literal, or_, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, exists, false, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids, match_membership
+from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
+    VIEWER_ID_PARAMETER,
+    match_ids,
+    match_membership,
+)
 from convoca.authorization.permissions import can_see_hidden_content, require_membership
 from convoca.authorization.reviews import can_review_target
 from convoca.core.database import get_deletable_row
@@ -13,6 +19,7 @@ from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
 from convoca.files.schemas import FileListQuery, FileMetadata
 from convoca.models.announcements import Announcement, AnnouncementStatus
+from convoca.models.base import inline_integer
 from convoca.models.communities import Membership, Role
 from convoca.models.files import EventAttachment, File, FileView
 from convoca.models.moderation import TargetType
@@ -112,29 +119,31 @@ async def list_file_names(
     return set(await session.scalars(statement))
 
 
-def select_unseen_files(
-    *, actor_id: UUID, community_ids: list[UUID], since: datetime
-) -> Select[File]:
+# Prebuilt, because the dashboard exceeds its budget when each request builds it.
+@cache
+def select_unseen_files(limit: int) -> Select[File]:
     return (
         select(File)
-        .join(Membership, match_membership(actor_id, File.community_id))
+        .join(Membership, match_membership(VIEWER_ID_PARAMETER, File.community_id))
         .where(
-            match_ids(File.community_id, community_ids),
-            File.created_at > since,
+            match_ids(File.community_id, COMMUNITY_IDS_PARAMETER),
+            File.created_at > bindparam("since"),
             File.created_at > Membership.joined_at,
             File.directory_path.is_not(None),
-            File.uploader_id.is_distinct_from(actor_id),
+            File.uploader_id.is_distinct_from(VIEWER_ID_PARAMETER),
             ~File.is_hidden,
-            ~exists().where(FileView.file_id == File.id, FileView.user_id == actor_id),
+            ~exists().where(FileView.file_id == File.id, FileView.user_id == VIEWER_ID_PARAMETER),
         )
         .order_by(File.created_at.desc())
+        .limit(inline_integer(limit))
     )
 
 
 async def list_unseen_files(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], since: datetime, limit: int
 ) -> list[FileMetadata]:
-    statement = select_unseen_files(actor_id=actor.id, community_ids=community_ids, since=since)
-    # Rendered into the SQL, because a cached plan for `LIMIT $1` is chosen for a tenth of all rows.
-    files = await session.scalars(statement.limit(literal(limit, literal_execute=True)))
+    files = await session.scalars(
+        select_unseen_files(limit),
+        {"viewer_id": actor.id, "community_ids": community_ids, "since": since},
+    )
     return [build_file_metadata(actor, file) for file in files]

@@ -82,6 +82,11 @@ def inline_enum(member: enum.StrEnum) -> ColumnElement[str]:
     return literal_column(f"'{member.value}'")
 
 
+def inline_integer(value: int) -> ColumnElement[int]:
+    """Render `value` into the SQL. A cached plan for `LIMIT $1` expects a tenth of all rows."""
+    return literal_column(f"{value:d}")
+
+
 def build_upsert(model: type[Base], **values: object) -> Insert:
     """Return an INSERT that overwrites the row with the same primary key, if there is one."""
     key_names = [column.name for column in model.__mapper__.primary_key]

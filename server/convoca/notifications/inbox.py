@@ -6,6 +6,7 @@ from sqlalchemy import (
     CompoundSelect,
     Update,
     and_,
+    bindparam,
     delete,
     func,
     or_,
@@ -15,7 +16,10 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import IdExpression
+from convoca.authorization.filters import (
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+)
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.locks import lock_row
@@ -113,17 +117,17 @@ async def mark_read(session: AsyncSession, *, actor: Actor, notification_id: UUI
     notification.read_at = notification.read_at or get_current_time()
 
 
-def build_unread_update(actor: Actor) -> Update:
+def build_unread_update(user_id: IdExpression) -> Update:
     return (
         update(Notification)
-        .filter_by(user_id=actor.id, read_at=None)
-        .execution_options(synchronize_session=False)
+        .filter_by(user_id=user_id, read_at=None)
+        .execution_options(dml_strategy="core_only")
     )
 
 
 async def mark_all_read(session: AsyncSession, *, actor: Actor, ref_id: UUID | None = None) -> None:
     """Mark the actor's notifications as read: all of them, or those about `ref_id`."""
-    statement = build_unread_update(actor).values(read_at=get_current_time())
+    statement = build_unread_update(actor.id).values(read_at=get_current_time())
     await session.execute(statement if ref_id is None else statement.filter_by(ref_id=ref_id))
 
 
@@ -131,22 +135,28 @@ async def mark_post_notifications_read(
     session: AsyncSession, *, actor: Actor, post_ids: list[UUID]
 ) -> None:
     await session.execute(
-        build_unread_update(actor)
+        build_unread_update(actor.id)
         .where(Notification.post_id.in_(post_ids), ~IS_BATCH)
         .values(read_at=get_current_time())
     )
+
+
+# Prebuilt, because building it takes a tenth of the CPU budget per voter.
+MARK_POLL_NOTIFICATIONS_READ = (
+    build_unread_update(VIEWER_ID_PARAMETER)
+    .filter_by(ref_id=bindparam("poll_id"))
+    # The current time would record when the actor cast a ballot, which may be anonymous.
+    .values(read_at=Notification.created_at)
+    .returning(Notification.id)
+)
 
 
 async def mark_poll_notifications_read(
     session: AsyncSession, *, actor: Actor, poll_id: UUID
 ) -> int:
     """Return the number of notifications that were unread."""
-    # The current time would record when the actor cast a ballot, which may be anonymous.
     marked_ids = await session.scalars(
-        build_unread_update(actor)
-        .filter_by(ref_id=poll_id)
-        .values(read_at=Notification.created_at)
-        .returning(Notification.id)
+        MARK_POLL_NOTIFICATIONS_READ, {"viewer_id": actor.id, "poll_id": poll_id}
     )
     return len(marked_ids.all())
 
@@ -171,7 +181,7 @@ async def mark_file_notifications_read(
         Notification.community_id.in_(select(File.community_id).where(File.id.in_(file_ids))),
     )
     await session.execute(
-        build_unread_update(actor)
+        build_unread_update(actor.id)
         .filter_by(kind=NotificationKind.FILE_UPLOADED)
         .where(or_(Notification.ref_id.in_(file_ids), is_batch_in_community))
         .values(read_at=get_current_time())

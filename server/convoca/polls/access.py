@@ -6,12 +6,16 @@ from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import Actor, CurrentActor
+from convoca.authorization.filters import (
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+)
 from convoca.authorization.permissions import require_membership
 from convoca.core.database import DatabaseSession
 from convoca.core.errors import NotFoundError
@@ -54,11 +58,19 @@ class PollView(NamedTuple):
         return is_open and self.poll.live_results and self.participation.has_voted
 
 
-def select_poll_views(user_id: UUID) -> Select[Poll, Sequence[VoterStatus]]:
+def select_poll_views(user_id: IdExpression) -> Select[Poll, Sequence[VoterStatus]]:
     statuses = select(func.array_agg(EligibleVoter.status)).where(
         EligibleVoter.poll_id == Poll.id, EligibleVoter.caster_id == user_id
     )
     return select(Poll, statuses.scalar_subquery().label("statuses"))
+
+
+# Prebuilt, because a ballot runs it twice and would exceed its budget.
+POLL_VIEW = (
+    select_poll_views(VIEWER_ID_PARAMETER)
+    .where(Poll.id == bindparam("poll_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def build_poll_view(poll: Poll, statuses: Sequence[VoterStatus] | None) -> PollView:
@@ -66,8 +78,7 @@ def build_poll_view(poll: Poll, statuses: Sequence[VoterStatus] | None) -> PollV
 
 
 async def get_poll_view(session: AsyncSession, actor: Actor, poll_id: UUID) -> PollView:
-    statement = select_poll_views(actor.id).where(Poll.id == poll_id)
-    row = (await session.execute(statement.execution_options(populate_existing=True))).first()
+    row = (await session.execute(POLL_VIEW, {"viewer_id": actor.id, "poll_id": poll_id})).first()
     if row is None:
         raise NotFoundError
     view = build_poll_view(*row)

@@ -4,7 +4,7 @@ from random import SystemRandom
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import ColumnElement, Text, cast, delete, exists, func, select
+from sqlalchemy import ColumnElement, Text, cast, delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,7 +20,23 @@ DECRYPTION_BATCH_SIZE = 500
 
 # A named ballot carries its caster's name, so without this mark a holder seems to vote twice.
 IS_PROXY_BALLOT = (
-    exists().where(EligibleVoter.id == Ballot.voter_id, EligibleVoter.has_proxy).label("is_proxy")
+    select(EligibleVoter.has_proxy)
+    .where(EligibleVoter.id == Ballot.voter_id)
+    .scalar_subquery()
+    .is_(true())
+    .label("is_proxy")
+)
+# Prebuilt, because building it takes a tenth of the CPU budget per voter.
+SAVE_BALLOT = (
+    insert(Ballot)
+    .on_conflict_do_update(
+        index_elements=["voter_id"],
+        set_={
+            name: insert(Ballot).excluded[name]
+            for name in ("answer", "encrypted_answer", "updated_at")
+        },
+    )
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -33,19 +49,15 @@ async def save_answer(
     voter_id: UUID,
     caster_id: UUID,
 ) -> None:
-    statement = insert(Ballot).values(poll_id=poll.id, voter_id=voter_id, caster_id=caster_id)
-    changes: dict[str, object]
+    values: dict[str, object] = {"poll_id": poll.id, "voter_id": voter_id, "caster_id": caster_id}
     if poll.has_encrypted_ballots:
         cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
         # No time is stored, because it could be matched to a change in the live results.
-        changes = {"encrypted_answer": cipher.encrypt_answer(answer)}
+        values["encrypted_answer"] = cipher.encrypt_answer(answer)
     else:
         now = get_current_time()
-        statement = statement.values(cast_at=now)
-        changes = {"answer": answer, "updated_at": now}
-    await session.execute(
-        statement.values(changes).on_conflict_do_update(index_elements=["voter_id"], set_=changes)
-    )
+        values |= {"answer": answer, "cast_at": now, "updated_at": now}
+    await session.execute(SAVE_BALLOT, values)
 
 
 async def find_answer(
@@ -100,4 +112,7 @@ async def replace_with_unlinked_ballots(
     """Store `answers` as plaintext in random order, with new ids and no voters or timestamps."""
     await session.execute(delete(Ballot).where(Ballot.poll_id == poll.id))
     shuffled_answers = SystemRandom().sample(answers, len(answers))
-    session.add_all(Ballot(poll_id=poll.id, answer=answer) for answer in shuffled_answers)
+    if shuffled_answers:
+        await session.execute(
+            insert(Ballot), [{"poll_id": poll.id, "answer": answer} for answer in shuffled_answers]
+        )

@@ -2,12 +2,17 @@ from dataclasses import dataclass
 from random import randrange
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
+from convoca.authorization.filters import (
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+)
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.polls import BallotCounter, Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
@@ -30,7 +35,9 @@ class BallotClaim:
     is_first_ballot: bool
 
 
-def match_voter(poll_id: UUID, caster_id: UUID, voter_id: UUID | None) -> ColumnElement[bool]:
+def match_voter(
+    poll_id: IdExpression, caster_id: IdExpression, voter_id: UUID | None
+) -> ColumnElement[bool]:
     """Match a voter whose ballot `caster_id` casts: `voter_id`, or else the caster as a voter."""
     return and_(
         EligibleVoter.poll_id == poll_id,
@@ -39,19 +46,49 @@ def match_voter(poll_id: UUID, caster_id: UUID, voter_id: UUID | None) -> Column
     )
 
 
-async def claim_ballot(session: AsyncSession, voter_condition: ColumnElement[bool]) -> BallotClaim:
-    """Mark the voter as having voted. The update waits for a concurrent ballot, paper or link."""
-    marked_id = await session.scalar(
+def build_claim(voter_condition: ColumnElement[bool]) -> ReturningUpdate[UUID]:
+    return (
         update(EligibleVoter)
         .where(voter_condition, EligibleVoter.status == VoterStatus.PENDING)
         .values(status=VoterStatus.VOTED)
         .returning(EligibleVoter.id)
-        .execution_options(synchronize_session=False)
+        .execution_options(dml_strategy="core_only")
     )
+
+
+# Both are prebuilt, because building them takes a quarter of the CPU budget per voter.
+CLAIM_OWN_BALLOT = build_claim(match_voter(bindparam("claimed_poll_id"), VIEWER_ID_PARAMETER, None))
+COUNT_SUBMISSION = (
+    insert(BallotCounter)
+    .values(submission_count=1)
+    .on_conflict_do_update(
+        index_elements=["poll_id", "shard_index"],
+        set_={
+            "ballot_count": BallotCounter.ballot_count
+            + insert(BallotCounter).excluded.ballot_count,
+            "submission_count": BallotCounter.submission_count + 1,
+        },
+    )
+    .execution_options(dml_strategy="raw")
+)
+
+
+async def claim_ballot(
+    session: AsyncSession, poll_id: UUID, caster_id: UUID, voter_id: UUID | None
+) -> BallotClaim:
+    """Mark the voter as having voted. The update waits for a concurrent ballot, paper or link."""
+    if voter_id:
+        marked_id = await session.scalar(build_claim(match_voter(poll_id, caster_id, voter_id)))
+    else:
+        marked_id = await session.scalar(
+            CLAIM_OWN_BALLOT, {"claimed_poll_id": poll_id, "viewer_id": caster_id}
+        )
     if marked_id:
         return BallotClaim(marked_id, is_first_ballot=True)
 
-    voter = await session.scalar(select(EligibleVoter).where(voter_condition))
+    voter = await session.scalar(
+        select(EligibleVoter).where(match_voter(poll_id, caster_id, voter_id))
+    )
     if voter is None:
         raise ConflictError(ErrorCode.NOT_ELIGIBLE, "the user casts no such ballot in this poll")
     if voter.status is not VoterStatus.VOTED:
@@ -60,21 +97,10 @@ async def claim_ballot(session: AsyncSession, voter_condition: ColumnElement[boo
 
 
 async def count_submission(session: AsyncSession, poll_id: UUID, *, new_ballot_count: int) -> None:
+    shard_index = randrange(COUNTER_SHARD_COUNT)
     await session.execute(
-        insert(BallotCounter)
-        .values(
-            poll_id=poll_id,
-            shard_index=randrange(COUNTER_SHARD_COUNT),
-            ballot_count=new_ballot_count,
-            submission_count=1,
-        )
-        .on_conflict_do_update(
-            index_elements=["poll_id", "shard_index"],
-            set_={
-                "ballot_count": BallotCounter.ballot_count + new_ballot_count,
-                "submission_count": BallotCounter.submission_count + 1,
-            },
-        )
+        COUNT_SUBMISSION,
+        {"poll_id": poll_id, "shard_index": shard_index, "ballot_count": new_ballot_count},
     )
 
 
@@ -97,7 +123,7 @@ async def save_ballot(
     poll: Poll,
     request: BallotRequest,
 ) -> BallotReceipt:
-    claim = await claim_ballot(session, match_voter(poll.id, actor.id, request.voter_id))
+    claim = await claim_ballot(session, poll.id, actor.id, request.voter_id)
     read_alert_count = 0
     if claim.is_first_ballot:
         read_alert_count = await mark_poll_notifications_read(session, actor=actor, poll_id=poll.id)

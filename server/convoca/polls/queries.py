@@ -1,16 +1,23 @@
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+    IdsExpression,
+    match_ids,
+)
 from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
 from convoca.core.pagination import Page, fetch_page
-from convoca.models.base import inline_enum
+from convoca.models.base import inline_enum, inline_integer
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.users import User
 from convoca.models.voters import EligibleVoter, VoterStatus
@@ -75,13 +82,13 @@ async def sync_and_list_polls(
 
 
 def select_polls_awaiting_vote(
-    user_id: UUID, community_ids: list[UUID]
+    user_id: IdExpression, community_ids: IdsExpression
 ) -> Select[Poll, Sequence[VoterStatus]]:
     return select_poll_views(user_id).where(
         match_ids(Poll.community_id, community_ids),
         Poll.status == inline_enum(PollStatus.OPEN),
         # Excludes a poll whose close has failed.
-        Poll.closes_at > get_current_time(),
+        Poll.closes_at > bindparam("now", callable_=get_current_time),
         exists().where(
             EligibleVoter.poll_id == Poll.id,
             EligibleVoter.caster_id == user_id,
@@ -97,16 +104,25 @@ async def count_polls_awaiting_vote(
     return (await session.execute(select(func.count()).select_from(polls))).scalar_one()
 
 
+# Prebuilt, because the dashboard exceeds its budget when each request builds it.
+@cache
+def select_newest_polls_awaiting_vote(limit: int) -> Select[Poll, Sequence[VoterStatus], User]:
+    return (
+        select_polls_awaiting_vote(VIEWER_ID_PARAMETER, COMMUNITY_IDS_PARAMETER)
+        .add_columns(User)
+        .outerjoin(User, User.id == Poll.author_id)
+        .order_by(Poll.opens_at.desc())
+        .limit(inline_integer(limit))
+    )
+
+
 async def list_polls_awaiting_vote(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID], limit: int
 ) -> list[PollDetail]:
     """Return details rather than summaries, so that the app can open these polls offline."""
     result = await session.execute(
-        select_polls_awaiting_vote(actor.id, community_ids)
-        .add_columns(User)
-        .outerjoin(User, User.id == Poll.author_id)
-        .order_by(Poll.opens_at.desc())
-        .limit(limit)
+        select_newest_polls_awaiting_vote(limit),
+        {"viewer_id": actor.id, "community_ids": community_ids},
     )
     rows = result.all()
     addenda = await list_addenda_by_poll_id(session, [row.Poll.id for row in rows])
