@@ -15,7 +15,7 @@ const ALLOWED_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 
 // The server configures the same parser in core/formatted_text.py.
 const parser = createParser('zero', { maxNesting: 100 });
-parser.enable(['emphasis', 'escape', 'heading', 'hr', 'link', 'list', 'newline']);
+parser.enable(['emphasis', 'heading', 'hr', 'link', 'list', 'newline']);
 parser.validateLink = (url) => ALLOWED_LINK.test(url);
 
 /** Only `**` is emphasis, so that `2*3*4` and `__init__` keep their characters. */

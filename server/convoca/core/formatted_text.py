@@ -29,7 +29,7 @@ class SubsetParser(MarkdownIt):
 
 # Without "hr", the separator "- - -" would be a nested list.
 PARSER = SubsetParser("zero", {"breaks": True, "maxNesting": 100}).enable(
-    ["emphasis", "escape", "heading", "hr", "link", "list", "newline"]
+    ["emphasis", "heading", "hr", "link", "list", "newline"]
 )
 
 

@@ -1,5 +1,6 @@
 SECTIONS = ["announcements", "polls", "events", "files", "threads"]
 EMPTY_DASHBOARD = {name: [] for name in SECTIONS} | {
+    "meetings": [],
     "reviews": [],
     "earlierAnnouncementIds": [],
     "earlierAnnouncementCount": 0,

@@ -82,7 +82,7 @@ async def test_text_is_exported_unchanged(factory, export_event, community, text
 
 @given(st.text(alphabet='\\Nn,;:" \n%é🏠', max_size=200).map(str.strip))
 def test_any_mix_of_special_characters_survives_escaping_and_folding(name):
-    calendar = vobject.readOne(render_calendar([], name=name).decode())
+    calendar = vobject.readOne(render_calendar([], language=None, name=name).decode())
 
     assert calendar.x_wr_calname.value == name
 
