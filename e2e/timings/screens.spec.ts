@@ -3,6 +3,7 @@ import type {
   Dashboard,
   PageCommunityResponse,
   PageMember,
+  PageRosterEntryResponse,
   PostPage,
   PageThreadSummary,
 } from '../../src/api/schema';
@@ -21,10 +22,10 @@ const SCROLLED_SCREEN_COUNT = 60;
 const printMetrics = (figures: object) => process.stdout.write(`${JSON.stringify(figures)}\n`);
 const getItem = (page: Page, text: string) => page.getByRole('button').filter({ hasText: text });
 
-async function signInMember(page: Page) {
-  const { api } = await authenticateUser(page.request, MEMBER_EMAIL);
+async function signInMember(page: Page, email = MEMBER_EMAIL) {
+  const { api } = await authenticateUser(page.request, email);
   const { items } = await api.get<PageCommunityResponse>('/communities');
-  await signIn(page, { email: MEMBER_EMAIL });
+  await signIn(page, { email });
   return { api, communityId: items[0]?.rootId ?? '' };
 }
 
@@ -33,7 +34,7 @@ async function timeScreen(
   page: Page,
   text: string,
   findControl: () => Promise<Locator>,
-  measureExtraMetrics: () => Promise<object>,
+  measureExtraMetrics: () => Promise<object> = async () => ({}),
 ) {
   const firstVisitMs = await timeClick(await findControl(), text);
   const otherFigures = await measureExtraMetrics();
@@ -114,4 +115,31 @@ test('ranked ballot of 30 options', async ({ page }) => {
       return { lastRankMs: await timeClick(getButton(page, 'Candidate 39'), '30\nCandidate 39') };
     },
   );
+});
+
+test('first start', async ({ page }) => {
+  printMetrics({ firstStartMs: await timeRestart(page, 'Sign in with your e-mail') });
+});
+
+test('member list', async ({ page }) => {
+  const { api, communityId } = await signInMember(page, ORGANIZER_EMAIL);
+  const { items } = await api.get<PageRosterEntryResponse>(`/communities/${communityId}/roster`);
+  await timeScreen(page, items[0]?.displayName ?? '', async () => {
+    await openCommunityTab(page, 'Members', COMMUNITY_NAME);
+    return getItem(page, 'Only organizers see it');
+  });
+});
+
+test('meeting', async ({ page }) => {
+  await signInMember(page);
+  await timeScreen(page, 'Item 2', async () => getButton(page, /Go to the meeting/).first());
+});
+
+test('minutes', async ({ page }) => {
+  await signInMember(page);
+  await timeScreen(page, 'Item 2', async () => {
+    await openCommunityTab(page, 'Files', COMMUNITY_NAME);
+    await getItem(page, 'Meeting minutes').click();
+    return getItem(page, 'General meeting');
+  });
 });

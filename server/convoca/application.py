@@ -101,8 +101,8 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         async with (
             aclosing(state.adapters.push_sender),
             run_scheduler(state.session_factory, state.adapters),
-            run_dispatcher(state.email_dispatcher),
-            run_dispatcher(state.push_dispatcher),
+            run_dispatcher(state.email_dispatcher, state.transaction_queue),
+            run_dispatcher(state.push_dispatcher, state.transaction_queue),
         ):
             yield
     finally:

@@ -19,6 +19,8 @@ from convoca.models.auth import DeletedAccountSession, UserSession
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.users import Language, User
 
+# The worker serves other requests between two batches.
+MEMBERSHIP_BATCH_SIZE = 250
 MEMBERSHIP_COLUMNS = (
     Membership.role,
     Membership.community_id,
@@ -114,7 +116,7 @@ async def load_member_actors(
     session: AsyncSession, *, user_ids: Collection[UUID], root_ids: Collection[UUID]
 ) -> dict[UUID, Actor]:
     """Load those of `user_ids` who are members of `root_ids`, with their roles in those trees."""
-    rows = await session.execute(
+    result = await session.stream(
         select(Membership.user_id, User.locale, *MEMBERSHIP_COLUMNS)
         .join_from(Membership, User, User.id == Membership.user_id)
         .join(Community, Community.id == Membership.community_id)
@@ -125,8 +127,9 @@ async def load_member_actors(
         )
     )
     rows_by_user_id = defaultdict(list)
-    for row in rows:
-        rows_by_user_id[row.user_id].append(row)
+    async for rows in result.partitions(MEMBERSHIP_BATCH_SIZE):
+        for row in rows:
+            rows_by_user_id[row.user_id].append(row)
     return {
         user_id: build_actor(user_id, user_rows, is_writing=False)
         for user_id, user_rows in rows_by_user_id.items()

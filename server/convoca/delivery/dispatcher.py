@@ -9,6 +9,7 @@ from fastapi import Depends, Request
 
 from convoca.adapters.errors import DeliveryError
 from convoca.core.logs import log_error_without_message
+from convoca.core.transaction_queue import TransactionQueue
 from convoca.delivery.handlers import Attempt, DeliveryContext, DeliveryHandler, NextAttempt
 from convoca.delivery.queue import (
     LEASE_DURATION,
@@ -24,6 +25,8 @@ POLL_INTERVAL_SECONDS = 2
 # Shorter than the lease, so that no other worker claims a delivery that is still in progress.
 ATTEMPT_TIMEOUT_SECONDS = LEASE_DURATION.total_seconds() - 5
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# Starting an attempt takes about a millisecond, during which the worker serves no request.
+MAX_CLAIM_COUNT = 40
 
 
 async def run_attempt(
@@ -108,7 +111,9 @@ class Dispatcher:
             await self.record_results()
             for handler in self.handlers:
                 if free_slot_count := self.max_concurrency - len(self.deliveries_by_task):
-                    claimed_count += await self.start_attempts(handler, limit=free_slot_count)
+                    claimed_count += await self.start_attempts(
+                        handler, limit=min(free_slot_count, MAX_CLAIM_COUNT)
+                    )
         return claimed_count
 
     async def drain_queue(self) -> None:
@@ -117,8 +122,11 @@ class Dispatcher:
             if self.deliveries_by_task:
                 await asyncio.wait(self.deliveries_by_task, return_when=asyncio.FIRST_COMPLETED)
 
-    async def poll_queue(self, stop_requested: asyncio.Event) -> None:
+    async def poll_queue(
+        self, request_queue: TransactionQueue, stop_requested: asyncio.Event
+    ) -> None:
         while not stop_requested.is_set():
+            await request_queue.wait_until_idle()
             self.refill_requested.clear()
             try:
                 if await self.refill_slots():
@@ -143,10 +151,12 @@ class Dispatcher:
 
 
 @asynccontextmanager
-async def run_dispatcher(dispatcher: Dispatcher) -> AsyncIterator[None]:
+async def run_dispatcher(
+    dispatcher: Dispatcher, request_queue: TransactionQueue
+) -> AsyncIterator[None]:
     # Cancelling the task instead would leave claimed deliveries waiting for their lease to end.
     stop_requested = asyncio.Event()
-    polling_task = asyncio.create_task(dispatcher.poll_queue(stop_requested))
+    polling_task = asyncio.create_task(dispatcher.poll_queue(request_queue, stop_requested))
     try:
         yield
     finally:

@@ -25,7 +25,8 @@ class BallotKeyMissingError(ConflictError):
 
 
 async def get_key(key_store: BallotKeyStore, poll_id: UUID) -> bytes:
-    key = await asyncio.to_thread(key_store.find_key, poll_id)
+    # In a thread, this read of 32 bytes would wait for the GIL after each system call.
+    key = key_store.find_key(poll_id)
     if key is None or len(key) != KEY_SIZE_BYTES:
         logger.error("BALLOT_KEY_DIRECTORY has no valid key for poll_id=%s", poll_id)
         raise BallotKeyMissingError(poll_id)

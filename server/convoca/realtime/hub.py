@@ -1,3 +1,4 @@
+import asyncio
 from collections import defaultdict
 from collections.abc import Awaitable, Callable, Collection, Mapping
 from dataclasses import replace
@@ -15,6 +16,7 @@ from convoca.core.logs import log_error_without_message
 from convoca.models.auth import UserSession
 from convoca.realtime.audience import Audience, Candidates, load_audiences
 from convoca.realtime.schemas import (
+    COUNTER_TYPES,
     CounterEvent,
     Delivery,
     Envelope,
@@ -36,6 +38,9 @@ FULL_REFETCH_SECONDS = 0.025
 # Below these, the worker serves all refetches at once.
 MIN_SPREAD_AUDIENCE_SIZE = 25
 MIN_SPREAD_BACKLOG_SECONDS = 1
+# Sending a counter to thousands of sockets at once would stall the ballots in progress.
+COUNTER_BATCH_SIZE = 100
+COUNTER_BATCH_PAUSE_SECONDS = 0.02
 
 
 def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
@@ -60,6 +65,13 @@ def split_by_language(audience: Audience) -> list[Audience]:
             actor if is_account_language else replace(actor, language=language)
         )
     return list(groups.values())
+
+
+async def enqueue_messages(recipients: list[Subscriber], text: str, event: RealtimeEvent) -> None:
+    for sent_count, subscriber in enumerate(recipients, start=1):
+        subscriber.enqueue_message(text, event)
+        if sent_count % COUNTER_BATCH_SIZE == 0 and event.type in COUNTER_TYPES:
+            await asyncio.sleep(COUNTER_BATCH_PAUSE_SECONDS)
 
 
 class Hub:
@@ -151,10 +163,10 @@ class Hub:
                 # A watch can name an item together with a community that it is not in.
                 if isinstance(message, CounterEvent) and message.community_id != event.community_id:
                     continue
-                text = serialize_message(message, len(audience))
-                for subscriber in group:
-                    if subscriber.user_id in delivery.user_ids:
-                        subscriber.enqueue_message(text, event)
+                recipients = [
+                    subscriber for subscriber in group if subscriber.user_id in delivery.user_ids
+                ]
+                await enqueue_messages(recipients, serialize_message(message, len(audience)), event)
 
     async def deliver_envelopes(self, session: AsyncSession, candidates: Candidates) -> None:
         for event, audience in (await load_audiences(session, candidates)).items():

@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import AsyncExitStack
 from unittest.mock import AsyncMock
 
@@ -74,3 +75,14 @@ async def test_write_does_not_wait_for_reads(client, member, occupy_slots):
     response = await client.patch("/me", json={"locale": "es"}, auth=member)
 
     assert response.status_code == 200
+
+
+async def test_background_work_waits_for_the_request_in_progress(app):
+    queue = app.state.transaction_queue
+    async with queue.acquire_slot(is_read=False):
+        waiting_task = asyncio.create_task(queue.wait_until_idle())
+        done_early, _ = await asyncio.wait([waiting_task], timeout=0.01)
+
+    done_afterwards, _ = await asyncio.wait([waiting_task], timeout=0.5)
+
+    assert (len(done_early), len(done_afterwards)) == (0, 1)

@@ -3,6 +3,7 @@ from unittest.mock import DEFAULT, AsyncMock
 
 import pytest
 
+from convoca.core.transaction_queue import TransactionQueue
 from convoca.delivery.dispatcher import get_email_dispatcher, run_dispatcher
 from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
 
@@ -38,7 +39,10 @@ async def test_code_does_not_wait_for_the_poll_interval(
     emails = asyncio.Queue()
     adapters.email_sender.send = emails.put
 
-    async with run_dispatcher(email_dispatcher), asyncio.timeout(TIMEOUT_SECONDS):
+    async with (
+        run_dispatcher(email_dispatcher, TransactionQueue(1)),
+        asyncio.timeout(TIMEOUT_SECONDS),
+    ):
         await client.post("/auth/request-code", json={"email": "new@example.org"})
         email = await emails.get()
 
@@ -51,7 +55,10 @@ async def test_email_in_progress_at_shutdown_is_not_sent_again(
     emails = asyncio.Queue()
     adapters.email_sender.send = emails.put
     await client.post("/auth/request-code", json={"email": "new@example.org"})
-    async with run_dispatcher(email_dispatcher), asyncio.timeout(TIMEOUT_SECONDS):
+    async with (
+        run_dispatcher(email_dispatcher, TransactionQueue(1)),
+        asyncio.timeout(TIMEOUT_SECONDS),
+    ):
         await emails.get()
     clock.advance_time(minutes=1)
 

@@ -9,6 +9,7 @@ from convoca.adapters.errors import DeliveryError
 from convoca.adapters.push import PushPayload, UnregisteredTokenError
 from convoca.auth.service import create_user_session
 from convoca.authorization.tokens import encode_session_token
+from convoca.core.transaction_queue import TransactionQueue
 from convoca.delivery.dispatcher import run_dispatcher
 from convoca.dispatchers import create_push_dispatcher
 
@@ -43,7 +44,7 @@ def run_blocked_dispatcher(reply, send_mock, delivery_context, monkeypatch):
     @asynccontextmanager
     async def start_dispatcher():
         send_mock.side_effect = wait_forever
-        async with run_dispatcher(create_push_dispatcher(delivery_context)):
+        async with run_dispatcher(create_push_dispatcher(delivery_context), TransactionQueue(1)):
             await asyncio.wait_for(has_started.wait(), TIMEOUT_SECONDS)
             yield
 

@@ -90,7 +90,7 @@ async def worker(settings, shared_app):
         monkeypatch.setattr("convoca.realtime.listener.TICKS_PER_FULL_TICK", 1)
         monkeypatch.setattr("convoca.realtime.listener.RECONNECT_DELAY_SECONDS", 0.02)
         monkeypatch.setattr("convoca.application.run_scheduler", lambda *_: nullcontext())
-        monkeypatch.setattr("convoca.application.run_dispatcher", lambda _: nullcontext())
+        monkeypatch.setattr("convoca.application.run_dispatcher", lambda *_: nullcontext())
         async with run_worker(settings, shared_app.state.adapters) as worker:
             yield worker
 
