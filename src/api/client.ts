@@ -51,7 +51,14 @@ function findRetryAfterMs(error: unknown): number | null {
   return (isFromApi && Number(error.response.headers['retry-after']) * 1000) || null;
 }
 
+const putCountsByUrl = new Map<string, number>();
+
 async function sendWithBusyRetries<Data>(config: AxiosRequestConfig): Promise<Data> {
+  const isPut = config.method === 'PUT';
+  const url = `${config.baseURL}${config.url}`;
+  const putCount = (putCountsByUrl.get(url) ?? 0) + 1;
+  if (isPut) putCountsByUrl.set(url, putCount);
+
   for (let retryCount = 0; ; retryCount += 1) {
     try {
       return (await httpClient.request<Data>(config)).data;
@@ -59,6 +66,8 @@ async function sendWithBusyRetries<Data>(config: AxiosRequestConfig): Promise<Da
       const retryAfterMs = findRetryAfterMs(error);
       if (retryAfterMs === null || retryCount === MAX_BUSY_RETRY_COUNT) throw error;
       await new Promise((resolve) => setTimeout(resolve, retryAfterMs * (1 + Math.random())));
+      // The retry would overwrite a later value, such as a changed ballot.
+      if (isPut && putCountsByUrl.get(url) !== putCount) throw error;
     }
   }
 }

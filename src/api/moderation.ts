@@ -80,7 +80,7 @@ export const moderationApi = baseApi.injectEndpoints({
         params: { refId, cursor },
       }),
       // Every decision about the user creates an alert.
-      providesTags: ['Moderation', 'Notifications'],
+      providesTags: ['Moderation', 'Notifications', 'Inbox'],
     }),
     createAction: build.mutation<void, Omit<ActionCreate, 'muteDays'> & Partial<ActionCreate>>({
       query: (data) => ({ method: 'POST', url: '/moderation-actions', data }),

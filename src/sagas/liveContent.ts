@@ -44,7 +44,8 @@ function positionPoll({ polls }: Dashboard, { refId, poll, isAwaitingVote }: Pol
 function* storePoll(poll: PollDetail): SagaIterator {
   const { upsertQueryEntries, updateQueryData } = pollsApi.util;
   yield put(upsertQueryEntries([{ endpointName: 'getPoll', arg: poll.id, value: poll }]));
-  yield put(pollReceived(poll.id));
+  // No event tells a voter that a teller has issued or revoked their paper ballot.
+  if (!poll.paperBallots) yield put(pollReceived(poll.id));
   yield call(runThunk, buildPollListUpdate(poll));
   // The server has unlinked the answer from its voter.
   if (poll.anonymous && poll.status !== 'open') {

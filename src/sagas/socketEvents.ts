@@ -1,7 +1,8 @@
 import { buffers, type Channel, channel, type SagaIterator } from 'redux-saga';
 import { all, call, delay, flush, fork, put, take } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
-import type { ReadyMessage } from '../api/schema';
+import { meetingsApi } from '../api/meetings';
+import type { AgendaEvent, ReadyMessage } from '../api/schema';
 import { receivedPollsOutdated } from '../reducers/socket';
 import { runThunk } from './effects';
 import { applyNewAnnouncement, applyPollChange } from './liveContent';
@@ -43,24 +44,10 @@ function* applyEvent(event: SocketEvent): SagaIterator {
   if (changesPollWithoutCarryingIt(event)) yield put(receivedPollsOutdated());
   if ('poll' in event) yield call(applyPollChange, event);
   if ('announcement' in event) yield call(applyNewAnnouncement, event);
-  if ('agenda' in event) yield call(runThunk, buildMeetingUpdate(event.refId, event.agenda));
   if ('counts' in event || 'unreadCount' in event) yield call(applyCounterEvent, event);
 }
 
-/** Writes the data that each event carries into the cache. */
-function* applyEvents(events: Channel<SocketEvent>): SagaIterator {
-  while (true) {
-    const batch: SocketEvent[] = [yield take(events), ...(yield flush(events))];
-    // A running query may have read older data, and would overwrite this.
-    yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
-    for (const event of batch) yield call(applyEvent, event);
-  }
-}
-
-export function* processMessages(messages: Channel<SocketMessage>): SagaIterator {
-  const unappliedEvents = channel<SocketEvent>(buffers.expanding());
-  yield fork(applyEvents, unappliedEvents);
-
+function* scheduleRefetches(messages: Channel<SocketMessage>): SagaIterator {
   const refetchQueues = new Map<string | null, Channel<SocketEvent>>();
   while (true) {
     const message: SocketMessage = yield take(messages);
@@ -68,7 +55,6 @@ export function* processMessages(messages: Channel<SocketMessage>): SagaIterator
       yield fork(refetchAfterReady, message);
       continue;
     }
-    yield put(unappliedEvents, message);
 
     // The long window of a large audience must not delay other events.
     const queueKey = message.refetchWindowMs ? message.type : null;
@@ -79,5 +65,43 @@ export function* processMessages(messages: Channel<SocketMessage>): SagaIterator
       yield fork(refetchForEvents, queue);
     }
     yield put(queue, message);
+  }
+}
+
+/** Writes carried data into the cache before any refetch for a later message can start. */
+function* applyMessages(messages: Channel<SocketMessage>): SagaIterator {
+  const appliedMessages = channel<SocketMessage>(buffers.expanding());
+  yield fork(scheduleRefetches, appliedMessages);
+
+  while (true) {
+    const batch: SocketMessage[] = [yield take(messages), ...(yield flush(messages))];
+    // A running query may have read older data, and would overwrite this.
+    yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
+    for (const message of batch) {
+      if (message.type !== 'ready') yield call(applyEvent, message);
+      yield put(appliedMessages, message);
+    }
+  }
+}
+
+/** Waits only for the meeting's own query, so that no other slow request delays the agenda. */
+function* applyAgendaEvents(events: Channel<AgendaEvent>): SagaIterator {
+  while (true) {
+    const { refId, agenda }: AgendaEvent = yield take(events);
+    yield call(runThunk, meetingsApi.util.getRunningQueryThunk('getMeeting', refId));
+    yield call(runThunk, buildMeetingUpdate(refId, agenda));
+  }
+}
+
+export function* processMessages(messages: Channel<SocketMessage>): SagaIterator {
+  const unappliedMessages = channel<SocketMessage>(buffers.expanding());
+  const agendaEvents = channel<AgendaEvent>(buffers.expanding());
+  yield fork(applyMessages, unappliedMessages);
+  yield fork(applyAgendaEvents, agendaEvents);
+
+  while (true) {
+    const message: SocketMessage = yield take(messages);
+    yield put(unappliedMessages, message);
+    if ('agenda' in message) yield put(agendaEvents, message);
   }
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pollsApi } from '../../src/api/polls';
 import { buildAnnouncement } from '../builders/announcements';
 import { foregroundApp } from '../support/device';
 import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
@@ -75,6 +76,28 @@ describe('with a busy server', () => {
 
     expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
   });
+
+  it.each([
+    { choices: ['yes'], expectedChoices: ['yes', 'yes'] },
+    { choices: ['yes', 'no'], expectedChoices: ['yes', 'no'] },
+  ] as const)(
+    'repeats a refused ballot only if it is the last of $choices',
+    async ({ choices, expectedChoices }) => {
+      server.onPut('/polls/repairs/ballot').replyOnce(...BUSY_REPLY);
+      server.onPut('/polls/repairs/ballot').reply(200, { answer: null, readAlertCount: 0 });
+      const { store } = await renderScreen('Tabs');
+
+      for (const choice of choices) {
+        const ballot = { id: 'repairs', answer: { kind: 'yes_no', choice } } as const;
+        act(() => void store.dispatch(pollsApi.endpoints.castBallot.initiate(ballot)));
+        await advanceTime();
+      }
+      await advanceTime(4100);
+
+      const ballots = listRequestBodies('put', '/polls/repairs/ballot');
+      expect(ballots.map(({ answer }) => answer.choice)).toEqual(expectedChoices);
+    },
+  );
 
   describe('after four refused attempts', () => {
     beforeEach(async () => {

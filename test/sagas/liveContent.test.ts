@@ -5,7 +5,7 @@ import type { SocketMessage } from '../../src/sagas/staleTags';
 import { buildAnnouncement } from '../builders/announcements';
 import { buildClosedPoll, buildPluralityResults, buildPoll } from '../builders/polls';
 import { servePoll, submitBallot } from '../screens/Polls/renderPoll';
-import { server } from '../support/fakeServer';
+import { replyAfter, server } from '../support/fakeServer';
 import { advanceTime, renderScreen } from '../support/renderApp';
 
 const SECRET_POLL = buildPoll({ anonymous: true, liveResults: false });
@@ -97,6 +97,14 @@ it('fetches a received poll after a gap in the connection', async () => {
   expect(listRequests()).toEqual(['get /polls/repairs']);
 });
 
+it('fetches a received poll in which a teller can have issued a paper ballot', async () => {
+  await emitMessage(buildPollChange({ ...SECRET_POLL, paperBallots: true }, true));
+
+  await pressText(SECRET_POLL.question);
+
+  expect(listRequests()).toEqual(['get /polls/repairs']);
+});
+
 it('keeps a vote when an earlier change arrives after it', async () => {
   await voteInOpenedPoll(SECRET_POLL);
 
@@ -131,6 +139,18 @@ it('shows a new announcement on Home without a request', async () => {
 
   expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
   expect(listRequests()).toEqual([]);
+});
+
+it('removes an announcement that was published and deleted during a slow request', async () => {
+  const event = { type: 'announcement.updated', communityId: 'elm', refId: 'water' } as const;
+  server.onGet('/me/quiet-hours').reply(replyAfter(5000, [200, {}]));
+  act(() => void app.store.dispatch(notificationsApi.endpoints.getQuietHours.initiate()));
+
+  await emitMessage({ ...event, announcement: buildAnnouncement({ requiresAck: true }) });
+  await emitMessage(event);
+  await advanceTime(5000);
+
+  expect(screen.queryByText('Water off Tuesday')).toBeNull();
 });
 
 it('takes the unread count from an alert', async () => {

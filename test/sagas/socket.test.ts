@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPage } from '../builders/common';
 import { buildRootPost, buildThread } from '../builders/discussions';
+import { buildMeeting } from '../builders/meetings';
+import { emitAgenda, serveMeeting } from '../screens/Meetings/serveMeeting';
 import { foregroundApp } from '../support/device';
-import { listRequestBodies, server } from '../support/fakeServer';
+import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
 import { advanceTime, renderScreen } from '../support/renderApp';
 
 const countRequests = (url: string) => listRequestBodies('get', url).length;
@@ -162,6 +164,16 @@ describe('messages', () => {
     await advanceTime(500);
 
     expect(countRequests('/threads/boiler/posts')).toBe(1);
+  });
+
+  it("applies a meeting's agenda while another request is slow", async () => {
+    server.onGet('/me').reply(replyAfter(10_000, [404]));
+    serveMeeting(buildMeeting());
+    const { adapters } = await renderScreen('Meeting', { meetingId: 'annual' });
+
+    await emitAgenda(adapters, buildMeeting({ currentItemId: 'board' }));
+
+    expect(screen.getByText('Now · Item 2 of 3')).toBeOnTheScreen();
   });
 
   describe('with a refetch window of 5 seconds', () => {

@@ -43,6 +43,8 @@ class Subscriber:
 
     def enqueue_message(self, message: str, event: RealtimeEvent | None = None) -> None:
         if not self.is_revoked:
+            # In its previous position, it would precede older data such as an unread count.
+            self.queued_messages.pop(event, None)
             self.queued_messages[event] = message
             self.has_changed.set()
 

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 
@@ -132,3 +134,14 @@ async def test_unpublished_attachment_is_absent(factory, community, export_recor
     await factory.upload_file(community, isAttachment=True)
 
     assert (await export_records())["files"] == []
+
+
+async def test_export_that_fails_midway_sends_only_an_error(
+    client, community, organizer, monkeypatch
+):
+    failing_generator = Mock(side_effect=ConnectionError)
+    monkeypatch.setattr("convoca.privacy.records.generate_section", failing_generator)
+
+    response = await client.get(f"/communities/{community.id}/export", auth=organizer)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ActionResponse } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
 import { buildAction, buildAppeal } from '../../builders/moderation';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, renderScreen, typeText, waitForTapGuard } from '../../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderScreen,
+  typeText,
+  waitForTapGuard,
+} from '../../support/renderApp';
 
 const APPEAL_URL = '/moderation-actions/action/appeal';
 
@@ -56,6 +62,17 @@ describe('DecisionsScreen', () => {
     await renderDecisions({ reason: 'private_info' });
 
     expect(screen.getByText('Reason: Private info')).toBeOnTheScreen();
+  });
+
+  it('refetches the decisions after an alert', async () => {
+    const { socket } = (await renderDecisions({})).adapters;
+
+    act(() =>
+      socket.emitMessage({ type: 'notification.created', refId: 'action', unreadCount: 1 }),
+    );
+    await advanceTime(1000);
+
+    expect(listRequestBodies('get', '/me/moderation-actions')).toHaveLength(2);
   });
 
   it('does not say that an undone decision stands', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { PaperCountDetail, PollKind } from '../../../src/api/schema';
 import { buildClosedPoll, buildPluralityResults, buildPollOfKind } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl, typeText, waitForTapGuard } from '../../support/renderApp';
+import { pressControl, renderScreen, typeText, waitForTapGuard } from '../../support/renderApp';
 import { renderPoll, servePoll } from './renderPoll';
 
 const COUNT_URL = '/polls/repairs/paper-count';
@@ -93,4 +93,14 @@ it('confirms the reviewed version and returns to the result', async () => {
 
   expect(listRequestBodies('post', `${COUNT_URL}/confirm`)).toEqual([{ expectedVersion: 3 }]);
   expect(await screen.findByText('10 of 48 voted')).toBeOnTheScreen();
+});
+
+it("watches for another teller's entries when opened without the poll's screen", async () => {
+  servePoll(buildPollOfKind('yes_no', { status: 'counting', isTeller: true }));
+
+  const { adapters } = await renderScreen('PaperCount', { pollId: 'repairs' });
+
+  expect(adapters.socket.connections[0]?.sentMessages.at(-1)).toMatchObject({
+    watches: [{ type: 'poll.updated', communityId: 'elm', refId: 'repairs' }],
+  });
 });

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetPaperCountQuery } from '../../../api/elections';
-import { useGetPollQuery } from '../../../api/polls';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLivePoll } from '../../../hooks/useLivePoll';
 import { closeScreen } from '../../../utils/navigation';
 import { getKindDefinition } from '../kinds';
 import { AnswersEntry } from './AnswersEntry';
@@ -14,7 +14,7 @@ import { TotalsEntry } from './TotalsEntry';
 export function PaperCountScreen({ route }: ScreenProps<'PaperCount'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const pollQuery = useGetPollQuery(route.params.pollId);
+  const pollQuery = useLivePoll(route.params.pollId);
   const countQuery = useGetPaperCountQuery(route.params.pollId);
   const [editedVersion, setEditedVersion] = useState<number>();
   const poll = pollQuery.currentData;
