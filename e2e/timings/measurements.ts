@@ -37,7 +37,9 @@ export async function countMountedRows(page: Page, rows: Locator, screenCount: n
   await page.mouse.move(195, 500);
   for (let index = 0; index < screenCount; index += 1) {
     await page.mouse.wheel(0, 700);
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(null))));
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(() => resolve(null), { timeout: 200 })),
+    );
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     rowCounts.push(await rows.count());
   }

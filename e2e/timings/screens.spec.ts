@@ -73,6 +73,8 @@ test('member directory', async ({ page }) => {
 });
 
 test('thread of 2,000 posts', async ({ page }) => {
+  // The dataset stores no bytes for its photos.
+  await page.route('**/images/**', (route) => route.fulfill({ path: 'assets/icon.png' }));
   const { api, communityId } = await signInMember(page);
   const threads = await api.get<PageThreadSummary>(`/communities/${communityId}/threads`);
   const thread = threads.items.find(({ replyCount }) => replyCount > 1_900);
