@@ -12,6 +12,7 @@ import type {
   PageEventSummary,
   RecurrencePreview,
   RecurrencePreviewRequest,
+  ReminderReach,
   RsvpAnswer,
   SeriesScope,
 } from './schema';
@@ -101,6 +102,10 @@ export const eventsApi = baseApi.injectEndpoints({
       query: ({ id, scope }) => ({ method: 'DELETE', url: `/events/${id}`, params: { scope } }),
       invalidatesTags: ['Events', 'Dashboard', 'Poll'],
     }),
+    getRsvpReminderReach: build.query<ReminderReach, string>({
+      query: (id) => `/events/${id}/reminder-reach`,
+      providesTags: (_reach, _error, id) => [{ type: 'Event', id }],
+    }),
     requestRsvps: build.mutation<void, string>({
       query: (id) => ({ method: 'POST', url: `/events/${id}/reminder` }),
       invalidatesTags: (_result, _error, id) => [{ type: 'Event', id }],
@@ -155,6 +160,7 @@ export const {
   useCancelEventMutation,
   useDeleteEventMutation,
   usePreviewRecurrenceQuery,
+  useGetRsvpReminderReachQuery,
   useRequestRsvpsMutation,
   useSetTaskSignupMutation,
   useGetCalendarFeedQuery,

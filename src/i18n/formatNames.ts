@@ -3,17 +3,21 @@ import { i18n } from './index';
 
 export type NamedUser = Pick<UserSummary, 'displayName' | 'nameTag'>;
 
+function appendNameTag(name: string, nameTag: NamedUser['nameTag']): string {
+  return nameTag ? `${name} #${nameTag}` : name;
+}
+
 export function formatUserName(user: NamedUser | null | undefined): string {
   if (!user) return i18n.t('members.deleted');
-  const name = user.displayName || i18n.t('roles.member');
-  return user.nameTag ? `${name} #${user.nameTag}` : name;
+  return appendNameTag(user.displayName || i18n.t('roles.member'), user.nameTag);
 }
 
 export function formatVoterName(voter: {
   displayName: string | null;
+  nameTag?: string | null;
   household?: string | null;
 }): string {
-  const name = voter.displayName ?? i18n.t('members.deleted');
+  const name = appendNameTag(voter.displayName ?? i18n.t('members.deleted'), voter.nameTag);
   return voter.household ? `${name} (${voter.household})` : name;
 }
 

@@ -4,17 +4,20 @@ import { baseApi, type Tag } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { dashboardApi } from '../api/dashboard';
 import { LIMITS } from '../api/limits';
+import { meetingVotesApi } from '../api/meetingVotes';
 import { notificationsApi } from '../api/notifications';
 import { flattenPages } from '../api/paging';
 import { pollsApi } from '../api/polls';
-import type { BallotReceipt, PollDetail } from '../api/schema';
+import type { BallotReceipt, BallotRequest, OwnVoter, PollDetail } from '../api/schema';
 import { selectIsSocketReady } from '../reducers/socket';
 import { runThunk } from './effects';
+import { markBallotCast } from './meetings';
 
 /** Above this, a voter waits a few seconds for the socket's results instead of causing a recount. */
 const MAX_RECOUNT_ELIGIBLE_COUNT = 200;
 
 const { getDashboard } = dashboardApi.endpoints;
+const { listOwnVoters } = meetingVotesApi.endpoints;
 const { getUnreadCount } = notificationsApi.endpoints;
 const { getPoll, listPolls } = pollsApi.endpoints;
 
@@ -22,11 +25,18 @@ const needsResultsRequest = (poll: PollDetail) =>
   poll.liveResults && (poll.anonymous || poll.eligibleCount <= MAX_RECOUNT_ELIGIBLE_COUNT);
 
 /** Writes the effects of an accepted ballot into the cache, so that it needs no refetch. */
-export function* applyBallot(pollId: string, { readAlertCount }: BallotReceipt): SagaIterator {
+export function* applyBallot(
+  { id: pollId, voterId = null }: BallotRequest & { id: string },
+  { readAlertCount }: BallotReceipt,
+): SagaIterator {
+  yield call(markBallotCast, pollId, voterId);
+  const { data: voters }: { data?: OwnVoter[] } = yield select(listOwnVoters.select(pollId));
+  const hasPendingBallot = voters?.some(({ status }) => status === 'pending');
+
   const staleTags: Tag[] = ['Inbox', 'TaskCounts'];
   const updates = [
     updateResponses(getDashboard, (dashboard) => {
-      dashboard.polls = dashboard.polls.filter(({ id }) => id !== pollId);
+      if (!hasPendingBallot) dashboard.polls = dashboard.polls.filter(({ id }) => id !== pollId);
     }),
     updateResponses(listPolls, (list) => {
       const row = flattenPages(list).find(({ id }) => id === pollId);

@@ -10,7 +10,6 @@ import type { Dashboard } from '../api/schema';
 import { applyBallot } from './ballots';
 import { copyDetailsToLists } from './cachedRows';
 import { runThunk } from './effects';
-import { trackMeetingBallots } from './meetings';
 import { serveOfflineResponses } from './offlineResponses';
 
 const dashboardLoaded = dashboardApi.endpoints.getDashboard.matchFulfilled;
@@ -42,10 +41,9 @@ function* prefetchDashboardDetails({ payload }: PayloadAction<Dashboard>): SagaI
 export function* maintainCache(): SagaIterator {
   yield fork(serveOfflineResponses);
   yield fork(copyDetailsToLists);
-  yield fork(trackMeetingBallots);
   yield takeEvery(dashboardLoaded, cacheDashboardPolls);
   yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
   yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta, payload }) =>
-    applyBallot(meta.arg.originalArgs.id, payload),
+    applyBallot(meta.arg.originalArgs, payload),
   );
 }

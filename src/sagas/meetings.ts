@@ -1,16 +1,12 @@
 import type { SagaIterator } from 'redux-saga';
-import { call, takeEvery } from 'redux-saga/effects';
+import { call } from 'redux-saga/effects';
 import { updateResponses } from '../api/cacheUpdates';
 import { meetingsApi } from '../api/meetings';
 import { meetingVotesApi } from '../api/meetingVotes';
-import { pollsApi } from '../api/polls';
-import type { Agenda, AttendanceCounts, BallotRequest } from '../api/schema';
+import type { Agenda, AttendanceCounts } from '../api/schema';
 import { runThunk } from './effects';
 
-const { castBallot } = pollsApi.endpoints;
 const { getMeeting } = meetingsApi.endpoints;
-
-type BallotAction = { meta: { arg: { originalArgs: BallotRequest & { id: string } } } };
 
 export function buildMeetingUpdate(meetingId: string, changes: Agenda | AttendanceCounts) {
   return updateResponses(getMeeting, (meeting) => {
@@ -18,8 +14,8 @@ export function buildMeetingUpdate(meetingId: string, changes: Agenda | Attendan
   });
 }
 
-function* markBallotCast({ meta }: BallotAction): SagaIterator {
-  const { id: pollId, voterId = null } = meta.arg.originalArgs;
+/** `voterId` is null for the viewer's own ballot. */
+export function* markBallotCast(pollId: string, voterId: string | null): SagaIterator {
   const updateAgenda = updateResponses(getMeeting, ({ items }) => {
     const vote = items.flatMap(({ votes }) => votes).find(({ id }) => id === pollId);
     if (vote) vote.pendingVoterIds = vote.pendingVoterIds.filter((id) => id !== voterId);
@@ -30,8 +26,4 @@ function* markBallotCast({ meta }: BallotAction): SagaIterator {
   });
   yield call(runThunk, updateAgenda);
   yield call(runThunk, updateVoters);
-}
-
-export function* trackMeetingBallots(): SagaIterator {
-  yield takeEvery(castBallot.matchFulfilled, markBallotCast);
 }

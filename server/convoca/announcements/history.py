@@ -14,6 +14,7 @@ from convoca.announcements.schemas import (
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import get_content, require_membership
 from convoca.core.pagination import Page, PageRequest, fetch_page
+from convoca.files.paths import build_file_sort_key
 from convoca.images.schemas import parse_images
 from convoca.models.announcements import (
     Announcement,
@@ -115,9 +116,12 @@ async def list_versions(
                 for language, translation in text.translations.items()
             },
             attachment_names=sorted(
-                name
-                for file_id, name in text.attachment_names_by_id.items()
-                if UUID(file_id) not in hidden_file_ids
+                (
+                    name
+                    for file_id, name in text.attachment_names_by_id.items()
+                    if UUID(file_id) not in hidden_file_ids
+                ),
+                key=build_file_sort_key,
             ),
             images=parse_images(text.images),
             published_at=text.published_at,

@@ -10,7 +10,7 @@ from convoca.announcements.queries import (
     get_visible_announcement,
     is_reminder_interval_over,
 )
-from convoca.announcements.schemas import Acknowledgement, Recipient, RecipientQuery, ReminderReach
+from convoca.announcements.schemas import Acknowledgement, Recipient, RecipientQuery
 from convoca.announcements.service import lock_managed_announcement, require_published
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_membership
@@ -26,6 +26,7 @@ from convoca.models.communities import Community, Membership, Role
 from convoca.models.notifications import NotificationKind
 from convoca.models.users import User
 from convoca.notifications.inbox import mark_all_read
+from convoca.notifications.schemas import ReminderReach
 from convoca.notifications.service import count_opted_out_recipients, create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType

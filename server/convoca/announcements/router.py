@@ -17,13 +17,13 @@ from convoca.announcements.schemas import (
     AnnouncementVersionResponse,
     Recipient,
     RecipientQuery,
-    ReminderReach,
 )
 from convoca.authorization.actor import CurrentActor
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.core.settings import AppSettings
+from convoca.notifications.schemas import ReminderReach
 from convoca.rendering.negotiation import PrintLocalizer
 
 router = APIRouter(tags=["announcements"])

@@ -133,12 +133,6 @@ class AnnouncementDeletion(ResponseModel):
     deleted_at: datetime
 
 
-class ReminderReach(ResponseModel):
-    opted_out_count: int = Field(
-        description="Recipients who have not acknowledged, and whose announcements channel is off."
-    )
-
-
 class Acknowledgement(ResponseModel):
     announcement_id: UUID
     user_id: UUID

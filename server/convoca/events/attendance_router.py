@@ -10,6 +10,7 @@ from convoca.core.downloads import build_download_response
 from convoca.core.pagination import Page, PageQuery
 from convoca.events import attendees, reminders, rsvps, tasks
 from convoca.events.schemas import Attendee, AttendeeQuery, EventSummary, PartyRequest, RsvpRequest
+from convoca.notifications.schemas import ReminderReach
 
 router = APIRouter(tags=["events"])
 
@@ -66,6 +67,13 @@ async def request_missing_rsvps(
     session: DatabaseSession, actor: CurrentActor, event_id: UUID
 ) -> None:
     await reminders.request_missing_rsvps(session, actor=actor, event_id=event_id)
+
+
+@router.get("/events/{event_id}/reminder-reach")
+async def get_rsvp_reminder_reach(
+    session: DatabaseSession, actor: CurrentActor, event_id: UUID
+) -> ReminderReach:
+    return await reminders.get_reminder_reach(session, actor=actor, event_id=event_id)
 
 
 @router.put("/events/{event_id}/tasks/{task_id}/signup", status_code=HTTPStatus.NO_CONTENT)

@@ -15,7 +15,8 @@ from convoca.events.queries import require_scheduled
 from convoca.models.communities import Membership
 from convoca.models.events import Event, Rsvp
 from convoca.models.notifications import NotificationKind
-from convoca.notifications.service import create_notifications
+from convoca.notifications.schemas import ReminderReach
+from convoca.notifications.service import count_opted_out_recipients, create_notifications
 
 # The reminder uses the first lead time that still lies in the future.
 REMINDER_LEAD_TIMES = [timedelta(days=1), timedelta(hours=1)]
@@ -74,3 +75,17 @@ async def request_missing_rsvps(session: AsyncSession, *, actor: Actor, event_id
         actor_id=actor.id,
         recipient_ids=select_unanswered_member_ids(event),
     )
+
+
+async def get_reminder_reach(
+    session: AsyncSession, *, actor: Actor, event_id: UUID
+) -> ReminderReach:
+    event = await get_managed_event(session, actor, event_id)
+    opted_out_count = await count_opted_out_recipients(
+        session,
+        NotificationKind.RSVP_REQUESTED,
+        event.community_id,
+        actor_id=actor.id,
+        recipient_ids=select_unanswered_member_ids(event),
+    )
+    return ReminderReach(opted_out_count=opted_out_count)

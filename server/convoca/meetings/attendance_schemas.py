@@ -61,6 +61,7 @@ class ParticipantResponse(ResponseModel):
 class HeldProxy(ResponseModel):
     voter_id: UUID
     display_name: str | None
+    name_tag: NameTag = None
     household: str | None
     status: ProxyStatus
     is_represented: bool = Field(description="Whether the proxy counts at this moment.")

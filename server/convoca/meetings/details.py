@@ -14,7 +14,7 @@ from convoca.meetings.agenda_queries import (
     load_agenda,
 )
 from convoca.meetings.attendance_schemas import HeldProxy
-from convoca.meetings.participants import build_participant
+from convoca.meetings.participants import build_participant, get_member_name_tags
 from convoca.meetings.people import Person, find_person, list_givers
 from convoca.meetings.quorum import get_attendance_counts
 from convoca.meetings.schemas import CheckInCode, MeetingDetail, MeetingSummary
@@ -32,10 +32,12 @@ async def list_held_proxies(
     session: AsyncSession, meeting: Meeting, holder: Person
 ) -> list[HeldProxy]:
     givers = await list_givers(session, meeting, holder)
+    name_tags = await get_member_name_tags(session, meeting, givers)
     return [
         HeldProxy(
             voter_id=giver.voter_id,
             display_name=giver.display_name,
+            name_tag=name_tags.get(giver.voter_id),
             household=giver.household,
             status=giver.proxy_status,
             is_represented=giver.is_represented,

@@ -15,8 +15,7 @@ from convoca.models.communities import Community, Role
 from convoca.models.meetings import Meeting, Participant
 from convoca.models.roster import RosterEntry
 from convoca.polls.paper.schemas import VoterQuery
-from convoca.users.display_names import assign_name_tags
-from convoca.users.schemas import UserSummary
+from convoca.users.display_names import get_name_tags
 
 
 async def save_participant(
@@ -52,6 +51,16 @@ def build_participant(person: Person) -> ParticipantResponse:
     )
 
 
+async def get_member_name_tags(
+    session: AsyncSession, meeting: Meeting, people: list[Person]
+) -> dict[UUID, str | None]:
+    """Return the tags by `voter_id`. A roster entry has none."""
+    names_by_user_id = {
+        person.voter_id: person.display_name for person in people if person.roster_entry_id is None
+    }
+    return await get_name_tags(session, meeting.community_id, names_by_user_id)
+
+
 async def list_participants(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, query: VoterQuery
 ) -> Page[ParticipantResponse]:
@@ -66,13 +75,7 @@ async def list_participants(
         session, statement, query, sort_keys=[people.c.sort_key, people.c.voter_id]
     )
     rows = [(Person(*columns), sub_community_name) for sub_community_name, *columns in page.rows]
-    accounts = [
-        UserSummary(id=person.voter_id, display_name=person.display_name or "")
-        for person, _ in rows
-        if person.roster_entry_id is None
-    ]
-    await assign_name_tags(session, meeting.community_id, accounts)
-    name_tags = {account.id: account.name_tag for account in accounts}
+    name_tags = await get_member_name_tags(session, meeting, [person for person, _ in rows])
     items = [
         build_participant(person).model_copy(
             update={"sub_community_name": name, "name_tag": name_tags.get(person.voter_id)}

@@ -71,3 +71,7 @@ class EmailAlertsSetting(RequestModel):
 class DeviceTokenUpdate(RequestModel):
     token: str = Field(pattern=r"^[!-~]{1,1000}$")
     platform: DevicePlatform
+
+
+class ReminderReach(ResponseModel):
+    opted_out_count: int = Field(description="The reminder's recipients whose channel is off.")

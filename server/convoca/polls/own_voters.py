@@ -10,6 +10,8 @@ from convoca.models.polls import Poll
 from convoca.models.roster import RosterEntry
 from convoca.models.users import User
 from convoca.models.voters import EligibleVoter, VoterStatus
+from convoca.users.display_names import get_name_tags
+from convoca.users.schemas import NameTag
 
 
 class OwnVoter(ResponseModel):
@@ -18,14 +20,17 @@ class OwnVoter(ResponseModel):
     id: UUID
     has_proxy: bool
     display_name: str | None = Field(description="Null if the account or entry is gone.")
+    name_tag: NameTag = None
     household: str | None
     status: VoterStatus
 
 
 async def list_own_voters(session: AsyncSession, *, actor: Actor, poll: Poll) -> list[OwnVoter]:
-    rows = await session.execute(
+    result = await session.execute(
         select(
             EligibleVoter.id,
+            EligibleVoter.user_id,
+            EligibleVoter.roster_entry_id,
             EligibleVoter.has_proxy,
             func.coalesce(RosterEntry.display_name, User.display_name).label("display_name"),
             RosterEntry.household,
@@ -37,4 +42,14 @@ async def list_own_voters(session: AsyncSession, *, actor: Actor, poll: Poll) ->
         .where(EligibleVoter.poll_id == poll.id, EligibleVoter.caster_id == actor.id)
         .order_by(EligibleVoter.has_proxy, RosterEntry.sort_key, EligibleVoter.id)
     )
-    return [OwnVoter.model_validate(row) for row in rows]
+    rows = result.all()
+    giver_names = {
+        row.user_id: row.display_name
+        for row in rows
+        if row.has_proxy and row.user_id and row.roster_entry_id is None
+    }
+    name_tags = await get_name_tags(session, poll.community_id, giver_names)
+    return [
+        OwnVoter.model_validate(row).model_copy(update={"name_tag": name_tags.get(row.user_id)})
+        for row in rows
+    ]

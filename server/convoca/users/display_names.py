@@ -71,3 +71,15 @@ async def assign_name_tags(
     for user in users:
         if user.id in duplicate_ids or name_counts[search_names[user.id]] > 1:
             user.name_tag = build_name_tag(user.id)
+
+
+async def get_name_tags(
+    session: AsyncSession, community_id: UUID, names_by_user_id: Mapping[UUID, str | None]
+) -> dict[UUID, str | None]:
+    users = [
+        UserSummary(id=user_id, display_name=name or "")
+        for user_id, name in names_by_user_id.items()
+    ]
+    if users:
+        await assign_name_tags(session, community_id, users)
+    return {user.id: user.name_tag for user in users}

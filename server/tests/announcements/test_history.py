@@ -74,6 +74,21 @@ async def test_version_names_an_attachment_that_an_edit_removed(
     assert (version["attachmentNames"], version["isCurrent"]) == (["Quote.pdf"], False)
 
 
+async def test_version_lists_attachments_in_natural_order(
+    factory, community, path, acknowledge_as, send_edit, member
+):
+    files = [
+        await factory.upload_file(community, name=name, isAttachment=True)
+        for name in ("Quote 11.pdf", "Quote 2.pdf")
+    ]
+    await send_edit(ORIGINAL | {"attachmentIds": [file["id"] for file in files]})
+    await acknowledge_as(member)
+
+    [version] = await factory.list_items(f"{path}/versions", member)
+
+    assert version["attachmentNames"] == ["Quote 2.pdf", "Quote 11.pdf"]
+
+
 async def test_version_omits_a_hidden_attachment(
     factory, community, path, acknowledge_as, send_edit, member, moderator
 ):

@@ -29,3 +29,16 @@ async def test_reminder_is_allowed_once_a_day(client, clock, factory, event, org
         statuses.append(response.status_code)
 
     assert statuses == [204, 409, 204]
+
+
+async def test_reach_counts_the_unanswered_members_whose_channel_is_off(
+    factory, community, event, organizer, member, moderator
+):
+    preference_path = f"/communities/{community.id}/notification-preferences/events"
+    for account in (member, moderator):
+        await factory.send_request("PUT", preference_path, account, json={"channel": "off"})
+    await factory.set_rsvp(event, moderator, "no")
+
+    reach = await factory.get_json(f"/events/{event['id']}/reminder-reach", organizer)
+
+    assert reach == {"optedOutCount": 1}

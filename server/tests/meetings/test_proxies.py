@@ -1,3 +1,5 @@
+import pytest
+
 from tests.polls.support import get_error
 from tests.support.meetings import create_meeting
 
@@ -57,3 +59,28 @@ async def test_limit_cannot_fall_below_the_held_proxies(meeting, motion):
     response = await meeting.send_request("PUT", f"/events/{meeting.event_id}/meeting")
 
     assert get_error(response) == (409, "proxy_limit_too_low")
+
+
+@pytest.fixture
+async def namesake_meeting(factory, community, ana, ruth):
+    """A started meeting, at which Ana holds the proxies of two members named Ruth."""
+    meeting = await create_meeting(factory, community, maxProxiesPerHolder=2)
+    await meeting.send_proxy(ruth, ana)
+    await meeting.send_proxy(await factory.create_member(community, name="Ruth"), ana)
+    await meeting.start_meeting(ana)
+    return meeting
+
+
+async def test_held_proxies_of_namesakes_have_distinct_tags(namesake_meeting, ana):
+    first, second = (await namesake_meeting.get_json(account=ana))["heldProxies"]
+
+    assert first["nameTag"] != second["nameTag"]
+
+
+async def test_proxy_ballots_of_namesakes_have_distinct_tags(factory, namesake_meeting, ana):
+    motion = await namesake_meeting.add_motion()
+    await namesake_meeting.execute_poll_action(motion, "open")
+
+    _, first, second = await factory.get_json(f"/polls/{motion['id']}/own-voters", ana)
+
+    assert first["nameTag"] != second["nameTag"]

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import {
   type AttendeeFilter,
   useGetEventQuery,
+  useGetRsvpReminderReachQuery,
   useListAttendeesInfiniteQuery,
   useRequestRsvpsMutation,
 } from '../../api/events';
 import type { EventDetail } from '../../api/schema';
 import { Button } from '../../components/buttons/Button';
+import { OptedOutNotice } from '../../components/content/OptedOutNotice';
 import { PersonList } from '../../components/content/PersonList';
 import { ChipRow } from '../../components/inputs/ChipRow';
 import { Header } from '../../components/layout/Header';
@@ -29,6 +31,10 @@ function ExportMenu({ event }: { event: EventDetail }) {
   );
 }
 
+function ReachNotice({ eventId }: { eventId: string }) {
+  return <OptedOutNotice reach={useGetRsvpReminderReachQuery(eventId).currentData} />;
+}
+
 function ReminderButton({ event }: { event: EventDetail }) {
   const { t } = useTranslation();
   const [requestRsvps] = useRequestRsvpsMutation();
@@ -38,15 +44,18 @@ function ReminderButton({ event }: { event: EventDetail }) {
 
   if (count <= 0 || !event.canManage || event.status === 'cancelled') return null;
   return (
-    <Button
-      isCompact
-      variant="tonal"
-      icon="bell-ring-outline"
-      label={event.canRemind ? t('announcements.remind', { count }) : t('announcements.reminded')}
-      isDisabled={!event.canRemind}
-      isBusy={remind.isBusy}
-      onPress={remind.run}
-    />
+    <>
+      <Button
+        isCompact
+        variant="tonal"
+        icon="bell-ring-outline"
+        label={event.canRemind ? t('announcements.remind', { count }) : t('announcements.reminded')}
+        isDisabled={!event.canRemind}
+        isBusy={remind.isBusy}
+        onPress={remind.run}
+      />
+      {!event.canRemind && <ReachNotice eventId={event.id} />}
+    </>
   );
 }
 

@@ -67,3 +67,15 @@ it('reminds the other members who have not answered', async () => {
 
   expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
 });
+
+it('says how many of the reminded members have alerts off', async () => {
+  const event = buildEvent({ canManage: true, canRemind: false, unansweredCount: 3 });
+  server.onGet(EVENT_URL).reply(200, event);
+  server.onGet(/attendees|unanswered-members/).reply(200, buildPage([DANA]));
+  server.onGet(`${EVENT_URL}/reminder-reach`).reply(200, { optedOutCount: 2 });
+  await renderScreen('Attendees', { eventId: 'meeting' });
+
+  await pressControl('No answer', 'radio');
+
+  expect(await screen.findByText("2 people have alerts off and didn't get it.")).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { MeetingDetail, OwnVoter } from '../../../src/api/schema';
+import { buildDashboard } from '../../builders/common';
 import { buildMeeting, buildMinutes, buildParticipant, buildVote } from '../../builders/meetings';
 import { buildPollOfKind } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
@@ -67,7 +68,7 @@ it('explains a wrong code', async () => {
   expect(screen.getByText(/isn't the code for this meeting/)).toBeOnTheScreen();
 });
 
-it('lets a holder cast each ballot separately', async () => {
+function serveHolderPoll(giver: Partial<OwnVoter> = {}) {
   const meetingVote = {
     agendaItemId: 'roof',
     motionId: null,
@@ -77,10 +78,54 @@ it('lets a holder cast each ballot separately', async () => {
   };
   const voters: OwnVoter[] = [
     { id: 'ana', hasProxy: false, displayName: 'Ana', household: '4B', status: 'pending' },
-    { id: 'ruth', hasProxy: true, displayName: 'Ruth', household: '4C', status: 'pending' },
+    {
+      id: 'ruth',
+      hasProxy: true,
+      displayName: 'Ruth',
+      household: '4C',
+      status: 'pending',
+      ...giver,
+    },
   ];
-  servePoll(buildPollOfKind('yes_no', { meetingId: 'annual', meetingVote }));
+  const poll = buildPollOfKind('yes_no', {
+    question: 'New roof',
+    meetingId: 'annual',
+    meetingVote,
+  });
+  servePoll(poll);
   server.onGet('/polls/repairs/own-voters').reply(200, voters);
+  server.onGet('/dashboard').reply(200, buildDashboard({ polls: [poll] }));
+}
+
+it.each([
+  [1, '1 thing needs you'],
+  [2, "You're all caught up"],
+])('after %d of 2 ballots, tells a holder "%s" on Home', async (ballotCount, expectedText) => {
+  serveHolderPoll();
+  await renderScreen('Tabs');
+  await pressControl(/New roof/);
+
+  for (let index = 0; index < ballotCount; index += 1) {
+    await pressControl('Yes', 'radio');
+    await pressControl('Submit vote');
+  }
+  await pressControl('Back');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it("shows the giver's name tag on a proxy ballot", async () => {
+  serveHolderPoll({ nameTag: 'BDGH', household: null });
+  await renderScreen('Poll', { pollId: 'repairs' });
+
+  await pressControl('Yes', 'radio');
+  await pressControl('Submit vote');
+
+  expect(screen.getByText('For Ruth #BDGH, by proxy')).toBeOnTheScreen();
+});
+
+it('lets a holder cast each ballot separately', async () => {
+  serveHolderPoll();
   await renderMeeting(
     buildMeeting({}, [buildVote({ status: 'open', pendingVoterIds: [null, 'ruth'] })]),
   );

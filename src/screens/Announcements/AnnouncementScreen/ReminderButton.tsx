@@ -7,21 +7,12 @@ import {
 import { flattenPages } from '../../../api/paging';
 import type { AnnouncementDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/states/Notice';
+import { OptedOutNotice } from '../../../components/content/OptedOutNotice';
 import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 
-function OptedOutNotice({ announcementId }: { announcementId: string }) {
-  const { t } = useTranslation();
-  const count = useGetReminderReachQuery(announcementId).currentData?.optedOutCount ?? 0;
-  if (count === 0) return null;
-  return (
-    <Notice
-      icon="bell-off-outline"
-      tone="amber"
-      message={t('announcements.optedOutCount', { count })}
-    />
-  );
+function ReachNotice({ announcementId }: { announcementId: string }) {
+  return <OptedOutNotice reach={useGetReminderReachQuery(announcementId).currentData} />;
 }
 
 /** A reminder reaches only other current members, whom `progress` does not count separately. */
@@ -48,7 +39,7 @@ export function ReminderButton({ announcement }: { announcement: AnnouncementDet
         isBusy={remind.isBusy}
         onPress={remind.run}
       />
-      {!announcement.canRemind && <OptedOutNotice announcementId={announcement.id} />}
+      {!announcement.canRemind && <ReachNotice announcementId={announcement.id} />}
     </>
   );
 }
