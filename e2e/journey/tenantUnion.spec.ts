@@ -59,7 +59,7 @@ test('a new user creates a union and approves three tenants', async () => {
   await getField(olga, 'Name').fill('Elm St Tenants');
   await olga.getByRole('switch', { name: 'Approve new members' }).check();
   await pressButton(olga, 'Create community');
-  await pressButton(olga, 'Invite members');
+  await pressButton(olga, /Invite your members/);
   const inviteCode = await getText(olga, /[A-Z\d]{4} [A-Z\d]{4}/).innerText();
 
   const tenants = { 'Mia Moreau': mia, 'Ben Baker': ben, 'Cora Chen': cora };

@@ -32,7 +32,8 @@ export function DashboardEmptyState({
   }
   if (communities.length === 0) return <NoCommunityState />;
 
-  const inviteButton = managedCommunity && (
+  const hasOpenInviteStep = checklist?.hasMembers === false;
+  const inviteButton = managedCommunity && !hasOpenInviteStep && (
     <Button
       variant="tonal"
       icon="account-plus-outline"

@@ -22,6 +22,17 @@ it('shows the checklist below the caught-up message', async () => {
   expect(second).toHaveTextContent(/Elm St Tenants/);
 });
 
+it.each([
+  ['Invite your members', { hasMembers: false }],
+  ['Invite members', { hasPoll: false }],
+])('offers the invitation once, as "%s"', async (expectedLabel, openSteps) => {
+  await renderHome(openSteps);
+
+  expect(screen.getByRole('button', { name: /Invite/ })).toHaveTextContent(expectedLabel, {
+    exact: false,
+  });
+});
+
 it('hides a completed checklist', async () => {
   await renderHome({});
 
