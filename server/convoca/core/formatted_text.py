@@ -56,6 +56,8 @@ def iterate_inline_texts(tokens: list[Token], *, include_urls: bool) -> Iterator
 
 # Parsing every row of a list would cost more than reading the list.
 @lru_cache(maxsize=1024)
+# Every list of announcements converts the same bodies again for their excerpts.
+@lru_cache(maxsize=1000)
 def convert_to_plain_text(text: str, text_format: TextFormat, *, include_urls: bool = False) -> str:
     """Return `text` without markup. `include_urls` adds each link's URL after its label."""
     if text_format is TextFormat.PLAIN:

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_lineage, select_subtree_ids
+from convoca.authorization.filters import IdExpression, match_lineage, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.models.base import inline_enum
 from convoca.models.communities import Community, Membership, Role
@@ -44,7 +44,7 @@ class QueueScope:
         )
 
 
-def match_no_other_organizer(user_id: UUID) -> ColumnElement[bool]:
+def match_no_other_organizer(user_id: IdExpression) -> ColumnElement[bool]:
     """Match a `Community` row that has no organizer besides `user_id`, inherited ones included."""
     # A count, because for EXISTS the planner expects an early match and scans all memberships.
     other_organizer_count = (
