@@ -12,7 +12,7 @@ const POSTS_PER_AUTHOR = 100;
 async function scrollDownToPost(page: Page, text: string) {
   await page.waitForFunction((postText) => {
     const getTop = (post: Element) => post.getBoundingClientRect().top;
-    const nearbyPosts = [...document.querySelectorAll('[role="article"]')]
+    const nearbyPosts = Array.from(document.querySelectorAll('[role="article"]'))
       .filter((post) => getTop(post) < innerHeight * 1.2)
       .sort((first, second) => getTop(first) - getTop(second));
     const target = nearbyPosts.find(({ textContent }) => textContent.includes(postText));
