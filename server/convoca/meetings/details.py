@@ -61,9 +61,9 @@ async def get_meeting_detail(
 
     stored_agenda = await load_agenda(session, meeting)
     ballots = await list_pending_ballots_by_caster(session, stored_agenda, [actor.id])
-    counts = await get_attendance_counts(session, meeting)
     is_active = not meeting.has_ended
     viewer = await find_person(session, meeting, account_id=actor.id) if is_active else None
+    counts = await get_attendance_counts(session, meeting)
     can_manage = actor.can_publish(meeting.community_id)
     return MeetingDetail(
         id=meeting.id,

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_search_words
+from convoca.core.database import disable_cached_plans
 from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page, fetch_page
 from convoca.meetings.access import get_meeting_with_role
@@ -65,6 +66,7 @@ async def list_participants(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, query: VoterQuery
 ) -> Page[ParticipantResponse]:
     meeting = await get_meeting_with_role(session, actor, meeting_id, Role.ORGANIZER)
+    await disable_cached_plans(session)
     people = select_people(meeting)
     statement = (
         select(Community.name, people)

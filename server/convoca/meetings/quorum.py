@@ -3,6 +3,7 @@ from functools import lru_cache
 from sqlalchemy import ColumnElement, Select, Subquery, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.core.database import disable_cached_plans
 from convoca.meetings.attendance_schemas import AttendanceCounts
 from convoca.meetings.people import select_people
 from convoca.models.meetings import Meeting
@@ -42,6 +43,7 @@ def select_attendance_counts(people: Subquery) -> Select[int, int, int, int]:
 
 
 async def count_current_attendance(session: AsyncSession, meeting: Meeting) -> AttendanceCounts:
+    await disable_cached_plans(session)
     counts = (await session.execute(select_attendance_counts(select_people(meeting)))).one()
     return AttendanceCounts(
         present_count=counts.voter_count - counts.proxy_count,
