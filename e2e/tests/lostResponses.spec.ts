@@ -3,6 +3,7 @@ import {
   getButton,
   getField,
   getHeading,
+  getMenuButton,
   getRadio,
   getTab,
   getText,
@@ -128,7 +129,7 @@ test('an event is published once although its audience changed before the retry'
   await pressButton(page, 'Publish');
   await pressSheetButton(page, 'Save there');
 
-  await expect(getButton(page, 'More options')).toBeVisible();
+  await expect(getMenuButton(page)).toBeVisible();
   expect(await listItems(member, `${path}/events`)).toMatchObject([{ title: 'Picnic' }]);
   expect(await listItems(organizer, `/communities/${building.id}/events`)).toEqual([]);
 });
