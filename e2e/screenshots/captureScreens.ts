@@ -8,11 +8,10 @@ import { fr } from '../../src/i18n/locales/fr';
 import { ru } from '../../src/i18n/locales/ru';
 import { getTab } from '../support/controls';
 import { openSignInLink } from '../support/navigation';
-import { trackPendingQueries, waitForStableScreen } from './screenStability';
+import { captureStableScreen, trackPendingQueries } from './screenStability';
 
 const VARIANTS = {
   light: { locale: 'en-US' },
-  dark: { locale: 'en-US', colorScheme: 'dark' },
   arabic: { locale: 'ar-EG' },
   spanish: { locale: 'es-MX' },
   french: { locale: 'fr-FR' },
@@ -120,13 +119,17 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       // The queries of a loading state never get a response.
       if (isLoading) pendingQueries.clear();
       else await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await waitForStableScreen(page, pendingQueries);
-      await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+      await captureStableScreen(page, pendingQueries, `screenshots/${variantName}/${name}.png`);
+      if (variantName !== 'light') return;
+
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await captureStableScreen(page, pendingQueries, `screenshots/dark/${name}.png`);
+      await page.emulateMedia({ colorScheme: 'light' });
     },
   };
 }
 
-/** Registers `visitScreens` once for each language, color scheme and width. */
+/** Registers `visitScreens` once for each variant. The light variant also captures the dark one. */
 export function captureScreens(
   title: string,
   visitScreens: (driver: ReturnType<typeof createDriver>) => Promise<void>,

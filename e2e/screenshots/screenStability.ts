@@ -12,12 +12,12 @@ export function trackPendingQueries(page: Page): Set<Request> {
   return requests;
 }
 
-/** Waits until no query is pending and two consecutive screenshots are equal. */
-export async function waitForStableScreen(page: Page, pendingQueries: Set<Request>) {
+/** Writes a screenshot to `path` once no query is pending and two consecutive ones are equal. */
+export async function captureStableScreen(page: Page, pendingQueries: Set<Request>, path: string) {
   await expect(async () => {
     expect(pendingQueries.size).toBe(0);
     const firstImage = await page.screenshot({ animations: 'disabled' });
-    const secondImage = await page.screenshot({ animations: 'disabled' });
+    const secondImage = await page.screenshot({ animations: 'disabled', path });
     expect(secondImage.equals(firstImage)).toBe(true);
   }).toPass({ intervals: [100], timeout: 20_000 });
 }
