@@ -7,14 +7,14 @@ export function useDraft<Values extends object>(key: string, defaultValues: Valu
   const storedValues = useAppSelector((state) => selectDraft(state, key));
   const values: Values = { ...defaultValues, ...storedValues };
 
-  function clear() {
+  function clearValues() {
     dispatch(draftDeleted(key));
   }
 
-  function update(changes: Partial<Values>) {
+  function updateValues(changes: Partial<Values>) {
     const isDefault = JSON.stringify({ ...values, ...changes }) === JSON.stringify(defaultValues);
     dispatch(isDefault ? draftDeleted(key) : draftSaved({ key, values: changes }));
   }
 
-  return { values, update, clear };
+  return { values, updateValues, clearValues };
 }

@@ -27,7 +27,7 @@ export function useSignInProgress() {
   function recordSentCode(email: string) {
     // A new code shares the attempt limit of the codes that are still usable.
     const sharedCount = isAwaitingCode && !needsNewCode ? wrongCodeCount : 0;
-    draft.update({ email, codeSentAt: Date.now(), wrongCodeCount: sharedCount });
+    draft.updateValues({ email, codeSentAt: Date.now(), wrongCodeCount: sharedCount });
   }
 
   return {
@@ -36,7 +36,8 @@ export function useSignInProgress() {
     isAwaitingCode,
     needsNewCode,
     recordSentCode,
-    recordWrongCode: () => draft.update({ wrongCodeCount: wrongCodeCount + 1 }),
-    changeEmail: (email: string) => draft.update({ email, codeSentAt: null, wrongCodeCount: 0 }),
+    recordWrongCode: () => draft.updateValues({ wrongCodeCount: wrongCodeCount + 1 }),
+    changeEmail: (email: string) =>
+      draft.updateValues({ email, codeSentAt: null, wrongCodeCount: 0 }),
   };
 }

@@ -50,7 +50,7 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
   const save = useAction(() =>
     holdVote(async (allowsNoQuorum) => {
       await recordHands({ pollId: poll.id, totals, allowsNoQuorum }).unwrap();
-      draft.clear();
+      draft.clearValues();
       closeScreen(navigation);
     }),
   );
@@ -87,7 +87,7 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
             error={findTextError(draft.values[id])}
             placeholder="0"
             inputMode="numeric"
-            onChangeText={(text) => draft.update({ [id]: text })}
+            onChangeText={(text) => draft.updateValues({ [id]: text })}
           />
         ))}
       </ScrollBody>

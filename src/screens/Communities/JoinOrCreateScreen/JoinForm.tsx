@@ -61,7 +61,7 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   }, [invite]);
 
   function openDestination({ id: communityId, status }: Invite) {
-    draft.clear();
+    draft.clearValues();
     if (status === 'pending') {
       replaceScreen(navigation, 'AwaitingApproval', { communityId });
     } else {
@@ -126,7 +126,7 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
             hint={t('join.answerHint')}
             value={answer}
             error={hasFailedValidation ? answerError : undefined}
-            onChangeText={(text) => draft.update({ answer: text })}
+            onChangeText={(text) => draft.updateValues({ answer: text })}
           />
         )}
         {code === '' && <PendingRequestList />}

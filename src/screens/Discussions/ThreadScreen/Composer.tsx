@@ -43,7 +43,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
   const inputRef = useRef<TextInput>(null);
   const { reply, edit, activeDraft } = useComposerDrafts(thread.id);
   const send = useSendMessage(thread);
-  const mentionInput = useMentionInput(activeDraft.values, activeDraft.update);
+  const mentionInput = useMentionInput(activeDraft.values, activeDraft.updateValues);
   const { parent } = reply.values;
   const { postId: editedPostId } = edit.values;
   const { body, photos } = activeDraft.values;
@@ -61,20 +61,20 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
         <ComposerMode
           icon="pencil-outline"
           label={t('discussions.editing')}
-          onCancel={edit.clear}
+          onCancel={edit.clearValues}
         />
       )}
       {!editedPostId && parent && (
         <ComposerMode
           icon="reply-outline"
           label={t('discussions.replyingTo', { name: parent.authorName })}
-          onCancel={() => reply.update({ parent: null })}
+          onCancel={() => reply.updateValues({ parent: null })}
         />
       )}
       {mentionInput.query === undefined ? (
         <PhotoStrip
           photos={photos}
-          onChange={(newPhotos) => activeDraft.update({ photos: newPhotos })}
+          onChange={(newPhotos) => activeDraft.updateValues({ photos: newPhotos })}
         />
       ) : (
         <MentionSuggestions
@@ -88,7 +88,9 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
           <AddPhotosButton
             isLabelHidden
             photoCount={photos.length}
-            onAdd={(addedPhotos) => activeDraft.update({ photos: [...photos, ...addedPhotos] })}
+            onAdd={(addedPhotos) =>
+              activeDraft.updateValues({ photos: [...photos, ...addedPhotos] })
+            }
           />
         )}
         <Column fill>

@@ -50,6 +50,6 @@ export function useSendMessage(thread: ThreadDetail) {
     const message = { body: body.trim(), mentions, photos };
     if (edit.values.postId) await saveEdit(edit.values.postId, message);
     else queueReply(message);
-    activeDraft.clear();
+    activeDraft.clearValues();
   });
 }

@@ -15,8 +15,13 @@ export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes
   const itemId = text === '' ? undefined : item?.id;
 
   function changeText(shownItemId: string, newText: string) {
-    if (newText === '') draft.clear();
-    else draft.update({ id: draft.values.id || randomUUID(), itemId: shownItemId, text: newText });
+    if (newText === '') draft.clearValues();
+    else
+      draft.updateValues({
+        id: draft.values.id || randomUUID(),
+        itemId: shownItemId,
+        text: newText,
+      });
   }
 
   async function saveNote() {
@@ -25,10 +30,10 @@ export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes
       await createNote({ ...draft.values, itemId }).unwrap();
     } catch (error) {
       // Someone has edited the note of an earlier attempt, so this text becomes another one.
-      if (getFailureCode(error) === 'version_conflict') draft.update({ id: randomUUID() });
+      if (getFailureCode(error) === 'version_conflict') draft.updateValues({ id: randomUUID() });
       throw error;
     }
-    draft.clear();
+    draft.clearValues();
   }
 
   return { itemId, text, changeText, saveNote };

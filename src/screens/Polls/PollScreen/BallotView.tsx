@@ -57,7 +57,7 @@ export function BallotView({ poll, ownAnswer, giverId, onClose, children }: Ball
   });
 
   function closeBallot() {
-    draft.clear();
+    draft.clearValues();
     onClose();
   }
 
@@ -118,7 +118,7 @@ export function BallotView({ poll, ownAnswer, giverId, onClose, children }: Ball
           onAction={draft.restoreUnsentChange}
         />
       )}
-      <ballot.Fields poll={poll} draft={draft.values} onChange={draft.update} />
+      <ballot.Fields poll={poll} draft={draft.values} onChange={draft.updateValues} />
       <PrivacyNotice poll={poll} />
       {showsTurnoutOnBallot(poll) && <TurnoutCard poll={poll} />}
       <TellerLink poll={poll} />

@@ -33,15 +33,15 @@ export function useBallotDraft(
     return JSON.stringify(otherValues) !== JSON.stringify(initialDraft.values);
   }
 
-  function update(changes: Partial<BallotDraft>) {
+  function updateValues(changes: Partial<BallotDraft>) {
     const newDraft = { ...terms, values: { ...values, ...changes } };
     setEditedDraft(newDraft);
-    if (isStored) storedDraft.update(newDraft);
+    if (isStored) storedDraft.updateValues(newDraft);
   }
 
-  function clear() {
+  function clearValues() {
     setEditedDraft(undefined);
-    if (isStored) storedDraft.clear();
+    if (isStored) storedDraft.clearValues();
   }
 
   return {
@@ -51,9 +51,9 @@ export function useBallotDraft(
     isStored,
     hasUnsentChange:
       isStored && poll.hasVoted && !editedDraft && differsFromInitial(storedDraft.values.values),
-    update,
-    clear,
-    acceptRevision: () => update({}),
+    updateValues,
+    clearValues,
+    acceptRevision: () => updateValues({}),
     restoreUnsentChange: () => setEditedDraft(storedDraft.values),
   };
 }
