@@ -79,7 +79,7 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
     },
 
     async selectMenuAction(name: string) {
-      await pressExactButton(t('common.moreOptions'));
+      await pressExactButton(t('common.menu'));
       await page.getByRole('dialog').getByRole('button', { name }).first().click();
     },
 

@@ -29,7 +29,7 @@ captureScreens(
     await selectMenuAction(t('communities.settings'));
     await captureScreen('community-settings');
     await closeOverlay();
-    await pressExactButton(t('common.moreOptions'));
+    await pressExactButton(t('common.menu'));
     await captureScreen('community-menu');
     await pressControl(t('communities.subCommunities'));
     await captureScreen('community-sub-communities');

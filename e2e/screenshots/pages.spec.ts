@@ -33,12 +33,12 @@ captureScreens(
     await signIn('dana');
     await openCommunity('announcements');
     await pressControl('Water off Tuesday');
-    await pressExactButton(t('common.moreOptions'));
+    await pressExactButton(t('common.menu'));
     await captureScreen('announcement-menu');
     await capturePrintout('print-notice');
 
     await pressControl(t('common.seeAll'));
-    await pressExactButton(t('common.moreOptions'));
+    await pressExactButton(t('common.menu'));
     await capturePrintout('print-unconfirmed');
     await goBack();
     await goBack();

@@ -63,7 +63,7 @@ captureScreens(
     await patchResponse(POLL_URL, OPEN_POLL);
     await pressControl(QUESTION);
     await captureScreen('poll-live-tie');
-    await pressControl(t('common.moreOptions'));
+    await pressControl(t('common.menu'));
     await pressControl(t('addenda.add'));
     await captureScreen('poll-addendum-editor');
   },

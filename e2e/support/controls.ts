@@ -40,12 +40,7 @@ export async function pressSheetButton(page: Page, name: Matcher) {
   await pressButton(page.getByRole('dialog'), name);
 }
 
-/** The header's menu. An editor's collapsible section has the same name. */
-export function getMenuButton(page: Page): Locator {
-  return getButton(page, 'More options').and(page.locator(':not([aria-expanded])'));
-}
-
 export async function selectMenuAction(page: Page, name: Matcher) {
-  await getMenuButton(page).click();
+  await pressButton(page, 'Menu');
   await pressSheetButton(page, name);
 }

@@ -3,7 +3,6 @@ import type { PollDetail } from '../../src/api/schema';
 import {
   getButton,
   getField,
-  getMenuButton,
   getRadio,
   getText,
   pressButton,
@@ -34,7 +33,7 @@ async function dropSocketEvents(page: Page) {
 
 async function saveEditor(page: Page) {
   await pressButton(page, 'Save');
-  await expect(getMenuButton(page)).toBeVisible();
+  await expect(getButton(page, 'Menu')).toBeVisible();
 }
 
 test("saving an event keeps the other organizer's date", async ({
@@ -126,7 +125,7 @@ test('an organizer chooses between two titles, and the other correction stays', 
   await getRadio(page, /No water on Friday/).click();
   await pressSheetButton(page, 'Save');
 
-  await expect(getMenuButton(page)).toBeVisible();
+  await expect(getButton(page, 'Menu')).toBeVisible();
   await expect(getText(page, 'No water on Friday')).toBeVisible();
   await expect(getText(page, 'From ten until two.')).toBeVisible();
 });

@@ -94,7 +94,7 @@ test('a double tap on Close poll does not answer the confirmation', async ({
 }) => {
   const poll = await createPoll(organizer, community);
   await openItemAs(page, organizer, 'Polls', poll.question);
-  await pressButton(page, 'More options');
+  await pressButton(page, 'Menu');
 
   await tapTwice(getButton(page, 'Close poll'), () => getButton(page, 'Not now').isVisible());
 

@@ -3,7 +3,6 @@ import {
   getButton,
   getField,
   getHeading,
-  getMenuButton,
   getRadio,
   getTab,
   getText,
@@ -129,7 +128,7 @@ test('an event is published once although its audience changed before the retry'
   await pressButton(page, 'Publish');
   await pressSheetButton(page, 'Save there');
 
-  await expect(getMenuButton(page)).toBeVisible();
+  await expect(getButton(page, 'Menu')).toBeVisible();
   expect(await listItems(member, `${path}/events`)).toMatchObject([{ title: 'Picnic' }]);
   expect(await listItems(organizer, `/communities/${building.id}/events`)).toEqual([]);
 });

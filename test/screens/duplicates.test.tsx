@@ -57,7 +57,7 @@ it('publishes a duplicate with its cover, and keeps the draft of another event',
   server.onPost('/communities/elm/events').reply(201, event);
   const { store } = await renderScreen('Event', { eventId: event.id }, { drafts });
 
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl('Duplicate');
   await screen.findByDisplayValue('Potluck');
   await pressControl('Publish');

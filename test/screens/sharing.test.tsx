@@ -12,7 +12,7 @@ const HTML = '<h1>Water off</h1>';
 const NOTICE_URL = '/announcements/water/print';
 
 async function selectMenuAction(name: string) {
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl(name);
 }
 
@@ -76,7 +76,7 @@ describe('a notice', () => {
     server.onGet('/announcements/water').reply(200, buildAnnouncement({ status: 'hidden' }));
     await renderAnnouncement();
 
-    await pressControl('More options');
+    await pressControl('Menu');
 
     expect(screen.queryByText('Print')).not.toBeOnTheScreen();
   });

@@ -78,7 +78,7 @@ export function MenuButton({ actions, title, icon = 'dots-horizontal', isBusy }:
       </Tile>
     );
   }
-  const label = title ? t('common.optionsFor', { name: title }) : t('common.moreOptions');
+  const label = title ? t('common.optionsFor', { name: title }) : t('common.menu');
   return (
     <>
       <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />

@@ -89,7 +89,7 @@ describe('as a member', () => {
   it('offers Report, but neither Edit nor Delete', async () => {
     await renderAnnouncement();
 
-    await pressControl('More options');
+    await pressControl('Menu');
 
     expect(screen.getByText('Report')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
@@ -180,7 +180,7 @@ describe('as an organizer', () => {
   it('closes the announcement after a confirmed deletion', async () => {
     server.onDelete('/announcements/water').reply(204, '');
     const { navigation } = await renderAnnouncement({ canManage: true });
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl('Delete');
 
     await pressControl('Delete');

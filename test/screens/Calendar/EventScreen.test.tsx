@@ -171,7 +171,7 @@ it.each([
 it('lets an organizer cancel the event after confirming', async () => {
   server.onPost('/events/meeting/cancel').reply(200, buildEvent({ status: 'cancelled' }));
   await renderEvent(buildEvent({ canManage: true }));
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl('Cancel event');
 
   await pressControl('Cancel event');

@@ -66,7 +66,7 @@ describe('an occurrence', () => {
   it('is deleted with the chosen scope', async () => {
     server.onDelete('/events/meeting').reply(204, '');
     await renderScreen('Event', { eventId: 'meeting' });
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl('Delete event');
 
     await pressControl('This and following');

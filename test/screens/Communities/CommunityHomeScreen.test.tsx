@@ -48,7 +48,7 @@ it.each([
 ])('limits the menu to what %s may do', async (_role, community, expectedLabels) => {
   await renderCommunity(community);
 
-  await pressControl('More options');
+  await pressControl('Menu');
 
   const labels = screen.queryAllByText(
     /^(Invite members|Join requests|Moderation|Community settings)$/,
@@ -100,7 +100,7 @@ describe('leaving', () => {
   const MEMBERSHIP_URL = '/communities/elm/members/maria';
 
   async function openLeaveConfirmation() {
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl('Leave community');
   }
 

@@ -93,7 +93,7 @@ describe('an organizer', () => {
   it('pins an announcement', async () => {
     await renderScreen('Announcement', { announcementId: announcement.id });
 
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl('Pin for everyone');
 
     expect(listRequestBodies('put', pinUrl)).toHaveLength(1);
@@ -106,7 +106,7 @@ describe('an organizer', () => {
     await renderScreen('Community', { communityId: 'elm' });
 
     await pressControl('Who to call', 'link');
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl('Unpin');
 
     expect(listRequestBodies('delete', pinUrl)).toHaveLength(1);

@@ -32,7 +32,7 @@ function serveCommunities(...communities: CommunityResponse[]) {
 async function selectMenuAction(community: CommunityResponse, label: string) {
   serveCommunities(ROOT, community);
   await renderScreen('Community', { communityId: community.id });
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl(label);
 }
 

@@ -10,7 +10,7 @@ it('saves an edited title', async () => {
   serveThread([], buildThread({ canEditTitle: true }));
   server.onPatch('/threads/boiler').reply(200, buildThread());
   await renderThread();
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressSheetButton('Edit title');
   await typeText('Title', 'No heat');
 

@@ -16,7 +16,7 @@ const ADDENDUM: Addendum = {
 
 async function openAddendumEditor() {
   await renderPoll(buildPoll({ canManage: true, ballotCount: 45 }));
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressSheetButton('Add an addendum');
 }
 

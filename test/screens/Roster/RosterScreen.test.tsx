@@ -57,7 +57,7 @@ it('explains an empty list', async () => {
 it('sends invitations after showing their number', async () => {
   server.onPost(`${ROSTER_URL}/invitations`).reply(200, { invitedCount: 15 });
   await renderRoster();
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl('Invite by e-mail');
 
   await pressControl('Send 15 invitations');

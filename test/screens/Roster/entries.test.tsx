@@ -64,7 +64,7 @@ it('links the chosen member', async () => {
 
 it('removes an entry after a confirmation', async () => {
   await renderScreen('RosterEntry', { entryId: 'ana' });
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressSheetButton('Remove from the list');
 
   await pressSheetButton('Remove from the list');

@@ -8,7 +8,7 @@ import { emitPollChange, renderPoll } from '../renderPoll';
 const UPCOMING = { status: 'draft', canVote: false, opensAt: '2027-01-10T15:00:00Z' } as const;
 
 async function openEditor() {
-  await pressControl('More options');
+  await pressControl('Menu');
   await pressControl('Edit');
 }
 

@@ -225,7 +225,7 @@ describe.each([
   beforeEach(async () => {
     server.onPost(url).reply(200, {});
     await renderPoll(buildPoll({ canManage: true }));
-    await pressControl('More options');
+    await pressControl('Menu');
     await pressControl(label);
   });
 
@@ -248,7 +248,7 @@ describe.each([
 it('lets an organizer cancel an upcoming poll but not close it', async () => {
   await renderPoll(buildPoll({ status: 'draft', canVote: false, canManage: true }));
 
-  await pressControl('More options');
+  await pressControl('Menu');
 
   expect(screen.getByText('Cancel poll')).toBeOnTheScreen();
   expect(screen.queryByText('Close poll')).not.toBeOnTheScreen();
@@ -257,7 +257,7 @@ it('lets an organizer cancel an upcoming poll but not close it', async () => {
 it('does not let a member close a poll', async () => {
   await renderPoll(buildPoll());
 
-  await pressControl('More options');
+  await pressControl('Menu');
 
   expect(screen.queryByText('Close poll')).not.toBeOnTheScreen();
 });
