@@ -15,6 +15,8 @@ export function defineServer(port: number, flags = '') {
     cwd: 'server',
     env: { PORT: String(port) },
     url: `${getBaseUrl(port)}/health`,
+    // The server migrates and seeds its database before it listens.
+    timeout: 300_000,
   };
 }
 
