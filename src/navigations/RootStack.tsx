@@ -102,6 +102,12 @@ const EDITOR_SCREENS = (
     <Stack.Screen name="ThreadEditor" component={ThreadEditorScreen} />
     <Stack.Screen name="ThreadTitle" component={ThreadTitleScreen} />
     <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+    <Stack.Screen name="MeetingRules" component={MeetingRulesScreen} />
+    <Stack.Screen name="AgendaItemEditor" component={AgendaItemEditorScreen} />
+    <Stack.Screen name="AmendmentEditor" component={AmendmentEditorScreen} />
+    <Stack.Screen name="ShowOfHands" component={ShowOfHandsScreen} />
+    <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+    <Stack.Screen name="MinutesCorrection" component={MinutesCorrectionScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="Hide" component={HideScreen} />
     <Stack.Screen name="Appeal" component={AppealScreen} />
@@ -142,18 +148,12 @@ const SIGNED_IN_SCREENS = (
     <Stack.Screen name="Attendees" component={AttendeesScreen} />
     <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <Stack.Screen name="Meeting" component={MeetingScreen} />
-    <Stack.Screen name="MeetingRules" component={MeetingRulesScreen} />
     <Stack.Screen name="AgendaItem" component={AgendaItemScreen} />
-    <Stack.Screen name="AgendaItemEditor" component={AgendaItemEditorScreen} />
-    <Stack.Screen name="AmendmentEditor" component={AmendmentEditorScreen} />
     <Stack.Screen name="ProxyHolder" component={ProxyHolderScreen} />
     <Stack.Screen name="SignedProxy" component={SignedProxyScreen} />
     <Stack.Screen name="Chair" component={ChairScreen} />
-    <Stack.Screen name="ShowOfHands" component={ShowOfHandsScreen} />
-    <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
     <Stack.Screen name="Minutes" component={MinutesScreen} />
     <Stack.Screen name="MinutesAttendees" component={MinutesAttendeesScreen} />
-    <Stack.Screen name="MinutesCorrection" component={MinutesCorrectionScreen} />
     <Stack.Screen name="MinutesList" component={MinutesListScreen} />
     <Stack.Screen name="File" component={FileScreen} />
     <Stack.Screen name="Directory" component={DirectoryScreen} />
