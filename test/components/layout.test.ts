@@ -33,6 +33,16 @@ it('adds the footer height to the offset at which a focused field is kept', asyn
   expect(scrollView?.props.bottomOffset).toBe(168);
 });
 
+it.each([
+  ['content', 'Title', 2],
+  ['header', 'New discussion', 1.4],
+  ['footer', 'Start discussion', 1.4],
+])('lets the %s text "%s" grow by a factor of %d', async (_part, text, expectedScale) => {
+  await renderScreen('ThreadEditor', { communityId: 'elm' });
+
+  expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});
+
 it('shortens a list by the height of the keyboard', async () => {
   const keyboard = { ...KeyboardController.state(), isVisible: true, height: 300 };
   jest.mocked(useKeyboardState).mockImplementation((selectValue) => selectValue?.(keyboard));

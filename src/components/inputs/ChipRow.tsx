@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 38,
     paddingHorizontal: 8,
+    paddingVertical: 4,
     borderRadius: 11,
   },
 });

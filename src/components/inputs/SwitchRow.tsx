@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Row } from '../layout/Flex';
 import { AppText, Caption } from '../text/AppText';
 
@@ -11,20 +12,24 @@ export type SwitchRowProps = {
 };
 
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <Row style={styles.row}>
-      <Pressable accessible={false} style={styles.text} onPress={() => onChange(!value)}>
-        <AppText variant="label">{label}</AppText>
-        {hint !== undefined && <Caption>{hint}</Caption>}
-      </Pressable>
-      {/* The native switch does not read aria-label. */}
-      <Switch
-        accessibilityLabel={label}
-        value={value}
-        style={styles.switch}
-        onValueChange={onChange}
-      />
-    </Row>
+    <View style={styles.row}>
+      <Row>
+        <Pressable accessible={false} style={styles.text} onPress={() => onChange(!value)}>
+          <AppText variant="label">{label}</AppText>
+          {hint !== undefined && !isNarrow && <Caption>{hint}</Caption>}
+        </Pressable>
+        {/* The native switch does not read aria-label. */}
+        <Switch
+          accessibilityLabel={label}
+          value={value}
+          style={styles.switch}
+          onValueChange={onChange}
+        />
+      </Row>
+      {hint !== undefined && isNarrow && <Caption style={styles.fullWidthHint}>{hint}</Caption>}
+    </View>
   );
 }
 
@@ -32,4 +37,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: 16 },
   switch: { alignSelf: 'center' },
   text: { flex: 1, justifyContent: 'center', minHeight: 56, paddingVertical: 12 },
+  fullWidthHint: { marginTop: -8, paddingBottom: 12 },
 });

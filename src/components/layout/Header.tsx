@@ -27,7 +27,7 @@ export function Header({ title, isEditor, onBack, children }: HeaderProps) {
         onPress={onBack ?? (() => closeScreen(navigation))}
       />
       {title !== undefined && (
-        <AppText variant="title" role="heading" fill numberOfLines={2}>
+        <AppText variant="title" role="heading" fill numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
       )}
@@ -38,12 +38,8 @@ export function Header({ title, isEditor, onBack, children }: HeaderProps) {
 
 export function TabHeader({ title, children }: PropsWithChildren<{ title?: string }>) {
   return (
-    <Row style={[styles.header, styles.tabHeader]}>
-      {title !== undefined && (
-        <AppText variant="display" style={styles.tabTitle}>
-          {title}
-        </AppText>
-      )}
+    <Row wrap={title !== undefined} style={[styles.header, styles.tabHeader]}>
+      {title !== undefined && <AppText variant="display">{title}</AppText>}
       {children}
     </Row>
   );
@@ -51,6 +47,11 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title?: strin
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: 4, paddingTop: 4 },
-  tabHeader: { paddingHorizontal: SCREEN_MARGIN, justifyContent: 'space-between' },
-  tabTitle: { flexShrink: 0, maxWidth: '100%' },
+  title: { marginEnd: 8 },
+  tabHeader: {
+    paddingHorizontal: SCREEN_MARGIN,
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    rowGap: 0,
+  },
 });

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { GAP } from '../../theme/metrics';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
 import { AppText, Caption } from '../text/AppText';
 import { Column, Row } from './Flex';
+
+const MAX_LINE_COUNT = 3;
 
 type ListRowProps = PropsWithChildren<{
   title: string;
@@ -34,6 +36,8 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isNarrow = useIsNarrow();
+  // Larger text needs more lines for the same words.
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * useWindowDimensions().fontScale);
   const needsFullWidth = isNarrow && Boolean(subtitle || children);
   const chevron = onPress && !accessory && !needsFullWidth && (
     <Icon name="chevron-right" color="neutral" />
@@ -42,10 +46,10 @@ export function ListRow({
     <>
       {leading}
       <Column gap={1} fill>
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="label" numberOfLines={maxLineCount}>
           {title}
         </AppText>
-        {subtitle ? <Caption numberOfLines={3}>{subtitle}</Caption> : null}
+        {subtitle ? <Caption numberOfLines={maxLineCount}>{subtitle}</Caption> : null}
         {children}
         {isNarrow && badge && <Row style={styles.badge}>{badge}</Row>}
       </Column>

@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { TapGuardScope } from '../../context/TapGuardContext';
 import { GAP, SCREEN_MARGIN } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { OfflineBanner } from '../states/OfflineBanner';
 import { RefusedItemsBanner } from '../states/RefusedItemsBanner';
 import { UploadBanner } from '../states/UploadBanner';
+
+/** The header and the footer do not scroll, so larger text in them would crowd out the content. */
+const MAX_FRAME_FONT_SCALE = 1.4;
 
 type ScreenFrameProps = PropsWithChildren<{
   header: ReactNode;
@@ -33,10 +37,12 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
   return (
     <TapGuardScope layoutKey={`${isFocused},${isKeyboardVisible},${contentTop}`}>
       <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
-        {header}
-        <OfflineBanner />
-        <UploadBanner />
-        {hasTabBar && <RefusedItemsBanner />}
+        <MaxFontScaleContext value={MAX_FRAME_FONT_SCALE}>
+          {header}
+          <OfflineBanner />
+          <UploadBanner />
+          {hasTabBar && <RefusedItemsBanner />}
+        </MaxFontScaleContext>
         <View
           style={[styles.fill, !footer && { paddingBottom: bottomInset }]}
           onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
@@ -50,7 +56,7 @@ export function Screen({ header, footer, hasTabBar, children }: ScreenFrameProps
             style={[styles.footer, footerColors, { paddingBottom: GAP + bottomInset }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_FRAME_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </KeyboardStickyView>
         ) : null}
       </View>

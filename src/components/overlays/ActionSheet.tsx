@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     gap: 14,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 4,
+    paddingVertical: 12,
   },
 });

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/themes';
 import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
@@ -7,6 +9,12 @@ import { isRtlText } from '../../utils/text';
 // React Native swaps left and right in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 const HEADING_VARIANTS: TextVariant[] = ['display', 'headline'];
+/** Large type grows less, so that a long word still fits on a line. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  headline: 1.5,
+  title: 1.8,
+};
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -31,11 +39,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
-  const isHeading = HEADING_VARIANTS.includes(variant);
+  const maxScale = Math.min(useContext(MaxFontScaleContext), MAX_SCALES[variant] ?? Infinity);
   return (
     <Text
-      role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={maxScale}
       style={[
         TEXT_STYLES[variant],
         fill ? styles.fill : styles.shrink,

@@ -84,7 +84,7 @@ function ChecklistCard({ community }: { community: CommunityResponse }) {
           />
         </Row>
         <ProgressBar color="green" share={doneCount / STEPS.length} />
-        <Column gap={4}>
+        <Column gap={0}>
           {STEPS.map(({ name, routeName }, index) => (
             <StepRow
               key={name}
@@ -109,5 +109,11 @@ export function SetupChecklists({ rootId }: { rootId?: string }) {
 
 const styles = StyleSheet.create({
   heading: { marginVertical: -8, marginEnd: -12 },
-  step: { flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TOUCH_TARGET },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 6,
+  },
 });

@@ -52,7 +52,7 @@ export function InboxScreen() {
   const header = (
     <TabHeader title={t('tabs.inbox')}>
       {unreadCount > 0 && (
-        <View style={styles.action}>
+        <View>
           <TextLink label={t('notifications.markAllRead')} onPress={markAllRead.run} />
         </View>
       )}
@@ -83,5 +83,4 @@ export function InboxScreen() {
 
 const styles = StyleSheet.create({
   laterSection: { paddingTop: GAP },
-  action: { flexShrink: 1 },
 });

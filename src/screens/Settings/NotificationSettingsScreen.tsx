@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   useGetEmailAlertsQuery,
   useGetQuietHoursQuery,
@@ -26,7 +26,6 @@ import { FEATURE_ICONS } from '../../constants/icons';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useCommunity, useRootCommunities } from '../../hooks/useCommunities';
-import { SCREEN_MARGIN } from '../../theme/metrics';
 import { EmailAlertsSwitch } from './EmailAlertsSwitch';
 import { describeQuietHours } from './quietHours';
 
@@ -102,13 +101,12 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
           />
           {emailAlerts && <EmailAlertsSwitch isEnabled={emailAlerts.isEnabled} />}
         </RowGroup>
-        <View style={styles.chips}>
-          <ChipRow
-            choices={roots.map(({ id, name }) => ({ value: id, label: name }))}
-            value={communityId}
-            onChange={setSelectedId}
-          />
-        </View>
+        <ChipRow
+          isInset
+          choices={roots.map(({ id, name }) => ({ value: id, label: name }))}
+          value={communityId}
+          onChange={setSelectedId}
+        />
         {communityId !== undefined && <CommunityPreferences communityId={communityId} />}
       </ScrollBody>
     </Screen>
@@ -117,5 +115,4 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
 
 const styles = StyleSheet.create({
   preference: { paddingHorizontal: 16, paddingVertical: 12 },
-  chips: { marginHorizontal: -SCREEN_MARGIN, marginTop: -4, marginBottom: -8 },
 });

@@ -32,7 +32,7 @@ export function BrandPanel({ isCollapsed }: { isCollapsed: boolean }) {
       {!isCollapsed && (
         <Column style={styles.brand}>
           <BrandMark />
-          <AppText color="onBrandSecondary" style={styles.tagline}>
+          <AppText color="onBrandSecondary" maxFontSizeMultiplier={1.2} style={styles.tagline}>
             {t('auth.tagline')}
           </AppText>
         </Column>
