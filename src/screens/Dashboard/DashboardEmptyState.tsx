@@ -20,7 +20,7 @@ export function DashboardEmptyState({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useListCommunitiesQuery();
+  const query = useListCommunitiesQuery(undefined, { refetchOnMountOrArgChange: false });
   const communities = useRootCommunities();
   const managedCommunity = (selectedCommunity ? [selectedCommunity] : communities).find(
     ({ canManage }) => canManage,
