@@ -1,10 +1,10 @@
 """Socket events that keep a meeting's screens current without a request."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -15,8 +15,11 @@ from convoca.meetings.agenda_queries import (
 )
 from convoca.meetings.agenda_schemas import Agenda
 from convoca.meetings.attendance_schemas import AttendanceCounts
+from convoca.meetings.details import list_meetings_in_progress
 from convoca.meetings.quorum import get_attendance_counts
+from convoca.meetings.schemas import MeetingSummary
 from convoca.models.meetings import Meeting
+from convoca.realtime.audience import group_actors
 from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
 
 
@@ -28,6 +31,7 @@ class AttendanceCountsEvent(CounterEvent):
 class AgendaEvent(CounterEvent):
     type: Literal[RealtimeEventType.AGENDA_CHANGED] = RealtimeEventType.AGENDA_CHANGED
     agenda: Agenda
+    summary: MeetingSummary | None = Field(description="Set while the dashboard lists the meeting.")
 
 
 async def build_attendance_deliveries(
@@ -52,17 +56,20 @@ async def build_agenda_deliveries(
         return []
     agenda = await load_agenda(session, meeting)
     ballots = await list_pending_ballots_by_caster(session, agenda, [actor.id for actor in actors])
-    user_ids_by_view = defaultdict(set)
-    for actor in actors:
-        user_ids_by_view[actor.language, tuple(ballots[actor.id])].add(actor.id)
+    # The list depends only on the language, which all actors share.
+    summaries = await list_meetings_in_progress(
+        session, actor=next(iter(actors)), community_ids=[meeting.community_id]
+    )
+    summary = next((summary for summary in summaries if summary.id == meeting_id), None)
     return [
         Delivery(
             AgendaEvent(
                 community_id=meeting.community_id,
                 ref_id=meeting_id,
-                agenda=build_agenda(agenda, language, pending_ballots),
+                agenda=build_agenda(agenda, actor.language, ballots[actor.id]),
+                summary=summary,
             ),
             user_ids,
         )
-        for (language, pending_ballots), user_ids in user_ids_by_view.items()
+        for actor, user_ids in group_actors(actors, lambda actor: tuple(ballots[actor.id]))
     ]

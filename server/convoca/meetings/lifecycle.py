@@ -26,8 +26,8 @@ CHAIRED_STATUSES = (MeetingStatus.IN_PROGRESS, MeetingStatus.ENDED)
 
 
 async def publish_status_change(session: AsyncSession, meeting: Meeting) -> None:
+    """The app also updates Home and the calendar event from this message."""
     await publish_meeting_event(session, meeting, RealtimeEventType.AGENDA_CHANGED)
-    await publish_event_change(session, await get_deletable_row(session, Event, meeting.event_id))
 
 
 async def start_meeting(session: AsyncSession, *, actor: Actor, meeting_id: UUID) -> None:
@@ -91,5 +91,5 @@ async def delete_meeting(session: AsyncSession, *, actor: Actor, meeting_id: UUI
     for item in await list_items(session, meeting_id):
         await delete_unused_item(session, item)
     await publish_meeting_event(session, meeting, RealtimeEventType.MEETING_UPDATED)
-    await publish_status_change(session, meeting)
+    await publish_event_change(session, await get_deletable_row(session, Event, meeting.event_id))
     await session.delete(meeting)

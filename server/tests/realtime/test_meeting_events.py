@@ -29,3 +29,26 @@ async def test_opening_tells_each_member_their_own_ballots(
         for event in await socket.drain_events()
         if event["type"] == "agenda.changed"
     ] == [[None], []]
+
+
+async def test_start_sends_only_the_agenda_with_the_dashboards_summary(
+    factory, community, member, open_socket
+):
+    meeting = await create_meeting(factory, community)
+    socket = await open_socket(member)
+
+    await meeting.start_meeting()
+
+    [event] = await socket.drain_events()
+    assert [event["summary"]] == (await factory.get_json("/dashboard", member))["meetings"]
+
+
+async def test_end_sends_no_summary(factory, community, member, open_socket):
+    meeting = await create_meeting(factory, community)
+    await meeting.start_meeting()
+    socket = await open_socket(member)
+
+    await meeting.end_meeting()
+
+    event = await socket.drain_last_event("agenda.changed")
+    assert (event["agenda"]["status"], event["summary"]) == ("ended", None)

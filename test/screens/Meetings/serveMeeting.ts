@@ -20,7 +20,13 @@ export async function emitAgenda(
 ) {
   const agenda = { status, currentItemId, items };
   act(() =>
-    socket.emitMessage({ type: 'agenda.changed', communityId: 'elm', refId: 'annual', agenda }),
+    socket.emitMessage({
+      type: 'agenda.changed',
+      communityId: 'elm',
+      refId: 'annual',
+      agenda,
+      summary: null,
+    }),
   );
   await advanceTime(1000);
 }
