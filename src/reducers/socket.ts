@@ -17,10 +17,10 @@ export const socketSlice = createSlice({
   reducers: {
     socketReady(state) {
       state.isReady = true;
-      state.receivedPollIds = [];
     },
     socketClosed(state) {
       state.isReady = false;
+      state.receivedPollIds = [];
     },
     watchAdded(state, { payload }: PayloadAction<{ componentId: string; watch: Watch }>) {
       state.watchesByComponentId[payload.componentId] = payload.watch;

@@ -5,8 +5,10 @@ import type { ApiState } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { selectCommunitiesResult } from '../api/communities';
 import { dashboardApi } from '../api/dashboard';
+import { eventsApi } from '../api/events';
 import { pollsApi } from '../api/polls';
 import type {
+  AgendaEvent,
   AnnouncementSummary,
   Dashboard,
   NewAnnouncementEvent,
@@ -44,8 +46,7 @@ function positionPoll({ polls }: Dashboard, { refId, poll, isAwaitingVote }: Pol
 function* storePoll(poll: PollDetail): SagaIterator {
   const { upsertQueryEntries, updateQueryData } = pollsApi.util;
   yield put(upsertQueryEntries([{ endpointName: 'getPoll', arg: poll.id, value: poll }]));
-  // No event tells a voter that a teller has issued or revoked their paper ballot.
-  if (!poll.paperBallots) yield put(pollReceived(poll.id));
+  yield put(pollReceived(poll.id));
   yield call(runThunk, buildPollListUpdate(poll));
   // The server has unlinked the answer from its voter.
   if (poll.anonymous && poll.status !== 'open') {
@@ -86,4 +87,23 @@ export function* applyNewAnnouncement({ announcement }: NewAnnouncementEvent): S
   yield call(updateDashboards, announcement.communityId, (dashboard) =>
     insertAnnouncement(dashboard, announcement),
   );
+}
+
+function positionMeeting({ meetings = [] }: Dashboard, { refId, summary }: AgendaEvent) {
+  const otherMeetings = meetings.filter(({ id }) => id !== refId);
+  if (!summary) return otherMeetings;
+  return [summary, ...otherMeetings].sort(
+    (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
+  );
+}
+
+/** Shows a meeting's start or end on Home and on its event. */
+export function* applyMeetingStatus(event: AgendaEvent): SagaIterator {
+  yield call(updateDashboards, event.communityId, (dashboard) => {
+    dashboard.meetings = positionMeeting(dashboard, event);
+  });
+  const update = updateResponses(eventsApi.endpoints.getEvent, ({ meeting }) => {
+    if (meeting?.id === event.refId) meeting.status = event.agenda.status;
+  });
+  yield call(runThunk, update);
 }

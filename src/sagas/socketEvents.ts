@@ -5,12 +5,18 @@ import { meetingsApi } from '../api/meetings';
 import type { AgendaEvent, ReadyMessage } from '../api/schema';
 import { receivedPollsOutdated } from '../reducers/socket';
 import { runThunk } from './effects';
-import { applyNewAnnouncement, applyPollChange } from './liveContent';
+import { applyMeetingStatus, applyNewAnnouncement, applyPollChange } from './liveContent';
 import { applyCounterEvent } from './liveCounts';
 import { buildMeetingUpdate } from './meetings';
 import { getStaleTags, type SocketEvent, type SocketMessage } from './staleTags';
 
 const MIN_REFETCH_WINDOW_MS = 300;
+const POLL_CHANGING_TYPES: SocketEvent['type'][] = [
+  'access.changed',
+  'ballot.changed',
+  'community.updated',
+  'poll.status_changed',
+];
 
 const getRefetchWindow = (events: SocketEvent[]) =>
   events.at(-1)?.refetchWindowMs ?? MIN_REFETCH_WINDOW_MS;
@@ -35,16 +41,18 @@ function* refetchAfterReady(message: ReadyMessage): SagaIterator {
   yield put(baseApi.util.invalidateTags([...getStaleTags(message)]));
 }
 
-function changesPollWithoutCarryingIt(event: SocketEvent): boolean {
-  if ('poll' in event) return event.poll === null;
-  return ['poll.status_changed', 'access.changed', 'community.updated'].includes(event.type);
+function outdatesReceivedPolls(message: SocketMessage): boolean {
+  if (message.type === 'ready') return !message.isCurrent;
+  if ('poll' in message) return message.poll === null;
+  return POLL_CHANGING_TYPES.includes(message.type);
 }
 
-function* applyEvent(event: SocketEvent): SagaIterator {
-  if (changesPollWithoutCarryingIt(event)) yield put(receivedPollsOutdated());
-  if ('poll' in event) yield call(applyPollChange, event);
-  if ('announcement' in event) yield call(applyNewAnnouncement, event);
-  if ('counts' in event || 'unreadCount' in event) yield call(applyCounterEvent, event);
+function* applyMessage(message: SocketMessage): SagaIterator {
+  if (outdatesReceivedPolls(message)) yield put(receivedPollsOutdated());
+  if ('poll' in message) yield call(applyPollChange, message);
+  if ('announcement' in message) yield call(applyNewAnnouncement, message);
+  if ('agenda' in message) yield call(applyMeetingStatus, message);
+  if ('counts' in message || 'unreadCount' in message) yield call(applyCounterEvent, message);
 }
 
 function* scheduleRefetches(messages: Channel<SocketMessage>): SagaIterator {
@@ -78,7 +86,7 @@ function* applyMessages(messages: Channel<SocketMessage>): SagaIterator {
     // A running query may have read older data, and would overwrite this.
     yield all(yield call(runThunk, baseApi.util.getRunningQueriesThunk()));
     for (const message of batch) {
-      if (message.type !== 'ready') yield call(applyEvent, message);
+      yield call(applyMessage, message);
       yield put(appliedMessages, message);
     }
   }

@@ -36,6 +36,8 @@ export function getStaleTags(message: SocketMessage): readonly Tag[] {
       return [{ type: 'PollCounts', id: message.refId }];
     case 'poll.status_changed':
       return 'poll' in message ? getPollChangeTags(message) : getPollTags(message.refId);
+    case 'ballot.changed':
+      return [...getPollTags(message.refId), 'Meeting', 'Notifications'];
     case 'rsvp.changed':
       return [{ type: 'Event', id: message.refId }];
     case 'event.updated':

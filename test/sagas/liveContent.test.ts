@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationsApi } from '../../src/api/notifications';
-import type { PollChangeEvent, PollDetail } from '../../src/api/schema';
+import type { AgendaEvent, MeetingStatus, PollChangeEvent, PollDetail } from '../../src/api/schema';
 import type { SocketMessage } from '../../src/sagas/staleTags';
 import { buildAnnouncement } from '../builders/announcements';
+import { buildEvent } from '../builders/events';
 import { buildClosedPoll, buildPluralityResults, buildPoll } from '../builders/polls';
 import { servePoll, submitBallot } from '../screens/Polls/renderPoll';
 import { replyAfter, server } from '../support/fakeServer';
@@ -97,12 +98,32 @@ it('fetches a received poll after a gap in the connection', async () => {
   expect(listRequests()).toEqual(['get /polls/repairs']);
 });
 
-it('fetches a received poll in which a teller can have issued a paper ballot', async () => {
-  await emitMessage(buildPollChange({ ...SECRET_POLL, paperBallots: true }, true));
+it('does not fetch a poll that was replayed before ready', async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+  await emitMessage({ type: 'ready', isCurrent: true, refetchDelayMs: 0 });
+
+  await pressText(SECRET_POLL.question);
+
+  expect(listRequests()).toEqual([]);
+});
+
+it('fetches a received poll while a full refetch is delayed', async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+  await emitMessage({ type: 'ready', isCurrent: false, refetchDelayMs: 60_000 });
 
   await pressText(SECRET_POLL.question);
 
   expect(listRequests()).toEqual(['get /polls/repairs']);
+});
+
+it("shows a vote from the member's other phone", async () => {
+  await emitMessage(buildPollChange(SECRET_POLL, true));
+  await pressText(SECRET_POLL.question);
+  servePoll({ ...SECRET_POLL, hasVoted: true });
+
+  await emitMessage({ type: 'ballot.changed', communityId: 'elm', refId: 'repairs' });
+
+  expect(screen.getByText('Change my vote')).toBeOnTheScreen();
 });
 
 it('keeps a vote when an earlier change arrives after it', async () => {
@@ -166,4 +187,44 @@ it('subtracts the alerts that a ballot marks as read', async () => {
   await voteInOpenedPoll(SECRET_POLL);
 
   expect(getUnreadCount()).toBe(2);
+});
+
+describe('a meeting', () => {
+  function buildAgendaChange(status: MeetingStatus): AgendaEvent {
+    const ids = { id: 'annual', communityId: 'elm' };
+    const summary = { ...ids, title: 'Annual meeting', startedAt: '2026-03-10T18:00:00Z' };
+    return {
+      type: 'agenda.changed',
+      communityId: 'elm',
+      refId: 'annual',
+      agenda: { status, currentItemId: null, items: [] },
+      summary: status === 'in_progress' ? summary : null,
+    };
+  }
+
+  it('appears on Home at its start without a request', async () => {
+    await emitMessage(buildAgendaChange('in_progress'));
+
+    expect(screen.getByText('Annual meeting')).toBeOnTheScreen();
+    expect(listRequests()).toEqual([]);
+  });
+
+  it('leaves Home at its end', async () => {
+    await emitMessage(buildAgendaChange('in_progress'));
+
+    await emitMessage(buildAgendaChange('ended'));
+
+    expect(screen.queryByText('Annual meeting')).toBeNull();
+  });
+
+  it('is marked as live on its open event', async () => {
+    const event = buildEvent({ meeting: { id: 'annual', status: 'planned' } });
+    server.onGet(`/events/${event.id}`).reply(200, event);
+    screen.unmount();
+    app = await renderScreen('Event', { eventId: event.id });
+
+    await emitMessage(buildAgendaChange('in_progress'));
+
+    expect(screen.getByText('Live')).toBeOnTheScreen();
+  });
 });

@@ -60,6 +60,8 @@ class Actor:
     is_writing: bool = True
     # Chooses among members' translations. None reads every original.
     language: Language | None = None
+    # The session of the current request.
+    session_id: UUID | None = None
 
     @property
     def community_ids(self) -> list[UUID]:
@@ -142,7 +144,7 @@ async def get_current_actor(
     actor = await load_actor(session, session_id, is_writing=is_writing_request(request))
     # Each of a user's phones has a language of its own.
     requested_language = parse_accept_language(request.headers.get("Accept-Language", ""))
-    return replace(actor, language=requested_language or actor.language)
+    return replace(actor, language=requested_language or actor.language, session_id=session_id)
 
 
 async def get_current_user(session_id: ClaimedSessionId, session: DatabaseSession) -> User:

@@ -8,7 +8,7 @@ from convoca.models.base import Base
 
 
 class RecentEvent(Base):
-    """Records whom a socket event concerned and when, but not its subject."""
+    """A published socket event, which is replayed to the clients that have missed it."""
 
     __tablename__ = "recent_events"
     __table_args__ = (
@@ -17,8 +17,13 @@ class RecentEvent(Base):
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    # Exactly one of the two ids is set. The event can be the community's deletion.
+    type: Mapped[str]
+    # Neither has a foreign key, because the event can be a deletion.
     community_id: Mapped[UUID | None]
+    ref_id: Mapped[UUID]
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    excluded_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL")
+    )
     is_for_staff: Mapped[bool]
     created_at: Mapped[datetime]

@@ -23,8 +23,7 @@ from convoca.polls.ballot_storage import find_answer, save_answer
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, check_answer
 from convoca.polls.lifecycle import require_status
 from convoca.polls.schemas import BallotReceipt, BallotRequest, OwnBallot
-from convoca.realtime.publisher import publish_event
-from convoca.realtime.schemas import RealtimeEventType
+from convoca.realtime.publisher import publish_ballot
 
 COUNTER_SHARD_COUNT = 8
 
@@ -134,8 +133,8 @@ async def save_ballot(
     await save_answer(session, key_store, poll, answer, voter_id=claim.voter_id, caster_id=actor.id)
     await count_submission(session, poll.id, new_ballot_count=int(claim.is_first_ballot))
     # Without live results, an event for a changed ballot would reveal only the time of the change.
-    if claim.is_first_ballot or poll.live_results:
-        await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
+    changes_counts = claim.is_first_ballot or poll.live_results
+    await publish_ballot(session, actor, poll, changes_counts=changes_counts)
     return BallotReceipt(answer=request.answer, read_alert_count=read_alert_count)
 
 

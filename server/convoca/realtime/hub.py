@@ -41,6 +41,8 @@ MIN_SPREAD_BACKLOG_SECONDS = 1
 # Sending a counter to thousands of sockets at once would stall the ballots in progress.
 COUNTER_BATCH_SIZE = 100
 COUNTER_BATCH_PAUSE_SECONDS = 0.02
+# After a restart, the other sockets wait without a timeout, and requests overtake them.
+MAX_CONCURRENT_AUTHENTICATIONS = 4
 
 
 def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
@@ -81,6 +83,8 @@ class Hub:
         self.delivery_builders = delivery_builders
         self.subscribers: set[Subscriber] = set()
         self.subscribers_by_user_id: dict[UUID, set[Subscriber]] = {}
+        self.missed_envelopes: dict[Subscriber, list[Envelope]] = {}
+        self.authentication_slots = asyncio.Semaphore(MAX_CONCURRENT_AUTHENTICATIONS)
         self.refetch_backlog_end_time = 0.0
 
     def add_subscriber(self, subscriber: Subscriber) -> None:
@@ -89,6 +93,7 @@ class Hub:
 
     def remove_subscriber(self, subscriber: Subscriber) -> None:
         self.subscribers.remove(subscriber)
+        self.missed_envelopes.pop(subscriber, None)
         self.subscribers_by_user_id[subscriber.user_id].remove(subscriber)
         if not self.subscribers_by_user_id[subscriber.user_id]:
             del self.subscribers_by_user_id[subscriber.user_id]
@@ -108,7 +113,14 @@ class Hub:
         message = ReadyMessage(is_current=is_current, refetch_delay_ms=delay_ms)
         subscriber.enqueue_message(message.model_dump_json(by_alias=True))
 
+    def resume_subscriber(self, subscriber: Subscriber, envelopes: list[Envelope] | None) -> None:
+        if envelopes:
+            self.missed_envelopes[subscriber] = envelopes
+        else:
+            self.enqueue_ready(subscriber, is_current=envelopes is not None)
+
     def broadcast_ready(self) -> None:
+        self.missed_envelopes.clear()
         for subscriber in self.subscribers:
             self.enqueue_ready(subscriber, is_current=False)
 
@@ -122,7 +134,11 @@ class Hub:
 
     def list_candidates(self, envelope: Envelope) -> list[Subscriber]:
         if envelope.user_id is not None:
-            return list(self.get_user_subscribers(envelope.user_id))
+            return [
+                subscriber
+                for subscriber in self.get_user_subscribers(envelope.user_id)
+                if subscriber.session_id != envelope.excluded_session_id
+            ]
         return [
             subscriber
             for subscriber in self.subscribers
@@ -169,5 +185,19 @@ class Hub:
                 await enqueue_messages(recipients, serialize_message(message, len(audience)), event)
 
     async def deliver_envelopes(self, session: AsyncSession, candidates: Candidates) -> None:
+        if not candidates:
+            return
         for event, audience in (await load_audiences(session, candidates)).items():
             await self.deliver_event(session, event, audience)
+
+    async def replay_missed_envelopes(self, session: AsyncSession) -> None:
+        """Load each event once for all resumed sockets. Their `ready` follows the events."""
+        envelopes_by_subscriber, self.missed_envelopes = self.missed_envelopes, {}
+        candidates: Candidates = defaultdict(list)
+        for subscriber, envelopes in envelopes_by_subscriber.items():
+            for envelope in envelopes:
+                if subscriber.accepts_event(envelope.event):
+                    candidates[envelope].append(subscriber)
+        await self.deliver_envelopes(session, candidates)
+        for subscriber in envelopes_by_subscriber:
+            self.enqueue_ready(subscriber, is_current=True)

@@ -35,10 +35,15 @@ async def relay_events(database_url: str, session_factory: SessionFactory, hub: 
             pending_envelopes[str(payload)] = Envelope.model_validate_json(str(payload))
 
     def dequeue_candidates(*, is_counter: bool) -> Candidates:
-        return {
-            pending_envelopes.pop(payload): hub.list_candidates(envelope)
+        envelopes = [
+            pending_envelopes.pop(payload)
             for payload, envelope in list(pending_envelopes.items())
             if (envelope.event.type in COUNTER_TYPES) is is_counter
+        ]
+        return {
+            envelope: subscribers
+            for envelope in envelopes
+            if (subscribers := hub.list_candidates(envelope))
         }
 
     connection = await asyncpg.connect(database_url)
@@ -50,15 +55,16 @@ async def relay_events(database_url: str, session_factory: SessionFactory, hub: 
             is_full_tick = tick_index % TICKS_PER_FULL_TICK == 0
             if is_full_tick:
                 await connection.execute("SELECT 1", timeout=HEALTH_CHECK_TIMEOUT_SECONDS)
-            # Content goes first, so that an opening does not wait for the unread counts.
-            batches = [dequeue_candidates(is_counter=False)]
+            content, counters = dequeue_candidates(is_counter=False), {}
             if is_full_tick:
-                batches.append(hub.dequeue_new_watches() | dequeue_candidates(is_counter=True))
-            if hub.subscribers and (batches[0] or is_full_tick):
+                counters = hub.dequeue_new_watches() | dequeue_candidates(is_counter=True)
+            if hub.subscribers and (content or hub.missed_envelopes or is_full_tick):
                 async with session_factory() as session:
                     await hub.close_revoked_sockets(session)
-                    for candidates in filter(None, batches):
-                        await hub.deliver_envelopes(session, candidates)
+                    # Content goes first, so that an opening does not wait for the unread counts.
+                    await hub.deliver_envelopes(session, content)
+                    await hub.replay_missed_envelopes(session)
+                    await hub.deliver_envelopes(session, counters)
     finally:
         connection.terminate()
 

@@ -1,27 +1,40 @@
 from collections.abc import Iterable
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.actor import Actor
 from convoca.core.clock import get_current_time
+from convoca.models.polls import Poll
 from convoca.realtime.schemas import Envelope, RealtimeEvent, RealtimeEventType
 
 NOTIFY_CHANNEL = "convoca_events"
-NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 RECORD_AND_NOTIFY = text("""
-    INSERT INTO recent_events (community_id, user_id, is_for_staff, created_at)
-    VALUES (:community_id, :user_id, :is_for_staff, :created_at)
+    INSERT INTO recent_events
+        (type, community_id, ref_id, user_id, excluded_user_id, is_for_staff, created_at)
+    VALUES (:type, :community_id, :ref_id, :user_id, :excluded_user_id, :is_for_staff, :created_at)
     RETURNING pg_notify(:channel, :payload)
 """)
 # A row would store the time of an anonymous ballot, and a notification is its own record.
-UNRECORDED_TYPES = {RealtimeEventType.POLL_UPDATED, RealtimeEventType.NOTIFICATION_CREATED}
+UNRECORDED_TYPES = {
+    RealtimeEventType.BALLOT_CHANGED,
+    RealtimeEventType.POLL_UPDATED,
+    RealtimeEventType.NOTIFICATION_CREATED,
+}
 STAFF_TYPES = {
     RealtimeEventType.ACKNOWLEDGEMENT_CREATED,
     RealtimeEventType.JOIN_REQUESTS_CHANGED,
     RealtimeEventType.MODERATION_CHANGED,
 }
+
+
+async def notify_workers(session: AsyncSession, envelopes: list[Envelope]) -> None:
+    payloads = [envelope.model_dump_json() for envelope in envelopes]
+    await session.execute(NOTIFY, {"channel": NOTIFY_CHANNEL, "payloads": payloads})
 
 
 async def publish_event(
@@ -39,17 +52,35 @@ async def publish_event(
     envelope = Envelope(
         event=event, user_id=user_id, notified_at=notified_at, excluded_user_id=excluded_user_id
     )
-    parameters = {"channel": NOTIFY_CHANNEL, "payload": envelope.model_dump_json()}
     if event_type in UNRECORDED_TYPES:
-        await session.execute(NOTIFY, parameters)
+        await notify_workers(session, [envelope])
         return
-    record = {
-        "community_id": None if user_id else community_id,
+    parameters = {
+        "channel": NOTIFY_CHANNEL,
+        "payload": envelope.model_dump_json(),
+        "type": event_type,
+        "community_id": community_id,
+        "ref_id": ref_id,
         "user_id": user_id,
+        "excluded_user_id": excluded_user_id,
         "is_for_staff": event_type in STAFF_TYPES,
         "created_at": get_current_time(),
     }
-    await session.execute(RECORD_AND_NOTIFY, parameters | record)
+    await session.execute(RECORD_AND_NOTIFY, parameters)
+
+
+async def publish_ballot(
+    session: AsyncSession, caster: Actor, poll: Poll, *, changes_counts: bool
+) -> None:
+    """Tell the caster's other phones and the poll's watchers, in one statement and unrecorded."""
+    build_event = partial(RealtimeEvent, community_id=poll.community_id, ref_id=poll.id)
+    own_event = build_event(type=RealtimeEventType.BALLOT_CHANGED)
+    envelopes = [
+        Envelope(event=own_event, user_id=caster.id, excluded_session_id=caster.session_id)
+    ]
+    if changes_counts:
+        envelopes.append(Envelope(event=build_event(type=RealtimeEventType.POLL_UPDATED)))
+    await notify_workers(session, envelopes)
 
 
 async def publish_access_change(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:

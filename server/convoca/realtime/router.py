@@ -12,7 +12,7 @@ from convoca.authorization.tokens import decode_session_id
 from convoca.core.errors import UnauthenticatedError
 from convoca.core.transaction_queue import ServerBusyError
 from convoca.realtime.hub import Hub
-from convoca.realtime.resumption import has_missed_events
+from convoca.realtime.resumption import find_missed_envelopes, find_sync_time
 from convoca.realtime.schemas import AuthenticationMessage, SubscriptionMessage
 from convoca.realtime.subscriber import Subscriber
 
@@ -49,8 +49,11 @@ async def register_subscriber(
     state = websocket.app.state
     hub: Hub = state.hub
     session_id = decode_session_id(state.settings, message.token)
+    # Calculated before the wait for a slot, during which more events can be missed.
+    sync_time = find_sync_time(message.data_age_seconds)
     # A request-scoped session would hold a pooled connection for the socket's lifetime.
     async with (
+        hub.authentication_slots,
         state.transaction_queue.acquire_slot(is_read=True),
         state.session_factory() as session,
     ):
@@ -60,11 +63,11 @@ async def register_subscriber(
 
         subscriber = Subscriber(user_id=actor.id, session_id=session_id, language=actor.language)
         subscriber.apply_subscription(message)
-        # Added before the check, so that every event is either delivered or reported as missed.
+        # Added before the query, so that every event is either delivered or replayed.
         hub.add_subscriber(subscriber)
         cleanup.callback(hub.remove_subscriber, subscriber)
-        has_missed = await has_missed_events(session, actor, message.data_age_seconds)
-    hub.enqueue_ready(subscriber, is_current=not has_missed)
+        missed_envelopes = await find_missed_envelopes(session, actor, sync_time)
+    hub.resume_subscriber(subscriber, missed_envelopes)
     return subscriber
 
 

@@ -18,6 +18,8 @@ class RealtimeEventType(StrEnum):
     # refId is the post.
     REACTIONS_CHANGED = "reactions.changed"
     POLL_UPDATED = "poll.updated"
+    # refId is the poll. Another phone of this user has voted, or a teller has handled their paper.
+    BALLOT_CHANGED = "ballot.changed"
     RSVP_CHANGED = "rsvp.changed"
     EVENT_UPDATED = "event.updated"
     MEETING_UPDATED = "meeting.updated"
@@ -140,3 +142,5 @@ class Envelope(BaseModel):
     # Only the members who received a notification with this created_at.
     notified_at: datetime | None = None
     excluded_user_id: UUID | None = None
+    # Narrows user_id to the user's other phones.
+    excluded_session_id: UUID | None = None

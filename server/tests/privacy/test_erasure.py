@@ -14,6 +14,7 @@ COLUMNS_CLEARED_BY_THE_JOB = {
     "deliveries.ref_id",
     "meeting_participants.voter_id",
     "moderation_actions.target_id",
+    "recent_events.ref_id",
     "reports.target_id",
 }
 COLUMNS_WITHOUT_USER_IDS = {

@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import replace
 from unittest.mock import AsyncMock
 
@@ -105,3 +106,16 @@ async def test_closed_socket_does_not_count_toward_the_limit(open_socket, member
     await socket.send_token(member)
 
     assert (await socket.receive_message())["type"] == "ready"
+
+
+async def test_socket_waits_for_earlier_sockets_beyond_the_queue_timeout(
+    worker, open_socket, member, monkeypatch
+):
+    await open_socket(member)
+    monkeypatch.setattr("convoca.core.transaction_queue.QUEUE_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(worker.app.state.hub, "authentication_slots", asyncio.Semaphore(1))
+    sockets = [await open_socket() for _ in range(8)]
+
+    await asyncio.gather(*(socket.send_token(member) for socket in sockets))
+
+    assert [(await socket.receive_message())["type"] for socket in sockets] == ["ready"] * 8

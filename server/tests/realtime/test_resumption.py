@@ -1,3 +1,5 @@
+from typing import NamedTuple
+
 import pytest
 from sqlalchemy import func, select
 
@@ -5,55 +7,106 @@ from convoca.models.realtime import RecentEvent
 from convoca.realtime.hub import Hub
 
 
+class Resumption(NamedTuple):
+    events: list[dict]
+    types: list[str]
+    is_current: bool
+
+
 @pytest.fixture
-def check_is_current(open_socket):
-    async def connect_with_age(account, data_age_seconds=10):
+def resume_socket(open_socket):
+    async def receive_until_ready(account, data_age_seconds=10):
+        # This socket's sentinel waits until the worker has delivered the earlier events.
+        await open_socket(account)
         socket = await open_socket()
         await socket.send_token(account, dataAgeSeconds=data_age_seconds)
+        events = []
         while (message := await socket.receive_message())["type"] != "ready":
-            pass
-        return message["isCurrent"]
+            events.append(message)
+        return Resumption(events, [event["type"] for event in events], message["isCurrent"])
 
-    return connect_with_age
+    return receive_until_ready
 
 
 @pytest.mark.parametrize(
-    ("data_age_seconds", "expected_is_current"), [(10, True), (290, False), (None, False)]
+    ("data_age_seconds", "expected_types"),
+    [(10, set()), (290, {"notification.created", "post.created"})],
 )
-async def test_client_is_current_if_its_data_is_newer_than_the_last_event(
-    factory, clock, check_is_current, community, member, data_age_seconds, expected_is_current
+async def test_events_since_the_data_age_and_its_margin_are_replayed(
+    factory, clock, resume_socket, community, member, data_age_seconds, expected_types
 ):
+    clock.advance_time(minutes=5)
     await factory.create_thread(community)
     clock.advance_time(minutes=5)
 
-    assert await check_is_current(member, data_age_seconds) is expected_is_current
+    resumption = await resume_socket(member, data_age_seconds)
+
+    assert (set(resumption.types), resumption.is_current) == (expected_types, True)
 
 
-async def test_data_older_than_the_records_is_not_current(clock, check_is_current, member):
-    clock.advance_time(hours=3)
+@pytest.mark.parametrize("data_age_seconds", [None, -1, 3600])
+async def test_data_of_unknown_age_or_older_than_the_records_is_not_current(
+    resume_socket, member, data_age_seconds
+):
+    assert await resume_socket(member, data_age_seconds) == ([], [], False)
 
-    assert not await check_is_current(member, data_age_seconds=3600)
+
+async def test_missed_poll_is_replayed_once_in_its_current_state(
+    factory, clock, resume_socket, community, organizer, member
+):
+    clock.advance_time(minutes=5)
+    poll = await factory.create_poll(community)
+    await factory.send_request("POST", f"/polls/{poll['id']}/close", organizer)
+
+    events = (await resume_socket(member)).events
+
+    assert [event["poll"]["status"] for event in events if "poll" in event] == ["closed"]
+    assert [event["unreadCount"] for event in events if "unreadCount" in event] == [2]
 
 
-async def test_event_in_another_community_is_not_missed(factory, clock, check_is_current, member):
+async def test_client_that_missed_too_many_events_is_not_current(
+    factory, clock, resume_socket, community, member
+):
+    clock.advance_time(minutes=5)
+    for _ in range(21):
+        await factory.create_event(community)
+
+    assert await resume_socket(member) == ([], [], False)
+
+
+async def test_event_in_another_community_is_not_replayed(factory, clock, resume_socket, member):
     other_community = await factory.create_community()
     clock.advance_time(minutes=5)
 
     await factory.create_thread(other_community)
 
-    assert await check_is_current(member)
+    assert await resume_socket(member) == ([], [], True)
 
 
-async def test_own_removal_is_missed(factory, clock, check_is_current, community, member):
+async def test_removed_member_receives_the_removal_and_no_earlier_content(
+    factory, clock, resume_socket, community, member
+):
     clock.advance_time(minutes=5)
+    await factory.create_poll(community)
 
     await factory.remove_member(community, member)
 
-    assert not await check_is_current(member)
+    assert set((await resume_socket(member)).types) == {"access.changed", "notification.created"}
 
 
-async def test_acknowledgement_is_missed_only_by_staff(
-    factory, clock, check_is_current, community, organizer, member
+async def test_event_for_one_user_is_not_replayed_to_another(
+    factory, clock, resume_socket, community, organizer, member
+):
+    clock.advance_time(minutes=5)
+
+    await factory.send_request("DELETE", f"/communities/{community.id}/checklist", organizer)
+
+    assert (await resume_socket(organizer)).types == ["community.updated"]
+    assert (await resume_socket(member)).types == []
+
+
+async def test_acknowledgement_is_replayed_only_to_staff(
+    factory, clock, resume_socket, community, organizer, member
 ):
     announcement = await factory.create_announcement(community, requiresAck=True)
     clock.advance_time(minutes=5)
@@ -61,7 +114,20 @@ async def test_acknowledgement_is_missed_only_by_staff(
     path = f"/announcements/{announcement['id']}/acknowledgement"
     await factory.send_request("PUT", path, member)
 
-    assert [await check_is_current(organizer), await check_is_current(member)] == [False, True]
+    assert (await resume_socket(organizer)).types == ["acknowledgement.created"]
+    assert (await resume_socket(member)).types == []
+
+
+async def test_report_is_not_replayed_to_the_reported_moderator(
+    factory, clock, resume_socket, community, organizer, moderator, member
+):
+    thread = await factory.create_thread(community, moderator)
+    clock.advance_time(minutes=5)
+
+    await factory.create_report(community, member, "post", thread["id"])
+
+    assert "moderation.changed" in (await resume_socket(organizer)).types
+    assert (await resume_socket(moderator)).types == []
 
 
 async def test_ballot_leaves_no_record_of_its_time(factory, community, member):
