@@ -10,6 +10,8 @@ type LinksState = {
   inviteCode: string | null;
   contentLink: ContentTarget | null;
   pushTap: PushTap | null;
+  /** The number of links and pushes opened since the app started. */
+  openedCount: number;
 };
 
 const initialState: LinksState = {
@@ -17,6 +19,7 @@ const initialState: LinksState = {
   inviteCode: null,
   contentLink: null,
   pushTap: null,
+  openedCount: 0,
 };
 
 export const linksSlice = createSlice({
@@ -24,6 +27,7 @@ export const linksSlice = createSlice({
   initialState,
   reducers: {
     linkOpened(state, { payload: link }: PayloadAction<LinkTarget>) {
+      state.openedCount += 1;
       if (link.type === 'join') state.inviteCode = link.code;
       else if (link.type === 'signIn') state.signInLink = { email: link.email, code: link.code };
       else state.contentLink = link;
@@ -38,6 +42,7 @@ export const linksSlice = createSlice({
       state.contentLink = null;
     },
     pushTapped(state, { payload }: PayloadAction<PushTap>) {
+      state.openedCount += 1;
       state.pushTap = payload;
     },
     pushTapHandled(state) {
@@ -59,6 +64,7 @@ export const linksSlice = createSlice({
     selectInviteCode: (state) => state.inviteCode,
     selectContentLink: (state) => state.contentLink,
     selectPushTap: (state) => state.pushTap,
+    selectOpenedLinkCount: (state) => state.openedCount,
   },
 });
 
@@ -70,5 +76,10 @@ export const {
   pushTapped,
   pushTapHandled,
 } = linksSlice.actions;
-export const { selectSignInLink, selectInviteCode, selectContentLink, selectPushTap } =
-  linksSlice.selectors;
+export const {
+  selectSignInLink,
+  selectInviteCode,
+  selectContentLink,
+  selectPushTap,
+  selectOpenedLinkCount,
+} = linksSlice.selectors;

@@ -31,6 +31,25 @@ it('cancels a confirmation on a tap outside the sheet', async () => {
   expect(store.getState().session.token).toBe('token-1');
 });
 
+it('closes a confirmation when a tapped push opens another screen', async () => {
+  const { adapters } = await openSignOutConfirmation();
+
+  act(() => adapters.tapPush({ id: 'alert', refType: 'poll', refId: 'repairs' }));
+  await advanceTime();
+
+  expect(screen.queryByText('Sign out?')).toBeNull();
+});
+
+it('closes a sheet when a link opens another screen', async () => {
+  const { adapters } = await renderScreen('Tabs', { screen: 'Settings' });
+  await pressControl(/^Language/);
+
+  act(() => adapters.openLink('convoca://join?code=K7MQ4XPD'));
+  await advanceTime();
+
+  expect(screen.queryByText('Español')).toBeNull();
+});
+
 it('closes a confirmation when the session ends', async () => {
   const { adapters } = await openSignOutConfirmation();
 
