@@ -17,7 +17,7 @@ function BlockedMemberRow({ user }: { user: UserSummary }) {
   return (
     <PersonRow
       user={user}
-      trailing={
+      badge={
         <Button
           isCompact
           variant="tonal"
