@@ -83,7 +83,12 @@ def select_announcement_history(community_ids: list[UUID]) -> Sections:
 def select_community_records(community_ids: list[UUID]) -> Sections:
     return {
         "communities": select(
-            Community.id, Community.parent_id, Community.name, Community.description
+            Community.id,
+            Community.parent_id,
+            Community.name,
+            Community.description,
+            Community.cover_scene,
+            Community.cover_image_id,
         ).where(Community.id.in_(community_ids)),
         "members": select(
             Membership.community_id, User.display_name, Membership.role, Membership.joined_at
@@ -103,6 +108,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Announcement.images,
             Announcement.status,
             Announcement.published_at,
+            Announcement.pinned_at,
             Announcement.recipient_count,
             Announcement.acknowledged_count,
         )
@@ -119,7 +125,12 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Poll.community_id.in_(community_ids), Poll.status == PollStatus.CLOSED, ~Poll.anonymous
         ),
         "threads": select(
-            Thread.id, Thread.community_id, Thread.title, Thread.subject_type, Thread.subject_id
+            Thread.id,
+            Thread.community_id,
+            Thread.title,
+            Thread.subject_type,
+            Thread.subject_id,
+            Thread.pinned_at,
         ).where(Thread.community_id.in_(community_ids)),
         "posts": select(
             Post.id,
@@ -149,6 +160,8 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             Event.text_format,
             Event.translations,
             Event.outdated_translations,
+            Event.cover_scene,
+            Event.cover_image_id,
             Event.starts_at,
             Event.ends_at,
             Event.all_day,
@@ -170,6 +183,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             File.announcement_id,
             File.name,
             File.size_bytes,
+            File.pinned_at,
         ).where(File.community_id.in_(community_ids), ~IS_UNUSED_ATTACHMENT),
     }
 

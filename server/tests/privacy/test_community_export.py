@@ -56,6 +56,31 @@ async def test_unjoined_and_unrelated_communities_are_absent(factory, community,
     assert count_records(await export_records(viewer)) == {"communities": 1, "members": 2}
 
 
+async def test_covers_are_exported(factory, community, organizer, export_records):
+    image = await factory.upload_image(community)
+    cover_path = f"/communities/{community.id}/cover"
+    await factory.send_request("PUT", cover_path, organizer, json={"imageId": image["id"]})
+    await factory.create_event(community, cover={"scene": "pitch"})
+
+    export = await export_records()
+
+    records = export["communities"] + export["events"]
+    covers = [(record["coverScene"], record["coverImageId"]) for record in records]
+    assert covers == [(None, image["id"]), ("pitch", None)]
+
+
+@pytest.mark.parametrize("pin_type", ["announcement", "thread", "file"])
+async def test_pins_are_exported(factory, community, organizer, export_records, pin_type):
+    await create_records(factory, community)
+    item_id = (await export_records())[f"{pin_type}s"][0]["id"]
+    pin_path = f"/communities/{community.id}/pins/{pin_type}/{item_id}"
+    await factory.send_request("PUT", pin_path, organizer)
+
+    records = (await export_records())[f"{pin_type}s"]
+
+    assert [record["id"] for record in records if record["pinnedAt"]] == [item_id]
+
+
 async def test_closed_named_poll_has_results_and_ballots(factory, community, export_records):
     await create_records(factory, community)
 
