@@ -11,6 +11,7 @@ from convoca.core.pagination import fetch_page
 from convoca.discussions.post_views import PostView, build_post_response, select_post_views
 from convoca.discussions.schemas import EarlierPage, PostListQuery, PostPage
 from convoca.models.discussions import Post, Thread
+from convoca.users.display_names import assign_name_tags
 
 
 async def get_post_in_thread(session: AsyncSession, thread_id: UUID, post_id: UUID) -> Post:
@@ -64,4 +65,6 @@ async def list_posts(
         build_post_response(actor, thread, view, get_role(staff_roles, view.post.author_id))
         for view in views
     ]
+    authors = [item.author for item in items if item.author]
+    await assign_name_tags(session, thread.community_id, authors)
     return PostPage(items=items, next_cursor=result.next_cursor, earlier_page=earlier_page)

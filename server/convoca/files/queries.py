@@ -23,6 +23,7 @@ from convoca.models.base import inline_integer
 from convoca.models.communities import Membership, Role
 from convoca.models.files import EventAttachment, File, FileView
 from convoca.models.moderation import TargetType
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import summarize_user
 
 
@@ -96,6 +97,14 @@ async def get_readable_file(session: AsyncSession, *, actor: Actor, file_id: UUI
     return file
 
 
+async def get_file_metadata(session: AsyncSession, *, actor: Actor, file_id: UUID) -> FileMetadata:
+    file = await get_readable_file(session, actor=actor, file_id=file_id)
+    metadata = build_file_metadata(actor, file)
+    if metadata.uploader:
+        await assign_name_tags(session, file.community_id, [metadata.uploader])
+    return metadata
+
+
 async def list_files(
     session: AsyncSession, *, actor: Actor, community_id: UUID, query: FileListQuery
 ) -> Page[FileMetadata]:
@@ -107,6 +116,8 @@ async def list_files(
     )
     result = await fetch_page(session, statement, query, sort_keys=[File.sort_key, File.id])
     items = [build_file_metadata(actor, file) for (file,) in result.rows]
+    uploaders = [item.uploader for item in items if item.uploader]
+    await assign_name_tags(session, community_id, uploaders)
     return Page(items=items, next_cursor=result.next_cursor)
 
 

@@ -69,8 +69,7 @@ async def download_file(
 async def get_file_metadata(
     session: DatabaseSession, actor: CurrentActor, file_id: UUID
 ) -> FileMetadata:
-    file = await queries.get_readable_file(session, actor=actor, file_id=file_id)
-    return queries.build_file_metadata(actor, file)
+    return await queries.get_file_metadata(session, actor=actor, file_id=file_id)
 
 
 @router.patch("/files/{file_id}")

@@ -11,10 +11,11 @@ from convoca.authorization.filters import IdExpression, match_ids
 from convoca.core.errors import ErrorCode, InvalidInputError, NotFoundError
 from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page, PageRequest, fetch_page
-from convoca.models.communities import Membership
+from convoca.models.communities import Community, Membership
 from convoca.models.conversation import UserBlock
 from convoca.models.users import User
 from convoca.notifications.thread_alerts import delete_alerts_from_author
+from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import UserSummary, summarize_member
 
 
@@ -48,6 +49,20 @@ async def unblock_user(session: AsyncSession, *, actor: Actor, user_id: UUID) ->
     await session.execute(delete(UserBlock).filter_by(blocker_id=actor.id, blocked_id=user_id))
 
 
+async def list_shared_root_ids(
+    session: AsyncSession, actor: Actor, user_ids: list[UUID]
+) -> list[UUID]:
+    """List the actor's root communities of which one of `user_ids` is or was a member."""
+    statement = (
+        select(Community.root_id)
+        .join(Membership, Membership.community_id == Community.id)
+        .where(
+            match_ids(Community.id, actor.community_ids), match_ids(Membership.user_id, user_ids)
+        )
+    )
+    return list(await session.scalars(statement.distinct()))
+
+
 async def list_blocked_users(
     session: AsyncSession, *, actor: Actor, page: PageRequest
 ) -> Page[UserSummary]:
@@ -58,4 +73,6 @@ async def list_blocked_users(
     )
     result = await fetch_page(session, statement, page, sort_keys=[UserBlock.created_at, User.id])
     items = [summarize_member(user) for (user,) in result.rows]
+    for root_id in await list_shared_root_ids(session, actor, [item.id for item in items]):
+        await assign_name_tags(session, root_id, items)
     return Page(items=items, next_cursor=result.next_cursor)

@@ -10,7 +10,7 @@ from convoca.models.users import Language, User
 NameTag = Annotated[
     str | None,
     Field(
-        description="Tells apart people with the same name. Only in lists of people.",
+        description="Tells apart namesakes in lists of people, on posts and on files.",
         exclude_if=lambda name_tag: name_tag is None,
     ),
 ]

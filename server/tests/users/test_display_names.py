@@ -87,3 +87,32 @@ async def test_decision_tells_its_member_from_one_with_the_same_name(
     (item,) = await factory.list_items(f"/communities/{community.id}/moderation-actions", organizer)
 
     assert re.fullmatch("[A-Z]{4}", item["affectedUser"]["nameTag"])
+
+
+async def test_only_the_posts_of_namesakes_have_tags(factory, community, member, same_name_member):
+    thread = await factory.create_thread(community)
+    await factory.create_post(thread["id"], same_name_member)
+    await factory.create_post(thread["id"], community.organizer)
+
+    posts = await factory.list_items(f"/threads/{thread['id']}/posts", member)
+
+    assert ["nameTag" in post["author"] for post in posts] == [False, True, False]
+
+
+async def test_only_a_blocked_namesake_has_a_tag(factory, organizer, moderator, same_name_member):
+    for blocked in (same_name_member, moderator):
+        await factory.send_request("PUT", f"/me/blocks/{blocked.id}", organizer)
+
+    users = await factory.list_items("/me/blocks", organizer)
+
+    assert [user["displayName"] for user in users if "nameTag" in user] == ["maria ortiz"]
+
+
+async def test_uploader_with_a_namesake_has_a_tag(factory, community, member):
+    await factory.create_member(community, name="Dana Reyes")
+    await factory.upload_file(community)
+
+    (row,) = await factory.list_items(f"/communities/{community.id}/files", member)
+    file = await factory.get_json(f"/files/{row['id']}/metadata", member)
+
+    assert ["nameTag" in item["uploader"] for item in (row, file)] == [True, True]
