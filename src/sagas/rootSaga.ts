@@ -30,6 +30,7 @@ import { maintainCache } from './cache';
 import { watchConnectivity } from './connectivity';
 import { dispatchDeviceEvents } from './deviceEvents';
 import { runIsolated } from './effects';
+import { clearImageCacheOnLostAccess } from './imageCache';
 import { applyLanguage } from './language';
 import { deliverOutbox } from './outbox';
 import { loadStorage, persistChanges } from './persistence';
@@ -83,6 +84,7 @@ export function* runRootSaga(adapters: Adapters): SagaIterator {
   yield call(runIsolated, () => loadStorage(adapters.storageSuffix));
   yield fork(runIsolated, () => persistChanges(adapters.storageSuffix));
   yield fork(runIsolated, () => deleteUnusedPhotos(adapters.photoStore));
+  yield fork(runIsolated, clearImageCacheOnLostAccess);
   yield fork(runIsolated, watchConnectivity);
   yield fork(runIsolated, dispatchDeviceEvents);
   yield fork(runIsolated, resumeRevocations);

@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 export const nativeModules = {
   ExponentImagePicker: { launchImageLibraryAsync: jest.fn() },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+  ExpoImage: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
   ExpoImageManipulator: { manipulate: jest.fn() },
   ExpoIntentLauncher: { startActivity: jest.fn() },
   ExpoLinking: { getLinkingURL: jest.fn(), clearInitialURL: jest.fn() },

@@ -44,6 +44,8 @@ export function Avatar({ user, size = 40 }: AvatarProps) {
         <StoredImage
           aria-hidden
           image={{ id: user.photoId }}
+          // A hide makes the server refuse this id, which a copy on disk would bypass.
+          cachePolicy="memory"
           style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
         />
       )}

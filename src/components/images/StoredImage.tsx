@@ -13,7 +13,7 @@ type StoredImageProps = Omit<ImageProps, 'source'> & {
   variant?: ImageVariant;
 };
 
-/** An image of the server or the photo store. It is never cached on disk. */
+/** An image of the photo store, or of the server, which is cached on disk for use offline. */
 export function StoredImage({ image, variant = 'thumbnail', ...imageProps }: StoredImageProps) {
   const { photoStore } = useAdapters();
   const isOnline = useAppSelector(selectIsOnline);
@@ -27,7 +27,7 @@ export function StoredImage({ image, variant = 'thumbnail', ...imageProps }: Sto
       key={String(hasFailed && isOnline)}
       source={image.isLocal ? photoStore.getPhotoUri(image.id) : serverSource}
       recyclingKey={image.id}
-      cachePolicy="memory"
+      cachePolicy={image.isLocal ? 'memory' : 'memory-disk'}
       onError={() => setHasFailed(true)}
       {...imageProps}
     />
