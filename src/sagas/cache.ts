@@ -2,7 +2,9 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import type { SagaIterator } from 'redux-saga';
 import { call, fork, put, select, takeEvery } from 'redux-saga/effects';
 import { announcementsApi } from '../api/announcements';
+import { setQueryData } from '../api/cacheUpdates';
 import { dashboardApi } from '../api/dashboard';
+import { discussionsApi } from '../api/discussions';
 import { eventsApi } from '../api/events';
 import { selectOfflineResponse } from '../api/offlineCache';
 import { pollsApi } from '../api/polls';
@@ -38,9 +40,25 @@ function* prefetchDashboardDetails({ payload }: PayloadAction<Dashboard>): SagaI
   }
 }
 
+/** Without this, a detail that no screen shows would open with its values from before the edit. */
+function* storeEditedDetails(): SagaIterator {
+  const editsByQueryName = {
+    getAnnouncement: announcementsApi.endpoints.updateAnnouncement,
+    getEvent: eventsApi.endpoints.updateEvent,
+    getPoll: pollsApi.endpoints.updatePoll,
+    getThread: discussionsApi.endpoints.editThread,
+  };
+  for (const [queryName, { matchFulfilled }] of Object.entries(editsByQueryName)) {
+    yield takeEvery<PayloadAction<{ id: string }>>(matchFulfilled, function* ({ payload }) {
+      yield put(setQueryData(queryName, payload.id, payload));
+    });
+  }
+}
+
 export function* maintainCache(): SagaIterator {
   yield fork(serveOfflineResponses);
   yield fork(copyDetailsToLists);
+  yield fork(storeEditedDetails);
   yield takeEvery(dashboardLoaded, cacheDashboardPolls);
   yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
   yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta, payload }) =>
