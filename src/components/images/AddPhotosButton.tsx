@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits';
-import { useAdapters } from '../../context/AdaptersContext';
-import { useAction } from '../../hooks/useAction';
 import { usePhotoPicker } from '../../hooks/usePhotos';
-import { showErrorToast, showSuccessToast } from '../../utils/feedback';
+import { showErrorToast } from '../../utils/feedback';
 import type { DraftPhoto } from '../../utils/photos';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -20,24 +18,19 @@ type AddPhotosButtonProps = {
 
 export function AddPhotosButton({ photoCount, onAdd, isLabelHidden }: AddPhotosButtonProps) {
   const { t } = useTranslation();
-  const { photoStore } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
   const remainingCount = MAX_PHOTO_COUNT - photoCount;
   const { actions, isBusy } = usePhotoPicker(remainingCount, onAdd);
 
-  const addPhotos = useAction(async () => {
-    if (remainingCount <= 0) return showErrorToast(t('photos.limit', { maximum: MAX_PHOTO_COUNT }));
-    // Recovered on a tap, because a mount could add the photos to the draft of another thread.
-    const recoveredPhotos = await photoStore.recoverPhotos(remainingCount);
-    if (recoveredPhotos.length === 0) return setIsOpen(true);
-    onAdd(recoveredPhotos);
-    showSuccessToast(t('photos.recovered'));
-  });
+  function openSheet() {
+    if (remainingCount > 0) setIsOpen(true);
+    else showErrorToast(t('photos.limit', { maximum: MAX_PHOTO_COUNT }));
+  }
 
   const buttonProps = {
     icon: 'camera-outline',
     label: t('photos.add'),
-    onPress: addPhotos.run,
+    onPress: openSheet,
   } as const;
   return (
     <>

@@ -26,8 +26,11 @@ function CoverEditor({ community }: CommunityTabProps) {
     schema: SCHEMA,
     defaultValues: { cover: useCommunityCover(community) },
     async onSubmit({ cover }) {
-      const request = await uploadCover(cover, community.id);
-      await setCover({ communityId: community.id, ...request }).unwrap();
+      // A photo on the server is the present cover, and may belong to a parent community.
+      if (cover.scene || cover.isLocal) {
+        const request = await uploadCover(cover, community.id);
+        await setCover({ communityId: community.id, ...request }).unwrap();
+      }
       closeScreen(navigation);
     },
   });

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUpdateProfilePhotoMutation } from '../../api/account';
 import { Button } from '../../components/buttons/Button';
+import { Thumbnail } from '../../components/images/Thumbnail';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { Caption } from '../../components/text/AppText';
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { usePhotoPicker, usePhotoUpload } from '../../hooks/usePhotos';
 import { showSuccessToast } from '../../utils/feedback';
+import type { DraftPhoto } from '../../utils/photos';
 
 /** A change is saved at once, independently of the name. */
 export function ProfilePhotoButton() {
@@ -16,11 +19,14 @@ export function ProfilePhotoButton() {
   const [isOpen, setIsOpen] = useState(false);
   const uploadPhotos = usePhotoUpload();
   const [updatePhoto] = useUpdateProfilePhotoMutation();
-  const picker = usePhotoPicker(1, async (photos) => {
+  // A recovered photo may have been taken for a post, so the user sees it before it is saved.
+  const [recoveredPhoto, setRecoveredPhoto] = useState<DraftPhoto>();
+  const save = useAction(async (photos: DraftPhoto[]) => {
     await uploadPhotos(photos);
     await updatePhoto({ imageId: photos[0]?.id ?? null }).unwrap();
     showSuccessToast(t('profilePhoto.saved'));
   });
+  const picker = usePhotoPicker(1, save.run, ([photo]) => setRecoveredPhoto(photo));
   const removal = useAction(() => updatePhoto({ imageId: null }).unwrap());
 
   return (
@@ -30,7 +36,7 @@ export function ProfilePhotoButton() {
         variant="text"
         icon="camera-outline"
         label={t(hasPhoto ? 'profilePhoto.change' : 'profilePhoto.add')}
-        isBusy={picker.isBusy || removal.isBusy}
+        isBusy={picker.isBusy || save.isBusy || removal.isBusy}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -49,6 +55,22 @@ export function ProfilePhotoButton() {
           <Caption>{t('profilePhoto.hint')}</Caption>
         </ActionSheet>
       )}
+      {recoveredPhoto && (
+        <ActionSheet
+          title={t('profilePhoto.recovered')}
+          actions={[
+            { icon: 'check', label: t('common.save'), onPress: () => save.run([recoveredPhoto]) },
+            ...picker.actions,
+          ]}
+          onClose={() => setRecoveredPhoto(undefined)}
+        >
+          <Thumbnail image={recoveredPhoto} style={styles.preview} />
+        </ActionSheet>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: 'center', width: 120, height: 120, borderRadius: 60 },
+});

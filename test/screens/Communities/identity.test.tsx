@@ -6,6 +6,7 @@ import { buildCommunity, buildManagedCommunity, buildPage } from '../../builders
 import { buildImage } from '../../builders/images';
 import { buildMember } from '../../builders/members';
 import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressSheetButton } from '../../support/openSheet';
 import { advanceTime, pressControl, renderScreen } from '../../support/renderApp';
 
 async function scrollList(offset: number, contentHeight: number) {
@@ -90,6 +91,28 @@ describe('an organizer', () => {
     expect(listRequestBodies('put', '/communities/elm/cover')).toEqual([{ imageId: 'new' }]);
   });
 
+  it('recovers a shot for the cover after Android closed the app', async () => {
+    server.onPost('/images').reply(201, buildImage());
+    const { adapters } = await renderScreen('CoverEditor', { communityId: 'elm' });
+    adapters.photoStore.recoverPhotos.mockResolvedValueOnce([buildImage({ isLocal: true })]);
+
+    await pressControl('Take a photo');
+    await pressControl('Save');
+
+    expect(listRequestBodies('put', '/communities/elm/cover')).toEqual([{ imageId: 'mold' }]);
+  });
+
+  it("does not claim a parent's photo when saving an unchanged cover", async () => {
+    const parent = buildManagedCommunity({ cover: { imageId: 'street' } });
+    const child = buildManagedCommunity({ id: 'building-a', parentId: 'elm' });
+    server.onGet('/communities').reply(200, buildPage([parent, child]));
+    await renderScreen('CoverEditor', { communityId: 'building-a' });
+
+    await pressControl('Save');
+
+    expect(listRequestBodies('put', '/communities/building-a/cover')).toEqual([]);
+  });
+
   it('pins an announcement', async () => {
     await renderScreen('Announcement', { announcementId: announcement.id });
 
@@ -122,4 +145,24 @@ it('uploads and saves a profile photo', async () => {
   await pressControl(/^Choose/);
 
   expect(listRequestBodies('put', '/me/photo')).toEqual([{ imageId: 'new' }]);
+});
+
+describe('a profile photo that is recovered after Android closed the app', () => {
+  beforeEach(async () => {
+    server.onPost('/images').reply(201, buildImage());
+    const { adapters } = await renderScreen('DisplayName');
+    adapters.photoStore.recoverPhotos.mockResolvedValueOnce([buildImage({ isLocal: true })]);
+    await pressControl('Add a photo');
+    await pressControl('Take a photo');
+  });
+
+  it('is not uploaded before the user agrees', () => {
+    expect(server.history.post.filter(({ url }) => url === '/images')).toEqual([]);
+  });
+
+  it('is saved once the user agrees', async () => {
+    await pressSheetButton('Save');
+
+    expect(listRequestBodies('put', '/me/photo')).toEqual([{ imageId: 'mold' }]);
+  });
 });

@@ -92,6 +92,7 @@ describe('a reply with a photo', () => {
     adapters.photoStore.recoverPhotos.mockResolvedValueOnce([shot]);
 
     await pressControl('Add photos');
+    await pressSheetButton('Take a photo');
     await pressControl('Send');
 
     expect(listRequestBodies('post', POSTS_URL)).toMatchObject([{ imageIds: ['mold', 'door'] }]);
