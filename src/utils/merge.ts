@@ -82,3 +82,10 @@ export function mergeValues<Values extends FieldValues>(
   }
   return { values, conflicts };
 }
+
+/** Whether `values` were sent before, and no other values were. */
+export function isUnchangedRetry({ values, baseValues, sentValues }: Edit<FieldValues>): boolean {
+  const isUnchanged = (sent: FieldValues) =>
+    listChangedNames(values, { ...baseValues, ...sent }).length === 0;
+  return sentValues.length > 0 && sentValues.every(isUnchanged);
+}

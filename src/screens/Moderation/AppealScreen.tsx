@@ -11,6 +11,8 @@ import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { getFailureCode } from '../../utils/errors';
+import { isUnchangedRetry } from '../../utils/merge';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 import { ActionSummary } from './ActionCard';
@@ -25,8 +27,11 @@ function AppealForm({ action }: { action: ActionResponse }) {
     draftKey: `appeal:${action.id}`,
     schema: SCHEMA,
     defaultValues: { text: '' },
-    async onSubmit({ text }) {
-      await createAppeal({ actionId: action.id, text }).unwrap();
+    async onSubmit(values, history) {
+      const { error } = await createAppeal({ actionId: action.id, ...values });
+      const isRepeat =
+        getFailureCode(error) === 'already_appealed' && isUnchangedRetry({ ...history, values });
+      if (error && !isRepeat) throw error;
       closeScreen(navigation);
     },
   });

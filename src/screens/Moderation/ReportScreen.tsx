@@ -8,7 +8,9 @@ import { FormTextField } from '../../components/forms/FormFields';
 import { Notice } from '../../components/states/Notice';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { getFailureCode } from '../../utils/errors';
 import { showSuccessToast } from '../../utils/feedback';
+import { isUnchangedRetry } from '../../utils/merge';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 import { ReasonList, REASONS } from './ReasonList';
@@ -25,8 +27,11 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
     draftKey: `report:${route.params.targetId}`,
     schema: SCHEMA,
     defaultValues: { note: '' },
-    async onSubmit(values) {
-      await createReport({ ...route.params, ...values }).unwrap();
+    async onSubmit(values, history) {
+      const { error } = await createReport({ ...route.params, ...values });
+      const isRepeat =
+        getFailureCode(error) === 'already_reported' && isUnchangedRetry({ ...history, values });
+      if (error && !isRepeat) throw error;
       showSuccessToast(t('reports.sent'));
       closeScreen(navigation);
     },

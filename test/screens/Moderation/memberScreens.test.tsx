@@ -42,6 +42,17 @@ describe('ReportScreen', () => {
     ]);
   });
 
+  it('closes after a retry whose first response was lost', async () => {
+    server.onPost('/reports').reply(500);
+    await pressControl('Spam', 'radio');
+    await pressControl('Send report');
+    server.onPost('/reports').reply(409, { code: 'already_reported' });
+
+    await pressControl('Send report');
+
+    expect(screen.queryByText('Send report')).not.toBeOnTheScreen();
+  });
+
   it('says that the target was reported before', async () => {
     server.onPost('/reports').reply(409, { code: 'already_reported' });
     await pressControl('Spam', 'radio');
@@ -126,6 +137,19 @@ describe('AppealScreen', () => {
       { text: 'It was a tip, not an advert.' },
     ]);
     expect(screen.getByText('Decisions and appeals')).toBeOnTheScreen();
+  });
+
+  it('returns to the decisions after a retry whose first response was lost', async () => {
+    await renderDecisions({ canAppeal: true });
+    await pressControl('Appeal this decision');
+    await typeText('Why should it be undone?', 'It was a tip, not an advert.');
+    server.onPost(APPEAL_URL).reply(500);
+    await pressControl('Send appeal');
+    server.onPost(APPEAL_URL).reply(409, { code: 'already_appealed' });
+
+    await pressControl('Send appeal');
+
+    expect(screen.queryByText('Send appeal')).not.toBeOnTheScreen();
   });
 
   it.each([
