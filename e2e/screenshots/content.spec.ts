@@ -78,7 +78,8 @@ captureScreens(
   },
 );
 
-captureScreens('files', async ({ t, signIn, openCommunity, pressControl, captureScreen }) => {
+captureScreens('files', async (driver) => {
+  const { t, signIn, openCommunity, pressControl, captureScreen } = driver;
   await signIn('dana');
   await openCommunity('files');
   await captureScreen('files-list');
@@ -88,4 +89,8 @@ captureScreens('files', async ({ t, signIn, openCommunity, pressControl, capture
   await captureScreen('files-menu');
   await pressControl(t('files.rename'));
   await captureScreen('files-rename');
+  await driver.closeOverlay();
+  await pressControl(t('common.optionsFor', { name: 'Roof damage.png' }));
+  await pressControl(t('files.move'));
+  await captureScreen('files-move');
 });

@@ -37,4 +37,22 @@ captureScreens('event series', async (driver) => {
   await page.getByText(t('series.previewHint')).waitFor();
   await scrollToText(t('series.repeat'));
   await captureScreen('series-editor');
+  await pressControl(t('series.repeat'));
+  await pressControl(t('series.frequencies.monthly'), 'radio');
+  await captureScreen('series-editor-monthly');
+  await pressControl(t('tasks.add'));
+  await scrollToText(t('guests.limitLabel'));
+  await captureScreen('series-editor-task');
+});
+
+captureScreens('waitlist', async ({ page, t, pressControl, captureScreen, ...driver }) => {
+  await driver.patchResponse(/\/events\/[\w-]+$/, { myAnswer: 'waitlisted', waitlistPosition: 2 });
+  await driver.signIn('maria');
+  await driver.openCommunity('calendar');
+  await pressControl(t('events.listView'), 'radio');
+  await pressControl('Garden work day');
+  await page.getByText(t('waitlist.promotionHint')).scrollIntoViewIfNeeded();
+  await captureScreen('waitlist-position');
+  await pressControl(t('events.answers.maybe'), 'radio');
+  await captureScreen('waitlist-leave');
 });

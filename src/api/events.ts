@@ -62,6 +62,8 @@ export const eventsApi = baseApi.injectEndpoints({
     }),
     previewRecurrence: build.query<RecurrencePreview, RecurrencePreviewRequest>({
       query: (data) => ({ method: 'POST', url: '/recurrence-preview', data }),
+      // Only a query with a tag is repeated when the connection returns.
+      providesTags: ['Server'],
     }),
     createEvent: build.mutation<
       EventDetail,

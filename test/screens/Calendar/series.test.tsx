@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pickDateTime, pressControl, renderScreen, typeText } from '../../support/renderApp';
+import {
+  pickDateTime,
+  pressControl,
+  renderScreen,
+  setOnline,
+  typeText,
+} from '../../support/renderApp';
 
 const CREATE_URL = '/communities/elm/events';
 const OCCURRENCE = buildEvent({
@@ -40,6 +46,15 @@ describe('a new series', () => {
     expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ recurrence }]);
   });
 
+  it('previews the dates when the connection returns', async () => {
+    await setOnline(false);
+    await pressControl('On the last Friday', 'radio');
+
+    await setOnline(true);
+
+    expect(screen.getByText('2 dates')).toBeOnTheScreen();
+  });
+
   it('explains a rule with too many dates', async () => {
     server.onPost('/recurrence-preview').reply(422, { code: 'too_many_occurrences' });
 
@@ -58,6 +73,19 @@ describe('an occurrence', () => {
     server.onPut('/events/meeting').reply(200, OCCURRENCE);
     await renderScreen('EventEditor', { eventId: 'meeting' });
 
+    await pressControl('Save');
+
+    expect(server.history.put).toMatchObject([{ params: { scope: 'this' } }]);
+  });
+
+  it('can be saved alone from a draft for the following ones, after it has started', async () => {
+    const startedOccurrence = { ...OCCURRENCE, startsAt: '2027-01-01T00:00:00Z' };
+    server.onGet('/events/meeting').reply(200, startedOccurrence);
+    server.onPut('/events/meeting').reply(200, startedOccurrence);
+    const drafts = { 'event:meeting': { values: { editScope: 'following' } } };
+    await renderScreen('EventEditor', { eventId: 'meeting' }, { drafts });
+
+    await pressControl('This event', 'radio');
     await pressControl('Save');
 
     expect(server.history.put).toMatchObject([{ params: { scope: 'this' } }]);

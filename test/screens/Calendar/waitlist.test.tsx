@@ -3,6 +3,7 @@ import type { EventDetail } from '../../../src/api/schema';
 import { buildPage, DANA } from '../../builders/common';
 import { buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
+import { pressSheetButton } from '../../support/openSheet';
 import { pressControl, renderScreen, setOnline } from '../../support/renderApp';
 
 const EVENT_URL = '/events/meeting';
@@ -32,6 +33,24 @@ it('shows the position on the waitlist', async () => {
   await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'waitlisted', waitlistPosition: 2 });
 
   expect(screen.getByText("You're number 2 on the waitlist")).toBeOnTheScreen();
+});
+
+describe('Maybe from the waitlist', () => {
+  beforeEach(async () => {
+    server.onPut(`${EVENT_URL}/rsvp`).reply(200, buildEvent());
+    await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'waitlisted', waitlistPosition: 2 });
+    await pressControl(/^Maybe/, 'radio');
+  });
+
+  it('keeps the position until the member confirms', () => {
+    expect(listRequestBodies('put', `${EVENT_URL}/rsvp`)).toEqual([]);
+  });
+
+  it('is sent once the member confirms', async () => {
+    await pressSheetButton('Leave');
+
+    expect(listRequestBodies('put', `${EVENT_URL}/rsvp`)).toMatchObject([{ answer: 'maybe' }]);
+  });
 });
 
 it('keeps the earlier party when another guest is refused', async () => {

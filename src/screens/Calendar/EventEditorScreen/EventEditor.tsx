@@ -10,7 +10,6 @@ import { AddTranslationRow } from '../../../components/translations/AddTranslati
 import { TranslationTabs, usePublishLabel } from '../../../components/translations/TranslationTabs';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useDraftUploads } from '../../../hooks/useDraftUploads';
-import { canChangeFollowing } from '../../../utils/events';
 import { CoverField } from './CoverField';
 import { EditScopeField } from './EditScopeField';
 import type { EventValues } from './eventForm';
@@ -56,7 +55,7 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
       isSubmitDisabled={uploader.uploads.length > 0}
       form={form}
     >
-      {event && canChangeFollowing(event) && <EditScopeField control={control} />}
+      {event && <EditScopeField control={control} event={event} />}
       <TranslationTabs form={form} listFields={listEventTextFields}>
         <FormTextField
           control={control}

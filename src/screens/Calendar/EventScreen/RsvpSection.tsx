@@ -79,7 +79,7 @@ export function RsvpSection({ event }: { event: EventDetail }) {
             detail={formatNumber(event[countField])}
             isChecked={answer === rsvp.answer}
             isDisabled={isClosed}
-            onPress={() => rsvp.queueAnswer(answer)}
+            onPress={() => rsvp.chooseAnswer(answer)}
           />
         ))}
       </AnswerTileRow>

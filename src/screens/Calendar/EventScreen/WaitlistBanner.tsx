@@ -6,7 +6,6 @@ import { Button } from '../../../components/buttons/Button';
 import { Icon } from '../../../components/graphics/Icon';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 import { getFreeCapacity, isEventFull } from '../../../utils/events';
@@ -31,14 +30,6 @@ function Banner({ title, detail, children }: PropsWithChildren<{ title: string; 
 export function WaitlistBanner({ event, rsvp }: { event: EventDetail; rsvp: OwnRsvp }) {
   const { t } = useTranslation();
   const { waitlistCount: count, waitlistPosition: position } = event;
-  const leave = useConfirmedAction(
-    {
-      title: t('waitlist.leaveTitle'),
-      message: t('waitlist.leaveMessage'),
-      confirmLabel: t('waitlist.leave'),
-    },
-    () => rsvp.queueAnswer('no'),
-  );
 
   if (rsvp.answer === 'waitlisted') {
     return (
@@ -46,7 +37,12 @@ export function WaitlistBanner({ event, rsvp }: { event: EventDetail; rsvp: OwnR
         title={position ? t('waitlist.position', { position }) : t('waitlist.joining')}
         detail={t('waitlist.promotionHint')}
       >
-        <Button isCompact variant="text" label={t('waitlist.leave')} onPress={leave.run} />
+        <Button
+          isCompact
+          variant="text"
+          label={t('waitlist.leave')}
+          onPress={() => rsvp.chooseAnswer('no')}
+        />
       </Banner>
     );
   }
@@ -56,7 +52,11 @@ export function WaitlistBanner({ event, rsvp }: { event: EventDetail; rsvp: OwnR
       title={isEventFull(event) ? t('errors.event_full') : t('waitlist.partyTooLarge')}
       detail={count > 0 ? t('waitlist.waitingCount', { count }) : t('waitlist.empty')}
     >
-      <Button isCompact label={t('waitlist.join')} onPress={() => rsvp.queueAnswer('waitlisted')} />
+      <Button
+        isCompact
+        label={t('waitlist.join')}
+        onPress={() => rsvp.chooseAnswer('waitlisted')}
+      />
     </Banner>
   );
 }

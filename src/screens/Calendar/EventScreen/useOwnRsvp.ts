@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { EventDetail, RsvpAnswer } from '../../../api/schema';
+import { useConfirm } from '../../../context/ConfirmContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { itemQueued, selectQueuedRsvp } from '../../../reducers/outbox';
 import { playConfirmationHaptic } from '../../../utils/feedback';
@@ -11,6 +13,8 @@ function includesGuests(answer: RsvpAnswer | null): answer is 'going' | 'waitlis
 
 /** The member's answer and guests, including a change that still waits in the outbox. */
 export function useOwnRsvp(event: EventDetail) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const queuedRsvp = useAppSelector((state) => selectQueuedRsvp(state, event.id));
   // Guests can be chosen first, so that the party is accepted or refused whole.
@@ -36,6 +40,20 @@ export function useOwnRsvp(event: EventDetail) {
     );
   }
 
+  function confirmLeavingWaitlist(newAnswer: RsvpAnswer): Promise<boolean> {
+    return confirm({
+      title: t('waitlist.leaveTitle'),
+      message: t('waitlist.leaveMessage', { answer: t(`events.answers.${newAnswer}`) }),
+      confirmLabel: t('waitlist.leave'),
+    });
+  }
+
+  async function chooseAnswer(newAnswer: RsvpAnswer) {
+    const leavesWaitlist = answer === 'waitlisted' && ['maybe', 'no'].includes(newAnswer);
+    if (leavesWaitlist && !(await confirmLeavingWaitlist(newAnswer))) return;
+    queueAnswer(newAnswer);
+  }
+
   function setGuestCount(newGuestCount: number) {
     setDraftGuestCount(newGuestCount);
     if (includesGuests(answer)) queueAnswer(answer, newGuestCount);
@@ -47,7 +65,7 @@ export function useOwnRsvp(event: EventDetail) {
     queuedRsvp,
     guestCount,
     hasGuestChoice,
-    queueAnswer,
+    chooseAnswer,
     setGuestCount,
   };
 }
