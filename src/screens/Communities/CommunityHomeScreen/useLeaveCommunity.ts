@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLazyListCommunitiesQuery } from '../../../api/communities';
 import { useRemoveMemberMutation } from '../../../api/memberships';
@@ -14,11 +15,15 @@ export function useLeaveCommunity({ id, name, parentId }: CommunityResponse) {
   const confirm = useConfirm();
   const { profile } = useSession();
   const [fetchCommunities] = useLazyListCommunitiesQuery();
-  const [removeMember] = useRemoveMemberMutation();
+  const [removeMember, removal] = useRemoveMemberMutation();
+  const [isCounting, setIsCounting] = useState(false);
 
   async function confirmLeaving(): Promise<boolean> {
+    setIsCounting(true);
     // The last member's departure deletes the community, so a cached memberCount is not enough.
-    const communities = await fetchCommunities().unwrap();
+    const communities = await fetchCommunities()
+      .unwrap()
+      .finally(() => setIsCounting(false));
     if (!navigation.isFocused()) return false;
     const memberCount = communities.find((community) => community.id === id)?.memberCount;
     const isLastMember = parentId === null && memberCount === 1;
@@ -29,7 +34,7 @@ export function useLeaveCommunity({ id, name, parentId }: CommunityResponse) {
     });
   }
 
-  return useAction(async () => {
+  const { run } = useAction(async () => {
     if (!profile || !(await confirmLeaving())) return;
     const { error } = await removeMember({ communityId: id, userId: profile.id });
     if (getFailureCode(error) === 'last_organizer') {
@@ -40,4 +45,5 @@ export function useLeaveCommunity({ id, name, parentId }: CommunityResponse) {
     if (parentId) navigation.popTo('Community', { communityId: parentId });
     else navigation.popTo('Tabs');
   });
+  return { run, isBusy: isCounting || removal.isLoading };
 }
