@@ -15,6 +15,7 @@ import { Notice } from '../../components/states/Notice';
 import { AppText, Caption } from '../../components/text/AppText';
 import type { CommunityTabProps, ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import { copyText } from '../../utils/clipboard';
@@ -24,6 +25,7 @@ import { useInvitation } from './useInvitation';
 
 function Invitation({ community }: CommunityTabProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { code, groupedCode, link, expiryLabel, isExpired, share } = useInvitation(community);
   const [replaceInviteCode] = useReplaceInviteCodeMutation();
   const requestNewCode = () => replaceInviteCode(community.id).unwrap();
@@ -95,6 +97,8 @@ function Invitation({ community }: CommunityTabProps) {
             icon="lock-open-variant-outline"
             tone="amber"
             message={t('invites.anyoneCanJoin')}
+            actionLabel={t('communities.settings')}
+            onAction={() => navigation.navigate('CommunitySettings', { communityId: community.id })}
           />
         )}
       </ScrollBody>

@@ -44,6 +44,14 @@ describe('the invitation', () => {
     );
   });
 
+  it('leads to the approval setting while anyone can join', async () => {
+    await renderInvitation({ requiresApproval: false });
+
+    await pressControl('Community settings');
+
+    expect(screen.getByText('Approve new members')).toBeOnTheScreen();
+  });
+
   it.each([
     [false, /Anyone with this code can join/],
     [true, /An organizer approves each new member/],
