@@ -25,6 +25,9 @@ SortKey = ColumnElement[Any] | QueryableAttribute[Any]
 CursorTime = Annotated[
     AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
 ]
+# The range of PostgreSQL's integer.
+CursorInteger = Annotated[int, Field(ge=-(2**31), lt=2**31)]
+BOUNDED_CURSOR_TYPES: dict[type, Any] = {datetime: CursorTime, int: CursorInteger}
 
 
 class PageRequest(RequestModel):
@@ -48,7 +51,7 @@ class RowPage(Generic[*ColumnTs]):
 
 @cache
 def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
-    return TypeAdapter(CursorTime if python_type is datetime else python_type)
+    return TypeAdapter(BOUNDED_CURSOR_TYPES.get(python_type, python_type))
 
 
 def encode_cursor(sort_values: Sequence[object]) -> str:

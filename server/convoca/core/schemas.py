@@ -34,7 +34,8 @@ class RequestModel(BaseModel):
     @field_validator("*")
     @classmethod
     def reject_unstorable_characters(cls, value: object) -> object:
-        if isinstance(value, str) and UNSTORABLE_CHARACTER.search(value):
+        items = value if isinstance(value, dict | list) else [value]
+        if any(isinstance(item, str) and UNSTORABLE_CHARACTER.search(item) for item in items):
             raise ValueError("must not contain NUL or an unpaired surrogate")
         return value
 

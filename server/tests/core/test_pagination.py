@@ -83,3 +83,12 @@ async def test_malformed_cursor_is_rejected(client, path, organizer, cursor):
 
     assert response.status_code == 422
     assert response.json() == {"code": "invalid_input", "detail": "query.cursor: malformed"}
+
+
+async def test_cursor_with_an_integer_overflow_is_rejected(client, factory, community, organizer):
+    path = f"/events/{(await factory.create_event(community))['id']}/attendees"
+    cursor = encode_cursor([2**31, NIL_UUID])
+
+    response = await client.get(path, params={"cursor": cursor}, auth=organizer)
+
+    assert response.json() == {"code": "invalid_input", "detail": "query.cursor: malformed"}
