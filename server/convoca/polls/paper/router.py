@@ -20,6 +20,9 @@ from convoca.polls.paper.schemas import (
 )
 from convoca.rendering.negotiation import PrintLocalizer
 
+# A count holds every paper, and a ranking of ten options takes about 140 bytes.
+MAX_COUNT_BODY_BYTES = 2 * 1024**2
+
 router = APIRouter(tags=["polls"])
 
 
@@ -66,7 +69,7 @@ async def get_paper_count(
     return await counts.get_paper_count(session, actor=actor, poll=view.poll)
 
 
-@router.put("/polls/{poll_id}/paper-count")
+@router.put("/polls/{poll_id}/paper-count", max_body_size=MAX_COUNT_BODY_BYTES)
 async def enter_papers(
     session: DatabaseSession,
     key_store: AppBallotKeyStore,

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from convoca.models.polls import Poll
 from convoca.models.voters import PaperCount
 from tests.polls.elections.support import build_totals
 from tests.polls.support import get_error
@@ -67,10 +68,15 @@ async def test_confirmation_discards_the_entered_papers(factory, election, moder
     assert (await factory.execute_statement(select(PaperCount.papers))).all() == [(None,)]
 
 
-async def test_members_are_alerted_only_to_the_final_result(factory, election, moderator, ana):
+async def test_only_tellers_are_alerted_to_an_unconfirmed_count(factory, election, moderator, ana):
     await election.send_count(PAPERS)
+
     assert await factory.list_notification_kinds(ana) == ["poll_opened"]
     assert "poll_count_requested" in await factory.list_notification_kinds(moderator)
+
+
+async def test_members_are_alerted_to_the_final_result(factory, election, moderator, ana):
+    await election.send_count(PAPERS)
 
     await election.send_confirmation(moderator)
 
@@ -135,6 +141,22 @@ async def test_ranked_papers_are_entered_one_by_one(create_counting_poll):
     await election.send_confirmation()
 
     assert (await election.get_json("/results"))["tally"]["winnerId"] == "C"
+
+
+async def test_count_of_5000_ranked_papers_fits_in_one_request(factory, create_counting_poll):
+    election = await create_counting_poll("ranked")
+    await factory.update_row(Poll, election.body["id"], issued_paper_count=5000)
+    paper = {"kind": "ranked", "optionIds": ["C", "A", "B"]}
+
+    response = await election.send_count({"answers": [paper] * 5000})
+
+    assert response.status_code == 200
+
+
+async def test_unused_mark_that_contains_nul_is_refused(election):
+    response = await election.send_count(build_totals(1, {"B": 1, "\x00": 0}))
+
+    assert get_error(response) == (422, "invalid_input")
 
 
 @pytest.mark.parametrize(
