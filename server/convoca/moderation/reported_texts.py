@@ -43,8 +43,8 @@ def copy_reported_text(report: Report, target: Target) -> None:
     if target.type is TargetType.POST:
         # The stored body holds no names, which must not outlast their accounts.
         report.reported_body = select(Post.body).filter_by(id=target.id).scalar_subquery()
-        # Only a root post, which has its thread's id, owns the title.
-        report.reported_title = select(Thread.title).filter_by(id=target.id).scalar_subquery()
+        own_title = select(Thread.title).join(Post).where(Post.id == target.id, Post.is_root)
+        report.reported_title = own_title.scalar_subquery()
     else:
         report.reported_title = target.title
 

@@ -227,3 +227,15 @@ async def test_export_omits_the_reported_text(
     export = await factory.get_json(path_template.format(community.id), organizer)
 
     assert "555-0142" not in str(export)
+
+
+async def test_reply_with_the_id_of_a_foreign_thread_does_not_reveal_its_title(
+    moderation, factory, community, member
+):
+    foreign_poll = await factory.create_poll(await factory.create_community(name="Oak Co-op"))
+    thread = await factory.create_thread(community)
+    reply = await factory.create_post(thread["id"], member, id=foreign_poll["threadId"])
+
+    await moderation.create_reports(("post", reply["id"]), 1)
+
+    assert await get_queued_text(moderation) is None
