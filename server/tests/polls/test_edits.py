@@ -120,3 +120,16 @@ async def test_edit_with_a_past_closing_time_changes_nothing(poll):
 
     assert get_error(response) == (422, "invalid_schedule")
     assert await poll.get_json() == detail
+
+
+async def test_turning_a_description_into_an_option_outdates_the_translation(factory, community):
+    spanish_text = {"question": "¿Cuál?", "options": [{"label": "Techo"}, {"label": "Caldera"}]}
+    options = [{"label": "Roof", "description": "Gutters"}, {"label": "Boiler"}]
+    poll = await factory.create_poll(community, options=options, translations={"es": spanish_text})
+    edit = {name: poll[name] for name in ("kind", "question", "closesAt")}
+    edit["options"] = [{"label": "Roof"}, {"label": "Gutters"}, {"label": "Boiler"}]
+    edit["options"][0]["description"] = ""
+
+    poll = await factory.send_request("PUT", f"/polls/{poll['id']}", community.organizer, json=edit)
+
+    assert poll["translations"]["es"]["isOutdated"] is True
