@@ -16,7 +16,7 @@ from tests.support.locking import wait_until_blocked_or_done
 WRITING_ROWS = [
     row for row in MATRIX_ROWS if row.method != "GET" and row.expected_statuses["non_member"] == 404
 ]
-# A poll is deleted only with its root community, which by then has no other member.
+# A community with a poll is deleted only when its last member leaves.
 COMMUNITY_ROWS = [row for row in WRITING_ROWS if not row.path.startswith("/polls")]
 THREAD_ROWS = [
     row for row in WRITING_ROWS if row.path.startswith(("/announcements", "/threads", "/posts"))

@@ -24,8 +24,8 @@ from convoca.meetings.agenda_schemas import MAX_ITEM_COUNT, AgendaItemCreate, Ag
 from convoca.models.discussions import Thread
 from convoca.models.files import File
 from convoca.models.meetings import AgendaItem, AgendaNote, Meeting, MeetingStatus
-from convoca.models.polls import Poll
-from convoca.polls.lifecycle import publish_poll_change
+from convoca.models.polls import Poll, PollStatus
+from convoca.polls.lifecycle import lock_poll, publish_poll_change
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -109,6 +109,10 @@ async def move_item(session: AsyncSession, *, actor: Actor, item_id: UUID, index
 
 async def delete_unused_item(session: AsyncSession, item: AgendaItem) -> None:
     is_own_poll = Poll.agenda_item_id == item.id
+    # An edit or a cancellation of a poll takes its lock, but not the meeting's.
+    draft_ids = select(Poll.id).where(is_own_poll, Poll.status == PollStatus.DRAFT)
+    for poll_id in await session.scalars(draft_ids.order_by(Poll.id)):
+        await lock_poll(session, poll_id)
     # A reply locks its thread, so none can arrive between the check and the deletion.
     statement = select(Poll).join(Thread, Thread.id == Poll.thread_id).where(is_own_poll)
     polls = (await session.scalars(add_row_lock(statement, Thread))).all()

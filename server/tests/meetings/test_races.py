@@ -58,3 +58,15 @@ async def test_vote_cannot_open_while_the_meeting_ends(meeting, motion, send_in_
     )
 
     assert statuses == [200, 409]
+
+
+async def test_edit_of_a_motion_during_the_deletion_of_its_item_gets_404(factory, meeting, motion):
+    item_path = f"/agenda-items/{motion['meetingVote']['agendaItemId']}"
+    deletion = meeting.send_request("DELETE", item_path)
+    edit = meeting.send_request("PUT", f"/polls/{motion['id']}", **motion)
+
+    statuses = await send_queued_requests(
+        factory, motion["id"], deletion, edit, scope=LockScope.POLL
+    )
+
+    assert statuses == [204, 404]
