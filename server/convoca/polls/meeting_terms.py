@@ -14,7 +14,8 @@ from convoca.polls.kinds.registry import get_kind_definition
 from convoca.polls.schemas import PollContent, Wording
 from convoca.texts.editing import update_search_text
 
-# The chair opens and closes a meeting's poll, so no job may find it due.
+# The chair opens and closes a meeting's poll, so no job may find it due. The times are not null,
+# because a client of API version 1 lists these polls too, and fails on a null time.
 UNSCHEDULED_OPENING_TIME = datetime(2199, 12, 1, tzinfo=UTC)
 UNSCHEDULED_CLOSING_TIME = datetime(2199, 12, 2, tzinfo=UTC)
 

@@ -9,34 +9,40 @@ import { formatDateTime } from '../../../i18n/formatDates';
 import { getKindDefinition } from '../kinds';
 import { describeQuorum } from '../turnout';
 
-function RuleRow({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <Row gap={10}>
-      <Icon name={icon} color="neutral" size={20} />
-      <AppText fill>{text}</AppText>
-    </Row>
-  );
-}
+type Rule = { icon: IconName; text?: string | false | null };
 
 /** The rules of a scheduled poll. Once it opens, the ballot and the turnout state them. */
 export function RulesCard({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
-  const quorumRule = describeQuorum(poll);
-  const { icon, ballot } = getKindDefinition(poll.kind);
+  const kind = getKindDefinition(poll.kind);
+  const possibleRules: Rule[] = [
+    {
+      icon: 'flag-checkered',
+      // A meeting's poll has no closing time until the chair closes it.
+      text: !poll.meetingId && t('polls.closes', { date: formatDateTime(poll.closesAt) }),
+    },
+    { icon: kind.icon, text: kind.ballot.describeConfig?.(poll.config) },
+    {
+      icon: 'home-group',
+      text: poll.electorate !== 'members' && t(`electorates.names.${poll.electorate}`),
+    },
+    { icon: 'account-group-outline', text: describeQuorum(poll) },
+    {
+      icon: 'file-document-edit-outline',
+      text: poll.paperBallots && t('paperBallots.privacyNotice'),
+    },
+  ];
+  const rules = possibleRules.filter((rule) => rule.text);
+  if (rules.length === 0) return null;
+
   return (
     <Card>
-      <RuleRow
-        icon="flag-checkered"
-        text={t('polls.closes', { date: formatDateTime(poll.closesAt) })}
-      />
-      {ballot.describeConfig && <RuleRow icon={icon} text={ballot.describeConfig(poll.config)} />}
-      {poll.electorate !== 'members' && (
-        <RuleRow icon="home-group" text={t(`electorates.names.${poll.electorate}`)} />
-      )}
-      {quorumRule && <RuleRow icon="account-group-outline" text={quorumRule} />}
-      {poll.paperBallots && (
-        <RuleRow icon="file-document-edit-outline" text={t('paperBallots.privacyNotice')} />
-      )}
+      {rules.map(({ icon, text }) => (
+        <Row key={icon} gap={10}>
+          <Icon name={icon} color="neutral" size={20} />
+          <AppText fill>{text}</AppText>
+        </Row>
+      ))}
     </Card>
   );
 }

@@ -69,6 +69,14 @@ it.each([
   expect(screen.getByText(expectedRule)).toBeOnTheScreen();
 });
 
+it("states no closing time on a meeting's upcoming poll", async () => {
+  const closesAt = '2199-12-02T00:00:00Z';
+  await renderPoll(buildPoll({ status: 'draft', canVote: false, meetingId: 'meeting-1', closesAt }));
+
+  expect(screen.getByText('At the meeting')).toBeOnTheScreen();
+  expect(screen.queryByText(/2199/)).not.toBeOnTheScreen();
+});
+
 it('shows the turnout but no votes while the results are hidden', async () => {
   await renderPoll(buildPoll({ hasVoted: true, ballotCount: 12, canManage: true }));
 
