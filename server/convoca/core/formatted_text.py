@@ -23,7 +23,7 @@ class TextFormat(StrEnum):
 
 
 class SubsetParser(MarkdownIt):
-    def validateLink(self, url: str) -> bool:  # noqa: N802
+    def validateLink(self, url: str) -> bool:
         return ALLOWED_LINK.match(url) is not None
 
 
@@ -54,8 +54,6 @@ def iterate_inline_texts(tokens: list[Token], *, include_urls: bool) -> Iterator
             yield "\n" if token.tag == "br" else token.content
 
 
-# Parsing every row of a list would cost more than reading the list.
-@lru_cache(maxsize=1024)
 # Every list of announcements converts the same bodies again for their excerpts.
 @lru_cache(maxsize=1000)
 def convert_to_plain_text(text: str, text_format: TextFormat, *, include_urls: bool = False) -> str:

@@ -21,7 +21,7 @@ class SmtpRelay:
     connection_count: int = 0
     refused_connection_count: int = 0
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (named by aiosmtpd)
+    async def handle_DATA(self, _server, _session, envelope):
         if len(self.envelopes) == self.stall_after_count:
             self.stalled.set()
             await asyncio.Future()
