@@ -2,9 +2,9 @@ from dataclasses import replace
 from itertools import permutations
 
 import pytest
-from sqlalchemy import event
 
 from convoca.models.communities import Community
+from tests.support.database import record_statements
 from tests.support.meetings import create_meeting
 
 ITEM_COUNT = 3
@@ -47,18 +47,12 @@ QUERY_PARAMETERS_BY_LIST_PATH = {
 
 @pytest.fixture
 def get_with_query_count(app, factory, organizer):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
     async def send_request(path, **params):
-        statements.clear()
-        return await factory.get_json(path, organizer, **params), len(statements)
+        with record_statements(app) as statements:
+            body = await factory.get_json(path, organizer, **params)
+        return body, len(statements)
 
-    event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
-    yield send_request
-    event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    return send_request
 
 
 async def create_author_with_content(factory, community):

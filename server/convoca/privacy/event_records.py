@@ -4,7 +4,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import func, select, type_coerce
 
 from convoca.events.schemas import TaskRequest
-from convoca.models.events import Event, EventSeries, TaskSignup
+from convoca.models.events import Event, EventSeries, Rsvp, TaskSignup
 from convoca.models.files import EventAttachment
 from convoca.models.users import User
 from convoca.privacy.records import ParsedJson, Sections
@@ -16,8 +16,17 @@ def select_event_records(community_ids: list[UUID]) -> Sections:
     is_in_community = Event.community_id.in_(community_ids)
     return {
         "eventSeries": select(
-            EventSeries.id, EventSeries.frequency, EventSeries.interval, EventSeries.time_zone
+            EventSeries.id,
+            EventSeries.frequency,
+            EventSeries.interval,
+            EventSeries.monthly_pattern,
+            EventSeries.time_zone,
         ).where(EventSeries.community_id.in_(community_ids)),
+        "rsvps": select(Rsvp.event_id, User.display_name, Rsvp.answer, Rsvp.guest_count)
+        .join_from(Rsvp, User)
+        .join_from(Rsvp, Event)
+        .where(is_in_community)
+        .order_by(Rsvp.event_id, Rsvp.number),
         "eventTasks": select(Event.id.label("event_id"), EVENT_TASKS).where(
             is_in_community, func.jsonb_array_length(Event.tasks) > 0
         ),

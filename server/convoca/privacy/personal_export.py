@@ -13,7 +13,7 @@ from convoca.models.discussions import Post, Thread
 from convoca.models.events import Event, Rsvp, TaskSignup
 from convoca.models.files import File
 from convoca.models.images import Image
-from convoca.models.moderation import Appeal, Report
+from convoca.models.moderation import ActionType, Appeal, ModerationAction, Report
 from convoca.models.notifications import NotificationPreference, QuietHours
 from convoca.models.polls import Ballot, Poll, PollAddendum
 from convoca.models.roster import RosterEntry, RosterRejection
@@ -49,8 +49,8 @@ def select_published_records(user_id: UUID) -> Sections:
             Poll.outdated_translations,
         ).where(Poll.author_id == user_id, Poll.community_id.in_(community_ids)),
         "threads": select(Thread.id, Thread.title)
-        .join(Post, Post.id == Thread.id)
-        .where(Post.author_id == user_id, Thread.community_id.in_(community_ids)),
+        .join(Post)
+        .where(Post.is_root, Post.author_id == user_id, Thread.community_id.in_(community_ids)),
         "events": select(
             Event.id,
             Event.title,
@@ -76,9 +76,9 @@ def select_conversation_records(user_id: UUID) -> Sections:
         )
         .join_from(Post, Thread)
         .where(Post.author_id == user_id),
-        "images": select(Image.id, Image.usage, Image.post_id, Image.created_at).filter_by(
-            uploader_id=user_id
-        ),
+        "images": select(
+            Image.id, Image.usage, Image.post_id, Image.description, Image.created_at
+        ).filter_by(uploader_id=user_id),
         "reactions": select(Reaction.post_id, Reaction.kind, Reaction.created_at).filter_by(
             user_id=user_id
         ),
@@ -86,6 +86,28 @@ def select_conversation_records(user_id: UUID) -> Sections:
             ThreadSubscription.thread_id, ThreadSubscription.state
         ).filter_by(user_id=user_id),
         "blocks": select(UserBlock.blocked_id, UserBlock.created_at).filter_by(blocker_id=user_id),
+    }
+
+
+def select_moderation_records(user_id: UUID) -> Sections:
+    return {
+        "reports": select(
+            Report.target_type, Report.reason, Report.note, Report.created_at
+        ).filter_by(reporter_id=user_id),
+        "moderationActions": select(
+            ModerationAction.action,
+            ModerationAction.target_type,
+            ModerationAction.target_id,
+            ModerationAction.reason,
+            ModerationAction.until,
+            ModerationAction.created_at,
+            ModerationAction.reversed_at,
+        ).where(
+            ModerationAction.affected_user_id == user_id,
+            # A dismissal would tell the user that someone has reported them.
+            ModerationAction.action.in_([ActionType.HIDE, ActionType.MUTE]),
+        ),
+        "appeals": select(Appeal.text, Appeal.status, Appeal.created_at).filter_by(user_id=user_id),
     }
 
 
@@ -137,10 +159,7 @@ def select_personal_records(user_id: UUID) -> Sections:
             TaskSignup.event_id, TaskSignup.task_id, TaskSignup.created_at
         ).filter_by(user_id=user_id),
         **select_personal_meeting_records(user_id),
-        "reports": select(
-            Report.target_type, Report.reason, Report.note, Report.created_at
-        ).filter_by(reporter_id=user_id),
-        "appeals": select(Appeal.text, Appeal.status, Appeal.created_at).filter_by(user_id=user_id),
+        **select_moderation_records(user_id),
         "notificationPreferences": select(
             NotificationPreference.community_id,
             NotificationPreference.category,

@@ -1,4 +1,5 @@
 import pytest
+from fastapi.routing import iter_route_contexts
 
 from tests.authorization.matrix import CALLERS, MATRIX_ROWS
 from tests.authorization.scenario import Scenario, send_row_request
@@ -34,6 +35,12 @@ def test_matrix_has_a_row_for_every_route_in_the_openapi_document(shared_app):
     }
 
     assert {str(row) for row in MATRIX_ROWS} == routes
+
+
+def test_only_the_socket_and_static_content_are_outside_the_openapi_document(shared_app):
+    paths = {route.path for route in iter_route_contexts(shared_app.routes)}
+
+    assert paths - set(shared_app.openapi()["paths"]) == {"/fonts", "/openapi.json", "/socket"}
 
 
 @pytest.mark.parametrize("row", MATRIX_ROWS, ids=str)

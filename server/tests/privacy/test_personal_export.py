@@ -40,6 +40,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "taskSignups": 1,
         "files": 1,
         "reports": 2,
+        "moderationActions": 1,
         "appeals": 1,
         "notificationPreferences": 1,
         "quietHours": 1,
@@ -115,3 +116,20 @@ async def test_former_member_does_not_receive_later_edits(factory, community, or
     export = await factory.get_json("/me/export", author)
 
     assert "Strike" not in str(export)
+
+
+async def test_reply_with_the_id_of_a_hidden_thread_does_not_export_its_title(
+    factory, community, member
+):
+    announcement = await factory.create_announcement(community)
+    await factory.create_post(announcement["threadId"], member, id=announcement["threadId"])
+    await factory.moderate_target(community, "hide", "announcement", announcement["id"])
+
+    assert (await factory.get_json("/me/export", member))["threads"] == []
+
+
+async def test_dismissed_report_about_the_user_is_absent(factory, community, member, moderator):
+    await factory.create_report(community, moderator, "user", member.id)
+    await factory.moderate_target(community, "dismiss", "user", member.id)
+
+    assert (await factory.get_json("/me/export", member))["moderationActions"] == []

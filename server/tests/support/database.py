@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from contextlib import contextmanager
+
+from sqlalchemy import event, select
 
 from convoca.models.base import Base
 
@@ -11,3 +13,19 @@ async def find_tables_containing(factory, *texts):
         if any(text.lower() in contents.lower() for text in texts):
             table_names.add(table.name)
     return table_names
+
+
+@contextmanager
+def record_statements(app):
+    """Yield a list that receives the SQL of each statement that `app` runs inside the block."""
+    statements = []
+
+    def append_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    engine = app.state.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", append_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", append_statement)
