@@ -1,13 +1,12 @@
 """Builds small files that a viewer can open."""
 
 import math
-import struct
-import zlib
 from io import BytesIO
 from xml.sax.saxutils import escape
 from zipfile import ZipFile, ZipInfo
 
-PNG_SIGNATURE = b"\x89PNG\r\n\x1a\n"
+from PIL import Image
+
 OPEN_XML = "http://schemas.openxmlformats.org"
 DOCX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 
@@ -60,10 +59,6 @@ def build_docx(text: str) -> bytes:
     return output.getvalue()
 
 
-def build_png_chunk(chunk_type: bytes, data: bytes) -> bytes:
-    return len(data).to_bytes(4) + chunk_type + data + zlib.crc32(chunk_type + data).to_bytes(4)
-
-
 def get_stain_color(x: float, y: float) -> bytes:
     """Return the RGB color of a water-stained ceiling. `x` and `y` run from -1 to 1."""
     angle = math.atan2(y, x)
@@ -73,12 +68,11 @@ def get_stain_color(x: float, y: float) -> bytes:
 
 
 def build_stain_png(width: int, height: int) -> bytes:
-    """Return an 8-bit RGB PNG. Each row starts with the filter type 0."""
-    header = struct.pack(">IIBB3x", width, height, 8, 2)
-    rows = bytearray()
-    for row in range(height):
-        rows.append(0)
-        for column in range(width):
-            rows += get_stain_color(2 * column / width - 1, 2 * row / height - 1)
-    chunks = [(b"IHDR", header), (b"IDAT", zlib.compress(rows)), (b"IEND", b"")]
-    return PNG_SIGNATURE + b"".join(build_png_chunk(*chunk) for chunk in chunks)
+    pixels = b"".join(
+        get_stain_color(2 * column / width - 1, 2 * row / height - 1)
+        for row in range(height)
+        for column in range(width)
+    )
+    output = BytesIO()
+    Image.frombytes("RGB", (width, height), pixels).save(output, "PNG")
+    return output.getvalue()
