@@ -24,13 +24,7 @@
       {{ record.render_number_fact("spoiled_papers", results.spoiled_count) }}
       {{ record.render_number_fact("issued_papers", poll.issued_paper_count) }}
     {% endif %}
-    {% if poll.required_ballot_count %}
-      {% set is_reached = results.ballot_count + results.spoiled_count >= poll.required_ballot_count %}
-      {% set key = "quorum_reached" if is_reached else "quorum_missed" %}
-      {{ record.render_fact("quorum", t("poll_record." ~ key, number=localizer.format_number(poll.required_ballot_count))) }}
-    {% else %}
-      {{ record.render_quorum(poll.quorum_count, results.quorum_reached) }}
-    {% endif %}
+    {{ record.render_quorum(poll.required_ballot_count or poll.quorum_count, results.quorum_reached) }}
   </dl>
   <dl class="facts">
     {{ record.render_fact("electorate", t("poll_record.electorate_" ~ poll.electorate)) }}
