@@ -37,7 +37,7 @@ class LiveResultsCache:
         self.key_store = key_store
         self.entries: OrderedDict[tuple[UUID, datetime], CacheEntry] = OrderedDict()
 
-    def touch_entry(self, poll: Poll) -> CacheEntry:
+    def get_or_create_entry(self, poll: Poll) -> CacheEntry:
         # created_at distinguishes the poll from a deleted one with the same id.
         cache_key = (poll.id, poll.created_at)
         entry = self.entries.setdefault(cache_key, CacheEntry())
@@ -49,7 +49,7 @@ class LiveResultsCache:
     async def load_results(self, session: AsyncSession, poll: Poll) -> PollResults:
         """Return results that count at least every ballot committed before this call."""
         min_submission_count = await get_submission_count(session, poll.id)
-        entry = self.touch_entry(poll)
+        entry = self.get_or_create_entry(poll)
         # Concurrent requests wait here for one recount and then reuse it.
         async with entry.lock:
             if entry.results is None or entry.submission_count < min_submission_count:

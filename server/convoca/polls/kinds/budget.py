@@ -7,7 +7,7 @@ from convoca.core.schemas import RequestModel
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import check_selection, require_labels, require_valid
 from convoca.polls.options import OptionContent
-from convoca.polls.tally.base import OptionTally, find_leaders
+from convoca.polls.tally.base import OptionTally, list_highest_score_ids
 
 MAX_BUDGET_TOTAL = 1_000_000
 
@@ -35,7 +35,7 @@ def tally_budget(option_ids: list[str], ballots: Sequence[Mapping[str, int]]) ->
     return BudgetTally(
         points=points,
         total_points=sum(points.values()),
-        winner_ids=find_leaders(points) if ballots else [],
+        winner_ids=list_highest_score_ids(points) if ballots else [],
     )
 
 

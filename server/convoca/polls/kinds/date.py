@@ -11,7 +11,7 @@ from convoca.polls.kinds.rules import (
     require_option_count,
 )
 from convoca.polls.options import OptionContent
-from convoca.polls.tally.base import OptionTally, find_leaders
+from convoca.polls.tally.base import OptionTally, list_highest_score_ids
 
 
 class DateConfig(RequestModel):
@@ -51,7 +51,7 @@ def tally_date_slots(option_ids: list[str], ballots: Sequence[Mapping[str, str]]
     is_anyone_available = max(scores.values()) > (0, 0)
     return DateTally(
         slots=sorted(slots, key=lambda slot: scores[slot.option_id], reverse=True),
-        winner_ids=find_leaders(scores) if is_anyone_available else [],
+        winner_ids=list_highest_score_ids(scores) if is_anyone_available else [],
     )
 
 

@@ -9,7 +9,7 @@ from convoca.models.polls import Ballot
 from convoca.polls.kinds.definition import Cell, PollKindDefinition, TallyInput
 from convoca.polls.kinds.rules import check_selection, require_labels
 from convoca.polls.options import OptionContent
-from convoca.polls.tally.base import OptionTally, find_leaders
+from convoca.polls.tally.base import OptionTally, list_highest_score_ids
 
 MAX_COMMENT_LENGTH = 500
 
@@ -63,7 +63,7 @@ def tally_feedback(option_ids: list[str], ballots: Sequence[FeedbackBallot]) -> 
     is_any_option_favored = max(net_scores.values()) > 0
     return FeedbackTally(
         options=sorted(options, key=lambda option: option.net_score, reverse=True),
-        winner_ids=find_leaders(net_scores) if is_any_option_favored else [],
+        winner_ids=list_highest_score_ids(net_scores) if is_any_option_favored else [],
     )
 
 

@@ -11,7 +11,7 @@ from convoca.polls.kinds.rules import (
     require_labels,
 )
 from convoca.polls.options import OptionContent
-from convoca.polls.tally.base import OptionTally, find_leaders
+from convoca.polls.tally.base import OptionTally, list_highest_score_ids
 
 MAX_SCORE = 5
 
@@ -55,7 +55,7 @@ def tally_scoring(option_ids: list[str], ballots: Sequence[Mapping[str, int]]) -
     totals = {option.option_id: option.total for option in options}
     return ScoringTally(
         options=sorted(options, key=lambda option: option.total, reverse=True),
-        winner_ids=find_leaders(totals) if ballots else [],
+        winner_ids=list_highest_score_ids(totals) if ballots else [],
     )
 
 

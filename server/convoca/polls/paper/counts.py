@@ -23,7 +23,7 @@ from convoca.polls.lifecycle import (
 )
 from convoca.polls.paper.answers import convert_to_answers
 from convoca.polls.paper.schemas import PaperCountDetail, PaperCountUpdate, Papers
-from convoca.polls.paper.tellers import is_sole_organizer, notify_tellers, require_teller
+from convoca.polls.paper.tellers import can_confirm_own_count, notify_tellers, require_teller
 from convoca.polls.snapshots import store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -33,7 +33,7 @@ from convoca.users.schemas import summarize_user
 async def is_allowed_confirmer(
     session: AsyncSession, actor: Actor, poll: Poll, count: PaperCount
 ) -> bool:
-    return count.entered_by_id != actor.id or await is_sole_organizer(session, actor, poll)
+    return count.entered_by_id != actor.id or await can_confirm_own_count(session, actor, poll)
 
 
 async def get_paper_count(session: AsyncSession, *, actor: Actor, poll: Poll) -> PaperCountDetail:

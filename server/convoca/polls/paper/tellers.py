@@ -35,7 +35,7 @@ def select_teller_ids(poll: Poll) -> Select[UUID]:
     )
 
 
-async def is_sole_organizer(session: AsyncSession, actor: Actor, poll: Poll) -> bool:
+async def can_confirm_own_count(session: AsyncSession, actor: Actor, poll: Poll) -> bool:
     """Whether the actor is an organizer, and the poll has no other teller."""
     teller_ids = set(await session.scalars(select_teller_ids(poll)))
     return actor.has_role(poll.community_id, Role.ORGANIZER) and teller_ids == {actor.id}

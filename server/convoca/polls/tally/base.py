@@ -25,6 +25,6 @@ class OptionTally(TallyBase):
         return self.model_copy(update={"winner_ids": []})
 
 
-def find_leaders(scores: Mapping[str, ScoreT]) -> list[str]:
+def list_highest_score_ids(scores: Mapping[str, ScoreT]) -> list[str]:
     highest_score = max(scores.values())
     return [option_id for option_id, score in scores.items() if score == highest_score]

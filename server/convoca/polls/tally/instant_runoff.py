@@ -46,7 +46,7 @@ def transfer_ballots(ballots: Iterable[Sequence[str]], ballots_by_option: Ballot
                 break
 
 
-def can_lowest_options_survive(vote_counts: dict[str, int]) -> bool:
+def can_lowest_options_continue(vote_counts: dict[str, int]) -> bool:
     """Return False if they together trail the next option, so that all lose in any order."""
     lowest_count = min(vote_counts.values())
     lowest_total = sum(count for count in vote_counts.values() if count == lowest_count)
@@ -57,7 +57,7 @@ def can_lowest_options_survive(vote_counts: dict[str, int]) -> bool:
 def tally_instant_runoff(
     option_ids: Sequence[str], rankings: Sequence[Sequence[str]], draw_lot: DrawLot | None
 ) -> RankedTally:
-    """Without `draw_lot`, stop at the first tie in which a lot decides which option survives."""
+    """Without `draw_lot`, stop at the first tie in which a lot decides which option continues."""
     ballots_by_option: BallotsByOption = {option_id: [] for option_id in option_ids}
     transfer_ballots(rankings, ballots_by_option)
 
@@ -82,7 +82,7 @@ def tally_instant_runoff(
             eliminated_id = candidate_ids[0]
         elif draw_lot is not None:
             eliminated_id = draw_lot(candidate_ids)
-        elif can_lowest_options_survive(vote_counts):
+        elif can_lowest_options_continue(vote_counts):
             return RankedTally(winner_id=None, rounds=rounds, tied_ids=candidate_ids)
         else:
             eliminated_id, tie_break = candidate_ids[0], None
