@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError
 from convoca.core.settings import CommunityCreationSettings
 from convoca.models.communities import Community
@@ -23,10 +24,8 @@ async def authorize_root_creation(
 
     # This also locks the user's counter, so that concurrent requests cannot exceed the limit.
     await consume_attempt(session, CREATIONS_PER_USER, user_id)
-    result = await session.execute(
-        select(func.count()).select_from(Community).filter_by(created_by=user_id, parent_id=None)
-    )
-    if result.scalar_one() >= settings.max_communities_per_user:
+    root_ids = select(Community.id).filter_by(created_by=user_id, parent_id=None)
+    if await count_rows(session, root_ids) >= settings.max_communities_per_user:
         raise ConflictError(
             ErrorCode.TOO_MANY_COMMUNITIES,
             f"MAX_COMMUNITIES_PER_USER={settings.max_communities_per_user} is reached",

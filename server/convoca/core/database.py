@@ -1,10 +1,10 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
-from typing import Annotated, TypeVar
+from typing import Annotated, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from sqlalchemy import text
+from sqlalchemy import Select, func, select, text
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,6 +19,7 @@ from convoca.core.settings import DatabaseSettings
 from convoca.core.transaction_queue import TransactionQueue
 
 RowT = TypeVar("RowT")
+ColumnTs = TypeVarTuple("ColumnTs")
 SessionFactory = async_sessionmaker[AsyncSession]
 AFTER_COMMIT_INFO_KEY = "after_commit_callbacks"
 # Requests leave these free for socket events, deliveries, jobs and the health check.
@@ -55,6 +56,11 @@ async def get_deletable_row(session: AsyncSession, model: type[RowT], row_id: UU
     if row is None:
         raise NotFoundError
     return row
+
+
+async def count_rows(session: AsyncSession, statement: Select[*ColumnTs]) -> int:
+    result = await session.execute(select(func.count()).select_from(statement.subquery()))
+    return result.scalar_one()
 
 
 async def disable_cached_plans(session: AsyncSession) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_membership
-from convoca.core.database import get_deletable_row
+from convoca.core.database import count_rows, get_deletable_row
 from convoca.core.text import build_natural_sort_key
 from convoca.files.paths import list_path_lineage
 from convoca.files.queries import can_manage_entry, match_restricted_files, match_visible_files
@@ -66,10 +66,8 @@ async def list_directories(
 
 
 async def count_final_minutes(session: AsyncSession, community_id: UUID) -> int:
-    statement = select(func.count()).where(
-        Meeting.community_id == community_id, Meeting.status == MeetingStatus.FINAL
-    )
-    return (await session.execute(statement)).scalar_one()
+    statement = select(Meeting.id).filter_by(community_id=community_id, status=MeetingStatus.FINAL)
+    return await count_rows(session, statement)
 
 
 async def get_file_store(session: AsyncSession, *, actor: Actor, community_id: UUID) -> FileStore:

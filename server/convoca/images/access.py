@@ -89,7 +89,7 @@ async def can_read_image(session: AsyncSession, actor: Actor, image: Image) -> b
 
 
 async def get_readable_image(session: AsyncSession, *, actor: Actor, image_id: UUID) -> Image:
-    image = await session.get(Image, image_id)
-    if image is None or not await can_read_image(session, actor, image):
+    image = await get_deletable_row(session, Image, image_id)
+    if not await can_read_image(session, actor, image):
         raise NotFoundError
     return image

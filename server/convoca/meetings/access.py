@@ -3,11 +3,12 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import get_content, require_role
+from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.core.locks import LockScope, acquire_lock, add_deletion_lock
 from convoca.models.communities import Role
@@ -61,8 +62,7 @@ async def lock_meeting(
 async def require_row_count_below(
     session: AsyncSession, condition: ColumnElement[bool], max_count: int
 ) -> None:
-    result = await session.execute(select(func.count()).where(condition))
-    if result.scalar_one() >= max_count:
+    if await count_rows(session, select(1).where(condition)) >= max_count:
         raise ConflictError(ErrorCode.MEETING_LIMIT_REACHED, f"the limit is max_count={max_count}")
 
 

@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.core.clock import get_current_time
-from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from convoca.core.database import get_deletable_row
+from convoca.core.errors import ConflictError, ErrorCode, ForbiddenError
 from convoca.models.communities import Role
 from convoca.models.moderation import (
     ActionType,
@@ -97,9 +98,7 @@ async def create_action(session: AsyncSession, *, actor: Actor, request: ActionC
 async def lock_action_for_decision(
     session: AsyncSession, actor: Actor, action_id: UUID
 ) -> tuple[Case, ModerationAction]:
-    action = await session.get(ModerationAction, action_id)
-    if action is None:
-        raise NotFoundError
+    action = await get_deletable_row(session, ModerationAction, action_id)
     case = await lock_case_for_decision(session, actor, get_target_key(action))
     return case, await session.get_one(ModerationAction, action_id, populate_existing=True)
 

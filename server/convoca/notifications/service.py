@@ -19,6 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.filters import match_ids, select_member_ids
 from convoca.core.clock import get_current_time
+from convoca.core.database import count_rows
 from convoca.delivery.queue import enqueue_deliveries
 from convoca.models.communities import Community, Membership
 from convoca.models.conversation import UserBlock
@@ -171,8 +172,7 @@ async def count_opted_out_recipients(
     user_ids = select_addressee_ids(kind, community_id, actor_id, recipient_ids).where(
         match_channel(kind, NotificationChannel.OFF)
     )
-    result = await session.execute(select(func.count()).select_from(user_ids.subquery()))
-    return result.scalar_one()
+    return await count_rows(session, user_ids)
 
 
 async def notify_non_member(

@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.mutes import require_not_muted
+from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import PollAddendum, PollStatus
@@ -48,8 +49,8 @@ async def publish_addendum(
         return
     poll = await lock_managed_poll(session, key_store, actor, poll_id, PollStatus.OPEN)
     await require_not_muted(session, actor, poll.community_id)
-    result = await session.execute(select(func.count()).where(PollAddendum.poll_id == poll_id))
-    if result.scalar_one() >= MAX_ADDENDUM_COUNT:
+    addendum_ids = select(PollAddendum.id).filter_by(poll_id=poll_id)
+    if await count_rows(session, addendum_ids) >= MAX_ADDENDUM_COUNT:
         raise ConflictError(
             ErrorCode.TOO_MANY_ADDENDA, f"a poll has at most {MAX_ADDENDUM_COUNT} addenda"
         )

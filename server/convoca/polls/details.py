@@ -14,7 +14,7 @@ from convoca.models.polls import Poll, PollAddendum, PollStatus
 from convoca.models.users import Language, User
 from convoca.models.voters import PaperCount
 from convoca.polls.access import PollView, get_poll_view
-from convoca.polls.electorates import get_ineligibility_reason
+from convoca.polls.ineligibility import get_ineligibility_reason
 from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER

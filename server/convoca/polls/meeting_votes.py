@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.clock import get_current_time
+from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.meetings import Meeting
 from convoca.models.polls import Poll, PollStatus
@@ -54,10 +55,8 @@ async def open_meeting_poll(
     poll.opens_at = get_current_time()
     poll.quorum_count = quorum_count
     await open_poll(session, poll, voters)
-    result = await session.execute(
-        select(func.count()).where(EligibleVoter.poll_id == poll.id, EligibleVoter.has_proxy)
-    )
-    poll.proxy_count = result.scalar_one()
+    represented_ids = select(EligibleVoter.id).filter_by(poll_id=poll.id, has_proxy=True)
+    poll.proxy_count = await count_rows(session, represented_ids)
 
 
 async def has_recorded_hands(session: AsyncSession, poll: Poll, totals: PaperTotals) -> bool:

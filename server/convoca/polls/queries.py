@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, func, select
+from sqlalchemy import Select, bindparam, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -16,6 +16,7 @@ from convoca.authorization.filters import (
 )
 from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
+from convoca.core.database import count_rows
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.base import inline_enum, inline_integer
 from convoca.models.polls import Poll, PollStatus
@@ -100,8 +101,7 @@ def select_polls_awaiting_vote(
 async def count_polls_awaiting_vote(
     session: AsyncSession, *, actor: Actor, community_ids: list[UUID]
 ) -> int:
-    polls = select_polls_awaiting_vote(actor.id, community_ids).subquery()
-    return (await session.execute(select(func.count()).select_from(polls))).scalar_one()
+    return await count_rows(session, select_polls_awaiting_vote(actor.id, community_ids))
 
 
 # Prebuilt, because the dashboard exceeds its budget when each request builds it.

@@ -4,7 +4,7 @@ from pydantic import BaseModel
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.errors import NotFoundError
+from convoca.core.database import get_deletable_row
 from convoca.models.polls import Poll, StoredAnswer, TallySnapshot
 from convoca.polls.kinds.registry import CONFIG_ADAPTER, Tally, tally_answers
 from convoca.polls.schemas import PollResults
@@ -66,8 +66,5 @@ def build_results(poll: Poll, snapshot: Snapshot) -> PollResults:
 
 
 async def get_final_results(session: AsyncSession, poll: Poll) -> PollResults:
-    stored_snapshot = await session.get(TallySnapshot, poll.id)
-    if stored_snapshot is None:
-        # The poll's community was deleted during this request.
-        raise NotFoundError
+    stored_snapshot = await get_deletable_row(session, TallySnapshot, poll.id)
     return build_results(poll, Snapshot.model_validate(stored_snapshot))

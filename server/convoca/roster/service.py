@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError
 from convoca.core.text import normalize_search_text
 from convoca.models.roster import RosterEntry
@@ -59,10 +60,8 @@ async def create_entry(
     await lock_roster(session, actor, community_id)
     if await find_earlier_creation(session, RosterEntry, request.id, community_id=community_id):
         return
-    entry_count = await session.execute(
-        select(func.count()).where(RosterEntry.community_id == community_id)
-    )
-    require_entry_count(entry_count.scalar_one() + 1)
+    entry_ids = select(RosterEntry.id).filter_by(community_id=community_id)
+    require_entry_count(await count_rows(session, entry_ids) + 1)
     await save_entry(session, RosterEntry(id=request.id, community_id=community_id), request)
 
 
