@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.file_storage import FileStorage
 from convoca.announcements.queries import get_visible_announcement
-from convoca.announcements.receipts import (
+from convoca.announcements.recipients import (
     build_recipients,
     get_tracked_announcement,
     select_current_recipients,

@@ -6,7 +6,17 @@ from fastapi import APIRouter, Query
 from fastapi.responses import HTMLResponse
 
 from convoca.adapters.container import AppAdapters
-from convoca.announcements import editing, history, printing, queries, receipts, service
+from convoca.announcements import (
+    deletions,
+    editing,
+    history,
+    printing,
+    queries,
+    receipts,
+    recipients,
+    reminders,
+    service,
+)
 from convoca.announcements.schemas import (
     Acknowledgement,
     AnnouncementCreate,
@@ -88,14 +98,16 @@ async def list_announcement_versions(
 async def list_deleted_announcements(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID, page: PageQuery
 ) -> Page[AnnouncementDeletion]:
-    return await history.list_deletions(session, actor=actor, community_id=community_id, page=page)
+    return await deletions.list_deletions(
+        session, actor=actor, community_id=community_id, page=page
+    )
 
 
 @router.get("/deleted-announcements/{announcement_id}")
 async def get_deleted_announcement(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
 ) -> AnnouncementDeletion:
-    return await history.get_deletion(session, actor=actor, announcement_id=announcement_id)
+    return await deletions.get_deletion(session, actor=actor, announcement_id=announcement_id)
 
 
 @router.put("/announcements/{announcement_id}/seen", status_code=HTTPStatus.NO_CONTENT)
@@ -127,7 +139,7 @@ async def list_recipients(
     announcement_id: UUID,
     query: Annotated[RecipientQuery, Query()],
 ) -> Page[Recipient]:
-    return await receipts.list_recipients(
+    return await recipients.list_recipients(
         session, actor=actor, announcement_id=announcement_id, query=query
     )
 
@@ -136,14 +148,14 @@ async def list_recipients(
 async def send_announcement_reminder(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
 ) -> None:
-    await receipts.send_reminder(session, actor=actor, announcement_id=announcement_id)
+    await reminders.send_reminder(session, actor=actor, announcement_id=announcement_id)
 
 
 @router.get("/announcements/{announcement_id}/reminder-reach")
 async def get_reminder_reach(
     session: DatabaseSession, actor: CurrentActor, announcement_id: UUID
 ) -> ReminderReach:
-    return await receipts.get_reminder_reach(session, actor=actor, announcement_id=announcement_id)
+    return await reminders.get_reminder_reach(session, actor=actor, announcement_id=announcement_id)
 
 
 @router.get("/announcements/{announcement_id}/print", response_class=HTMLResponse)

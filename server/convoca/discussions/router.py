@@ -9,6 +9,7 @@ from convoca.authorization.mutes import Mute
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.discussions import (
+    editing,
     post_queries,
     reactions,
     read_state,
@@ -113,12 +114,12 @@ async def create_post(
 async def edit_post(
     session: DatabaseSession, actor: CurrentActor, post_id: UUID, request: PostContent
 ) -> PostResponse:
-    return await service.edit_post(session, actor=actor, post_id=post_id, content=request)
+    return await editing.edit_post(session, actor=actor, post_id=post_id, content=request)
 
 
 @router.delete("/posts/{post_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_post(session: DatabaseSession, actor: CurrentActor, post_id: UUID) -> None:
-    await service.delete_post(session, actor=actor, post_id=post_id)
+    await editing.delete_post(session, actor=actor, post_id=post_id)
 
 
 @router.get("/posts/{post_id}/reactions")

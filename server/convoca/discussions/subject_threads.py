@@ -33,14 +33,6 @@ async def create_subject_thread(
     return thread.id
 
 
-async def rename_thread(session: AsyncSession, thread_id: UUID, title: str) -> None:
-    await session.execute(
-        update(Thread)
-        .where(Thread.id == thread_id)
-        .values(title=title, search_text=build_search_text(title))
-    )
-
-
 async def copy_titles_to_thread(session: AsyncSession, subject: ThreadSubject) -> None:
     """Give the subject's thread its title, in the original and in each translation."""
     title = subject.list_plain_texts(None)[0]

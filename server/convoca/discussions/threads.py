@@ -13,9 +13,9 @@ from convoca.authorization.permissions import (
 from convoca.authorization.rate_limits import POSTS_PER_USER, consume_attempt
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, ForbiddenError
+from convoca.core.search_text import build_search_text
 from convoca.discussions.read_state import select_unread_post_ids
 from convoca.discussions.schemas import MAX_UNREAD_POST_IDS, ThreadDetail
-from convoca.discussions.subject_threads import rename_thread
 from convoca.discussions.subscriptions import select_subscription_state
 from convoca.models.communities import Role
 from convoca.models.discussions import Post, SubjectType, Thread
@@ -86,6 +86,7 @@ async def edit_title(session: AsyncSession, *, actor: Actor, thread_id: UUID, ti
     await require_not_muted(session, actor, thread.community_id)
     await consume_attempt(session, POSTS_PER_USER, actor.id)
 
-    await rename_thread(session, thread_id, title)
+    thread.title = title
+    thread.search_text = build_search_text(title)
     root_post.edited_at = get_current_time()
     await publish_event(session, RealtimeEventType.POST_UPDATED, thread.community_id, thread_id)

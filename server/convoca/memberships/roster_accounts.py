@@ -10,10 +10,9 @@ from convoca.authorization.versions import increment_version
 from convoca.communities.members import find_membership, start_membership
 from convoca.communities.queries import list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
-from convoca.memberships.roster_links import set_entry_user
 from convoca.models.communities import Community
 from convoca.models.roster import RosterEntry
-from convoca.polls.voter_accounts import lock_voter_accounts
+from convoca.polls.voter_accounts import lock_voter_accounts, sync_voter_accounts
 from convoca.realtime.publisher import publish_access_change, publish_members_change
 from convoca.roster.access import lock_entry
 from convoca.roster.matches import record_rejection
@@ -49,6 +48,14 @@ async def publish_link_change(
     for user_id in filter(None, user_ids):
         await publish_access_change(session, community_id, user_id)
     await publish_members_change(session, [community_id])
+
+
+async def set_entry_user(session: AsyncSession, entry: RosterEntry, user_id: UUID | None) -> None:
+    """The only writer of `entry.user_id`. The caller holds `lock_memberships`."""
+    await lock_voter_accounts(session, entry.community_id)
+    entry.user_id = user_id
+    await session.flush()
+    await sync_voter_accounts(session, entry.community_id)
 
 
 async def link_entry(session: AsyncSession, entry: RosterEntry, user_id: UUID | None) -> None:

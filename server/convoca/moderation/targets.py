@@ -17,8 +17,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.service import set_announcement_hidden
 from convoca.authorization.filters import match_ids
+from convoca.discussions.editing import set_post_hidden
 from convoca.discussions.mentions import render_mentions_for_community
-from convoca.discussions.service import set_post_hidden
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.service import set_file_hidden
 from convoca.images.schemas import parse_images

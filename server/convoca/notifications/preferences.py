@@ -5,15 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import require_membership
-from convoca.core.clock import get_current_time
 from convoca.core.database import get_deletable_row
 from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page
-from convoca.models.auth import UserSession
 from convoca.models.base import build_upsert
 from convoca.models.communities import Community
 from convoca.models.notifications import (
-    DeviceToken,
     NotificationCategory,
     NotificationChannel,
     NotificationPreference,
@@ -21,7 +18,7 @@ from convoca.models.notifications import (
 )
 from convoca.models.users import User
 from convoca.notifications.kinds import get_default_channel
-from convoca.notifications.schemas import DeviceTokenUpdate, PreferenceResponse, QuietWindow
+from convoca.notifications.schemas import PreferenceResponse, QuietWindow
 
 
 async def list_preferences(
@@ -80,21 +77,4 @@ async def set_quiet_window(
 async def set_email_alerts(session: AsyncSession, *, user_id: UUID, is_enabled: bool) -> None:
     await session.execute(
         update(User).filter_by(id=user_id).values(email_alerts_enabled=is_enabled)
-    )
-
-
-async def register_device_token(
-    session: AsyncSession, *, session_id: UUID, request: DeviceTokenUpdate
-) -> None:
-    await prevent_deletion(session, UserSession, session_id)
-    # An earlier session on the same phone, possibly another user's, must stop receiving pushes.
-    await session.execute(delete(DeviceToken).where(DeviceToken.token == request.token))
-    await session.execute(
-        build_upsert(
-            DeviceToken,
-            session_id=session_id,
-            token=request.token,
-            platform=request.platform,
-            updated_at=get_current_time(),
-        )
     )

@@ -1,14 +1,12 @@
 import asyncio
 import logging
-from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 from enum import Enum, auto
 from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.errors import DeliveryError
 from convoca.adapters.push import PushPayload, PushToken, UnregisteredTokenError
@@ -16,11 +14,11 @@ from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
 from convoca.core.translations import get_translation
 from convoca.delivery.handlers import Attempt, DeliveryContext, DeliveryHandler, NextAttempt
-from convoca.models.auth import UserSession
 from convoca.models.deliveries import Delivery, DeliveryKind
 from convoca.models.notifications import DeviceToken, Notification, NotificationKind, QuietHours
 from convoca.models.polls import Poll
 from convoca.models.users import Language, User
+from convoca.notifications.device_tokens import list_tokens_by_user
 from convoca.notifications.email_alerts import add_pending_email_alerts
 from convoca.notifications.kinds import REF_TYPES_BY_KIND
 from convoca.notifications.quiet_hours import is_within_quiet_hours
@@ -57,20 +55,6 @@ def build_payload(notification: Notification, language: Language) -> PushPayload
     if notification.post_id:
         data["postId"] = str(notification.post_id)
     return PushPayload(message=get_translation(language, "push", notification.kind), data=data)
-
-
-async def list_tokens_by_user(
-    session: AsyncSession, user_ids: Collection[UUID]
-) -> defaultdict[UUID, list[PushToken]]:
-    rows = await session.execute(
-        select(UserSession.user_id, DeviceToken.token, DeviceToken.platform)
-        .join(DeviceToken)
-        .where(UserSession.user_id.in_(user_ids))
-    )
-    tokens = defaultdict(list)
-    for user_id, token, platform in rows:
-        tokens[user_id].append(PushToken(value=token, platform=platform))
-    return tokens
 
 
 async def send_push(context: DeliveryContext, token: PushToken, payload: PushPayload) -> PushResult:

@@ -8,7 +8,7 @@ from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.models.notifications import NotificationCategory
-from convoca.notifications import inbox, preferences
+from convoca.notifications import device_tokens, inbox, preferences
 from convoca.notifications.schemas import (
     DeviceTokenUpdate,
     EmailAlertsSetting,
@@ -102,4 +102,4 @@ async def register_device_token(
     session_id: ClaimedSessionId,
     request: DeviceTokenUpdate,
 ) -> None:
-    await preferences.register_device_token(session, session_id=session_id, request=request)
+    await device_tokens.register_device_token(session, session_id=session_id, request=request)

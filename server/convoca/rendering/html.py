@@ -66,15 +66,10 @@ environment.globals.update(
 environment.filters.update(isolate_direction=isolate_direction)
 
 
-def render_html(template_path: str, localizer: Localizer, /, **context: object) -> str:
-    return environment.get_template(template_path).render(
-        localizer=localizer, t=localizer.translate, **context
-    )
-
-
 def render_page(template_path: str, localizer: Localizer, /, **context: object) -> HTMLResponse:
+    template = environment.get_template(template_path)
     return HTMLResponse(
-        render_html(template_path, localizer, **context),
+        template.render(localizer=localizer, t=localizer.translate, **context),
         headers={
             # A <meta> element cannot carry frame-ancestors.
             "Content-Security-Policy": f"{CONTENT_SECURITY_POLICY}; frame-ancestors 'none'",

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.discussions.editing import delete_post, edit_post
 from convoca.discussions.read_state import mark_thread_read
 from convoca.discussions.schemas import (
     MentionedMember,
@@ -12,7 +13,7 @@ from convoca.discussions.schemas import (
     ReadMarkerUpdate,
     ThreadCreate,
 )
-from convoca.discussions.service import create_post, create_thread, delete_post, edit_post
+from convoca.discussions.service import create_post, create_thread
 from convoca.models.polls import Poll
 from dev.seed.clock import backdate_clock
 from dev.seed.communities import BUILDING_A, ELM_STREET, REPAIRS_TEAM, CommunitySeed
