@@ -14,10 +14,17 @@ async def test_proxies_are_off_by_default(factory, community, ana, ruth):
     assert get_error(await meeting.send_proxy(ruth, ana)) == (409, "proxies_off")
 
 
+async def test_unaccepted_request_is_not_counted(meeting, ana, ruth):
+    await meeting.check_in(ana)
+
+    await meeting.send_proxy(ruth, ana, ruth)
+
+    assert await meeting.get_counts() == (1, 0)
+
+
 async def test_request_counts_once_accepted(meeting, ana, ruth):
     await meeting.check_in(ana)
     await meeting.send_proxy(ruth, ana, ruth)
-    assert await meeting.get_counts() == (1, 0)
 
     await send_acceptance(meeting, ruth, ana)
 
