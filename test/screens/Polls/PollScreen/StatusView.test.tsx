@@ -71,7 +71,9 @@ it.each([
 
 it("states no closing time on a meeting's upcoming poll", async () => {
   const closesAt = '2199-12-02T00:00:00Z';
-  await renderPoll(buildPoll({ status: 'draft', canVote: false, meetingId: 'meeting-1', closesAt }));
+  await renderPoll(
+    buildPoll({ status: 'draft', canVote: false, meetingId: 'meeting-1', closesAt }),
+  );
 
   expect(screen.getByText('At the meeting')).toBeOnTheScreen();
   expect(screen.queryByText(/2199/)).not.toBeOnTheScreen();
