@@ -6,6 +6,7 @@ import type {
   MeetingDetail,
   MeetingRules,
   NoticeRequest,
+  OwnAttendance,
   PageParticipantResponse,
   ProxyRequest,
 } from './schema';
@@ -62,7 +63,7 @@ export const meetingsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Meeting'],
     }),
-    checkIn: build.mutation<MeetingDetail, InMeeting & CheckInRequest>({
+    checkIn: build.mutation<OwnAttendance, InMeeting & CheckInRequest>({
       query: ({ meetingId, ...data }) => ({
         method: 'POST',
         url: `/meetings/${meetingId}/check-in`,
@@ -71,7 +72,11 @@ export const meetingsApi = baseApi.injectEndpoints({
       async onQueryStarted({ meetingId }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);
         if (!response) return;
-        dispatch(meetingsApi.util.updateQueryData('getMeeting', meetingId, () => response.data));
+        dispatch(
+          meetingsApi.util.updateQueryData('getMeeting', meetingId, (meeting) => {
+            Object.assign(meeting, response.data);
+          }),
+        );
       },
     }),
     listParticipants: build.infiniteQuery<

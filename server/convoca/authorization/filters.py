@@ -7,17 +7,20 @@ from sqlalchemy import (
     ARRAY,
     BindParameter,
     ColumnElement,
+    ScalarSelect,
     Select,
     SQLColumnExpression,
     Uuid,
     and_,
     any_,
     bindparam,
+    exists,
     literal,
     or_,
     select,
     true,
 )
+from sqlalchemy.orm import aliased
 
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
@@ -29,6 +32,7 @@ ID_ARRAY: ARRAY[UUID] = ARRAY(Uuid)
 # For the prebuilt statements.
 VIEWER_ID_PARAMETER = bindparam("viewer_id", type_=Uuid)
 COMMUNITY_IDS_PARAMETER = bindparam("community_ids", type_=ID_ARRAY)
+ENDED_MEMBERSHIP = aliased(Membership)
 
 
 def match_ids(column: SQLColumnExpression[UUID | None], ids: IdsExpression) -> ColumnElement[bool]:
@@ -62,6 +66,17 @@ def select_member_ids(community_id: UUID) -> Select[UUID]:
     )
 
 
+def select_former_member_ids(community_id: UUID) -> Select[UUID]:
+    """Select those who left or were removed, and have not joined again."""
+    return select(ENDED_MEMBERSHIP.user_id).where(
+        ENDED_MEMBERSHIP.community_id == community_id,
+        ENDED_MEMBERSHIP.ended_at.is_not(None),
+        ~exists()
+        .where(match_membership(ENDED_MEMBERSHIP.user_id, community_id))
+        .correlate(ENDED_MEMBERSHIP),
+    )
+
+
 def select_role_holder_ids(community: Community, role: Role) -> Select[UUID]:
     """Select the users who have at least `role` in `community` or an ancestor."""
     return (
@@ -91,7 +106,10 @@ def select_subtree_ids(community_id: IdExpression) -> Select[UUID]:
     )
 
 
+def select_root_id(community_id: UUID) -> ScalarSelect[UUID]:
+    return select(Community.root_id).filter_by(id=community_id).correlate(None).scalar_subquery()
+
+
 def select_tree_ids(community_id: UUID) -> Select[UUID]:
     """Select the ids of all communities with the same root as `community_id`."""
-    root_id = select(Community.root_id).filter_by(id=community_id).correlate(None)
-    return select_subtree_ids(root_id.scalar_subquery())
+    return select_subtree_ids(select_root_id(community_id))

@@ -15,6 +15,8 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.text import normalize_code
 from convoca.meetings.access import ACTIVE_STATUSES, lock_meeting, publish_attendance_change
 from convoca.meetings.attendance_records import record_attendance
+from convoca.meetings.attendance_schemas import OwnAttendance
+from convoca.meetings.details import get_own_attendance
 from convoca.meetings.participants import save_participant
 from convoca.meetings.people import Person, find_person, get_person, list_givers, list_household
 from convoca.models.communities import Role
@@ -50,7 +52,7 @@ async def verify_code(session: AsyncSession, actor: Actor, meeting: Meeting, cod
 
 async def check_in_with_code(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, code: str
-) -> None:
+) -> OwnAttendance:
     meeting = await lock_meeting(
         session, actor, meeting_id, *ACTIVE_STATUSES, role=Role.MEMBER, shared=True
     )
@@ -60,8 +62,8 @@ async def check_in_with_code(
     await verify_code(session, actor, meeting, code)
 
     await mark_present(session, meeting, person)
-    # The actor gets the meeting in the response.
     await publish_attendance_change(session, meeting, [person.holder_account_id])
+    return await get_own_attendance(session, actor, meeting)
 
 
 async def check_in_person(

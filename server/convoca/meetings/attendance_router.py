@@ -7,11 +7,13 @@ from fastapi import APIRouter, Query
 from convoca.authorization.actor import CurrentActor
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page
-from convoca.core.settings import AppSettings
 from convoca.meetings import attendance, participants, proxies
-from convoca.meetings.attendance_schemas import CheckInRequest, ParticipantResponse, ProxyRequest
-from convoca.meetings.details import get_meeting_detail
-from convoca.meetings.schemas import MeetingDetail
+from convoca.meetings.attendance_schemas import (
+    CheckInRequest,
+    OwnAttendance,
+    ParticipantResponse,
+    ProxyRequest,
+)
 from convoca.polls.paper.schemas import VoterQuery
 
 router = APIRouter(tags=["meetings"])
@@ -19,16 +21,12 @@ router = APIRouter(tags=["meetings"])
 
 @router.post("/meetings/{meeting_id}/check-in")
 async def check_in_with_code(
-    session: DatabaseSession,
-    settings: AppSettings,
-    actor: CurrentActor,
-    meeting_id: UUID,
-    request: CheckInRequest,
-) -> MeetingDetail:
-    await attendance.check_in_with_code(
+    session: DatabaseSession, actor: CurrentActor, meeting_id: UUID, request: CheckInRequest
+) -> OwnAttendance:
+    """The new counts follow on the socket."""
+    return await attendance.check_in_with_code(
         session, actor=actor, meeting_id=meeting_id, code=request.code
     )
-    return await get_meeting_detail(session, settings, actor, meeting_id)
 
 
 @router.get("/meetings/{meeting_id}/attendance")

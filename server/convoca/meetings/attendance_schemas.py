@@ -65,3 +65,10 @@ class HeldProxy(ResponseModel):
     household: str | None
     status: ProxyStatus
     is_represented: bool = Field(description="Whether the proxy counts at this moment.")
+
+
+class OwnAttendance(ResponseModel):
+    participation: ParticipantResponse | None = Field(
+        description="The viewer's. Null after the end, or if the roster does not list them."
+    )
+    held_proxies: list[HeldProxy]

@@ -13,7 +13,7 @@ from convoca.meetings.agenda_queries import (
     list_pending_ballots_by_caster,
     load_agenda,
 )
-from convoca.meetings.attendance_schemas import HeldProxy
+from convoca.meetings.attendance_schemas import HeldProxy, OwnAttendance
 from convoca.meetings.participants import build_participant, get_member_name_tags
 from convoca.meetings.people import Person, find_person, list_givers
 from convoca.meetings.quorum import get_attendance_counts
@@ -47,6 +47,18 @@ async def list_held_proxies(
     ]
 
 
+async def get_own_attendance(
+    session: AsyncSession, actor: Actor, meeting: Meeting
+) -> OwnAttendance:
+    viewer = None if meeting.has_ended else await find_person(session, meeting, account_id=actor.id)
+    if viewer is None:
+        return OwnAttendance(participation=None, held_proxies=[])
+    return OwnAttendance(
+        participation=build_participant(viewer),
+        held_proxies=await list_held_proxies(session, meeting, viewer),
+    )
+
+
 async def get_meeting_detail(
     session: AsyncSession, settings: Settings, actor: Actor, meeting_id: UUID
 ) -> MeetingDetail:
@@ -62,7 +74,7 @@ async def get_meeting_detail(
     stored_agenda = await load_agenda(session, meeting)
     ballots = await list_pending_ballots_by_caster(session, stored_agenda, [actor.id])
     is_active = not meeting.has_ended
-    viewer = await find_person(session, meeting, account_id=actor.id) if is_active else None
+    own_attendance = await get_own_attendance(session, actor, meeting)
     counts = await get_attendance_counts(session, meeting)
     can_manage = actor.can_publish(meeting.community_id)
     return MeetingDetail(
@@ -87,8 +99,8 @@ async def get_meeting_detail(
         can_manage=can_manage,
         is_chair=meeting.chair_id == actor.id,
         check_in=build_check_in_code(settings, meeting) if can_manage and is_active else None,
-        participation=build_participant(viewer) if viewer else None,
-        held_proxies=await list_held_proxies(session, meeting, viewer) if viewer else [],
+        participation=own_attendance.participation,
+        held_proxies=own_attendance.held_proxies,
     )
 
 

@@ -5,13 +5,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_search_words
-from convoca.core.database import disable_cached_plans
+from convoca.authorization.filters import match_ids, match_search_words
 from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page, fetch_page
 from convoca.meetings.access import get_meeting_with_role
 from convoca.meetings.attendance_schemas import ParticipantResponse, ProxySummary
-from convoca.meetings.people import Person, select_people
+from convoca.meetings.people import Person, select_invitees, select_people
 from convoca.models.communities import Community, Role
 from convoca.models.meetings import Meeting, Participant
 from convoca.models.roster import RosterEntry
@@ -66,22 +65,31 @@ async def list_participants(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, query: VoterQuery
 ) -> Page[ParticipantResponse]:
     meeting = await get_meeting_with_role(session, actor, meeting_id, Role.ORGANIZER)
-    await disable_cached_plans(session)
-    people = select_people(meeting)
+    invitees, people = select_invitees(meeting), select_people(meeting)
     statement = (
-        select(Community.name, people)
-        .outerjoin_from(people, Community, Community.id == people.c.sub_community_id)
-        .where(match_search_words(people.c.search_text, query.query))
+        select(invitees.c.voter_id, Community.name)
+        .outerjoin_from(invitees, Community, Community.id == invitees.c.sub_community_id)
+        .where(match_search_words(invitees.c.search_text, query.query))
     )
     page = await fetch_page(
-        session, statement, query, sort_keys=[people.c.sort_key, people.c.voter_id]
+        session, statement, query, sort_keys=[invitees.c.sort_key, invitees.c.voter_id]
     )
-    rows = [(Person(*columns), sub_community_name) for sub_community_name, *columns in page.rows]
-    name_tags = await get_member_name_tags(session, meeting, [person for person, _ in rows])
+    sub_community_names = dict(page.rows)
+    # Only this page is joined with the participants, whose number the planner underestimates.
+    rows = await session.execute(
+        select(people)
+        .where(match_ids(people.c.voter_id, sub_community_names))
+        .order_by(people.c.sort_key, people.c.voter_id)
+    )
+    listed_people = [Person(*row) for row in rows]
+    name_tags = await get_member_name_tags(session, meeting, listed_people)
     items = [
         build_participant(person).model_copy(
-            update={"sub_community_name": name, "name_tag": name_tags.get(person.voter_id)}
+            update={
+                "sub_community_name": sub_community_names[person.voter_id],
+                "name_tag": name_tags.get(person.voter_id),
+            }
         )
-        for person, name in rows
+        for person in listed_people
     ]
     return Page(items=items, next_cursor=page.next_cursor)

@@ -15,6 +15,7 @@ from sqlalchemy import (
     Text,
     Uuid,
     and_,
+    bindparam,
     case,
     cast,
     false,
@@ -58,7 +59,9 @@ class Person(NamedTuple):
     # The holder's `participant_id`.
     holder_id: UUID | None
     holder_account_id: UUID | None
+    holder_entry_id: UUID | None
     holder_name: str | None
+    holder_household: str | None
     is_represented: bool
 
     @property
@@ -121,15 +124,20 @@ def select_entries(meeting_id: UUID, community_id: UUID, *, by_household: bool) 
     ).where(match_roster_scope(community_id))
 
 
-# Building this statement costs more than running it. It depends only on the arguments.
+# Building these statements costs more than running them. They depend only on the arguments.
 @lru_cache(maxsize=100)
-def build_people_subquery(meeting_id: UUID, community_id: UUID, electorate: Electorate) -> Subquery:
+def build_invitee_subquery(
+    meeting_id: UUID, community_id: UUID, electorate: Electorate
+) -> Subquery:
     if electorate is Electorate.MEMBERS:
-        source = select_members(community_id)
-    else:
-        by_household = electorate is Electorate.HOUSEHOLDS
-        source = select_entries(meeting_id, community_id, by_household=by_household)
-    person, holder, holder_participant = source.subquery(), source.subquery(), aliased(Participant)
+        return select_members(community_id).subquery()
+    by_household = electorate is Electorate.HOUSEHOLDS
+    return select_entries(meeting_id, community_id, by_household=by_household).subquery()
+
+
+@lru_cache(maxsize=100)
+def build_people_subquery(meeting_id: UUID, person: Subquery) -> Subquery:
+    holder, holder_participant = select(person).subquery(), aliased(Participant)
     has_holder = holder.c.voter_id.is_not(None)
     is_represented = and_(
         has_holder,
@@ -147,7 +155,9 @@ def build_people_subquery(meeting_id: UUID, community_id: UUID, electorate: Elec
             case((has_holder, Participant.proxy_status)).label("proxy_status"),
             Participant.holder_id,
             holder.c.account_id.label("holder_account_id"),
+            holder.c.roster_entry_id.label("holder_entry_id"),
             holder.c.display_name.label("holder_name"),
+            holder.c.household.label("holder_household"),
             is_represented.label("is_represented"),
         )
         .select_from(person)
@@ -161,13 +171,23 @@ def build_people_subquery(meeting_id: UUID, community_id: UUID, electorate: Elec
     )
 
 
+@lru_cache(maxsize=100)
+def select_matching_people(people: Subquery, *column_names: str) -> Selection:
+    return select(people).where(*(people.c[name] == bindparam(name) for name in column_names))
+
+
+def select_invitees(meeting: Meeting) -> Subquery:
+    """Select the members, or the roster's entries."""
+    return build_invitee_subquery(meeting.id, meeting.community_id, meeting.electorate)
+
+
 def select_people(meeting: Meeting) -> Subquery:
-    """Select the members, or the roster's entries, each with their presence and proxy."""
-    return build_people_subquery(meeting.id, meeting.community_id, meeting.electorate)
+    """Select the invitees, each with their presence and proxy."""
+    return build_people_subquery(meeting.id, select_invitees(meeting))
 
 
 async def list_people(session: AsyncSession, meeting: Meeting, **values: UUID) -> list[Person]:
-    rows = await session.execute(select(select_people(meeting)).filter_by(**values))
+    rows = await session.execute(select_matching_people(select_people(meeting), *values), values)
     return [Person(*row) for row in rows]
 
 

@@ -1,12 +1,12 @@
 from functools import lru_cache
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, and_, case, func, select
+from sqlalchemy import ColumnElement, Subquery, and_, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.core.database import disable_cached_plans
 from convoca.meetings.attendance_schemas import AttendanceCounts
-from convoca.meetings.people import select_people
-from convoca.models.meetings import Meeting
+from convoca.meetings.people import Selection, select_invitees, select_people
+from convoca.models.meetings import Meeting, Participant
 from convoca.polls.electorates import VoterSelection
 
 
@@ -28,29 +28,41 @@ def select_counted_voters(people: Subquery) -> VoterSelection:
     ).where(match_attendees(people), people.c.is_voter)
 
 
-# This caches the statement, never its result: every check-in runs it, and building it costs more.
-# `people` is compared by identity, and `select_people` reuses one per meeting and electorate.
+# This caches the statement, never its result. The subqueries are compared by identity.
 @lru_cache(maxsize=100)
-def select_attendance_counts(people: Subquery) -> Select[int, int, int, int]:
-    voters = select_counted_voters(people).subquery()
-    eligible_count = select(func.count()).select_from(people).where(people.c.is_voter)
-    return select(
-        func.count().label("voter_count"),
-        func.count().filter(voters.c.has_proxy).label("proxy_count"),
-        func.count().filter(voters.c.caster_id.is_(None)).label("without_account_count"),
-        eligible_count.scalar_subquery().label("eligible_count"),
-    ).select_from(voters)
+def select_attendance_counts(meeting_id: UUID, invitees: Subquery, people: Subquery) -> Selection:
+    # Check-ins outrun the table's statistics, and a join planned for no participants is quadratic.
+    # A subquery in a FILTER clause never becomes a join: PostgreSQL hashes it once.
+    is_present = invitees.c.voter_id.in_(
+        select(Participant.voter_id).filter_by(meeting_id=meeting_id, is_present=True)
+    )
+    has_no_account = invitees.c.account_id.is_(None)
+    voter_counts = select(
+        func.count().label("eligible_count"),
+        func.count().filter(is_present).label("present_count"),
+        func.count().filter(has_no_account, is_present).label("present_without_account_count"),
+    ).where(invitees.c.is_voter)
+    proxy_counts = select(
+        func.count().label("proxy_count"),
+        func.count()
+        .filter(people.c.holder_account_id.is_(None))
+        .label("proxy_without_account_count"),
+    ).where(people.c.is_represented)
+    return select(voter_counts.subquery().join(proxy_counts.subquery(), true()))
 
 
 async def count_current_attendance(session: AsyncSession, meeting: Meeting) -> AttendanceCounts:
-    await disable_cached_plans(session)
-    counts = (await session.execute(select_attendance_counts(select_people(meeting)))).one()
+    statement = select_attendance_counts(
+        meeting.id, select_invitees(meeting), select_people(meeting)
+    )
+    counts = (await session.execute(statement)).one()
     return AttendanceCounts(
-        present_count=counts.voter_count - counts.proxy_count,
+        present_count=counts.present_count,
         proxy_count=counts.proxy_count,
         eligible_count=counts.eligible_count,
-        quorum_reached=meeting.reaches_quorum(counts.voter_count),
-        without_account_count=counts.without_account_count,
+        quorum_reached=meeting.reaches_quorum(counts.present_count + counts.proxy_count),
+        without_account_count=counts.present_without_account_count
+        + counts.proxy_without_account_count,
     )
 
 

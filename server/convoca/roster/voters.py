@@ -1,17 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select, update
+from sqlalchemy import ColumnElement, Select, and_, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from convoca.authorization.filters import select_subtree_ids
+from convoca.authorization.filters import select_root_id, select_subtree_ids
 from convoca.models.roster import RosterEntry
 
 
 def match_roster_scope(community_id: UUID) -> ColumnElement[bool]:
     """Match a root community's whole roster, or the entries in and below a sub-community."""
-    return (RosterEntry.community_id == community_id) | RosterEntry.sub_community_id.in_(
-        select_subtree_ids(community_id)
+    is_in_subtree = RosterEntry.sub_community_id.in_(select_subtree_ids(community_id))
+    # The second condition implies the first, but only the first can use an index.
+    return and_(
+        RosterEntry.community_id == select_root_id(community_id),
+        (RosterEntry.community_id == community_id) | is_in_subtree,
     )
 
 

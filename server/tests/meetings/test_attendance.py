@@ -17,7 +17,16 @@ async def test_code_is_accepted_as_people_type_it(meeting, ana):
 
     body = (await send_code(meeting, ana, typed_code)).json()
 
-    assert (body["participation"]["isPresent"], body["presentCount"]) == (True, 1)
+    assert body["participation"]["isPresent"] is True
+    assert await meeting.get_counts() == (1, 0)
+
+
+async def test_check_in_returns_the_proxies_that_now_count(meeting, ana, ruth):
+    await meeting.send_proxy(ruth, ana)
+
+    [proxy] = (await send_code(meeting, ana, meeting.code)).json()["heldProxies"]
+
+    assert (proxy["displayName"], proxy["isRepresented"]) == ("Ruth", True)
 
 
 async def test_member_does_not_get_the_code(meeting, ana):
