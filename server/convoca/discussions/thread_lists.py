@@ -29,6 +29,14 @@ from convoca.models.discussions import Post, Thread
 from convoca.models.users import Language, User
 from convoca.users.blocks import match_blocked_user
 
+UNREAD_POSTS = (
+    select(func.count().label("unread_count"), func.max(Post.number).label("last_number"))
+    .where(IS_UNREAD_POST)
+    .correlate_except(Post)
+    .lateral()
+)
+IS_LAST_UNREAD_POST = (Post.thread_id == Thread.id) & (Post.number == UNREAD_POSTS.c.last_number)
+
 
 def select_summaries(
     user_id: IdExpression, language: Language | None, post_condition: ColumnElement[bool]
@@ -42,15 +50,15 @@ def select_summaries(
         .limit(1)
         .lateral()
     )
-    unread_count = select(func.count(Post.id)).where(IS_UNREAD_POST).correlate_except(Post)
     is_blocked = match_blocked_user(latest_post.c.author_id, blocker_id=Membership.user_id)
     excerpt = func.left(render_mentions(latest_post.c.body, language), EXCERPT_LENGTH)
     author_name = select(User.display_name).where(User.id == latest_post.c.author_id)
     return (
         select_threads_with_marker(user_id)
+        .join_from(Thread, UNREAD_POSTS, true())
         .join_from(Thread, latest_post, true())
         .add_columns(
-            unread_count.label("unread_count"),
+            UNREAD_POSTS.c.unread_count,
             case((~is_blocked, excerpt)).label("excerpt"),
             author_name.label("author_name"),
         )
@@ -96,7 +104,7 @@ def select_unread_summaries(
     language: Language | None, limit: int
 ) -> Select[Thread, int, str, str | None]:
     return (
-        select_summaries(VIEWER_ID_PARAMETER, language, IS_UNREAD_POST)
+        select_summaries(VIEWER_ID_PARAMETER, language, IS_LAST_UNREAD_POST)
         .where(
             match_ids(Thread.community_id, COMMUNITY_IDS_PARAMETER),
             Thread.last_activity_at > bindparam("since"),

@@ -1,14 +1,18 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Integer,
     Select,
     SQLColumnExpression,
     and_,
+    bindparam,
     case,
     func,
+    literal,
     select,
     type_coerce,
 )
@@ -16,13 +20,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, defer
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
+    VIEWER_ID_PARAMETER,
+    IdExpression,
+    IdsExpression,
+    match_ids,
+)
 from convoca.authorization.permissions import require_membership
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, fetch_page
 from convoca.events.schemas import LAST_UTC_OFFSET_MINUTES, EventListQuery, EventSummary
+from convoca.models.base import inline_integer
 from convoca.models.events import Event, EventStatus, Rsvp, RsvpAnswer
+
+OffsetExpression = int | ColumnElement[int]
 
 UPCOMING_PERIOD = timedelta(days=7)
 OTHER_RSVP = aliased(Rsvp)
@@ -55,14 +68,16 @@ NO_RSVP = RsvpState(answer=None)
 
 
 def build_viewer_time(
-    column: SQLColumnExpression[datetime], utc_offset_minutes: int
+    column: SQLColumnExpression[datetime], utc_offset_minutes: OffsetExpression
 ) -> ColumnElement[datetime]:
     """Return `column`, with an all-day event's midnight UTC moved to the viewer's midnight."""
-    offset = case((Event.all_day, timedelta(minutes=utc_offset_minutes)), else_=timedelta())
+    offset = literal(timedelta(minutes=1)) * case((Event.all_day, utc_offset_minutes), else_=0)
     return type_coerce(column - offset, Event.starts_at.type)
 
 
-def match_ending_after(time: datetime, utc_offset_minutes: int) -> ColumnElement[bool]:
+def match_ending_after(
+    time: datetime | ColumnElement[datetime], utc_offset_minutes: OffsetExpression
+) -> ColumnElement[bool]:
     # The second condition implies the first, but only the first can use an index.
     return and_(
         Event.ends_at > time - timedelta(days=1),
@@ -70,14 +85,16 @@ def match_ending_after(time: datetime, utc_offset_minutes: int) -> ColumnElement
     )
 
 
-def select_events_with_rsvp(*, actor_id: UUID) -> Select[Event, RsvpAnswer, int, int | None]:
+def select_events_with_rsvp(
+    *, actor_id: IdExpression
+) -> Select[Event, RsvpAnswer, int, int | None]:
     guest_count = func.coalesce(Rsvp.guest_count, 0).label("my_guest_count")
     return select(Event, Rsvp.answer, guest_count, WAITLIST_POSITION).outerjoin_from(
         Event, Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.user_id == actor_id)
     )
 
 
-def select_summaries(*, actor_id: UUID) -> Select[Event, RsvpAnswer, int, int | None]:
+def select_summaries(*, actor_id: IdExpression) -> Select[Event, RsvpAnswer, int, int | None]:
     return select_events_with_rsvp(actor_id=actor_id).options(
         defer(Event.description), defer(Event.reply_count), defer(Event.tasks)
     )
@@ -149,17 +166,29 @@ async def list_events(
 
 
 def match_upcoming_events(
-    community_ids: list[UUID], utc_offset_minutes: int
+    community_ids: IdsExpression, utc_offset_minutes: OffsetExpression
 ) -> ColumnElement[bool]:
     """For a query that starts from `select_events_with_rsvp`."""
     viewer_start = build_viewer_time(Event.starts_at, utc_offset_minutes)
-    now = get_current_time()
+    now = bindparam("now", callable_=get_current_time, type_=Event.starts_at.type)
     return and_(
         match_ids(Event.community_id, community_ids),
         Event.status == EventStatus.SCHEDULED,
         match_ending_after(now, utc_offset_minutes),
         viewer_start < now + UPCOMING_PERIOD,
         Rsvp.answer.is_distinct_from(RsvpAnswer.NO),
+    )
+
+
+# Prebuilt, because building it takes half a unit of the dashboard's budget.
+@cache
+def select_upcoming_events(limit: int) -> Select[Event, RsvpAnswer, int, int | None]:
+    utc_offset_minutes = bindparam("utc_offset_minutes", type_=Integer)
+    return (
+        select_summaries(actor_id=VIEWER_ID_PARAMETER)
+        .where(match_upcoming_events(COMMUNITY_IDS_PARAMETER, utc_offset_minutes))
+        .order_by(build_viewer_time(Event.starts_at, utc_offset_minutes))
+        .limit(inline_integer(limit))
     )
 
 
@@ -171,10 +200,10 @@ async def list_upcoming_events(
     utc_offset_minutes: int,
     limit: int,
 ) -> list[EventSummary]:
-    rows = await session.execute(
-        select_summaries(actor_id=actor.id)
-        .where(match_upcoming_events(community_ids, utc_offset_minutes))
-        .order_by(build_viewer_time(Event.starts_at, utc_offset_minutes))
-        .limit(limit)
-    )
+    parameters = {
+        "viewer_id": actor.id,
+        "community_ids": community_ids,
+        "utc_offset_minutes": utc_offset_minutes,
+    }
+    rows = await session.execute(select_upcoming_events(limit), parameters)
     return [build_summary(actor, *row) for row in rows]
