@@ -85,7 +85,7 @@ async def start_memberships(
         Membership.community_id == community.id, Membership.user_id == User.id, Membership.is_hidden
     )
     users = await session.execute(
-        select(User.id, User.display_name, was_hidden.label("was_hidden")).where(
+        select(User.id, User.display_name, User.locale, was_hidden.label("was_hidden")).where(
             match_ids(User.id, user_ids), ~exists().where(match_membership(User.id, community.id))
         )
     )
@@ -95,6 +95,7 @@ async def start_memberships(
             user_id=user.id,
             role=role,
             search_name=normalize_search_text(user.display_name or ""),
+            locale=user.locale,
             is_hidden=user.was_hidden,
         )
         for user in users

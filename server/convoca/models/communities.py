@@ -88,6 +88,7 @@ class Membership(Base):
         ),
         Index(None, "community_id", "search_name", "user_id"),
         Index(None, "community_id", "role"),
+        Index(None, "community_id", "ended_at", "locale"),
     )
 
     id: Mapped[PrimaryKey]
@@ -96,6 +97,8 @@ class Membership(Base):
     role: Mapped[Role] = mapped_column(default=Role.MEMBER)
     # The user's normalized display name, copied here so that one index sorts a directory.
     search_name: Mapped[str]
+    # The user's, copied here so that one index counts the members' languages.
+    locale: Mapped[Language] = mapped_column(default=Language.EN)
     is_hidden: Mapped[bool] = mapped_column(default=False)
     joined_at: Mapped[CreationTime]
     ended_at: Mapped[datetime | None]

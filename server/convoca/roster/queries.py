@@ -1,17 +1,21 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership, match_search_words
+from convoca.authorization.filters import (
+    match_membership,
+    match_search_words,
+    select_former_member_ids,
+)
 from convoca.authorization.permissions import require_membership, require_role
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.pagination import Page, fetch_page
-from convoca.models.communities import Membership, Role
+from convoca.models.communities import Role
 from convoca.models.roster import RosterEntry
 from convoca.models.users import User
 from convoca.roster.access import get_roster_community
@@ -25,16 +29,18 @@ from convoca.roster.schemas import (
 )
 
 INVITATION_INTERVAL = timedelta(days=7)
-LINKED_MEMBERSHIP = and_(
-    Membership.user_id == RosterEntry.user_id,
-    Membership.community_id == RosterEntry.community_id,
-    Membership.ended_at.is_(None),
-)
-FILTER_CONDITIONS: dict[RosterFilter, ColumnElement[bool]] = {
-    RosterFilter.ALL: true(),
-    RosterFilter.NOT_IN_APP: ~exists().where(LINKED_MEMBERSHIP),
-    RosterFilter.NO_HOUSEHOLD: RosterEntry.household_id.is_(None),
-}
+
+
+def match_filter(community_id: UUID, roster_filter: RosterFilter) -> ColumnElement[bool]:
+    match roster_filter:
+        case RosterFilter.ALL:
+            return true()
+        case RosterFilter.NOT_IN_APP:
+            # Only a member can be linked, and there are far fewer former members than current ones.
+            has_left = RosterEntry.user_id.in_(select_former_member_ids(community_id))
+            return RosterEntry.user_id.is_(None) | has_left
+        case RosterFilter.NO_HOUSEHOLD:
+            return RosterEntry.household_id.is_(None)
 
 
 def match_invitable_entries() -> ColumnElement[bool]:
@@ -86,7 +92,7 @@ async def list_entries(
     await get_roster_community(session, actor, community_id)
     statement = select_entry_views().where(
         RosterEntry.community_id == community_id,
-        FILTER_CONDITIONS[query.filter],
+        match_filter(community_id, query.filter),
         match_search_words(RosterEntry.search_text, query.query),
     )
     result = await fetch_page(
@@ -108,15 +114,14 @@ async def get_entry(session: AsyncSession, *, actor: Actor, entry_id: UUID) -> R
 
 async def get_summary(session: AsyncSession, *, actor: Actor, community_id: UUID) -> RosterSummary:
     await get_roster_community(session, actor, community_id)
+    is_not_in_app = match_filter(community_id, RosterFilter.NOT_IN_APP)
     counts = await session.execute(
         select(
             func.count().label("entry_count"),
             func.count(RosterEntry.household_id.distinct()).label("household_count"),
-            func.count().filter(Membership.user_id.is_(None)).label("not_in_app_count"),
+            func.count().filter(is_not_in_app).label("not_in_app_count"),
             func.count().filter(match_invitable_entries()).label("invitable_count"),
-        )
-        .outerjoin_from(RosterEntry, Membership, LINKED_MEMBERSHIP)
-        .where(RosterEntry.community_id == community_id)
+        ).where(RosterEntry.community_id == community_id)
     )
     return RosterSummary.model_validate(counts.one())
 

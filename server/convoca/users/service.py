@@ -10,7 +10,7 @@ from convoca.core.text import normalize_search_text
 from convoca.images.ownership import replace_image
 from convoca.models.communities import Membership
 from convoca.models.images import ImageUsage
-from convoca.models.users import User
+from convoca.models.users import Language, User
 from convoca.realtime.publisher import publish_event, publish_members_change
 from convoca.realtime.schemas import RealtimeEventType
 from convoca.users.display_names import require_unreserved_name
@@ -32,6 +32,11 @@ async def set_display_name(session: AsyncSession, user: User, display_name: str 
         .values(search_name=normalize_search_text(display_name or ""))
     )
     await publish_directory_changes(session, user)
+
+
+async def set_locale(session: AsyncSession, user: User, locale: Language) -> None:
+    user.locale = locale
+    await session.execute(update(Membership).filter_by(user_id=user.id).values(locale=locale))
 
 
 async def set_photo(session: AsyncSession, user: User, image_id: UUID | None) -> None:
@@ -63,7 +68,7 @@ async def update_photo(session: AsyncSession, *, user: User, image_id: UUID | No
 async def update_profile(session: AsyncSession, *, user: User, request: ProfileUpdate) -> None:
     await lock_profile(session, user)
     if request.locale is not None:
-        user.locale = request.locale
+        await set_locale(session, user, request.locale)
     if request.display_name is not None:
         require_unreserved_name(request.display_name)
         await set_display_name(session, user, request.display_name)
