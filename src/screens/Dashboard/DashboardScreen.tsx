@@ -14,12 +14,11 @@ import { isEmptinessConfirmed, QueryFallback } from '../../components/states/Que
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
-import { useOfflineClock } from '../../hooks/useOfflineClock';
-import { getLocalEnd } from '../../utils/events';
 import { CommunitySwitcher } from './CommunitySwitcher';
 import { DashboardEmptyState } from './DashboardEmptyState';
 import { DashboardSections } from './DashboardSections';
 import { SetupChecklists } from './SetupChecklists';
+import { useCurrentItems } from './useCurrentItems';
 import { useValueWhileFocused } from './useValueWhileFocused';
 
 function hasItems(dashboard: Dashboard): boolean {
@@ -36,16 +35,13 @@ export function DashboardScreen() {
   const [selectedId, setSelectedId] = useState<string>();
   const community = useCommunity(selectedId);
   const query = useGetDashboardQuery({ communityId: community?.id });
-  const shownData = useValueWhileFocused(query.currentData);
-  const { hasPassedOffline } = useOfflineClock();
-  const dashboard = shownData && {
-    ...shownData,
-    polls: shownData.polls.filter(({ closesAt }) => !hasPassedOffline(closesAt)),
-    events: shownData.events.filter((event) => !hasPassedOffline(getLocalEnd(event))),
-  };
+  const dashboard = useValueWhileFocused(query.currentData);
+  const currentItems = useCurrentItems(dashboard);
 
   function renderContent() {
-    if (dashboard && hasItems(dashboard)) return <DashboardSections dashboard={dashboard} />;
+    if (dashboard && hasItems({ ...dashboard, ...currentItems })) {
+      return <DashboardSections dashboard={dashboard} />;
+    }
     if (!isEmptinessConfirmed(query)) return <QueryFallback query={query} skeleton="cards" />;
     return <DashboardEmptyState selectedCommunity={community} />;
   }

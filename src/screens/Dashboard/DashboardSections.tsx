@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnnouncementSummary, Dashboard } from '../../api/schema';
 import { MeetingCard } from '../../components/content/MeetingCard';
@@ -17,6 +17,7 @@ import {
 } from './DashboardItems';
 import { EarlierAnnouncements } from './EarlierAnnouncements';
 import { ReviewRow } from './ReviewRow';
+import { useCurrentItems } from './useCurrentItems';
 
 function Section({ title, children }: { title: string; children: ReactElement[] }) {
   if (children.length === 0) return null;
@@ -46,8 +47,14 @@ function listActivityRows({ files, threads }: Dashboard): ReactElement[] {
   return rows.sort((first, second) => dayjs(second.time).diff(first.time)).map(({ row }) => row);
 }
 
-export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
+/** Memoized, because Home renders twice when it loses focus, and can have over 100 rows. */
+export const DashboardSections = memo(function DashboardSections({
+  dashboard,
+}: {
+  dashboard: Dashboard;
+}) {
   const { t } = useTranslation();
+  const { polls, events } = useCurrentItems(dashboard);
   const isEarlier = ({ id }: AnnouncementSummary) => dashboard.earlierAnnouncementIds.includes(id);
   const newAnnouncements = dashboard.announcements.filter((item) => !isEarlier(item));
   const pinnedAnnouncements = newAnnouncements.filter(({ requiresAck }) => requiresAck);
@@ -55,7 +62,7 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
   const taskCount =
     dashboard.reviews.length +
     pinnedAnnouncements.length +
-    dashboard.polls.length +
+    polls.length +
     dashboard.earlierAnnouncementCount +
     dashboard.unlistedTaskCount;
 
@@ -80,7 +87,7 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
         </AnimatedItem>
       ))}
       <Section title={t('dashboard.polls')}>
-        {dashboard.polls.map((poll) => (
+        {polls.map((poll) => (
           <PendingPollRow key={poll.id} poll={poll} />
         ))}
       </Section>
@@ -94,11 +101,11 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
         totalCount={dashboard.earlierAnnouncementCount}
       />
       <Section title={t('dashboard.events')}>
-        {dashboard.events.map((event) => (
+        {events.map((event) => (
           <UpcomingEventRow key={event.id} event={event} />
         ))}
       </Section>
       <Section title={t('dashboard.activity')}>{listActivityRows(dashboard)}</Section>
     </>
   );
-}
+});
