@@ -19,13 +19,17 @@ MAX_SORT_LABEL_LENGTH = 200
 # So small that countless names share each checksum, and none can be recovered from it.
 CHECKSUM_MODULUS = 2**14
 LAST_CODE_POINT = "\U0010ffff"
+# A leading hyphen stays, because "-1" is a basement.
+HOUSEHOLD_PUNCTUATION = re.compile(r"[#.]|(?<=\w)[-‐–](?=\w)")
 # A space between two digits separates two numbers: "1 12" is not "11 2".
 NON_SEPARATING_SPACE = re.compile(r"(?<![0-9]) | (?![0-9])")
 
 
 def build_household_key(label: str) -> str:
-    """Return a key that is equal for "4B" and "4 b", but differs for "007" and "7"."""
-    return NON_SEPARATING_SPACE.sub("", convert_digits_to_ascii(build_comparison_key(label)))
+    """Return a key that is equal for "4B", "4 b" and "#4-B", but differs for "007" and "7"."""
+    text = convert_digits_to_ascii(build_comparison_key(label))
+    words = HOUSEHOLD_PUNCTUATION.sub(" ", text).split()
+    return NON_SEPARATING_SPACE.sub("", " ".join(words))
 
 
 def build_household_id(scope_id: UUID, label: str | None) -> UUID | None:

@@ -15,6 +15,26 @@ async def test_first_voting_entry_votes_for_its_household(roster):
     assert await roster.list_voter_names() == ["Ana"]
 
 
+@pytest.mark.parametrize(
+    ("first_label", "second_label", "expected_voters"),
+    [
+        ("4B", "4-B", ["Ana"]),
+        ("4B", "#4b.", ["Ana"]),
+        ("1 12", "1-12", ["Ana"]),
+        ("1-12", "11-2", ["Ana", "Jorge"]),
+        ("1.2", "12", ["Ana", "Jorge"]),
+        ("A, -1", "A, 1", ["Ana", "Jorge"]),
+    ],
+)
+async def test_punctuation_splits_a_household_only_if_it_changes_a_number(
+    roster, first_label, second_label, expected_voters
+):
+    await roster.create_entry("Ana", household=first_label)
+    await roster.create_entry("Jorge", household=second_label)
+
+    assert sorted(await roster.list_voter_names()) == expected_voters
+
+
 async def test_concurrent_entries_leave_one_voter(roster):
     await asyncio.gather(*(roster.create_entry(name, household="4B") for name in "ABC"))
 

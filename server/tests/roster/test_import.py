@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import select
 
 from convoca.models.roster import RosterEntry
@@ -146,3 +147,10 @@ async def test_new_sub_community_does_not_split_an_imported_household(factory, c
         ("Ana", "A, 4"),
         ("Jorge", "A, 4"),
     ]
+
+
+@pytest.mark.parametrize("unit", ["#REF!", "#DIV/0!", "#¿NOMBRE?", "#ЗНАЧ!", "###", "NaN", "NULL"])
+async def test_spreadsheet_error_is_no_household(roster, unit):
+    preview = await roster.preview_file(f"First name,Last name,Unit\nNan,Null,{unit}")
+
+    assert pick_fields(preview["entries"], "displayName", "household") == [("Nan Null", None)]

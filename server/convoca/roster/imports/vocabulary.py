@@ -16,8 +16,10 @@ WORD = re.compile(r"[^\W_]+")
 # Makes "Unit No." and "N° d'appartement" equal to "Unit" and "Appartement".
 HEADER_STOP_WORDS = {"number", "num", "no", "nr", "n", "numero", "de", "del", "du", "d"}
 HEADER_STOP_WORDS |= {"номер", "رقم"}
-# What people type for "none". As a unit, it would make one household of strangers.
-PLACEHOLDER = re.compile(r"[-–—.?]+|#?n/[ad]|none|ninguno|aucun|нет данных|لا يوجد", re.IGNORECASE)
+# What people and programs write for "none". As a unit, it would make one household of strangers.
+PLACEHOLDER = re.compile(
+    r"[-–—.?#]+|#[\w/¡¿]+[!?]|NaN|NULL|(?i:#?n/[ad]|#н/д|none|ninguno|aucun|нет данных|لا يوجد)"
+)
 
 
 def list_terms(language: Language, key: str) -> list[str]:
