@@ -14,6 +14,7 @@ from convoca.polls.kinds.definition import Cell
 from convoca.polls.kinds.registry import Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
 from convoca.polls.options import OptionContent
+from convoca.users.display_names import get_name_tags
 
 
 def build_header(poll: Poll) -> Sequence[Cell]:
@@ -26,9 +27,9 @@ def build_header(poll: Poll) -> Sequence[Cell]:
     return ["voter", *columns]
 
 
-def format_voter(caster_name: str | None, *, is_proxy: bool) -> str:
-    name = caster_name or ""
-    return f"{name} (proxy)".lstrip() if is_proxy else name
+def format_voter(caster_name: str | None, name_tag: str | None, *, is_proxy: bool) -> str:
+    parts = [caster_name, name_tag and f"#{name_tag}", "(proxy)" if is_proxy else None]
+    return " ".join(filter(None, parts))
 
 
 def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:
@@ -46,18 +47,25 @@ async def render_ballot_csv(session: AsyncSession, *, poll: Poll) -> str:
     require_status(poll, PollStatus.CLOSED)
 
     hidden_texts = await list_hidden_texts(session, poll)
-    ballots = await session.execute(
-        select(Ballot.answer, User.display_name, IS_PROXY_BALLOT)
+    result = await session.execute(
+        select(Ballot.answer, Ballot.caster_id, User.display_name, IS_PROXY_BALLOT)
         .outerjoin_from(Ballot, User)
         .where(Ballot.poll_id == poll.id)
     )
+    ballots = result.all()
+    caster_names = {
+        ballot.caster_id: ballot.display_name for ballot in ballots if ballot.display_name
+    }
+    name_tags = await get_name_tags(session, poll.community_id, caster_names)
     rows = [
         build_row(
             poll,
-            parse_and_redact_answer(answer, hidden_texts),
-            format_voter(caster_name, is_proxy=is_proxy),
+            parse_and_redact_answer(ballot.answer, hidden_texts),
+            format_voter(
+                ballot.display_name, name_tags.get(ballot.caster_id), is_proxy=ballot.is_proxy
+            ),
         )
-        for answer, caster_name, is_proxy in ballots
+        for ballot in ballots
     ]
     rows.sort(key=lambda row: [str(cell) for cell in row])
     return render_csv([build_header(poll), *rows])

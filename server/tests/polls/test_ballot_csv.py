@@ -43,6 +43,20 @@ async def test_member_who_did_not_vote_gets_the_named_ballots(create_closed_poll
     assert rows == [["voter", "answer"], ["Member 0", "yes"], ["Member 1", "no"]]
 
 
+async def test_namesakes_have_the_tags_of_the_named_votes(factory, community, create_poll):
+    namesakes = [await factory.create_member(community, name="Ana") for _ in range(2)]
+    poll = await create_poll("yes_no")
+    await poll.cast_ballot(namesakes[0], choice="yes")
+    await poll.cast_ballot(namesakes[1], choice="no")
+    await poll.end_poll()
+    votes = (await poll.get_json("/votes"))["items"]
+    tags = {vote["answer"]["choice"]: vote["voter"]["nameTag"] for vote in votes}
+
+    _, *rows = await poll.get_csv_rows()
+
+    assert dict(rows) == {f"Ana #{tags['yes']}": "yes", f"Ana #{tags['no']}": "no"}
+
+
 async def test_named_feedback_includes_the_comments(create_closed_poll):
     poll = await create_closed_poll(
         "feature_feedback", [VALID_ANSWERS["feature_feedback"]], labels="AB"
