@@ -79,23 +79,6 @@ export function findTranslation(values: TranslationValues, language: Language) {
   return listFilledEntries(draft).length > 0 ? draft : null;
 }
 
-/** `newKeys` maps old keys to new ones. A renamed text replaces one that has its new key. */
-export function renameTextKeys(
-  values: TranslationValues,
-  newKeys: Map<string, string>,
-): TranslationValues {
-  return mapLanguagesToFields((language) => {
-    const draft = values[getTranslationName(language)];
-    const texts: TextsByKey = {};
-    for (const [key, text] of Object.entries(draft?.texts ?? {})) {
-      const newKey = newKeys.get(key);
-      if (newKey) texts[newKey] = text;
-      else texts[key] ??= text;
-    }
-    return draft && { ...draft, texts };
-  });
-}
-
 export function findTranslationError(
   field: TranslatedField,
   fields: TranslatedField[],

@@ -10,6 +10,7 @@ from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.schemas import PollTerms
 
 VERSION_2_CONFIG_FIELDS = {"seat_count", "threshold_base"}
+VERSION_2_OPTION_FIELDS = {"description", "translation_key"}
 
 
 def restore_omitted_config(poll: Poll, terms: PollTerms) -> None:
@@ -20,15 +21,17 @@ def restore_omitted_config(poll: Poll, terms: PollTerms) -> None:
     terms.config = terms.config.model_copy(update=stored_values)
 
 
-def restore_omitted_descriptions(poll: Poll, terms: PollTerms) -> None:
+def restore_omitted_option_fields(poll: Poll, terms: PollTerms) -> None:
     # An index would give a candidate another's statement after an option is removed or replaced.
-    descriptions = {
-        build_comparison_key(option.label): option.description
+    stored_options = {
+        build_comparison_key(option.label): option
         for option in OPTIONS_ADAPTER.validate_python(poll.options)
+        if option.label
     }
     for option in terms.options:
-        if option.label and "description" not in option.model_fields_set:
-            option.description = descriptions.get(build_comparison_key(option.label), "")
+        if stored_option := stored_options.get(build_comparison_key(option.label)):
+            for name in VERSION_2_OPTION_FIELDS - option.model_fields_set:
+                setattr(option, name, getattr(stored_option, name))
 
 
 def require_valid_terms(terms: PollTerms) -> None:
@@ -47,5 +50,5 @@ def restore_omitted_terms(poll: Poll, terms: PollTerms) -> None:
         terms.paper_ballots = terms.anonymous = True
         terms.live_results = False
     restore_omitted_config(poll, terms)
-    restore_omitted_descriptions(poll, terms)
+    restore_omitted_option_fields(poll, terms)
     require_valid_terms(terms)

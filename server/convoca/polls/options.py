@@ -3,6 +3,7 @@ from typing import Self
 
 from pydantic import Field, TypeAdapter, model_validator
 
+from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.core.schemas import (
     CalendarDate,
     Instant,
@@ -11,6 +12,7 @@ from convoca.core.schemas import (
     ResponseModel,
     SingleLine,
 )
+from convoca.core.text import build_comparison_key
 
 MIN_OPTION_COUNT = 2
 MAX_OPTION_COUNT = 30
@@ -21,6 +23,11 @@ class OptionContent(RequestModel):
 
     label: SingleLine = Field(default="", max_length=120)
     description: MultiLine = Field(default_factory=str, max_length=1000)
+    translation_key: str = Field(
+        default_factory=str,
+        max_length=120,
+        description="Chosen by the client, to identify the option after an edit changes its id.",
+    )
     date: CalendarDate | None = None
     starts_at: Instant | None = None
     ends_at: Instant | None = None
@@ -48,9 +55,18 @@ class PollOption(ResponseModel):
     id: str
     label: str = ""
     description: str = Field(default_factory=str)
+    translation_key: str = Field(default_factory=str)
     date: datetime.date | None = None
     starts_at: datetime.datetime | None = None
     ends_at: datetime.datetime | None = None
 
 
 OPTIONS_ADAPTER = TypeAdapter(list[PollOption])
+
+
+def require_distinct_options(options: list[OptionContent]) -> None:
+    labels = [build_comparison_key(option.format_label()) for option in options]
+    if "" in labels or len(set(labels)) < len(labels):
+        raise InvalidInputError(
+            ErrorCode.INVALID_INPUT, "body.options: must be distinct and not empty"
+        )

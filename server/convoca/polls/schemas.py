@@ -10,7 +10,6 @@ from convoca.authorization.versions import VersionedRequest
 from convoca.core.formatted_text import TextFormat
 from convoca.core.pagination import Page, PageRequest
 from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel
-from convoca.core.text import build_comparison_key
 from convoca.models.polls import PollKind, PollStatus
 from convoca.models.users import Language
 from convoca.models.voters import Electorate
@@ -78,9 +77,6 @@ class PollTerms(RequestModel):
 
     @model_validator(mode="after")
     def check_options(self) -> Self:
-        labels = [build_comparison_key(option.format_label()) for option in self.options]
-        if "" in labels or len(set(labels)) < len(labels):
-            raise ValueError("options must be distinct and not empty")
         definition = get_kind_definition(self.kind)
         definition.check_options(self.options, self.config)
         self.options = definition.sort_options(self.options)

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from secrets import token_urlsafe
 from typing import NamedTuple
 from uuid import UUID
@@ -33,7 +34,7 @@ from convoca.polls.meeting_terms import (
     require_unrecorded_wording,
 )
 from convoca.polls.omitted_terms import restore_omitted_terms
-from convoca.polls.options import OptionContent
+from convoca.polls.options import OptionContent, require_distinct_options
 from convoca.polls.reminders import choose_reminder_time
 from convoca.polls.schemas import PollContent, PollCreate, PollTerms, PollUpdate
 from convoca.polls.translations import (
@@ -53,13 +54,18 @@ class AgendaLink(NamedTuple):
     motion_id: UUID | None
 
 
+def list_option_wordings(options: Iterable[OptionContent]) -> list[dict[str, object]]:
+    return [option.model_dump(exclude={"translation_key"}) for option in options]
+
+
 def has_same_terms(poll: Poll, terms: PollTerms) -> bool:
-    # Not validated as PollTerms, because a stored poll can predate one of its rules.
-    stored_terms = {name: getattr(poll, name) for name in PollTerms.model_fields} | {
-        "options": [OptionContent.model_validate(option) for option in poll.options],
-        "config": CONFIG_ADAPTER.validate_python(poll.config),
-    }
-    return all(getattr(terms, name) == value for name, value in stored_terms.items())
+    stored_options = map(OptionContent.model_validate, poll.options)
+    other_names = PollTerms.model_fields.keys() - {"options", "config"}
+    return (
+        list_option_wordings(terms.options) == list_option_wordings(stored_options)
+        and terms.config == CONFIG_ADAPTER.validate_python(poll.config)
+        and all(getattr(terms, name) == getattr(poll, name) for name in other_names)
+    )
 
 
 def require_same_voting_rights(poll: Poll, terms: PollTerms) -> None:
@@ -72,6 +78,8 @@ def require_same_voting_rights(poll: Poll, terms: PollTerms) -> None:
 
 
 def apply_terms(poll: Poll, terms: PollTerms) -> None:
+    # Not a validator of the request, which also repeats the options that a ballot has locked.
+    require_distinct_options(terms.options)
     poll.kind = terms.kind
     poll.question = terms.question
     poll.options = [

@@ -150,3 +150,31 @@ async def test_edit_without_a_format_keeps_a_plain_text_plain(factory, community
     detail = await factory.send_request("PUT", f"/polls/{poll['id']}", organizer, json=body)
 
     assert detail["textFormat"] == "plain"
+
+
+async def test_reworded_option_has_its_translation_key_in_every_language(
+    factory, spanish_reader, poll, edit_poll
+):
+    await edit_poll(
+        options=[{"label": "New roof", "translationKey": "first"}, {"label": "Wi-Fi"}],
+        translations={"es": {**SPANISH, "matchesOriginal": True}},
+    )
+
+    detail = await factory.get_json(f"/polls/{poll['id']}", spanish_reader)
+
+    assert [option["translationKey"] for option in detail["options"]] == ["first", ""]
+    assert detail["original"]["options"][0]["translationKey"] == "first"
+
+
+async def test_omitted_translation_key_stays_with_its_label(edit_poll):
+    await edit_poll(options=[{"label": "Door", "translationKey": "first"}, {"label": "Wi-Fi"}])
+
+    detail = (await edit_poll(options=[{"label": "Boiler"}, {"label": "Door"}])).json()
+
+    assert [option["translationKey"] for option in detail["options"]] == ["", "first"]
+
+
+async def test_translation_key_is_not_part_of_the_locked_wording(first_ballot, edit_poll):
+    options = [{"label": "Roof", "translationKey": "Roof"}, {"label": "Wi-Fi"}]
+
+    assert (await edit_poll(options=options)).json()["revision"] == 1

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { AnnouncementDetail } from '../../../src/api/schema';
+import type { AnnouncementDetail, PollDetail } from '../../../src/api/schema';
 import { buildAnnouncement } from '../../builders/announcements';
 import { buildEvent } from '../../builders/events';
 import { buildPoll } from '../../builders/polls';
@@ -184,6 +184,45 @@ describe('a reworded poll option', () => {
     await pressControl('Next');
 
     expect((await saveEdit('/polls/repairs')).translations.es.options[3].label).toBe('Puerta');
+  });
+});
+
+describe('two organizers in one poll', () => {
+  const EXPECTED_OPTIONS = [{ label: 'Techo' }, expect.anything(), expect.anything()];
+
+  async function saveAfterOtherEdit(changes: Partial<PollDetail>) {
+    server.onPut('/polls/repairs').replyOnce(409, { code: 'version_conflict' });
+    server.onPut('/polls/repairs').reply(200, buildPoll());
+    server.onGet('/polls/repairs').reply(200, buildPoll({ version: 2, ...changes }));
+    await pressControl('Next');
+    return saveEdit('/polls/repairs');
+  }
+
+  beforeEach(async () => {
+    serveBilingualCommunity();
+    server.onGet('/polls/repairs').reply(200, buildPoll());
+    await renderScreen('PollEditor', { pollId: 'repairs' });
+  });
+
+  it('keeps the label of a language that was added during a rewording', async () => {
+    await typeText('Option 1', 'Roof and gutters');
+
+    const body = await saveAfterOtherEdit({ translations: { es: POLL_TRANSLATION } });
+
+    expect(body.translations.es.options).toMatchObject(EXPECTED_OPTIONS);
+  });
+
+  it('keeps the label of an option that was reworded during its translation', async () => {
+    await addLanguage(/Español/);
+    await typeText('Question in Spanish', '¿Qué va primero?');
+    await typeText('“Roof” in Spanish', 'Techo');
+    const [, ...otherOptions] = buildPoll().options;
+
+    const body = await saveAfterOtherEdit({
+      options: [{ id: 'new', label: 'Roof and gutters', translationKey: 'Roof' }, ...otherOptions],
+    });
+
+    expect(body.translations.es.options).toMatchObject(EXPECTED_OPTIONS);
   });
 });
 

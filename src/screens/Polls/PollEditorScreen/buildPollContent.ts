@@ -18,7 +18,6 @@ export function buildPollContent(values: PollValues): PollUpdate {
   return {
     kind,
     ...wording,
-    options: wording.options.map(({ translationKey, ...option }) => option),
     ...buildPollTextContent(values, wording),
     electorate,
     paperBallots,

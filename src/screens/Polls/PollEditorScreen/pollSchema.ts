@@ -7,7 +7,7 @@ import { addFieldError, findLengthError, findWholeNumberError } from '../../../u
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { getPollWording } from './buildPollContent';
-import { applySavedKeys, listPollTextFields } from './pollTranslations';
+import { listPollTextFields } from './pollTranslations';
 
 function checkPollValues(values: PollValues, context: z.RefinementCtx): void {
   const limits = LIMITS.PollCreate;
@@ -37,7 +37,4 @@ function checkPollValues(values: PollValues, context: z.RefinementCtx): void {
   checkTranslations(values, listPollTextFields(getPollWording(values)), context);
 }
 
-export const POLL_SCHEMA = z
-  .custom<PollValues>()
-  .superRefine(checkPollValues)
-  .overwrite(applySavedKeys);
+export const POLL_SCHEMA = z.custom<PollValues>().superRefine(checkPollValues);

@@ -1,27 +1,22 @@
 import { LIMITS } from '../../../api/limits';
 import type { OptionContent, PollDetail, PollTranslation } from '../../../api/schema';
 import { i18n } from '../../../i18n';
-import { buildComparisonKey } from '../../../utils/invisibleCharacters';
 import {
   buildTextContent,
   readTextValues,
-  renameTextKeys,
   type TextsByKey,
   type TextValues,
   type TranslatedField,
 } from '../../../utils/translationValues';
-import type { PollValues, TranslationKey } from '../editor/pollValues';
 
-type KeyedOption = OptionContent & TranslationKey;
-export type PollWording = { question: string; description: string; options: KeyedOption[] };
+export type PollWording = { question: string; description: string; options: OptionContent[] };
 
 // An index would give an option its neighbour's translation after another option is removed.
-const getOptionKey = (option: KeyedOption) =>
-  buildComparisonKey(option.translationKey || option.label);
-const getLabelKey = (option: KeyedOption) => `label:${getOptionKey(option)}`;
-const getDescriptionKey = (option: KeyedOption) => `description:${getOptionKey(option)}`;
+const getOptionKey = (option: OptionContent) => option.translationKey || option.label;
+const getLabelKey = (option: OptionContent) => `label:${getOptionKey(option)}`;
+const getDescriptionKey = (option: OptionContent) => `description:${getOptionKey(option)}`;
 
-function listOptionFields(option: KeyedOption): TranslatedField[] {
+function listOptionFields(option: OptionContent): TranslatedField[] {
   const { label, description = '' } = option;
   const limits = LIMITS.OptionTranslationRequest;
   if (!label) return [];
@@ -95,17 +90,4 @@ export function buildPollTextContent(values: TextValues, wording: PollWording) {
       description: texts[getDescriptionKey(option)] ?? '',
     })),
   }));
-}
-
-/** Returns `values` with the keys that the saved poll will have, so that the two can be merged. */
-export function applySavedKeys(values: PollValues): PollValues {
-  const newKeys = new Map(
-    values.options.flatMap((option) =>
-      [getLabelKey, getDescriptionKey].map(
-        (getKey) => [getKey(option), getKey({ label: option.label })] as const,
-      ),
-    ),
-  );
-  const options = values.options.map((option) => ({ ...option, translationKey: option.label }));
-  return { ...values, ...renameTextKeys(values, newKeys), options };
 }

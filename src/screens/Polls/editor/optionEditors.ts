@@ -47,10 +47,10 @@ export const LABEL_OPTIONS: OptionEditor = {
   },
   buildOptions: ({ options }) => options,
   readOptions: (options) => ({
-    options: options.map(({ label, description = '' }) => ({
+    options: options.map(({ label, description = '', translationKey }) => ({
       label,
       description,
-      translationKey: label,
+      translationKey: translationKey || label,
     })),
   }),
 };

@@ -4,9 +4,6 @@ import type { Electorate, PassThreshold, PollKind, ThresholdBase } from '../../.
 import { buildEveningSpan, type TimeSpan } from '../../../utils/dates';
 import { NEW_TEXT_VALUES, type TextValues } from '../../../utils/translationValues';
 
-/** Links an option to its translations while its label changes. A saved option's is its label. */
-export type TranslationKey = { translationKey?: string };
-
 /** The editor's fields for all kinds, so that changing the kind loses nothing that was typed. */
 export type PollValues = TextValues & {
   communityId: string;
@@ -15,7 +12,8 @@ export type PollValues = TextValues & {
   kind: PollKind;
   question: string;
   description: string;
-  options: ({ label: string; description: string } & TranslationKey)[];
+  /** `translationKey` links an option to its translations, whichever editor changes its label. */
+  options: { label: string; description: string; translationKey?: string }[];
   slots: TimeSpan[];
   hasAllDaySlots: boolean;
   maxChoices: string;
