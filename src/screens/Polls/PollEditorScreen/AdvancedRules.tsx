@@ -38,7 +38,8 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
   });
   const { errors } = useFormState({ control });
   const sizes = useGetElectorateSizesQuery(communityId).currentData;
-  const { RuleFields, hasSeats, options } = getKindDefinition(kind).editor;
+  const { editor, seats } = getKindDefinition(kind);
+  const { RuleFields, options } = editor;
   const isOpen = poll?.status === 'open';
   const isInMeeting = Boolean(getValues('agendaItemId'));
 
@@ -53,7 +54,7 @@ export function AdvancedRules({ form: { control, getValues }, poll }: SteppedFor
         errors.opensAt,
       )}
     >
-      {hasSeats && (
+      {seats && (
         <FormTextField
           control={control}
           name="seatCount"

@@ -38,7 +38,6 @@ type EditorDefinition<Kind extends PollKind> = {
   options: OptionEditor;
   /** Labels the question field "Statement". */
   isStatement?: boolean;
-  hasSeats?: boolean;
   /** Shown under the options. */
   ConfigFields?: FunctionComponent<PollFieldsProps>;
   /** Shown beside the quorum. */
@@ -74,6 +73,15 @@ export type ResultDefinition<Kind extends PollKind> = {
   buildVerdict: (poll: PollOf<Kind>, results: ResultsOf<Kind>, rows: ResultRow[]) => Verdict;
 };
 
+/** The options that an election left tied, and the seats that remain for them. */
+export type Runoff = { optionIds: string[]; seatCount: number };
+
+export type SeatDefinition<Kind extends PollKind> = {
+  getCount: (config: PollOf<Kind>['config']) => number;
+  /** Omitted if the count settles every tie. */
+  findRunoff?: (results: ResultsOf<Kind>) => Runoff | undefined;
+};
+
 export const KIND_GROUPS = ['decide', 'prioritize', 'ask'] as const;
 
 /** All that the screens know about a poll kind. */
@@ -83,4 +91,6 @@ export type PollKindDefinition<Kind extends PollKind> = {
   editor: EditorDefinition<Kind>;
   ballot: BallotDefinition<Kind>;
   result: ResultDefinition<Kind>;
+  /** Set if the kind can fill several seats. */
+  seats?: SeatDefinition<Kind>;
 };

@@ -1,16 +1,8 @@
 import type { PollDetail } from '../../../api/schema';
+import { getKindDefinition } from '../kinds';
+import type { Runoff } from '../kinds/definition';
 
-export type Runoff = { optionIds: string[]; seatCount: number };
-
-/** The options that a closed election left tied, and the seats that remain for them. */
-export function findRunoff({ status, config, results }: PollDetail): Runoff | undefined {
-  const tally = results?.tally;
-  if (status !== 'closed' || !('seatCount' in config) || !tally || !('seatCount' in tally)) {
-    return undefined;
-  }
-  const { seatCount, winnerIds, tiedIds } = tally;
-  const electedCount = winnerIds.length - tiedIds.length;
-  return tiedIds.length > 0
-    ? { optionIds: tiedIds, seatCount: seatCount - electedCount }
-    : undefined;
+export function findRunoff({ status, kind, results }: PollDetail): Runoff | undefined {
+  if (status !== 'closed' || !results) return undefined;
+  return getKindDefinition(kind).seats?.findRunoff?.(results);
 }

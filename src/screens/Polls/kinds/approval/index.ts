@@ -1,9 +1,10 @@
 import { i18n } from '../../../../i18n';
 import { formatSelection } from '../../ballots/answerParts';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
-import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatValues';
 import type { PollKindDefinition } from '../definition';
 import { PLURALITY_RESULT } from '../pluralityResult';
+import { PLURALITY_SEATS } from '../pluralitySeats';
 import { ApprovalBallot } from './ApprovalBallot';
 
 export const approvalKind: PollKindDefinition<'approval'> = {
@@ -11,7 +12,6 @@ export const approvalKind: PollKindDefinition<'approval'> = {
   group: 'prioritize',
   editor: {
     options: LABEL_OPTIONS,
-    hasSeats: true,
     checkConfig: checkSeatCount,
     buildConfig: ({ kind, seatCount }) => ({ kind, seatCount: parseSeatCount(seatCount) }),
     readConfig: readSeatCount,
@@ -30,4 +30,5 @@ export const approvalKind: PollKindDefinition<'approval'> = {
       formatSelection(poll, optionIds) || i18n.t('ballots.none'),
   },
   result: PLURALITY_RESULT,
+  seats: PLURALITY_SEATS,
 };

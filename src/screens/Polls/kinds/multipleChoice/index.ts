@@ -3,9 +3,10 @@ import { parseNonNegativeInteger } from '../../../../utils/numbers';
 import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
 import { formatSelection } from '../../ballots/answerParts';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
-import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatValues';
 import type { PollKindDefinition } from '../definition';
 import { PLURALITY_RESULT } from '../pluralityResult';
+import { PLURALITY_SEATS } from '../pluralitySeats';
 import { MaxChoicesField } from './MaxChoicesField';
 import { MultipleChoiceBallot } from './MultipleChoiceBallot';
 
@@ -15,7 +16,6 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
   editor: {
     options: LABEL_OPTIONS,
     ConfigFields: MaxChoicesField,
-    hasSeats: true,
     checkConfig(values, context) {
       const range = { minimum: 1, maximum: values.options.length };
       addFieldError(context, ['maxChoices'], findWholeNumberError(values.maxChoices, range));
@@ -42,4 +42,5 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
     formatAnswer: (poll, { optionIds }) => formatSelection(poll, optionIds),
   },
   result: PLURALITY_RESULT,
+  seats: PLURALITY_SEATS,
 };

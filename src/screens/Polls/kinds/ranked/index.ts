@@ -6,7 +6,7 @@ import { sumNumbers } from '../../../../utils/numbers';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
 import { getOptionLabel } from '../../pollOptions';
 import { formatVotes, listCountRows } from '../../results/resultRows';
-import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatCount';
+import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatValues';
 import type { PollKindDefinition } from '../definition';
 import { RankedBallot } from './RankedBallot';
 import { RankedResult } from './RankedResult';
@@ -28,7 +28,6 @@ export const rankedKind: PollKindDefinition<'ranked'> = {
   group: 'decide',
   editor: {
     options: LABEL_OPTIONS,
-    hasSeats: true,
     checkConfig: checkSeatCount,
     buildConfig: ({ kind, seatCount }) => ({ kind, seatCount: parseSeatCount(seatCount) }),
     readConfig: readSeatCount,
@@ -43,6 +42,7 @@ export const rankedKind: PollKindDefinition<'ranked'> = {
         .map((id, index) => joinDetails(formatNumber(index + 1), getOptionLabel(poll, id)))
         .join('\n'),
   },
+  seats: { getCount: ({ seatCount }) => seatCount },
   result: {
     Chart: RankedResult,
     listRows(poll, { tally, ballotCount }) {
