@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { PaperCountDetail, PollKind } from '../../../src/api/schema';
+import { DANA, MARIA } from '../../builders/common';
 import { buildClosedPoll, buildPluralityResults, buildPollOfKind } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressControl, renderScreen, typeText, waitForTapGuard } from '../../support/renderApp';
@@ -22,7 +23,7 @@ async function openCount(
   };
   server.onGet(COUNT_URL).reply(() => [200, count]);
   server.onPut(COUNT_URL).reply(({ data }) => {
-    count = { ...count, ...JSON.parse(data), version: count.version + 1 };
+    count = { ...count, ...JSON.parse(data), version: count.version + 1, enteredBy: MARIA };
     return [saveStatus, count];
   });
   await renderPoll(
@@ -82,6 +83,41 @@ it.each([200, 504])(
     expect(screen.getByRole('button', { name: 'Add this paper' })).toBeDisabled();
   },
 );
+
+describe('after another teller has saved first', () => {
+  function serveOtherCount(count: Pick<PaperCountDetail, 'papers' | 'isComplete'>) {
+    server.onPut(COUNT_URL).reply(409, { code: 'version_conflict' });
+    server.onGet(COUNT_URL).reply(200, { version: 2, enteredBy: DANA, canConfirm: true, ...count });
+  }
+
+  it('keeps the refused paper, and adds it to the other papers', async () => {
+    const otherAnswer = { kind: 'ranked' as const, optionIds: ['roof'] };
+    await openCount('ranked');
+    await pressControl(/Boiler/);
+    serveOtherCount({ papers: { answers: [otherAnswer], spoiledCount: 0 }, isComplete: false });
+    await pressControl('Add this paper');
+
+    await pressControl('Add this paper');
+
+    expect(listRequestBodies('put', COUNT_URL).at(-1)).toMatchObject({
+      expectedVersion: 2,
+      papers: { answers: [{ optionIds: ['roof'] }, { optionIds: ['boiler'] }] },
+    });
+  });
+
+  it('keeps the typed totals for a correction, without mixing the two counts', async () => {
+    const totals = { paperCount: 6, markCounts: { yes: 4, no: 2 } };
+    await openCount('yes_no');
+    await typeText('Yes', '6');
+    serveOtherCount({ papers: { totals, spoiledCount: 0 }, isComplete: true });
+    await pressControl('Finish the count');
+
+    await pressControl('Correct it');
+
+    expect(screen.getByLabelText('Yes')).toHaveDisplayValue('6');
+    expect(screen.getByLabelText('No')).toHaveDisplayValue('');
+  });
+});
 
 it('confirms the reviewed version and returns to the result', async () => {
   await openCount('single_choice', { version: 3, isComplete: true, canConfirm: true });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnterPapersMutation } from '../../../api/elections';
-import type { PollDetail } from '../../../api/schema';
+import type { PaperCountDetail, PollDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { Row } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
+import { useSession } from '../../../context/SessionContext';
 import { type AsyncAction, useAction } from '../../../hooks/useAction';
 import { buildAnswer } from '../answers';
 import { EMPTY_DRAFT } from '../ballots/ballotDraft';
@@ -35,7 +36,7 @@ function NextPaper({ poll, papers, save }: NextPaperProps) {
           {errorMessage}
         </AppText>
       )}
-      <Row gap={8}>
+      <Row wrap gap={8}>
         <Button
           fill
           variant="tonal"
@@ -54,9 +55,19 @@ function NextPaper({ poll, papers, save }: NextPaperProps) {
   );
 }
 
+/** Returns a version that only this teller's saves change, and another teller's do not. */
+function useOwnVersion({ version, enteredBy }: PaperCountDetail): number {
+  const { profile } = useSession();
+  const [ownVersion, setOwnVersion] = useState(version);
+  if (enteredBy?.id === profile?.id && version !== ownVersion) setOwnVersion(version);
+  return ownVersion;
+}
+
 /** Saves each paper on the server at once, because the phone must not store anonymous answers. */
-export function AnswersEntry({ poll, count: { papers, version } }: PaperCountProps) {
+export function AnswersEntry({ poll, count }: PaperCountProps) {
   const { t } = useTranslation();
+  const { papers, version } = count;
+  const ownVersion = useOwnVersion(count);
   const [enterPapers] = useEnterPapersMutation();
   const enteredCount = countPapers(papers);
   const hasPapersLeft = enteredCount < poll.issuedPaperCount;
@@ -80,7 +91,7 @@ export function AnswersEntry({ poll, count: { papers, version } }: PaperCountPro
       }
     >
       {/* The key clears a saved paper even if the response was lost, so it is not added twice. */}
-      {hasPapersLeft && <NextPaper key={enteredCount} poll={poll} papers={papers} save={save} />}
+      {hasPapersLeft && <NextPaper key={ownVersion} poll={poll} papers={papers} save={save} />}
       <PaperList poll={poll} papers={papers} onChange={save.run} />
     </CountLayout>
   );

@@ -17,6 +17,8 @@ export function PaperCountScreen({ route }: ScreenProps<'PaperCount'>) {
   const pollQuery = useLivePoll(route.params.pollId);
   const countQuery = useGetPaperCountQuery(route.params.pollId);
   const [editedVersion, setEditedVersion] = useState<number>();
+  // Kept here to survive another teller's save. Like an anonymous answer, it never reaches the disk.
+  const [editedTexts, setEditedTexts] = useState<Record<string, string>>();
   const poll = pollQuery.currentData;
   const count = countQuery.currentData;
   const isConfirmed = poll?.status === 'closed';
@@ -31,6 +33,14 @@ export function PaperCountScreen({ route }: ScreenProps<'PaperCount'>) {
     return <CountReview poll={poll} count={count} onEdit={() => setEditedVersion(count.version)} />;
   }
   const marks = getKindDefinition(poll.kind).ballot.getPaperMarks?.(poll);
-  if (marks) return <TotalsEntry poll={poll} count={count} marks={marks} />;
-  return <AnswersEntry poll={poll} count={count} />;
+  if (!marks) return <AnswersEntry poll={poll} count={count} />;
+  return (
+    <TotalsEntry
+      poll={poll}
+      count={count}
+      marks={marks}
+      editedTexts={editedTexts}
+      onEdit={setEditedTexts}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnterPapersMutation } from '../../../api/elections';
 import { Button } from '../../../components/buttons/Button';
@@ -19,12 +18,17 @@ import {
   VALID_KEY,
 } from './totals';
 
-export function TotalsEntry({ poll, count, marks }: PaperCountProps & { marks: PaperMarks }) {
+type TotalsEntryProps = PaperCountProps & {
+  marks: PaperMarks;
+  /** Undefined while the teller has typed nothing, and again after the save. */
+  editedTexts: Record<string, string> | undefined;
+  onEdit(texts: Record<string, string> | undefined): void;
+};
+
+export function TotalsEntry({ poll, count, marks, editedTexts, onEdit }: TotalsEntryProps) {
   const { t } = useTranslation();
   const [enterPapers] = useEnterPapersMutation();
-  // Like an anonymous answer, these numbers never reach the phone's disk.
-  const [editedTexts, setEditedTexts] = useState<Record<string, string>>({});
-  const texts = { ...convertToTexts(count.papers), ...editedTexts };
+  const texts = editedTexts ?? convertToTexts(count.papers);
   const papers = parseTotals(texts, marks);
   const totalsError = findTotalsError(papers, marks, poll.issuedPaperCount);
   const findTextError = (text = '') =>
@@ -32,19 +36,20 @@ export function TotalsEntry({ poll, count, marks }: PaperCountProps & { marks: P
       ? findWholeNumberError(text, { minimum: 0, maximum: poll.issuedPaperCount })
       : undefined;
 
-  useLeaveConfirmation(Object.keys(editedTexts).length > 0, {
+  useLeaveConfirmation(editedTexts !== undefined, {
     title: t('ballots.leaveTitle'),
     message: t('paperCount.leaveMessage'),
     confirmLabel: t('ballots.leave'),
   });
-  const save = useAction(() =>
-    enterPapers({
+  const save = useAction(async () => {
+    await enterPapers({
       pollId: poll.id,
       expectedVersion: count.version,
       papers,
       isComplete: true,
-    }).unwrap(),
-  );
+    }).unwrap();
+    onEdit(undefined);
+  });
 
   const fields = [
     ...marks.choices,
@@ -80,7 +85,7 @@ export function TotalsEntry({ poll, count, marks }: PaperCountProps & { marks: P
           error={findTextError(texts[id])}
           placeholder="0"
           inputMode="numeric"
-          onChangeText={(text) => setEditedTexts({ ...editedTexts, [id]: text })}
+          onChangeText={(text) => onEdit({ ...texts, [id]: text })}
         />
       ))}
     </CountLayout>
