@@ -20,7 +20,7 @@ captureScreens('roster', async (driver) => {
   await captureScreen('roster-members-tab');
   await pressControl(t('roster.organizersOnly'));
   await captureScreen('roster-list');
-  await driver.selectMenuAction(t('rosterInvitations.title'));
+  await pressControl(t('rosterInvitations.title'));
   await captureScreen('roster-invitations');
   await closeOverlay();
   await pressControl(t('roster.filters.not_in_app'), 'radio');

@@ -15,6 +15,7 @@ const electionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getElectorateSizes: build.query<ElectorateSizes, string>({
       query: (communityId) => `/communities/${communityId}/electorates`,
+      providesTags: ['Roster', 'Members'],
       keepUnusedDataFor: 0,
     }),
     listVoters: build.infiniteQuery<PageVoter, InPoll & { query: string }, Cursor>({

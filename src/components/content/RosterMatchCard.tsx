@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerRosterMatchMutation, useListRosterMatchesQuery } from '../../api/roster';
 import type { RosterMatch } from '../../api/schema';
@@ -52,13 +53,19 @@ export function RosterMatchCard({ match, onConfirm }: RosterMatchCardProps) {
   );
 }
 
+type RosterMatchPromptProps = {
+  communityId?: string;
+  /** Shown while there is no match. */
+  fallback?: ReactNode;
+};
+
 /** Asks about the user's first match, in any root community or only in `communityId`. */
-export function RosterMatchPrompt({ communityId }: { communityId?: string }) {
+export function RosterMatchPrompt({ communityId, fallback }: RosterMatchPromptProps) {
   const { t } = useTranslation();
   const [answerMatch] = useAnswerRosterMatchMutation();
   const matches = useListRosterMatchesQuery().currentData?.items;
   const match = matches?.find((candidate) => !communityId || candidate.communityId === communityId);
-  if (!match) return null;
+  if (!match) return fallback;
 
   const { entryId } = match;
   async function confirmMatch() {

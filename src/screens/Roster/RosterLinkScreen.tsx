@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListMembersInfiniteQuery } from '../../api/memberships';
 import { flattenPages } from '../../api/paging';
-import { useLinkRosterEntryMutation } from '../../api/roster';
+import { useGetRosterEntryQuery, useLinkRosterEntryMutation } from '../../api/roster';
 import type { Member } from '../../api/schema';
 import { Button } from '../../components/buttons/Button';
-import { PersonRow } from '../../components/content/PersonRow';
+import { Byline, PersonRow } from '../../components/content/PersonRow';
 import { CheckIcon } from '../../components/inputs/ChoiceList';
 import { SearchField } from '../../components/inputs/SearchField';
+import { Card } from '../../components/layout/Card';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { NoMatchesState } from '../../components/states/EmptyState';
@@ -15,7 +16,9 @@ import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { formatUserName } from '../../i18n/formatNames';
+import { joinDetails } from '../../i18n/joinDetails';
 import { closeScreen } from '../../utils/navigation';
+import { getEntryPerson } from './entryTexts';
 
 export function RosterLinkScreen({ route, navigation }: ScreenProps<'RosterLink'>) {
   const { t } = useTranslation();
@@ -23,11 +26,17 @@ export function RosterLinkScreen({ route, navigation }: ScreenProps<'RosterLink'
   const [searchText, setSearchText] = useState('');
   const [selectedMember, setSelectedMember] = useState<Member>();
   const query = useListMembersInfiniteQuery({ communityId, query: searchText });
+  const entry = useGetRosterEntryQuery(entryId).currentData;
   const [linkEntry] = useLinkRosterEntryMutation();
   const link = useAction(async (userId: string) => {
     await linkEntry({ entryId, userId }).unwrap();
     closeScreen(navigation);
   });
+
+  // A choice made here would replace a link that someone else has made in the meantime.
+  useEffect(() => {
+    if (entry?.userId) closeScreen(navigation);
+  }, [entry?.userId, navigation]);
 
   return (
     <Screen
@@ -56,7 +65,19 @@ export function RosterLinkScreen({ route, navigation }: ScreenProps<'RosterLink'
             onPress={() => setSelectedMember(member)}
           />
         )}
-        header={<SearchField label={t('members.search')} onSearch={setSearchText} />}
+        header={
+          <>
+            {entry && (
+              <Card>
+                <Byline
+                  user={getEntryPerson(entry)}
+                  detail={joinDetails(entry.household, entry.email)}
+                />
+              </Card>
+            )}
+            <SearchField label={t('members.search')} onSearch={setSearchText} />
+          </>
+        }
         empty={<NoMatchesState />}
       />
     </Screen>

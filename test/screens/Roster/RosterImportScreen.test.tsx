@@ -53,3 +53,24 @@ it('says how to save a file that is not UTF-8', async () => {
 
   expect(screen.getByText(/choose Save As, then “CSV UTF-8”/)).toBeOnTheScreen();
 });
+
+it('previews another file after an unreadable one', async () => {
+  server.onPost(PREVIEW_URL).reply(422, { code: 'spreadsheet_unreadable' });
+  const { adapters } = await renderImport();
+  server.onPost(PREVIEW_URL).reply(200, buildImportPreview());
+  adapters.filePicker.pickDocuments.mockResolvedValue([buildPickedFile({ name: 'fixed.xlsx' })]);
+
+  await pressControl('Choose another file');
+
+  expect(await screen.findByText('Import 1 person')).toBeOnTheScreen();
+});
+
+it('sends the same file again after a lost connection', async () => {
+  server.onPost(PREVIEW_URL).networkError();
+  await renderImport();
+  server.onPost(PREVIEW_URL).reply(200, buildImportPreview());
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Import 1 person')).toBeOnTheScreen();
+});

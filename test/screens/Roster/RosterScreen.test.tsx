@@ -57,12 +57,19 @@ it('explains an empty list', async () => {
 it('sends invitations after showing their number', async () => {
   server.onPost(`${ROSTER_URL}/invitations`).reply(200, { invitedCount: 15 });
   await renderRoster();
-  await pressControl('Menu');
   await pressControl('Invite by e-mail');
 
   await pressControl('Send 15 invitations');
 
   expect(listRequestBodies('post', `${ROSTER_URL}/invitations`)).toEqual([{}]);
+});
+
+it('offers no invitation while nobody can be invited', async () => {
+  server.onGet(`${ROSTER_URL}/summary`).reply(200, buildRosterSummary({ invitableCount: 0 }));
+
+  await renderRoster();
+
+  expect(screen.queryByText('Invite by e-mail')).toBeNull();
 });
 
 it('is absent from the Members tab of a community without one', async () => {

@@ -9,6 +9,7 @@ import { pressControl, renderScreen, setSwitch, typeText } from '../../support/r
 const ENTRY_URL = '/roster-entries/ana';
 
 beforeEach(() => {
+  server.onGet(ENTRY_URL).reply(200, buildRosterEntry());
   server.onAny(/roster(-entries|$)/).reply(200, buildRosterEntry());
 });
 
@@ -60,6 +61,16 @@ it('links the chosen member', async () => {
   await pressControl('Link to Tom Becker');
 
   expect(listRequestBodies('put', `${ENTRY_URL}/user`)).toEqual([{ userId: 'tom' }]);
+});
+
+it('leaves the choice of an account once someone else has linked the entry', async () => {
+  await renderScreen('RosterEntry', { entryId: 'ana' });
+  server.onGet(ENTRY_URL).reply(200, buildRosterEntry({ userId: 'ana', memberName: 'Ana G.' }));
+
+  await pressControl('Link to an account');
+
+  expect(await screen.findByText('Ana G.')).toBeOnTheScreen();
+  expect(screen.queryByText('Link to an account')).toBeNull();
 });
 
 it('removes an entry after a confirmation', async () => {

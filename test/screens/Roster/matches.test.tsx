@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage } from '../../builders/common';
+import { buildManagedCommunity, buildPage } from '../../builders/common';
 import { buildInvite } from '../../builders/members';
-import { buildRosterEntry, ROSTER_MATCH } from '../../builders/roster';
+import { buildPoll } from '../../builders/polls';
+import { buildRosterEntry, buildRosterSummary, ROSTER_MATCH } from '../../builders/roster';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressControl, renderScreen } from '../../support/renderApp';
+import { renderPoll, servePoll } from '../Polls/renderPoll';
 
 it('links a member who confirms on Home', async () => {
   server.onGet('/me/roster-matches').reply(200, buildPage([ROSTER_MATCH]));
@@ -13,6 +15,31 @@ it('links a member who confirms on Home', async () => {
   await pressControl("Yes, that's me");
 
   expect(listRequestBodies('post', '/me/roster-matches/ana/confirm')).toHaveLength(1);
+});
+
+describe('an unlinked member in a poll of the roster', () => {
+  const POLL = buildPoll({ canVote: false, ineligibilityReason: 'not_linked' });
+
+  it('gets the ballot after confirming a match there', async () => {
+    server.onGet('/me/roster-matches').reply(200, buildPage([ROSTER_MATCH]));
+    server.onPost('/me/roster-matches/ana/confirm').reply(204, '');
+    await renderPoll(POLL);
+    servePoll(buildPoll());
+
+    await pressControl("Yes, that's me");
+
+    expect(await screen.findByText('Submit vote')).toBeOnTheScreen();
+  });
+
+  it('is led to the roster as an organizer', async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onGet('/communities/elm/roster/summary').reply(200, buildRosterSummary());
+    await renderPoll(POLL);
+
+    await pressControl('Member list');
+
+    expect(await screen.findByText('Add a person')).toBeOnTheScreen();
+  });
 });
 
 it('shows a member who votes for their household', async () => {

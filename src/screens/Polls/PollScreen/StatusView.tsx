@@ -15,6 +15,7 @@ import { formatOption } from '../pollOptions';
 import { findRunoff } from '../seats/runoff';
 import { CountLinks } from './CountLinks';
 import { EventLink } from './EventLink';
+import { IneligibilityNotice } from './IneligibilityNotice';
 import { MeetingRow } from './MeetingRow';
 import { OutcomeCard } from './OutcomeCard';
 import { PollLayout } from './PollLayout';
@@ -89,16 +90,7 @@ function StatusNotice({ poll }: { poll: PollDetail }) {
           />
         );
       }
-      if (!poll.canVote) {
-        const reason = poll.ineligibilityReason;
-        return (
-          <Notice
-            icon="information-outline"
-            tone="amber"
-            message={reason ? t(`electorates.reasons.${reason}`) : t('errors.not_eligible')}
-          />
-        );
-      }
+      if (!poll.canVote) return <IneligibilityNotice poll={poll} />;
       return (
         <VoteConfirmation
           message={poll.liveResults ? t('polls.votedLive') : t('polls.votedHidden')}

@@ -7,7 +7,6 @@ import { Row } from '../../../components/layout/Flex';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import { AppText, Caption } from '../../../components/text/AppText';
-import { joinDetails } from '../../../i18n/joinDetails';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 
@@ -47,7 +46,8 @@ export function ColumnRow({ index, header, samples, field, onChange }: ColumnRow
         }
         onPress={() => setIsOpen(true)}
       >
-        <Caption numberOfLines={1}>{joinDetails(...samples)}</Caption>
+        {/* joinDetails would impose the interface's direction, and truncate a sample's start. */}
+        <Caption numberOfLines={1}>{samples.join(' · ')}</Caption>
       </ListRow>
       {isOpen && (
         <ChoiceSheet

@@ -10,17 +10,16 @@ import { Button } from '../../../components/buttons/Button';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { EmptyState } from '../../../components/states/EmptyState';
 import { Notice } from '../../../components/states/Notice';
 import { PagedList } from '../../../components/states/PagedList';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import { Caption } from '../../../components/text/AppText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
-import { describeError } from '../../../utils/errors';
 import { showSuccessToast } from '../../../utils/feedback';
 import { closeScreen } from '../../../utils/navigation';
 import { isolateDirection } from '../../../utils/text';
+import { PreviewFailure } from './PreviewFailure';
 import { PreviewHeader } from './PreviewHeader';
 
 function ProblemNotice({ rowNumber, code, value }: ImportProblem) {
@@ -54,19 +53,7 @@ export function RosterImportScreen({ route, navigation }: ScreenProps<'RosterImp
     return (
       <Screen header={<Header title={title} />}>
         <ScrollBody>
-          <EmptyState
-            icon="table-alert"
-            tone="red"
-            title={t('rosterImport.failedTitle')}
-            message={query.error ? describeError(query.error) : t('rosterImport.emptyFile')}
-          >
-            <Button
-              variant="tonal"
-              label={t('common.retry')}
-              isBusy={query.isFetching}
-              onPress={query.refetch}
-            />
-          </EmptyState>
+          <PreviewFailure communityId={route.params.communityId} query={query} />
         </ScrollBody>
       </Screen>
     );

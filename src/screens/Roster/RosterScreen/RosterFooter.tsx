@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Row } from '../../../components/layout/Flex';
-import { useAdapters } from '../../../context/AdaptersContext';
-import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useSpreadsheetPicker } from '../useSpreadsheetPicker';
 
 export function RosterFooter({ communityId }: { communityId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { filePicker } = useAdapters();
-  const pickSpreadsheet = useAction(async () => {
-    const [file] = await filePicker.pickDocuments({ multiple: false });
-    if (file) navigation.navigate('RosterImport', { communityId, file });
-  });
+  const pickSpreadsheet = useSpreadsheetPicker((file) =>
+    navigation.navigate('RosterImport', { communityId, file }),
+  );
 
   return (
     <Row wrap gap={8}>

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { CountTiles } from '../CountTiles';
 import { EntryRow } from './EntryRow';
+import { InvitationButton } from './InvitationButton';
 import { RosterFooter } from './RosterFooter';
 import { RosterMenu } from './RosterMenu';
 
@@ -65,6 +66,7 @@ function EntryList({ communityId, summary, refetchSummary }: EntryListProps) {
       header={
         <>
           <SummaryTiles {...summary} />
+          <InvitationButton communityId={communityId} invitableCount={summary.invitableCount} />
           <SearchField label={t('roster.search')} onSearch={setSearchText} />
           <View style={styles.filters}>
             <ChipRow choices={filterChoices} value={filter} onChange={setFilter} />
@@ -87,9 +89,7 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
     <Screen
       header={
         <Header title={t('roster.title')}>
-          {!isEmpty && (
-            <RosterMenu communityId={communityId} invitableCount={summary.invitableCount} />
-          )}
+          {!isEmpty && <RosterMenu communityId={communityId} />}
         </Header>
       }
       footer={<RosterFooter communityId={communityId} />}
