@@ -2,11 +2,11 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.accept_language import parse_accept_language
@@ -19,22 +19,21 @@ from convoca.models.auth import DeletedAccountSession, UserSession
 from convoca.models.communities import Community, Membership, Role
 from convoca.models.users import Language, User
 
-# The worker serves other requests between two batches.
-MEMBERSHIP_BATCH_SIZE = 250
 MEMBERSHIP_COLUMNS = (
+    User.locale,
     Membership.role,
     Membership.community_id,
     Community.parent_id,
     Community.root_id,
     Community.archived_at,
 )
-# A user_id and that user's language, followed by MEMBERSHIP_COLUMNS.
-MembershipRow = Row[UUID, Language, Role, UUID, UUID | None, UUID, datetime | None]
+# One or several user ids, followed by MEMBERSHIP_COLUMNS.
+MembershipRow = Row[Any, Language, Role, UUID, UUID | None, UUID, datetime | None]
 
 # Prebuilt, because every request runs one of these two, and building it costs more than running it.
 SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 SESSION_MEMBERSHIPS = (
-    select(UserSession.user_id, User.locale, *MEMBERSHIP_COLUMNS)
+    select(UserSession.user_id, *MEMBERSHIP_COLUMNS)
     .join_from(UserSession, User)
     .outerjoin(
         Membership, (Membership.user_id == UserSession.user_id) & Membership.ended_at.is_(None)
@@ -118,8 +117,9 @@ async def load_member_actors(
     session: AsyncSession, *, user_ids: Collection[UUID], root_ids: Collection[UUID]
 ) -> dict[UUID, Actor]:
     """Load those of `user_ids` who are members of `root_ids`, with their roles in those trees."""
-    result = await session.stream(
-        select(Membership.user_id, User.locale, *MEMBERSHIP_COLUMNS)
+    # Thousands of members share a few distinct rows, so each row is loaded once.
+    result = await session.execute(
+        select(func.array_agg(Membership.user_id).label("user_ids"), *MEMBERSHIP_COLUMNS)
         .join_from(Membership, User, User.id == Membership.user_id)
         .join(Community, Community.id == Membership.community_id)
         .where(
@@ -127,11 +127,12 @@ async def load_member_actors(
             match_ids(Community.root_id, root_ids),
             Membership.ended_at.is_(None),
         )
+        .group_by(*MEMBERSHIP_COLUMNS)
     )
     rows_by_user_id = defaultdict(list)
-    async for rows in result.partitions(MEMBERSHIP_BATCH_SIZE):
-        for row in rows:
-            rows_by_user_id[row.user_id].append(row)
+    for row in result:
+        for user_id in row.user_ids:
+            rows_by_user_id[user_id].append(row)
     return {
         user_id: build_actor(user_id, user_rows, is_writing=False)
         for user_id, user_rows in rows_by_user_id.items()

@@ -4,13 +4,14 @@ from enum import IntEnum
 from typing import Any, TypeVar, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import Select, select, text
+from sqlalchemy import Integer, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.core.errors import NotFoundError
 
-EXCLUSIVE_LOCK = text("SELECT pg_advisory_xact_lock(:scope, :key)")
-SHARED_LOCK = text("SELECT pg_advisory_xact_lock_shared(:scope, :key)")
+LOCK_ARGUMENTS = (bindparam("scope", type_=Integer), bindparam("key", type_=Integer))
+EXCLUSIVE_LOCK = select(func.pg_advisory_xact_lock(*LOCK_ARGUMENTS))
+SHARED_LOCK = select(func.pg_advisory_xact_lock_shared(*LOCK_ARGUMENTS))
 
 RowT = TypeVar("RowT")
 ColumnTs = TypeVarTuple("ColumnTs")
@@ -28,12 +29,16 @@ class LockScope(IntEnum):
     MEETING = 9
 
 
+def build_lock_parameters(scope: LockScope, resource_id: UUID) -> dict[str, int]:
+    # Two ids with the same 32-bit key only wait for each other unnecessarily.
+    return {"scope": scope, "key": int.from_bytes(resource_id.bytes[:4], signed=True)}
+
+
 async def acquire_lock(
     session: AsyncSession, scope: LockScope, resource_id: UUID, *, shared: bool = False
 ) -> None:
-    # Two ids with the same 32-bit key only wait for each other unnecessarily.
-    key = int.from_bytes(resource_id.bytes[:4], signed=True)
-    await session.execute(SHARED_LOCK if shared else EXCLUSIVE_LOCK, {"scope": scope, "key": key})
+    statement = SHARED_LOCK if shared else EXCLUSIVE_LOCK
+    await session.execute(statement, build_lock_parameters(scope, resource_id))
 
 
 def add_row_lock(

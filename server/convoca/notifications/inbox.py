@@ -6,7 +6,6 @@ from sqlalchemy import (
     CompoundSelect,
     Update,
     and_,
-    bindparam,
     delete,
     func,
     or_,
@@ -14,12 +13,10 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import (
-    VIEWER_ID_PARAMETER,
-    IdExpression,
-)
+from convoca.authorization.filters import IdExpression
 from convoca.core.clock import get_current_time
 from convoca.core.errors import NotFoundError
 from convoca.core.locks import lock_row
@@ -141,24 +138,14 @@ async def mark_post_notifications_read(
     )
 
 
-# Prebuilt, because building it takes a tenth of the CPU budget per voter.
-MARK_POLL_NOTIFICATIONS_READ = (
-    build_unread_update(VIEWER_ID_PARAMETER)
-    .filter_by(ref_id=bindparam("poll_id"))
-    # The current time would record when the actor cast a ballot, which may be anonymous.
-    .values(read_at=Notification.created_at)
-    .returning(Notification.id)
-)
-
-
-async def mark_poll_notifications_read(
-    session: AsyncSession, *, actor: Actor, poll_id: UUID
-) -> int:
-    """Return the number of notifications that were unread."""
-    marked_ids = await session.scalars(
-        MARK_POLL_NOTIFICATIONS_READ, {"viewer_id": actor.id, "poll_id": poll_id}
+def build_poll_read_update(user_id: IdExpression, poll_id: IdExpression) -> ReturningUpdate[UUID]:
+    return (
+        build_unread_update(user_id)
+        .filter_by(ref_id=poll_id)
+        # The current time would record when the user cast a ballot, which may be anonymous.
+        .values(read_at=Notification.created_at)
+        .returning(Notification.id)
     )
-    return len(marked_ids.all())
 
 
 async def mark_poll_reminders_read(

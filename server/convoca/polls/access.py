@@ -13,13 +13,16 @@ from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import Actor, CurrentActor
 from convoca.authorization.filters import (
+    COMMUNITY_IDS_PARAMETER,
     VIEWER_ID_PARAMETER,
     IdExpression,
+    match_ids,
 )
 from convoca.authorization.permissions import require_membership
+from convoca.core.clock import get_current_time
 from convoca.core.database import DatabaseSession
 from convoca.core.errors import NotFoundError
-from convoca.core.locks import LockScope, acquire_lock
+from convoca.core.locks import SHARED_LOCK, LockScope, acquire_lock, build_lock_parameters
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.polls.lifecycle import is_status_change_due, sync_poll_status
@@ -65,11 +68,17 @@ def select_poll_views(user_id: IdExpression) -> Select[Poll, Sequence[VoterStatu
     return select(Poll, statuses.scalar_subquery().label("statuses"))
 
 
-# Prebuilt, because a ballot runs it twice and would exceed its budget.
+# Both are prebuilt, because a ballot would otherwise exceed its budget.
 POLL_VIEW = (
     select_poll_views(VIEWER_ID_PARAMETER)
     .where(Poll.id == bindparam("poll_id"))
     .execution_options(populate_existing=True)
+)
+LOCK_RUNNING_POLL = select(Poll.revision, *SHARED_LOCK.selected_columns).where(
+    Poll.id == bindparam("poll_id"),
+    match_ids(Poll.community_id, COMMUNITY_IDS_PARAMETER),
+    Poll.status == PollStatus.OPEN,
+    Poll.closes_at > bindparam("now"),
 )
 
 
@@ -101,6 +110,22 @@ async def lock_and_reload_poll(session: AsyncSession, actor: Actor, poll_id: UUI
     """Block edits and status changes until the transaction ends, but not other ballots."""
     await acquire_lock(session, LockScope.POLL, poll_id, shared=True)
     return await get_poll_view(session, actor, poll_id)
+
+
+async def sync_and_lock_poll(
+    session: AsyncSession, key_store: BallotKeyStore, actor: Actor, poll_id: UUID
+) -> int:
+    """Take the poll's lock shared, and return the revision from before the wait for it."""
+    lock_parameters = build_lock_parameters(LockScope.POLL, poll_id)
+    filters = {"poll_id": poll_id, "community_ids": actor.community_ids, "now": get_current_time()}
+    revision: int | None = await session.scalar(LOCK_RUNNING_POLL, filters | lock_parameters)
+    if revision is not None:
+        return revision
+
+    # A status change needs the exclusive lock, and upgrading a shared one could deadlock.
+    poll, _ = await sync_and_get_poll(session, key_store, actor, poll_id)
+    await acquire_lock(session, LockScope.POLL, poll_id, shared=True)
+    return poll.revision
 
 
 async def sync_and_get_poll_for_reading(

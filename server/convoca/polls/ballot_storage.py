@@ -1,7 +1,8 @@
 """Reads and writes answers. Those of an anonymous poll are encrypted until it ends."""
 
+from datetime import datetime
 from random import SystemRandom
-from uuid import UUID
+from typing import NamedTuple
 
 from pydantic_core import from_json
 from sqlalchemy import ColumnElement, Text, cast, delete, func, select, true
@@ -26,38 +27,22 @@ IS_PROXY_BALLOT = (
     .is_(true())
     .label("is_proxy")
 )
-# Prebuilt, because building it takes a tenth of the CPU budget per voter.
-SAVE_BALLOT = (
-    insert(Ballot)
-    .on_conflict_do_update(
-        index_elements=["voter_id"],
-        set_={
-            name: insert(Ballot).excluded[name]
-            for name in ("answer", "encrypted_answer", "updated_at")
-        },
-    )
-    .execution_options(dml_strategy="raw")
-)
 
 
-async def save_answer(
-    session: AsyncSession,
-    key_store: BallotKeyStore,
-    poll: Poll,
-    answer: StoredAnswer,
-    *,
-    voter_id: UUID,
-    caster_id: UUID,
-) -> None:
-    values: dict[str, object] = {"poll_id": poll.id, "voter_id": voter_id, "caster_id": caster_id}
-    if poll.has_encrypted_ballots:
-        cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
-        # No time is stored, because it could be matched to a change in the live results.
-        values["encrypted_answer"] = cipher.encrypt_answer(answer)
-    else:
-        now = get_current_time()
-        values |= {"answer": answer, "cast_at": now, "updated_at": now}
-    await session.execute(SAVE_BALLOT, values)
+class AnswerColumns(NamedTuple):
+    answer: StoredAnswer | None
+    encrypted_answer: bytes | None
+    saved_at: datetime | None
+
+
+async def build_answer_columns(
+    key_store: BallotKeyStore, poll: Poll, answer: StoredAnswer
+) -> AnswerColumns:
+    if not poll.has_encrypted_ballots:
+        return AnswerColumns(answer, encrypted_answer=None, saved_at=get_current_time())
+    cipher = BallotCipher(poll, await create_or_get_key(key_store, poll))
+    # No time is stored, because it could be matched to a change in the live results.
+    return AnswerColumns(None, cipher.encrypt_answer(answer), saved_at=None)
 
 
 async def find_answer(

@@ -1,11 +1,8 @@
 from dataclasses import dataclass
-from random import randrange
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.sql.dml import ReturningUpdate
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
@@ -14,18 +11,15 @@ from convoca.authorization.filters import (
     IdExpression,
 )
 from convoca.core.errors import ConflictError, ErrorCode
-from convoca.models.polls import BallotCounter, Poll, PollStatus
+from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
-from convoca.notifications.inbox import mark_poll_notifications_read
-from convoca.polls.access import Participation, lock_and_reload_poll, sync_and_get_poll
+from convoca.polls.access import Participation, get_poll_view, sync_and_lock_poll
 from convoca.polls.ballot_changes import count_ballot_change
-from convoca.polls.ballot_storage import find_answer, save_answer
+from convoca.polls.ballot_storage import build_answer_columns, find_answer
+from convoca.polls.ballot_writes import write_ballot
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, check_answer
 from convoca.polls.lifecycle import require_status
 from convoca.polls.schemas import BallotReceipt, BallotRequest, OwnBallot
-from convoca.realtime.publisher import publish_ballot
-
-COUNTER_SHARD_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -45,31 +39,19 @@ def match_voter(
     )
 
 
-def build_claim(voter_condition: ColumnElement[bool]) -> ReturningUpdate[UUID]:
-    return (
+def build_claim(voter_condition: ColumnElement[bool]) -> Select[UUID]:
+    claim = (
         update(EligibleVoter)
         .where(voter_condition, EligibleVoter.status == VoterStatus.PENDING)
         .values(status=VoterStatus.VOTED)
         .returning(EligibleVoter.id)
-        .execution_options(dml_strategy="core_only")
     )
+    # The ORM would copy a top-level update, and compute its cache key, for each execution.
+    return select(claim.cte().c.id)
 
 
-# Both are prebuilt, because building them takes a quarter of the CPU budget per voter.
+# Prebuilt, because building it takes a tenth of the CPU budget per voter.
 CLAIM_OWN_BALLOT = build_claim(match_voter(bindparam("claimed_poll_id"), VIEWER_ID_PARAMETER, None))
-COUNT_SUBMISSION = (
-    insert(BallotCounter)
-    .values(submission_count=1)
-    .on_conflict_do_update(
-        index_elements=["poll_id", "shard_index"],
-        set_={
-            "ballot_count": BallotCounter.ballot_count
-            + insert(BallotCounter).excluded.ballot_count,
-            "submission_count": BallotCounter.submission_count + 1,
-        },
-    )
-    .execution_options(dml_strategy="raw")
-)
 
 
 async def claim_ballot(
@@ -95,14 +77,6 @@ async def claim_ballot(
     return BallotClaim(voter.id, is_first_ballot=False)
 
 
-async def count_submission(session: AsyncSession, poll_id: UUID, *, new_ballot_count: int) -> None:
-    shard_index = randrange(COUNTER_SHARD_COUNT)
-    await session.execute(
-        COUNT_SUBMISSION,
-        {"poll_id": poll_id, "shard_index": shard_index, "ballot_count": new_ballot_count},
-    )
-
-
 def check_ballot(
     poll: Poll, participation: Participation, answer: Answer, *, expected_revision: int
 ) -> None:
@@ -123,18 +97,17 @@ async def save_ballot(
     request: BallotRequest,
 ) -> BallotReceipt:
     claim = await claim_ballot(session, poll.id, actor.id, request.voter_id)
-    read_alert_count = 0
-    if claim.is_first_ballot:
-        read_alert_count = await mark_poll_notifications_read(session, actor=actor, poll_id=poll.id)
-    else:
+    if not claim.is_first_ballot:
         await count_ballot_change(session, poll.id, claim.voter_id)
 
-    answer = request.answer.model_dump()
-    await save_answer(session, key_store, poll, answer, voter_id=claim.voter_id, caster_id=actor.id)
-    await count_submission(session, poll.id, new_ballot_count=int(claim.is_first_ballot))
-    # Without live results, an event for a changed ballot would reveal only the time of the change.
-    changes_counts = claim.is_first_ballot or poll.live_results
-    await publish_ballot(session, actor, poll, changes_counts=changes_counts)
+    read_alert_count = await write_ballot(
+        session,
+        actor,
+        poll,
+        await build_answer_columns(key_store, poll, request.answer.model_dump()),
+        voter_id=claim.voter_id,
+        is_first_ballot=claim.is_first_ballot,
+    )
     return BallotReceipt(answer=request.answer, read_alert_count=read_alert_count)
 
 
@@ -146,10 +119,10 @@ async def cast_ballot(
     poll_id: UUID,
     request: BallotRequest,
 ) -> BallotReceipt:
-    poll, _ = await sync_and_get_poll(session, key_store, actor, poll_id)
-    expected_revision = poll.revision if request.poll_revision is None else request.poll_revision
+    revision = await sync_and_lock_poll(session, key_store, actor, poll_id)
+    expected_revision = revision if request.poll_revision is None else request.poll_revision
 
-    poll, participation = await lock_and_reload_poll(session, actor, poll_id)
+    poll, participation = await get_poll_view(session, actor, poll_id)
     check_ballot(poll, participation, request.answer, expected_revision=expected_revision)
     return await save_ballot(session, key_store, actor, poll, request)
 

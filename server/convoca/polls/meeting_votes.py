@@ -11,7 +11,7 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.meetings import Meeting
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter
-from convoca.polls.ballots import count_submission
+from convoca.polls.ballot_writes import count_submission
 from convoca.polls.electorates import VoterSelection
 from convoca.polls.lifecycle import (
     lock_poll,

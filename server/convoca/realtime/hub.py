@@ -5,12 +5,12 @@ from dataclasses import replace
 from time import monotonic
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Uuid, exists, func, literal, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import ID_ARRAY
 from convoca.core.clock import get_current_time
 from convoca.core.logs import log_error_without_message
 from convoca.models.auth import UserSession
@@ -45,10 +45,10 @@ COUNTER_BATCH_PAUSE_SECONDS = 0.02
 MAX_CONCURRENT_AUTHENTICATIONS = 4
 
 
-def select_active_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
-    return select(UserSession.id).where(
-        match_ids(UserSession.id, session_ids),
-        UserSession.expires_at > get_current_time(),
+def select_revoked_session_ids(session_ids: Collection[UUID]) -> Select[UUID]:
+    session_id = func.unnest(literal(list(session_ids), ID_ARRAY), type_=Uuid).column_valued()
+    return select(session_id).where(
+        ~exists().where(UserSession.id == session_id, UserSession.expires_at > get_current_time())
     )
 
 
@@ -126,8 +126,7 @@ class Hub:
 
     async def close_revoked_sockets(self, session: AsyncSession) -> None:
         session_ids = {subscriber.session_id for subscriber in self.subscribers}
-        active_ids = await session.scalars(select_active_session_ids(session_ids))
-        revoked_ids = session_ids.difference(active_ids.all())
+        revoked_ids = set(await session.scalars(select_revoked_session_ids(session_ids)))
         for subscriber in self.subscribers:
             if subscriber.session_id in revoked_ids:
                 subscriber.mark_revoked()

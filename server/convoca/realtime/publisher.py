@@ -1,18 +1,17 @@
 from collections.abc import Iterable
 from datetime import datetime
-from functools import partial
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import ARRAY, Text, bindparam, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.actor import Actor
 from convoca.core.clock import get_current_time
-from convoca.models.polls import Poll
 from convoca.realtime.schemas import Envelope, RealtimeEvent, RealtimeEventType
 
 NOTIFY_CHANNEL = "convoca_events"
-NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
+NOTIFY = select(
+    func.pg_notify(NOTIFY_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 RECORD_AND_NOTIFY = text("""
     INSERT INTO recent_events
         (type, community_id, ref_id, user_id, excluded_user_id, is_for_staff, created_at)
@@ -32,11 +31,6 @@ STAFF_TYPES = {
 }
 
 
-async def notify_workers(session: AsyncSession, envelopes: list[Envelope]) -> None:
-    payloads = [envelope.model_dump_json() for envelope in envelopes]
-    await session.execute(NOTIFY, {"channel": NOTIFY_CHANNEL, "payloads": payloads})
-
-
 async def publish_event(
     session: AsyncSession,
     event_type: RealtimeEventType,
@@ -53,7 +47,7 @@ async def publish_event(
         event=event, user_id=user_id, notified_at=notified_at, excluded_user_id=excluded_user_id
     )
     if event_type in UNRECORDED_TYPES:
-        await notify_workers(session, [envelope])
+        await session.execute(NOTIFY, {"payloads": [envelope.model_dump_json()]})
         return
     parameters = {
         "channel": NOTIFY_CHANNEL,
@@ -67,20 +61,6 @@ async def publish_event(
         "created_at": get_current_time(),
     }
     await session.execute(RECORD_AND_NOTIFY, parameters)
-
-
-async def publish_ballot(
-    session: AsyncSession, caster: Actor, poll: Poll, *, changes_counts: bool
-) -> None:
-    """Tell the caster's other phones and the poll's watchers, in one statement and unrecorded."""
-    build_event = partial(RealtimeEvent, community_id=poll.community_id, ref_id=poll.id)
-    own_event = build_event(type=RealtimeEventType.BALLOT_CHANGED)
-    envelopes = [
-        Envelope(event=own_event, user_id=caster.id, excluded_session_id=caster.session_id)
-    ]
-    if changes_counts:
-        envelopes.append(Envelope(event=build_event(type=RealtimeEventType.POLL_UPDATED)))
-    await notify_workers(session, envelopes)
 
 
 async def publish_access_change(session: AsyncSession, community_id: UUID, user_id: UUID) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from convoca.core.clock import get_current_time
 from convoca.models.polls import Ballot, Poll
-from convoca.polls.ballots import lock_and_reload_poll
+from convoca.polls.access import get_poll_view
 from tests.polls.support import get_error
 
 
@@ -30,11 +30,11 @@ async def test_ballot_before_the_opening_is_refused(upcoming_poll, member):
 async def test_opening_time_passing_during_a_request_does_not_make_the_voter_ineligible(
     clock, upcoming_poll, member, monkeypatch
 ):
-    async def advance_time_then_lock(*arguments):
+    async def advance_time_then_load(*arguments):
         clock.advance_time(days=2)
-        return await lock_and_reload_poll(*arguments)
+        return await get_poll_view(*arguments)
 
-    monkeypatch.setattr("convoca.polls.ballots.lock_and_reload_poll", advance_time_then_lock)
+    monkeypatch.setattr("convoca.polls.ballots.get_poll_view", advance_time_then_load)
 
     response = await upcoming_poll.send_ballot(member)
 

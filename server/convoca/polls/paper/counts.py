@@ -15,7 +15,7 @@ from convoca.models.polls import Poll, PollStatus
 from convoca.models.users import User
 from convoca.models.voters import PaperCount
 from convoca.polls.ballot_storage import list_plaintext_answers, replace_with_unlinked_ballots
-from convoca.polls.ballots import count_submission
+from convoca.polls.ballot_writes import count_submission
 from convoca.polls.lifecycle import (
     publish_final_results,
     require_status,
