@@ -104,10 +104,10 @@ function createDriver(page: Page, t: TFunction, variantName: string) {
       await page.route(url, (route) => route.fulfill({ status, json: { code } }));
     },
 
-    /** Presses Print in the open sheet, and captures the page at the width of A4. */
-    async capturePrintout(name: string) {
+    /** Presses a button that prints, and captures the page at the width of A4. */
+    async capturePrintout(name: string, buttonName: string = t('sharing.print')) {
       const popupPromise = page.waitForEvent('popup');
-      await pressControl(t('sharing.print'));
+      await pressControl(buttonName);
       const popup = await popupPromise;
       await popup.setViewportSize({ width: 794, height: 1123 });
       await popup.getByRole('main').waitFor();

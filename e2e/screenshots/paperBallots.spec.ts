@@ -8,7 +8,11 @@ captureScreens('paper ballots', async (driver) => {
   await captureScreen('poll-with-papers');
   await pressControl(t('paperBallots.title'));
   await captureScreen('paper-voters');
+  await driver.capturePrintout('print-blank-ballot', t('paperBallots.print'));
   await goBack();
+  await driver.selectMenuAction(t('common.edit'));
+  await captureScreen('poll-editor-locked');
+  await driver.closeOverlay();
   await goBack();
 
   await pressControl(t('polls.phases.ended'), 'radio');

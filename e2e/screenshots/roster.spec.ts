@@ -1,6 +1,6 @@
-import { createCommunity } from '../support/factories';
+import { createCommunity, createPoll } from '../support/factories';
 import { pickFiles } from '../support/files';
-import { openSignInLink } from '../support/navigation';
+import { openSignInLink, signIn } from '../support/navigation';
 import { buildCsvFile } from '../support/roster';
 import { createUser } from '../support/users';
 import { captureScreens } from './captureScreens';
@@ -58,3 +58,30 @@ captureScreens(
     await captureScreen('roster-own-entry');
   },
 );
+
+captureScreens('roster setup', async (driver) => {
+  const { page, t, pressControl, captureScreen, goBack } = driver;
+  const organizer = await createUser(page.request, 'Dana Reyes');
+  const community = await createCommunity(organizer);
+  await signIn(page, organizer);
+  await driver.openCommunity('polls');
+  await driver.selectMenuAction(t('roster.title'));
+  await captureScreen('roster-empty');
+
+  const buffer = Buffer.from('Ana García', 'latin1');
+  await pickFiles(page, t('roster.import'), { ...RESIDENTS_FILE, buffer });
+  await page.getByText(t('rosterImport.failedTitle')).waitFor();
+  await captureScreen('roster-import-failure');
+  await goBack();
+  await goBack();
+
+  const entry = { displayName: 'Dana Reyes', household: '1A', email: organizer.email };
+  await organizer.api.post(`/communities/${community.id}/roster`, entry);
+  const { question } = await createPoll(organizer, community, { electorate: 'households' });
+  await pressControl(question);
+  await page.getByRole('heading', { name: t('rosterMatch.title') }).waitFor();
+  await captureScreen('poll-roster-match');
+  await page.getByRole('button', { name: t('rosterMatch.reject'), exact: true }).click();
+  await page.getByText(t('electorates.linkYourself')).waitFor();
+  await captureScreen('poll-unlinked-organizer');
+});

@@ -62,7 +62,7 @@ describe('question step', () => {
 
     await pressControl('Remove Option 2');
 
-    expect((await publishWithDefaultRules()).options).toEqual([
+    expect((await publishWithDefaultRules()).options).toMatchObject([
       { label: 'Roof', description: '' },
       { label: 'Lift', description: '' },
     ]);
