@@ -49,7 +49,12 @@ export function CoverPicker({ value, onChange }: CoverPickerProps) {
             >
               <CoverImage cover={{ scene }} />
               <Row gap={4} style={styles.label}>
-                <AppText variant="control" color={isSelected ? 'primary' : 'text'} fill>
+                <AppText
+                  variant="control"
+                  color={isSelected ? 'primary' : 'text'}
+                  fill
+                  maxFontSizeMultiplier={1.3}
+                >
                   {t(`covers.scenes.${scene}`)}
                 </AppText>
                 {isSelected && <Icon name="check-circle" color="primary" size={18} />}
