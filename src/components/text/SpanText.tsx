@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
 import { StyleSheet, Text, View } from 'react-native';
 import { useIsRtl } from '../../context/AdaptersContext';
 import { useColors } from '../../theme/themes';
 import { FONTS } from '../../theme/typography';
+import { openExternalLink } from '../../utils/externalLinks';
 import { isRtlText } from '../../utils/text';
 import { joinSpans, splitByDirection, type TextSpan } from '../../utils/textSpans';
 import { AppText, type AppTextProps } from './AppText';
@@ -25,7 +25,7 @@ function DirectedText({ spans, style, ...textProps }: SpanTextProps) {
           isMention && [styles.mention, { color: colors.primary }],
           Boolean(url) && [styles.link, { color: colors.primary }],
         ]}
-        onPress={url ? () => openURL(url) : undefined}
+        onPress={url ? () => openExternalLink(url) : undefined}
       >
         {text}
       </Text>

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import {
@@ -23,6 +22,7 @@ import { useCommunity, useCommunityNames, useCommunityTree } from '../../hooks/u
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { joinDetails } from '../../i18n/joinDetails';
 import { copyText } from '../../utils/clipboard';
+import { openExternalLink } from '../../utils/externalLinks';
 
 function OmittedCommunitiesNotice({ communityId }: { communityId: string }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ function FeedLink({ communityId, url }: { communityId: string; url: string }) {
     },
     () => revokeFeed(communityId).unwrap(),
   );
-  const subscribe = useAction(() => openURL(url.replace(/^https?:/, 'webcal:')));
+  const subscribe = useAction(() => openExternalLink(url.replace(/^https?:/, 'webcal:')));
   // Android has no built-in handler for webcal links.
   const canSubscribe = Platform.OS === 'ios';
 

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -20,6 +19,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
+import { openExternalLink } from '../../utils/externalLinks';
 import { OPERATOR_PAGES } from './operatorPages';
 import { ServerCard } from './ServerCard';
 
@@ -53,7 +53,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
                 leading={<IconTile icon={icon} tone={tone} />}
                 title={t(`about.pages.${name}`)}
                 trailing={<Icon name="open-in-new" color="neutral" size={20} />}
-                onPress={() => openURL(info.links[name])}
+                onPress={() => openExternalLink(info.links[name])}
               />
             ))}
           </RowGroup>

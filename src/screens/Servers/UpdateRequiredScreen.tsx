@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../components/buttons/Button';
@@ -11,6 +10,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useSession } from '../../context/SessionContext';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import { useSignOutAction } from '../../hooks/useSignOutAction';
+import { openExternalLink } from '../../utils/externalLinks';
 import { ServerCard } from './ServerCard';
 
 export function UpdateRequiredScreen({ navigation }: ScreenProps<'UpdateRequired'>) {
@@ -34,7 +34,7 @@ export function UpdateRequiredScreen({ navigation }: ScreenProps<'UpdateRequired
           message={t(`servers.${versionProblem}.message`)}
         >
           {versionProblem === 'appTooOld' && installUrl ? (
-            <Button label={t('servers.updateApp')} onPress={() => openURL(installUrl)} />
+            <Button label={t('servers.updateApp')} onPress={() => openExternalLink(installUrl)} />
           ) : null}
           <Button
             variant="tonal"

@@ -35,6 +35,15 @@ it("opens the operator's page from sign-in", async () => {
   expect(openURL).toHaveBeenLastCalledWith('https://convoca.example/about/privacy');
 });
 
+it('says that no app can open a link', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+  await renderScreen('About');
+
+  await pressControl(/Account deletion/);
+
+  expect(screen.getByText('No app on this phone can open this link.')).toBeOnTheScreen();
+});
+
 it('says that the pages need a connection', async () => {
   server.onGet('/server').networkError();
 

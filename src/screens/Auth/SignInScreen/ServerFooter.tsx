@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
@@ -8,6 +7,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServerStatus } from '../../../hooks/useServerStatus';
 import { TOUCH_TARGET } from '../../../theme/metrics';
+import { openExternalLink } from '../../../utils/externalLinks';
 import { getHost } from '../../../utils/urls';
 import { OPERATOR_PAGES } from '../../Servers/operatorPages';
 
@@ -31,7 +31,7 @@ export function ServerFooter() {
               key={name}
               role="link"
               style={styles.target}
-              onPress={() => openURL(links[name])}
+              onPress={() => openExternalLink(links[name])}
             >
               <Caption>{t(`about.pages.${name}`)}</Caption>
             </Touchable>
