@@ -45,6 +45,7 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     requestDeletion: build.mutation<void, DeletionRequest>({
       query: (data) => ({ method: 'POST', url: '/me/deletion-request', data }),
+      invalidatesTags: (_result, error) => (error ? ['Members'] : []),
     }),
   }),
 });

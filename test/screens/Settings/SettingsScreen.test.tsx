@@ -91,15 +91,39 @@ describe('data deletion', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
   });
 
-  it('sends the successor that the last organizer chose', async () => {
+  async function chooseOmarAsSuccessor() {
     server.onGet('/communities/elm/members').reply(200, buildPage([buildMember()]));
     await renderDeletion();
     await pressControl('New organizer of Elm St Tenants: Dana Reyes');
     await pressControl(/Omar Haddad/, 'radio');
+  }
+
+  it('sends the successor that the last organizer chose', async () => {
+    await chooseOmarAsSuccessor();
 
     await confirmDeletion();
 
     expect(listRequestBodies('post', DELETION_URL)).toEqual([{ successorIds: { elm: 'omar' } }]);
+  });
+
+  it('returns to the default successor when the chosen one has left', async () => {
+    await chooseOmarAsSuccessor();
+    server.onPost(DELETION_URL).reply(422, { code: 'invalid_input' });
+
+    await confirmDeletion();
+
+    expect(screen.getByText(/^A member you chose has left/)).toBeOnTheScreen();
+    expect(screen.getByText('Dana Reyes')).toBeOnTheScreen();
+  });
+
+  it('signs the user out when only the response was lost', async () => {
+    await renderDeletion();
+    server.onPost(DELETION_URL).networkError();
+    server.onGet('/me/deletion-preview').reply(401, { code: 'account_deleted' });
+
+    await confirmDeletion();
+
+    expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('');
   });
 
   it('offers successors beyond the first page', async () => {

@@ -15,7 +15,8 @@ import type { TonedIcon } from '../../../constants/icons';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { signedOut } from '../../../reducers/session';
-import { showSuccessToast } from '../../../utils/feedback';
+import { getFailureCode } from '../../../utils/errors';
+import { showErrorToast, showSuccessToast } from '../../../utils/feedback';
 import { SuccessionField } from './SuccessionField';
 
 function ConsequenceCard({
@@ -49,16 +50,24 @@ export function DeleteAccountScreen() {
     .map(({ communityName }) => t('deletion.lastMember', { name: communityName }));
   const message = [t('deletion.confirmMessage'), ...lastMemberWarnings].join('\n\n');
 
+  async function deleteAccount() {
+    const successorIds = Object.fromEntries(
+      Object.entries(successors).map(([communityId, user]) => [communityId, user.id]),
+    );
+    try {
+      await requestDeletion({ successorIds }).unwrap();
+    } catch (error) {
+      if (getFailureCode(error) !== 'invalid_input') throw error;
+      setSuccessors({});
+      return showErrorToast(t('deletion.successorLeft'));
+    }
+    dispatch(signedOut());
+    showSuccessToast(t('deletion.done'));
+  }
+
   const deletion = useConfirmedAction(
     { title: t('deletion.confirmTitle'), message, confirmLabel },
-    async () => {
-      const successorIds = Object.fromEntries(
-        Object.entries(successors).map(([communityId, user]) => [communityId, user.id]),
-      );
-      await requestDeletion({ successorIds }).unwrap();
-      dispatch(signedOut());
-      showSuccessToast(t('deletion.done'));
-    },
+    deleteAccount,
   );
 
   if (!query.currentData) {
