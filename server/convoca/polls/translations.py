@@ -1,10 +1,8 @@
-from collections.abc import Sequence
-
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.polls import Poll
 from convoca.models.users import Language
-from convoca.polls.options import OPTIONS_ADAPTER, OptionContent, PollOption
+from convoca.polls.options import OPTIONS_ADAPTER, OptionContent
 from convoca.polls.schemas import PollUpdate
 from convoca.texts.editing import apply_translations, restore_original_fields
 
@@ -24,13 +22,14 @@ def restore_original_wording(poll: Poll, request: PollUpdate, language: Language
         option.label = original_labels.get(option.label, option.label)
 
 
-def list_option_texts(options: Sequence[OptionContent | PollOption]) -> list[tuple[str, str]]:
+def list_option_texts(options: list[OptionContent]) -> list[tuple[str, str]]:
     texts = [(option.label, option.description) for option in options]
     return [text for text in texts if any(text)]
 
 
 def has_new_wording(poll: Poll, request: PollUpdate) -> bool:
-    stored_options = OPTIONS_ADAPTER.validate_python(poll.options)
+    # Normalized like those of the request, because a stored label can predate that rule.
+    stored_options = [OptionContent.model_validate(option) for option in poll.options]
     return (
         (request.question, request.description) != (poll.question, poll.description)
         or list_option_texts(request.options) != list_option_texts(stored_options)

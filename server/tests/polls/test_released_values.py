@@ -29,7 +29,7 @@ async def test_stored_invalid_option_can_be_corrected(factory, poll, stored_labe
     assert [option["label"] for option in response.json()["options"]] == ["Roof", "Boiler"]
 
 
-@pytest.mark.parametrize("stored_label", ["Roof\u200f"])
+@pytest.mark.parametrize("stored_label", ["Roof\u200f", INVISIBLE_TEXT])
 async def test_locked_poll_with_a_stored_invalid_option_can_be_extended(
     factory, create_poll, member, stored_label
 ):
