@@ -150,6 +150,7 @@ async def get_announcement(
         translations=build_translation_responses(announcement, AnnouncementTranslation),
         attachments=await list_attachments(session, actor, announcement_id),
         thread_id=announcement.thread_id,
+        meeting_id=announcement.meeting_id,
         reply_count=announcement.reply_count,
         is_own=announcement.author_id == actor.id,
         can_manage=actor.can_publish(announcement.community_id),

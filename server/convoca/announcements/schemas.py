@@ -101,6 +101,7 @@ class AnnouncementDetail(
     body: str
     attachments: list[FileMetadata]
     thread_id: UUID
+    meeting_id: UUID | None = Field(default=None, description="Set in a meeting's notice.")
     reply_count: int
     is_own: bool
     can_manage: bool

@@ -2,15 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, literal, or_, select, update
+from sqlalchemy import Nullable, Select, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from convoca.meetings.minutes_schemas import RecordedAttendee
 from convoca.meetings.people import Person, Selection, select_people
 from convoca.meetings.quorum import count_current_attendance, match_attendees
-from convoca.models.meetings import AttendanceRecord, AttendanceRole, Meeting, Participant
-from convoca.models.roster import RosterEntry
+from convoca.models.meetings import AttendanceRecord, AttendanceRole, Meeting
+from convoca.models.voters import Electorate
+from convoca.polls.paper.schemas import VoterName
+from convoca.users.display_names import get_name_tags
 
 RECORD_SORT_KEYS = (
     func.coalesce(AttendanceRecord.display_name, ""),
@@ -69,8 +72,20 @@ async def record_attendance(
     meeting.eligible_count = max(meeting.eligible_count, counts.eligible_count)
 
 
+async def store_name_tags(session: AsyncSession, meeting: Meeting) -> None:
+    records = await session.scalars(select(AttendanceRecord).filter_by(meeting_id=meeting.id))
+    records_by_user_id = {
+        record.account_id: record for record in records if record.account_id and record.display_name
+    }
+    names = {user_id: record.display_name for user_id, record in records_by_user_id.items()}
+    for user_id, name_tag in (await get_name_tags(session, meeting.community_id, names)).items():
+        records_by_user_id[user_id].name_tag = name_tag
+
+
 async def store_final_attendance(session: AsyncSession, meeting: Meeting) -> None:
     await record_attendance(session, meeting)
+    if meeting.electorate is Electorate.MEMBERS:
+        await store_name_tags(session, meeting)
     vote_count = func.count(AttendanceRecord.vote_key.distinct())
     result = await session.execute(
         select(
@@ -86,34 +101,24 @@ async def store_final_attendance(session: AsyncSession, meeting: Meeting) -> Non
 
 def select_recorded_attendees(
     meeting_id: UUID,
-) -> Select[UUID, str | None, str | None, AttendanceRole, str | None]:
+) -> Select[AttendanceRecord, AttendanceRecord | None]:
+    """Select each record with that of its proxy holder."""
     holder = aliased(AttendanceRecord)
     return (
-        select(
-            AttendanceRecord.participant_id.label("id"),
-            AttendanceRecord.display_name,
-            AttendanceRecord.household,
-            AttendanceRecord.role,
-            holder.display_name.label("holder_name"),
-        )
+        select(AttendanceRecord, Nullable(holder))
         .outerjoin(holder, holder.participant_id == AttendanceRecord.holder_id)
         .where(AttendanceRecord.meeting_id == meeting_id)
     )
 
 
-async def erase_recorded_names(session: AsyncSession, user_id: UUID) -> None:
-    """A record made before the account was linked is found only while it is still linked."""
-    linked_participant_ids = (
-        select(Participant.id).join(RosterEntry).where(RosterEntry.user_id == user_id)
+def build_recorded_attendee(
+    record: AttendanceRecord, holder: AttendanceRecord | None
+) -> RecordedAttendee:
+    return RecordedAttendee(
+        id=record.participant_id,
+        display_name=record.display_name,
+        name_tag=record.name_tag,
+        household=record.household,
+        role=record.role,
+        holder=VoterName.model_validate(holder) if holder else None,
     )
-    await session.execute(
-        update(AttendanceRecord)
-        .where(
-            or_(
-                AttendanceRecord.account_id == user_id,
-                AttendanceRecord.participant_id.in_(linked_participant_ids),
-            )
-        )
-        .values(display_name=None)
-    )
-    await session.execute(update(Meeting).filter_by(chair_id=user_id).values(chair_name=None))

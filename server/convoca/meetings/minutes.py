@@ -12,7 +12,8 @@ from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.search_text import build_search_text
 from convoca.meetings.access import lock_meeting, publish_meeting_event, require_row_count_below
 from convoca.meetings.lifecycle import publish_status_change
-from convoca.meetings.minutes_queries import find_chair, get_minutes
+from convoca.meetings.minutes_names import store_published_names
+from convoca.meetings.minutes_queries import get_minutes
 from convoca.meetings.minutes_schemas import Minutes
 from convoca.models.meetings import Meeting, MeetingStatus, MinutesCorrection
 from convoca.models.notifications import NotificationKind
@@ -34,6 +35,7 @@ def iterate_texts(minutes: Minutes) -> Iterator[str]:
 
 async def publish_minutes(session: AsyncSession, actor: Actor, meeting: Meeting) -> None:
     minutes = await get_minutes(session, actor=actor, meeting_id=meeting.id)
+    await store_published_names(session, minutes)
     text = " · ".join(filter(None, iterate_texts(minutes)))
     meeting.minutes_text = text
     meeting.search_text = build_search_text(meeting.title, text)
@@ -53,8 +55,6 @@ async def finalize_minutes(session: AsyncSession, *, actor: Actor, meeting_id: U
             ErrorCode.POLL_COUNTING, f"meeting_id={meeting_id} has uncounted paper ballots"
         )
 
-    chair = await find_chair(session, meeting)
-    meeting.chair_name = chair.display_name if chair else None
     meeting.status = MeetingStatus.FINAL
     meeting.finalized_at = get_current_time()
     await publish_minutes(session, actor, meeting)

@@ -9,7 +9,12 @@ from convoca.authorization.permissions import get_content, require_membership, r
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.meetings.access import get_meeting_with_role, require_meeting_status
 from convoca.meetings.agenda_queries import list_items, list_notes, sort_polls
-from convoca.meetings.attendance_records import RECORD_SORT_KEYS, select_recorded_attendees
+from convoca.meetings.attendance_records import (
+    RECORD_SORT_KEYS,
+    build_recorded_attendee,
+    select_recorded_attendees,
+)
+from convoca.meetings.minutes_names import restore_published_names
 from convoca.meetings.minutes_schemas import Minutes, MinutesItem, RecordedAttendee
 from convoca.meetings.quorum import get_attendance_counts
 from convoca.meetings.schemas import MeetingSummary
@@ -18,10 +23,10 @@ from convoca.models.meetings import AgendaItem, Meeting, MeetingStatus, MinutesC
 from convoca.models.polls import Poll, TallySnapshot
 from convoca.models.users import User
 from convoca.polls.access import build_poll_view, select_poll_views
-from convoca.polls.details import build_detail, list_addenda_by_poll_id
+from convoca.polls.details import build_detail, get_tellers, list_addenda_by_poll_id
 from convoca.polls.schemas import Addendum, PollDetail
 from convoca.polls.snapshots import Snapshot, build_results
-from convoca.users.schemas import UserSummary, summarize_user
+from convoca.users.schemas import summarize_user
 
 
 async def list_recorded_polls(
@@ -43,6 +48,8 @@ async def list_recorded_polls(
         detail = build_detail(original_reader, view, author, addenda[poll.id])
         if snapshot:
             detail.results = build_results(poll, Snapshot.model_validate(snapshot))
+        if snapshot and poll.issued_paper_count > 0:
+            detail.tellers = await get_tellers(session, poll.id)
         details_by_poll[poll] = detail
     return [details_by_poll[poll] for poll in sort_polls(details_by_poll)]
 
@@ -86,13 +93,6 @@ async def list_corrections(session: AsyncSession, meeting_id: UUID) -> list[Adde
     ]
 
 
-async def find_chair(session: AsyncSession, meeting: Meeting) -> UserSummary | None:
-    chair = summarize_user(await session.get(User, meeting.chair_id)) if meeting.chair_id else None
-    if chair and meeting.chair_name:
-        chair.display_name = meeting.chair_name
-    return chair
-
-
 async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) -> Minutes:
     meeting = await get_content(session, actor, Meeting, meeting_id)
     if meeting.status is not MeetingStatus.FINAL:
@@ -101,7 +101,8 @@ async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) 
     assert meeting.started_at is not None
     assert meeting.ended_at is not None
 
-    return Minutes(
+    chair = await session.get(User, meeting.chair_id) if meeting.chair_id else None
+    minutes = Minutes(
         id=meeting.id,
         community_id=meeting.community_id,
         title=meeting.title,
@@ -109,7 +110,7 @@ async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) 
         started_at=meeting.started_at,
         ended_at=meeting.ended_at,
         finalized_at=meeting.finalized_at,
-        chair=await find_chair(session, meeting),
+        chair=summarize_user(chair),
         electorate=meeting.electorate,
         quorum_count=meeting.quorum_count,
         attendance=await get_attendance_counts(session, meeting),
@@ -118,6 +119,8 @@ async def get_minutes(session: AsyncSession, *, actor: Actor, meeting_id: UUID) 
         can_manage=actor.can_publish(meeting.community_id),
         can_see_names=actor.has_role(meeting.community_id, Role.ORGANIZER),
     )
+    await restore_published_names(session, minutes)
+    return minutes
 
 
 async def list_recorded_attendees(
@@ -126,12 +129,7 @@ async def list_recorded_attendees(
     await get_meeting_with_role(session, actor, meeting_id, Role.ORGANIZER)
     statement = select_recorded_attendees(meeting_id)
     result = await fetch_page(session, statement, page, sort_keys=RECORD_SORT_KEYS)
-    items = [
-        RecordedAttendee(
-            id=record_id, display_name=name, household=household, role=role, holder_name=holder_name
-        )
-        for record_id, name, household, role, holder_name in result.rows
-    ]
+    items = [build_recorded_attendee(record, holder) for record, holder in result.rows]
     return Page(items=items, next_cursor=result.next_cursor)
 
 

@@ -9,6 +9,7 @@ from convoca.meetings.attendance_schemas import AttendanceCounts
 from convoca.meetings.schemas import MeetingSummary
 from convoca.models.meetings import AttendanceRole
 from convoca.models.voters import Electorate
+from convoca.polls.paper.schemas import VoterName
 from convoca.polls.schemas import Addendum, PollDetail
 from convoca.users.schemas import UserSummary
 
@@ -35,9 +36,7 @@ class Minutes(MeetingSummary):
     can_see_names: bool
 
 
-class RecordedAttendee(ResponseModel):
+class RecordedAttendee(VoterName):
     id: UUID
-    display_name: str | None = Field(description="Null after the account's deletion.")
-    household: str | None
     role: AttendanceRole
-    holder_name: str | None = Field(description="Also set if a voter was represented in part.")
+    holder: VoterName | None = Field(description="Also set if a voter was represented in part.")

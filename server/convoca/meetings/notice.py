@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.announcements.schemas import MAX_BODY_LENGTH, AnnouncementCreate
@@ -15,6 +16,7 @@ from convoca.meetings.access import lock_meeting, publish_meeting_event
 from convoca.meetings.agenda_queries import build_agenda, load_agenda
 from convoca.meetings.agenda_schemas import Agenda
 from convoca.meetings.schemas import NoticeRequest
+from convoca.models.announcements import Announcement
 from convoca.models.communities import Community
 from convoca.models.events import Event
 from convoca.models.meetings import Meeting, MeetingStatus
@@ -62,6 +64,8 @@ async def send_notice(
     session: AsyncSession, *, actor: Actor, meeting_id: UUID, request: NoticeRequest
 ) -> None:
     meeting = await lock_meeting(session, actor, meeting_id, MeetingStatus.PLANNED)
+    if meeting.notice_id not in (None, request.previous_notice_id):
+        return
     event = await get_deletable_row(session, Event, meeting.event_id)
     require_scheduled(event)
     community = await get_deletable_row(session, Community, meeting.community_id)
@@ -76,6 +80,8 @@ async def send_notice(
         requires_ack=True,
     )
     await create_announcement(session, actor=actor, community_id=community.id, request=announcement)
-    await session.flush()
+    await session.execute(
+        update(Announcement).filter_by(id=request.id).values(meeting_id=meeting_id)
+    )
     meeting.notice_id = request.id
     await publish_meeting_event(session, meeting, RealtimeEventType.MEETING_UPDATED)

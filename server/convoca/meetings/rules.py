@@ -31,6 +31,14 @@ def apply_rules(meeting: Meeting, rules: MeetingRules) -> None:
     meeting.max_proxies_per_holder = rules.max_proxies_per_holder or None
 
 
+def has_same_rules(meeting: Meeting, rules: MeetingRules) -> bool:
+    return (
+        meeting.electorate is rules.electorate
+        and meeting.quorum_count == rules.quorum_count
+        and meeting.max_proxies_per_holder == (rules.max_proxies_per_holder or None)
+    )
+
+
 async def create_meeting(session: AsyncSession, event: Event, rules: MeetingRules) -> Meeting:
     require_scheduled(event)
     require_not_ended(event)
@@ -105,5 +113,7 @@ async def save_meeting(
     if meeting_id is None:
         return await create_meeting(session, event, rules)
     meeting = await lock_meeting(session, actor, meeting_id, *ACTIVE_STATUSES)
-    await update_rules(session, meeting, rules)
+    is_repeated_creation = rules.expected_version == 0 and has_same_rules(meeting, rules)
+    if not is_repeated_creation:
+        await update_rules(session, meeting, rules)
     return meeting

@@ -12,6 +12,8 @@ from convoca.models.voters import Electorate
 
 
 class MeetingRules(VersionedRequest):
+    """An expectedVersion of 0 adds a meeting, and never changes the rules of an existing one."""
+
     electorate: Electorate = Electorate.MEMBERS
     quorum_count: int | None = Field(default=None, ge=1, le=1_000_000)
     max_proxies_per_holder: int | None = Field(
@@ -21,6 +23,10 @@ class MeetingRules(VersionedRequest):
 
 class NoticeRequest(IdempotentRequest):
     time_zone: TimeZoneName = Field(default="UTC", description="For the time in the notice.")
+    previous_notice_id: UUID | None = Field(
+        default=None,
+        description="The noticeId that the user saw. Nothing is sent if there is a newer one.",
+    )
 
 
 class MeetingSummary(ResponseModel):

@@ -56,6 +56,10 @@ class Announcement(Pinnable, ThreadSubject, Base):
     edited_at: Mapped[datetime | None]
     last_edit_id: Mapped[UUID | None]
     reminded_at: Mapped[datetime | None]
+    # Set in a meeting's notice.
+    meeting_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("meetings.id", ondelete="SET NULL", use_alter=True)
+    )
 
     author: Mapped[User | None] = relationship(lazy="joined")
 

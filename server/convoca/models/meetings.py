@@ -12,6 +12,7 @@ from convoca.models.base import (
     CommunityId,
     CreationTime,
     PrimaryKey,
+    UserId,
     Versioned,
 )
 from convoca.models.search import Searchable
@@ -62,8 +63,6 @@ class Meeting(Searchable, Versioned, Base):
         ForeignKey("agenda_items.id", ondelete="SET NULL", use_alter=True)
     )
     chair_id: Mapped[AttributedUserId]
-    # Copied when the minutes become final. Deleting the chair's account sets it to NULL.
-    chair_name: Mapped[str | None]
     started_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
     finalized_at: Mapped[datetime | None]
@@ -120,6 +119,16 @@ class MinutesCorrection(Base):
     created_at: Mapped[CreationTime]
 
 
+class MinutesName(Base):
+    """The name under which final minutes first published a chair, a teller or an author."""
+
+    __tablename__ = "minutes_names"
+
+    meeting_id: Mapped[MeetingId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    display_name: Mapped[str]
+
+
 class Participant(Base):
     """A person's current presence and proxy. The row exists from the first change of either."""
 
@@ -169,7 +178,8 @@ class AttendanceRecord(Base):
     vote_key: Mapped[UUID]
     # The `participant_id` of the first proxy holder, also if the person attended in part.
     holder_id: Mapped[UUID | None]
-    # Deleting this account sets `display_name` to NULL.
+    # Deleting this account sets `display_name` and `name_tag` to NULL.
     account_id: Mapped[AttributedUserId]
     display_name: Mapped[str | None]
+    name_tag: Mapped[str | None]
     household: Mapped[str | None]

@@ -36,6 +36,7 @@ class EligibleVoter(Base):
             unique=True,
             postgresql_where=text("roster_entry_id IS NOT NULL"),
         ),
+        Index(None, "holder_entry_id", postgresql_where=text("holder_entry_id IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
@@ -48,6 +49,10 @@ class EligibleVoter(Base):
     # The only account that can cast and read the ballot: `user_id`, or the proxy holder's.
     caster_id: Mapped[AttributedUserId]
     has_proxy: Mapped[bool] = mapped_column(default=False)
+    # The proxy holder's roster entry. `caster_id` follows its link while `status` is pending.
+    holder_entry_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("roster_entries.id", ondelete="SET NULL")
+    )
     status: Mapped[VoterStatus] = mapped_column(default=VoterStatus.PENDING)
 
 

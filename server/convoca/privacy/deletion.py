@@ -14,7 +14,7 @@ from convoca.discussions.mentions import index_mentions_of_user
 from convoca.files.attachments import IS_UNUSED_ATTACHMENT
 from convoca.files.deletion import delete_files
 from convoca.images.deletion import delete_personal_images
-from convoca.meetings.attendance_records import erase_recorded_names
+from convoca.meetings.minutes_names import erase_recorded_names
 from convoca.memberships.join_requests import delete_all_join_requests
 from convoca.memberships.roster_accounts import erase_linked_entry
 from convoca.memberships.service import (

@@ -8,6 +8,7 @@ from convoca.models.meetings import (
     AttendanceRecord,
     Meeting,
     MinutesCorrection,
+    MinutesName,
     Participant,
 )
 from convoca.models.roster import RosterEntry
@@ -55,7 +56,7 @@ def select_meeting_records(community_ids: list[UUID]) -> Sections:
             Meeting.quorum_count,
             Meeting.max_proxies_per_holder,
             Meeting.notice_id,
-            func.coalesce(Meeting.chair_name, User.display_name).label("chair_name"),
+            func.coalesce(MinutesName.display_name, User.display_name).label("chair_name"),
             Meeting.started_at,
             Meeting.ended_at,
             Meeting.finalized_at,
@@ -65,6 +66,9 @@ def select_meeting_records(community_ids: list[UUID]) -> Sections:
             Meeting.peak_voter_count,
         )
         .outerjoin(User, User.id == Meeting.chair_id)
+        .outerjoin(
+            MinutesName, (MinutesName.meeting_id == Meeting.id) & (MinutesName.user_id == User.id)
+        )
         .where(is_in_community),
         "agendaItems": select(
             AgendaItem.id, AgendaItem.meeting_id, AgendaItem.title, AgendaItem.body
@@ -84,5 +88,8 @@ def select_personal_meeting_records(user_id: UUID) -> Sections:
     return {
         "chairedMeetings": select(Meeting.id, Meeting.started_at).filter_by(chair_id=user_id),
         "minutesCorrections": CORRECTIONS.filter_by(author_id=user_id),
+        "minutesNames": select(MinutesName.meeting_id, MinutesName.display_name).filter_by(
+            user_id=user_id
+        ),
         **select_participation_records(or_(User.id == user_id, RosterEntry.user_id == user_id)),
     }

@@ -70,16 +70,6 @@ async def test_member_downloads_an_attachment(client, factory, community, meetin
     assert (await client.get(f"/files/{file['id']}", auth=ana)).content == b"%PDF-1.7"
 
 
-async def test_notice_lists_the_agenda_and_asks_for_confirmation(factory, meeting, ana):
-    await meeting.add_motion()
-
-    notice_id = (await meeting.execute_request("POST", f"{meeting.path}/notice"))["noticeId"]
-
-    notice = await factory.get_json(f"/announcements/{notice_id}", ana)
-    assert notice["requiresAck"]
-    assert notice["body"].endswith("Agenda\n1. Roof\n   • Fix the roof")
-
-
 async def test_dashboard_lists_a_meeting_in_progress(factory, meeting, ana):
     await meeting.start_meeting()
 

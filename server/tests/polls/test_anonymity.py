@@ -149,5 +149,6 @@ def test_eligible_voters_have_no_time_or_ballot_column():
         "user_id",
         "caster_id",
         "has_proxy",
+        "holder_entry_id",
         "status",
     ]

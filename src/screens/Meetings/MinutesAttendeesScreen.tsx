@@ -9,14 +9,15 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import type { ScreenProps } from '../../constants/routes';
 import { i18n } from '../../i18n';
+import { formatVoterName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { convertToUser } from './convertToUser';
-import { describeProxy } from './proxies';
 
-function describeRole({ role, holderName }: RecordedAttendee): string | undefined {
-  if (role === 'represented') return describeProxy({ status: 'accepted', holderName });
-  if (holderName) return i18n.t('minutes.partlyRepresented', { name: holderName });
-  return role === 'non_voter' ? i18n.t('attendance.noVote') : undefined;
+function describeRole({ role, holder }: RecordedAttendee): string | undefined {
+  if (role === 'non_voter') return i18n.t('attendance.noVote');
+  if (!holder) return undefined;
+  const key = role === 'represented' ? 'proxies.given' : 'minutes.partlyRepresented';
+  return i18n.t(key, { name: formatVoterName(holder) });
 }
 
 export function MinutesAttendeesScreen({ route }: ScreenProps<'MinutesAttendees'>) {

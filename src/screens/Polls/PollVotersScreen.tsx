@@ -19,7 +19,7 @@ import { Caption } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { formatUserName } from '../../i18n/formatNames';
+import { formatUserName, formatVoterName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { TurnoutCard } from './PollScreen/TurnoutCard';
 import { usePrintBlankBallot } from './usePrintBlankBallot';
@@ -31,7 +31,7 @@ function VoterRow({ poll, voter }: { poll: PollDetail; voter: Voter }) {
   const user = displayName === null ? null : { displayName, nameTag };
   const name = formatUserName(user);
   const isOpen = poll.status === 'open';
-  const proxyLabel = voter.hasProxy && t('minutes.byProxy');
+  const proxyLabel = voter.holder && t('proxies.given', { name: formatVoterName(voter.holder) });
   const subtitle = joinDetails(voter.household, voter.subCommunityName, proxyLabel);
   const rowProps = { user, subtitle };
 

@@ -19,7 +19,7 @@ function serveVoter(status: Voter['status'], overrides: Partial<Voter> = {}) {
     displayName: 'Ruth Weiss',
     household: '4C',
     subCommunityName: null,
-    hasProxy: false,
+    holder: null,
     status,
     ...overrides,
   };
@@ -54,10 +54,10 @@ it('shows how many ballots came from each source', async () => {
   expect(screen.getByText('7 in the app, 3 on paper · 1 spoiled')).toBeOnTheScreen();
 });
 
-it('tells the teller that an absent voter votes by proxy', async () => {
-  await openVoterList('pending', { hasProxy: true });
+it('tells the teller who holds an absent voter\'s proxy', async () => {
+  await openVoterList('pending', { holder: { displayName: 'Ana García', household: '4B' } });
 
-  expect(screen.getByText(/by proxy/)).toBeOnTheScreen();
+  expect(screen.getByText(/Proxy given to Ana García \(4B\)/)).toBeOnTheScreen();
 });
 
 it('hands out a paper', async () => {

@@ -72,11 +72,10 @@
   <table class="counts">
     {% for attendee in attendees %}
       <tr>
-        <td><bdi>{{ attendee.display_name or t("members.deleted") }}</bdi></td>
-        <td><bdi>{{ attendee.household or "" }}</bdi></td>
-        {% set holder_name = (attendee.holder_name or t("members.deleted")) | isolate_direction %}
-        {% set role = "partly_represented" if attendee.role == "voter" and attendee.holder_name else attendee.role %}
-        <td>{{ t("minutes.role_" ~ role, name=holder_name) }}</td>
+        <td><bdi>{{ format_voter_name(attendee) }}</bdi></td>
+        {% set role = "partly_represented" if attendee.role == "voter" and attendee.holder else attendee.role %}
+        {% set holder_name = format_voter_name(attendee.holder) if attendee.holder else "" %}
+        <td>{{ t("minutes.role_" ~ role, name=holder_name | isolate_direction) }}</td>
       </tr>
     {% endfor %}
   </table>

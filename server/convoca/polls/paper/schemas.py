@@ -20,13 +20,16 @@ class VoterQuery(PageRequest):
     query: str = Field(default="", max_length=100, description="Matches names and households.")
 
 
-class Voter(ResponseModel):
-    id: UUID
+class VoterName(ResponseModel):
     display_name: str | None = Field(description="Null if the account or entry is gone.")
     name_tag: NameTag = None
     household: str | None
+
+
+class Voter(VoterName):
+    id: UUID
     sub_community_name: str | None
-    has_proxy: bool
+    holder: VoterName | None = Field(description="Who votes for them by proxy.")
     status: VoterStatus
 
 

@@ -19,7 +19,7 @@ from convoca.models.users import User
 from convoca.models.voters import EligibleVoter, VoterStatus
 from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.lifecycle import require_status
-from convoca.polls.paper.schemas import Voter, VoterQuery
+from convoca.polls.paper.schemas import Voter, VoterName, VoterQuery
 from convoca.polls.paper.tellers import require_teller
 from convoca.polls.voter_accounts import lock_voter_accounts, sync_voter_accounts
 from convoca.realtime.publisher import publish_event
@@ -28,22 +28,31 @@ from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import UserSummary, summarize_user
 
 
-def build_voter(
-    voter: EligibleVoter,
-    entry: RosterEntry | None,
-    account: UserSummary | None,
-    sub_community_name: str | None,
-) -> Voter:
+def build_voter_name(entry: RosterEntry | None, account: UserSummary | None) -> VoterName:
     person = entry or account
-    return Voter(
-        id=voter.id,
+    return VoterName(
         display_name=person.display_name if person else None,
         name_tag=account.name_tag if account else None,
         household=entry.household if entry else None,
-        sub_community_name=sub_community_name,
-        has_proxy=voter.has_proxy,
-        status=voter.status,
     )
+
+
+async def get_holders_by_voter_id(
+    session: AsyncSession, poll: Poll, voter_ids: list[UUID]
+) -> dict[UUID, VoterName]:
+    if poll.proxy_count == 0:
+        return {}
+    result = await session.execute(
+        select(EligibleVoter.id, Nullable(RosterEntry), Nullable(User))
+        .select_from(EligibleVoter)
+        .outerjoin(RosterEntry, RosterEntry.id == EligibleVoter.holder_entry_id)
+        .outerjoin(User, User.id == EligibleVoter.caster_id)
+        .where(EligibleVoter.id.in_(voter_ids), EligibleVoter.has_proxy)
+    )
+    rows = result.all()
+    accounts = {voter_id: summarize_user(user) for voter_id, _, user in rows}
+    await assign_name_tags(session, poll.community_id, list(filter(None, accounts.values())))
+    return {voter_id: build_voter_name(entry, accounts[voter_id]) for voter_id, entry, _ in rows}
 
 
 async def list_voters(
@@ -66,8 +75,15 @@ async def list_voters(
     page = await fetch_page(session, statement, query, sort_keys=[sort_key, EligibleVoter.id])
     accounts = {voter.id: summarize_user(user) for voter, _, user, _ in page.rows}
     await assign_name_tags(session, poll.community_id, list(filter(None, accounts.values())))
+    holders = await get_holders_by_voter_id(session, poll, list(accounts))
     items = [
-        build_voter(voter, entry, accounts[voter.id], sub_community_name)
+        Voter(
+            **build_voter_name(entry, accounts[voter.id]).model_dump(),
+            id=voter.id,
+            sub_community_name=sub_community_name,
+            holder=holders.get(voter.id),
+            status=voter.status,
+        )
         for voter, entry, _, sub_community_name in page.rows
     ]
     return Page(items=items, next_cursor=page.next_cursor)
