@@ -105,6 +105,7 @@ test('the organizer adds an agenda and sends the notice', async () => {
   await selectMenuAction(olga, 'Add an agenda');
   await pressButton(olga, /^Who votes/);
   await getRadio(olga, /^One vote per household/).click();
+  await pressButton(olga, 'More options');
   await fillFields(olga, { 'Quorum (optional)': 5, 'Proxies per person (optional)': 1 });
   await pressButton(olga, 'Continue');
   await pressButton(olga, 'Add an item');

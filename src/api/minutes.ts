@@ -26,6 +26,7 @@ export const minutesApi = baseApi.injectEndpoints({
         url: `/meetings/${meetingId}/minutes/attendees`,
         params: { cursor },
       }),
+      providesTags: ['Members'],
     }),
     finalizeMinutes: build.mutation<void, string>({
       query: (meetingId) => ({ method: 'POST', url: `/meetings/${meetingId}/minutes/finalize` }),

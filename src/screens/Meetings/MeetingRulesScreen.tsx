@@ -1,4 +1,4 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useGetElectorateSizesQuery } from '../../api/elections';
@@ -11,16 +11,20 @@ import {
 import type { Electorate, MeetingDetail, MeetingRules } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
+import { MoreOptions } from '../../components/forms/MoreOptions';
 import { Notice } from '../../components/states/Notice';
 import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
 import { useEditForm } from '../../hooks/useEditForm';
+import { getFailureCode } from '../../utils/errors';
+import { showErrorToast } from '../../utils/feedback';
 import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { parseNonNegativeInteger } from '../../utils/numbers';
 import { buildOptionalNumberSchema } from '../../utils/validation';
 import { ElectorateSelect } from '../Polls/PollEditorScreen/ElectorateField';
+import { listVotes } from './agenda';
 
 const SCHEMA = z.object({
   electorate: z.custom<Electorate>(),
@@ -47,7 +51,11 @@ function RuleFields({
 }) {
   const { t } = useTranslation();
   const sizes = useGetElectorateSizesQuery(communityId).currentData;
-  const [electorate, quorumText] = useWatch({ control, name: ['electorate', 'quorumCount'] });
+  const [electorate, quorumText, proxyLimit] = useWatch({
+    control,
+    name: ['electorate', 'quorumCount', 'proxyLimit'],
+  });
+  const { errors } = useFormState({ control });
   const { value: quorumCount = 0 } = parseNonNegativeInteger(quorumText);
   return (
     <>
@@ -68,13 +76,15 @@ function RuleFields({
       {sizes && quorumCount > sizes[electorate] && (
         <Notice icon="alert-outline" tone="amber" message={t('quorum.unreachable')} />
       )}
-      <FormTextField
-        control={control}
-        name="proxyLimit"
-        label={t('proxies.limitField')}
-        hint={t('proxies.limitHint')}
-        inputMode="numeric"
-      />
+      <MoreOptions isInUse={proxyLimit !== ''} hasError={Boolean(errors.proxyLimit)}>
+        <FormTextField
+          control={control}
+          name="proxyLimit"
+          label={t('proxies.limitField')}
+          hint={t('proxies.limitHint')}
+          inputMode="numeric"
+        />
+      </MoreOptions>
     </>
   );
 }
@@ -88,8 +98,15 @@ function CreateForm({ eventId, communityId }: { eventId: string; communityId: st
     schema: SCHEMA,
     defaultValues: { electorate: 'members', quorumCount: '', proxyLimit: '' },
     async onSubmit(values) {
-      const meeting = await saveMeeting({ eventId, ...buildRules(values) }).unwrap();
-      replaceScreen(navigation, 'Meeting', { meetingId: meeting.id });
+      try {
+        const request = { eventId, expectedVersion: 0, ...buildRules(values) };
+        const meeting = await saveMeeting(request).unwrap();
+        replaceScreen(navigation, 'Meeting', { meetingId: meeting.id });
+      } catch (error) {
+        if (getFailureCode(error) !== 'version_conflict') throw error;
+        showErrorToast(t('meetings.alreadyAdded'));
+        closeScreen(navigation);
+      }
     },
   });
   return (
@@ -132,8 +149,17 @@ function EditForm({ meeting }: { meeting: MeetingDetail }) {
     item: meeting,
     onSaved: () => closeScreen(navigation),
   });
+  const isLocked = listVotes(meeting).some(({ eligibleCount }) => eligibleCount > 0);
   return (
-    <EditorScreen title={t('meetings.rules')} submitLabel={t('common.save')} form={form}>
+    <EditorScreen
+      title={t('meetings.rules')}
+      submitLabel={t('common.save')}
+      isSubmitDisabled={isLocked}
+      form={form}
+    >
+      {isLocked && (
+        <Notice icon="lock-outline" tone="amber" message={t('errors.meeting_rules_locked')} />
+      )}
       <RuleFields form={form} communityId={meeting.communityId} />
     </EditorScreen>
   );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetMeetingQuery } from '../../api/meetings';
 import { useRecordShowOfHandsMutation } from '../../api/meetingVotes';
-import { useGetPollQuery } from '../../api/polls';
 import type { PollDetail } from '../../api/schema';
 import { Button } from '../../components/buttons/Button';
 import { TextField } from '../../components/inputs/TextField';
@@ -10,12 +9,14 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/states/Notice';
 import { FallbackScreen } from '../../components/states/QueryFallback';
-import { AppText } from '../../components/text/AppText';
+import { AppText, Caption } from '../../components/text/AppText';
 import { UserText } from '../../components/text/UserText';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraft } from '../../hooks/useDraft';
+import { useLivePoll } from '../../hooks/useLivePoll';
+import { i18n } from '../../i18n';
 import { closeScreen } from '../../utils/navigation';
 import { findWholeNumberError } from '../../utils/validation';
 import { getKindDefinition } from '../Polls/kinds';
@@ -30,6 +31,13 @@ import { useQuorumCheck } from './useQuorumCheck';
 
 type HandsFormProps = { poll: PollDetail; marks: PaperMarks; presentCount: number };
 
+/** Explains why the vote no longer accepts hands, after another organizer or a voter has acted. */
+function findStatusError({ status, ballotCount }: PollDetail): string | undefined {
+  if (status === 'cancelled') return i18n.t('errors.poll_cancelled');
+  if (status === 'closed') return i18n.t('meetingVotes.alreadyRecorded');
+  return ballotCount > 0 ? i18n.t('errors.show_of_hands_unavailable') : undefined;
+}
+
 function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -37,8 +45,6 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
   const [recordHands] = useRecordShowOfHandsMutation();
   const draft = useDraft<Record<string, string>>(`showOfHands:${poll.communityId}:${poll.id}`, {});
   const { totals } = parseTotals(draft.values, marks);
-  const isAboveAttendance = totals.paperCount > presentCount;
-  const isInconsistent = Boolean(findTotalsError({ totals, spoiledCount: 0 }, marks, presentCount));
   const findTextError = (text = '') =>
     text.trim() ? findWholeNumberError(text, { minimum: 0, maximum: presentCount }) : undefined;
   const hasTextError = Object.values(draft.values).some((text) => findTextError(text));
@@ -55,16 +61,27 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
     }),
   );
 
+  function findCountError(): string | undefined {
+    if (totals.paperCount > presentCount) return t('errors.too_many_hands');
+    const isInconsistent = findTotalsError({ totals, spoiledCount: 0 }, marks, presentCount);
+    return isInconsistent ? t('meetingVotes.handsMismatch') : undefined;
+  }
+
+  const error = findStatusError(poll) ?? findCountError();
   const footer = (
     <>
-      {isInconsistent && (
+      {error ? (
         <AppText variant="captionStrong" color="amber" align="center">
-          {isAboveAttendance ? t('errors.too_many_hands') : t('meetingVotes.handsMismatch')}
+          {error}
         </AppText>
+      ) : (
+        <Caption align="center">
+          {t('meetingVotes.handsTotal', { voterCount: totals.paperCount, presentCount })}
+        </Caption>
       )}
       <Button
         label={t('meetingVotes.recordHands')}
-        isDisabled={isInconsistent || hasTextError || totals.paperCount === 0}
+        isDisabled={Boolean(error) || hasTextError || totals.paperCount === 0}
         isBusy={save.isBusy}
         onPress={save.run}
       />
@@ -96,14 +113,16 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
 }
 
 export function ShowOfHandsScreen({ route: { params } }: ScreenProps<'ShowOfHands'>) {
-  const pollQuery = useGetPollQuery(params.pollId);
+  const pollQuery = useLivePoll(params.pollId);
   const meetingQuery = useGetMeetingQuery(params.meetingId);
   const poll = pollQuery.currentData;
   const marks = poll && getKindDefinition(poll.kind).ballot.getPaperMarks?.(poll);
 
   if (!poll || !marks) return <FallbackScreen query={pollQuery} />;
   if (!meetingQuery.currentData) return <FallbackScreen query={meetingQuery} />;
-  return (
-    <HandsForm poll={poll} marks={marks} presentCount={meetingQuery.currentData.presentCount} />
-  );
+  const presentCount =
+    poll.meetingVote && poll.eligibleCount > 0
+      ? poll.eligibleCount - poll.meetingVote.proxyCount
+      : meetingQuery.currentData.presentCount;
+  return <HandsForm poll={poll} marks={marks} presentCount={presentCount} />;
 }

@@ -25,9 +25,25 @@ import { VoteButton } from './VoteButton';
 
 type VoteCardProps = { meeting: MeetingDetail; vote: VoteSummary };
 
-function LiveTurnout({ pollId }: { pollId: string }) {
+function HandsButton({ meeting, vote }: VoteCardProps) {
   const { t } = useTranslation();
-  const poll = useLivePoll(pollId).currentData;
+  const navigation = useAppNavigation();
+
+  if (vote.anonymous || !getKindDefinition(vote.kind).ballot.getPaperMarks) return null;
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="hand-back-right-outline"
+      label={t('meetingVotes.countHands')}
+      onPress={() => navigation.navigate('ShowOfHands', { meetingId: meeting.id, pollId: vote.id })}
+    />
+  );
+}
+
+function LiveTurnout({ meeting, vote }: VoteCardProps) {
+  const { t } = useTranslation();
+  const poll = useLivePoll(vote.id).currentData;
 
   if (poll?.status !== 'open') return null;
   const { ballotCount, eligibleCount } = poll;
@@ -43,6 +59,7 @@ function LiveTurnout({ pollId }: { pollId: string }) {
       </Row>
       <ProgressBar share={getShare(ballotCount, eligibleCount)} />
       <TellerLink poll={poll} />
+      {ballotCount === 0 && <HandsButton meeting={meeting} vote={vote} />}
     </>
   );
 }
@@ -52,7 +69,6 @@ function DraftActions({ meeting, vote }: VoteCardProps) {
   const navigation = useAppNavigation();
   const votes = listVotes(meeting);
   const isReady = meeting.status === 'in_progress' && canOpenVote(vote, votes);
-  const allowsHands = !vote.anonymous && Boolean(getKindDefinition(vote.kind).ballot.getPaperMarks);
   const isMotionAmended = votes.some(({ id, isAmended }) => id === vote.motionId && isAmended);
 
   return (
@@ -76,17 +92,7 @@ function DraftActions({ meeting, vote }: VoteCardProps) {
           onPress={() => navigation.navigate('AmendmentEditor', { motionId: vote.id })}
         />
       )}
-      {isReady && allowsHands && (
-        <Button
-          isCompact
-          variant="tonal"
-          icon="hand-back-right-outline"
-          label={t('meetingVotes.countHands')}
-          onPress={() =>
-            navigation.navigate('ShowOfHands', { meetingId: meeting.id, pollId: vote.id })
-          }
-        />
-      )}
+      {isReady && <HandsButton meeting={meeting} vote={vote} />}
     </>
   );
 }
@@ -116,7 +122,7 @@ export function VoteCard({ meeting, vote }: VoteCardProps) {
           </Row>
         </Column>
       </Touchable>
-      {meeting.canManage && isOpen && <LiveTurnout pollId={vote.id} />}
+      {meeting.canManage && isOpen && <LiveTurnout meeting={meeting} vote={vote} />}
       {meeting.canManage && vote.status === 'draft' && (
         <DraftActions meeting={meeting} vote={vote} />
       )}

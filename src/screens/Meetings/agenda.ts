@@ -1,5 +1,14 @@
+import dayjs from 'dayjs';
 import type { MeetingDetail, VoteSummary } from '../../api/schema';
 import { i18n } from '../../i18n';
+
+const CHECK_IN_LEAD_HOURS = 2;
+
+/** People arrive before the start, because the chair waits for a quorum. */
+export function isCheckInTime({ status, startsAt }: MeetingDetail): boolean {
+  const isImminent = dayjs().add(CHECK_IN_LEAD_HOURS, 'hour').isAfter(startsAt);
+  return status === 'in_progress' || (status === 'planned' && isImminent);
+}
 
 export function isActiveMeeting({ status }: MeetingDetail): boolean {
   return status === 'planned' || status === 'in_progress';

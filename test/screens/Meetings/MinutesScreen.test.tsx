@@ -37,3 +37,13 @@ it('adds a correction to final minutes', async () => {
 
   expect(listRequestBodies('post', url)).toMatchObject([{ text: 'Three quotes' }]);
 });
+
+it('lets another organizer be named as the chair of draft minutes', async () => {
+  server.onPut('/meetings/annual/chair').reply(200, {});
+  await renderMinutes({ chair: { id: 'secretary', displayName: 'Tom Becker' } });
+
+  await pressControl('Menu');
+  await pressControl('Name me as the chair');
+
+  expect(listRequestBodies('put', '/meetings/annual/chair')).toHaveLength(1);
+});

@@ -54,7 +54,7 @@ it('shows how many ballots came from each source', async () => {
   expect(screen.getByText('7 in the app, 3 on paper · 1 spoiled')).toBeOnTheScreen();
 });
 
-it('tells the teller who holds an absent voter\'s proxy', async () => {
+it("tells the teller who holds an absent voter's proxy", async () => {
   await openVoterList('pending', { holder: { displayName: 'Ana García', household: '4B' } });
 
   expect(screen.getByText(/Proxy given to Ana García \(4B\)/)).toBeOnTheScreen();

@@ -30,6 +30,7 @@ import { formatAge, formatDateTime } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 import { AcknowledgementCard } from './AcknowledgementCard';
+import { AgendaLink } from './AgendaLink';
 import { AnnouncementFallback } from './AnnouncementFallback';
 import { AnnouncementMenu } from './AnnouncementMenu';
 
@@ -126,6 +127,7 @@ export function AnnouncementScreen({ route, navigation }: ScreenProps<'Announcem
         {announcement.attachments.map((file) => (
           <Attachment key={file.id} file={file} />
         ))}
+        {announcement.meetingId && <AgendaLink meetingId={announcement.meetingId} />}
         {announcement.hasEarlierVersions && (
           <Notice
             icon="history"

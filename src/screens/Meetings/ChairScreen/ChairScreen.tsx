@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMeetingQuery, useSetMeetingChairMutation } from '../../../api/meetings';
 import type { MeetingDetail } from '../../../api/schema';
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
+import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
+import { ErrorState } from '../../../components/states/ErrorState';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
@@ -15,6 +18,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { isActiveMeeting } from '../agenda';
 import { MeetingHeader } from '../MeetingHeader';
 import { useNoteDraft } from '../notes/useNoteDraft';
+import { useRosterAction } from '../useRosterAction';
 import { AttendanceList } from './AttendanceList';
 import { CurrentItemPanel } from './CurrentItemPanel';
 import { NextStep } from './NextStep';
@@ -27,7 +31,8 @@ function ChairView({ meeting, onRefresh }: { meeting: MeetingDetail; onRefresh()
   const isInProgress = meeting.status === 'in_progress';
   const [showsAttendance, setShowsAttendance] = useState(!isInProgress);
   const noteDraft = useNoteDraft(meeting);
-  const actions = useChairActions(meeting, noteDraft);
+  const actions = useChairActions(meeting, noteDraft, () => setShowsAttendance(false));
+  const rosterAction = useRosterAction(meeting);
   const [setChair] = useSetMeetingChairMutation();
   const takeChair = useAction(() => setChair(meetingId).unwrap());
 
@@ -56,6 +61,7 @@ function ChairView({ meeting, onRefresh }: { meeting: MeetingDetail; onRefresh()
             label: t('agenda.addItem'),
             onPress: () => navigation.navigate('AgendaItemEditor', { meetingId, communityId }),
           },
+          rosterAction ?? false,
           isInProgress &&
             !meeting.isChair && { icon: 'gavel', label: t('chair.take'), onPress: takeChair.run },
           isInProgress && {
@@ -94,11 +100,18 @@ export function ChairScreen({ route, navigation }: ScreenProps<'Chair'>) {
   const query = useGetMeetingQuery(meetingId);
   const meeting = query.currentData;
   const hasEnded = meeting && !isActiveMeeting(meeting);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (hasEnded) navigation.replace('Minutes', { meetingId });
-  }, [hasEnded, meetingId, navigation]);
+    // Without the focus, `replace` would remove the screen above this one, such as a paper count.
+    if (hasEnded && isFocused) navigation.replace('Minutes', { meetingId });
+  }, [hasEnded, isFocused, meetingId, navigation]);
 
   if (!meeting || hasEnded) return <FallbackScreen title={t('chair.title')} query={query} />;
-  return <ChairView key={meeting.status} meeting={meeting} onRefresh={query.refetch} />;
+  if (meeting.canManage) return <ChairView meeting={meeting} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<Header title={t('chair.title')} />}>
+      <ErrorState failureCode="forbidden" onRetry={query.refetch} />
+    </Screen>
+  );
 }

@@ -21,6 +21,7 @@ import { AgendaList } from '../MeetingScreen/AgendaList';
 import { NoteComposer } from '../notes/NoteComposer';
 import { NoteList } from '../notes/NoteList';
 import type { NoteDraft } from '../notes/useNoteDraft';
+import { UnlinkedNotice } from '../UnlinkedNotice';
 
 type CurrentItemPanelProps = {
   meeting: MeetingDetail;
@@ -48,14 +49,16 @@ function MoveButton({ icon, target, onMove }: MoveButtonProps) {
   );
 }
 
-function OwnCheckInNotice({ meeting: { id, participation } }: { meeting: MeetingDetail }) {
+function OwnCheckInNotice({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
+  const { id, participation } = meeting;
   const [setPresence] = useSetPresenceMutation();
   const checkIn = useAction((voterId: string) =>
     setPresence({ meetingId: id, voterId, isPresent: true }).unwrap(),
   );
 
-  if (!participation || participation.isPresent) return null;
+  if (!participation) return <UnlinkedNotice meeting={meeting} />;
+  if (participation.isPresent) return null;
   return (
     <Notice
       icon="account-alert-outline"

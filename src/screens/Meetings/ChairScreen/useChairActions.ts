@@ -6,11 +6,15 @@ import { useConfirm } from '../../../context/ConfirmContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { listVotes } from '../agenda';
+import { isCheckInTime, listVotes } from '../agenda';
 import type { NoteDraft } from '../notes/useNoteDraft';
 import { useQuorumCheck } from '../useQuorumCheck';
 
-export function useChairActions(meeting: MeetingDetail, noteDraft: NoteDraft) {
+export function useChairActions(
+  meeting: MeetingDetail,
+  noteDraft: NoteDraft,
+  onStarted: () => void,
+) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const holdVote = useQuorumCheck();
@@ -20,17 +24,21 @@ export function useChairActions(meeting: MeetingDetail, noteDraft: NoteDraft) {
   const [closeVote] = useCloseVoteMutation();
   const confirm = useConfirm();
   const meetingId = meeting.id;
+  const isEarly = !isCheckInTime(meeting);
   const hasUnopenedVotes = listVotes(meeting).some(({ status }) => status === 'draft');
 
   return {
     start: useConfirmedAction(
       {
         title: t('chair.startTitle'),
-        message: t('chair.startMessage'),
+        message: isEarly ? t('chair.earlyStartMessage') : t('chair.startMessage'),
         confirmLabel: t('chair.start'),
-        variant: 'filled',
+        variant: isEarly ? 'danger' : 'filled',
       },
-      () => changeStatus({ meetingId, action: 'start' }).unwrap(),
+      async () => {
+        await changeStatus({ meetingId, action: 'start' }).unwrap();
+        onStarted();
+      },
     ),
     move: useAction(async (itemId: string) => {
       await noteDraft.saveNote();

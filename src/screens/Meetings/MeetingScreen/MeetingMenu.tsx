@@ -12,7 +12,7 @@ export function MeetingMenu({ meeting }: { meeting: MeetingDetail }) {
   const navigation = useAppNavigation();
   const [deleteMeeting] = useDeleteMeetingMutation();
   const isPlanned = meeting.status === 'planned';
-  const sendNotice = useSendNotice(meeting.id);
+  const sendNotice = useSendNotice(meeting);
   const deletion = useConfirmedAction(
     {
       title: t('meetings.deleteTitle'),

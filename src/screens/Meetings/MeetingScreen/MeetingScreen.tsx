@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckInMutation, useGetMeetingQuery } from '../../../api/meetings';
@@ -6,13 +5,11 @@ import type { MeetingDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { Notice } from '../../../components/states/Notice';
 import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { formatVoterName } from '../../../i18n/formatNames';
-import { isActiveMeeting } from '../agenda';
+import { isActiveMeeting, isCheckInTime } from '../agenda';
 import { MeetingHeader } from '../MeetingHeader';
 import { QuorumCard } from '../QuorumCard';
 import { AgendaList } from './AgendaList';
@@ -22,42 +19,17 @@ import { MeetingMenu } from './MeetingMenu';
 import { NoticeRow } from './NoticeRow';
 import { ProxyRequests, ProxySection } from './ProxySection';
 import { RulesSummary } from './RulesSummary';
-
-const CHECK_IN_LEAD_HOURS = 2;
-
-/** People arrive before the start, because the chair waits for a quorum. */
-function isCheckInTime({ status, startsAt }: MeetingDetail): boolean {
-  const isImminent = dayjs().add(CHECK_IN_LEAD_HOURS, 'hour').isAfter(startsAt);
-  return status === 'in_progress' || (status === 'planned' && isImminent);
-}
-
-function StatusNotice({ meeting }: { meeting: MeetingDetail }) {
-  const { t } = useTranslation();
-  const { status, participation, heldProxies } = meeting;
-
-  if (!isActiveMeeting(meeting)) {
-    const message = status === 'ended' ? t('meetings.awaitingMinutes') : t('errors.meeting_ended');
-    return <Notice icon="flag-checkered" tone="neutral" message={message} />;
-  }
-  if (!participation) {
-    return <Notice icon="information-outline" tone="amber" message={t('errors.not_on_roster')} />;
-  }
-  if (!participation.isPresent) {
-    return isCheckInTime(meeting) && <CheckInCard meetingId={meeting.id} />;
-  }
-
-  const givers = heldProxies.filter(({ isRepresented }) => isRepresented);
-  const sentences = [
-    participation.isVoter ? t('attendance.checkedIn') : t('attendance.checkedInWithoutVote'),
-    ...givers.map((giver) => t('proxies.votesFor', { name: formatVoterName(giver) })),
-  ];
-  return <Notice icon="check-circle" tone="green" message={sentences.join(' ')} />;
-}
+import { StatusNotice } from './StatusNotice';
 
 function useLinkCheckIn(meetingId: string, code: string | undefined) {
+  const navigation = useAppNavigation();
   const [checkIn] = useCheckInMutation();
   const action = useAction((linkCode: string) => checkIn({ meetingId, code: linkCode }).unwrap());
-  const sendCode = useEffectEvent(action.run);
+  const sendCode = useEffectEvent((linkCode: string) => {
+    // Otherwise a second scan of the same code would not change the route.
+    navigation.setParams({ code: undefined });
+    return action.run(linkCode);
+  });
   useEffect(() => {
     if (code) void sendCode(code);
   }, [code]);
@@ -82,6 +54,7 @@ function MeetingView({
     if (canManage && isActive) {
       return (
         <Button
+          variant={isCheckInTime(meeting) ? 'filled' : 'tonal'}
           icon="gavel"
           label={t('chair.title')}
           onPress={() => navigation.navigate('Chair', { meetingId })}

@@ -6,12 +6,13 @@ import { RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { FEATURE_ICONS } from '../../../constants/icons';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { isCheckInTime } from '../agenda';
 import { useSendNotice } from './useSendNotice';
 
 export function NoticeRow({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sendNotice = useSendNotice(meeting.id);
+  const sendNotice = useSendNotice(meeting);
   const { noticeId } = meeting;
 
   if (meeting.status !== 'planned') return null;
@@ -29,7 +30,7 @@ export function NoticeRow({ meeting }: { meeting: MeetingDetail }) {
   if (!meeting.canManage || meeting.items.length === 0) return null;
   return (
     <Button
-      variant="tonal"
+      variant={isCheckInTime(meeting) ? 'tonal' : 'filled'}
       icon="bullhorn-outline"
       label={t('meetings.sendNotice')}
       isBusy={sendNotice.isBusy}

@@ -1,15 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSendMeetingNoticeMutation } from '../../../api/meetings';
+import type { MeetingDetail } from '../../../api/schema';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { showSuccessToast } from '../../../utils/feedback';
 
-export function useSendNotice(meetingId: string) {
+export function useSendNotice({ id: meetingId, noticeId }: MeetingDetail) {
   const { t } = useTranslation();
   const [sendNotice] = useSendMeetingNoticeMutation();
-  const [requestId, setRequestId] = useState(() => randomUUID());
 
   return useConfirmedAction(
     {
@@ -20,8 +18,7 @@ export function useSendNotice(meetingId: string) {
     },
     async () => {
       const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-      await sendNotice({ meetingId, id: requestId, timeZone }).unwrap();
-      setRequestId(randomUUID());
+      await sendNotice({ meetingId, previousNoticeId: noticeId, timeZone }).unwrap();
       showSuccessToast(t('meetings.noticeSent'));
     },
   );

@@ -22,7 +22,7 @@ export function NoteComposer({ draft, itemId, label }: NoteComposerProps) {
         placeholder={t('notes.placeholder')}
         value={draft.text}
         error={error}
-        editable={!save.isBusy}
+        editable={!draft.isSaving}
         onChangeText={(text) => draft.changeText(itemId, text)}
       />
       {hasText && (

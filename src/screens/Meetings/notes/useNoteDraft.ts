@@ -8,7 +8,7 @@ import { isBlankText } from '../../../utils/invisibleCharacters';
 /** An organizer's unsaved note. It stays with its item when another organizer moves the agenda on. */
 export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes) {
   const draft = useDraft(`note:${communityId}:${id}`, { id: '', itemId: '', text: '' });
-  const [createNote] = useCreateNoteMutation();
+  const [createNote, { isLoading: isSaving }] = useCreateNoteMutation();
   const { text } = draft.values;
   // A note whose item has been deleted moves to the last item.
   const item = items.find((candidate) => candidate.id === draft.values.itemId) ?? items.at(-1);
@@ -36,7 +36,15 @@ export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes
     draft.clearValues();
   }
 
-  return { itemId, text, changeText, saveNote };
+  return {
+    id: draft.values.id,
+    itemId,
+    text,
+    isSaving,
+    changeText,
+    saveNote,
+    discardNote: draft.clearValues,
+  };
 }
 
 export type NoteDraft = ReturnType<typeof useNoteDraft>;
