@@ -59,7 +59,7 @@ class CommentTarget(Base):
 
     __tablename__ = "comment_targets"
 
-    # A hash of poll_id and the text.
+    # A keyed hash of the text.
     id: Mapped[UUID] = mapped_column(primary_key=True)
     poll_id: Mapped[UUID] = mapped_column(ForeignKey("polls.id", ondelete="CASCADE"), index=True)
     # NULL while the poll's ballots are encrypted.

@@ -1,8 +1,9 @@
 """Makes a poll's free texts available to moderation. Equal texts in one poll are one target."""
 
-from collections.abc import Collection
+import hmac
+from collections.abc import Collection, Iterable
 from contextlib import suppress
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -13,7 +14,7 @@ from convoca.core.errors import NotFoundError
 from convoca.core.locks import LockScope, acquire_lock
 from convoca.models.moderation import CommentTarget
 from convoca.models.polls import Poll, PollKind, PollStatus, StoredAnswer
-from convoca.polls.ballot_keys import BallotKeyMissingError
+from convoca.polls.ballot_keys import BallotKeyMissingError, get_key
 from convoca.polls.ballot_storage import list_answers
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, Answer, get_kind_definition
 from convoca.realtime.publisher import publish_event
@@ -22,26 +23,41 @@ from convoca.realtime.schemas import RealtimeEventType
 HIDDEN_TEXT_PLACEHOLDER = "[hidden by moderation]"
 
 
-def derive_target_id(poll: Poll, text: str) -> UUID:
-    return uuid5(poll.id, text)
-
-
-def index_comment_texts(poll: Poll, answers: list[StoredAnswer]) -> dict[UUID, str]:
+def extract_comment_texts(poll: Poll, answers: Iterable[StoredAnswer]) -> set[str]:
     definition = get_kind_definition(poll.kind)
     return {
-        derive_target_id(poll, text): text
+        text
         for answer in map(ANSWER_ADAPTER.validate_python, answers)
         for text in definition.get_comments(answer).values()
+    }
+
+
+async def index_by_target_id(
+    key_store: BallotKeyStore, poll: Poll, texts: Collection[str]
+) -> dict[UUID, str]:
+    # A poll has no key before its first ballot.
+    if not texts:
+        return {}
+    # Without the ballot key, a stored id cannot confirm a guess of an encrypted text.
+    key = await get_key(key_store, poll.id) if poll.has_encrypted_ballots else poll.id.bytes
+    return {
+        UUID(bytes=hmac.digest(key, text.encode(), "sha256")[:16], version=4): text
+        for text in texts
     }
 
 
 async def create_comment_target(
     session: AsyncSession, key_store: BallotKeyStore, poll: Poll, text: str
 ) -> UUID:
-    target_id = derive_target_id(poll, text)
-    if target_id not in index_comment_texts(poll, await list_answers(session, key_store, poll)):
+    if text not in extract_comment_texts(poll, await list_answers(session, key_store, poll)):
         raise NotFoundError
 
+    # A target keeps its id after the close has destroyed the key that it was derived from.
+    stored_id = await session.scalar(select(CommentTarget.id).filter_by(poll_id=poll.id, text=text))
+    if stored_id:
+        return stored_id
+
+    (target_id,) = await index_by_target_id(key_store, poll, [text])
     stored_text = None if poll.has_encrypted_ballots else text
     await session.execute(
         insert(CommentTarget)
@@ -52,11 +68,14 @@ async def create_comment_target(
 
 
 async def store_target_texts(
-    session: AsyncSession, poll: Poll, answers: list[StoredAnswer]
+    session: AsyncSession, key_store: BallotKeyStore, poll: Poll, answers: list[StoredAnswer]
 ) -> None:
     """Store the texts that were withheld while the poll's ballots were encrypted."""
-    targets = (await session.scalars(select(CommentTarget).filter_by(poll_id=poll.id))).all()
-    texts = index_comment_texts(poll, answers) if targets else {}
+    statement = select(CommentTarget).filter_by(poll_id=poll.id, text=None)
+    targets = (await session.scalars(statement)).all()
+    if not targets:
+        return
+    texts = await index_by_target_id(key_store, poll, extract_comment_texts(poll, answers))
     for target in targets:
         target.text = texts.get(target.id)
 
@@ -79,7 +98,8 @@ async def decrypt_target_texts(
         poll = await session.get_one(Poll, poll_id)
         # One lost key must not block the whole moderation queue. The poll reports it.
         with suppress(BallotKeyMissingError):
-            texts |= index_comment_texts(poll, await list_answers(session, key_store, poll))
+            answers = await list_answers(session, key_store, poll)
+            texts |= await index_by_target_id(key_store, poll, extract_comment_texts(poll, answers))
     return texts
 
 

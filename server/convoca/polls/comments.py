@@ -9,7 +9,7 @@ from convoca.models.polls import SORT_PREFIX_LENGTH, Ballot, Poll
 from convoca.models.users import User
 from convoca.polls.access import PollView
 from convoca.polls.ballot_storage import list_answers
-from convoca.polls.comment_targets import derive_target_id, list_hidden_targets, list_hidden_texts
+from convoca.polls.comment_targets import index_by_target_id, list_hidden_targets, list_hidden_texts
 from convoca.polls.kinds.registry import ANSWER_ADAPTER, get_kind_definition
 from convoca.polls.results import require_visible_results
 from convoca.polls.schemas import CommentPage, CommentQuery, PollComment
@@ -30,7 +30,9 @@ async def list_decrypted_comments(
 ) -> CommentPage:
     hidden_ids = {target.id for target in await list_hidden_targets(session, poll)}
     all_texts = await list_comment_texts(session, key_store, poll, query.option_id)
-    texts = [text for text in all_texts if derive_target_id(poll, text) not in hidden_ids]
+    texts_by_id = await index_by_target_id(key_store, poll, all_texts)
+    hidden_texts = {texts_by_id.get(target_id) for target_id in hidden_ids}
+    texts = [text for text in all_texts if text not in hidden_texts]
     # PostgreSQL receives only the texts, and sorts them with the same collation as stored ones.
     text = func.unnest(literal(texts, ARRAY(Text)), type_=Text).column_valued()
     comments = select(

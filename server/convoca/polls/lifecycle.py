@@ -98,7 +98,7 @@ async def unlink_voters(
     session: AsyncSession, key_store: BallotKeyStore, poll: Poll, answers: list[StoredAnswer]
 ) -> None:
     await replace_with_unlinked_ballots(session, poll, answers)
-    await store_target_texts(session, poll, answers)
+    await store_target_texts(session, key_store, poll, answers)
     await delete_ballot_change_counters(session, poll.id)
     # A rollback restores the encrypted ballots, which then still need the key.
     call_after_commit(

@@ -100,6 +100,24 @@ async def test_database_holds_no_text_of_an_open_anonymous_poll(factory, hide_id
 
 
 @only_anonymous
+async def test_target_id_of_an_open_anonymous_poll_depends_on_its_ballot_key(
+    factory, adapters, poll, member, reader, reported_target
+):
+    adapters.ballot_key_store.destroy_key(UUID(poll["id"]))
+    adapters.ballot_key_store.create_key(UUID(poll["id"]))
+    await factory.cast_ballot(poll, member, text=INSULT)
+    await factory.cast_ballot(poll, reader, text="Fix the roof.")
+
+    assert await register_target(factory, poll, reader) != reported_target
+
+
+async def test_text_keeps_its_target_id_after_the_close(
+    factory, closed_poll, reader, reported_target
+):
+    assert await register_target(factory, closed_poll, reader) == reported_target
+
+
+@only_anonymous
 async def test_voter_is_not_notified_of_the_hide(factory, hide_id, member):
     assert await factory.list_notification_kinds(member) == ["poll_opened"]
 
