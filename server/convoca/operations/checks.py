@@ -33,6 +33,8 @@ from convoca.polls.ballot_keys import BallotKeyMissingError, get_key
 
 # Well-formed, and registered to no device.
 PROBE_TOKEN = "0" * 64
+# With other values, PostgreSQL logs the row of a failed statement, or a statement's parameters.
+REQUIRED_LOG_SETTINGS = {"log_error_verbosity": "terse", "log_parameter_max_length": "0"}
 
 
 async def check_database(settings: ProductionSettings) -> str:
@@ -42,6 +44,21 @@ async def check_database(settings: ProductionSettings) -> str:
     if encoding != "UTF8":
         raise CommandError(f"DATABASE_URL: encoding={encoding}, expected UTF8")
     return f"PostgreSQL {version}"
+
+
+async def check_database_log(settings: ProductionSettings) -> str:
+    async with open_session(settings) as session:
+        role = await session.scalar(select(func.quote_ident(func.current_user())))
+        missing_statements = [
+            f"ALTER ROLE {role} SET {name} = {value};"
+            for name, value in REQUIRED_LOG_SETTINGS.items()
+            if await session.scalar(select(func.current_setting(name))) != value
+        ]
+    if missing_statements:
+        raise CommandError(
+            f"can quote addresses and ballots; as a superuser, run {' '.join(missing_statements)}"
+        )
+    return "omits rows and parameters"
 
 
 async def check_migrations(settings: ProductionSettings) -> str:
@@ -143,6 +160,7 @@ async def run_checks(
 ) -> None:
     checks: dict[str, Callable[[], Awaitable[str]]] = {
         "Database": partial(check_database, settings),
+        "Database log": partial(check_database_log, settings),
         "Migrations": partial(check_migrations, settings),
         "Directories": partial(check_directories, settings),
         "Ballot keys": partial(check_ballot_keys, settings),

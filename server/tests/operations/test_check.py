@@ -26,6 +26,12 @@ async def relay(settings, monkeypatch):
         yield relay
 
 
+@pytest.fixture
+def accept_default_log(monkeypatch):
+    # Only a superuser can change PostgreSQL's log settings.
+    monkeypatch.setattr("convoca.operations.checks.REQUIRED_LOG_SETTINGS", {})
+
+
 @pytest.fixture(autouse=True)
 def send_push(monkeypatch):
     send_mock = AsyncMock(side_effect=UnregisteredTokenError("BadDeviceToken"))
@@ -33,13 +39,15 @@ def send_push(monkeypatch):
     return send_mock
 
 
+@pytest.mark.usefixtures("accept_default_log")
 async def test_working_installation_passes_and_sends_a_test_email(run_cli, relay, capsys):
     await run_cli("check", "--email", "operator@example.org")
 
-    assert [line.split()[0] for line in capsys.readouterr().out.splitlines()] == ["ok"] * 6
+    assert [line.split()[0] for line in capsys.readouterr().out.splitlines()] == ["ok"] * 7
     assert relay.envelopes[0].rcpt_tos == ["operator@example.org"]
 
 
+@pytest.mark.usefixtures("accept_default_log")
 async def test_gateway_may_serve_one_platform(run_cli, send_push, capsys):
     send_push.side_effect = [PlatformDisabledError(), UnregisteredTokenError()]
 
@@ -62,6 +70,12 @@ async def test_missing_database_is_reported(run_failing_check, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", build_database_url("convoca_test_missing"))
 
     assert 'database "convoca_test_missing" does not exist' in await run_failing_check()
+
+
+async def test_default_database_log_is_reported(run_failing_check, settings, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+
+    assert "SET log_error_verbosity = terse;" in await run_failing_check()
 
 
 async def test_pending_migration_is_reported(run_failing_check, monkeypatch):
