@@ -75,6 +75,7 @@ def main() -> None:
         host=listen_settings.host,
         port=listen_settings.port,
         workers=listen_settings.worker_count,
+        forwarded_allow_ips=listen_settings.forwarded_allow_ips,
         # Request lines hold sign-in codes, invite codes and calendar tokens.
         access_log=False,
         log_config=LOG_CONFIG,

@@ -154,3 +154,11 @@ def test_https_or_loopback_push_gateway_enables_push(environment, url):
     app = create_production_app()
 
     assert isinstance(app.state.adapters.push_sender, GatewayPushSender)
+
+
+def test_trusted_proxies_are_read_from_the_env_file(tmp_path, run_server):
+    (tmp_path / ".env").write_text("FORWARDED_ALLOW_IPS=192.0.2.7")
+
+    main()
+
+    assert run_server.call_args.kwargs["forwarded_allow_ips"] == "192.0.2.7"

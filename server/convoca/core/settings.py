@@ -50,6 +50,7 @@ class ListenSettings(EnvironmentSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     worker_count: int = Field(default=2, ge=1)
+    forwarded_allow_ips: str = "127.0.0.1,::1"
 
 
 class DatabaseSettings(EnvironmentSettings):
