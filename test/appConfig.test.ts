@@ -1,5 +1,7 @@
+import { compileModsAsync } from 'expo/config-plugins';
 import buildConfig from '../app.config';
 import { expo } from '../app.json';
+import withValidServerUrls from '../plugins/withValidServerUrls';
 
 it('excludes the cache and the drafts from Android backups', () => {
   expect(expo.android.allowBackup).toBe(false);
@@ -27,4 +29,30 @@ it('rejects a build number that is not a positive integer', () => {
   jest.replaceProperty(process, 'env', { ...process.env, BUILD_NUMBER: '1.2' });
 
   expect(() => buildConfig({ config: expo })).toThrow('BUILD_NUMBER=1.2');
+});
+
+describe.each(['android', 'ios'] as const)('the %s prebuild', (platform) => {
+  function runPrebuild(variables: Record<string, string>): Promise<unknown> {
+    jest.replaceProperty(process, 'env', { NODE_ENV: 'test', ...variables });
+    const config = withValidServerUrls({ name: 'Convoca' });
+    return compileModsAsync(config, { projectRoot: '.', platforms: [platform] });
+  }
+
+  it('does not assume that the default server is that of version 0.1.0', async () => {
+    await expect(runPrebuild({ EXPO_PUBLIC_API_URL: 'https://new.example' })).rejects.toThrow(
+      'EXPO_PUBLIC_LEGACY_API_URL must be',
+    );
+  });
+
+  it('rejects a default server without HTTPS', async () => {
+    await expect(runPrebuild({ EXPO_PUBLIC_API_URL: 'new.example' })).rejects.toThrow(
+      'EXPO_PUBLIC_API_URL=new.example',
+    );
+  });
+
+  it.each(['none', 'https://old.example'])('accepts the legacy server %s', async (apiUrl) => {
+    await expect(runPrebuild({ EXPO_PUBLIC_LEGACY_API_URL: apiUrl })).resolves.toMatchObject({
+      name: 'Convoca',
+    });
+  });
 });

@@ -16,9 +16,9 @@ export function normalizeApiUrl(url: string, { allowsHttp }: UrlPolicy): string 
   return isAllowedProtocol && isValid ? origin + pathPrefix : null;
 }
 
-/** Returns null for a build setting that is unset. */
+/** Returns null for a build setting that is unset or "none". */
 export function parseUrlSetting(name: string, value: string | undefined): string | null {
-  if (!value) return null;
+  if (!value || value === 'none') return null;
   const apiUrl = normalizeApiUrl(value, { allowsHttp: false });
   if (!apiUrl) throw new Error(`${name} must start with https:// and a host, but it is ${value}`);
   return apiUrl;

@@ -4,6 +4,7 @@ it.each([
   ['https://Convoca.example:443', 'https://convoca.example'],
   ['https://convoca.example:8443/api/', 'https://convoca.example:8443/api'],
   ['', null],
+  ['none', null],
   [undefined, null],
 ])('reads the setting "%s" as %s', (value, expected) => {
   expect(parseUrlSetting('EXPO_PUBLIC_API_URL', value)).toBe(expected);
