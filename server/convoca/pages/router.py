@@ -10,11 +10,12 @@ from convoca.core.text import normalize_code
 from convoca.memberships.router import InviteCode
 from convoca.pages.about import AboutPage, render_about_text
 from convoca.pages.app_links import SharedContentType, build_app_link
+from convoca.pages.invalid_links import PageRoute
 from convoca.rendering.html import render_page
 from convoca.rendering.negotiation import PublicLocalizer
 
 # No route here reads the database, so no page reveals whether a code or an item exists.
-router = APIRouter(tags=["pages"], default_response_class=HTMLResponse)
+router = APIRouter(tags=["pages"], default_response_class=HTMLResponse, route_class=PageRoute)
 
 
 @router.get("/links/invite/{code}")

@@ -66,6 +66,14 @@ async def test_pages_follow_accept_language(client, language):
         assert f'<html lang="{language}"' in response.text
 
 
+@pytest.mark.parametrize("path", ["/links/poll/6f1d1a52", f"/links/event/{ITEM_ID}).", "/about/x"])
+async def test_damaged_link_is_explained_in_the_language_of_the_browser(client, path):
+    response = await client.get(path, headers={"Accept-Language": "es"})
+
+    assert response.status_code == 422
+    assert "<h1>Este enlace no funciona</h1>" in response.text
+
+
 async def test_language_parameter_overrides_accept_language(client):
     response = await client.get("/links/open?language=ar", headers={"Accept-Language": "fr"})
 
