@@ -11,7 +11,7 @@ from convoca.texts.editing import apply_translations
 def apply_content(event: Event, content: EventContent) -> None:
     starts_at, ends_at = content.get_interval()
     if (starts_at, content.all_day) != (event.starts_at, event.all_day):
-        event.remind_at = choose_reminder_time(starts_at, all_day=content.all_day)
+        event.remind_at = choose_reminder_time(starts_at, event.time_zone, all_day=content.all_day)
     event.starts_at, event.ends_at, event.all_day = starts_at, ends_at, content.all_day
     previous_text = event.get_text(None)
     event.title = content.title

@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,7 +10,7 @@ from convoca.authorization.filters import select_member_ids
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.locks import add_row_lock
-from convoca.events.access import get_managed_event, require_not_ended
+from convoca.events.access import get_managed_event, has_started, require_not_ended
 from convoca.events.alerts import notify_attendees
 from convoca.events.queries import require_scheduled
 from convoca.models.communities import Membership
@@ -20,12 +21,14 @@ from convoca.notifications.service import count_opted_out_recipients, create_not
 
 # The reminder uses the first lead time that still lies in the future.
 REMINDER_LEAD_TIMES = [timedelta(days=1), timedelta(hours=1)]
-# 16:00 UTC is daytime from the Americas to the Middle East.
 ALL_DAY_REMINDER_LEAD_TIMES = [timedelta(hours=8)]
 RSVP_REQUEST_INTERVAL = timedelta(days=1)
 
 
-def choose_reminder_time(starts_at: datetime, *, all_day: bool) -> datetime | None:
+def choose_reminder_time(starts_at: datetime, time_zone: str, *, all_day: bool) -> datetime | None:
+    if all_day:
+        # 16:00 UTC is daytime west of UTC, where an event without a known zone is also placed.
+        starts_at = min(starts_at, starts_at.replace(tzinfo=ZoneInfo(time_zone)))
     lead_times = ALL_DAY_REMINDER_LEAD_TIMES if all_day else REMINDER_LEAD_TIMES
     candidates = (starts_at - lead_time for lead_time in lead_times)
     return next((candidate for candidate in candidates if candidate > get_current_time()), None)
@@ -42,8 +45,7 @@ async def send_event_reminder(session: AsyncSession, event_id: UUID) -> None:
 
     event = await session.get_one(Event, event_id)
     event.remind_at = None
-    # Not `has_started`: from UTC+8 eastward, an all-day event has started by 16:00 UTC.
-    if event.starts_at > get_current_time():
+    if not has_started(event):
         await notify_attendees(session, [event], NotificationKind.EVENT_REMINDER, actor_id=None)
 
 

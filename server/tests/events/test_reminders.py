@@ -100,6 +100,26 @@ async def test_new_start_moves_the_reminder(
     assert await count_reminders(factory, attendee) == expected_count
 
 
+@pytest.mark.parametrize(
+    ("time", "expected_count"), [("2099-03-09T15:59+10:00", 0), ("2099-03-09T16:00+10:00", 1)]
+)
+async def test_all_day_event_east_of_utc_reminds_at_16_local_time(
+    factory, run_job_at, community, member, time, expected_count
+):
+    event = await factory.create_event(
+        community,
+        allDay=True,
+        startDate="2099-03-10",
+        endDate="2099-03-10",
+        timeZone="Asia/Vladivostok",
+    )
+    await factory.set_rsvp(event, member)
+
+    await run_job_at(time)
+
+    assert await count_reminders(factory, member) == expected_count
+
+
 async def test_new_title_does_not_repeat_the_reminder(
     factory, update_event, run_job_at, event, attendee
 ):
