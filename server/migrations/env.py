@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 
 from convoca.core.database import create_engine
-from convoca.core.settings import DatabaseSettings
+from convoca.core.settings import DatabaseSettings, exit_on_invalid_settings
 from convoca.models.base import Base
 
 
@@ -24,4 +24,5 @@ async def connect_and_run_migrations() -> None:
 if provided_connection := context.config.attributes.get("connection"):
     run_migrations(provided_connection)
 else:
+    exit_on_invalid_settings(DatabaseSettings)
     asyncio.run(connect_and_run_migrations())
