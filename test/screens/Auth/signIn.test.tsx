@@ -84,6 +84,16 @@ describe('the e-mail step', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('accepts a code whose request lost its response', async () => {
+    server.onPost('/auth/request-code').timeout();
+    await requestCode();
+
+    await pressControl('I already have a code');
+    await typeText('Sign-in code', '04561298');
+
+    expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+  });
+
   it('accepts an earlier code while new ones are rate limited', async () => {
     server.onPost('/auth/request-code').reply(429, { code: 'rate_limited' });
     await requestCode();
@@ -194,6 +204,16 @@ describe('the code step', () => {
 
     expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
     expect(listRequestBodies('post', '/auth/verify')).toHaveLength(2);
+  });
+
+  it('explains a code that is refused after a lost response', async () => {
+    server.onPost('/auth/verify').timeout();
+    await typeText('Sign-in code', '04561298');
+    server.onPost('/auth/verify').reply(401, { code: 'invalid_code' });
+
+    await pressControl('Continue');
+
+    expect(screen.getByText(/^This code may have been used up/)).toBeOnTheScreen();
   });
 
   it('restarts the countdown after sending a new code', async () => {

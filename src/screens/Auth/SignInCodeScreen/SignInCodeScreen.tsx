@@ -13,6 +13,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { CODE_LENGTH } from '../../../utils/codes';
 import { getFailureCode } from '../../../utils/errors';
+import { showErrorToast } from '../../../utils/feedback';
 import { describeSignInError } from '../describeSignInError';
 import { useSignInProgress } from '../useSignInProgress';
 import { DeliveryHelp } from './DeliveryHelp';
@@ -28,9 +29,12 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const isComplete = code.length === CODE_LENGTH;
 
   const verify = useAction(async () => {
+    const isRetry = getFailureCode(error) === 'offline';
     const result = await verifyCode({ email, code });
     if (result.data) await signIn(result.data);
     if (getFailureCode(result.error) !== 'invalid_code') return;
+    // The server can have redeemed the code in the attempt whose response was lost.
+    if (isRetry) showErrorToast(t('auth.codeMayBeUsed'));
     recordWrongCode();
     // A full input ignores typing, so a rejected code is cleared.
     setCode('');

@@ -22,6 +22,9 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const hasInvite = useAppSelector(selectInviteCode) !== null;
   const { email, isAwaitingCode, changeEmail, recordSentCode } = useSignInProgress();
   const [requestCode, { error }] = useRequestCodeMutation();
+  const failureCode = getFailureCode(error);
+  // Earlier codes stay valid while new ones are refused, and a lost response can follow a sent one.
+  const mayHaveCode = isAwaitingCode || failureCode === 'rate_limited' || failureCode === 'offline';
 
   const sendCode = useAction(async () => {
     const result = await requestCode({ email: email.trim(), locale });
@@ -52,8 +55,7 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
         onSubmitEditing={() => sendCode.run()}
       />
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
-      {/* Earlier codes stay valid while new ones are refused. */}
-      {(isAwaitingCode || getFailureCode(error) === 'rate_limited') && (
+      {mayHaveCode && (
         <Button
           variant="text"
           label={t('auth.haveCode')}
