@@ -65,9 +65,14 @@ async def test_household_counts_once(household_meeting, entries):
     assert (body["presentCount"], body["eligibleCount"], body["withoutAccountCount"]) == (2, 2, 2)
 
 
-async def test_other_household_member_counts_only_as_its_voter(household_meeting, entries):
+async def test_household_member_without_its_vote_is_not_counted(household_meeting, entries):
     await household_meeting.check_in(entries["Jorge"])
+
     assert await household_meeting.get_counts() == (0, 0)
+
+
+async def test_household_member_counts_as_its_substitute_voter(household_meeting, entries):
+    await household_meeting.check_in(entries["Jorge"])
 
     await designate_voter(household_meeting, entries["Jorge"])
 
@@ -77,8 +82,16 @@ async def test_other_household_member_counts_only_as_its_voter(household_meeting
 async def test_household_proxy_is_suspended_while_a_substitute_votes(household_meeting, entries):
     await household_meeting.send_proxy(entries["Ana"], entries["Yusuf"])
     await household_meeting.check_in(entries["Yusuf"])
+
     await designate_voter(household_meeting, entries["Jorge"])
+
     assert await household_meeting.get_counts() == (2, 0)
+
+
+async def test_household_proxy_counts_again_after_the_substitute_leaves(household_meeting, entries):
+    await household_meeting.send_proxy(entries["Ana"], entries["Yusuf"])
+    await household_meeting.check_in(entries["Yusuf"])
+    await designate_voter(household_meeting, entries["Jorge"])
 
     await household_meeting.check_out(entries["Jorge"])
 
