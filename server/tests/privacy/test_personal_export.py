@@ -35,6 +35,7 @@ async def test_every_kind_of_own_record_is_exported(factory, activity):
         "chairedMeetings": 1,
         "meetingParticipants": 1,
         "minutesCorrections": 1,
+        "minutesNames": 1,
         "pollAddenda": 1,
         "rsvps": 1,
         "taskSignups": 1,
