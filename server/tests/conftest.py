@@ -1,3 +1,4 @@
+import gc
 from uuid import uuid4
 
 import httpx
@@ -9,6 +10,7 @@ from convoca import scheduler
 from convoca.application import create_app
 from convoca.delivery.handlers import DeliveryContext
 from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
+from convoca.main import GC_ALLOCATION_THRESHOLD
 from convoca.models.base import Base
 from convoca.polls.live_results import LiveResultsCache
 from dev.database import (
@@ -46,6 +48,9 @@ async def settings():
 @pytest.fixture(scope="session")
 async def shared_app(settings, tmp_path_factory):
     app = create_app(settings, create_fake_adapters(tmp_path_factory.mktemp("data")))
+    # As in production. With Python's defaults, garbage collection takes a tenth of the run.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield app
     await app.state.engine.dispose()
 

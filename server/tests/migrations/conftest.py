@@ -5,10 +5,9 @@ from pathlib import Path
 from uuid import uuid4
 
 import asyncpg
-import httpx
 import pytest
 
-from convoca.application import create_app
+from convoca.core.database import create_engine, create_session_factory
 from dev.database import (
     build_database_url,
     create_database,
@@ -39,7 +38,7 @@ class ReleasedDatabase:
 
 
 @pytest.fixture
-async def released_database(adapters, clock):
+async def released_database(app, client, adapters, clock, monkeypatch):
     """The seed as stored at revision 0003. dana@example.org organizes Elm St Tenants."""
     clock.set_time(DUMP_TIME)
     database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
@@ -50,11 +49,11 @@ async def released_database(adapters, clock):
     await connection.execute("RESET ALL")
 
     settings = build_dev_settings(database_url, public_url="https://convoca.example")
-    app = create_app(settings, adapters)
-    transport = httpx.ASGITransport(app=app)
-    async with httpx.AsyncClient(transport=transport, base_url="https://convoca.example") as client:
-        factory = Factory(client, app.state.session_factory, settings)
-        yield ReleasedDatabase(connection, factory, adapters.ballot_key_store)
+    # Only the database is replaced, because a new application takes a second to build its routes.
+    engine = create_engine(settings)
+    monkeypatch.setattr(app.state, "session_factory", create_session_factory(engine))
+    factory = Factory(client, app.state.session_factory, settings)
+    yield ReleasedDatabase(connection, factory, adapters.ballot_key_store)
     await connection.close()
-    await app.state.engine.dispose()
+    await engine.dispose()
     await drop_database(database_url)
