@@ -181,6 +181,7 @@ def select_community_records(community_ids: list[UUID]) -> Sections:
             File.community_id,
             File.directory_path,
             File.announcement_id,
+            File.agenda_item_id,
             File.name,
             File.size_bytes,
             File.pinned_at,

@@ -2,6 +2,8 @@ from unittest.mock import Mock
 
 import pytest
 
+from tests.support.meetings import create_meeting
+
 
 @pytest.fixture
 def export_records(factory, community, organizer):
@@ -170,3 +172,22 @@ async def test_export_that_fails_midway_sends_only_an_error(
     response = await client.get(f"/communities/{community.id}/export", auth=organizer)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+async def test_rsvp_is_exported_with_its_members_name(factory, community, member, export_records):
+    event = await factory.create_event(community)
+    await factory.set_rsvp(event, member, "maybe")
+
+    assert (await export_records())["rsvps"] == [
+        {"eventId": event["id"], "displayName": "María Ortiz", "answer": "maybe", "guestCount": 0}
+    ]
+
+
+async def test_exported_attachment_names_its_agenda_item(factory, community, export_records):
+    attachment = await factory.upload_file(community, isAttachment=True)
+    meeting = await create_meeting(factory, community)
+    item = await meeting.add_item(attachmentIds=[attachment["id"]])
+
+    (file,) = (await export_records())["files"]
+
+    assert file["agendaItemId"] == item["id"]
