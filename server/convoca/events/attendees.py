@@ -18,7 +18,7 @@ from convoca.events.tasks import list_tasks
 from convoca.models.communities import Membership
 from convoca.models.events import Event, Rsvp
 from convoca.models.users import User
-from convoca.users.display_names import assign_name_tags
+from convoca.users.display_names import assign_name_tags, format_tagged_name
 from convoca.users.schemas import summarize_member
 
 
@@ -88,7 +88,7 @@ async def render_attendee_csv(session: AsyncSession, *, actor: Actor, event_id: 
     header = [texts["name"], texts["answer"], texts["guests"], texts["tasks"]]
     rows = [
         [
-            " #".join(filter(None, [attendee.display_name, attendee.name_tag])),
+            format_tagged_name(attendee.display_name, attendee.name_tag),
             texts[answer] if answer else "",
             attendee.guest_count,
             ", ".join(task_titles[attendee.id]),

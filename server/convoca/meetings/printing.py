@@ -18,15 +18,13 @@ from convoca.models.communities import Community
 from convoca.polls.paper.schemas import VoterName
 from convoca.rendering.html import render_page
 from convoca.rendering.localizer import Localizer
+from convoca.users.display_names import format_tagged_name
 
 
 def format_voter_name(localizer: Localizer, voter: VoterName) -> str:
-    parts = [
-        voter.display_name or localizer.translate("members.deleted"),
-        voter.name_tag and f"#{voter.name_tag}",
-        voter.household and f"({voter.household})",
-    ]
-    return " ".join(filter(None, parts))
+    display_name = voter.display_name or localizer.translate("members.deleted")
+    name = format_tagged_name(display_name, voter.name_tag)
+    return f"{name} ({voter.household})" if voter.household else name
 
 
 async def list_all_attendees(session: AsyncSession, meeting_id: UUID) -> list[RecordedAttendee]:

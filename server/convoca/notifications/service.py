@@ -17,7 +17,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.authorization.filters import match_ids, select_member_ids
+from convoca.authorization.filters import match_ids, select_member_ids, select_root_id
 from convoca.core.clock import get_current_time
 from convoca.core.database import count_rows
 from convoca.delivery.queue import enqueue_deliveries
@@ -62,7 +62,6 @@ def select_addressee_ids(
     recipient_ids: RecipientIds | None,
 ) -> Select[UUID]:
     """Select the addressed members, each joined with their preference for `kind`, if any."""
-    root_id = select(Community.root_id).where(Community.id == community_id).scalar_subquery()
     statement = (
         select_member_ids(community_id)
         .outerjoin_from(
@@ -70,7 +69,7 @@ def select_addressee_ids(
             NotificationPreference,
             and_(
                 NotificationPreference.user_id == Membership.user_id,
-                NotificationPreference.community_id == root_id,
+                NotificationPreference.community_id == select_root_id(community_id),
                 NotificationPreference.category == get_category(kind),
             ),
         )

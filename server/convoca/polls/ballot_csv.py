@@ -14,7 +14,7 @@ from convoca.polls.kinds.definition import Cell
 from convoca.polls.kinds.registry import Answer, get_kind_definition
 from convoca.polls.lifecycle import require_status
 from convoca.polls.options import OptionContent
-from convoca.users.display_names import get_name_tags
+from convoca.users.display_names import format_tagged_name, get_name_tags
 
 
 def build_header(poll: Poll) -> Sequence[Cell]:
@@ -28,8 +28,8 @@ def build_header(poll: Poll) -> Sequence[Cell]:
 
 
 def format_voter(caster_name: str | None, name_tag: str | None, *, is_proxy: bool) -> str:
-    parts = [caster_name, name_tag and f"#{name_tag}", "(proxy)" if is_proxy else None]
-    return " ".join(filter(None, parts))
+    name = format_tagged_name(caster_name or "", name_tag)
+    return f"{name} (proxy)".lstrip() if is_proxy else name
 
 
 def build_row(poll: Poll, answer: Answer, voter_name: str) -> Sequence[Cell]:

@@ -8,10 +8,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Select, Text, Uuid, exists, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from convoca.authorization.filters import select_root_id
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.core.text import build_comparison_key, normalize_code, normalize_search_text
 from convoca.core.translations import get_translation
-from convoca.models.communities import Community, Membership
+from convoca.models.communities import Membership
 from convoca.models.users import Language
 from convoca.users.schemas import UserSummary
 
@@ -36,11 +37,14 @@ def build_name_tag(user_id: UUID) -> str:
     return "".join(NAME_TAG_ALPHABET[index] for index in indexes)
 
 
+def format_tagged_name(display_name: str, name_tag: str | None) -> str:
+    return f"{display_name} #{name_tag}" if name_tag else display_name
+
+
 def select_ids_with_duplicate_name(
     community_id: UUID, search_names: Mapping[UUID, str]
 ) -> Select[UUID]:
     """Select the keys of `search_names` whose name another member of the root community has."""
-    root_id = select(Community.root_id).where(Community.id == community_id).scalar_subquery()
     listed_users = (
         func.unnest(
             literal(list(search_names), ARRAY(Uuid)),
@@ -51,7 +55,7 @@ def select_ids_with_duplicate_name(
     )
     return select(listed_users.c.user_id).where(
         exists().where(
-            Membership.community_id == root_id,
+            Membership.community_id == select_root_id(community_id),
             Membership.search_name == listed_users.c.search_name,
             Membership.user_id != listed_users.c.user_id,
             Membership.ended_at.is_(None),
