@@ -70,6 +70,7 @@ export function PhotoStrip({ photos, onChange }: PhotoStripProps) {
             align="center"
             color={photo.description ? 'neutral' : 'primary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
           >
             {photo.description || t('photos.describe')}
           </Caption>

@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { ScrollStateContext, useScrollState } from '../../../context/ScrollStateContext';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
 import { useExport } from '../../../hooks/useDownloads';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { hasEndedLocally } from '../../../utils/events';
 import { EventFacts } from './EventFacts';
@@ -56,16 +57,19 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const query = useGetEventQuery(route.params.eventId);
   const [event, originalToggle] = useOriginalToggle(query.currentData);
   const communityLabel = useCommunityLabel(event?.communityId);
+  const isNarrow = useIsNarrow();
   const scrollState = useScrollState();
 
   if (!event) return <FallbackScreen title={t('contentTypes.event')} query={query} />;
   const start = event.startDate ?? event.startsAt;
   const isCancelled = event.status === 'cancelled';
+  // On a narrow screen these take two rows, which as a footer would cover the answers.
+  const exportButtons = !isCancelled && <ExportButtons event={event} />;
 
   return (
     <Screen
       header={<EventHeader event={event} isScrolled={scrollState.isScrolled} />}
-      footer={!isCancelled && <ExportButtons event={event} />}
+      footer={!isNarrow && exportButtons}
     >
       <ScrollStateContext value={scrollState}>
         <ScrollBody onRefresh={query.refetch}>
@@ -100,6 +104,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           ))}
           {event.pollId && <PollLink pollId={event.pollId} />}
           <DiscussionLink threadId={event.threadId} replyCount={event.replyCount} />
+          {isNarrow && exportButtons}
         </ScrollBody>
       </ScrollStateContext>
     </Screen>

@@ -15,7 +15,7 @@ export function GuestRow({ guestCount, maximum, onChange }: GuestRowProps) {
       <ListRow
         title={t('guests.title')}
         subtitle={t('guests.limit', { maximum })}
-        accessory={
+        badge={
           <Row gap={8}>
             <IconButton
               icon="minus"
