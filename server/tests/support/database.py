@@ -1,6 +1,6 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event, select
+from sqlalchemy import event, func, select
 
 from convoca.models.base import Base
 
@@ -29,3 +29,7 @@ def record_statements(app):
         yield statements
     finally:
         event.remove(engine, "before_cursor_execute", append_statement)
+
+
+async def count_rows(factory, model):
+    return (await factory.execute_statement(select(func.count()).select_from(model))).scalar_one()
