@@ -13,7 +13,7 @@ from convoca.authorization.versions import require_version
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.models.announcements import Announcement, AnnouncementReceipt
-from convoca.notifications.inbox import mark_all_read
+from convoca.notifications.read_state import mark_all_read
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 

@@ -18,7 +18,7 @@ from convoca.discussions.schemas import ReadMarkerUpdate
 from convoca.models.base import inline_enum
 from convoca.models.communities import Membership
 from convoca.models.discussions import Post, PostStatus, Thread, ThreadReadMarker
-from convoca.notifications.inbox import mark_all_read, mark_post_notifications_read
+from convoca.notifications.read_state import mark_all_read, mark_post_notifications_read
 from convoca.users.blocks import match_blocked_user
 
 IS_VISIBLE_POST = and_(Post.thread_id == Thread.id, Post.status == inline_enum(PostStatus.VISIBLE))

@@ -13,7 +13,7 @@ from convoca.events.schemas import EventSummary, PartyRequest, RsvpRequest
 from convoca.models.base import build_upsert
 from convoca.models.events import Event, EventStatus, Rsvp, RsvpAnswer, TaskSignup
 from convoca.models.notifications import NotificationKind
-from convoca.notifications.inbox import mark_all_read
+from convoca.notifications.read_state import mark_all_read
 from convoca.notifications.service import create_notifications
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType

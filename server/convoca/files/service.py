@@ -26,7 +26,7 @@ from convoca.files.queries import (
 from convoca.files.schemas import FileMetadata, FileUpdate
 from convoca.models.communities import Community
 from convoca.models.files import File, FileView
-from convoca.notifications.inbox import mark_file_notifications_read
+from convoca.notifications.read_state import mark_file_notifications_read
 from convoca.storage.quota import lock_file_store
 
 

@@ -8,7 +8,7 @@ from convoca.authorization.tokens import ClaimedSessionId
 from convoca.core.database import DatabaseSession
 from convoca.core.pagination import Page, PageQuery
 from convoca.models.notifications import NotificationCategory
-from convoca.notifications import device_tokens, inbox, preferences
+from convoca.notifications import device_tokens, inbox, preferences, read_state
 from convoca.notifications.schemas import (
     DeviceTokenUpdate,
     EmailAlertsSetting,
@@ -38,14 +38,14 @@ async def count_unread_notifications(session: DatabaseSession, actor: CurrentAct
 
 @router.put("/notifications/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_all_notifications_read(session: DatabaseSession, actor: CurrentActor) -> None:
-    await inbox.mark_all_read(session, actor=actor)
+    await read_state.mark_all_read(session, actor=actor)
 
 
 @router.put("/notifications/{notification_id}/read", status_code=HTTPStatus.NO_CONTENT)
 async def mark_notification_read(
     session: DatabaseSession, actor: CurrentActor, notification_id: UUID
 ) -> None:
-    await inbox.mark_read(session, actor=actor, notification_id=notification_id)
+    await read_state.mark_read(session, actor=actor, notification_id=notification_id)
 
 
 @router.get("/communities/{community_id}/notification-preferences")

@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import VIEWER_ID_PARAMETER
 from convoca.models.polls import Ballot, BallotCounter, Poll
-from convoca.notifications.inbox import build_poll_read_update
+from convoca.notifications.read_state import build_poll_read_update
 from convoca.polls.ballot_storage import AnswerColumns
 from convoca.realtime.publisher import NOTIFY
 from convoca.realtime.schemas import Envelope, RealtimeEvent, RealtimeEventType

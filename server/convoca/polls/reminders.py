@@ -9,7 +9,7 @@ from convoca.core.locks import add_row_lock
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.voters import EligibleVoter, VoterStatus
-from convoca.notifications.inbox import mark_poll_reminders_read
+from convoca.notifications.read_state import mark_poll_reminders_read
 from convoca.notifications.service import create_notifications
 
 MAX_LEAD_TIME = timedelta(days=1)
