@@ -76,6 +76,8 @@ def main() -> None:
         port=listen_settings.port,
         workers=listen_settings.worker_count,
         forwarded_allow_ips=listen_settings.forwarded_allow_ips,
+        # uvloop accepts one connection per iteration, so under load they time out in the backlog.
+        loop="asyncio",
         # Request lines hold sign-in codes, invite codes and calendar tokens.
         access_log=False,
         log_config=LOG_CONFIG,

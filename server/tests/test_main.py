@@ -162,3 +162,9 @@ def test_trusted_proxies_are_read_from_the_env_file(tmp_path, run_server):
     main()
 
     assert run_server.call_args.kwargs["forwarded_allow_ips"] == "192.0.2.7"
+
+
+def test_server_uses_the_event_loop_that_accepts_connections_in_batches(run_server):
+    main()
+
+    assert run_server.call_args.kwargs["loop"] == "asyncio"
