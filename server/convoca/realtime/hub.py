@@ -32,9 +32,10 @@ from convoca.realtime.subscriber import Subscriber
 DeliveryBuilder = Callable[[AsyncSession, UUID, Collection[Actor]], Awaitable[list[Delivery]]]
 DeliveryBuilders = Mapping[RealtimeEventType, DeliveryBuilder]
 
-# The worker's time for one client that refetches Home, and for one that refetches everything.
-EVENT_REFETCH_MS = 12
-FULL_REFETCH_SECONDS = 0.025
+# The intervals between two clients that refetch Home, and two that refetch everything.
+# Each exceeds the worker's time for that refetch, so that other requests find room.
+EVENT_REFETCH_MS = 25
+FULL_REFETCH_SECONDS = 0.05
 # Below these, the worker serves all refetches at once.
 MIN_SPREAD_AUDIENCE_SIZE = 25
 MIN_SPREAD_BACKLOG_SECONDS = 1

@@ -54,7 +54,8 @@ async def register_subscriber(
     # A request-scoped session would hold a pooled connection for the socket's lifetime.
     async with (
         hub.authentication_slots,
-        state.transaction_queue.acquire_slot(is_read=True),
+        # Overtakes the queued reads, because an app without its socket sends more of them.
+        state.transaction_queue.acquire_slot(is_read=False),
         state.session_factory() as session,
     ):
         actor = await load_actor(session, session_id)

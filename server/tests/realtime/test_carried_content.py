@@ -117,4 +117,4 @@ async def test_large_audience_gets_a_refetch_window_by_its_size(
 
     await factory.create_thread(community)
 
-    assert (await socket.drain_last_event("post.created"))["refetchWindowMs"] == 24
+    assert (await socket.drain_last_event("post.created"))["refetchWindowMs"] == 50

@@ -3,6 +3,7 @@ from typing import NamedTuple
 import pytest
 from sqlalchemy import func, select
 
+from convoca.models.announcements import Announcement, AnnouncementStatus
 from convoca.models.realtime import RecentEvent
 from convoca.realtime.hub import Hub
 
@@ -62,6 +63,37 @@ async def test_missed_poll_is_replayed_once_in_its_current_state(
 
     assert [event["poll"]["status"] for event in events if "poll" in event] == ["closed"]
     assert [event["unreadCount"] for event in events if "unreadCount" in event] == [2]
+
+
+async def test_replayed_poll_includes_the_members_ballot(factory, resume_socket, community, member):
+    poll = await factory.create_poll(community, anonymous=True)
+    await factory.cast_ballot(poll, member, optionId=poll["options"][0]["id"])
+
+    [event] = [event for event in (await resume_socket(member)).events if "poll" in event]
+
+    assert (event["poll"]["hasVoted"], event["isAwaitingVote"]) == (True, False)
+
+
+@pytest.mark.parametrize("change", ["acknowledge", "hide", "delete"])
+async def test_announcement_that_is_no_longer_new_is_replayed_without_its_content(
+    factory, resume_socket, community, organizer, member, change
+):
+    announcement_id = (await factory.create_announcement(community, requiresAck=True))["id"]
+    path = f"/announcements/{announcement_id}"
+    changes = {
+        "acknowledge": lambda: factory.send_request("PUT", f"{path}/acknowledgement", member),
+        "hide": lambda: factory.update_row(
+            Announcement, announcement_id, status=AnnouncementStatus.HIDDEN
+        ),
+        "delete": lambda: factory.send_request("DELETE", path, organizer),
+    }
+    await changes[change]()
+
+    events = (await resume_socket(member)).events
+
+    assert [event for event in events if event["type"] == "announcement.updated"] == [
+        {"type": "announcement.updated", "communityId": community.id, "refId": announcement_id}
+    ]
 
 
 async def test_client_that_missed_too_many_events_is_not_current(
@@ -146,4 +178,4 @@ def test_refetch_delay_grows_with_the_number_of_clients(monkeypatch):
 
     delays = [hub.reserve_refetch_delay_ms() for _ in range(1001)]
 
-    assert (delays[0], delays[30], delays[1000]) == (0, 0, 24_000)
+    assert (delays[0], delays[15], delays[1000]) == (0, 0, 49_000)
