@@ -13,7 +13,7 @@ from convoca.core.locks import add_row_lock
 from convoca.events.access import get_managed_event, has_started, require_not_ended
 from convoca.events.alerts import notify_attendees
 from convoca.events.queries import require_scheduled
-from convoca.models.communities import Membership
+from convoca.models.communities import Community, Membership
 from convoca.models.events import Event, Rsvp
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.schemas import ReminderReach
@@ -45,7 +45,8 @@ async def send_event_reminder(session: AsyncSession, event_id: UUID) -> None:
 
     event = await session.get_one(Event, event_id)
     event.remind_at = None
-    if not has_started(event):
+    community = await session.get_one(Community, event.community_id)
+    if not (has_started(event) or community.is_archived):
         await notify_attendees(session, [event], NotificationKind.EVENT_REMINDER, actor_id=None)
 
 

@@ -139,3 +139,13 @@ async def test_cancelled_event_sends_no_reminder(
     await run_job_at("2099-03-09T18:00Z")
 
     assert await count_reminders(factory, attendee) == 0
+
+
+async def test_archived_sub_community_sends_no_reminder(factory, run_job_at, community, organizer):
+    team = await factory.create_sub_community(community)
+    await factory.set_rsvp(await factory.create_event(team), organizer)
+    await factory.send_request("PUT", f"/communities/{team.id}/archive", organizer)
+
+    await run_job_at("2099-03-03T12:00Z")
+
+    assert await count_reminders(factory, organizer) == 0
