@@ -42,6 +42,7 @@ class Thread(Pinnable, Searchable, Translated, Base):
         Index(None, "community_id", "last_activity_at", "id"),
         Index(None, "last_activity_at"),
         Index(None, "created_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
         define_pin_index(),
     )
 

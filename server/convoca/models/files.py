@@ -25,6 +25,7 @@ class File(Pinnable, Searchable, Base):
         Index(None, "community_id", "directory_path", "sort_key", "id"),
         Index(None, "community_id", "created_at"),
         Index(None, "created_at"),
+        Index(None, "search_vector", postgresql_using="gin"),
         define_pin_index(),
     )
 

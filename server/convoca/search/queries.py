@@ -194,7 +194,7 @@ def select_thread_matches(
 ) -> MatchSelect:
     """Select the threads whose title and one post together contain every word.
 
-    `candidate_ids`, if known, holds every thread in which a post matches without the title.
+    `candidate_ids`, if known, holds every thread that can match.
     """
     # The title of a poll's, event's or announcement's thread already matches through its subject.
     has_own_title = (Thread.subject_type == SubjectType.GENERAL) & ~Thread.is_title_hidden
@@ -217,6 +217,4 @@ def select_thread_matches(
     ).join_from(Thread, first_match, true())
     if candidate_ids is None:
         return threads
-    return threads.where(
-        match_ids(Thread.id, candidate_ids) | match_vector(Thread.search_vector, terms.any_word)
-    )
+    return threads.where(match_ids(Thread.id, candidate_ids))

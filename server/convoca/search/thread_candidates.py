@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select, tablesample
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from convoca.models.discussions import Post
+from convoca.models.discussions import Post, Thread
 from convoca.search.words import SearchTerms, match_vector
 
 SAMPLE_PERCENTAGE = 1
@@ -21,8 +21,9 @@ async def estimate_matching_post_count(session: AsyncSession, terms: SearchTerms
 
 
 async def find_candidate_thread_ids(session: AsyncSession, terms: SearchTerms) -> set[UUID] | None:
-    """Return the threads in which one post has every word, or None if such posts are frequent."""
+    """Return the threads that can match, or None if posts with every word are frequent."""
     if await estimate_matching_post_count(session, terms) >= FREQUENT_MATCH_COUNT:
         return None
-    statement = select(Post.thread_id).where(match_vector(Post.search_vector, terms.every_word))
-    return set(await session.scalars(statement))
+    by_post = select(Post.thread_id).where(match_vector(Post.search_vector, terms.every_word))
+    by_title = select(Thread.id).where(match_vector(Thread.search_vector, terms.any_word))
+    return set(await session.scalars(by_post.union(by_title)))
