@@ -5,7 +5,7 @@ from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.auth.service import revoke_all_credentials
-from convoca.authorization.filters import match_membership
+from convoca.authorization.filters import select_member_ids
 from convoca.communities.members import find_membership, lock_memberships
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.core.locks import lock_row
@@ -52,13 +52,13 @@ async def find_default_successor(
     session: AsyncSession, community_id: UUID, user_id: UUID
 ) -> User | None:
     """Return the longest-standing other moderator, or else member."""
-    return await session.scalar(
-        select(User)
-        .join(Membership, match_membership(User.id, community_id))
-        .where(User.id != user_id)
+    successor_id = (
+        select_member_ids(community_id)
+        .where(Membership.user_id != user_id)
         .order_by(Membership.role == Role.MEMBER, Membership.joined_at)
         .limit(1)
     )
+    return await session.scalar(select(User).where(User.id == successor_id.scalar_subquery()))
 
 
 async def preview_deletion(session: AsyncSession, *, user: User) -> DeletionPreview:

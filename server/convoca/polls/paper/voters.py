@@ -2,17 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import Nullable, Text, func, select, update
+from sqlalchemy import Nullable, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_membership, match_search_words
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.core.locks import add_row_lock
 from convoca.core.pagination import Page, fetch_page
-from convoca.models.communities import Community, Membership
+from convoca.models.communities import Community
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.roster import RosterEntry
 from convoca.models.users import User
@@ -21,6 +20,7 @@ from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.lifecycle import require_status
 from convoca.polls.paper.schemas import Voter, VoterName, VoterQuery
 from convoca.polls.paper.tellers import require_teller
+from convoca.polls.paper.voter_order import select_page_candidates
 from convoca.polls.voter_accounts import lock_voter_accounts, sync_voter_accounts
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -61,18 +61,16 @@ async def list_voters(
     require_teller(actor, poll)
     require_status(poll, PollStatus.OPEN, PollStatus.COUNTING)
 
-    search_text = func.coalesce(RosterEntry.search_text, Membership.search_name)
-    sort_key = func.coalesce(RosterEntry.sort_key, Membership.search_name, "", type_=Text)
+    sort_key, tie_breaker, voter_id = select_page_candidates(poll, query).columns
     statement = (
         select(EligibleVoter, Nullable(RosterEntry), Nullable(User), Nullable(Community.name))
         .select_from(EligibleVoter)
         .outerjoin(RosterEntry, RosterEntry.id == EligibleVoter.roster_entry_id)
         .outerjoin(Community, Community.id == RosterEntry.sub_community_id)
         .outerjoin(User, User.id == EligibleVoter.user_id)
-        .outerjoin(Membership, match_membership(User.id, poll.community_id))
-        .where(EligibleVoter.poll_id == poll.id, match_search_words(search_text, query.query))
+        .where(EligibleVoter.id == voter_id)
     )
-    page = await fetch_page(session, statement, query, sort_keys=[sort_key, EligibleVoter.id])
+    page = await fetch_page(session, statement, query, sort_keys=[sort_key, tie_breaker])
     accounts = {voter.id: summarize_user(user) for voter, _, user, _ in page.rows}
     await assign_name_tags(session, poll.community_id, list(filter(None, accounts.values())))
     holders = await get_holders_by_voter_id(session, poll, list(accounts))
