@@ -7,7 +7,7 @@ from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.schemas import ResponseModel, TimeZoneName
 from convoca.meetings.agenda_schemas import Agenda
-from convoca.meetings.attendance_schemas import AttendanceCounts, HeldProxy, ParticipantResponse
+from convoca.meetings.attendance_schemas import AttendanceCounts, OwnAttendance
 from convoca.models.voters import Electorate
 
 
@@ -41,7 +41,7 @@ class CheckInCode(ResponseModel):
     url: str
 
 
-class MeetingDetail(Agenda, AttendanceCounts):
+class MeetingDetail(Agenda, AttendanceCounts, OwnAttendance):
     id: UUID
     version: int
     community_id: UUID
@@ -55,7 +55,3 @@ class MeetingDetail(Agenda, AttendanceCounts):
     can_manage: bool
     is_chair: bool
     check_in: CheckInCode | None = Field(description="For organizers, until the meeting ends.")
-    participation: ParticipantResponse | None = Field(
-        description="The viewer's. Null after the end, or if the roster does not list them."
-    )
-    held_proxies: list[HeldProxy]

@@ -53,7 +53,8 @@ it('takes the quorum meter from the socket', async () => {
 });
 
 it('checks in with the last digit of the code', async () => {
-  server.onPost('/meetings/annual/check-in').reply(200, buildMeeting());
+  const { participation, heldProxies } = buildMeeting();
+  server.onPost('/meetings/annual/check-in').reply(200, { participation, heldProxies });
 
   await enterCode('4829 1377');
 
