@@ -39,13 +39,23 @@ function SummaryTiles({ entryCount, householdCount, notInAppCount }: RosterSumma
   );
 }
 
-type EntryListProps = { communityId: string; summary: RosterSummary; refetchSummary(): unknown };
-
-function EntryList({ communityId, summary, refetchSummary }: EntryListProps) {
-  const { t } = useTranslation();
+function useEntrySearch(communityId: string) {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<RosterFilter>('all');
   const query = useListRosterEntriesInfiniteQuery({ communityId, query: searchText, filter });
+  return { query, filter, setFilter, setSearchText };
+}
+
+type EntryListProps = {
+  communityId: string;
+  search: ReturnType<typeof useEntrySearch>;
+  summary: RosterSummary;
+  refetchSummary(): unknown;
+};
+
+function EntryList({ communityId, search, summary, refetchSummary }: EntryListProps) {
+  const { t } = useTranslation();
+  const { query, filter, setFilter, setSearchText } = search;
   const entries = flattenPages(query.currentData);
   const filterChoices = FILTERS.map((value) => ({ value, label: t(`roster.filters.${value}`) }));
 
@@ -81,6 +91,8 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
   const { t } = useTranslation();
   const { communityId } = route.params;
   const query = useGetRosterSummaryQuery(communityId);
+  // Starts here, so that the first page does not wait for the summary.
+  const search = useEntrySearch(communityId);
   const summary = query.currentData;
   if (!summary) return <FallbackScreen title={t('roster.title')} query={query} skeleton="rows" />;
 
@@ -104,7 +116,12 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
           />
         </ScrollBody>
       ) : (
-        <EntryList communityId={communityId} summary={summary} refetchSummary={query.refetch} />
+        <EntryList
+          communityId={communityId}
+          search={search}
+          summary={summary}
+          refetchSummary={query.refetch}
+        />
       )}
     </Screen>
   );
