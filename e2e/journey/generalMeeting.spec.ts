@@ -52,7 +52,7 @@ async function confirmStep(label: string) {
 }
 
 async function searchAttendance(name: string) {
-  await olga.getByLabel('Search by name').fill(name);
+  await olga.getByLabel('Search names or units').fill(name);
   await expect(getButton(olga, `Options for ${name}`)).toBeVisible();
   await expect(getButton(olga, /^Options for/)).toHaveCount(1);
 }

@@ -18,6 +18,8 @@ const PARTICIPATION_TAGS: Tag[] = ['Meeting', 'Attendance'];
 const STATUS_TAGS: Tag[] = ['Meeting', 'Event', 'Dashboard', 'Polls'];
 /** No meeting event reports a change of the electorate, which the organizers' meter must show. */
 const ELECTORATE_TAGS: Tag[] = ['Members', 'Roster'];
+/** Deleting the notice's announcement clears `noticeId`. */
+const ORGANIZER_TAGS: Tag[] = [...ELECTORATE_TAGS, 'Announcements'];
 
 export const meetingsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -25,7 +27,7 @@ export const meetingsApi = baseApi.injectEndpoints({
       query: (id) => `/meetings/${id}`,
       providesTags: (meeting, _error, id) => [
         { type: 'Meeting', id },
-        ...(meeting?.canManage ? ELECTORATE_TAGS : []),
+        ...(meeting?.canManage ? ORGANIZER_TAGS : []),
       ],
     }),
     saveMeeting: build.mutation<MeetingDetail, MeetingRules & { eventId: string }>({

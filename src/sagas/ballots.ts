@@ -31,7 +31,7 @@ export function* applyBallot(
 ): SagaIterator {
   yield call(markBallotCast, pollId, voterId);
   const { data: voters }: { data?: OwnVoter[] } = yield select(listOwnVoters.select(pollId));
-  const hasPendingBallot = voters?.some(({ status }) => status === 'pending');
+  const hasPendingBallot = voters?.some(({ status }) => status === 'pending') ?? false;
 
   const staleTags: Tag[] = ['Inbox', 'TaskCounts'];
   const updates = [
@@ -40,7 +40,7 @@ export function* applyBallot(
     }),
     updateResponses(listPolls, (list) => {
       const row = flattenPages(list).find(({ id }) => id === pollId);
-      if (row) row.hasVoted = true;
+      if (row) Object.assign(row, { hasVoted: true, hasPendingBallot });
     }),
     updateResponses(getUnreadCount, (unread) => {
       if (unread.count === LIMITS.UnreadCount.count.maximum) staleTags.push('Notifications');

@@ -42,6 +42,7 @@ export function buildPoll(overrides: Partial<PollDetail> = {}): PollDetail {
     eligibleCount: 48,
     replyCount: 0,
     hasVoted: false,
+    hasPendingBallot: false,
     canVote: true,
     canManage: false,
     endedEarly: false,

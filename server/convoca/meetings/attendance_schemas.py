@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from convoca.core.schemas import RequestModel, ResponseModel
 from convoca.models.meetings import ProxyStatus
-from convoca.users.schemas import NameTag
+from convoca.polls.paper.schemas import VoterName
 
 
 class CheckInRequest(RequestModel):
@@ -39,15 +39,12 @@ class AttendanceCounts(ResponseModel):
 
 
 class ProxySummary(ResponseModel):
-    holder_name: str | None
+    holder: VoterName
     status: ProxyStatus
 
 
-class ParticipantResponse(ResponseModel):
+class ParticipantResponse(VoterName):
     voter_id: UUID = Field(description="A user id with electorate=members, else a roster entry id.")
-    display_name: str | None
-    name_tag: NameTag = None
-    household: str | None
     sub_community_name: str | None = None
     has_account: bool
     is_voter: bool
@@ -58,11 +55,8 @@ class ParticipantResponse(ResponseModel):
     is_represented: bool
 
 
-class HeldProxy(ResponseModel):
+class HeldProxy(VoterName):
     voter_id: UUID
-    display_name: str | None
-    name_tag: NameTag = None
-    household: str | None
     status: ProxyStatus
     is_represented: bool = Field(description="Whether the proxy counts at this moment.")
 

@@ -53,8 +53,11 @@ async def get_own_attendance(
     viewer = None if meeting.has_ended else await find_person(session, meeting, account_id=actor.id)
     if viewer is None:
         return OwnAttendance(participation=None, held_proxies=[])
+    name_tags = (
+        await get_member_name_tags(session, meeting, [viewer]) if viewer.proxy_status else {}
+    )
     return OwnAttendance(
-        participation=build_participant(viewer),
+        participation=build_participant(viewer, name_tags),
         held_proxies=await list_held_proxies(session, meeting, viewer),
     )
 

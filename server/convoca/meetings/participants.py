@@ -14,7 +14,8 @@ from convoca.meetings.people import Person, select_invitees, select_people
 from convoca.models.communities import Community, Role
 from convoca.models.meetings import Meeting, Participant
 from convoca.models.roster import RosterEntry
-from convoca.polls.paper.schemas import VoterQuery
+from convoca.models.voters import Electorate
+from convoca.polls.paper.schemas import VoterName, VoterQuery
 from convoca.users.display_names import get_name_tags
 
 
@@ -35,18 +36,30 @@ async def save_participant(
     return result.scalar_one()
 
 
-def build_participant(person: Person) -> ParticipantResponse:
-    status = person.proxy_status
+def build_proxy(giver: Person, name_tags: dict[UUID, str | None]) -> ProxySummary | None:
+    if giver.proxy_status is None:
+        return None
+    holder = VoterName(
+        display_name=giver.holder_name,
+        name_tag=name_tags.get(giver.holder_account_id) if giver.holder_account_id else None,
+        # The roster is private, so a mere request does not reveal the holder's household.
+        household=giver.holder_household if giver.has_valid_proxy else None,
+    )
+    return ProxySummary(holder=holder, status=giver.proxy_status)
+
+
+def build_participant(person: Person, name_tags: dict[UUID, str | None]) -> ParticipantResponse:
     return ParticipantResponse(
         voter_id=person.voter_id,
         display_name=person.display_name,
+        name_tag=name_tags.get(person.voter_id),
         household=person.household,
         has_account=person.account_id is not None,
         is_voter=person.is_voter,
         can_become_voter=person.household_id is not None and not person.is_voter,
         is_present=person.is_present,
         presence_changed_at=person.presence_changed_at,
-        proxy=ProxySummary(holder_name=person.holder_name, status=status) if status else None,
+        proxy=build_proxy(person, name_tags),
         is_represented=person.is_represented,
     )
 
@@ -54,11 +67,16 @@ def build_participant(person: Person) -> ParticipantResponse:
 async def get_member_name_tags(
     session: AsyncSession, meeting: Meeting, people: list[Person]
 ) -> dict[UUID, str | None]:
-    """Return the tags by `voter_id`. A roster entry has none."""
-    names_by_user_id = {
-        person.voter_id: person.display_name for person in people if person.roster_entry_id is None
+    """Return the tags of `people` and of their proxy holders, by user id. An entry has none."""
+    if meeting.electorate is not Electorate.MEMBERS:
+        return {}
+    names = {person.voter_id: person.display_name for person in people}
+    holder_names = {
+        person.holder_account_id: person.holder_name
+        for person in people
+        if person.holder_account_id
     }
-    return await get_name_tags(session, meeting.community_id, names_by_user_id)
+    return await get_name_tags(session, meeting.community_id, names | holder_names)
 
 
 async def list_participants(
@@ -84,11 +102,8 @@ async def list_participants(
     listed_people = [Person(*row) for row in rows]
     name_tags = await get_member_name_tags(session, meeting, listed_people)
     items = [
-        build_participant(person).model_copy(
-            update={
-                "sub_community_name": sub_community_names[person.voter_id],
-                "name_tag": name_tags.get(person.voter_id),
-            }
+        build_participant(person, name_tags).model_copy(
+            update={"sub_community_name": sub_community_names[person.voter_id]}
         )
         for person in listed_people
     ]

@@ -36,7 +36,11 @@ class Participation:
 
     @property
     def is_eligible(self) -> bool:
-        return VoterStatus.PENDING in self.statuses or self.has_voted
+        return self.has_pending_ballot or self.has_voted
+
+    @property
+    def has_pending_ballot(self) -> bool:
+        return VoterStatus.PENDING in self.statuses
 
     @property
     def has_voted(self) -> bool:

@@ -88,6 +88,7 @@ def build_detail(
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,
         has_voted=view.participation.has_voted,
+        has_pending_ballot=view.participation.has_pending_ballot,
         has_paper_ballot=view.participation.has_paper_ballot,
         can_vote=view.can_vote,
         author=summarize_user(author),

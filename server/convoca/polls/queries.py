@@ -52,6 +52,7 @@ def build_summary(actor: Actor, view: PollView) -> PollSummary:
         eligible_count=poll.eligible_count,
         reply_count=poll.reply_count,
         has_voted=view.participation.has_voted,
+        has_pending_ballot=view.participation.has_pending_ballot,
         has_paper_ballot=view.participation.has_paper_ballot,
         can_vote=view.can_vote,
     )

@@ -255,6 +255,7 @@ class PollSummary(ResponseModel):
     eligible_count: int
     reply_count: int
     has_voted: bool
+    has_pending_ballot: bool = Field(description="A proxy holder can have one after voting.")
     has_paper_ballot: bool
     can_vote: bool
 

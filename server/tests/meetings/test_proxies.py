@@ -91,3 +91,28 @@ async def test_proxy_ballots_of_namesakes_have_distinct_tags(factory, namesake_m
     _, first, second = await factory.get_json(f"/polls/{motion['id']}/own-voters", ana)
 
     assert first["nameTag"] != second["nameTag"]
+
+
+async def test_giver_sees_the_tag_of_a_holder_with_a_namesake(
+    factory, community, meeting, ana, ruth
+):
+    await factory.create_member(community, name="Ana")
+    await meeting.send_proxy(ruth, ana)
+    people = (await meeting.get_json("/attendance"))["items"]
+    [expected_tag] = [person["nameTag"] for person in people if person["voterId"] == ana.id]
+
+    proxy = (await meeting.get_json(account=ruth))["participation"]["proxy"]
+
+    assert proxy["holder"]["nameTag"] == expected_tag
+
+
+@pytest.mark.parametrize(("is_signed", "expected_household"), [(False, None), (True, "10A")])
+async def test_giver_sees_the_holders_household_only_in_a_valid_proxy(
+    household_meeting, entries, organizer, ana, is_signed, expected_household
+):
+    sender = organizer if is_signed else ana
+    await household_meeting.send_proxy(entries["Ana"], entries["Yusuf"], sender)
+
+    proxy = (await household_meeting.get_json(account=ana))["participation"]["proxy"]
+
+    assert proxy["holder"]["household"] == expected_household

@@ -75,3 +75,11 @@ async def test_tellers_list_names_a_holder_without_a_roster(factory, meeting, mo
     _, giver = await factory.list_items(f"/polls/{poll['id']}/voters", organizer)
 
     assert giver["holder"] == {"displayName": "Ana", "household": None}
+
+
+async def test_poll_list_shows_a_holders_remaining_ballot(factory, community, vote, ana):
+    await factory.cast_ballot(vote, ana, choice="yes")
+
+    [poll] = await factory.list_items(f"/communities/{community.id}/polls", ana)
+
+    assert (poll["hasVoted"], poll["hasPendingBallot"]) == (True, True)

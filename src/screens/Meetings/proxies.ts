@@ -5,8 +5,8 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { i18n } from '../../i18n';
 import { formatVoterName } from '../../i18n/formatNames';
 
-export function describeProxy({ status, holderName }: ProxySummary): string {
-  const name = formatVoterName({ displayName: holderName });
+export function describeProxy({ status, holder }: ProxySummary): string {
+  const name = formatVoterName(holder);
   return i18n.t(status === 'requested' ? 'proxies.awaiting' : 'proxies.given', { name });
 }
 

@@ -28,6 +28,7 @@ function PollCard({ poll }: { poll: PollSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOpen = usePollStatus(poll) === 'open';
+  const isAwaitingVote = isOpen && poll.canVote && (!poll.hasVoted || poll.hasPendingBallot);
   const hasTurnout = poll.eligibleCount > 0;
   const details = joinDetails(
     hasTurnout && formatTurnout(poll),
@@ -50,10 +51,10 @@ function PollCard({ poll }: { poll: PollSummary }) {
       {details !== '' && (
         <Row>
           <Caption fill>{details}</Caption>
-          {poll.hasVoted && <Badge tone="green" icon="check" label={t('polls.youVoted')} />}
-          {isOpen && poll.canVote && !poll.hasVoted && (
-            <ButtonFace isCompact label={t('polls.vote')} />
+          {poll.hasVoted && !isAwaitingVote && (
+            <Badge tone="green" icon="check" label={t('polls.youVoted')} />
           )}
+          {isAwaitingVote && <ButtonFace isCompact label={t('polls.vote')} />}
         </Row>
       )}
     </Card>

@@ -149,7 +149,7 @@ it('stays on the attendance when another organizer starts the meeting', async ()
 
   await emitAgenda(adapters, buildMeeting());
 
-  expect(screen.getByLabelText('Search by name')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search names or units')).toBeOnTheScreen();
 });
 
 it('warns before starting a meeting that is planned for later', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Minutes } from '../../../src/api/schema';
 import { buildMinutes } from '../../builders/meetings';
-import { buildPollOfKind } from '../../builders/polls';
+import { buildClosedPoll, buildPluralityResults, buildPollOfKind } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressControl, renderScreen, typeText } from '../../support/renderApp';
 
@@ -18,6 +18,14 @@ it('shows an unopened vote as not held', async () => {
   await renderMinutes({ items: [{ id: 'roof', title: 'Roof', body: '', notes: [], polls }] });
 
   expect(screen.getByText('Motion · Not held')).toBeOnTheScreen();
+});
+
+it("shows each option's count on its own line", async () => {
+  const polls = [buildClosedPoll(buildPluralityResults())];
+
+  await renderMinutes({ items: [{ id: 'roof', title: 'Roof', body: '', notes: [], polls }] });
+
+  expect(screen.getByText('Boiler · 6 votes · 60%')).toBeOnTheScreen();
 });
 
 it('offers no notes in final minutes', async () => {

@@ -21,6 +21,7 @@ async function renderPollList(
 it.each<[string, Partial<PollDetail>]>([
   ['Vote', {}],
   ['You voted', { hasVoted: true }],
+  ['Vote', { hasVoted: true, hasPendingBallot: true }],
   ['Anonymous', { anonymous: true }],
   ['12 of 48 voted · 3 replies', { ballotCount: 12, replyCount: 3 }],
   ['Closes Jan 15', {}],

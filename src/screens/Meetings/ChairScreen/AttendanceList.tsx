@@ -8,7 +8,7 @@ import { Icon } from '../../../components/graphics/Icon';
 import { QrCode } from '../../../components/graphics/QrCode';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { Card } from '../../../components/layout/Card';
-import { Column, SpreadRow } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { NoMatchesState } from '../../../components/states/EmptyState';
 import { PagedList } from '../../../components/states/PagedList';
@@ -34,13 +34,13 @@ function CodeCard({ checkIn: { code, url } }: { checkIn: CheckInCode }) {
         style={{ backgroundColor: primaryContainer, borderColor: primaryContainer }}
         onPress={() => setIsOpen(true)}
       >
-        <SpreadRow>
-          <Column gap={0}>
+        <Row>
+          <Column gap={0} fill>
             <Caption color="primary">{t('attendance.code')}</Caption>
             {groupedCode}
           </Column>
           <Icon name="qrcode" color="primary" size={40} />
-        </SpreadRow>
+        </Row>
       </Card>
       {isOpen && (
         <BottomSheet title={t('attendance.code')} onClose={() => setIsOpen(false)}>
@@ -73,7 +73,10 @@ export function AttendanceList({ meeting, tabs }: { meeting: MeetingDetail; tabs
           {tabs}
           {meeting.checkIn && <CodeCard checkIn={meeting.checkIn} />}
           <QuorumCard meeting={meeting} />
-          <SearchField label={t('attendance.search')} onSearch={setSearchText} />
+          <SearchField
+            label={meeting.electorate === 'members' ? t('attendance.search') : t('roster.search')}
+            onSearch={setSearchText}
+          />
         </Column>
       }
       empty={<NoMatchesState />}

@@ -27,7 +27,7 @@ function CheckInSheet({ meetingId, onClose }: { meetingId: string; onClose(): vo
   }
 
   return (
-    <BottomSheet title={t('attendance.checkInSelf')} onClose={onClose}>
+    <BottomSheet title={t('attendance.enterCode')} onClose={onClose}>
       <CodeInput
         kind="digits"
         label={t('attendance.code')}

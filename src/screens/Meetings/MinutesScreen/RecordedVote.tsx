@@ -24,25 +24,32 @@ const VERDICT_ICONS: Record<Verdict['style'], TonedIcon> = {
 };
 
 function describeResult(poll: PollDetail): Verdict {
+  const verdict = poll.results && listVerdicts(poll, poll.results)[0];
+  if (verdict) return verdict;
+  const title =
+    poll.status === 'counting' ? i18n.t('paperCount.status') : describeCancellation(poll);
+  return { style: 'undecided', title, detail: '' };
+}
+
+/** Each option gets its own line. Counts without options, such as a motion's, share one. */
+function listCountLines(poll: PollDetail): string[] {
   const { results } = poll;
-  const verdict = results && listVerdicts(poll, results)[0];
-  if (!results || !verdict) {
-    const title =
-      poll.status === 'counting' ? i18n.t('paperCount.status') : describeCancellation(poll);
-    return { style: 'undecided', title, detail: '' };
+  if (!results?.ballotCount) return [];
+  const rows = getKindDefinition(poll.kind).result.listRows(poll, results);
+  if (poll.options.length > 0) {
+    return rows.map(({ label, valueText }) => joinDetails(label, valueText));
   }
-  const rows =
-    results.ballotCount > 0 ? getKindDefinition(poll.kind).result.listRows(poll, results) : [];
-  const detail = joinDetails(
-    ...rows.map(({ label, valueText }) => `${label}: ${valueText}`),
-    poll.meetingVote?.isShowOfHands && i18n.t('meetingVotes.showOfHands'),
-  );
-  return { ...verdict, detail };
+  return [joinDetails(...rows.map(({ label, valueText }) => `${label}: ${valueText}`))];
 }
 
 export function RecordedVote({ poll }: { poll: PollDetail }) {
   const navigation = useAppNavigation();
   const { style, title, detail } = describeResult(poll);
+  const method = joinDetails(
+    (style === 'passed' || style === 'failed') && detail,
+    poll.meetingVote?.isShowOfHands && i18n.t('meetingVotes.showOfHands'),
+  );
+  const lines = [...listCountLines(poll), method].filter(Boolean);
   const voteType = describeVoteType({
     kind: poll.kind,
     motionId: poll.meetingVote?.motionId ?? null,
@@ -58,7 +65,9 @@ export function RecordedVote({ poll }: { poll: PollDetail }) {
             {style === 'winner' ? title : joinDetails(voteType, title)}
           </AppText>
           <UserText>{poll.question}</UserText>
-          {detail !== '' && <Caption>{detail}</Caption>}
+          {lines.map((line) => (
+            <Caption key={line}>{line}</Caption>
+          ))}
         </Column>
         <Icon name="chevron-right" color="neutral" />
       </Row>
