@@ -115,6 +115,16 @@ async def add_to_issued_count(session: AsyncSession, poll: Poll, difference: int
     await publish_event(session, RealtimeEventType.POLL_UPDATED, poll.community_id, poll.id)
 
 
+async def publish_to_caster(session: AsyncSession, poll: Poll, voter: EligibleVoter) -> None:
+    # A revocation can have moved the ballot to another account.
+    await session.refresh(voter, ["caster_id"])
+    if voter.caster_id:
+        event_type = RealtimeEventType.BALLOT_CHANGED
+        await publish_event(
+            session, event_type, poll.community_id, poll.id, user_id=voter.caster_id
+        )
+
+
 async def issue_paper_ballot(
     session: AsyncSession, *, key_store: BallotKeyStore, actor: Actor, poll_id: UUID, voter_id: UUID
 ) -> None:
@@ -128,6 +138,7 @@ async def issue_paper_ballot(
 
     voter.status = VoterStatus.PAPER_ISSUED
     await add_to_issued_count(session, poll, 1)
+    await publish_to_caster(session, poll, voter)
 
 
 async def revoke_paper_ballot(
@@ -143,3 +154,4 @@ async def revoke_paper_ballot(
     voter.status = VoterStatus.PENDING
     await sync_voter_accounts(session, community.root_id)
     await add_to_issued_count(session, poll, -1)
+    await publish_to_caster(session, poll, voter)
