@@ -90,12 +90,21 @@ async def send_messages(websocket: WebSocket, subscriber: Subscriber) -> None:
         await websocket.close(status.WS_1008_POLICY_VIOLATION, "unauthenticated")
 
 
-@router.websocket("/socket")
-async def serve_socket(websocket: WebSocket) -> None:
-    await websocket.accept()
-    with suppress(WebSocketDisconnect), ExitStack() as cleanup:
+async def exchange_messages(websocket: WebSocket) -> None:
+    with ExitStack() as cleanup:
         subscriber = await authenticate_socket(websocket, cleanup)
         sender = asyncio.create_task(send_messages(websocket, subscriber))
         cleanup.callback(sender.cancel)
         while True:
             subscriber.apply_subscription(await receive_message(websocket, SubscriptionMessage))
+
+
+@router.websocket("/socket")
+async def serve_socket(websocket: WebSocket) -> None:
+    await websocket.accept()
+    with suppress(WebSocketDisconnect):
+        try:
+            await exchange_messages(websocket)
+        except WebSocketException as error:
+            # Starlette's own handler would log an error if the client has already gone.
+            await websocket.close(error.code, error.reason)
