@@ -104,9 +104,7 @@ export const pollsApi = baseApi.injectEndpoints({
     }),
     castBallot: build.mutation<BallotReceipt, BallotRequest & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}/ballot`, data }),
-      // After a success, applyBallot updates the other cached responses.
-      invalidatesTags: (_result, error, { id }) =>
-        error ? [...getPollTags(id), 'Notifications'] : [],
+      // applyBallot and refetchAfterFailedBallot update the other cached responses.
       async onQueryStarted({ id, voterId }, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);
         if (!response) return;

@@ -1,5 +1,5 @@
 import type { SagaIterator } from 'redux-saga';
-import { call, put, select } from 'redux-saga/effects';
+import { call, put, select, take } from 'redux-saga/effects';
 import { baseApi, type Tag } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { dashboardApi } from '../api/dashboard';
@@ -7,13 +7,14 @@ import { LIMITS } from '../api/limits';
 import { meetingVotesApi } from '../api/meetingVotes';
 import { notificationsApi } from '../api/notifications';
 import { flattenPages } from '../api/paging';
-import { pollsApi } from '../api/polls';
+import { getPollTags, pollsApi } from '../api/polls';
 import type { BallotReceipt, BallotRequest, OwnVoter, PollDetail } from '../api/schema';
 import { selectIsSocketReady } from '../reducers/socket';
+import { getFailureCode, isServerUnavailable } from '../utils/errors';
 import { runThunk } from './effects';
 import { markBallotCast } from './meetings';
 
-/** Above this, a voter waits a few seconds for the socket's results instead of causing a recount. */
+/** Above this, a voter waits for the socket's turnout and results instead of requesting them. */
 const MAX_RECOUNT_ELIGIBLE_COUNT = 200;
 
 const { getDashboard } = dashboardApi.endpoints;
@@ -21,8 +22,10 @@ const { listOwnVoters } = meetingVotesApi.endpoints;
 const { getUnreadCount } = notificationsApi.endpoints;
 const { getPoll, listPolls } = pollsApi.endpoints;
 
-const needsResultsRequest = (poll: PollDetail) =>
-  poll.liveResults && (poll.anonymous || poll.eligibleCount <= MAX_RECOUNT_ELIGIBLE_COUNT);
+function needsCountsRequest(poll: PollDetail, isSocketReady: boolean): boolean {
+  if (poll.liveResults && poll.anonymous) return true;
+  return poll.eligibleCount <= MAX_RECOUNT_ELIGIBLE_COUNT && (poll.liveResults || !isSocketReady);
+}
 
 /** Writes the effects of an accepted ballot into the cache, so that it needs no refetch. */
 export function* applyBallot(
@@ -50,8 +53,21 @@ export function* applyBallot(
   for (const update of updates) yield call(runThunk, update);
 
   const { data: poll }: { data?: PollDetail } = yield select(getPoll.select(pollId));
-  if (!poll || needsResultsRequest(poll) || !(yield select(selectIsSocketReady))) {
+  if (!poll || needsCountsRequest(poll, yield select(selectIsSocketReady))) {
     staleTags.push({ type: 'Poll', id: pollId });
   }
   yield put(baseApi.util.invalidateTags(staleTags));
+}
+
+/** The server may have refused the ballot of a changed poll, or accepted it without an answer. */
+export function* refetchAfterFailedBallot(id: string, error: unknown): SagaIterator {
+  if (isServerUnavailable(getFailureCode(error))) {
+    // After a restart, thousands of refetches of Home would delay the repeated ballots.
+    yield put(baseApi.util.invalidateTags([{ type: 'Poll', id }]));
+    const { payload: poll }: { payload: PollDetail } = yield take(
+      (action: unknown) => getPoll.matchFulfilled(action) && action.payload.id === id,
+    );
+    if (!poll.hasVoted) return;
+  }
+  yield put(baseApi.util.invalidateTags([...getPollTags(id), 'Notifications']));
 }

@@ -1,6 +1,6 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { SagaIterator } from 'redux-saga';
-import { call, fork, put, select, takeEvery } from 'redux-saga/effects';
+import { call, fork, put, select, takeEvery, takeLatest } from 'redux-saga/effects';
 import { announcementsApi } from '../api/announcements';
 import { setQueryData } from '../api/cacheUpdates';
 import { dashboardApi } from '../api/dashboard';
@@ -9,7 +9,7 @@ import { eventsApi } from '../api/events';
 import { selectOfflineResponse } from '../api/offlineCache';
 import { pollsApi } from '../api/polls';
 import type { Dashboard } from '../api/schema';
-import { applyBallot } from './ballots';
+import { applyBallot, refetchAfterFailedBallot } from './ballots';
 import { copyDetailsToLists } from './cachedRows';
 import { runThunk } from './effects';
 import { serveOfflineResponses } from './offlineResponses';
@@ -63,5 +63,8 @@ export function* maintainCache(): SagaIterator {
   yield takeEvery(dashboardLoaded, prefetchDashboardDetails);
   yield takeEvery(pollsApi.endpoints.castBallot.matchFulfilled, ({ meta, payload }) =>
     applyBallot(meta.arg.originalArgs, payload),
+  );
+  yield takeLatest(pollsApi.endpoints.castBallot.matchRejected, ({ meta, payload }) =>
+    refetchAfterFailedBallot(meta.arg.originalArgs.id, payload),
   );
 }

@@ -1,13 +1,13 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, delay, put, select, takeEvery, takeLeading, throttle } from 'redux-saga/effects';
 import { accountApi } from '../api/account';
-import { baseApi, TAG_TYPES } from '../api/baseApi';
+import { type ApiState, baseApi, TAG_TYPES } from '../api/baseApi';
 import {
   appForegrounded,
   connectionRestored,
   networkChanged,
   readRefusedAsBusy,
-  selectIsOnline,
+  selectHasNetwork,
   selectIsServerReachable,
   serverLost,
   serverReached,
@@ -18,11 +18,7 @@ import { runThunk, waitBeforeRetry } from './effects';
 const MIN_RECOVERY_INTERVAL_MS = 10_000;
 const MIN_OVERLOAD_DELAY_MS = 30_000;
 
-export const FULL_REFETCH_ACTION_TYPES = [
-  connectionRestored.type,
-  networkChanged.type,
-  appForegrounded.type,
-];
+export const FULL_REFETCH_ACTION_TYPES = [networkChanged.type, appForegrounded.type];
 
 function* probeUntilReachable(): SagaIterator {
   for (let attemptIndex = 0; !(yield select(selectIsServerReachable)); attemptIndex += 1) {
@@ -32,12 +28,25 @@ function* probeUntilReachable(): SagaIterator {
 }
 
 function* refetchOpenScreens(): SagaIterator {
-  if (yield select(selectIsOnline)) yield put(baseApi.util.invalidateTags([...TAG_TYPES]));
+  if (yield select(selectHasNetwork)) yield put(baseApi.util.invalidateTags([...TAG_TYPES]));
+}
+
+function selectFailedTagTypes(state: ApiState) {
+  return TAG_TYPES.filter((type) =>
+    baseApi.util
+      .selectInvalidatedBy(state, [type])
+      .some(({ queryCacheKey }) => state.api.queries[queryCacheKey]?.error),
+  );
+}
+
+/** The other queries need no refetch, because the socket replays what changed in the meantime. */
+function* refetchFailedQueries(): SagaIterator {
+  yield put(baseApi.util.invalidateTags(yield select(selectFailedTagTypes)));
 }
 
 function* refetchAfterOverload(): SagaIterator {
   yield delay(MIN_OVERLOAD_DELAY_MS * (1 + Math.random()));
-  yield call(refetchOpenScreens);
+  yield call(refetchFailedQueries);
 }
 
 export function* watchConnectivity(): SagaIterator {
@@ -45,6 +54,7 @@ export function* watchConnectivity(): SagaIterator {
   yield throttle(MIN_RECOVERY_INTERVAL_MS, serverReached.type, function* () {
     yield put(connectionRestored());
   });
+  yield takeEvery(connectionRestored.type, refetchFailedQueries);
   yield takeEvery(FULL_REFETCH_ACTION_TYPES, refetchOpenScreens);
   yield takeLeading(readRefusedAsBusy.type, refetchAfterOverload);
 }

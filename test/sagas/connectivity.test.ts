@@ -54,9 +54,23 @@ describe('with the server down', () => {
   });
 });
 
+it('refetches only the failed query once the server is reachable again', async () => {
+  server.onGet('/announcements/water').networkError();
+  await renderScreen('Announcement', { announcementId: 'water' });
+  await advanceTime(100);
+  server.onGet('/announcements/water').reply(200, buildAnnouncement());
+  server.onGet('/health').reply(200, {});
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+  expect(listRequestBodies('get', '/me')).toHaveLength(1);
+});
+
 it('refetches at most once per 10 seconds when one route fails and another succeeds', async () => {
   server.onGet('/dashboard').reply(replyAfter(100, [503]));
   server.onGet('/notifications/unread-count').reply(replyAfter(200, [200, { count: 0 }]));
+  server.onGet('/health').reply(200, {});
   await renderScreen('Tabs');
 
   await advanceTime(25_000);

@@ -126,6 +126,31 @@ it("shows a vote from the member's other phone", async () => {
   expect(screen.getByText('Change my vote')).toBeOnTheScreen();
 });
 
+it('does not fetch a large poll after a ballot while the socket is down', async () => {
+  const poll = { ...SECRET_POLL, eligibleCount: 5000 };
+  await emitMessage(buildPollChange(poll, true));
+  await pressText(poll.question);
+  await pressText(poll.options[0]?.label ?? '');
+  act(() => app.adapters.socket.dropConnection());
+
+  await submitBallot();
+
+  expect(listRequests()).toEqual(['put /polls/repairs/ballot']);
+});
+
+it.each([true, false])(
+  'refetches Home after a ballot without a response only if the server has it: %s',
+  async (hasVoted) => {
+    servePoll({ ...SECRET_POLL, hasVoted });
+    server.onPut('/polls/repairs/ballot').networkError();
+
+    await voteInOpenedPoll(SECRET_POLL);
+    await advanceTime(1000);
+
+    expect(listRequests().includes('get /dashboard')).toBe(hasVoted);
+  },
+);
+
 it('keeps a vote when an earlier change arrives after it', async () => {
   await voteInOpenedPoll(SECRET_POLL);
 
