@@ -62,6 +62,7 @@ export function buildMeeting(
     eventId: 'meeting',
     title: 'Annual general meeting',
     startsAt: '2027-03-18T19:00:00Z',
+    isCancelled: false,
     electorate: 'households',
     quorumCount: 40,
     maxProxiesPerHolder: 2,

@@ -18,7 +18,7 @@ from convoca.meetings.participants import build_participant, get_member_name_tag
 from convoca.meetings.people import Person, find_person, list_givers
 from convoca.meetings.quorum import get_attendance_counts
 from convoca.meetings.schemas import CheckInCode, MeetingDetail, MeetingSummary
-from convoca.models.events import Event
+from convoca.models.events import Event, EventStatus
 from convoca.models.meetings import Meeting, MeetingStatus
 
 
@@ -87,6 +87,7 @@ async def get_meeting_detail(
         event_id=event.id,
         title=event.translate_field("title", actor.language),
         starts_at=event.starts_at,
+        is_cancelled=event.status is EventStatus.CANCELLED and meeting.started_at is None,
         electorate=meeting.electorate,
         quorum_count=meeting.quorum_count,
         max_proxies_per_holder=meeting.max_proxies_per_holder,

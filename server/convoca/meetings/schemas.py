@@ -48,6 +48,7 @@ class MeetingDetail(Agenda, AttendanceCounts, OwnAttendance):
     event_id: UUID
     title: str
     starts_at: datetime = Field(description="The event's start.")
+    is_cancelled: bool = Field(description="The event was cancelled before the meeting started.")
     electorate: Electorate
     quorum_count: int | None
     max_proxies_per_holder: int | None

@@ -14,3 +14,9 @@ async def test_repeated_creation_returns_the_meeting(meeting):
 
 async def test_second_creation_does_not_replace_the_rules(meeting):
     assert get_error(await send_creation(meeting)) == (409, "version_conflict")
+
+
+async def test_cancelling_the_event_cancels_a_planned_meeting(meeting):
+    await meeting.execute_request("POST", f"/events/{meeting.event_id}/cancel")
+
+    assert (await meeting.get_json())["isCancelled"]

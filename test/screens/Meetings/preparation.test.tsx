@@ -60,3 +60,12 @@ it('leads from a notice to its agenda', async () => {
 
   expect(screen.getByText('Other business')).toBeOnTheScreen();
 });
+
+it('replaces check-in and proxies with a notice once the event is cancelled', async () => {
+  serveMeeting(buildMeeting({ ...PLANNED, isCancelled: true }));
+
+  await renderScreen('Meeting', { meetingId: 'annual' });
+
+  expect(screen.getByText('This event was cancelled.')).toBeOnTheScreen();
+  expect(screen.queryByText('Give your proxy')).toBeNull();
+});

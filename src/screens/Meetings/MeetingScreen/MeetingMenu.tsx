@@ -34,6 +34,7 @@ export function MeetingMenu({ meeting }: { meeting: MeetingDetail }) {
           onPress: () => navigation.navigate('MeetingRules', { meetingId: meeting.id }),
         },
         isPlanned &&
+          !meeting.isCancelled &&
           meeting.noticeId !== null && {
             icon: 'bullhorn-outline',
             label: t('meetings.resendNotice'),

@@ -46,11 +46,12 @@ function MeetingView({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id: meetingId, status, canManage } = meeting;
+  const { id: meetingId, status, canManage, isCancelled } = meeting;
   const isActive = isActiveMeeting(meeting);
   useLinkCheckIn(meetingId, code);
 
   function renderFooter() {
+    if (isCancelled) return null;
     if (canManage && isActive) {
       return (
         <Button
@@ -84,10 +85,10 @@ function MeetingView({
         <StatusNotice meeting={meeting} />
         <CurrentItemCard meeting={meeting} />
         {(status !== 'planned' || meeting.presentCount > 0) && <QuorumCard meeting={meeting} />}
-        <ProxyRequests meeting={meeting} />
+        {!isCancelled && <ProxyRequests meeting={meeting} />}
         <AgendaList meeting={meeting} />
-        <NoticeRow meeting={meeting} />
-        <ProxySection meeting={meeting} />
+        {!isCancelled && <NoticeRow meeting={meeting} />}
+        {!isCancelled && <ProxySection meeting={meeting} />}
       </ScrollBody>
     </Screen>
   );

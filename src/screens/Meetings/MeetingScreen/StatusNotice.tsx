@@ -10,6 +10,9 @@ export function StatusNotice({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
   const { status, participation, heldProxies } = meeting;
 
+  if (meeting.isCancelled) {
+    return <Notice icon="cancel" tone="red" message={t('errors.event_cancelled')} />;
+  }
   if (!isActiveMeeting(meeting)) {
     const message = status === 'ended' ? t('meetings.awaitingMinutes') : t('errors.meeting_ended');
     return <Notice icon="flag-checkered" tone="neutral" message={message} />;
