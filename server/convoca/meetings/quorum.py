@@ -25,6 +25,7 @@ def select_counted_voters(people: Subquery) -> VoterSelection:
         people.c.account_id.label("user_id"),
         caster_id.label("caster_id"),
         people.c.is_represented.label("has_proxy"),
+        case((people.c.is_represented, people.c.holder_entry_id)).label("holder_entry_id"),
     ).where(match_attendees(people), people.c.is_voter)
 
 

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
@@ -18,7 +17,7 @@ from convoca.meetings.agenda_schemas import (
 from convoca.meetings.attendance_records import record_attendance
 from convoca.meetings.people import select_people
 from convoca.meetings.quorum import select_counted_voters
-from convoca.models.meetings import Meeting, MeetingStatus, Participant
+from convoca.models.meetings import Meeting, MeetingStatus
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollKind, PollStatus
 from convoca.polls import meeting_votes
@@ -95,11 +94,7 @@ async def create_amendment(
 async def open_for_attendees(
     session: AsyncSession, meeting: Meeting, poll: Poll, request: VoteOpening
 ) -> None:
-    people = select_people(meeting)
-    holder_entry_id = select(Participant.roster_entry_id).where(
-        Participant.id == people.c.holder_id, people.c.is_represented
-    )
-    voters = select_counted_voters(people).add_columns(holder_entry_id.label("holder_entry_id"))
+    voters = select_counted_voters(select_people(meeting))
     await meeting_votes.open_meeting_poll(session, poll, voters, quorum_count=meeting.quorum_count)
     # Checked against the stored voters, so that a concurrent removal cannot come in between.
     if poll.eligible_count == 0:
