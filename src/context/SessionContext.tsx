@@ -24,7 +24,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
       profile: isSignedIn ? storedProfile : null,
       async signIn(response) {
         // An expired session leaves its drafts and outbox, which only the same user may inherit.
-        if (storedProfile?.id !== response.user.id) dispatch(signedOut());
+        if (storedProfile && storedProfile.id !== response.user.id) dispatch(signedOut());
         await tokenStorage.writeToken(response.token);
         dispatch(signedIn(response));
       },

@@ -4,11 +4,11 @@ import { buildManagedCommunity, buildPage } from '../builders/common';
 import { buildThread } from '../builders/discussions';
 import { buildFile } from '../builders/files';
 import { buildSubCommunity } from '../builders/members';
-import { restartApp } from '../support/device';
+import { dumpStorage, foregroundApp, restartApp } from '../support/device';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { listRequestBodies, server } from '../support/fakeServer';
 import { pressSheetButton } from '../support/openSheet';
-import { pressControl, renderScreen, typeText } from '../support/renderApp';
+import { advanceTime, pressControl, renderScreen, typeText } from '../support/renderApp';
 
 const CREATE_URL = '/communities/elm/announcements';
 const DETAIL_URL = /^\/announcements\/[\w-]+$/;
@@ -82,16 +82,35 @@ describe('after the response to Publish was lost', () => {
     expect(countRequestIds()).toBe(2);
   });
 
-  it.each([
-    ['Save there', [{ title: 'Water off Tuesday' }]],
-    ['Not now', []],
-  ])('asks after a change of audience, and follows "%s"', async (answer, expectedEdits) => {
+  async function publishToOtherAudience() {
     server.onPost('/communities/building-a/announcements').reply(409, { code: 'id_conflict' });
     await typeText('Title', 'Water off Tuesday');
     await pressControl(/^Who is it for/);
     await pressControl(/Building A/, 'radio');
     await pressControl('Publish');
+  }
+
+  it('names the first audience after a change of audience', async () => {
+    await publishToOtherAudience();
+
     expect(screen.getByText('Already published in Elm St Tenants')).toBeOnTheScreen();
+  });
+
+  it('leaves no draft when the account is deleted during that question', async () => {
+    await publishToOtherAudience();
+    server.onGet('/communities').reply(401, { code: 'account_deleted' });
+
+    await foregroundApp();
+    await advanceTime();
+
+    expect(await dumpStorage()).not.toContain('Fill some bottles.');
+  });
+
+  it.each([
+    ['Save there', [{ title: 'Water off Tuesday' }]],
+    ['Not now', []],
+  ])('asks after a change of audience, and follows "%s"', async (answer, expectedEdits) => {
+    await publishToOtherAudience();
 
     await pressSheetButton(answer);
 
