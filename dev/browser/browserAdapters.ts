@@ -51,6 +51,7 @@ const browserFileSharing: FileSharing = {
   openBytes: saveBytes,
   openDownload: saveDownload,
   deleteLocalFiles: () => {},
+  deleteTemporaryFiles: () => {},
 };
 
 const readBlob = async (uri: string) => (await fetch(uri)).blob();

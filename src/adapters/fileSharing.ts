@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
-import { createDestination, deleteLocalFiles } from './localFiles';
+import { createDestination, deleteLocalFiles, deleteTemporaryFiles } from './localFiles';
 import type { FileSharing, SharedFile } from './types';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -61,5 +61,6 @@ export function createDeviceFileSharing(storageSuffix: string): FileSharing {
     },
 
     deleteLocalFiles: () => deleteLocalFiles(storageSuffix),
+    deleteTemporaryFiles,
   };
 }

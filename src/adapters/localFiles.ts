@@ -14,9 +14,15 @@ export function createDestination(storageSuffix: string, name: string): File {
   return new File(`${directory.uri}/${encodeURIComponent(name)}`);
 }
 
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 export function deleteLocalFiles(storageSuffix: string): void {
-  for (const name of [getDirectoryName(storageSuffix), ...TEMPORARY_DIRECTORY_NAMES]) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
+  deleteCacheDirectory(getDirectoryName(storageSuffix));
+}
+
+export function deleteTemporaryFiles(): void {
+  TEMPORARY_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
 }

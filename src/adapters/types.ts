@@ -22,6 +22,8 @@ export interface FileSharing {
   openBytes(file: SharedFile, bytes: Uint8Array): Promise<void>;
   openDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
   deleteLocalFiles(): void;
+  /** Deletes the output of the pickers and the printer, which all servers share. */
+  deleteTemporaryFiles(): void;
 }
 
 export interface Printer {

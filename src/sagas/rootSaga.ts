@@ -64,6 +64,8 @@ function* runUntilSessionEnds(adapters: Adapters): SagaIterator {
   yield cancel(tasks);
   // Lets the request that received the 401 report it, before the cache reset aborts that request.
   yield delay(0);
+  // Not on a start, when these can hold a photo that was taken for another server.
+  yield call(runIsolated, adapters.fileSharing.deleteTemporaryFiles);
 }
 
 function* clearSessionData({

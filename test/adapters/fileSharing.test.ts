@@ -47,14 +47,17 @@ it.each(['shareDownload', 'openDownload'] as const)(
   },
 );
 
-it.each(['downloads', 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'])(
-  'deletes the cache directory %s',
-  (name) => {
-    const directory = new Directory(Paths.cache, name);
-    directory.create({ idempotent: true, intermediates: true });
+it.each([
+  ['deleteLocalFiles', 'downloads'],
+  ['deleteTemporaryFiles', 'DocumentPicker'],
+  ['deleteTemporaryFiles', 'ImagePicker'],
+  ['deleteTemporaryFiles', 'ImageManipulator'],
+  ['deleteTemporaryFiles', 'Print'],
+] as const)('%s deletes the cache directory %s', (methodName, name) => {
+  const directory = new Directory(Paths.cache, name);
+  directory.create({ idempotent: true, intermediates: true });
 
-    fileSharing.deleteLocalFiles();
+  fileSharing[methodName]();
 
-    expect(directory.exists).toBe(false);
-  },
-);
+  expect(directory.exists).toBe(false);
+});

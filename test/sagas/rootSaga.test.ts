@@ -161,8 +161,15 @@ describe('sign-out', () => {
     expect(await dumpStorage()).not.toMatch(/Rent strike|landlord|maria|Water off|Elm St/);
     expect(await adapters.tokenStorage.readToken()).toBeNull();
     expect(adapters.fileSharing.deleteLocalFiles).toHaveBeenCalledTimes(1);
+    expect(adapters.fileSharing.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
     expect(adapters.push.unregisterDevice).toHaveBeenCalledTimes(1);
   });
+});
+
+it("keeps the camera's output when a signed-out server starts", async () => {
+  const app = await startApp();
+
+  expect(app.adapters.fileSharing.deleteTemporaryFiles).not.toHaveBeenCalled();
 });
 
 it("does not show the previous user's cache when the token was lost", async () => {

@@ -48,6 +48,7 @@ function createFakeServerAdapters(token: string | null) {
       openBytes: jest.fn(),
       openDownload: jest.fn(),
       deleteLocalFiles: jest.fn(),
+      deleteTemporaryFiles: jest.fn(),
     },
     filePicker: {
       pickDocuments: jest.fn(async (): Promise<PickedFile[]> => []),
