@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../context/AdaptersContext';
 import { useAction } from './useAction';
-import { buildExportName } from './useDownloads';
+import { buildExportName } from './useExport';
 import { useRawRequest } from './useRawRequest';
 
 /** Prints the server's page at `url`, or shares it as a PDF that is named after `title`. */

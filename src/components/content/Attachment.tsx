@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 import type { FileMetadata } from '../../api/schema';
-import { useFileDownload } from '../../hooks/useDownloads';
+import { useFileDownload } from '../../hooks/useFileDownload';
 import { formatFileSize } from '../../i18n/formatNumbers';
 import { Icon } from '../graphics/Icon';
 import { RowGroup } from '../layout/Card';

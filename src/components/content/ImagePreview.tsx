@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import type { FileMetadata } from '../../api/schema';
-import { useAuthorizedSource } from '../../hooks/useDownloads';
+import { useAuthorizedSource } from '../../hooks/useAuthorizedSource';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../reducers/connectivity';
 import { RADIUS } from '../../theme/metrics';

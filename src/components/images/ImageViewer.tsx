@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { useAdapters, useIsRtl } from '../../context/AdaptersContext';
 import { useAction } from '../../hooks/useAction';
-import { useAuthorizedSource } from '../../hooks/useDownloads';
+import { useAuthorizedSource } from '../../hooks/useAuthorizedSource';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRawRequest } from '../../hooks/useRawRequest';
 import { useColors } from '../../theme/themes';

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useAuthorizedSource } from '../../hooks/useDownloads';
+import { useAuthorizedSource } from '../../hooks/useAuthorizedSource';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../reducers/connectivity';
 import type { DraftPhoto } from '../../utils/photos';

@@ -118,13 +118,3 @@ export function TranslationTabs<Values extends EditorValues>({
     </AddTranslationContext>
   );
 }
-
-export function usePublishLabel<Values extends TextValues>(control: Control<Values>): string {
-  const { t } = useTranslation();
-  const count = useWatch({
-    control,
-    compute: (values: Values) =>
-      1 + LANGUAGES.filter((language) => findTranslation(values, language)).length,
-  });
-  return count > 1 ? t('translations.publishInLanguages', { count }) : t('common.publish');
-}

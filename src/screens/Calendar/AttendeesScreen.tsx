@@ -17,7 +17,7 @@ import { Screen } from '../../components/layout/Screen';
 import { MenuButton } from '../../components/overlays/ActionSheet';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
-import { useExport } from '../../hooks/useDownloads';
+import { useExport } from '../../hooks/useExport';
 import { RSVP_CHOICES } from './rsvpChoices';
 
 function ExportMenu({ event }: { event: EventDetail }) {

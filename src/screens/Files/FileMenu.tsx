@@ -6,7 +6,7 @@ import { MenuButton } from '../../components/overlays/ActionSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useFileDownload } from '../../hooks/useDownloads';
+import { useFileDownload } from '../../hooks/useFileDownload';
 import { usePinAction } from '../../hooks/usePinAction';
 import { MoveSheet } from './MoveSheet';
 import { NameSheet } from './NameSheet';

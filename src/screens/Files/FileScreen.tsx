@@ -17,7 +17,7 @@ import { FallbackScreen } from '../../components/states/QueryFallback';
 import { AppText, Caption } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useCommunityLabel } from '../../hooks/useCommunities';
-import { useFileDownload } from '../../hooks/useDownloads';
+import { useFileDownload } from '../../hooks/useFileDownload';
 import { formatDateTime } from '../../i18n/formatDates';
 import { formatFileSize } from '../../i18n/formatNumbers';
 import { closeScreen } from '../../utils/navigation';

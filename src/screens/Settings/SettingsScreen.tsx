@@ -17,7 +17,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useRegistryState, useServerRegistry } from '../../context/ServersContext';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExport } from '../../hooks/useDownloads';
+import { useExport } from '../../hooks/useExport';
 import { useSignOutAction } from '../../hooks/useSignOutAction';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatNumber } from '../../i18n/formatNumbers';

@@ -17,7 +17,7 @@ import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import type { CommunityTabProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useExport } from '../../../hooks/useDownloads';
+import { useExport } from '../../../hooks/useExport';
 import { formatLongDate } from '../../../i18n/formatDates';
 import { formatCalendarDate } from '../../../utils/dates';
 import { occursOnDate } from '../../../utils/events';

@@ -7,7 +7,8 @@ import { FormFormattedTextField } from '../../../components/forms/FormattedTextF
 import { FormScopeField, FormTextField } from '../../../components/forms/FormFields';
 import { MoreOptions } from '../../../components/forms/MoreOptions';
 import { AddTranslationRow } from '../../../components/translations/AddTranslationRow';
-import { TranslationTabs, usePublishLabel } from '../../../components/translations/TranslationTabs';
+import { TranslationTabs } from '../../../components/translations/TranslationTabs';
+import { usePublishLabel } from '../../../components/translations/usePublishLabel';
 import type { DraftForm } from '../../../hooks/useDraftForm';
 import { useDraftUploads } from '../../../hooks/useDraftUploads';
 import { CoverField } from './CoverField';

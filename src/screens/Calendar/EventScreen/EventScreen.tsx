@@ -17,7 +17,7 @@ import { TranslationStatus } from '../../../components/translations/TranslationS
 import type { ScreenProps } from '../../../constants/routes';
 import { ScrollStateContext, useScrollState } from '../../../context/ScrollStateContext';
 import { useCommunityLabel } from '../../../hooks/useCommunities';
-import { useExport } from '../../../hooks/useDownloads';
+import { useExport } from '../../../hooks/useExport';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useOriginalToggle } from '../../../hooks/useOriginalToggle';
 import { hasEndedLocally } from '../../../utils/events';

@@ -4,7 +4,7 @@ import type { PollDetail } from '../../../api/schema';
 import { IconTile } from '../../../components/graphics/Tile';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ActionSheet } from '../../../components/overlays/ActionSheet';
-import { useExport } from '../../../hooks/useDownloads';
+import { useExport } from '../../../hooks/useExport';
 import { getKindDefinition } from '../kinds';
 
 export function RecountRow({ poll }: { poll: PollDetail }) {

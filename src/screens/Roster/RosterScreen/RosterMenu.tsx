@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useCommunity } from '../../../hooks/useCommunities';
-import { useExport } from '../../../hooks/useDownloads';
+import { useExport } from '../../../hooks/useExport';
 
 export function RosterMenu({ communityId }: { communityId: string }) {
   const { t } = useTranslation();
