@@ -20,7 +20,7 @@ export function findLengthError(
   return i18n.t('validation.tooShort', { count: minLength });
 }
 
-export function findWholeNumberError(
+export function findIntegerRangeError(
   text: string,
   { minimum, maximum }: RangeLimits,
 ): string | undefined {
@@ -50,6 +50,6 @@ export function buildOptionalNumberSchema(limits: RangeLimits) {
     .string()
     .trim()
     .superRefine((text, context) =>
-      addFieldError(context, [], text && findWholeNumberError(text, limits)),
+      addFieldError(context, [], text && findIntegerRangeError(text, limits)),
     );
 }

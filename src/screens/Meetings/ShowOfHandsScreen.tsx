@@ -18,7 +18,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useLivePoll } from '../../hooks/useLivePoll';
 import { i18n } from '../../i18n';
 import { closeScreen } from '../../utils/navigation';
-import { findWholeNumberError } from '../../utils/validation';
+import { findIntegerRangeError } from '../../utils/validation';
 import { getKindDefinition } from '../Polls/kinds';
 import type { PaperMarks } from '../Polls/kinds/definition';
 import {
@@ -46,7 +46,7 @@ function HandsForm({ poll, marks, presentCount }: HandsFormProps) {
   const draft = useDraft<Record<string, string>>(`showOfHands:${poll.communityId}:${poll.id}`, {});
   const { totals } = parseTotals(draft.values, marks);
   const findTextError = (text = '') =>
-    text.trim() ? findWholeNumberError(text, { minimum: 0, maximum: presentCount }) : undefined;
+    text.trim() ? findIntegerRangeError(text, { minimum: 0, maximum: presentCount }) : undefined;
   const hasTextError = Object.values(draft.values).some((text) => findTextError(text));
   const fields = [
     ...marks.choices,

@@ -20,7 +20,7 @@ import {
   addFieldError,
   buildOptionalNumberSchema,
   buildTextSchema,
-  findWholeNumberError,
+  findIntegerRangeError,
 } from '../../../utils/validation';
 import { listEventTextFields, readEventTextValues } from './eventTranslations';
 import { NO_RECURRENCE, RECURRENCE_SCHEMA } from './recurrenceValues';
@@ -31,7 +31,7 @@ const TASK_SCHEMA = z.object({
   slotCount: z
     .string()
     .superRefine((text, context) =>
-      addFieldError(context, [], findWholeNumberError(text, LIMITS.TaskRequest.slotCount)),
+      addFieldError(context, [], findIntegerRangeError(text, LIMITS.TaskRequest.slotCount)),
     ),
 });
 

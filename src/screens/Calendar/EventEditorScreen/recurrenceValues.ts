@@ -5,12 +5,12 @@ import { LIMITS } from '../../../api/limits';
 import type { Recurrence } from '../../../api/schema';
 import { formatCalendarDate } from '../../../utils/dates';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
-import { addFieldError, findWholeNumberError } from '../../../utils/validation';
+import { addFieldError, findIntegerRangeError } from '../../../utils/validation';
 
 const DEFAULT_MONTH_COUNT = 3;
 
 export function findIntervalError(interval: string): string | undefined {
-  return findWholeNumberError(interval, LIMITS.Recurrence.interval);
+  return findIntegerRangeError(interval, LIMITS.Recurrence.interval);
 }
 
 export const RECURRENCE_SCHEMA = z

@@ -5,7 +5,7 @@ import { TextField } from '../../../components/inputs/TextField';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { useAction } from '../../../hooks/useAction';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
-import { findWholeNumberError } from '../../../utils/validation';
+import { findIntegerRangeError } from '../../../utils/validation';
 import type { PaperMarks } from '../kinds/definition';
 import { CountLayout } from './CountLayout';
 import type { PaperCountProps } from './papers';
@@ -33,7 +33,7 @@ export function TotalsEntry({ poll, count, marks, editedTexts, onEdit }: TotalsE
   const totalsError = findTotalsError(papers, marks, poll.issuedPaperCount);
   const findTextError = (text = '') =>
     text.trim()
-      ? findWholeNumberError(text, { minimum: 0, maximum: poll.issuedPaperCount })
+      ? findIntegerRangeError(text, { minimum: 0, maximum: poll.issuedPaperCount })
       : undefined;
 
   useLeaveConfirmation(editedTexts !== undefined, {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../../api/limits';
 import { i18n } from '../../../i18n';
 import { checkTranslations } from '../../../utils/translationValues';
-import { addFieldError, findLengthError, findWholeNumberError } from '../../../utils/validation';
+import { addFieldError, findIntegerRangeError, findLengthError } from '../../../utils/validation';
 import type { PollValues } from '../editor/pollValues';
 import { getKindDefinition } from '../kinds';
 import { getPollWording } from './buildPollContent';
@@ -22,7 +22,7 @@ function checkPollValues(values: PollValues, context: z.RefinementCtx): void {
   addFieldError(
     context,
     [values.quorumFieldName],
-    quorum && findWholeNumberError(quorum, limits[values.quorumFieldName]),
+    quorum && findIntegerRangeError(quorum, limits[values.quorumFieldName]),
   );
   addFieldError(context, ['opensAt'], opensInPast && i18n.t('pollEditor.opensInPast'));
   addFieldError(

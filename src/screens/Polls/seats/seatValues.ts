@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
-import { addFieldError, findWholeNumberError } from '../../../utils/validation';
+import { addFieldError, findIntegerRangeError } from '../../../utils/validation';
 import type { PollValues } from '../editor/pollValues';
 
 export function parseSeatCount(text: string): number {
@@ -13,5 +13,5 @@ export function readSeatCount({ seatCount }: { seatCount: number }): Partial<Pol
 
 export function checkSeatCount({ seatCount, options }: PollValues, context: z.RefinementCtx) {
   const range = { minimum: 1, maximum: options.length };
-  addFieldError(context, ['seatCount'], findWholeNumberError(seatCount, range));
+  addFieldError(context, ['seatCount'], findIntegerRangeError(seatCount, range));
 }

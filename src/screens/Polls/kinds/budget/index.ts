@@ -3,7 +3,7 @@ import { i18n } from '../../../../i18n';
 import { formatNumber, formatPercent } from '../../../../i18n/formatNumbers';
 import { joinDetails } from '../../../../i18n/joinDetails';
 import { getShare, parseNonNegativeInteger } from '../../../../utils/numbers';
-import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
+import { addFieldError, findIntegerRangeError } from '../../../../utils/validation';
 import { type AnswerResult, formatEntries } from '../../ballots/answerParts';
 import type { BallotDraft } from '../../ballots/ballotDraft';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
@@ -49,7 +49,7 @@ export const budgetKind: PollKindDefinition<'budget'> = {
     options: LABEL_OPTIONS,
     ConfigFields: BudgetTotalField,
     checkConfig({ budgetTotal }, context) {
-      const errorMessage = findWholeNumberError(budgetTotal, LIMITS.BudgetConfig.total);
+      const errorMessage = findIntegerRangeError(budgetTotal, LIMITS.BudgetConfig.total);
       addFieldError(context, ['budgetTotal'], errorMessage);
     },
     buildConfig: ({ kind, budgetTotal }) => ({

@@ -1,6 +1,6 @@
 import { i18n } from '../../../../i18n';
 import { parseNonNegativeInteger } from '../../../../utils/numbers';
-import { addFieldError, findWholeNumberError } from '../../../../utils/validation';
+import { addFieldError, findIntegerRangeError } from '../../../../utils/validation';
 import { formatSelection } from '../../ballots/answerParts';
 import { LABEL_OPTIONS } from '../../editor/optionEditors';
 import { checkSeatCount, parseSeatCount, readSeatCount } from '../../seats/seatValues';
@@ -18,7 +18,7 @@ export const multipleChoiceKind: PollKindDefinition<'multiple_choice'> = {
     ConfigFields: MaxChoicesField,
     checkConfig(values, context) {
       const range = { minimum: 1, maximum: values.options.length };
-      addFieldError(context, ['maxChoices'], findWholeNumberError(values.maxChoices, range));
+      addFieldError(context, ['maxChoices'], findIntegerRangeError(values.maxChoices, range));
       checkSeatCount(values, context);
     },
     buildConfig: ({ kind, maxChoices, seatCount }) => ({
