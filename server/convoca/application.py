@@ -49,7 +49,7 @@ from convoca.roster.imports.router import router as roster_imports_router
 from convoca.roster.router import router as roster_router
 from convoca.scheduler import run_scheduler
 from convoca.search.router import router as search_router
-from convoca.socket_messages import define_delivery_builders, webhooks
+from convoca.socket_messages import define_message_builders, webhooks
 from convoca.texts.router import router as texts_router
 from convoca.users.router import router as users_router
 
@@ -134,7 +134,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.push_dispatcher = create_push_dispatcher(delivery_context)
     app.state.transaction_queue = TransactionQueue(settings.database_pool_size)
     app.state.live_results_cache = LiveResultsCache(adapters.ballot_key_store)
-    app.state.hub = Hub(define_delivery_builders(app.state.live_results_cache))
+    app.state.hub = Hub(define_message_builders(app.state.live_results_cache))
 
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(PrivacyHeadersMiddleware)

@@ -4,25 +4,25 @@ from functools import partial
 
 from fastapi import APIRouter
 
-from convoca.announcements.changes import NewAnnouncementEvent, build_announcement_deliveries
+from convoca.announcements.changes import NewAnnouncementEvent, build_announcement_messages
 from convoca.announcements.counters import (
     AcknowledgementCountsEvent,
-    build_acknowledgement_deliveries,
+    build_acknowledgement_messages,
 )
-from convoca.communities.counters import MemberCountsEvent, build_member_deliveries
-from convoca.discussions.counters import ReactionCountsEvent, build_reaction_deliveries
-from convoca.events.counters import RsvpCountsEvent, build_rsvp_deliveries
+from convoca.communities.counters import MemberCountsEvent, build_member_messages
+from convoca.discussions.counters import ReactionCountsEvent, build_reaction_messages
+from convoca.events.counters import RsvpCountsEvent, build_rsvp_messages
 from convoca.meetings.counters import (
     AgendaEvent,
     AttendanceCountsEvent,
-    build_agenda_deliveries,
-    build_attendance_deliveries,
+    build_agenda_messages,
+    build_attendance_messages,
 )
-from convoca.notifications.counters import UnreadCountEvent, build_unread_count_deliveries
-from convoca.polls.changes import PollChangeEvent, build_poll_change_deliveries
-from convoca.polls.counters import PollCountsEvent, build_poll_deliveries
+from convoca.notifications.counters import UnreadCountEvent, build_unread_count_messages
+from convoca.polls.changes import PollChangeEvent, build_poll_change_messages
+from convoca.polls.counters import PollCountsEvent, build_poll_messages
 from convoca.polls.live_results import LiveResultsCache
-from convoca.realtime.hub import DeliveryBuilders
+from convoca.realtime.hub import MessageBuilders
 from convoca.realtime.schemas import (
     AuthenticationMessage,
     ReadyMessage,
@@ -55,16 +55,16 @@ def exchange_socket_messages(message: AuthenticationMessage | SubscriptionMessag
     """On the WebSocket `/socket`, the client authenticates and then sends its subscriptions."""
 
 
-def define_delivery_builders(cache: LiveResultsCache) -> DeliveryBuilders:
+def define_message_builders(cache: LiveResultsCache) -> MessageBuilders:
     return {
-        RealtimeEventType.ACKNOWLEDGEMENT_CREATED: build_acknowledgement_deliveries,
-        RealtimeEventType.AGENDA_CHANGED: build_agenda_deliveries,
-        RealtimeEventType.ATTENDANCE_CHANGED: build_attendance_deliveries,
-        RealtimeEventType.ANNOUNCEMENT_UPDATED: build_announcement_deliveries,
-        RealtimeEventType.MEMBERS_CHANGED: build_member_deliveries,
-        RealtimeEventType.NOTIFICATION_CREATED: build_unread_count_deliveries,
-        RealtimeEventType.POLL_STATUS_CHANGED: build_poll_change_deliveries,
-        RealtimeEventType.POLL_UPDATED: partial(build_poll_deliveries, cache=cache),
-        RealtimeEventType.REACTIONS_CHANGED: build_reaction_deliveries,
-        RealtimeEventType.RSVP_CHANGED: build_rsvp_deliveries,
+        RealtimeEventType.ACKNOWLEDGEMENT_CREATED: build_acknowledgement_messages,
+        RealtimeEventType.AGENDA_CHANGED: build_agenda_messages,
+        RealtimeEventType.ATTENDANCE_CHANGED: build_attendance_messages,
+        RealtimeEventType.ANNOUNCEMENT_UPDATED: build_announcement_messages,
+        RealtimeEventType.MEMBERS_CHANGED: build_member_messages,
+        RealtimeEventType.NOTIFICATION_CREATED: build_unread_count_messages,
+        RealtimeEventType.POLL_STATUS_CHANGED: build_poll_change_messages,
+        RealtimeEventType.POLL_UPDATED: partial(build_poll_messages, cache=cache),
+        RealtimeEventType.REACTIONS_CHANGED: build_reaction_messages,
+        RealtimeEventType.RSVP_CHANGED: build_rsvp_messages,
     }

@@ -15,7 +15,7 @@ from convoca.authorization.filters import match_ids
 from convoca.core.clock import get_current_time
 from convoca.models.announcements import Announcement, AnnouncementReceipt, AnnouncementStatus
 from convoca.realtime.audience import group_actors
-from convoca.realtime.schemas import Delivery, RealtimeEventType, SocketEvent
+from convoca.realtime.schemas import AddressedMessage, RealtimeEventType, SocketEvent
 
 MAX_NEW_AGE = timedelta(minutes=1)
 
@@ -34,13 +34,13 @@ def is_new_announcement(announcement: Announcement) -> bool:
     )
 
 
-async def build_announcement_deliveries(
+async def build_announcement_messages(
     session: AsyncSession, announcement_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     user_ids = {actor.id for actor in actors}
     announcement = await session.get(Announcement, announcement_id)
     if announcement is None or not is_new_announcement(announcement):
-        return [Delivery(None, user_ids)]
+        return [AddressedMessage(None, user_ids)]
 
     # These members are not its author and have not responded, so only their roles differ.
     receipts = await session.scalars(
@@ -54,7 +54,7 @@ async def build_announcement_deliveries(
         lambda actor: actor.roles[announcement.community_id],
     )
 
-    deliveries = [Delivery(None, user_ids - recipient_ids)]
+    addressed_messages = [AddressedMessage(None, user_ids - recipient_ids)]
     for actor, group_ids in groups:
         message = NewAnnouncementEvent(
             community_id=announcement.community_id,
@@ -63,5 +63,5 @@ async def build_announcement_deliveries(
                 session, actor=actor, announcement_id=announcement_id
             ),
         )
-        deliveries.append(Delivery(message, group_ids))
-    return deliveries
+        addressed_messages.append(AddressedMessage(message, group_ids))
+    return addressed_messages

@@ -8,7 +8,7 @@ from convoca.announcements.queries import can_see_progress
 from convoca.announcements.schemas import AcknowledgementProgress
 from convoca.authorization.actor import Actor
 from convoca.models.announcements import Announcement
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class AcknowledgementCountsEvent(CounterEvent):
@@ -18,9 +18,9 @@ class AcknowledgementCountsEvent(CounterEvent):
     counts: AcknowledgementProgress
 
 
-async def build_acknowledgement_deliveries(
+async def build_acknowledgement_messages(
     session: AsyncSession, announcement_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     announcement = await session.get(Announcement, announcement_id)
     if announcement is None:
         return []
@@ -30,4 +30,4 @@ async def build_acknowledgement_deliveries(
         counts=AcknowledgementProgress.model_validate(announcement),
     )
     user_ids = {actor.id for actor in actors if can_see_progress(actor, announcement)}
-    return [Delivery(message, user_ids)]
+    return [AddressedMessage(message, user_ids)]

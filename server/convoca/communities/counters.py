@@ -8,7 +8,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.permissions import can_see_details
 from convoca.core.schemas import ResponseModel
 from convoca.models.communities import Community
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class MemberCounts(ResponseModel):
@@ -20,9 +20,9 @@ class MemberCountsEvent(CounterEvent):
     counts: MemberCounts
 
 
-async def build_member_deliveries(
+async def build_member_messages(
     session: AsyncSession, community_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     community = await session.get(Community, community_id)
     if community is None:
         return []
@@ -31,4 +31,8 @@ async def build_member_deliveries(
         ref_id=community_id,
         counts=MemberCounts.model_validate(community),
     )
-    return [Delivery(message, {actor.id for actor in actors if can_see_details(actor, community)})]
+    return [
+        AddressedMessage(
+            message, {actor.id for actor in actors if can_see_details(actor, community)}
+        )
+    ]

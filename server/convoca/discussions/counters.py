@@ -11,7 +11,7 @@ from convoca.authorization.filters import match_ids
 from convoca.discussions.schemas import ReactionCount
 from convoca.models.conversation import Reaction
 from convoca.models.discussions import Post, PostStatus, Thread
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class ReactionCountsEvent(CounterEvent):
@@ -20,9 +20,9 @@ class ReactionCountsEvent(CounterEvent):
     counts: list[ReactionCount]
 
 
-async def build_reaction_deliveries(
+async def build_reaction_messages(
     session: AsyncSession, post_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     thread = await session.scalar(
         select(Thread).join(Post).where(Post.id == post_id, Post.status == PostStatus.VISIBLE)
     )
@@ -42,7 +42,7 @@ async def build_reaction_deliveries(
         own_kinds = frozenset(kind for kind, _, user_ids in totals if actor.id in user_ids)
         user_ids_by_own_kinds[own_kinds].add(actor.id)
 
-    deliveries = []
+    addressed_messages = []
     for own_kinds, user_ids in user_ids_by_own_kinds.items():
         counts = [
             ReactionCount(kind=kind, count=count, is_own=kind in own_kinds)
@@ -51,5 +51,5 @@ async def build_reaction_deliveries(
         message = ReactionCountsEvent(
             community_id=thread.community_id, ref_id=post_id, thread_id=thread.id, counts=counts
         )
-        deliveries.append(Delivery(message, user_ids))
-    return deliveries
+        addressed_messages.append(AddressedMessage(message, user_ids))
+    return addressed_messages

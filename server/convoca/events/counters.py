@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.core.schemas import ResponseModel
 from convoca.models.events import Event
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class RsvpCounts(ResponseModel):
@@ -23,13 +23,13 @@ class RsvpCountsEvent(CounterEvent):
     counts: RsvpCounts
 
 
-async def build_rsvp_deliveries(
+async def build_rsvp_messages(
     session: AsyncSession, event_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     event = await session.get(Event, event_id)
     if event is None:
         return []
     message = RsvpCountsEvent(
         community_id=event.community_id, ref_id=event_id, counts=RsvpCounts.model_validate(event)
     )
-    return [Delivery(message, {actor.id for actor in actors})]
+    return [AddressedMessage(message, {actor.id for actor in actors})]

@@ -20,7 +20,7 @@ from convoca.meetings.quorum import get_attendance_counts
 from convoca.meetings.schemas import MeetingSummary
 from convoca.models.meetings import Meeting
 from convoca.realtime.audience import group_actors
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class AttendanceCountsEvent(CounterEvent):
@@ -34,9 +34,9 @@ class AgendaEvent(CounterEvent):
     summary: MeetingSummary | None = Field(description="Set while the dashboard lists the meeting.")
 
 
-async def build_attendance_deliveries(
+async def build_attendance_messages(
     session: AsyncSession, meeting_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     meeting = await session.get(Meeting, meeting_id)
     if meeting is None:
         return []
@@ -45,12 +45,12 @@ async def build_attendance_deliveries(
         ref_id=meeting_id,
         counts=await get_attendance_counts(session, meeting),
     )
-    return [Delivery(event, {actor.id for actor in actors})]
+    return [AddressedMessage(event, {actor.id for actor in actors})]
 
 
-async def build_agenda_deliveries(
+async def build_agenda_messages(
     session: AsyncSession, meeting_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     meeting = await session.get(Meeting, meeting_id)
     if meeting is None:
         return []
@@ -62,7 +62,7 @@ async def build_agenda_deliveries(
     )
     summary = next((summary for summary in summaries if summary.id == meeting_id), None)
     return [
-        Delivery(
+        AddressedMessage(
             AgendaEvent(
                 community_id=meeting.community_id,
                 ref_id=meeting_id,

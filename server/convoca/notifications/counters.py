@@ -11,7 +11,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids
 from convoca.models.users import User
 from convoca.notifications.inbox import build_unread_count
-from convoca.realtime.schemas import Delivery, RealtimeEventType, SocketEvent
+from convoca.realtime.schemas import AddressedMessage, RealtimeEventType, SocketEvent
 
 RECIPIENT = aliased(User)
 
@@ -21,9 +21,9 @@ class UnreadCountEvent(SocketEvent):
     unread_count: int
 
 
-async def build_unread_count_deliveries(
+async def build_unread_count_messages(
     session: AsyncSession, ref_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     rows = await session.execute(
         select(RECIPIENT.id, build_unread_count(RECIPIENT.id).label("unread_count")).where(
             match_ids(RECIPIENT.id, [actor.id for actor in actors])
@@ -33,6 +33,6 @@ async def build_unread_count_deliveries(
     for user_id, unread_count in rows.all():
         user_ids_by_count[unread_count].add(user_id)
     return [
-        Delivery(UnreadCountEvent(ref_id=ref_id, unread_count=unread_count), user_ids)
+        AddressedMessage(UnreadCountEvent(ref_id=ref_id, unread_count=unread_count), user_ids)
         for unread_count, user_ids in user_ids_by_count.items()
     ]

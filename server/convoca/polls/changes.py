@@ -17,7 +17,7 @@ from convoca.polls.access import PollView, build_poll_view
 from convoca.polls.details import get_poll_record
 from convoca.polls.schemas import PollDetail
 from convoca.realtime.audience import group_actors
-from convoca.realtime.schemas import Delivery, RealtimeEventType, SocketEvent
+from convoca.realtime.schemas import AddressedMessage, RealtimeEventType, SocketEvent
 
 
 class PollChangeEvent(SocketEvent):
@@ -59,20 +59,20 @@ async def build_change_event(
     )
 
 
-async def build_poll_change_deliveries(
+async def build_poll_change_messages(
     session: AsyncSession, poll_id: UUID, actors: Collection[Actor]
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     user_ids = {actor.id for actor in actors}
     poll = await session.get(Poll, poll_id)
     if poll is None:
-        return [Delivery(None, user_ids)]
+        return [AddressedMessage(None, user_ids)]
 
     statuses = await list_statuses_by_caster_id(session, poll_id, user_ids)
     groups = group_actors(
         actors, lambda actor: (actor.roles[poll.community_id], *statuses[actor.id])
     )
     return [
-        Delivery(
+        AddressedMessage(
             await build_change_event(session, actor, build_poll_view(poll, statuses[actor.id])),
             group_ids,
         )

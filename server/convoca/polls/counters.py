@@ -14,7 +14,7 @@ from convoca.models.voters import EligibleVoter
 from convoca.polls.access import build_poll_view
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.schemas import PollResults
-from convoca.realtime.schemas import CounterEvent, Delivery, RealtimeEventType
+from convoca.realtime.schemas import AddressedMessage, CounterEvent, RealtimeEventType
 
 
 class PollCounts(ResponseModel):
@@ -45,9 +45,9 @@ async def list_result_viewer_ids(
     }
 
 
-async def build_poll_deliveries(
+async def build_poll_messages(
     session: AsyncSession, poll_id: UUID, actors: Collection[Actor], *, cache: LiveResultsCache
-) -> list[Delivery]:
+) -> list[AddressedMessage]:
     poll = await session.get(Poll, poll_id)
     if poll is None:
         return []
@@ -61,8 +61,11 @@ async def build_poll_deliveries(
     # A tally that follows each ballot would tie that ballot's answer to its time.
     viewer_ids = set() if poll.anonymous else await list_result_viewer_ids(session, poll, user_ids)
     if not viewer_ids:
-        return [Delivery(counts_event, user_ids)]
+        return [AddressedMessage(counts_event, user_ids)]
 
     results = await cache.load_results(session, poll)
     results_event = counts_event.model_copy(update={"results": results})
-    return [Delivery(counts_event, user_ids - viewer_ids), Delivery(results_event, viewer_ids)]
+    return [
+        AddressedMessage(counts_event, user_ids - viewer_ids),
+        AddressedMessage(results_event, viewer_ids),
+    ]

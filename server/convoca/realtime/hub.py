@@ -17,8 +17,8 @@ from convoca.models.auth import UserSession
 from convoca.realtime.audience import Audience, Candidates, load_audiences
 from convoca.realtime.schemas import (
     COUNTER_TYPES,
+    AddressedMessage,
     CounterEvent,
-    Delivery,
     Envelope,
     ReadyMessage,
     RealtimeEvent,
@@ -29,8 +29,10 @@ from convoca.realtime.subscriber import Subscriber
 
 # Loads the data of an event's ref_id, and assigns it to the actors who may see it.
 # All actors of one call have the same language.
-DeliveryBuilder = Callable[[AsyncSession, UUID, Collection[Actor]], Awaitable[list[Delivery]]]
-DeliveryBuilders = Mapping[RealtimeEventType, DeliveryBuilder]
+MessageBuilder = Callable[
+    [AsyncSession, UUID, Collection[Actor]], Awaitable[list[AddressedMessage]]
+]
+MessageBuilders = Mapping[RealtimeEventType, MessageBuilder]
 
 # The intervals between two clients that refetch Home, and two that refetch everything.
 # Each exceeds the worker's time for that refetch, so that other requests find room.
@@ -80,8 +82,8 @@ async def enqueue_messages(recipients: list[Subscriber], text: str, event: Realt
 class Hub:
     """The open sockets of one worker."""
 
-    def __init__(self, delivery_builders: DeliveryBuilders) -> None:
-        self.delivery_builders = delivery_builders
+    def __init__(self, message_builders: MessageBuilders) -> None:
+        self.message_builders = message_builders
         self.subscribers: set[Subscriber] = set()
         self.subscribers_by_user_id: dict[UUID, set[Subscriber]] = {}
         self.missed_envelopes: dict[Subscriber, list[Envelope]] = {}
@@ -155,14 +157,14 @@ class Hub:
             for event, subscribers in subscribers_by_event.items()
         }
 
-    async def build_deliveries(
+    async def build_messages(
         self, session: AsyncSession, event: RealtimeEvent, audience: Audience
-    ) -> list[Delivery]:
+    ) -> list[AddressedMessage]:
         actors = {actor.id: actor for actor in audience.values()}
-        if event.type not in self.delivery_builders:
-            return [Delivery(None, set(actors))]
+        if event.type not in self.message_builders:
+            return [AddressedMessage(None, set(actors))]
         try:
-            return await self.delivery_builders[event.type](session, event.ref_id, actors.values())
+            return await self.message_builders[event.type](session, event.ref_id, actors.values())
         except SQLAlchemyError:
             # The listener reconnects, and then tells every client to refetch.
             raise
@@ -174,13 +176,13 @@ class Hub:
         self, session: AsyncSession, event: RealtimeEvent, audience: Audience
     ) -> None:
         for group in split_by_language(audience):
-            for delivery in await self.build_deliveries(session, event, group):
-                message = delivery.message or event
+            for addressed in await self.build_messages(session, event, group):
+                message = addressed.message or event
                 # A watch can name an item together with a community that it is not in.
                 if isinstance(message, CounterEvent) and message.community_id != event.community_id:
                     continue
                 recipients = [
-                    subscriber for subscriber in group if subscriber.user_id in delivery.user_ids
+                    subscriber for subscriber in group if subscriber.user_id in addressed.user_ids
                 ]
                 await enqueue_messages(recipients, serialize_message(message, len(audience)), event)
 

@@ -84,7 +84,7 @@ class CounterEvent(SocketEvent):
 
 
 @dataclass(frozen=True)
-class Delivery:
+class AddressedMessage:
     """One message, which is serialized once for all of its recipients."""
 
     # None sends the published event, which makes them refetch.
