@@ -44,10 +44,10 @@ CHANGES_PER_BALLOT = RateLimit("changes_per_ballot", 30, timedelta(minutes=1))
 RSVP_CHANGES_PER_USER = RateLimit("rsvp_changes_per_user", 60, timedelta(minutes=1))
 
 
-async def consume_attempt(
-    session: AsyncSession, limit: RateLimit, subject: str | UUID, *, count: int = 1
-) -> None:
-    """Record `count` attempts. The counter row stays locked until the transaction ends."""
+async def add_attempts(
+    session: AsyncSession, limit: RateLimit, subject: str | UUID, count: int
+) -> int:
+    """Return the window's total. The counter row stays locked until the transaction ends."""
     now = get_current_time()
     window_end = now + limit.window
     has_expired = RateLimitCounter.expires_at <= now
@@ -65,10 +65,27 @@ async def consume_attempt(
         )
         .returning(RateLimitCounter.attempt_count)
     )
-    if result.scalar_one() > limit.max_attempts:
+    return result.scalar_one()
+
+
+def require_within_limit(limit: RateLimit, attempt_count: int) -> None:
+    if attempt_count > limit.max_attempts:
         raise RateLimitedError(
             ErrorCode.RATE_LIMITED, f"{limit.name} allows {limit.max_attempts} in {limit.window}"
         )
+
+
+async def consume_attempt(
+    session: AsyncSession, limit: RateLimit, subject: str | UUID, *, count: int = 1
+) -> None:
+    require_within_limit(limit, await add_attempts(session, limit, subject, count))
+
+
+async def require_remaining_attempt(
+    session: AsyncSession, limit: RateLimit, subject: str | UUID
+) -> None:
+    """Refuse whenever `consume_attempt` would, but record no attempt."""
+    require_within_limit(limit, await add_attempts(session, limit, subject, 0) + 1)
 
 
 async def decrement_attempt_count(

@@ -8,7 +8,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.rate_limits import (
     WRONG_CHECK_IN_CODES_PER_USER,
     consume_attempt,
-    decrement_attempt_count,
+    require_remaining_attempt,
 )
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ConflictError, ErrorCode
@@ -42,12 +42,12 @@ async def mark_present(session: AsyncSession, meeting: Meeting, person: Person) 
 
 
 async def verify_code(session: AsyncSession, actor: Actor, meeting: Meeting, code: str) -> None:
-    await consume_attempt(session, WRONG_CHECK_IN_CODES_PER_USER, actor.id)
     if normalize_code(code) != meeting.check_in_code:
+        await consume_attempt(session, WRONG_CHECK_IN_CODES_PER_USER, actor.id)
         # Raising rolls the transaction back, so the failed attempt is committed first.
         await session.commit()
         raise ConflictError(ErrorCode.WRONG_CHECK_IN_CODE, "code is not this meeting's code")
-    await decrement_attempt_count(session, WRONG_CHECK_IN_CODES_PER_USER, actor.id)
+    await require_remaining_attempt(session, WRONG_CHECK_IN_CODES_PER_USER, actor.id)
 
 
 async def check_in_with_code(

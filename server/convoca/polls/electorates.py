@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, insert, literal, or_, select
+from sqlalchemy import Select, func, insert, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -63,8 +63,12 @@ async def get_electorate_sizes(
 ) -> ElectorateSizes:
     require_role(actor, community_id, Role.ORGANIZER)
     community = await get_deletable_row(session, Community, community_id)
+    result = await session.execute(
+        select_voting_entries(community_id).with_only_columns(
+            func.count(), func.count().filter(RosterEntry.is_designated_voter)
+        )
+    )
+    entry_count, household_count = result.one()
     return ElectorateSizes(
-        members=community.member_count,
-        roster=await count_rows(session, select_voting_entries(community_id)),
-        households=await count_rows(session, select_designated_voters(community_id)),
+        members=community.member_count, roster=entry_count, households=household_count
     )
