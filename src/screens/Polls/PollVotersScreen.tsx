@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListVotersInfiniteQuery, useSetPaperBallotMutation } from '../../api/elections';
 import { flattenPages } from '../../api/paging';
@@ -18,9 +18,11 @@ import { FallbackScreen } from '../../components/states/QueryFallback';
 import { Caption } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatUserName, formatVoterName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
+import { closeScreen } from '../../utils/navigation';
 import { TurnoutCard } from './PollScreen/TurnoutCard';
 import { usePrintBlankBallot } from './usePrintBlankBallot';
 
@@ -99,9 +101,16 @@ function VoterRow({ poll, voter }: { poll: PollDetail; voter: Voter }) {
 
 function VoterList({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [initialStatus] = useState(poll.status);
   const [searchText, setSearchText] = useState('');
   const query = useListVotersInfiniteQuery({ pollId: poll.id, query: searchText });
   const print = usePrintBlankBallot(poll);
+
+  // The poll's screen has the teller's next step, and a final result ends the access to this list.
+  useEffect(() => {
+    if (poll.status !== initialStatus) closeScreen(navigation);
+  }, [initialStatus, navigation, poll.status]);
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { buildPage } from '../../builders/common';
 import { buildClosedPoll, buildPluralityResults, buildPoll } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressControl } from '../../support/renderApp';
-import { renderPoll } from './renderPoll';
+import { emitPollChange, renderPoll } from './renderPoll';
 
 const TERMS: Partial<PollDetail> = {
   electorate: 'households',
@@ -87,6 +87,18 @@ it('takes a paper back after a confirmation', async () => {
   await pressControl('Take back');
 
   expect(listRequestBodies('delete', PAPER_URL)).toHaveLength(1);
+});
+
+it('leads from the voters to the count when the poll closes', async () => {
+  const { adapters } = await openVoterList('paper_issued');
+
+  await emitPollChange(
+    adapters,
+    buildPoll({ ...TERMS, isTeller: true, canVote: false, status: 'counting' }),
+  );
+
+  expect(screen.getByText('Count the papers')).toBeOnTheScreen();
+  expect(screen.queryByText('Ruth Weiss')).toBeNull();
 });
 
 it('prints the blank ballot', async () => {
