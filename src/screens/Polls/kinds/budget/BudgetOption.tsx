@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from '../../../../components/buttons/IconButton';
 import { Row } from '../../../../components/layout/Flex';
 import { AppText } from '../../../../components/text/AppText';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { TOUCH_TARGET } from '../../../../theme/metrics';
 import { useColors } from '../../../../theme/themes';
 import { FONTS } from '../../../../theme/typography';
@@ -31,47 +32,48 @@ export function BudgetOption({
 }: BudgetOptionProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const step = Math.max(1, Math.floor(total / STEP_COUNT));
   const currentPoints = points ?? 0;
   const setPoints = (value: number) => onChange(String(Math.min(total, Math.max(0, value))));
 
   return (
     <OptionPanel>
-      <Row gap={0}>
-        <AppText variant="label" fill>
-          {label}
-        </AppText>
-        <IconButton
-          icon="minus"
-          color="primary"
-          background="primaryContainer"
-          label={t('ballots.fewerPoints', { name: label })}
-          onPress={() => setPoints(currentPoints - step)}
-        />
-        <TextInput
-          aria-label={label}
-          value={text}
-          placeholder="0"
-          placeholderTextColor={colors.neutral}
-          inputMode="numeric"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.3}
-          style={[
-            styles.input,
-            {
-              width: 14 * (String(total).length + 1),
-              color: points === undefined ? colors.red : colors.text,
-            },
-          ]}
-          onChangeText={onChange}
-        />
-        <IconButton
-          icon="plus"
-          color="primary"
-          background="primaryContainer"
-          label={t('ballots.morePoints', { name: label })}
-          onPress={() => setPoints(currentPoints + step)}
-        />
+      <Row wrap={isNarrow} gap={0}>
+        <AppText variant="label">{label}</AppText>
+        <Row gap={0} style={styles.controls}>
+          <IconButton
+            icon="minus"
+            color="primary"
+            background="primaryContainer"
+            label={t('ballots.fewerPoints', { name: label })}
+            onPress={() => setPoints(currentPoints - step)}
+          />
+          <TextInput
+            aria-label={label}
+            value={text}
+            placeholder="0"
+            placeholderTextColor={colors.neutral}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.3}
+            style={[
+              styles.input,
+              {
+                width: 14 * (String(total).length + 1),
+                color: points === undefined ? colors.red : colors.text,
+              },
+            ]}
+            onChangeText={onChange}
+          />
+          <IconButton
+            icon="plus"
+            color="primary"
+            background="primaryContainer"
+            label={t('ballots.morePoints', { name: label })}
+            onPress={() => setPoints(currentPoints + step)}
+          />
+        </Row>
       </Row>
       <OptionDescription text={description} />
       <BallotSlider
@@ -86,6 +88,7 @@ export function BudgetOption({
 }
 
 const styles = StyleSheet.create({
+  controls: { marginStart: 'auto' },
   input: {
     minWidth: 44,
     minHeight: TOUCH_TARGET,

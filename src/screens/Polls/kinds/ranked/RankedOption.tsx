@@ -7,6 +7,7 @@ import { Icon } from '../../../../components/graphics/Icon';
 import { Tile } from '../../../../components/graphics/Tile';
 import { Row } from '../../../../components/layout/Flex';
 import { AppText } from '../../../../components/text/AppText';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { GAP, RADIUS, TOUCH_TARGET } from '../../../../theme/metrics';
 import { useColors } from '../../../../theme/themes';
 
@@ -21,8 +22,10 @@ type RankedOptionProps = {
 export function RankedOption({ label, index, isLast, onMove, onRemove }: RankedOptionProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <Row
+      wrap={isNarrow}
       gap={0}
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.primary }]}
     >
@@ -32,33 +35,33 @@ export function RankedOption({ label, index, isLast, onMove, onRemove }: RankedO
             {index + 1}
           </AppText>
         </Tile>
-        <AppText variant="label" fill>
-          {label}
-        </AppText>
+        <AppText variant="label">{label}</AppText>
       </Touchable>
-      <View style={styles.arrow}>
-        <IconButton
-          icon="chevron-up"
-          color="neutral"
-          label={t('ballots.moveUp', { name: label })}
-          isDisabled={index === 0}
-          onPress={() => onMove(index - 1)}
-        />
-      </View>
-      <View style={styles.arrow}>
-        <IconButton
-          icon="chevron-down"
-          color="neutral"
-          label={t('ballots.moveDown', { name: label })}
-          isDisabled={isLast}
-          onPress={() => onMove(index + 1)}
-        />
-      </View>
-      <Sortable.Handle>
-        <View style={styles.handle}>
-          <Icon name="drag-horizontal-variant" color="neutral" />
+      <Row gap={0} style={styles.controls}>
+        <View style={styles.arrow}>
+          <IconButton
+            icon="chevron-up"
+            color="neutral"
+            label={t('ballots.moveUp', { name: label })}
+            isDisabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
         </View>
-      </Sortable.Handle>
+        <View style={styles.arrow}>
+          <IconButton
+            icon="chevron-down"
+            color="neutral"
+            label={t('ballots.moveDown', { name: label })}
+            isDisabled={isLast}
+            onPress={() => onMove(index + 1)}
+          />
+        </View>
+        <Sortable.Handle>
+          <View style={styles.handle}>
+            <Icon name="drag-horizontal-variant" color="neutral" />
+          </View>
+        </Sortable.Handle>
+      </Row>
     </Row>
   );
 }
@@ -66,13 +69,15 @@ export function RankedOption({ label, index, isLast, onMove, onRemove }: RankedO
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS.card },
   label: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
     padding: 13,
     paddingEnd: 4,
   },
+  controls: { marginStart: 'auto' },
   arrow: { marginHorizontal: -4 },
   handle: { width: 44, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });
