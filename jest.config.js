@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@formatjs',
-  '@shopify',
   'immer',
   'react-redux',
   'standard-navigation',
@@ -32,6 +31,7 @@ const defineProject = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-(paper|svg)/lib/commonjs/.*\\.js$',
   ],
 });
 
@@ -40,6 +40,7 @@ module.exports = {
     defineProject('ios'),
     { ...defineProject('android'), testMatch: ANDROID_TEST_PATTERNS },
   ],
+  maxWorkers: 4,
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
   // With --expose-gc, this collects garbage after each file. A worker with a large heap needs more

@@ -38,6 +38,9 @@ jest.mock('expo-localization', () => ({
 // Reanimated needs the view tag of a scroll view, which the mock lacks.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
+// React captures a stack trace for each element, and Jest raises their length to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 
 let consoleMessages: string[] = [];
