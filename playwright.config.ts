@@ -2,12 +2,12 @@ import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 export const seededPort = Number(process.env.E2E_PORT ?? 8100);
-const unseededPort = seededPort + 1;
+const secondPort = seededPort + 1;
 const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 const getBaseUrl = (port: number) => `http://127.0.0.1:${port}`;
-export const unseededBaseUrl = getBaseUrl(unseededPort);
+export const secondBaseUrl = getBaseUrl(secondPort);
 
 export function defineServer(port: number, flags = '') {
   return {
@@ -22,7 +22,7 @@ export function defineServer(port: number, flags = '') {
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: 4,
   timeout: 120_000,
   // The app refetches up to 10 s after a realtime event.
   expect: { timeout: 20_000 },
@@ -34,13 +34,12 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: unseededBaseUrl } },
+    { name: 'journey', testDir: 'e2e/journey', use: { baseURL: secondBaseUrl } },
     { name: 'e2e', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
-  webServer: [defineServer(seededPort), defineServer(unseededPort, '--no-seed')],
+  webServer: [defineServer(seededPort, '--no-seed'), defineServer(secondPort, '--no-seed')],
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { unseededBaseUrl } from '../../playwright.config';
+import { secondBaseUrl } from '../../playwright.config';
 import { getButton, getHeading, getTab, getText, pressButton } from '../support/controls';
 import { createCommunity } from '../support/factories';
 import { test } from '../support/fixtures';
@@ -37,17 +37,17 @@ test("a newcomer goes from a second server's invite page to its community", asyn
   playwright,
   member,
 }) => {
-  const secondServer = await playwright.request.newContext({ baseURL: unseededBaseUrl });
+  const secondServer = await playwright.request.newContext({ baseURL: secondBaseUrl });
   const gardener = await createUser(secondServer, 'Gus Green');
   const garden = await createCommunity(gardener, { name: 'Riverside Garden' });
   const listTokensSentTo = recordSentTokens(page);
   await signIn(page, member);
 
-  await page.goto(`${unseededBaseUrl}/links/invite/${garden.inviteCode}`);
+  await page.goto(`${secondBaseUrl}/links/invite/${garden.inviteCode}`);
   const appLink = await page.getByRole('link', { name: 'Open in Convoca' }).getAttribute('href');
   await openLink(page, appLink ?? '');
   await expect(getHeading(page, 'Connect to this server?')).toBeVisible();
-  await expect(getText(page, new URL(unseededBaseUrl).host)).toBeVisible();
+  await expect(getText(page, new URL(secondBaseUrl).host)).toBeVisible();
   await pressButton(page, 'Continue');
   await signUp(page, 'Mia Moreau', secondServer);
   await pressButton(page, 'Join Riverside Garden');
@@ -63,6 +63,6 @@ test("a newcomer goes from a second server's invite page to its community", asyn
   await expect(getText(page, 'Riverside Garden')).toBeHidden();
 
   expect(listTokensSentTo(page.url())).toHaveLength(1);
-  expect(listTokensSentTo(unseededBaseUrl)).toHaveLength(1);
-  expect(listTokensSentTo(unseededBaseUrl)).not.toEqual(listTokensSentTo(page.url()));
+  expect(listTokensSentTo(secondBaseUrl)).toHaveLength(1);
+  expect(listTokensSentTo(secondBaseUrl)).not.toEqual(listTokensSentTo(page.url()));
 });
