@@ -1,12 +1,15 @@
-import type { Action } from '@reduxjs/toolkit';
+import type { Action, PayloadAction } from '@reduxjs/toolkit';
 import { AccessibilityInfo } from 'react-native';
 import type { SagaIterator } from 'redux-saga';
-import { call, fork, put, race, select, take } from 'redux-saga/effects';
+import { call, fork, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { baseApi } from '../api/baseApi';
-import type { FileMetadata } from '../api/schema';
+import { filesApi } from '../api/files';
+import { flattenPages } from '../api/paging';
+import type { FileMetadata, PageFileMetadata } from '../api/schema';
 import { createUploadThunk } from '../api/uploads';
 import {
   selectNextUpload,
+  selectUploads,
   type Upload,
   uploadFailed,
   uploadFinished,
@@ -39,10 +42,22 @@ function* sendUpload(upload: Upload): SagaIterator {
   }
 }
 
+/** After a lost response, the list shows that the server has stored the file. */
+function* removeStoredUploads({
+  payload,
+}: PayloadAction<{ pages: PageFileMetadata[] }>): SagaIterator {
+  const fileIds = flattenPages(payload).map(({ id }) => id);
+  const uploads: Upload[] = yield select(selectUploads);
+  for (const { id, failureCode } of uploads) {
+    if (failureCode && fileIds.includes(id)) yield put(uploadRemoved(id));
+  }
+}
+
 /** Sends one file at a time, because Android allows the app only five requests to a host. */
 export function* deliverUploads(): SagaIterator {
   // In parallel, so that a message never waits for a large file.
   yield fork(deliverQueuedPhotos);
+  yield takeEvery(filesApi.endpoints.listFiles.matchFulfilled, removeStoredUploads);
   while (true) {
     const upload: Upload | undefined = yield select(selectNextUpload);
     if (upload) {

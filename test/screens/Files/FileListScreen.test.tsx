@@ -140,6 +140,18 @@ describe('as an organizer', () => {
     ]);
   });
 
+  it('closes the sheet when a directory is created again after a lost response', async () => {
+    server.onPost('/communities/elm/directories').networkError();
+    await pressControl('New folder');
+    await typeText('Name', 'Forms');
+    await pressControl('Save');
+    server.onPost('/communities/elm/directories').reply(409, { code: 'name_taken' });
+
+    await pressControl('Save');
+
+    expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
+  });
+
   it('rejects a name with a slash', async () => {
     await pressControl('New folder');
 

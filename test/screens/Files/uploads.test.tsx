@@ -89,6 +89,16 @@ describe('after a dropped connection', () => {
     expect(screen.getByLabelText('Options for Bylaws.pdf')).toBeOnTheScreen();
   });
 
+  it('drops the failure once the list shows that the file was stored', async () => {
+    const storedFile = buildFile({ id: listUploadRequests()[0]?.params.id });
+    server.onGet(FILES_URL).reply(200, buildPage([storedFile]));
+    server.onGet('/health').reply(200, {});
+
+    await advanceTime(15_000);
+
+    expect(screen.queryByText('1 upload failed')).not.toBeOnTheScreen();
+  });
+
   it('offers Retry on another screen', async () => {
     await pressControl('Back');
     await pressControl('1 upload failed');

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
 import { formatFileSize } from '../../../i18n/formatNumbers';
+import { getFailureCode } from '../../../utils/errors';
 import { NameSheet } from '../NameSheet';
 import { joinPath, ROOT_PATH } from '../paths';
 
@@ -26,13 +27,17 @@ export function DirectoryHeading({
 }: DirectoryHeadingProps) {
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
-  const [createDirectory] = useCreateDirectoryMutation();
+  const [createDirectory, earlierAttempt] = useCreateDirectoryMutation();
   const createLabel = t('files.newDirectory');
-  const createChild = (name: string) =>
-    createDirectory({
-      communityId,
-      path: joinPath(directory?.path ?? ROOT_PATH, name),
-    }).unwrap();
+
+  async function createChild(name: string) {
+    const path = joinPath(directory?.path ?? ROOT_PATH, name);
+    const mayBeCreated =
+      earlierAttempt.originalArgs?.path === path &&
+      getFailureCode(earlierAttempt.error) === 'offline';
+    const { error } = await createDirectory({ communityId, path });
+    if (error && !(mayBeCreated && getFailureCode(error) === 'name_taken')) throw error;
+  }
 
   return (
     <Row gap={4}>
