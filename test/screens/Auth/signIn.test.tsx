@@ -64,6 +64,15 @@ describe('the e-mail step', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('maria@example.org');
   });
 
+  it('removes the error when the user changes the address', async () => {
+    server.onPost('/auth/request-code').reply(429, { code: 'rate_limited' });
+    await requestCode();
+
+    await typeText('E-mail address', 'luc@example.org');
+
+    expect(screen.queryByText(RATE_LIMIT_MESSAGE)).toBeNull();
+  });
+
   it('keeps the address and asks for a retry after a timeout', async () => {
     server.onPost('/auth/request-code').timeout();
 

@@ -21,7 +21,7 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
   const locale = useAppSelector(selectLanguage);
   const hasInvite = useAppSelector(selectInviteCode) !== null;
   const { email, isAwaitingCode, changeEmail, recordSentCode } = useSignInProgress();
-  const [requestCode, { error }] = useRequestCodeMutation();
+  const [requestCode, { error, reset: clearError }] = useRequestCodeMutation();
   const failureCode = getFailureCode(error);
   // Earlier codes stay valid while new ones are refused, and a lost response can follow a sent one.
   const mayHaveCode = isAwaitingCode || failureCode === 'rate_limited' || failureCode === 'offline';
@@ -32,6 +32,11 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
     recordSentCode(email.trim());
     onContinue(email.trim());
   });
+
+  function changeText(newEmail: string) {
+    if (error) clearError();
+    changeEmail(newEmail);
+  }
 
   return (
     <Column>
@@ -51,7 +56,7 @@ export function EmailForm({ onContinue }: { onContinue(email: string): void }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onChangeText={changeEmail}
+        onChangeText={changeText}
         onSubmitEditing={() => sendCode.run()}
       />
       <Button label={t('auth.sendCode')} isBusy={sendCode.isBusy} onPress={sendCode.run} />
