@@ -1,26 +1,44 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { waitUntilStored } from '../support/offline';
 
-/** Returns the milliseconds from a click on `control` to the first frame that shows `text`. */
-export async function timeClick(control: Locator, text: string): Promise<number> {
-  await expect(control).toBeEnabled();
-  return control.evaluate(async (element: HTMLElement, expectedText) => {
-    const startTime = performance.now();
-    element.click();
-    do await new Promise(requestAnimationFrame);
-    while (!document.body.innerText.includes(expectedText));
-    return Math.round(performance.now() - startTime);
-  }, text);
+const SCREEN_TIMEOUT_MS = 20_000;
+const SCROLLED_SCREEN_COUNT = 20;
+
+export function printFigure(name: string, figure: string) {
+  process.stdout.write(`| ${name} | ${figure} |\n`);
 }
 
-/** Returns the milliseconds from a reload to the first frame that shows `text`. */
-export async function timeRestart(page: Page, text: string): Promise<number> {
+/** Prints the time from a click on `control` to the first frame that shows `text`. */
+export async function timeClick(name: string, control: Locator, text: string) {
+  await expect(control).toBeEnabled();
+  const elapsedMs = await control.evaluate(
+    async (element: HTMLElement, { expectedText, timeoutMs }) => {
+      const isShown = () => document.body.innerText.includes(expectedText);
+      // A control is disabled again for a moment after it has moved.
+      while (element.ariaDisabled === 'true') await new Promise(requestAnimationFrame);
+      if (isShown()) throw new Error(`text="${expectedText}" is shown before the click`);
+
+      const startTime = performance.now();
+      element.click();
+      while (performance.now() - startTime < timeoutMs) {
+        await new Promise(requestAnimationFrame);
+        if (isShown()) return Math.round(performance.now() - startTime);
+      }
+      throw new Error(`text="${expectedText}" is not shown after timeoutMs=${timeoutMs}`);
+    },
+    { expectedText: text, timeoutMs: SCREEN_TIMEOUT_MS },
+  );
+  printFigure(name, `${elapsedMs} ms`);
+}
+
+/** Prints the time from a reload to the first frame that shows `text`. */
+export async function timeRestart(name: string, page: Page, text: string) {
   await page.goto('/', { waitUntil: 'commit' });
   const elapsed = await page.waitForFunction(
     (expectedText) => document.body?.innerText.includes(expectedText) && performance.now(),
     text,
   );
-  return Math.round(Number(await elapsed.jsonValue()));
+  printFigure(name, `${Math.round(Number(await elapsed.jsonValue()))} ms`);
 }
 
 /** Leaves every later request unanswered, so that whatever appears came from the cache. */
@@ -31,11 +49,23 @@ export async function stallApi(page: Page, cachedText: string) {
   );
 }
 
-/** Scrolls down by `screenCount` screens, and returns the highest number of mounted `rows`. */
-export async function countMountedRows(page: Page, rows: Locator, screenCount: number) {
+/** Restarts the app without a server, and times the same visit again. */
+export async function timeCachedClick(
+  name: string,
+  page: Page,
+  findControl: () => Promise<Locator>,
+  text: string,
+) {
+  await stallApi(page, text);
+  await page.goto('/');
+  await timeClick(`${name}, cached`, await findControl(), text);
+}
+
+/** Scrolls down, and prints the highest number of mounted `rows`. */
+export async function countMountedRows(name: string, page: Page, rows: Locator) {
   const rowCounts = [];
   await page.mouse.move(195, 500);
-  for (let index = 0; index < screenCount; index += 1) {
+  for (let index = 0; index < SCROLLED_SCREEN_COUNT; index += 1) {
     await page.mouse.wheel(0, 700);
     await page.evaluate(
       () => new Promise((resolve) => requestIdleCallback(() => resolve(null), { timeout: 200 })),
@@ -43,5 +73,5 @@ export async function countMountedRows(page: Page, rows: Locator, screenCount: n
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     rowCounts.push(await rows.count());
   }
-  return Math.max(...rowCounts);
+  printFigure(`${name}, while scrolling`, `${Math.max(...rowCounts)} mounted rows`);
 }
