@@ -51,7 +51,8 @@ header svg { display: block; }
 
 main, article, form, .card { display: grid; gap: 12px; }
 main { padding: 20px 20px 8px; }
-h1 { font-size: 1.75rem; font-weight: 600; line-height: 1.2; }
+/* With 200% text, a larger heading would break inside its words. */
+h1 { font-size: min(1.75rem, 11vw); font-weight: 600; line-height: 1.2; }
 h2, h3, strong { font-size: 1rem; font-weight: 600; }
 h1 + p { margin-top: -6px; color: var(--neutral); }
 article h2 { margin: 8px 0 -6px; font-size: 1.125rem; }
