@@ -33,6 +33,7 @@ async function startApp(page: Page, member: User): Promise<string[]> {
   );
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect.poll(() => isReady).toBe(true);
+  await expect.poll(() => requests).toContain('PUT /me/device-token');
   await expect(page.getByRole('tablist')).toBeVisible();
   await page.clock.runFor(MAX_REFETCH_DELAY_MS);
   return requests;
