@@ -17,7 +17,8 @@ from convoca.models.announcements import Announcement, AnnouncementReceipt, Anno
 from convoca.realtime.audience import group_actors
 from convoca.realtime.schemas import AddressedMessage, RealtimeEventType, SocketEvent
 
-MAX_NEW_AGE = timedelta(minutes=1)
+# Long enough for the replay after a restart of the server.
+MAX_NEW_AGE = timedelta(minutes=5)
 
 
 class NewAnnouncementEvent(SocketEvent):

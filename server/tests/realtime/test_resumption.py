@@ -74,6 +74,18 @@ async def test_replayed_poll_includes_the_members_ballot(factory, resume_socket,
     assert (event["poll"]["hasVoted"], event["isAwaitingVote"]) == (True, False)
 
 
+async def test_announcement_from_before_a_restart_is_replayed_with_its_content(
+    factory, clock, resume_socket, community, member
+):
+    await factory.create_announcement(community)
+    clock.advance_time(minutes=2)
+
+    events = (await resume_socket(member, data_age_seconds=120)).events
+
+    titles = [event["announcement"]["title"] for event in events if "announcement" in event]
+    assert titles == ["Water off Tuesday"]
+
+
 @pytest.mark.parametrize("change", ["acknowledge", "hide", "delete"])
 async def test_announcement_that_is_no_longer_new_is_replayed_without_its_content(
     factory, resume_socket, community, organizer, member, change
