@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  useCreateNoteMutation,
   useGetAgendaItemQuery,
   useLazyGetAgendaItemQuery,
   useUpdateNoteMutation,
@@ -16,6 +18,7 @@ import { FallbackScreen } from '../../../components/states/QueryFallback';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useEditForm } from '../../../hooks/useEditForm';
+import { getFailureCode } from '../../../utils/errors';
 import { closeScreen } from '../../../utils/navigation';
 import { buildTextSchema } from '../../../utils/validation';
 
@@ -25,6 +28,7 @@ function NoteEditor({ note, communityId }: { note: NoteResponse; communityId: st
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [getItem] = useLazyGetAgendaItemQuery();
+  const [createNote] = useCreateNoteMutation();
   const [updateNote] = useUpdateNoteMutation();
   const form = useEditForm({
     draftKey: `note:${communityId}:${note.id}`,
@@ -36,8 +40,14 @@ function NoteEditor({ note, communityId }: { note: NoteResponse; communityId: st
         const { notes } = await getItem(note.itemId).unwrap();
         return notes.find(({ id }) => id === noteId) ?? note;
       },
-      updateItem: ({ id, version }, { text }) =>
-        updateNote({ id, expectedVersion: version, text }).unwrap(),
+      async updateItem({ id, itemId, version }, { text }) {
+        try {
+          await updateNote({ id, expectedVersion: version, text }).unwrap();
+        } catch (error) {
+          if (getFailureCode(error) !== 'not_found') throw error;
+          await createNote({ id, itemId, text }).unwrap();
+        }
+      },
     },
     item: note,
     onSaved: () => closeScreen(navigation),
@@ -58,7 +68,11 @@ function NoteEditor({ note, communityId }: { note: NoteResponse; communityId: st
 export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>) {
   const query = useGetAgendaItemQuery(params.itemId);
   const item = query.currentData;
-  const note = item?.notes.find(({ id }) => id === params.noteId);
+  const savedNote = item?.notes.find(({ id }) => id === params.noteId);
+  // If another organizer deletes the note, the editor stays open, and saving adds it again.
+  const [openedNote, setOpenedNote] = useState(savedNote);
+  if (savedNote && !openedNote) setOpenedNote(savedNote);
+  const note = savedNote ?? openedNote;
 
   if (!item || (!note && query.isFetching)) return <FallbackScreen query={query} />;
   if (note) return <NoteEditor note={note} communityId={item.communityId} />;
