@@ -38,7 +38,7 @@ class ReleasedDatabase:
 
 
 @pytest.fixture
-async def released_database(app, client, adapters, clock, monkeypatch):
+async def released_database(app, client, session_factory, adapters, clock):
     """The seed as stored at revision 0003. dana@example.org organizes Elm St Tenants."""
     clock.set_time(DUMP_TIME)
     database_url = build_database_url(f"convoca_test_{uuid4().hex[:8]}")
@@ -51,9 +51,10 @@ async def released_database(app, client, adapters, clock, monkeypatch):
     settings = build_dev_settings(database_url, public_url="https://convoca.example")
     # Only the database is replaced, because a new application takes a second to build its routes.
     engine = create_engine(settings)
-    monkeypatch.setattr(app.state, "session_factory", create_session_factory(engine))
+    app.state.session_factory = create_session_factory(engine)
     factory = Factory(client, app.state.session_factory, settings)
     yield ReleasedDatabase(connection, factory, adapters.ballot_key_store)
+    app.state.session_factory = session_factory
     await connection.close()
     await engine.dispose()
     await drop_database(database_url)
