@@ -81,3 +81,17 @@ it('shows a confirmed version in each of its languages', async () => {
 
   expect(screen.getByText('Llenen botellas.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['open', 1],
+  ['closed', 0],
+] as const)(
+  'shows the organizer of a poll that is %s %i outdated notices',
+  async (status, count) => {
+    const translations = { es: { ...POLL_TRANSLATION, isOutdated: true } };
+
+    await renderPoll(buildPoll({ status, canManage: true, canVote: false, translations }));
+
+    expect(screen.queryAllByText(/^Out of date/)).toHaveLength(count);
+  },
+);

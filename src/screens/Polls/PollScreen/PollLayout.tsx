@@ -15,6 +15,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { PollBadges, PollDeadline } from '../PollBadges';
 import { formatSeatCount } from '../seats/seatCount';
 import { AddendumCard } from './AddendumCard';
+import { canEditPoll } from './canEditPoll';
 import { OriginalToggleContext } from './OriginalToggleContext';
 import { PollMenu } from './PollMenu';
 import { PreviousWording } from './PreviousWording';
@@ -50,7 +51,12 @@ export function PollLayout({ poll, title, footer, banner, onRefresh, children }:
             <PollDeadline poll={poll} hasTime />
           </Row>
         </Column>
-        {originalToggle && <TranslationStatus item={poll} toggle={originalToggle} />}
+        {originalToggle && (
+          <TranslationStatus
+            item={{ ...poll, canManage: canEditPoll(poll) }}
+            toggle={originalToggle}
+          />
+        )}
         {poll.description !== '' && (
           <FormattedText format={poll.textFormat}>{poll.description}</FormattedText>
         )}

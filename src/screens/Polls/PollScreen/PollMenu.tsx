@@ -12,6 +12,7 @@ import { useShareLink } from '../../../hooks/useShareLink';
 import { hasBallots } from '../turnout';
 import { usePrintBlankBallot } from '../usePrintBlankBallot';
 import { buildResultSummary } from './buildResultSummary';
+import { canEditPoll } from './canEditPoll';
 
 export function PollMenu({ poll }: { poll: PollDetail }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const [endPoll] = useEndPollMutation();
   const { id, status, results, canManage } = poll;
   const canPublish = Boolean(useCommunity(poll.communityId)?.canPublish);
-  const isEditable = canManage && (status === 'draft' || status === 'open');
+  const isEditable = canEditPoll(poll);
 
   const shareLink = useShareLink('poll', id, poll.question);
   const share = useAction((finalResults: PollResults) =>
