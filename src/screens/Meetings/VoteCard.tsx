@@ -41,9 +41,15 @@ function HandsButton({ meeting, vote }: VoteCardProps) {
   );
 }
 
-function LiveTurnout({ meeting, vote }: VoteCardProps) {
-  const { t } = useTranslation();
+/** The first ballot removes this button, so it comes last and moves no other. */
+function OpenVoteHandsButton({ meeting, vote }: VoteCardProps) {
   const poll = useLivePoll(vote.id).currentData;
+  return poll?.ballotCount === 0 && <HandsButton meeting={meeting} vote={vote} />;
+}
+
+function LiveTurnout({ pollId }: { pollId: string }) {
+  const { t } = useTranslation();
+  const poll = useLivePoll(pollId).currentData;
 
   if (poll?.status !== 'open') return null;
   const { ballotCount, eligibleCount } = poll;
@@ -59,7 +65,6 @@ function LiveTurnout({ meeting, vote }: VoteCardProps) {
       </Row>
       <ProgressBar share={getShare(ballotCount, eligibleCount)} />
       <TellerLink poll={poll} />
-      {ballotCount === 0 && <HandsButton meeting={meeting} vote={vote} />}
     </>
   );
 }
@@ -122,7 +127,7 @@ export function VoteCard({ meeting, vote }: VoteCardProps) {
           </Row>
         </Column>
       </Touchable>
-      {meeting.canManage && isOpen && <LiveTurnout meeting={meeting} vote={vote} />}
+      {meeting.canManage && isOpen && <LiveTurnout pollId={vote.id} />}
       {meeting.canManage && vote.status === 'draft' && (
         <DraftActions meeting={meeting} vote={vote} />
       )}
@@ -135,6 +140,7 @@ export function VoteCard({ meeting, vote }: VoteCardProps) {
         />
       )}
       {vote.pendingVoterIds.length > 0 && <VoteButton vote={vote} variant="tonal" />}
+      {meeting.canManage && isOpen && <OpenVoteHandsButton meeting={meeting} vote={vote} />}
     </Card>
   );
 }

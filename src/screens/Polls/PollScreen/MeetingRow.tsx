@@ -10,8 +10,9 @@ import { Caption } from '../../../components/text/AppText';
 import { UserText } from '../../../components/text/UserText';
 import type { ScreenProps } from '../../../constants/routes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { replaceScreen } from '../../../utils/navigation';
-import { listVotes } from '../../Meetings/agenda';
+import { describeVoteType, listVotes } from '../../Meetings/agenda';
 
 /** Leads from a vote to its meeting, or to the next vote once the chair has opened it. */
 export function MeetingRow({ meetingId }: { meetingId: string }) {
@@ -30,7 +31,7 @@ export function MeetingRow({ meetingId }: { meetingId: string }) {
     return (
       <BrandCard>
         <Caption variant="captionStrong" color="highlight">
-          {t('agenda.now')}
+          {joinDetails(t('agenda.now'), describeVoteType(nextVote))}
         </Caption>
         <UserText variant="title" color="onBrand" aria-live="polite">
           {nextVote.question}
