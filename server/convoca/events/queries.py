@@ -71,7 +71,7 @@ def build_viewer_time(
     column: SQLColumnExpression[datetime], utc_offset_minutes: OffsetExpression
 ) -> ColumnElement[datetime]:
     """Return `column`, with an all-day event's midnight UTC moved to the viewer's midnight."""
-    offset = literal(timedelta(minutes=1)) * case((Event.all_day, utc_offset_minutes), else_=0)
+    offset = case((Event.all_day, utc_offset_minutes), else_=0) * literal(timedelta(minutes=1))
     return type_coerce(column - offset, Event.starts_at.type)
 
 
