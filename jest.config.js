@@ -40,7 +40,7 @@ module.exports = {
     defineProject('ios'),
     { ...defineProject('android'), testMatch: ANDROID_TEST_PATTERNS },
   ],
-  maxWorkers: 4,
+  maxWorkers: '100%',
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
   // With --expose-gc, this collects garbage after each file. A worker with a large heap needs more

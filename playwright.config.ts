@@ -1,8 +1,8 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-export const seededPort = Number(process.env.E2E_PORT ?? 8100);
-const secondPort = seededPort + 1;
+export const firstPort = Number(process.env.E2E_PORT ?? 8100);
+const secondPort = firstPort + 1;
 const executablePath =
   process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
@@ -22,13 +22,13 @@ export function defineServer(port: number, flags = '') {
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 4,
+  workers: '75%',
   timeout: 120_000,
   // The app refetches up to 10 s after a realtime event.
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: getBaseUrl(seededPort),
+    baseURL: getBaseUrl(firstPort),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
@@ -41,5 +41,5 @@ export default defineConfig({
     { name: 'journey', testDir: 'e2e/journey', use: { baseURL: secondBaseUrl } },
     { name: 'e2e', testDir: 'e2e/tests' },
   ],
-  webServer: [defineServer(seededPort, '--no-seed'), defineServer(secondPort, '--no-seed')],
+  webServer: [defineServer(firstPort, '--no-seed'), defineServer(secondPort, '--no-seed')],
 });

@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig, { defineServer, seededPort } from '../../playwright.config';
+import baseConfig, { defineServer, firstPort } from '../../playwright.config';
 
 export default defineConfig({
   ...baseConfig,
   projects: [{ name: 'screenshots', testDir: '.' }],
-  webServer: { ...defineServer(seededPort), cwd: '../../server' },
+  webServer: { ...defineServer(firstPort), cwd: '../../server' },
 });

@@ -1,12 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig, { defineServer, seededPort } from '../../playwright.config';
+import baseConfig, { defineServer, firstPort } from '../../playwright.config';
 
 export default defineConfig({
   ...baseConfig,
   workers: 1,
   projects: [{ name: 'timings', testDir: '.' }],
   webServer: {
-    ...defineServer(seededPort),
+    ...defineServer(firstPort),
     command: `.venv/bin/python -m benchmarks.preview ${process.env.DATASET_SCALE ?? 10}`,
     cwd: '../../server',
     timeout: 600_000,
