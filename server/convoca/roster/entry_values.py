@@ -19,8 +19,8 @@ MAX_SORT_LABEL_LENGTH = 200
 # So small that countless names share each checksum, and none can be recovered from it.
 CHECKSUM_MODULUS = 2**14
 LAST_CODE_POINT = "\U0010ffff"
-# A leading hyphen stays, because "-1" is a basement.
-HOUSEHOLD_PUNCTUATION = re.compile(r"[#.]|(?<=\w)[-‐–](?=\w)")
+# A minus sign stays, because "-1" is a basement.
+HOUSEHOLD_PUNCTUATION = re.compile(r"[#.]|(?<=\w)(?! -[0-9]) ?[-‐–] ?(?=\w)")
 # A space between two digits separates two numbers: "1 12" is not "11 2".
 NON_SEPARATING_SPACE = re.compile(r"(?<![0-9]) | (?![0-9])")
 

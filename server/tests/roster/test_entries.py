@@ -19,6 +19,8 @@ async def test_first_voting_entry_votes_for_its_household(roster):
     ("first_label", "second_label", "expected_voters"),
     [
         ("4B", "4-B", ["Ana"]),
+        ("4-B", "4 - B", ["Ana"]),
+        ("Floor -1", "Floor 1", ["Ana", "Jorge"]),
         ("4B", "#4b.", ["Ana"]),
         ("1 12", "1-12", ["Ana"]),
         ("1-12", "11-2", ["Ana", "Jorge"]),
