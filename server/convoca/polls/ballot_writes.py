@@ -87,8 +87,13 @@ def build_envelopes(caster: Actor, poll: Poll, *, is_first_ballot: bool) -> list
     def build_event(event_type: RealtimeEventType) -> RealtimeEvent:
         return RealtimeEvent(type=event_type, community_id=poll.community_id, ref_id=poll.id)
 
-    event = build_event(RealtimeEventType.BALLOT_CHANGED)
-    envelopes = [Envelope(event=event, user_id=caster.id, excluded_session_id=caster.session_id)]
+    envelopes = []
+    # This envelope names the voter at the time of the ballot.
+    if not poll.anonymous:
+        event = build_event(RealtimeEventType.BALLOT_CHANGED)
+        envelopes.append(
+            Envelope(event=event, user_id=caster.id, excluded_session_id=caster.session_id)
+        )
     # Without live results, an event for a changed ballot would reveal only the time of the change.
     if is_first_ballot or poll.live_results:
         envelopes.append(Envelope(event=build_event(RealtimeEventType.POLL_UPDATED)))

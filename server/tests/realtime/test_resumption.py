@@ -15,10 +15,10 @@ class Resumption(NamedTuple):
 
 
 @pytest.fixture
-def resume_socket(open_socket):
+def resume_socket(factory, open_socket):
     async def receive_until_ready(account, data_age_seconds=10):
         # This socket's sentinel waits until the worker has delivered the earlier events.
-        await open_socket(account)
+        await open_socket(await factory.create_account())
         socket = await open_socket()
         await socket.send_token(account, dataAgeSeconds=data_age_seconds)
         events = []
