@@ -7,17 +7,16 @@ from convoca.models.users import User
 from tests.polls.elections.support import ElectionDriver
 from tests.support.database import record_statements
 
-CREDENTIAL_TABLES = {"calendar_feeds", "device_tokens", "user_sessions"}
+CREDENTIAL_TABLES = {"calendar_feeds", "user_sessions"}
 READING_STATE_TABLES = {"file_views", "notifications", "recent_events", "thread_read_markers"}
-# It would show who has voted in an anonymous poll.
-VOTER_TABLES = {"eligible_voters"}
 # A post's exported body has the names.
 MENTION_TABLES = {"mentions"}
-UNEXPORTED_USER_TABLES = CREDENTIAL_TABLES | READING_STATE_TABLES | VOTER_TABLES | MENTION_TABLES
+UNEXPORTED_USER_TABLES = CREDENTIAL_TABLES | READING_STATE_TABLES | MENTION_TABLES
 
 INTERNAL_TABLES = {
     "deleted_account_sessions",
     "deliveries",
+    "device_tokens",
     "pending_email_alerts",
     "rate_limit_counters",
     "sign_in_codes",
@@ -42,7 +41,8 @@ COMMUNITY_EXPORT_ONLY_TABLES = {"deleted_announcements", "directories", "paper_c
 async def find_unread_tables(app, factory, path, account):
     with record_statements(app) as statements:
         await factory.get_json(path, account)
-    read_names = re.findall(r"(?:FROM|JOIN) (\w+)", " ".join(statements))
+    _authentication_statement, *export_statements = statements
+    read_names = re.findall(r"(?:FROM|JOIN) (\w+)", " ".join(export_statements))
     return [table for table in Base.metadata.sorted_tables if table.name not in read_names]
 
 
