@@ -1,8 +1,9 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
@@ -39,15 +40,14 @@ def match_voter(
     )
 
 
-def build_claim(voter_condition: ColumnElement[bool]) -> Select[UUID]:
-    claim = (
+def build_claim(voter_condition: ColumnElement[bool]) -> ReturningUpdate[UUID]:
+    return (
         update(EligibleVoter)
         .where(voter_condition, EligibleVoter.status == VoterStatus.PENDING)
         .values(status=VoterStatus.VOTED)
         .returning(EligibleVoter.id)
+        .execution_options(dml_strategy="core_only")
     )
-    # The ORM would copy a top-level update, and compute its cache key, for each execution.
-    return select(claim.cte().c.id)
 
 
 # Prebuilt, because building it takes a tenth of the CPU budget per voter.
