@@ -27,7 +27,7 @@ async def test_changed_named_ballot_is_reported_to_the_casters_other_phone(
 ):
     poll = await factory.create_poll(community)
     await factory.cast_ballot(poll, member, optionId=poll["options"][0]["id"])
-    socket = await open_socket(second_phone)
+    socket = await open_socket(second_phone, watches=[])
 
     await factory.cast_ballot(poll, member, optionId=poll["options"][1]["id"])
 
