@@ -3,8 +3,8 @@ const { withDangerousMod } = require('expo/config-plugins');
 const HTTPS_URL = /^https:\/\/[^\s/]+\S*$/;
 
 function validateServerUrls(modConfig) {
-  const { EXPO_PUBLIC_API_URL: defaultApiUrl, EXPO_PUBLIC_LEGACY_API_URL: legacyApiUrl = '' } =
-    process.env;
+  const defaultApiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const legacyApiUrl = process.env.EXPO_PUBLIC_LEGACY_API_URL ?? '';
   if (defaultApiUrl && !HTTPS_URL.test(defaultApiUrl)) {
     throw new Error(`EXPO_PUBLIC_API_URL=${defaultApiUrl} must start with https:// and a host`);
   }

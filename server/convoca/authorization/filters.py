@@ -25,7 +25,7 @@ from sqlalchemy.orm import aliased
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 
-IdExpression = UUID | SQLColumnExpression[UUID]
+IdExpression = UUID | SQLColumnExpression[UUID | None]
 IdsExpression = Collection[UUID] | BindParameter[Sequence[UUID]]
 
 ID_ARRAY: ARRAY[UUID] = ARRAY(Uuid)

@@ -13,7 +13,6 @@ import { isActiveMeeting, isCheckInTime } from '../agenda';
 import { MeetingHeader } from '../MeetingHeader';
 import { QuorumCard } from '../QuorumCard';
 import { AgendaList } from './AgendaList';
-import { CheckInCard } from './CheckInCard';
 import { CurrentItemCard } from './CurrentItemCard';
 import { MeetingMenu } from './MeetingMenu';
 import { NoticeRow } from './NoticeRow';

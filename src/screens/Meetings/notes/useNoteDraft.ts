@@ -15,13 +15,8 @@ export function useNoteDraft({ id, communityId, items }: MeetingDetail | Minutes
   const itemId = text === '' ? undefined : item?.id;
 
   function changeText(shownItemId: string, newText: string) {
-    if (newText === '') draft.clearValues();
-    else
-      draft.updateValues({
-        id: draft.values.id || randomUUID(),
-        itemId: shownItemId,
-        text: newText,
-      });
+    if (newText === '') return draft.clearValues();
+    draft.updateValues({ id: draft.values.id || randomUUID(), itemId: shownItemId, text: newText });
   }
 
   async function saveNote() {
