@@ -41,5 +41,5 @@ export default defineConfig({
     { name: 'journey', testDir: 'e2e/journey', use: { baseURL: secondBaseUrl } },
     { name: 'e2e', testDir: 'e2e/tests' },
   ],
-  webServer: [defineServer(firstPort, '--no-seed'), defineServer(secondPort, '--no-seed')],
+  webServer: [defineServer(firstPort), defineServer(secondPort, '--no-seed')],
 });
