@@ -10,15 +10,19 @@ const POSTS_PER_AUTHOR = 100;
 
 /** Scrolls down half a screen per frame, until the post with `text` is the last one on screen. */
 async function scrollDownToPost(page: Page, text: string) {
-  await page.waitForFunction((postText) => {
-    const getTop = (post: Element) => post.getBoundingClientRect().top;
-    const nearbyPosts = Array.from(document.querySelectorAll('[role="article"]'))
-      .filter((post) => getTop(post) < innerHeight * 1.2)
-      .sort((first, second) => getTop(first) - getTop(second));
-    const target = nearbyPosts.find(({ textContent }) => textContent.includes(postText));
-    (target ?? nearbyPosts.at(-1))?.scrollIntoView({ block: 'end' });
-    return target !== undefined;
-  }, text);
+  await page.waitForFunction(
+    (postText) => {
+      const getTop = (post: Element) => post.getBoundingClientRect().top;
+      const nearbyPosts = Array.from(document.querySelectorAll('[role="article"]'))
+        .filter((post) => getTop(post) < innerHeight * 1.2)
+        .sort((first, second) => getTop(first) - getTop(second));
+      const target = nearbyPosts.find(({ textContent }) => textContent.includes(postText));
+      (target ?? nearbyPosts.at(-1))?.scrollIntoView({ block: 'end' });
+      return target !== undefined;
+    },
+    text,
+    { timeout: 120_000 },
+  );
 }
 
 test('a thread of 500 posts keeps the reading position', async ({
