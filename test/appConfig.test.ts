@@ -32,8 +32,15 @@ it('rejects a build number that is not a positive integer', () => {
 });
 
 describe.each(['android', 'ios'] as const)('the %s prebuild', (platform) => {
+  // Babel binds each EXPO_PUBLIC_ variable to this object, so a replacement would not be read.
+  const environment = process.env;
+
   function runPrebuild(variables: Record<string, string>): Promise<unknown> {
-    jest.replaceProperty(process, 'env', { NODE_ENV: 'test', ...variables });
+    Object.assign(environment, {
+      EXPO_PUBLIC_API_URL: '',
+      EXPO_PUBLIC_LEGACY_API_URL: '',
+      ...variables,
+    });
     const config = withValidServerUrls({ name: 'Convoca' });
     return compileModsAsync(config, { projectRoot: '.', platforms: [platform] });
   }
