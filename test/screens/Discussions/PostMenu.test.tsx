@@ -138,6 +138,14 @@ describe('on an own post', () => {
       expect(getComposer()).toHaveDisplayValue('Mine works again.');
     });
 
+    it('accepts no typing while the edit is being saved', async () => {
+      server.onPatch('/posts/reply').reply(() => new Promise(() => {}));
+
+      await pressControl('Save');
+
+      expect(getComposer()).toHaveProp('editable', false);
+    });
+
     it('restores the unsent reply on Cancel', async () => {
       await pressControl('Cancel');
 

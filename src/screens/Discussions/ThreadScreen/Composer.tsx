@@ -47,6 +47,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
   const { parent } = reply.values;
   const { postId: editedPostId } = edit.values;
   const { body, photos } = activeDraft.values;
+  const isSavingEdit = editedPostId !== null && send.isBusy;
   const minLength = photos.length > 0 ? 0 : 1;
   const lengthError = findLengthError(body, { ...LIMITS.PostCreate.body, minLength });
 
@@ -101,7 +102,7 @@ export function Composer({ thread }: { thread: ThreadDetail }) {
             label={t('discussions.writeReply')}
             value={body}
             error={body.trim() ? lengthError : undefined}
-            editable={!thread.mute}
+            editable={!thread.mute && !isSavingEdit}
             aria-disabled={thread.mute !== null}
             style={styles.input}
             onChangeText={mentionInput.changeText}
