@@ -98,3 +98,18 @@ it('says how many of the reminded members have alerts off', async () => {
 
   expect(await screen.findByText("2 people have alerts off and didn't get it.")).toBeOnTheScreen();
 });
+
+it.each([
+  ['Remove task', []],
+  ['Not now', [{ id: 'snacks' }]],
+])('asks before removing a task that has a volunteer: "%s"', async (answer, tasks) => {
+  const event = buildEvent({ tasks: [{ ...TASK, volunteers: [DANA] }] });
+  server.onAny(EVENT_URL).reply(200, event);
+  await renderScreen('EventEditor', { eventId: 'meeting' });
+  await pressControl('Remove task');
+
+  await pressSheetButton(answer);
+  await pressControl('Save');
+
+  expect(listRequestBodies('put', EVENT_URL)).toMatchObject([{ tasks }]);
+});

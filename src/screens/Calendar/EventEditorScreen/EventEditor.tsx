@@ -105,7 +105,7 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
             hint={t('guests.limitHint')}
             inputMode="numeric"
           />
-          <TaskFields control={control} />
+          <TaskFields control={control} event={event} />
           <CoverField control={control} />
           <AttachmentsField
             communityId={communityId}

@@ -2,18 +2,36 @@ import { randomUUID } from 'expo-crypto';
 import { type Control, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../api/limits';
+import type { EventDetail } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { TextLink } from '../../../components/buttons/TextLink';
 import { FormTextField } from '../../../components/forms/FormFields';
 import { Card } from '../../../components/layout/Card';
+import { useConfirm } from '../../../context/ConfirmContext';
 import type { EventValues } from './eventForm';
 
-export function TaskFields({ control }: { control: Control<EventValues> }) {
+type TaskFieldsProps = { control: Control<EventValues>; event?: EventDetail };
+
+export function TaskFields({ control, event }: TaskFieldsProps) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { fields, append, remove } = useFieldArray({ control, name: 'tasks' });
+
+  async function removeTask(taskId: string, index: number) {
+    const savedTask = event?.tasks.find(({ id }) => id === taskId);
+    const isConfirmed =
+      !savedTask?.volunteers.length ||
+      (await confirm({
+        title: savedTask.title,
+        message: t('tasks.removeMessage'),
+        confirmLabel: t('tasks.remove'),
+      }));
+    if (isConfirmed) remove(index);
+  }
+
   return (
     <>
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, taskId }, index) => (
         <Card key={id}>
           <FormTextField
             control={control}
@@ -27,7 +45,11 @@ export function TaskFields({ control }: { control: Control<EventValues> }) {
             label={t('tasks.slotCount')}
             inputMode="numeric"
           />
-          <TextLink color="red" label={t('tasks.remove')} onPress={() => remove(index)} />
+          <TextLink
+            color="red"
+            label={t('tasks.remove')}
+            onPress={() => removeTask(taskId, index)}
+          />
         </Card>
       ))}
       {fields.length < LIMITS.EventCreate.tasks.maxItems && (
