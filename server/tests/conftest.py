@@ -55,6 +55,12 @@ async def shared_app(settings, tmp_path_factory):
     await app.state.engine.dispose()
 
 
+@pytest.fixture(autouse=True)
+def disable_queue_timeout(monkeypatch):
+    """Otherwise the machine's speed would decide how many concurrent requests get a 503."""
+    monkeypatch.setattr("convoca.core.transaction_queue.QUEUE_TIMEOUT_SECONDS", None)
+
+
 @pytest.fixture
 def adapters(tmp_path):
     return create_fake_adapters(tmp_path)

@@ -22,14 +22,13 @@ def create_workers(settings, adapters, relay):
 
 
 async def test_200_codes_arrive_through_10_connections_across_a_restart(
-    client, clock, relay, create_workers, monkeypatch
+    factory, clock, relay, create_workers, monkeypatch
 ):
     # As in a crash, the attempts in progress are abandoned.
     monkeypatch.setattr("convoca.delivery.dispatcher.SHUTDOWN_TIMEOUT_SECONDS", 0)
     addresses = [f"member{index:03}@example.org" for index in range(200)]
-    await asyncio.gather(
-        *(client.post("/auth/request-code", json={"email": address}) for address in addresses)
-    )
+    for address in addresses:
+        await factory.send_request("POST", "/auth/request-code", None, json={"email": address})
     relay.stall_after_count = 50
     first_worker, second_worker = create_workers()
     async with run_background_tasks(first_worker), run_background_tasks(second_worker):
