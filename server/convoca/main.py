@@ -1,18 +1,12 @@
-"""Production entry point: `python -m convoca.main`."""
+"""Production entry point: `python -m convoca.main`.
 
-import gc
-import logging
+It does not import the application, which would add seconds to each restart.
+"""
+
 import resource
 
 import uvicorn
-from fastapi import FastAPI
 
-from convoca.adapters.ballot_key_store import DiskBallotKeyStore
-from convoca.adapters.container import Adapters
-from convoca.adapters.email import SmtpEmailSender
-from convoca.adapters.file_storage import DiskFileStorage
-from convoca.adapters.push import DisabledPushSender, GatewayPushSender, PushSender
-from convoca.application import create_app
 from convoca.core.logs import LOG_CONFIG
 from convoca.core.settings import (
     ListenSettings,
@@ -21,40 +15,10 @@ from convoca.core.settings import (
     exit_on_invalid_settings,
 )
 
-logger = logging.getLogger(__name__)
-
 MAX_SOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # uvicorn replaces a worker that does not answer in time, also one that is still starting.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 30
-# At Python's default, concurrent requests cause a full collection every few seconds.
-GC_ALLOCATION_THRESHOLD = 20_000
-
-
-def create_push_sender(settings: ProductionSettings) -> PushSender:
-    if settings.push_gateway_url is None:
-        logger.warning("PUSH_GATEWAY_URL is not set, so push notifications are off")
-        return DisabledPushSender()
-    return GatewayPushSender(
-        gateway_url=str(settings.push_gateway_url), ios_bundle_id=settings.push_ios_bundle_id
-    )
-
-
-def create_production_app() -> FastAPI:
-    settings = ProductionSettings()
-    adapters = Adapters(
-        email_sender=SmtpEmailSender(SmtpSettings()),
-        push_sender=create_push_sender(settings),
-        file_storage=DiskFileStorage(
-            settings.file_storage_directory, min_free_bytes=settings.min_free_disk_mb * 1024**2
-        ),
-        ballot_key_store=DiskBallotKeyStore(settings.ballot_key_directory),
-    )
-    app = create_app(settings, adapters)
-    # Otherwise each full garbage collection stalls all requests to scan the start-up objects.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    return app
 
 
 def raise_open_file_limit() -> None:
@@ -70,7 +34,7 @@ def main() -> None:
 
     listen_settings = ListenSettings()
     uvicorn.run(
-        "convoca.main:create_production_app",
+        "convoca.worker:create_production_app",
         factory=True,
         host=listen_settings.host,
         port=listen_settings.port,

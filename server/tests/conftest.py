@@ -10,9 +10,9 @@ from convoca import scheduler
 from convoca.application import create_app
 from convoca.delivery.handlers import DeliveryContext
 from convoca.dispatchers import create_email_dispatcher, create_push_dispatcher
-from convoca.main import GC_ALLOCATION_THRESHOLD
 from convoca.models.base import Base
 from convoca.polls.live_results import LiveResultsCache
+from convoca.worker import GC_ALLOCATION_THRESHOLD
 from dev.database import (
     DatabaseUnreachableError,
     build_database_url,

@@ -9,7 +9,8 @@ import pytest
 
 from convoca.adapters.push import DisabledPushSender, GatewayPushSender
 from convoca.core.logs import LOG_CONFIG
-from convoca.main import create_production_app, main
+from convoca.main import main
+from convoca.worker import create_production_app
 
 
 @pytest.fixture(autouse=True)
