@@ -7,6 +7,7 @@ from sqlalchemy import (
     ARRAY,
     BindParameter,
     ColumnElement,
+    DateTime,
     ScalarSelect,
     Select,
     SQLColumnExpression,
@@ -22,6 +23,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
+from convoca.core.clock import get_current_time
 from convoca.core.text import normalize_search_text
 from convoca.models.communities import Community, Membership, Role
 
@@ -32,6 +34,7 @@ ID_ARRAY: ARRAY[UUID] = ARRAY(Uuid)
 # For the prebuilt statements.
 VIEWER_ID_PARAMETER = bindparam("viewer_id", type_=Uuid)
 COMMUNITY_IDS_PARAMETER = bindparam("community_ids", type_=ID_ARRAY)
+NOW_PARAMETER = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 ENDED_MEMBERSHIP = aliased(Membership)
 
 

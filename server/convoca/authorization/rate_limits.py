@@ -1,13 +1,16 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, any_, case, delete, literal, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningInsert
 
+from convoca.authorization.filters import NOW_PARAMETER
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, RateLimitedError
 from convoca.models.auth import RateLimitCounter
@@ -44,28 +47,36 @@ CHANGES_PER_BALLOT = RateLimit("changes_per_ballot", 30, timedelta(minutes=1))
 RSVP_CHANGES_PER_USER = RateLimit("rsvp_changes_per_user", 60, timedelta(minutes=1))
 
 
+# Prebuilt, because a check-in exceeds its budget when each request builds it.
+@cache
+def build_counter_upsert() -> ReturningInsert[int]:
+    statement = insert(RateLimitCounter)
+    stored, new = RateLimitCounter, statement.excluded
+    is_current = stored.expires_at > NOW_PARAMETER
+    earlier_count = case((is_current, stored.attempt_count), else_=0)
+    return (
+        statement.on_conflict_do_update(
+            index_elements=[stored.key_hash],
+            set_={
+                "attempt_count": earlier_count + new.attempt_count,
+                "expires_at": case((is_current, stored.expires_at), else_=new.expires_at),
+            },
+        )
+        .returning(stored.attempt_count)
+        .execution_options(dml_strategy="raw")
+    )
+
+
 async def add_attempts(
     session: AsyncSession, limit: RateLimit, subject: str | UUID, count: int
 ) -> int:
     """Return the window's total. The counter row stays locked until the transaction ends."""
-    now = get_current_time()
-    window_end = now + limit.window
-    has_expired = RateLimitCounter.expires_at <= now
-    result = await session.execute(
-        insert(RateLimitCounter)
-        .values(key_hash=limit.hash_key(subject), attempt_count=count, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "attempt_count": case(
-                    (has_expired, count), else_=RateLimitCounter.attempt_count + count
-                ),
-                "expires_at": case((has_expired, window_end), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter.attempt_count)
-    )
-    return result.scalar_one()
+    row = {
+        "key_hash": limit.hash_key(subject),
+        "attempt_count": count,
+        "expires_at": get_current_time() + limit.window,
+    }
+    return (await session.execute(build_counter_upsert(), row)).scalar_one()
 
 
 def require_within_limit(limit: RateLimit, attempt_count: int) -> None:

@@ -22,6 +22,7 @@ from sqlalchemy.orm import aliased, defer
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import (
     COMMUNITY_IDS_PARAMETER,
+    NOW_PARAMETER,
     VIEWER_ID_PARAMETER,
     IdExpression,
     IdsExpression,
@@ -170,12 +171,11 @@ def match_upcoming_events(
 ) -> ColumnElement[bool]:
     """For a query that starts from `select_events_with_rsvp`."""
     viewer_start = build_viewer_time(Event.starts_at, utc_offset_minutes)
-    now = bindparam("now", callable_=get_current_time, type_=Event.starts_at.type)
     return and_(
         match_ids(Event.community_id, community_ids),
         Event.status == EventStatus.SCHEDULED,
-        match_ending_after(now, utc_offset_minutes),
-        viewer_start < now + UPCOMING_PERIOD,
+        match_ending_after(NOW_PARAMETER, utc_offset_minutes),
+        viewer_start < NOW_PARAMETER + UPCOMING_PERIOD,
         Rsvp.answer.is_distinct_from(RsvpAnswer.NO),
     )
 

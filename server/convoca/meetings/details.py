@@ -1,10 +1,12 @@
+from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import COMMUNITY_IDS_PARAMETER, match_ids
 from convoca.authorization.permissions import require_membership
 from convoca.core.errors import NotFoundError
 from convoca.core.settings import Settings
@@ -20,6 +22,7 @@ from convoca.meetings.quorum import get_attendance_counts
 from convoca.meetings.schemas import CheckInCode, MeetingDetail, MeetingSummary
 from convoca.models.events import Event, EventStatus
 from convoca.models.meetings import Meeting, MeetingStatus
+from convoca.models.users import Language
 
 
 def build_check_in_code(settings: Settings, meeting: Meeting) -> CheckInCode:
@@ -108,17 +111,26 @@ async def get_meeting_detail(
     )
 
 
-async def list_meetings_in_progress(
-    session: AsyncSession, *, actor: Actor, community_ids: list[UUID]
-) -> list[MeetingSummary]:
-    title = Event.translate_column(Event.title, actor.language).label("title")
-    rows = await session.execute(
+# Prebuilt, because an organizer's dashboard exceeds its budget when each request builds it.
+@cache
+def select_meetings_in_progress(
+    language: Language | None,
+) -> Select[UUID, UUID, str, datetime | None]:
+    title = Event.translate_column(Event.title, language).label("title")
+    return (
         select(Meeting.id, Meeting.community_id, title, Meeting.started_at)
         .join_from(Meeting, Event)
         .where(
-            match_ids(Meeting.community_id, community_ids),
+            match_ids(Meeting.community_id, COMMUNITY_IDS_PARAMETER),
             Meeting.status == MeetingStatus.IN_PROGRESS,
         )
         .order_by(Meeting.started_at.desc())
     )
+
+
+async def list_meetings_in_progress(
+    session: AsyncSession, *, actor: Actor, community_ids: list[UUID]
+) -> list[MeetingSummary]:
+    statement = select_meetings_in_progress(actor.language)
+    rows = await session.execute(statement, {"community_ids": community_ids})
     return [MeetingSummary.model_validate(row) for row in rows]

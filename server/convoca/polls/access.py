@@ -14,12 +14,12 @@ from convoca.adapters.container import AppBallotKeyStore
 from convoca.authorization.actor import Actor, CurrentActor
 from convoca.authorization.filters import (
     COMMUNITY_IDS_PARAMETER,
+    NOW_PARAMETER,
     VIEWER_ID_PARAMETER,
     IdExpression,
     match_ids,
 )
 from convoca.authorization.permissions import require_membership
-from convoca.core.clock import get_current_time
 from convoca.core.database import DatabaseSession
 from convoca.core.errors import NotFoundError
 from convoca.core.locks import SHARED_LOCK, LockScope, acquire_lock, build_lock_parameters
@@ -82,7 +82,7 @@ LOCK_RUNNING_POLL = select(Poll.revision, *SHARED_LOCK.selected_columns).where(
     Poll.id == bindparam("poll_id"),
     match_ids(Poll.community_id, COMMUNITY_IDS_PARAMETER),
     Poll.status == PollStatus.OPEN,
-    Poll.closes_at > bindparam("now"),
+    Poll.closes_at > NOW_PARAMETER,
 )
 
 
@@ -121,7 +121,7 @@ async def sync_and_lock_poll(
 ) -> int:
     """Take the poll's lock shared, and return the revision from before the wait for it."""
     lock_parameters = build_lock_parameters(LockScope.POLL, poll_id)
-    filters = {"poll_id": poll_id, "community_ids": actor.community_ids, "now": get_current_time()}
+    filters = {"poll_id": poll_id, "community_ids": actor.community_ids}
     revision: int | None = await session.scalar(LOCK_RUNNING_POLL, filters | lock_parameters)
     if revision is not None:
         return revision

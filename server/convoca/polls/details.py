@@ -3,11 +3,11 @@ from datetime import datetime
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import Nullable, select
+from sqlalchemy import Nullable, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import ID_ARRAY, match_ids
 from convoca.core.database import get_deletable_row
 from convoca.models.events import Event, EventStatus
 from convoca.models.polls import Poll, PollAddendum, PollStatus
@@ -32,6 +32,14 @@ from convoca.polls.text_schemas import PollTextResponse, PollTranslation
 from convoca.texts.schemas import build_translation_responses
 from convoca.users.schemas import summarize_user
 
+# Prebuilt, because an organizer's dashboard exceeds its budget when each request builds it.
+ADDENDA = (
+    select(PollAddendum, Nullable(User))
+    .outerjoin(User)
+    .where(match_ids(PollAddendum.poll_id, bindparam("poll_ids", type_=ID_ARRAY)))
+    .order_by(PollAddendum.created_at)
+)
+
 
 def build_lot(poll: Poll) -> PollLot | None:
     is_counted = poll.status not in (PollStatus.DRAFT, PollStatus.CANCELLED)
@@ -46,12 +54,7 @@ def build_lot(poll: Poll) -> PollLot | None:
 async def list_addenda_by_poll_id(
     session: AsyncSession, poll_ids: list[UUID]
 ) -> defaultdict[UUID, list[Addendum]]:
-    rows = await session.execute(
-        select(PollAddendum, Nullable(User))
-        .outerjoin(User)
-        .where(match_ids(PollAddendum.poll_id, poll_ids))
-        .order_by(PollAddendum.created_at)
-    )
+    rows = await session.execute(ADDENDA, {"poll_ids": poll_ids})
     addenda = defaultdict(list)
     for addendum, author in rows:
         addenda[addendum.poll_id].append(

@@ -8,7 +8,7 @@ from sqlalchemy import Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
-from convoca.authorization.filters import match_ids
+from convoca.authorization.filters import COMMUNITY_IDS_PARAMETER, NOW_PARAMETER, match_ids
 from convoca.core.clock import get_current_time
 from convoca.core.database import call_after_commit
 from convoca.core.errors import ConflictError, ErrorCode
@@ -185,20 +185,25 @@ async def sync_poll_status(
 
 
 def select_due_poll_ids() -> Select[UUID]:
-    now = get_current_time()
-    is_due_to_open = and_(Poll.status == inline_enum(PollStatus.DRAFT), Poll.opens_at <= now)
-    is_due_to_close = and_(Poll.status == inline_enum(PollStatus.OPEN), Poll.closes_at <= now)
+    is_due_to_open = and_(
+        Poll.status == inline_enum(PollStatus.DRAFT), Poll.opens_at <= NOW_PARAMETER
+    )
+    is_due_to_close = and_(
+        Poll.status == inline_enum(PollStatus.OPEN), Poll.closes_at <= NOW_PARAMETER
+    )
     # Ordered by id, so that concurrent requests take the locks in the same order.
     return select(Poll.id).where(or_(is_due_to_open, is_due_to_close)).order_by(Poll.id)
+
+
+# Prebuilt, because an organizer's dashboard exceeds its budget when each request builds it.
+DUE_POLL_IDS = select_due_poll_ids().where(match_ids(Poll.community_id, COMMUNITY_IDS_PARAMETER))
 
 
 async def sync_community_polls(
     session: AsyncSession, key_store: BallotKeyStore, community_ids: list[UUID]
 ) -> None:
     """Open or close the due polls. One that fails is logged and keeps its status."""
-    poll_ids = await session.scalars(
-        select_due_poll_ids().where(match_ids(Poll.community_id, community_ids))
-    )
+    poll_ids = await session.scalars(DUE_POLL_IDS, {"community_ids": community_ids})
     for poll_id in poll_ids.all():
         try:
             async with session.begin_nested():

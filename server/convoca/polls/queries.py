@@ -2,20 +2,20 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists
+from sqlalchemy import Select, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.adapters.ballot_key_store import BallotKeyStore
 from convoca.authorization.actor import Actor
 from convoca.authorization.filters import (
     COMMUNITY_IDS_PARAMETER,
+    NOW_PARAMETER,
     VIEWER_ID_PARAMETER,
     IdExpression,
     IdsExpression,
     match_ids,
 )
 from convoca.authorization.permissions import require_membership
-from convoca.core.clock import get_current_time
 from convoca.core.database import count_rows
 from convoca.core.pagination import Page, fetch_page
 from convoca.models.base import inline_enum, inline_integer
@@ -90,7 +90,7 @@ def select_polls_awaiting_vote(
         match_ids(Poll.community_id, community_ids),
         Poll.status == inline_enum(PollStatus.OPEN),
         # Excludes a poll whose close has failed.
-        Poll.closes_at > bindparam("now", callable_=get_current_time),
+        Poll.closes_at > NOW_PARAMETER,
         exists().where(
             EligibleVoter.poll_id == Poll.id,
             EligibleVoter.caster_id == user_id,
