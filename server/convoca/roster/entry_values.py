@@ -37,6 +37,17 @@ def build_household_id(scope_id: UUID, label: str | None) -> UUID | None:
     return uuid5(scope_id, build_household_key(label)) if label else None
 
 
+def build_legacy_household_id(scope_id: UUID, label: str | None) -> UUID | None:
+    """Return the id that a label with punctuation had before revision 0028.
+
+    Import keys from that time still depend on it, because a hash cannot be migrated.
+    """
+    if not label or not HOUSEHOLD_PUNCTUATION.search(label):
+        return None
+    text = convert_digits_to_ascii(build_comparison_key(label))
+    return uuid5(scope_id, NON_SEPARATING_SPACE.sub("", text))
+
+
 def build_name_key(name: str) -> str:
     return normalize_code(name) or name
 
@@ -45,8 +56,8 @@ def build_import_key(name_key: str, household_id: UUID | None) -> UUID:
     return uuid5(household_id or NAMESPACE_OID, name_key)
 
 
-def build_checksums(name_key: str, import_key: UUID | None) -> set[int]:
-    keys = [build_import_key(name_key, household_id=None), import_key]
+def build_checksums(name_key: str, *import_keys: UUID | None) -> set[int]:
+    keys = [build_import_key(name_key, household_id=None), *import_keys]
     return {key.int % CHECKSUM_MODULUS for key in keys if key}
 
 

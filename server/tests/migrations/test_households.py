@@ -23,13 +23,18 @@ INSERT_ENTRY = """
 
 
 @pytest.fixture
-async def roster_path(released_database):
+async def root_id(released_database):
+    statement = "SELECT id FROM communities WHERE name = 'Elm St Tenants'"
+    return await released_database.connection.fetchval(statement)
+
+
+@pytest.fixture
+async def roster_path(released_database, root_id):
     connection, database_url = (
         released_database.connection,
         released_database.factory.settings.database_url,
     )
     await create_migrated_database(database_url, "0027", key_store=released_database.key_store)
-    root_id = await connection.fetchval("SELECT id FROM communities WHERE name = 'Elm St Tenants'")
     for name, label, key, is_voter in STORED_ENTRIES:
         household_id = uuid5(root_id, key)
         await connection.execute(INSERT_ENTRY, root_id, name, label, household_id, key, is_voter)
@@ -57,3 +62,24 @@ async def test_new_entry_joins_its_stored_household(released_database, roster_pa
         "#10C",
     )
     assert [row["count"] for row in rows] == [3]
+
+
+@pytest.mark.parametrize(
+    ("name", "label", "key"), [("Ana", "4-B", "4-b"), ("Ruth", "#10C", "#10c")]
+)
+async def test_reimport_finds_an_entry_by_its_stored_import_key(
+    released_database, root_id, roster_path, name, label, key
+):
+    await released_database.connection.execute(
+        "UPDATE roster_entries SET import_key = $1 WHERE display_name = $2",
+        uuid5(uuid5(root_id, key), "FORMERNAME"),
+        name,
+    )
+    dana = await released_database.sign_in("dana@example.org")
+    files = {"file": ("residents.csv", f"Name,Unit\nFormer Name,{label}")}
+
+    result = await released_database.factory.send_request(
+        "POST", f"{roster_path}/import", dana, files=files
+    )
+
+    assert (result["createdCount"], result["existingCount"]) == (0, 1)

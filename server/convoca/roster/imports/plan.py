@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from convoca.models.roster import RosterEntry
@@ -36,6 +36,12 @@ class Identity:
     sub_community_id: UUID | None
     email: str | None
     import_key: UUID | None
+    # Not compared, so that rows with "4B" and "4-B" remain duplicates of each other.
+    legacy_import_key: UUID | None = field(compare=False)
+
+    @property
+    def checksums(self) -> set[int]:
+        return build_checksums(self.name_key, self.import_key, self.legacy_import_key)
 
 
 # From the most to the least certain. None matches nothing. An address alone is no evidence,
@@ -45,23 +51,32 @@ MATCH_KEY_GETTERS: list[Callable[[Identity], Hashable]] = [
     lambda identity: identity.email and (identity.name_key, identity.household_id, identity.email),
     lambda identity: (identity.name_key, identity.household_id),
     lambda identity: identity.import_key,
+    lambda identity: identity.legacy_import_key,
     lambda identity: identity.email and (identity.name_key, identity.email),
     lambda identity: identity.name_key,
 ]
 
 
 def identify_row(row: ParsedRow) -> Identity:
-    import_key = build_import_key(row.name_key, row.household_id)
-    fields = row.fields
+    legacy_id = row.legacy_household_id
     return Identity(
-        row.name_key, row.household_id, fields.sub_community_id, fields.email, import_key
+        name_key=row.name_key,
+        household_id=row.household_id,
+        sub_community_id=row.fields.sub_community_id,
+        email=row.fields.email,
+        import_key=build_import_key(row.name_key, row.household_id),
+        legacy_import_key=build_import_key(row.name_key, legacy_id) if legacy_id else None,
     )
 
 
 def identify_entry(entry: RosterEntry) -> Identity:
-    name_key = build_name_key(entry.display_name or "")
     return Identity(
-        name_key, entry.household_id, entry.sub_community_id, entry.email, entry.import_key
+        name_key=build_name_key(entry.display_name or ""),
+        household_id=entry.household_id,
+        sub_community_id=entry.sub_community_id,
+        email=entry.email,
+        import_key=entry.import_key,
+        legacy_import_key=entry.import_key,
     )
 
 
@@ -114,8 +129,7 @@ def find_erased_row_numbers(
     return {
         row.number
         for identity, row in rows.items()
-        if row.household_id in household_ids
-        or (checksums and checksums & build_checksums(identity.name_key, identity.import_key))
+        if row.household_id in household_ids or (checksums and checksums & identity.checksums)
     }
 
 

@@ -8,7 +8,11 @@ from uuid import UUID
 from pydantic import ValidationError
 
 from convoca.core.text import build_comparison_key
-from convoca.roster.entry_values import build_household_id, build_name_key
+from convoca.roster.entry_values import (
+    build_household_id,
+    build_legacy_household_id,
+    build_name_key,
+)
 from convoca.roster.imports.schemas import ImportField, ImportProblem, ImportProblemCode
 from convoca.roster.imports.table import MAX_SAMPLE_LENGTH, NAME_FIELDS
 from convoca.roster.imports.vocabulary import parse_boolean, parse_language
@@ -25,6 +29,7 @@ class ParsedRow:
     is_designated_voter: bool
     name_key: str
     household_id: UUID | None
+    legacy_household_id: UUID | None
 
 
 class InvalidRowError(Exception):
@@ -113,10 +118,12 @@ class RowParser:
             is_email = detail["loc"] == ("email",)
             code = ImportProblemCode.INVALID_EMAIL if is_email else ImportProblemCode.TOO_LONG
             raise InvalidRowError(code, detail["input"]) from error
+        scope_id = sub_community_id or self.community_id
         return ParsedRow(
             number=number,
             fields=fields,
             is_designated_voter=parse_flag(texts, ImportField.IS_DESIGNATED_VOTER, default=False),
             name_key=build_name_key(name),
-            household_id=build_household_id(sub_community_id or self.community_id, household),
+            household_id=build_household_id(scope_id, household),
+            legacy_household_id=build_legacy_household_id(scope_id, household),
         )
