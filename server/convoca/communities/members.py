@@ -10,6 +10,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, match_membership, select_subtree_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.authorization.roles import get_role, get_staff_roles
+from convoca.communities.electorate_changes import publish_electorate_change
 from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, ForbiddenError, NotFoundError, UnauthenticatedError
 from convoca.core.locks import LockScope, acquire_lock
@@ -109,6 +110,7 @@ async def start_memberships(
     for membership in memberships:
         await publish_access_change(session, community.id, membership.user_id)
     await publish_members_change(session, community.lineage_ids)
+    await publish_electorate_change(session, community.id)
     return [membership.user_id for membership in memberships]
 
 
@@ -138,4 +140,5 @@ async def end_memberships(session: AsyncSession, community: Community, user_id: 
     )
     await publish_access_change(session, community.id, user_id)
     await publish_members_change(session, {*community.lineage_ids, *community_ids})
+    await publish_electorate_change(session, community.id)
     return community_ids

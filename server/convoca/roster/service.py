@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.authorization.idempotency import find_earlier_creation
 from convoca.authorization.rate_limits import CREATIONS_PER_USER, consume_attempt
+from convoca.communities.electorate_changes import publish_electorate_change
 from convoca.core.database import count_rows
 from convoca.core.errors import ConflictError, ErrorCode, InvalidInputError
 from convoca.core.text import normalize_search_text
@@ -25,6 +26,7 @@ from convoca.roster.voters import assign_default_voters
 
 async def publish_roster_change(session: AsyncSession, community_id: UUID) -> None:
     await publish_event(session, RealtimeEventType.ROSTER_CHANGED, community_id, community_id)
+    await publish_electorate_change(session, community_id)
 
 
 def require_entry_count(entry_count: int) -> None:
