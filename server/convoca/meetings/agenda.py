@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -9,8 +9,7 @@ from convoca.authorization.mutes import require_not_muted
 from convoca.authorization.versions import increment_version
 from convoca.core.database import get_deletable_row
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
-from convoca.core.locks import add_row_lock, lock_row
-from convoca.discussions.subject_threads import delete_thread
+from convoca.core.locks import lock_row
 from convoca.files.attachments import attach_files
 from convoca.files.deletion import delete_files
 from convoca.meetings.access import (
@@ -21,11 +20,10 @@ from convoca.meetings.access import (
 )
 from convoca.meetings.agenda_queries import list_items
 from convoca.meetings.agenda_schemas import MAX_ITEM_COUNT, AgendaItemCreate, AgendaItemUpdate
-from convoca.models.discussions import Thread
+from convoca.meetings.vote_deletion import delete_unused_polls
 from convoca.models.files import File
 from convoca.models.meetings import AgendaItem, AgendaNote, Meeting, MeetingStatus
-from convoca.models.polls import Poll, PollStatus
-from convoca.polls.lifecycle import lock_poll, publish_poll_change
+from convoca.models.polls import Poll
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -108,27 +106,10 @@ async def move_item(session: AsyncSession, *, actor: Actor, item_id: UUID, index
 
 
 async def delete_unused_item(session: AsyncSession, item: AgendaItem) -> None:
-    is_own_poll = Poll.agenda_item_id == item.id
-    # An edit or a cancellation of a poll takes its lock, but not the meeting's.
-    draft_ids = select(Poll.id).where(is_own_poll, Poll.status == PollStatus.DRAFT)
-    for poll_id in await session.scalars(draft_ids.order_by(Poll.id)):
-        await lock_poll(session, poll_id)
-    # A reply locks its thread, so none can arrive between the check and the deletion.
-    statement = select(Poll).join(Thread, Thread.id == Poll.thread_id).where(is_own_poll)
-    polls = (await session.scalars(add_row_lock(statement, Thread))).all()
-    is_in_use = or_(
-        exists().where(AgendaNote.item_id == item.id),
-        statement.where((Poll.eligible_count > 0) | (Thread.last_post_number > 0)).exists(),
-    )
-    if await session.scalar(select(is_in_use)):
-        raise ConflictError(
-            ErrorCode.AGENDA_ITEM_IN_USE, f"item_id={item.id} has a note, a reply or an opened poll"
-        )
+    if await session.scalar(select(exists().where(AgendaNote.item_id == item.id))):
+        raise ConflictError(ErrorCode.AGENDA_ITEM_IN_USE, f"item_id={item.id} has a note")
 
-    for poll in polls:
-        await publish_poll_change(session, poll)
-        # The poll's foreign key to its thread cascades.
-        await delete_thread(session, poll.thread_id)
+    await delete_unused_polls(session, Poll.agenda_item_id == item.id, ErrorCode.AGENDA_ITEM_IN_USE)
     await delete_files(session, File.agenda_item_id == item.id)
     await session.delete(item)
     await session.flush()

@@ -96,6 +96,12 @@ async def create_item_poll(
     return await reload_poll_detail(session, cache, actor, request.id)
 
 
+@router.delete("/polls/{poll_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_vote(session: DatabaseSession, actor: CurrentActor, poll_id: UUID) -> None:
+    """Delete a meeting's unopened poll, with its amendments."""
+    await votes.delete_vote(session, actor=actor, poll_id=poll_id)
+
+
 @router.post("/polls/{poll_id}/amendments", status_code=HTTPStatus.CREATED)
 async def create_amendment(
     session: DatabaseSession,

@@ -41,6 +41,15 @@ async def list_participants(
     )
 
 
+@router.get("/meetings/{meeting_id}/attendance/{voter_id}")
+async def get_participant(
+    session: DatabaseSession, actor: CurrentActor, meeting_id: UUID, voter_id: UUID
+) -> ParticipantResponse:
+    return await participants.get_participant(
+        session, actor=actor, meeting_id=meeting_id, voter_id=voter_id
+    )
+
+
 @router.put("/meetings/{meeting_id}/attendance/{voter_id}", status_code=HTTPStatus.NO_CONTENT)
 async def check_in_person(
     session: DatabaseSession, actor: CurrentActor, meeting_id: UUID, voter_id: UUID

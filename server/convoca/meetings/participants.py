@@ -10,7 +10,7 @@ from convoca.core.locks import prevent_deletion
 from convoca.core.pagination import Page, fetch_page
 from convoca.meetings.access import get_meeting_with_role
 from convoca.meetings.attendance_schemas import ParticipantResponse, ProxySummary
-from convoca.meetings.people import Person, select_invitees, select_people
+from convoca.meetings.people import Person, get_person, select_invitees, select_people
 from convoca.models.communities import Community, Role
 from convoca.models.meetings import Meeting, Participant
 from convoca.models.roster import RosterEntry
@@ -77,6 +77,14 @@ async def get_member_name_tags(
         if person.holder_account_id
     }
     return await get_name_tags(session, meeting.community_id, names | holder_names)
+
+
+async def get_participant(
+    session: AsyncSession, *, actor: Actor, meeting_id: UUID, voter_id: UUID
+) -> ParticipantResponse:
+    meeting = await get_meeting_with_role(session, actor, meeting_id, Role.ORGANIZER)
+    person = await get_person(session, meeting, voter_id)
+    return build_participant(person, await get_member_name_tags(session, meeting, [person]))
 
 
 async def list_participants(

@@ -17,6 +17,7 @@ from convoca.meetings.agenda_schemas import (
 from convoca.meetings.attendance_records import record_attendance
 from convoca.meetings.people import select_people
 from convoca.meetings.quorum import select_counted_voters
+from convoca.meetings.vote_deletion import delete_unused_polls
 from convoca.models.meetings import Meeting, MeetingStatus
 from convoca.models.notifications import NotificationKind
 from convoca.models.polls import Poll, PollKind, PollStatus
@@ -60,6 +61,12 @@ async def lock_vote(
     if await lock_poll(session, poll_id) is None:
         raise NotFoundError
     return meeting, poll
+
+
+async def delete_vote(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
+    await lock_vote(session, actor, poll_id, *ACTIVE_STATUSES)
+    is_vote_or_amendment = (Poll.id == poll_id) | (Poll.motion_id == poll_id)
+    await delete_unused_polls(session, is_vote_or_amendment, ErrorCode.VOTE_IN_USE)
 
 
 async def create_amendment(

@@ -12,6 +12,7 @@ from convoca.communities.queries import list_removal_community_ids
 from convoca.core.errors import ConflictError, ErrorCode, NotFoundError
 from convoca.models.communities import Community
 from convoca.models.roster import RosterEntry
+from convoca.polls.removed_entries import copy_name_to_voters, lock_running_polls
 from convoca.polls.voter_accounts import lock_voter_accounts, sync_voter_accounts
 from convoca.realtime.publisher import publish_access_change, publish_members_change
 from convoca.roster.access import lock_entry
@@ -97,8 +98,10 @@ async def update_entry(
 
 async def remove_entry(session: AsyncSession, *, actor: Actor, entry_id: UUID) -> None:
     entry = await lock_entry(session, actor, entry_id)
-    # The entry is not unlinked first, so that its account keeps its vote in open polls.
+    await lock_running_polls(session, entry.community_id)
     await lock_voter_accounts(session, entry.community_id)
+    await copy_name_to_voters(session, entry)
+    # The entry is not unlinked first, so that its account keeps its vote in open polls.
     await delete_entry(session, entry)
     await publish_link_change(session, entry.community_id, [entry.user_id])
 

@@ -117,6 +117,10 @@ class Poll(ThreadSubject, Base):
     lot_seed: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(16))
     eligible_count: Mapped[int] = mapped_column(default=0)
     issued_paper_count: Mapped[int] = mapped_column(default=0)
+    # Set in a runoff.
+    tied_poll_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("polls.id", ondelete="SET NULL"), index=True
+    )
 
     # A meeting's poll is opened by its chair. Its quorum is measured against `eligible_count`.
     meeting_id: Mapped[UUID | None] = mapped_column(

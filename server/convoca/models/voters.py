@@ -55,6 +55,12 @@ class EligibleVoter(Base):
     )
     status: Mapped[VoterStatus] = mapped_column(default=VoterStatus.PENDING)
 
+    # Copied from a removed entry that has no account, and cleared when the poll ends.
+    removed_name: Mapped[str | None]
+    removed_household: Mapped[str | None]
+    removed_search_text: Mapped[str | None]
+    removed_holder_name: Mapped[str | None]
+
 
 class PaperCount(Versioned, Base):
     """The tellers' count of a poll's paper ballots."""

@@ -19,6 +19,7 @@ from convoca.polls.kinds.registry import CONFIG_ADAPTER, get_kind_definition
 from convoca.polls.live_results import LiveResultsCache
 from convoca.polls.options import OPTIONS_ADAPTER
 from convoca.polls.paper.tellers import is_teller
+from convoca.polls.runoffs import find_runoff_id
 from convoca.polls.schemas import (
     Addendum,
     MeetingVote,
@@ -147,6 +148,7 @@ async def get_poll_record(session: AsyncSession, actor: Actor, view: PollView) -
         detail.event_id = await session.scalar(
             select(Event.id).filter_by(poll_id=poll.id, status=EventStatus.SCHEDULED)
         )
+        detail.runoff_id = await find_runoff_id(session, poll.id)
     if poll.status is PollStatus.CLOSED and poll.issued_paper_count > 0:
         detail.tellers = await get_tellers(session, poll.id)
     if poll.outcome_text and poll.outcome_published_at:

@@ -26,6 +26,7 @@ from convoca.polls.comment_targets import store_target_texts
 from convoca.polls.electorates import VoterSelection, select_electorate, store_voters
 from convoca.polls.meeting_terms import amend_motion, is_amendable
 from convoca.polls.paper.tellers import notify_tellers
+from convoca.polls.removed_entries import clear_removed_names
 from convoca.polls.snapshots import get_final_results, store_final_snapshot
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
@@ -68,6 +69,10 @@ async def lock_poll(session: AsyncSession, poll_id: UUID) -> Poll | None:
 async def publish_poll_change(session: AsyncSession, poll: Poll) -> None:
     community_id = poll.community_id
     await publish_event(session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.id)
+    if poll.tied_poll_id:
+        await publish_event(
+            session, RealtimeEventType.POLL_STATUS_CHANGED, community_id, poll.tied_poll_id
+        )
     if poll.meeting_id:
         await publish_event(
             session, RealtimeEventType.AGENDA_CHANGED, community_id, poll.meeting_id
@@ -132,6 +137,7 @@ async def publish_final_results(
 ) -> None:
     """Close a locked poll whose snapshot has been stored."""
     poll.status = PollStatus.CLOSED
+    await clear_removed_names(session, poll)
     if poll.motion_id:
         await apply_amendment_result(session, poll, poll.motion_id)
     await notify_poll_change(session, poll, NotificationKind.POLL_CLOSED, actor_id=actor_id)
@@ -161,6 +167,7 @@ async def cancel_locked_poll(session: AsyncSession, key_store: BallotKeyStore, p
 
     poll.status = PollStatus.CANCELLED
     poll.remind_at = None
+    await clear_removed_names(session, poll)
     await notify_poll_change(
         session, poll, NotificationKind.POLL_CANCELLED, actor_id=poll.ended_by_id
     )

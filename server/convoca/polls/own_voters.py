@@ -26,14 +26,16 @@ class OwnVoter(ResponseModel):
 
 
 async def list_own_voters(session: AsyncSession, *, actor: Actor, poll: Poll) -> list[OwnVoter]:
+    name = func.coalesce(RosterEntry.display_name, User.display_name, EligibleVoter.removed_name)
+    household = func.coalesce(RosterEntry.household, EligibleVoter.removed_household)
     result = await session.execute(
         select(
             EligibleVoter.id,
             EligibleVoter.user_id,
             EligibleVoter.roster_entry_id,
             EligibleVoter.has_proxy,
-            func.coalesce(RosterEntry.display_name, User.display_name).label("display_name"),
-            RosterEntry.household,
+            name.label("display_name"),
+            household.label("household"),
             EligibleVoter.status,
         )
         .select_from(EligibleVoter)

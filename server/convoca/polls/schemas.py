@@ -96,7 +96,9 @@ class PollContent(PollTerms, TranslatableRequest[PollTranslationRequest]):
 
 
 class PollCreate(PollContent, IdempotentRequest):
-    pass
+    tied_poll_id: UUID | None = Field(
+        default=None, description="The closed poll of which this one is the runoff."
+    )
 
 
 class PollUpdate(PollContent, VersionedRequest):
@@ -288,4 +290,5 @@ class PollDetail(PollSummary, TranslatableDetail[PollTextResponse, PollTranslati
     ended_by: UserSummary | None = None
     outcome: PollOutcome | None = None
     event_id: UUID | None = Field(default=None, description="The scheduled event created from it.")
+    runoff_id: UUID | None = Field(default=None, description="Its runoff, unless cancelled.")
     results: PollResults | None = Field(default=None, description="Null while they are hidden.")

@@ -30,6 +30,7 @@ from convoca.polls.meeting_terms import (
     require_unrecorded_wording,
 )
 from convoca.polls.omitted_terms import restore_omitted_terms
+from convoca.polls.runoffs import lock_poll_without_runoff
 from convoca.polls.schemas import PollCreate, PollUpdate
 from convoca.polls.terms import (
     apply_description_and_schedule,
@@ -67,9 +68,17 @@ async def create_poll(
         return
     await require_not_muted(session, actor, community_id)
     await consume_attempt(session, CREATIONS_PER_USER, actor.id)
+    if request.tied_poll_id:
+        await lock_poll_without_runoff(
+            session, poll_id=request.tied_poll_id, community_id=community_id
+        )
 
     poll = Poll(
-        id=request.id, community_id=community_id, author_id=actor.id, status=PollStatus.DRAFT
+        id=request.id,
+        community_id=community_id,
+        author_id=actor.id,
+        status=PollStatus.DRAFT,
+        tied_poll_id=request.tied_poll_id,
     )
     if agenda_link:
         poll.meeting_id, poll.agenda_item_id, poll.motion_id = agenda_link

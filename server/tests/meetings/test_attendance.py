@@ -167,3 +167,9 @@ async def test_electorate_is_locked_by_a_check_in(meeting, ana):
     )
 
     assert get_error(response) == (409, "meeting_electorate_locked")
+
+
+async def test_organizer_reads_one_participant(household_meeting, entries):
+    participant = await household_meeting.get_json(f"/attendance/{entries['Yusuf'].id}")
+
+    assert (participant["displayName"], participant["household"]) == ("Yusuf", "10A")

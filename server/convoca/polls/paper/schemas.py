@@ -29,6 +29,7 @@ class VoterName(ResponseModel):
 class Voter(VoterName):
     id: UUID
     sub_community_name: str | None
+    is_entry_removed: bool = Field(description="Such a voter keeps their vote in this poll.")
     holder: VoterName | None = Field(description="Who votes for them by proxy.")
     status: VoterStatus
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, Text, literal, select, true, union_all
+from sqlalchemy import ColumnElement, Select, Subquery, Text, func, literal, select, true, union_all
 from sqlalchemy.sql.selectable import LateralFromClause
 
 from convoca.authorization.filters import (
@@ -60,10 +60,11 @@ def select_removed_voters(
     search_name = select(Membership.search_name).where(
         match_membership(EligibleVoter.user_id, poll.community_id)
     )
+    search_text = func.coalesce(search_name.scalar_subquery(), EligibleVoter.removed_search_text)
     return select(literal("", Text), EligibleVoter.id, EligibleVoter.id.label("voter_id")).where(
         EligibleVoter.poll_id == poll.id,
         is_removed,
-        match_search_words(search_name.scalar_subquery(), query.query),
+        match_search_words(search_text, query.query),
     )
 
 

@@ -15,7 +15,7 @@ from convoca.models.communities import Community
 from convoca.models.polls import Poll, PollStatus
 from convoca.models.roster import RosterEntry
 from convoca.models.users import User
-from convoca.models.voters import EligibleVoter, VoterStatus
+from convoca.models.voters import Electorate, EligibleVoter, VoterStatus
 from convoca.polls.access import lock_and_reload_poll, sync_and_get_poll
 from convoca.polls.lifecycle import require_status
 from convoca.polls.paper.schemas import Voter, VoterName, VoterQuery
@@ -28,12 +28,17 @@ from convoca.users.display_names import assign_name_tags
 from convoca.users.schemas import UserSummary, summarize_user
 
 
-def build_voter_name(entry: RosterEntry | None, account: UserSummary | None) -> VoterName:
+def build_voter_name(
+    entry: RosterEntry | None,
+    account: UserSummary | None,
+    removed_name: str | None,
+    removed_household: str | None = None,
+) -> VoterName:
     person = entry or account
     return VoterName(
-        display_name=person.display_name if person else None,
+        display_name=person.display_name if person else removed_name,
         name_tag=account.name_tag if account else None,
-        household=entry.household if entry else None,
+        household=entry.household if entry else removed_household,
     )
 
 
@@ -43,16 +48,19 @@ async def get_holders_by_voter_id(
     if poll.proxy_count == 0:
         return {}
     result = await session.execute(
-        select(EligibleVoter.id, Nullable(RosterEntry), Nullable(User))
+        select(EligibleVoter, Nullable(RosterEntry), Nullable(User))
         .select_from(EligibleVoter)
         .outerjoin(RosterEntry, RosterEntry.id == EligibleVoter.holder_entry_id)
         .outerjoin(User, User.id == EligibleVoter.caster_id)
         .where(EligibleVoter.id.in_(voter_ids), EligibleVoter.has_proxy)
     )
     rows = result.all()
-    accounts = {voter_id: summarize_user(user) for voter_id, _, user in rows}
+    accounts = {voter.id: summarize_user(user) for voter, _, user in rows}
     await assign_name_tags(session, poll.community_id, list(filter(None, accounts.values())))
-    return {voter_id: build_voter_name(entry, accounts[voter_id]) for voter_id, entry, _ in rows}
+    return {
+        voter.id: build_voter_name(entry, accounts[voter.id], voter.removed_holder_name)
+        for voter, entry, _ in rows
+    }
 
 
 async def list_voters(
@@ -76,9 +84,12 @@ async def list_voters(
     holders = await get_holders_by_voter_id(session, poll, list(accounts))
     items = [
         Voter(
-            **build_voter_name(entry, accounts[voter.id]).model_dump(),
+            **build_voter_name(
+                entry, accounts[voter.id], voter.removed_name, voter.removed_household
+            ).model_dump(),
             id=voter.id,
             sub_community_name=sub_community_name,
+            is_entry_removed=entry is None and poll.electorate is not Electorate.MEMBERS,
             holder=holders.get(voter.id),
             status=voter.status,
         )

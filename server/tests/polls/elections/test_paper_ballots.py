@@ -81,3 +81,15 @@ async def test_blank_ballot_has_the_question_as_text(create_poll, kind):
 
     assert "&lt;b&gt;Roof&lt;/b&gt;?</h1>" in response.text
     assert "Tellers can see whether you voted, never how." in response.text
+
+
+async def test_blank_ballot_has_the_requested_translation(create_poll):
+    poll = await create_poll(
+        "yes_no", paperBallots=True, translations={"es": {"question": "¿Huelga?"}}
+    )
+
+    response = await poll.send_request(
+        "GET", "/blank-ballot", params={"language": "es"}, headers={"Accept-Language": "en"}
+    )
+
+    assert "¿Huelga?</h1>" in response.text

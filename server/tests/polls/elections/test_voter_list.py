@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 
 async def list_names_one_by_one(election):
@@ -19,7 +20,25 @@ async def member_election(factory, organizer, create_election):
 async def test_voter_whose_entry_is_deleted_is_listed_first(election, roster):
     await roster.send_request("DELETE", "Yusuf")
 
-    assert await list_names_one_by_one(election) == [None, "Ana", "Ruth"]
+    assert await list_names_one_by_one(election) == ["Yusuf", "Ana", "Ruth"]
+
+
+async def test_voter_whose_entry_is_deleted_is_found_by_their_household(election, roster):
+    await roster.send_request("DELETE", "Yusuf")
+
+    [voter] = (await election.get_json("/voters", query="10a"))["items"]
+
+    assert (voter["household"], voter["isEntryRemoved"]) == ("10A", True)
+
+
+@pytest.mark.parametrize("action", ["close", "cancel"])
+async def test_ended_poll_keeps_no_name_of_a_deleted_entry(factory, election, roster, action):
+    await roster.send_request("DELETE", "Yusuf")
+
+    await election.end_poll(action)
+
+    result = await factory.execute_statement(text("SELECT * FROM eligible_voters"))
+    assert "yusuf" not in str(result.all()).lower()
 
 
 async def test_voter_whose_entry_is_deleted_is_found_by_their_account(election, roster):
