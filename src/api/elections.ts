@@ -24,7 +24,7 @@ const electionsApi = baseApi.injectEndpoints({
         url: `/polls/${pollId}/voters`,
         params: { query, cursor },
       }),
-      providesTags: (_page, _error, { pollId }) => getResultTags(pollId),
+      providesTags: (_page, _error, { pollId }) => [...getResultTags(pollId), 'Members'],
     }),
     setPaperBallot: build.mutation<void, InPoll & { voterId: string; isIssued: boolean }>({
       query: ({ pollId, voterId, isIssued }) => ({

@@ -1,5 +1,5 @@
 import { baseApi, type Tag } from './baseApi';
-import { getPollTags } from './polls';
+import { getCreationTags, getPollTags } from './polls';
 import type {
   AmendmentCreate,
   MeetingPollCreate,
@@ -22,6 +22,10 @@ export const meetingVotesApi = baseApi.injectEndpoints({
         url: `/agenda-items/${itemId}/polls`,
         data,
       }),
+      invalidatesTags: (_result, _error, request) => [...getCreationTags(request), 'Meeting'],
+    }),
+    deleteVote: build.mutation<void, string>({
+      query: (pollId) => ({ method: 'DELETE', url: `/polls/${pollId}` }),
       invalidatesTags: ['Meeting', 'Polls'],
     }),
     createAmendment: build.mutation<PollDetail, AmendmentCreate & { motionId: string }>({
@@ -61,6 +65,7 @@ export const meetingVotesApi = baseApi.injectEndpoints({
 
 export const {
   useCreateItemPollMutation,
+  useDeleteVoteMutation,
   useCreateAmendmentMutation,
   useOpenVoteMutation,
   useCloseVoteMutation,

@@ -8,6 +8,7 @@ import type {
   NoticeRequest,
   OwnAttendance,
   PageParticipantResponse,
+  ParticipantResponse,
   ProxyRequest,
 } from './schema';
 
@@ -16,7 +17,7 @@ type ForVoter = InMeeting & { voterId: string };
 
 const PARTICIPATION_TAGS: Tag[] = ['Meeting', 'Attendance'];
 const STATUS_TAGS: Tag[] = ['Meeting', 'Event', 'Dashboard', 'Polls'];
-/** No meeting event reports a change of the electorate, which the organizers' meter must show. */
+/** Organizers see the meter before the first check-in, when no meeting event updates it. */
 const ELECTORATE_TAGS: Tag[] = ['Members', 'Roster'];
 /** Deleting the notice's announcement clears `noticeId`. */
 const ORGANIZER_TAGS: Tag[] = [...ELECTORATE_TAGS, 'Announcements'];
@@ -96,6 +97,9 @@ export const meetingsApi = baseApi.injectEndpoints({
         ...ELECTORATE_TAGS,
       ],
     }),
+    getParticipant: build.query<ParticipantResponse, ForVoter>({
+      query: ({ meetingId, voterId }) => `/meetings/${meetingId}/attendance/${voterId}`,
+    }),
     setPresence: build.mutation<void, ForVoter & { isPresent: boolean }>({
       query: ({ meetingId, voterId, isPresent }) => ({
         method: isPresent ? 'PUT' : 'DELETE',
@@ -146,6 +150,7 @@ export const {
   useSetCurrentItemMutation,
   useCheckInMutation,
   useListParticipantsInfiniteQuery,
+  useGetParticipantQuery,
   useSetPresenceMutation,
   useDesignateMeetingVoterMutation,
   useAssignProxyMutation,

@@ -27,6 +27,9 @@ export const getResultTags = (id: string): Tag[] => [
   { type: 'PollCounts', id },
 ];
 
+export const getCreationTags = ({ tiedPollId }: Pick<PollCreate, 'tiedPollId'>): Tag[] =>
+  tiedPollId ? ['Polls', { type: 'Poll', id: tiedPollId }] : ['Polls'];
+
 export const showsTurnoutOnBallot = (poll: PollDetail) =>
   poll.canManage || poll.requiredBallotCount !== null;
 
@@ -84,7 +87,7 @@ export const pollsApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/polls`,
         data,
       }),
-      invalidatesTags: ['Polls', 'Dashboard'],
+      invalidatesTags: (_result, _error, request) => [...getCreationTags(request), 'Dashboard'],
     }),
     updatePoll: build.mutation<PollDetail, PollUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PUT', url: `/polls/${id}`, data }),

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssignProxyMutation, useListParticipantsInfiniteQuery } from '../../api/meetings';
+import {
+  useAssignProxyMutation,
+  useGetParticipantQuery,
+  useListParticipantsInfiniteQuery,
+} from '../../api/meetings';
 import { flattenPages } from '../../api/paging';
 import { PersonRow } from '../../components/content/PersonRow';
 import { SearchField } from '../../components/inputs/SearchField';
@@ -9,9 +13,11 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { NoMatchesState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { FallbackScreen } from '../../components/states/QueryFallback';
 import { AppText } from '../../components/text/AppText';
 import type { ScreenProps } from '../../constants/routes';
 import { useAction } from '../../hooks/useAction';
+import { formatVoterName } from '../../i18n/formatNames';
 import { joinDetails } from '../../i18n/joinDetails';
 import { closeScreen } from '../../utils/navigation';
 import { convertToUser } from './convertToUser';
@@ -21,12 +27,15 @@ export function SignedProxyScreen({ route, navigation }: ScreenProps<'SignedProx
   const { meetingId, voterId } = route.params;
   const [searchText, setSearchText] = useState('');
   const query = useListParticipantsInfiniteQuery({ meetingId, query: searchText });
+  const giverQuery = useGetParticipantQuery({ meetingId, voterId });
+  const giver = giverQuery.currentData;
   const [assignProxy] = useAssignProxyMutation();
   const assign = useAction(async (holderId: string) => {
     await assignProxy({ meetingId, voterId, holderId }).unwrap();
     closeScreen(navigation);
   });
 
+  if (!giver) return <FallbackScreen title={t('proxies.record')} query={giverQuery} />;
   return (
     <Screen header={<Header title={t('proxies.record')} />}>
       <PagedList
@@ -43,7 +52,9 @@ export function SignedProxyScreen({ route, navigation }: ScreenProps<'SignedProx
         )}
         header={
           <Column>
-            <AppText variant="title">{t('proxies.chooseSignedHolder')}</AppText>
+            <AppText variant="title">
+              {t('proxies.chooseSignedHolder', { name: formatVoterName(giver) })}
+            </AppText>
             <SearchField label={t('attendance.search')} onSearch={setSearchText} />
           </Column>
         }

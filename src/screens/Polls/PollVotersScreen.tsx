@@ -12,6 +12,7 @@ import { SearchField } from '../../components/inputs/SearchField';
 import { Column } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { FallbackScreen } from '../../components/states/QueryFallback';
@@ -34,7 +35,8 @@ function VoterRow({ poll, voter }: { poll: PollDetail; voter: Voter }) {
   const name = formatUserName(user);
   const isOpen = poll.status === 'open';
   const proxyLabel = voter.holder && t('proxies.given', { name: formatVoterName(voter.holder) });
-  const subtitle = joinDetails(voter.household, voter.subCommunityName, proxyLabel);
+  const removalLabel = voter.isEntryRemoved && t('paperBallots.entryRemoved');
+  const subtitle = joinDetails(voter.household, voter.subCommunityName, removalLabel, proxyLabel);
   const rowProps = { user, subtitle };
 
   const setIssued = (isIssued: boolean) =>
@@ -105,7 +107,7 @@ function VoterList({ poll }: { poll: PollDetail }) {
   const [initialStatus] = useState(poll.status);
   const [searchText, setSearchText] = useState('');
   const query = useListVotersInfiniteQuery({ pollId: poll.id, query: searchText });
-  const print = usePrintBlankBallot(poll);
+  const { printBallot, languageSheet } = usePrintBlankBallot(poll);
 
   // The poll's screen has the teller's next step, and a final result ends the access to this list.
   useEffect(() => {
@@ -116,7 +118,11 @@ function VoterList({ poll }: { poll: PollDetail }) {
     <Screen
       header={
         <Header title={t('paperBallots.title')}>
-          <IconButton icon="printer-outline" label={t('paperBallots.print')} onPress={print.run} />
+          <IconButton
+            icon="printer-outline"
+            label={t('paperBallots.print')}
+            onPress={printBallot}
+          />
         </Header>
       }
     >
@@ -142,6 +148,7 @@ function VoterList({ poll }: { poll: PollDetail }) {
           />
         }
       />
+      {languageSheet && <ActionSheet {...languageSheet} />}
     </Screen>
   );
 }

@@ -8,6 +8,13 @@ import { serveMeeting } from './serveMeeting';
 
 const HOLDER = { displayName: 'Tom Becker', nameTag: 'BDGH', household: null };
 
+function renderSignedProxy() {
+  const giver = buildParticipant({ voterId: 'ruth', displayName: 'Ruth Weiss', household: '4C' });
+  server.onGet('/meetings/annual/attendance/ruth').reply(200, giver);
+  server.onGet('/meetings/annual/attendance').reply(200, buildPage([buildParticipant()]));
+  return renderScreen('SignedProxy', { meetingId: 'annual', voterId: 'ruth' });
+}
+
 it("shows a giver their holder's name tag", async () => {
   const participation = buildParticipant({ proxy: { holder: HOLDER, status: 'accepted' } });
   serveMeeting(buildMeeting({ participation }));
@@ -32,11 +39,16 @@ it("shows the holder's name tag in the attendance of the minutes", async () => {
   expect(await screen.findByText('Proxy given to Tom Becker #BDGH')).toBeOnTheScreen();
 });
 
+it('names the giver of a signed form', async () => {
+  await renderSignedProxy();
+
+  expect(screen.getByText('Who votes on behalf of Ruth Weiss (4C)?')).toBeOnTheScreen();
+});
+
 it('records the holder that a signed form names', async () => {
   const url = '/meetings/annual/proxies/ruth';
-  server.onGet('/meetings/annual/attendance').reply(200, buildPage([buildParticipant()]));
   server.onPut(url).reply(204, '');
-  await renderScreen('SignedProxy', { meetingId: 'annual', voterId: 'ruth' });
+  await renderSignedProxy();
 
   await pressControl(/Ana García/);
 

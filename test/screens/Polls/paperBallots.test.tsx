@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import type { PollDetail, Voter } from '../../../src/api/schema';
+import { act, screen } from '@testing-library/react-native';
+import type { PollDetail, PollTranslation, Voter } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
 import { buildClosedPoll, buildPluralityResults, buildPoll } from '../../builders/polls';
 import { listRequestBodies, server } from '../../support/fakeServer';
-import { pressControl } from '../../support/renderApp';
+import { advanceTime, pressControl } from '../../support/renderApp';
 import { emitPollChange, renderPoll } from './renderPoll';
 
 const TERMS: Partial<PollDetail> = {
@@ -19,6 +19,7 @@ function serveVoter(status: Voter['status'], overrides: Partial<Voter> = {}) {
     displayName: 'Ruth Weiss',
     household: '4C',
     subCommunityName: null,
+    isEntryRemoved: false,
     holder: null,
     status,
     ...overrides,
@@ -58,6 +59,23 @@ it("tells the teller who holds an absent voter's proxy", async () => {
   await openVoterList('pending', { holder: { displayName: 'Ana García', household: '4B' } });
 
   expect(screen.getByText(/Proxy given to Ana García \(4B\)/)).toBeOnTheScreen();
+});
+
+it('marks a voter whose roster entry has been removed', async () => {
+  const { adapters } = await openVoterList('pending');
+  serveVoter('pending', { isEntryRemoved: true });
+
+  act(() =>
+    adapters.socket.emitMessage({
+      type: 'members.changed',
+      communityId: 'elm',
+      refId: 'elm',
+      counts: { memberCount: 48 },
+    }),
+  );
+  await advanceTime(11_000);
+
+  expect(screen.getByText(/No longer on the member list/)).toBeOnTheScreen();
 });
 
 it('hands out a paper', async () => {
@@ -108,4 +126,45 @@ it('prints the blank ballot', async () => {
   await pressControl('Print blank ballots');
 
   expect(adapters.printer.printHtml).toHaveBeenCalledWith('<h1>Ballot</h1>');
+});
+
+describe('the blank ballot of a translated poll', () => {
+  const TRANSLATION: PollTranslation = {
+    question: 'Translated question',
+    description: '',
+    options: [],
+    isOutdated: false,
+  };
+
+  async function startPrinting(translations: PollDetail['translations']) {
+    server
+      .onGet('/polls/repairs/blank-ballot')
+      .reply(({ params }) => [200, `<html lang="${params.language}">`]);
+    const { adapters } = await renderPoll(buildPoll({ ...TERMS, isTeller: true, translations }));
+    await pressControl('Menu');
+    await pressControl('Print blank ballots');
+    return adapters.printer;
+  }
+
+  it('is printed in the chosen language', async () => {
+    const printer = await startPrinting({ es: TRANSLATION });
+
+    await pressControl('Español');
+
+    expect(printer.printHtml).toHaveBeenCalledWith('<html lang="es">');
+  });
+
+  it("is printed in the original although the teller's language has a translation", async () => {
+    const printer = await startPrinting({ en: TRANSLATION });
+
+    await pressControl('Original');
+
+    expect(printer.printHtml).toHaveBeenCalledWith('<html lang="es">');
+  });
+
+  it('is printed at once if the only translation is outdated', async () => {
+    const printer = await startPrinting({ es: { ...TRANSLATION, isOutdated: true } });
+
+    expect(printer.printHtml).toHaveBeenCalledWith('<html lang="en">');
+  });
 });

@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import type { PluralityTally, PollDetail, StvStage, StvTally } from '../../../src/api/schema';
 import { listStvLotDraws } from '../../../src/screens/Polls/kinds/ranked/stages';
 import { buildManagedCommunity, buildPage } from '../../builders/common';
+import { buildMeeting } from '../../builders/meetings';
 import { buildClosedPoll, buildPoll, buildPollOfKind, buildResults } from '../../builders/polls';
 import { server } from '../../support/fakeServer';
 import { pressControl, typeText } from '../../support/renderApp';
+import { emitAgenda, serveMeeting } from '../Meetings/serveMeeting';
 import { publishPoll, startPoll, typeOptions } from './PollEditorScreen/editorActions';
-import { renderPoll } from './renderPoll';
+import { renderPoll, servePoll } from './renderPoll';
 
 const LIVE: Partial<PollDetail> = { status: 'open', hasVoted: true, liveResults: true };
 const TIED_TALLY: PluralityTally = {
@@ -16,6 +18,14 @@ const TIED_TALLY: PluralityTally = {
   winnerIds: ['roof', 'boiler', 'lift'],
   tiedIds: ['roof', 'lift'],
 };
+const MEETING_VOTE: PollDetail['meetingVote'] = {
+  agendaItemId: 'board',
+  motionId: null,
+  previousWording: null,
+  proxyCount: 0,
+  isShowOfHands: false,
+};
+const RUNOFF = buildPoll({ id: 'runoff', question: 'Roof or lift?' });
 const STAGES: StvStage[] = [
   {
     transfer: null,
@@ -84,7 +94,71 @@ describe('a tie for the last seat', () => {
       config: { kind: 'approval', seatCount: 1 },
       anonymous: true,
       electorate: 'households',
+      tiedPollId: 'repairs',
     });
+  });
+
+  it("publishes a runoff's draft as an ordinary poll once the meeting has ended", async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onPost('/communities/elm/polls').reply(201, buildPoll());
+    serveMeeting(buildMeeting({ status: 'in_progress', items: [] }));
+    const { adapters } = await renderPoll(
+      buildTiedPoll({ canManage: true, meetingId: 'annual', meetingVote: MEETING_VOTE }),
+    );
+    await pressControl('Start a runoff');
+    await typeText('Question', 'Second round');
+
+    await emitAgenda(adapters, buildMeeting({ status: 'ended', items: [] }));
+    await pressControl('Next');
+
+    expect(await publishPoll()).toMatchObject({ question: 'Second round' });
+  });
+
+  it('offers no other community for the runoff', async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    await renderPoll(buildTiedPoll({ canManage: true }));
+
+    await pressControl('Start a runoff');
+    await pressControl('Next');
+
+    expect(screen.queryByText('Who is it for?')).not.toBeOnTheScreen();
+  });
+
+  it('leads to its runoff instead of offering another', async () => {
+    server.onGet('/polls/runoff').reply(200, RUNOFF);
+    await renderPoll(buildTiedPoll({ canManage: true, runoffId: 'runoff' }));
+    expect(screen.queryByText('Start a runoff')).not.toBeOnTheScreen();
+
+    await pressControl('See the runoff');
+
+    expect(screen.getByText('Roof or lift?')).toBeOnTheScreen();
+  });
+});
+
+describe('a runoff that another organizer has published first', () => {
+  beforeEach(async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onGet('/polls/runoff').reply(200, RUNOFF);
+    server.onPost('/communities/elm/polls').reply(409, { code: 'poll_has_runoff' });
+    await renderPoll(buildTiedPoll({ canManage: true }));
+    await pressControl('Start a runoff');
+    await typeText('Question', 'Second round');
+    await pressControl('Next');
+    servePoll(buildTiedPoll({ canManage: true, runoffId: 'runoff' }));
+    await publishPoll();
+  });
+
+  it('is linked from the editor', async () => {
+    await pressControl('See the runoff');
+
+    expect(screen.getByText('Roof or lift?')).toBeOnTheScreen();
+  });
+
+  it('leaves the refused draft accessible', async () => {
+    await pressControl('Close');
+    await pressControl('Your draft of a runoff');
+
+    expect(screen.getByDisplayValue('Second round')).toBeOnTheScreen();
   });
 });
 

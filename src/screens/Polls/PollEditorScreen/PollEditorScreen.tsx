@@ -10,6 +10,7 @@ import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildNewPollValues, type PollValues } from '../editor/pollValues';
+import { getRunoffDraftKey } from '../seats/runoff';
 import { hasBallots } from '../turnout';
 import { buildDuplicateValues } from './buildDuplicateValues';
 import { buildRunoffValues } from './buildRunoffValues';
@@ -17,16 +18,24 @@ import { LockedEditor } from './LockedEditor';
 import { SteppedForm } from './SteppedForm';
 import { usePollResource } from './usePollResource';
 
-function CreateForm({ draftKey, defaultValues }: { draftKey: string; defaultValues: PollValues }) {
+type CreateFormProps = { draftKey: string; defaultValues: PollValues; tiedPoll?: PollDetail };
+
+function CreateForm({ draftKey, defaultValues, tiedPoll }: CreateFormProps) {
   const navigation = useAppNavigation();
   const form = useCreateForm({
     draftKey,
-    resource: usePollResource(),
+    resource: usePollResource(tiedPoll?.id),
     defaultValues,
     onCreated: ({ id, meetingId }) =>
       meetingId ? closeScreen(navigation) : replaceScreen(navigation, 'Poll', { pollId: id }),
   });
-  return <SteppedForm form={form} />;
+  const { setValue } = form;
+  const { agendaItemId } = defaultValues;
+
+  // A runoff's draft can outlast its meeting, whose agenda then accepts no poll.
+  useEffect(() => setValue('agendaItemId', agendaItemId), [agendaItemId, setValue]);
+
+  return <SteppedForm form={form} tiedPoll={tiedPoll} />;
 }
 
 function UnlockedEditor({ poll, draftKey }: { poll: PollDetail; draftKey: string }) {
@@ -71,8 +80,9 @@ function RunoffFormLoader({ tiedPollId }: { tiedPollId: string }) {
     meeting?.status === 'in_progress' ? poll.meetingVote?.agendaItemId : undefined;
   return (
     <CreateForm
-      draftKey={`poll:${poll.communityId}:runoff:${poll.id}`}
+      draftKey={getRunoffDraftKey(poll)}
       defaultValues={{ ...buildRunoffValues(poll), agendaItemId }}
+      tiedPoll={poll}
     />
   );
 }

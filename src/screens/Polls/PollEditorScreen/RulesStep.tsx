@@ -11,14 +11,14 @@ import { Notice } from '../../../components/states/Notice';
 import { AdvancedRules } from './AdvancedRules';
 import type { PollStepProps } from './stepProps';
 
-export function RulesStep({ form, poll }: PollStepProps) {
+export function RulesStep({ form, poll, tiedPoll }: PollStepProps) {
   const { t } = useTranslation();
   const { control, setValue } = form;
-  const [communityId, anonymous, liveResults, paperBallots] = useWatch({
+  const [communityId, agendaItemId, anonymous, liveResults, paperBallots] = useWatch({
     control,
-    name: ['communityId', 'anonymous', 'liveResults', 'paperBallots'],
+    name: ['communityId', 'agendaItemId', 'anonymous', 'liveResults', 'paperBallots'],
   });
-  const isInMeeting = Boolean(form.getValues('agendaItemId'));
+  const isInMeeting = Boolean(agendaItemId);
 
   function setAnonymous(isAnonymous: boolean) {
     setValue('anonymous', isAnonymous);
@@ -27,7 +27,7 @@ export function RulesStep({ form, poll }: PollStepProps) {
 
   return (
     <>
-      {!poll && !isInMeeting && (
+      {!poll && !tiedPoll && !isInMeeting && (
         <FormScopeField
           control={control}
           name="communityId"

@@ -19,6 +19,7 @@ import { KindStep } from './KindStep';
 import { listPollTextFields } from './pollTranslations';
 import { QuestionStep } from './QuestionStep';
 import { RulesStep } from './RulesStep';
+import { RunoffNotice } from './RunoffNotice';
 import type { PollStepProps, SteppedFormProps } from './stepProps';
 
 const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof PollValues)[] }[] = [
@@ -27,7 +28,7 @@ const STEPS: { Fields: ComponentType<PollStepProps>; validatedNames: (keyof Poll
   { Fields: RulesStep, validatedNames: [] },
 ];
 
-export function SteppedForm({ form, poll }: SteppedFormProps) {
+export function SteppedForm({ form, poll, tiedPoll }: SteppedFormProps) {
   const { t } = useTranslation();
   const { getFieldState, subscribe, trigger } = form;
   const [stepIndex, setStepIndex] = useState(form.getValues('question') ? 1 : 0);
@@ -55,7 +56,9 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
     }
   }
 
-  const fields = step && <step.Fields form={form} poll={poll} onComplete={showNextStep} />;
+  const fields = step && (
+    <step.Fields form={form} poll={poll} tiedPoll={tiedPoll} onComplete={showNextStep} />
+  );
   const header = (
     <Header isEditor title={poll ? t('polls.edit') : t('polls.new')}>
       <Caption style={styles.progress}>
@@ -84,6 +87,9 @@ export function SteppedForm({ form, poll }: SteppedFormProps) {
   return (
     <Screen header={header} footer={footer}>
       <ScrollBody key={stepIndex}>
+        {tiedPoll?.runoffId && !form.detachFromPublished && (
+          <RunoffNotice runoffId={tiedPoll.runoffId} />
+        )}
         {stepIndex < STEPS.length - 1 && <DraftNotice form={form} />}
         {stepIndex === 0 ? (
           fields

@@ -6,6 +6,8 @@ import type { PollValues } from '../editor/pollValues';
 export type SteppedFormProps = {
   form: UseFormReturn<PollValues> & DraftControls;
   poll?: PollDetail;
+  /** Set for a new runoff. */
+  tiedPoll?: PollDetail;
 };
 
 export type PollStepProps = SteppedFormProps & { onComplete(): void };

@@ -12,7 +12,8 @@ import { convertToPollValues } from './convertToPollValues';
 import { buildPollMergeFields } from './pollMergeFields';
 import { POLL_SCHEMA } from './pollSchema';
 
-export function usePollResource(): CreatableResource<PollValues, PollDetail> {
+/** With `tiedPollId`, a new poll becomes the runoff of that poll. */
+export function usePollResource(tiedPollId?: string): CreatableResource<PollValues, PollDetail> {
   const [getPoll] = useLazyGetPollQuery();
   const [createPoll] = useCreatePollMutation();
   const [createItemPoll] = useCreateItemPollMutation();
@@ -25,7 +26,7 @@ export function usePollResource(): CreatableResource<PollValues, PollDetail> {
     fetchItem: (id) => getPoll(id).unwrap(),
     createItem(id, values) {
       const { communityId, agendaItemId: itemId } = values;
-      const request = { id, ...buildPollContent(values) };
+      const request = { id, tiedPollId, ...buildPollContent(values) };
       if (itemId) return createItemPoll({ itemId, ...request }).unwrap();
       return createPoll({ communityId, ...request }).unwrap();
     },

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { useDeleteVoteMutation } from '../../../api/meetingVotes';
 import { useEndPollMutation } from '../../../api/polls';
 import type { PollDetail, PollResults } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { MenuButton } from '../../../components/overlays/ActionSheet';
+import { ActionSheet, MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommunity } from '../../../hooks/useCommunities';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useShareLink } from '../../../hooks/useShareLink';
+import { closeScreen } from '../../../utils/navigation';
 import { hasBallots } from '../turnout';
 import { usePrintBlankBallot } from '../usePrintBlankBallot';
 import { buildResultSummary } from './buildResultSummary';
@@ -19,6 +21,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const navigation = useAppNavigation();
   const { fileSharing } = useAdapters();
   const [endPoll] = useEndPollMutation();
+  const [deleteVote] = useDeleteVoteMutation();
   const { id, status, results, canManage } = poll;
   const canPublish = Boolean(useCommunity(poll.communityId)?.canPublish);
   const isEditable = canEditPoll(poll);
@@ -27,7 +30,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const share = useAction((finalResults: PollResults) =>
     fileSharing.shareText(buildResultSummary(poll, finalResults)),
   );
-  const printBlankBallot = usePrintBlankBallot(poll);
+  const { printBallot, languageSheet } = usePrintBlankBallot(poll);
   const close = useConfirmedAction(
     {
       title: t('polls.closeTitle'),
@@ -44,6 +47,17 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
       confirmLabel: t('polls.cancel'),
     },
     () => endPoll({ id, action: 'cancel' }).unwrap(),
+  );
+  const deletion = useConfirmedAction(
+    {
+      title: t('meetingVotes.deleteTitle'),
+      message: t('meetingVotes.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    },
+    async () => {
+      await deleteVote(id).unwrap();
+      closeScreen(navigation);
+    },
   );
 
   return (
@@ -79,7 +93,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
             (status === 'draft' || status === 'open') && {
               icon: 'printer-outline',
               label: t('paperBallots.print'),
-              onPress: printBlankBallot.run,
+              onPress: printBallot,
             },
           canManage &&
             status === 'open' && {
@@ -93,8 +107,17 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
             isDestructive: true,
             onPress: cancel.run,
           },
+          canManage &&
+            status === 'draft' &&
+            Boolean(poll.meetingId) && {
+              icon: 'delete-outline',
+              label: t('common.delete'),
+              isDestructive: true,
+              onPress: deletion.run,
+            },
         ]}
       />
+      {languageSheet && <ActionSheet {...languageSheet} />}
     </>
   );
 }

@@ -22,6 +22,7 @@ import { PollLayout } from './PollLayout';
 import { ResultView } from './ResultView';
 import { RulesCard } from './RulesCard';
 import { RunoffButton } from './RunoffButton';
+import { RunoffLinks } from './RunoffLinks';
 import { TellerLink } from './TellerLink';
 import { TurnoutCard } from './TurnoutCard';
 import { VoteConfirmation } from './VoteConfirmation';
@@ -113,7 +114,8 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
     if (poll.canVote) {
       return <Button variant="tonal" label={t('ballots.change')} onPress={onChangeVote} />;
     }
-    return poll.canManage && findRunoff(poll) && <RunoffButton pollId={poll.id} />;
+    const needsRunoff = findRunoff(poll) && !poll.runoffId;
+    return poll.canManage && needsRunoff && <RunoffButton pollId={poll.id} />;
   }
 
   return (
@@ -132,6 +134,7 @@ export function StatusView({ poll, ownAnswer, onRefresh, onChangeVote }: StatusV
       )}
       {poll.meetingId && <MeetingRow meetingId={poll.meetingId} />}
       {poll.eventId && <EventLink eventId={poll.eventId} />}
+      {poll.runoffId && <RunoffLinks poll={poll} runoffId={poll.runoffId} />}
       {results && <ResultView poll={poll} results={results} ownAnswer={shownAnswer} />}
       {!results && !poll.hasVoted && (
         <RowGroup>

@@ -6,3 +6,7 @@ export function findRunoff({ status, kind, results }: PollDetail): Runoff | unde
   if (status !== 'closed' || !results) return undefined;
   return getKindDefinition(kind).seats?.findRunoff?.(results);
 }
+
+export function getRunoffDraftKey({ id, communityId }: PollDetail): string {
+  return `poll:${communityId}:runoff:${id}`;
+}
