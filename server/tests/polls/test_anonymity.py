@@ -151,4 +151,8 @@ def test_eligible_voters_have_no_time_or_ballot_column():
         "has_proxy",
         "holder_entry_id",
         "status",
+        "removed_name",
+        "removed_household",
+        "removed_search_text",
+        "removed_holder_name",
     ]
