@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { baseApi, type Tag } from './baseApi';
 import { getCreationTags, getPollTags } from './polls';
 import type {
@@ -16,11 +17,14 @@ const getVoteTags = (pollId: string): Tag[] => ['Meeting', ...getPollTags(pollId
 
 export const meetingVotesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    createItemPoll: build.mutation<PollDetail, MeetingPollCreate & { itemId: string }>({
+    createItemPoll: build.mutation<
+      PollDetail,
+      Omit<MeetingPollCreate, 'timeZone'> & { itemId: string }
+    >({
       query: ({ itemId, ...data }) => ({
         method: 'POST',
         url: `/agenda-items/${itemId}/polls`,
-        data,
+        data: { ...data, timeZone: getCalendars()[0].timeZone ?? undefined },
       }),
       invalidatesTags: (_result, _error, request) => [...getCreationTags(request), 'Meeting'],
     }),

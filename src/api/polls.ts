@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { baseApi, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
@@ -81,11 +82,11 @@ export const pollsApi = baseApi.injectEndpoints({
       }),
       providesTags: (_page, _error, { id }) => getResultTags(id),
     }),
-    createPoll: build.mutation<PollDetail, PollCreate & { communityId: string }>({
+    createPoll: build.mutation<PollDetail, Omit<PollCreate, 'timeZone'> & { communityId: string }>({
       query: ({ communityId, ...data }) => ({
         method: 'POST',
         url: `/communities/${communityId}/polls`,
-        data,
+        data: { ...data, timeZone: getCalendars()[0].timeZone ?? undefined },
       }),
       invalidatesTags: (_result, _error, request) => [...getCreationTags(request), 'Dashboard'],
     }),

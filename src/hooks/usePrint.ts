@@ -1,6 +1,5 @@
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import type { Language } from '../api/schema';
 import { useAdapters } from '../context/AdaptersContext';
 import { useAction } from './useAction';
 import { buildExportName } from './useExport';
@@ -12,21 +11,17 @@ export function usePrint(url: string, title: string) {
   const sendRawRequest = useRawRequest();
   const { printer } = useAdapters();
 
-  function fetchHtml(language = i18n.language) {
-    const params = { language, timeZone: getCalendars()[0].timeZone };
+  function fetchHtml() {
+    const params = { language: i18n.language, timeZone: getCalendars()[0].timeZone };
     return sendRawRequest<string>({ url, params });
   }
   const print = useAction(async () => printer.printHtml(await fetchHtml()));
-  const printInLanguage = useAction(async (language: Language) =>
-    printer.printHtml(await fetchHtml(language)),
-  );
   const savePdf = useAction(async () =>
     printer.sharePdf(buildExportName(title, 'pdf'), await fetchHtml()),
   );
 
   return {
     print,
-    printInLanguage,
     savePdf,
     isBusy: print.isBusy || savePdf.isBusy,
     menuActions: [

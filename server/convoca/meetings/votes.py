@@ -87,6 +87,7 @@ async def create_amendment(
         "anonymous": motion.anonymous,
         "live_results": motion.live_results,
         "paper_ballots": motion.paper_ballots,
+        "time_zone": motion.time_zone,
     }
     await create_item_poll(
         session,

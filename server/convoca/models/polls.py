@@ -101,6 +101,8 @@ class Poll(ThreadSubject, Base):
     opens_at: Mapped[datetime]
     # An early close or a cancellation sets closes_at to the time of that action.
     closes_at: Mapped[datetime]
+    # The creator's. Blank paper ballots show their dates and times in this zone.
+    time_zone: Mapped[str] = mapped_column(default="UTC", server_default="UTC")
     ended_early: Mapped[bool] = mapped_column(default=False)
     ended_by_id: Mapped[AttributedUserId]
     ended_by_operator: Mapped[bool] = mapped_column(default=False)

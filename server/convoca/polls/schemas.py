@@ -9,7 +9,7 @@ from convoca.authorization.idempotency import IdempotentRequest
 from convoca.authorization.versions import VersionedRequest
 from convoca.core.formatted_text import TextFormat
 from convoca.core.pagination import Page, PageRequest
-from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel
+from convoca.core.schemas import Instant, MultiLine, RequestModel, ResponseModel, TimeZoneName
 from convoca.models.polls import PollKind, PollStatus
 from convoca.models.users import Language
 from convoca.models.voters import Electorate
@@ -98,6 +98,9 @@ class PollContent(PollTerms, TranslatableRequest[PollTranslationRequest]):
 class PollCreate(PollContent, IdempotentRequest):
     tied_poll_id: UUID | None = Field(
         default=None, description="The closed poll of which this one is the runoff."
+    )
+    time_zone: TimeZoneName = Field(
+        default="UTC", description="Of the dates and times on blank paper ballots."
     )
 
 

@@ -79,6 +79,7 @@ async def create_poll(
         author_id=actor.id,
         status=PollStatus.DRAFT,
         tied_poll_id=request.tied_poll_id,
+        time_zone=request.time_zone,
     )
     if agenda_link:
         poll.meeting_id, poll.agenda_item_id, poll.motion_id = agenda_link

@@ -12,7 +12,6 @@ import { SearchField } from '../../components/inputs/SearchField';
 import { Column } from '../../components/layout/Flex';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { FallbackScreen } from '../../components/states/QueryFallback';
@@ -107,7 +106,7 @@ function VoterList({ poll }: { poll: PollDetail }) {
   const [initialStatus] = useState(poll.status);
   const [searchText, setSearchText] = useState('');
   const query = useListVotersInfiniteQuery({ pollId: poll.id, query: searchText });
-  const { printBallot, languageSheet } = usePrintBlankBallot(poll);
+  const print = usePrintBlankBallot(poll);
 
   // The poll's screen has the teller's next step, and a final result ends the access to this list.
   useEffect(() => {
@@ -118,11 +117,7 @@ function VoterList({ poll }: { poll: PollDetail }) {
     <Screen
       header={
         <Header title={t('paperBallots.title')}>
-          <IconButton
-            icon="printer-outline"
-            label={t('paperBallots.print')}
-            onPress={printBallot}
-          />
+          <IconButton icon="printer-outline" label={t('paperBallots.print')} onPress={print.run} />
         </Header>
       }
     >
@@ -148,7 +143,6 @@ function VoterList({ poll }: { poll: PollDetail }) {
           />
         }
       />
-      {languageSheet && <ActionSheet {...languageSheet} />}
     </Screen>
   );
 }

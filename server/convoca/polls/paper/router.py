@@ -18,7 +18,6 @@ from convoca.polls.paper.schemas import (
     Voter,
     VoterQuery,
 )
-from convoca.rendering.negotiation import PrintLocalizer
 
 # A count holds every paper, and a ranking of ten options takes about 140 bytes.
 MAX_COUNT_BODY_BYTES = 2 * 1024**2
@@ -102,8 +101,6 @@ async def confirm_papers(
 
 @router.get("/polls/{poll_id}/blank-ballot", response_class=HTMLResponse)
 async def print_blank_ballot(
-    session: DatabaseSession, actor: CurrentActor, view: SyncedPollView, localizer: PrintLocalizer
+    session: DatabaseSession, actor: CurrentActor, view: SyncedPollView
 ) -> HTMLResponse:
-    return await blank_ballot.render_blank_ballot(
-        session, actor=actor, view=view, localizer=localizer
-    )
+    return await blank_ballot.render_blank_ballot(session, actor=actor, view=view)

@@ -14,6 +14,7 @@
 <main>
   {% block content %}{% endblock %}
 </main>
+{% block colophon %}
 <footer class="colophon">
   {% include "rendering/templates/logo.svg" %}
   <span>
@@ -21,4 +22,5 @@
     · <bdi>{{ localizer.time_zone | replace("_", " ") }}</bdi>
   </span>
 </footer>
+{% endblock %}
 {% endblock %}

@@ -3,7 +3,7 @@ import { useDeleteVoteMutation } from '../../../api/meetingVotes';
 import { useEndPollMutation } from '../../../api/polls';
 import type { PollDetail, PollResults } from '../../../api/schema';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { ActionSheet, MenuButton } from '../../../components/overlays/ActionSheet';
+import { MenuButton } from '../../../components/overlays/ActionSheet';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -30,7 +30,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
   const share = useAction((finalResults: PollResults) =>
     fileSharing.shareText(buildResultSummary(poll, finalResults)),
   );
-  const { printBallot, languageSheet } = usePrintBlankBallot(poll);
+  const printBlankBallot = usePrintBlankBallot(poll);
   const close = useConfirmedAction(
     {
       title: t('polls.closeTitle'),
@@ -93,7 +93,7 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
             (status === 'draft' || status === 'open') && {
               icon: 'printer-outline',
               label: t('paperBallots.print'),
-              onPress: printBallot,
+              onPress: printBlankBallot.run,
             },
           canManage &&
             status === 'open' && {
@@ -117,7 +117,6 @@ export function PollMenu({ poll }: { poll: PollDetail }) {
             },
         ]}
       />
-      {languageSheet && <ActionSheet {...languageSheet} />}
     </>
   );
 }

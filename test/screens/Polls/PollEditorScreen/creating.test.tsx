@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { listRequestBodies, server } from '../../../support/fakeServer';
 import {
   pickDateTime,
@@ -16,6 +17,15 @@ async function publishWithDefaultRules() {
   await pressControl('Next');
   return publishPoll();
 }
+
+it("sends the device's time zone", async () => {
+  jest
+    .mocked(getCalendars)
+    .mockReturnValue([{ ...getCalendars()[0], timeZone: 'America/New_York' }]);
+  await startPoll('Yes / no');
+
+  expect(await publishWithDefaultRules()).toMatchObject({ timeZone: 'America/New_York' });
+});
 
 describe('kinds', () => {
   it.each([

@@ -1,13 +1,3 @@
-{% macro render_option(option) %}
-  {% if option.starts_at %}
-    <strong>{{ localizer.format_datetime(option.starts_at) }} – {{ localizer.format_time(option.ends_at) }}</strong>
-  {% elif option.date %}
-    <strong>{{ localizer.format_date(option.date) }}</strong>
-  {% else %}
-    <strong><bdi>{{ option.label }}</bdi></strong>
-  {% endif %}
-{% endmacro %}
-
 {# One row per option, with a box under each of `headings`, or with a single box. #}
 {% macro render_options(headings=[], box_class="") %}
 <table class="marks{{ ' compact' if poll.options | length > 10 }}">
@@ -17,7 +7,7 @@
   {% for option in poll.options %}
     <tr>
       {% if not headings %}<td class="mark"><span class="checkbox {{ box_class }}"></span></td>{% endif %}
-      <td>{{ render_option(option) }}</td>
+      <td><strong>{{ wording.render_option_label(loop.index0) }}</strong></td>
       {% for _ in headings %}<td class="mark"><span class="checkbox"></span></td>{% endfor %}
     </tr>
   {% endfor %}
@@ -34,6 +24,6 @@
 
 {% macro render_seats() %}
   {% if poll.config.seat_count > 1 %}
-    <p>{{ t("blank_ballot.seats", number=localizer.format_number(poll.config.seat_count)) }}</p>
+    <p>{{ t("blank_ballot.seats", number=poll.config.seat_count) }}</p>
   {% endif %}
 {% endmacro %}

@@ -1,3 +1,3 @@
-<h2>{{ t("blank_ballot.mark_up_to", number=localizer.format_number(poll.config.max)) }}</h2>
+<h2>{{ t("blank_ballot.mark_up_to", number=poll.config.max) }}</h2>
 {{ fields.render_seats() }}
 {{ fields.render_options() }}
