@@ -12,6 +12,7 @@ import {
   serverLost,
   serverReached,
 } from '../reducers/connectivity';
+import { socketReady } from '../reducers/socket';
 import { runThunk, waitBeforeRetry } from './effects';
 
 /** When one route fails while others succeed, every refetch loses and reaches the server again. */
@@ -25,6 +26,11 @@ function* probeUntilReachable(): SagaIterator {
     yield call(waitBeforeRetry, attemptIndex);
     yield call(runThunk, accountApi.endpoints.checkHealth.initiate(undefined, { track: false }));
   }
+}
+
+/** The replay does not cover a stored response, whose failed query must not wait for a probe. */
+function* markServerReached(): SagaIterator {
+  if (!(yield select(selectIsServerReachable))) yield put(serverReached());
 }
 
 function* refetchOpenScreens(): SagaIterator {
@@ -51,6 +57,7 @@ function* refetchAfterOverload(): SagaIterator {
 
 export function* watchConnectivity(): SagaIterator {
   yield takeLeading(serverLost.type, probeUntilReachable);
+  yield takeEvery(socketReady.type, markServerReached);
   yield throttle(MIN_RECOVERY_INTERVAL_MS, serverReached.type, function* () {
     yield put(connectionRestored());
   });

@@ -1,5 +1,5 @@
 import { buffers, type Channel, channel, type SagaIterator } from 'redux-saga';
-import { call, fork, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { call, delay, fork, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import type { Adapters, SocketConnection } from '../adapters/types';
 import { accountApi } from '../api/account';
 import { LIMITS } from '../api/limits';
@@ -20,6 +20,8 @@ import { runThunk, waitBeforeRetry, waitForMutations } from './effects';
 import { processMessages } from './socketEvents';
 import type { SocketMessage } from './staleTags';
 
+const OPEN_TIMEOUT_MS = 15_000;
+const ABNORMAL_CLOSE_CODE = 1006;
 const SESSION_REVOKED_CLOSE_CODE = 1008;
 const SERVER_RESTART_CLOSE_CODE = 1012;
 
@@ -92,7 +94,9 @@ function* waitForSocketClose(
     onClose: (code) => signals.put({ kind: 'close', code }),
   });
   try {
-    const firstSignal: SocketSignal = yield take(signals);
+    // Android has no timeout for a handshake, which can hang while the network returns.
+    const [firstSignal]: [SocketSignal?] = yield race([take(signals), delay(OPEN_TIMEOUT_MS)]);
+    if (!firstSignal) return ABNORMAL_CLOSE_CODE;
     if (firstSignal.kind === 'close') return firstSignal.code;
     const [closeCode] = yield race([
       call(receiveMessages, signals, session),
@@ -123,6 +127,8 @@ export function* maintainSocket(adapters: Adapters): SagaIterator {
   yield fork(processMessages, session.messages);
   yield takeEvery(FULL_REFETCH_ACTION_TYPES, () => {
     session.syncTime = Date.now();
+    // The failures without a network must not delay the retries on the new one.
+    session.attemptIndex = 0;
   });
 
   while (true) {

@@ -67,6 +67,19 @@ it('refetches only the failed query once the server is reachable again', async (
   expect(listRequestBodies('get', '/notifications/unread-count')).toHaveLength(1);
 });
 
+it('refetches a failed query without a probe once the socket is ready', async () => {
+  server.onGet('/announcements/water').networkError();
+  server.onGet('/health').networkError();
+  const { adapters } = await renderScreen('Announcement', { announcementId: 'water' });
+  await advanceTime(60_000);
+  server.onGet('/announcements/water').reply(200, buildAnnouncement());
+
+  act(() => adapters.socket.emitMessage({ type: 'ready', isCurrent: true, refetchDelayMs: 0 }));
+  await advanceTime();
+
+  expect(screen.getByText('Water off Tuesday')).toBeOnTheScreen();
+});
+
 it('refetches at most once per 10 seconds when one route fails and another succeeds', async () => {
   server.onGet('/dashboard').reply(replyAfter(100, [503]));
   server.onGet('/notifications/unread-count').reply(replyAfter(200, [200, { count: 0 }]));

@@ -5,7 +5,7 @@ import { buildMeeting } from '../builders/meetings';
 import { emitAgenda, serveMeeting } from '../screens/Meetings/serveMeeting';
 import { foregroundApp } from '../support/device';
 import { listRequestBodies, replyAfter, server } from '../support/fakeServer';
-import { advanceTime, renderScreen } from '../support/renderApp';
+import { advanceTime, renderScreen, setOnline } from '../support/renderApp';
 
 const countRequests = (url: string) => listRequestBodies('get', url).length;
 const IN_ELM = { communityId: 'elm' };
@@ -57,6 +57,31 @@ describe('connection', () => {
     await advanceTime(1000);
 
     expect(socket.connections).toHaveLength(3);
+  });
+
+  it('resets the back-off when the network returns', async () => {
+    const { socket } = (await renderScreen('Tabs')).adapters;
+    await setOnline(false);
+    for (let index = 0; index < 5; index += 1) {
+      socket.dropConnection();
+      await advanceTime(30_000);
+    }
+    await setOnline(true);
+
+    socket.dropConnection();
+    await advanceTime(1000);
+
+    expect(socket.connections.at(-1)?.isOpen).toBe(true);
+  });
+
+  it('replaces a connection whose handshake takes 15 seconds', async () => {
+    const { socket } = (await renderScreen('Tabs')).adapters;
+    socket.stallHandshakes();
+    await foregroundApp();
+
+    await advanceTime(16_000);
+
+    expect(socket.connections.map(({ isOpen }) => isOpen)).toEqual([false, false, true]);
   });
 
   it('replaces the connection on foreground', async () => {

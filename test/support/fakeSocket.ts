@@ -13,6 +13,7 @@ type Connection = {
 /** Records each connection that the app opens, and emits scripted events on the open one. */
 export function createFakeSocket() {
   const connections: Connection[] = [];
+  let completesHandshakes = true;
   const findOpenConnection = () => connections.find(({ isOpen }) => isOpen);
 
   return {
@@ -20,13 +21,16 @@ export function createFakeSocket() {
     open(url: string, handlers: SocketHandlers) {
       const connection: Connection = { url, sentMessages: [], handlers, isOpen: true };
       connections.push(connection);
-      handlers.onOpen();
+      if (completesHandshakes) handlers.onOpen();
       return {
         send: (data: string) => connection.sentMessages.push(JSON.parse(data)),
         close() {
           connection.isOpen = false;
         },
       };
+    },
+    stallHandshakes() {
+      completesHandshakes = false;
     },
     emitMessage: (message: SocketMessage) =>
       findOpenConnection()?.handlers.onMessage(JSON.stringify(message)),
