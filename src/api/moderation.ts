@@ -71,7 +71,7 @@ export const moderationApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/${resource}`,
         params: { cursor },
       }),
-      providesTags: ['Moderation'],
+      providesTags: ['Moderation', 'Members'],
     }),
     listOwnActions: build.infiniteQuery<PageActionResponse, { refId?: string }, Cursor>({
       infiniteQueryOptions: CURSOR_PAGING,

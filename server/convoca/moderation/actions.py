@@ -90,8 +90,10 @@ async def create_action(session: AsyncSession, *, actor: Actor, request: ActionC
             await dismiss_reports(session, actor, case)
         case "hide":
             await hide_target(session, actor, case, request.reason)
-        case "mute":
-            await mute_author(session, actor, case, timedelta(days=request.mute_days))
+        case "mute" | "hide_and_mute":
+            duration = timedelta(days=request.mute_days)
+            hides_target = request.action == "hide_and_mute"
+            await mute_author(session, actor, case, duration, hides_target=hides_target)
     await publish_case_change(session, case)
 
 

@@ -17,6 +17,7 @@ from convoca.moderation.cases import (
     notify_moderators,
     publish_case_change,
 )
+from convoca.moderation.replacements import find_replacement
 from convoca.moderation.targets import get_target_key
 
 
@@ -37,12 +38,14 @@ async def create_appeal(
     community = await get_deletable_row(session, Community, action.community_id)
     case = await lock_case(session, community, get_target_key(action))
     await session.refresh(action)
+    # A moderator can replace the action while the member writes the appeal.
+    action = await find_replacement(session, action) or action
     if action.appeal is not None:
         raise ConflictError(ErrorCode.ALREADY_APPEALED, f"action_id={action_id} has an appeal")
     if not action.is_reversible:
         raise ConflictError(ErrorCode.ALREADY_HANDLED, f"action_id={action_id} is not in force")
 
-    appeal = Appeal(action_id=action_id, user_id=actor.id, text=text)
+    appeal = Appeal(action_id=action.id, user_id=actor.id, text=text)
     session.add(appeal)
     await notify_moderators(session, case, NotificationKind.APPEAL_FILED, actor_id=actor.id)
     await publish_case_change(session, case)

@@ -1,7 +1,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -12,6 +12,7 @@ from convoca.models.moderation import ActionType, Appeal, AppealStatus, Moderati
 from convoca.moderation.appeals import can_decide_appeal
 from convoca.moderation.comments import assign_encrypted_bodies
 from convoca.moderation.mutes import MemberKey, load_active_mutes
+from convoca.moderation.replacements import find_replacement
 from convoca.moderation.reported_texts import TextCopy, add_reported_text, load_text_copies
 from convoca.moderation.schemas import (
     ActionResponse,
@@ -174,6 +175,13 @@ async def list_appealed_actions(
     return actions
 
 
+async def match_referenced_actions(session: AsyncSession, ref_id: UUID) -> ColumnElement[bool]:
+    action = await session.get(ModerationAction, ref_id)
+    replacement = await find_replacement(session, action) if action else None
+    action_ids = [ref_id, replacement.id] if replacement else [ref_id]
+    return or_(ModerationAction.id.in_(action_ids), ModerationAction.target_id == ref_id)
+
+
 async def list_own_actions(
     session: AsyncSession, *, actor: Actor, query: OwnActionQuery
 ) -> Page[ActionResponse]:
@@ -184,9 +192,7 @@ async def list_own_actions(
         ModerationAction.action.in_([ActionType.HIDE, ActionType.MUTE]),
     ]
     if query.ref_id is not None:
-        conditions.append(
-            or_(ModerationAction.id == query.ref_id, ModerationAction.target_id == query.ref_id)
-        )
+        conditions.append(await match_referenced_actions(session, query.ref_id))
     empty_scope = QueueScope(actor=actor, communities={}, own_case_community_ids=set())
     return await fetch_actions(
         session, empty_scope, query, select(ModerationAction).where(*conditions)

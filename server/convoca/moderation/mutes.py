@@ -20,11 +20,12 @@ from convoca.models.notifications import NotificationKind
 from convoca.moderation.cases import (
     Case,
     close_reports,
+    find_most_reported_reason,
     notify_affected_user,
     record_action,
     supersede_action,
 )
-from convoca.moderation.hides import confirm_automatic_hide
+from convoca.moderation.hides import confirm_automatic_hide, hide_target
 from convoca.moderation.mute_permissions import can_mute, load_organized_communities
 from convoca.moderation.schemas import CommunityMute, MemberMutes
 from convoca.moderation.scope import load_queue_scope
@@ -104,7 +105,9 @@ def require_replaceable(
         )
 
 
-async def mute_author(session: AsyncSession, actor: Actor, case: Case, duration: timedelta) -> None:
+async def mute_author(
+    session: AsyncSession, actor: Actor, case: Case, duration: timedelta, *, hides_target: bool
+) -> None:
     user_id = case.affected_user_id
     if user_id is None:
         raise ConflictError(ErrorCode.CONTENT_UNAVAILABLE, "the target has no known author")
@@ -113,12 +116,16 @@ async def mute_author(session: AsyncSession, actor: Actor, case: Case, duration:
         raise ForbiddenError(
             ErrorCode.CANNOT_MUTE_ORGANIZER, "a moderator cannot mute an organizer"
         )
+    reason = await find_most_reported_reason(session, case)
     closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
     earlier_mute = await find_mute_action(session, MemberKey(case.community.id, user_id))
     if earlier_mute is not None:
         require_replaceable(actor, case, earlier_mute, duration, has_reports=closed_count > 0)
 
-    await confirm_automatic_hide(session, actor, case)
+    if hides_target and case.target is not None and not case.target.is_hidden:
+        await hide_target(session, actor, case, reason)
+    else:
+        await confirm_automatic_hide(session, actor, case)
     action = await record_action(
         session, case, ActionType.MUTE, moderator_id=actor.id, duration=duration
     )

@@ -31,7 +31,7 @@ class ReportCreate(TargetReference):
 
 
 class ActionCreate(TargetReference):
-    action: Literal["dismiss", "hide", "mute"]
+    action: Literal["dismiss", "hide", "mute", "hide_and_mute"]
     mute_days: Literal[1, 7, 30] = 1
     reason: ReportReason | None = Field(
         default=None, description="For a hide. Defaults to the most frequent reason of the reports."
@@ -55,7 +55,10 @@ class AppealDecision(RequestModel):
 
 
 class OwnActionQuery(PageRequest):
-    ref_id: UUID | None = Field(default=None, description="The id of an action or of its target.")
+    ref_id: UUID | None = Field(
+        default=None,
+        description="The id of a target, or of an action to list with its replacement.",
+    )
 
 
 class ReportedText(ResponseModel):

@@ -74,3 +74,23 @@ async def test_queue_says_that_a_dismissal_keeps_a_confirmed_hide(
     (item,) = await moderation.list_items("reports")
 
     assert item["dismissalRestoresTarget"] is False
+
+
+async def test_appeal_of_the_replaced_hide_applies_to_the_moderators_hide(
+    moderation, automatic_id, post_target, moderator, member
+):
+    hide_id = await moderation.create_action(moderator, "hide", post_target)
+
+    await moderation.send_appeal(member, automatic_id)
+
+    assert [action["id"] for action in await moderation.list_items("appeals")] == [hide_id]
+
+
+async def test_replaced_hide_is_listed_with_the_moderators_hide(
+    factory, moderation, automatic_id, post_target, moderator, member
+):
+    hide_id = await moderation.create_action(moderator, "hide", post_target)
+
+    actions = await factory.list_items("/me/moderation-actions", member, refId=automatic_id)
+
+    assert [action["id"] for action in actions] == [hide_id, automatic_id]

@@ -108,3 +108,13 @@ async def test_reversed_mute_names_the_mute_that_remains_in_the_parent(
     building_mute, root_mute = await factory.list_items("/me/moderation-actions", member)
 
     assert (building_mute["otherMute"]["actionId"], root_mute["otherMute"]) == (mute_id, None)
+
+
+async def test_appeal_of_the_replaced_mute_applies_to_the_new_mute(
+    moderation, mute_id, user_target, member, moderator
+):
+    second_id = await moderation.create_action(moderator, "mute", user_target)
+
+    await moderation.send_appeal(member, mute_id)
+
+    assert [action["id"] for action in await moderation.list_items("appeals")] == [second_id]

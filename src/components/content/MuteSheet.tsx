@@ -33,10 +33,8 @@ export function MuteSheet({ target, user, canHideContent = false, onClose }: Mut
   }));
 
   const mute = useAction(async () => {
-    // Either action closes the report, so a failure in between must not leave the content visible.
-    if (hidesContent) await createAction({ ...target, action: 'hide' }).unwrap();
-    setHidesContent(false);
-    await createAction({ ...target, action: 'mute', muteDays }).unwrap();
+    const action = hidesContent ? 'hide_and_mute' : 'mute';
+    await createAction({ ...target, action, muteDays }).unwrap();
     onClose();
     showSuccessToast(t('moderation.actions.mute'));
   });

@@ -7,37 +7,44 @@ import type { ActionResponse } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
 import { Card } from '../../components/layout/Card';
+import { Notice } from '../../components/states/Notice';
 import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { getFailureCode } from '../../utils/errors';
-import { isUnchangedRetry } from '../../utils/merge';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 import { ActionSummary } from './ActionCard';
+import { checkSubmission } from './checkSubmission';
 
 const SCHEMA = z.object({ text: buildTextSchema(LIMITS.AppealCreate.text) });
 
-function AppealForm({ action }: { action: ActionResponse }) {
+function AppealForm({ action, draftKey }: { action: ActionResponse; draftKey: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [createAppeal] = useCreateAppealMutation();
   const form = useDraftForm({
-    draftKey: `appeal:${action.id}`,
+    draftKey,
     schema: SCHEMA,
     defaultValues: { text: '' },
     async onSubmit(values, history) {
       const { error } = await createAppeal({ actionId: action.id, ...values });
-      const isRepeat =
-        getFailureCode(error) === 'already_appealed' && isUnchangedRetry({ ...history, values });
-      if (error && !isRepeat) throw error;
-      closeScreen(navigation);
+      if (!checkSubmission(error, { ...history, values })) return 'cancelled';
+      return closeScreen(navigation);
     },
   });
+  const hasEnded = !action.canAppeal && !action.appeal;
 
   return (
-    <EditorScreen title={t('appeals.appeal')} submitLabel={t('appeals.send')} form={form}>
+    <EditorScreen
+      title={t('appeals.appeal')}
+      submitLabel={t('appeals.send')}
+      isSubmitDisabled={hasEnded}
+      form={form}
+    >
+      {hasEnded && (
+        <Notice icon="check-circle-outline" tone="green" message={t('appeals.decisionEnded')} />
+      )}
       <Card>
         <ActionSummary action={action} />
       </Card>
@@ -54,8 +61,9 @@ function AppealForm({ action }: { action: ActionResponse }) {
 
 export function AppealScreen({ route }: ScreenProps<'Appeal'>) {
   const query = useListOwnActionsInfiniteQuery({ refId: route.params.actionId });
+  // A replacement precedes the action that the route names.
   const [action] = flattenPages(query.currentData);
-  if (action) return <AppealForm action={action} />;
+  if (action) return <AppealForm action={action} draftKey={`appeal:${route.params.actionId}`} />;
 
   const error = query.currentData ? { failureCode: 'not_found' } : query.error;
   return <FallbackScreen query={{ ...query, error }} />;

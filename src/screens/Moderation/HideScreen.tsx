@@ -6,6 +6,7 @@ import { EditorScreen } from '../../components/forms/EditorScreen';
 import { Notice } from '../../components/states/Notice';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { getFailureCode } from '../../utils/errors';
 import { showSuccessToast } from '../../utils/feedback';
 import { closeScreen } from '../../utils/navigation';
 import { describeHideEffect } from './describeHideEffect';
@@ -22,7 +23,9 @@ export function HideScreen({ route: { params: target }, navigation }: ScreenProp
     schema: SCHEMA,
     defaultValues: {},
     async onSubmit({ reason }) {
-      await createAction({ ...target, action: 'hide', reason }).unwrap();
+      const { error } = await createAction({ ...target, action: 'hide', reason });
+      const isAlreadyHidden = getFailureCode(error) === 'already_handled';
+      if (error && !isAlreadyHidden) throw error;
       showSuccessToast(t('moderation.actions.hide'));
       closeScreen(navigation);
     },

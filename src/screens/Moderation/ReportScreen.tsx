@@ -8,11 +8,10 @@ import { FormTextField } from '../../components/forms/FormFields';
 import { Notice } from '../../components/states/Notice';
 import type { ScreenProps } from '../../constants/routes';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { getFailureCode } from '../../utils/errors';
 import { showSuccessToast } from '../../utils/feedback';
-import { isUnchangedRetry } from '../../utils/merge';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
+import { checkSubmission } from './checkSubmission';
 import { ReasonList, REASONS } from './ReasonList';
 
 const SCHEMA = z.object({
@@ -29,11 +28,9 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
     defaultValues: { note: '' },
     async onSubmit(values, history) {
       const { error } = await createReport({ ...route.params, ...values });
-      const isRepeat =
-        getFailureCode(error) === 'already_reported' && isUnchangedRetry({ ...history, values });
-      if (error && !isRepeat) throw error;
+      if (!checkSubmission(error, { ...history, values })) return 'cancelled';
       showSuccessToast(t('reports.sent'));
-      closeScreen(navigation);
+      return closeScreen(navigation);
     },
   });
   const { value: reason, onChange: setReason } = useController({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ActionResponse, ReportedItem } from '../../../src/api/schema';
 import { buildPage } from '../../builders/common';
 import {
@@ -9,11 +9,17 @@ import {
 } from '../../builders/moderation';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressSheetButton } from '../../support/openSheet';
-import { pressControl, renderScreen, setSwitch } from '../../support/renderApp';
+import { advanceTime, pressControl, renderScreen, setSwitch } from '../../support/renderApp';
 
 const REPORTS_URL = '/communities/elm/reports';
 const ACTIONS_URL = '/moderation-actions';
 const APPEAL_URL = '/moderation-actions/action/appeal';
+const MEMBERS_CHANGED = {
+  type: 'members.changed',
+  communityId: 'elm',
+  refId: 'elm',
+  counts: { memberCount: 2 },
+} as const;
 
 describe('reports', () => {
   function renderReports(overrides: Partial<ReportedItem> = {}) {
@@ -101,8 +107,7 @@ describe('reports', () => {
     await pressControl('Mute member');
 
     expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject([
-      { action: 'hide' },
-      { action: 'mute', muteDays },
+      { action: 'hide_and_mute', muteDays },
     ]);
   });
 
@@ -114,6 +119,18 @@ describe('reports', () => {
     await pressControl('Mute member');
 
     expect(listRequestBodies('post', ACTIONS_URL)).toMatchObject([{ action: 'mute' }]);
+  });
+
+  it('closes the mute sheet when the author deletes their account', async () => {
+    const { socket } = (await renderReports()).adapters;
+    await pressControl('Mute…');
+    const item = buildReportedItem({ affectedUser: null, canMute: false });
+    server.onGet(REPORTS_URL).reply(200, buildPage([item]));
+
+    act(() => socket.emitMessage(MEMBERS_CHANGED));
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Mute member')).not.toBeOnTheScreen();
   });
 
   it('says that a report is already handled and removes it', async () => {
@@ -159,6 +176,17 @@ describe('appeals', () => {
     await pressControl(label);
 
     expect(listRequestBodies('patch', APPEAL_URL)).toEqual([{ status }]);
+  });
+
+  it('drops the name of an appellant who deletes their account', async () => {
+    const { socket } = (await renderAppeals({ canUpholdAppeal: true })).adapters;
+    const action = buildAction({ appeal: buildAppeal(), affectedUser: null });
+    server.onGet('/communities/elm/appeals').reply(200, buildPage([action]));
+
+    act(() => socket.emitMessage(MEMBERS_CHANGED));
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Dana Reyes')).not.toBeOnTheScreen();
   });
 
   it('lets a first-level moderator reverse but not uphold', async () => {
@@ -207,4 +235,14 @@ describe('history', () => {
 
     expect(listRequestBodies('post', '/moderation-actions/action/reverse')).toHaveLength(1);
   });
+});
+
+it('closes the hide form when the content is already hidden', async () => {
+  server.onPost(ACTIONS_URL).reply(409, { code: 'already_handled' });
+  await renderScreen('Hide', { communityId: 'elm', targetType: 'post', targetId: 'reply' });
+  await pressControl('Spam', 'radio');
+
+  await pressControl('Hide');
+
+  expect(screen.queryByText('Hide this from members?')).not.toBeOnTheScreen();
 });

@@ -61,6 +61,16 @@ describe('ReportScreen', () => {
 
     expect(screen.getByText('You have already reported this.')).toBeOnTheScreen();
   });
+
+  it('does not confirm a refused report that is sent again', async () => {
+    server.onPost('/reports').reply(409, { code: 'already_reported' });
+    await pressControl('Spam', 'radio');
+    await pressControl('Send report');
+
+    await pressControl('Send report');
+
+    expect(screen.queryByText('Report sent to the moderators')).not.toBeOnTheScreen();
+  });
 });
 
 function renderDecisions(overrides: Partial<ActionResponse>) {
@@ -150,6 +160,15 @@ describe('AppealScreen', () => {
     await pressControl('Send appeal');
 
     expect(screen.queryByText('Send appeal')).not.toBeOnTheScreen();
+  });
+
+  it('says that an undone decision needs no appeal', async () => {
+    const action = buildAction({ reversedAt: '2027-01-08T14:45:00Z' });
+    server.onGet('/me/moderation-actions').reply(200, buildPage([action]));
+
+    await renderScreen('Appeal', { actionId: 'action' });
+
+    expect(screen.getByText(/^This decision no longer applies/)).toBeOnTheScreen();
   });
 
   it.each([

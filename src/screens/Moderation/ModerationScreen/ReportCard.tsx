@@ -86,7 +86,7 @@ export function ReportCard({ item }: { item: ReportedItem }) {
           />
         )}
       </Row>
-      {isMuting && (
+      {isMuting && item.canMute && (
         <MuteSheet
           target={target}
           user={item.affectedUser}
