@@ -66,7 +66,9 @@ test('a club runs a season of weekly training', async ({
   });
 
   await test.step('the parent is promoted with their child, and takes the task', async () => {
+    await expect(getText(coach, /1 is waiting for a spot/)).toBeVisible();
     await getRadio(coach, 'Not going 0').click();
+    await pressSheetButton(coach, 'Give up my spot');
     await expect(getRadio(parent, 'Going 1')).toBeChecked();
     await expect(getText(parent, '1 guest')).toBeVisible();
     await pressButton(parent, 'Sign up');

@@ -46,6 +46,7 @@ export const eventsApi = baseApi.injectEndpoints({
         { type: 'Event', id },
         { type: 'Thread', id: event?.threadId },
         event?.series && { type: 'Event', id: event.series.id },
+        event && event.unansweredCount !== null ? 'Members' : null,
       ],
     }),
     listAttendees: build.infiniteQuery<
@@ -58,7 +59,10 @@ export const eventsApi = baseApi.injectEndpoints({
         answer === 'unanswered'
           ? { url: `/events/${id}/unanswered-members`, params: { cursor } }
           : { url: `/events/${id}/attendees`, params: { answer, cursor } },
-      providesTags: (_page, _error, { id }) => [{ type: 'Event', id }],
+      providesTags: (_page, _error, { id, answer }) => [
+        { type: 'Event', id },
+        answer === 'unanswered' ? 'Members' : null,
+      ],
     }),
     previewRecurrence: build.query<RecurrencePreview, RecurrencePreviewRequest>({
       query: (data) => ({ method: 'POST', url: '/recurrence-preview', data }),
@@ -74,9 +78,10 @@ export const eventsApi = baseApi.injectEndpoints({
         url: `/communities/${communityId}/events`,
         data: { ...data, timeZone: getCalendars()[0].timeZone ?? undefined },
       }),
-      invalidatesTags: (_result, _error, { pollId }) => [
+      invalidatesTags: (_result, _error, { pollId, seriesId }) => [
         'Events',
         'Dashboard',
+        seriesId ? { type: 'Event', id: seriesId } : null,
         pollId ? { type: 'Poll', id: pollId } : null,
       ],
     }),

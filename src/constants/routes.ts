@@ -69,7 +69,7 @@ export type RootStackParams = {
   EventEditor:
     | (InCommunity & { startDate?: string })
     | { eventId: string }
-    | { sourceEventId: string }
+    | { sourceEventId: string; extendsSeries?: boolean }
     | { pollId: string; optionId: string };
   Attendees: { eventId: string };
   CalendarFeed: InCommunity;

@@ -3,8 +3,10 @@ import type { FieldValues, Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { type FailureCode, getFailureCode } from '../utils/errors';
 import {
+  addRelatedNames,
   type Conflict,
   type Edit,
+  listChangedNames,
   type MergeFields,
   mergeValues,
   pickValues,
@@ -20,8 +22,8 @@ export type UpdatableResource<Values extends FieldValues, Item extends EditableI
   mergeFields: MergeFields<Values>;
   buildValues(item: Item): Values;
   fetchItem(id: string): Promise<Item>;
-  /** Sends `item.version` as `expectedVersion`. */
-  updateItem(item: Item, values: Values, requestId: string): Promise<unknown>;
+  /** Sends `item.version` as `expectedVersion`. `baseValues` are `values` without the user's edit. */
+  updateItem(item: Item, values: Values, requestId: string, baseValues: Values): Promise<unknown>;
 };
 
 export type ConflictChoice = {
@@ -54,8 +56,11 @@ export function useMergedSave<Values extends FieldValues, Item extends EditableI
     const savedValues = resource.buildValues(item);
     const values = await resolveValues(edit, savedValues);
     if (!values) return false;
+    const changedNames = listChangedNames(edit.values, edit.baseValues);
+    const editedNames = addRelatedNames(resource.mergeFields, changedNames);
+    const baseValues = { ...values, ...pickValues(edit.baseValues, editedNames) };
     try {
-      await resource.updateItem(item, values, requestId);
+      await resource.updateItem(item, values, requestId, baseValues);
       return true;
     } catch (error) {
       if (getFailureCode(error) !== 'version_conflict') throw error;

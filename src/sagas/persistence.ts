@@ -21,7 +21,7 @@ export const STORED_STATE_KEY = 'convoca.state';
 export const CACHE_KEY = 'convoca.cache';
 
 /** Raise this when a response changes shape. A cache of another version is discarded. */
-const CACHE_VERSION = 3;
+const CACHE_VERSION = 4;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
 type StoredCache = { version: number; userId: string | null; responses: OfflineResponse[] };

@@ -73,7 +73,7 @@ async def lock_occurrences(session: AsyncSession, series_id: UUID) -> Sequence[E
 async def lock_managed_events(
     session: AsyncSession, actor: Actor, event_id: UUID, scope: SeriesScope
 ) -> list[Event]:
-    """Lock the events in `scope`, and return them with `event_id` first."""
+    """Lock the events in `scope`, and return them by start, with `event_id` first."""
     event = await get_managed_event(session, actor, event_id)
     if event.series_id is None or scope is SeriesScope.THIS:
         await get_managed_event(session, actor, event_id, for_update=True)
@@ -85,4 +85,5 @@ async def lock_managed_events(
     if event not in occurrences:
         raise NotFoundError
     require_not_started(event)
-    return [event, *(other for other in occurrences if other.starts_at > event.starts_at)]
+    following_events = [other for other in occurrences if other.starts_at > event.starts_at]
+    return [event, *sorted(following_events, key=lambda other: other.starts_at)]

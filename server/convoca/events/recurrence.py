@@ -2,16 +2,17 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import islice
+from itertools import count, islice
 from zoneinfo import ZoneInfo
 
 from dateutil import rrule
 from dateutil.relativedelta import relativedelta
 from dateutil.tz import resolve_imaginary
 
+from convoca.core.clock import get_current_time
 from convoca.core.errors import ErrorCode, InvalidInputError
 from convoca.events.series_schemas import MAX_OCCURRENCE_COUNT, Recurrence
-from convoca.models.events import Frequency, MonthlyPattern
+from convoca.models.events import EventSeries, Frequency, MonthlyPattern
 
 
 @dataclass(frozen=True)
@@ -98,3 +99,23 @@ def list_occurrence_dates(recurrence: Recurrence, start_date: date) -> list[date
             ErrorCode.NO_OCCURRENCES, f"recurrence has no occurrence by until={recurrence.until}"
         )
     return dates
+
+
+def list_last_week_dates(dates: list[date]) -> list[date]:
+    previous_week_end = max(dates) - timedelta(weeks=1)
+    return sorted(day for day in dates if day > previous_week_end)
+
+
+def add_intervals(series: EventSeries, day: date, interval_count: int) -> date:
+    if series.frequency is Frequency.WEEKLY:
+        return day + timedelta(weeks=interval_count * series.interval)
+    month_offset = relativedelta(months=interval_count * series.interval)
+    return day + month_offset + build_monthly_offset(series.monthly_pattern, day)
+
+
+def find_extension_date(series: EventSeries, last_week_dates: list[date]) -> date:
+    today = get_current_time().astimezone(ZoneInfo(series.time_zone)).date()
+    candidates = (
+        add_intervals(series, day, index) for index in count(1) for day in last_week_dates
+    )
+    return next(candidate for candidate in candidates if candidate > today)

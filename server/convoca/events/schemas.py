@@ -109,12 +109,21 @@ class EventCreate(EventContent, IdempotentRequest):
     recurrence: Recurrence | None = Field(
         default=None, description="Creates a series, whose first occurrence gets the id."
     )
+    series_id: UUID | None = Field(
+        default=None,
+        description="The series to extend, if it has the same rule and room for the dates.",
+    )
     poll_id: UUID | None = Field(
         default=None, description="A closed poll of the same community that has no scheduled event."
     )
 
 
 class EventUpdate(EventContent, VersionedRequest):
+    base_content: EventContent | None = Field(
+        default=None,
+        description="This content before the organizer's own changes. They reach the following "
+        "occurrences even if another edit has already made them in this one.",
+    )
     removed_attachment_ids: set[UUID] = Field(default_factory=set, max_length=MAX_ATTACHMENT_COUNT)
 
 

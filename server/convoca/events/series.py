@@ -16,6 +16,7 @@ from convoca.events.schemas import (
     EventContent,
     EventTextRequest,
     EventTranslationRequest,
+    EventUpdate,
     TaskRequest,
 )
 from convoca.models.events import EventSeries, Frequency
@@ -31,10 +32,22 @@ class SeriesEdit:
     planned_date: date
     old_content: EventContent
     new_content: EventContent
+    request: EventUpdate
+
+    @property
+    def base_content(self) -> EventContent:
+        return self.request.base_content or self.request
 
     def list_changed_fields(self) -> dict[str, object]:
-        old_fields = dict(self.old_content)
-        return {name: value for name, value in self.new_content if value != old_fields[name]}
+        return {
+            name: value
+            for name, value in self.new_content
+            if value != getattr(self.old_content, name)
+            or getattr(self.request, name) != getattr(self.base_content, name)
+        }
+
+    def list_earlier_schedules(self) -> list[LocalSchedule]:
+        return [self.get_local_schedule(source) for source in (self.old_content, self.base_content)]
 
     def get_local_schedule(self, content: EventContent) -> LocalSchedule:
         return convert_to_local_schedule(
@@ -45,7 +58,7 @@ class SeriesEdit:
 def find_moved_date(edit: SeriesEdit, planned_date: date) -> date | None:
     """Return the new date of the occurrence planned for `planned_date`, if `edit` moves it."""
     new_date = edit.get_local_schedule(edit.new_content).start_date
-    if new_date == edit.get_local_schedule(edit.old_content).start_date:
+    if all(old.start_date == new_date for old in edit.list_earlier_schedules()):
         return None
     if edit.series.frequency is Frequency.MONTHLY:
         month_offset = relativedelta(new_date.replace(day=1), edit.planned_date.replace(day=1))
@@ -60,16 +73,19 @@ def find_moved_date(edit: SeriesEdit, planned_date: date) -> date | None:
 def merge_schedule(
     edit: SeriesEdit, content: EventContent, moved_date: date | None
 ) -> LocalSchedule:
-    old, new, own = map(edit.get_local_schedule, [edit.old_content, edit.new_content, content])
+    new, own = map(edit.get_local_schedule, [edit.new_content, content])
+    earlier_schedules = edit.list_earlier_schedules()
     start_date = moved_date or own.start_date
-    if new.all_day != old.all_day:
+    if any(old.all_day != new.all_day for old in earlier_schedules):
         return LocalSchedule(start_date, new.start_time, new.duration, new.all_day)
     if new.all_day != own.all_day:
         return LocalSchedule(start_date, own.start_time, own.duration, own.all_day)
+    is_time_changed = any(old.start_time != new.start_time for old in earlier_schedules)
+    is_duration_changed = any(old.duration != new.duration for old in earlier_schedules)
     return LocalSchedule(
         start_date,
-        start_time=own.start_time if new.start_time == old.start_time else new.start_time,
-        duration=own.duration if new.duration == old.duration else new.duration,
+        start_time=new.start_time if is_time_changed else own.start_time,
+        duration=new.duration if is_duration_changed else own.duration,
         all_day=own.all_day,
     )
 

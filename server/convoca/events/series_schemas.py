@@ -47,4 +47,7 @@ class SeriesSummary(ResponseModel):
     id: UUID
     frequency: Frequency
     interval: int
+    weekdays: list[int] = Field(description="Those of its last week. Monday is 1.")
+    monthly_pattern: MonthlyPattern
     last_date: date | None = Field(description="Of the last occurrence that is not cancelled.")
+    extension_date: date = Field(description="The first future date that would continue it.")

@@ -16,6 +16,7 @@ from convoca.core.locks import prevent_deletion
 from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.events.alerts import publish_event_change
 from convoca.events.content import apply_content
+from convoca.events.extension import find_or_create_series, omit_scheduled_dates
 from convoca.events.poll_links import lock_poll_without_event, publish_link_change
 from convoca.events.recurrence import (
     LocalSchedule,
@@ -49,10 +50,12 @@ async def require_same_occurrences(
     session: AsyncSession, event: Event, request: EventCreate
 ) -> None:
     """A client saves the other changes of a retry as an edit, but no edit adds or drops dates."""
-    planned_dates = await session.scalars(
-        select(Event.planned_date).join(EventSeries).where(EventSeries.id == event.series_id)
-    )
-    if set(planned_dates) != {schedule.start_date for schedule in list_schedules(request)}:
+    dates = select(Event.planned_date).join(EventSeries).where(EventSeries.id == event.series_id)
+    series_dates = set(await session.scalars(dates))
+    # An extended series also has the dates of earlier requests.
+    created_dates = set(await session.scalars(dates.where(Event.created_at >= event.created_at)))
+    requested_dates = {schedule.start_date for schedule in list_schedules(request)}
+    if not created_dates <= requested_dates <= series_dates:
         raise ConflictError(
             ErrorCode.RECURRENCE_CONFLICT, f"event_id={event.id} exists with other occurrences"
         )
@@ -80,18 +83,13 @@ async def insert_series(
     """Return the occurrences in order. The first has `request.id`."""
     time_zone = recurrence.time_zone
     await prevent_deletion(session, Community, community_id)
-    series = EventSeries(
-        community_id=community_id,
-        frequency=recurrence.frequency,
-        interval=recurrence.interval,
-        monthly_pattern=recurrence.monthly_pattern,
-        time_zone=time_zone,
+    schedules = list_schedules(request)
+    series = await find_or_create_series(
+        session, community_id, recurrence, series_id=request.series_id, added_count=len(schedules)
     )
-    session.add(series)
-    await session.flush()
 
     events = []
-    for index, schedule in enumerate(list_schedules(request)):
+    for index, schedule in enumerate(await omit_scheduled_dates(session, series, schedules)):
         event = Event(
             id=request.id if index == 0 else uuid4(),
             community_id=community_id,

@@ -52,3 +52,27 @@ def sign_up(client):
         return await client.put(f"/events/{event['id']}/tasks/{task['id']}/signup", auth=account)
 
     return send_signup
+
+
+@pytest.fixture
+def create_series(factory, community, list_events, get_event):
+    """The default is Tuesdays at 19:00 in Berlin: 18 and 25 March, and 1 April in summer time."""
+
+    async def create_and_list_occurrences(recurrence=None, **fields):
+        defaults = {"frequency": "weekly", "until": "2031-04-01", "timeZone": "Europe/Berlin"}
+        await factory.create_event(
+            community,
+            title="Training",
+            startsAt="2031-03-18T18:00Z",
+            endsAt="2031-03-18T19:00Z",
+            recurrence=defaults | (recurrence or {}),
+            **fields,
+        )
+        return [await get_event(event) for event in await list_events()]
+
+    return create_and_list_occurrences
+
+
+@pytest.fixture
+async def occurrences(create_series):
+    return await create_series()

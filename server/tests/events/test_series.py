@@ -9,30 +9,6 @@ def start_shortly_before_the_series(clock):
     clock.set_time("2031-03-15T00:00Z")
 
 
-@pytest.fixture
-def create_series(factory, community, list_events, get_event):
-    """The default is Tuesdays at 19:00 in Berlin: 18 and 25 March, and 1 April in summer time."""
-
-    async def create_and_list_occurrences(recurrence=None, **fields):
-        defaults = {"frequency": "weekly", "until": "2031-04-01", "timeZone": "Europe/Berlin"}
-        await factory.create_event(
-            community,
-            title="Training",
-            startsAt="2031-03-18T18:00Z",
-            endsAt="2031-03-18T19:00Z",
-            recurrence=defaults | (recurrence or {}),
-            **fields,
-        )
-        return [await get_event(event) for event in await list_events()]
-
-    return create_and_list_occurrences
-
-
-@pytest.fixture
-async def occurrences(create_series):
-    return await create_series()
-
-
 def build_one_hour_span(start):
     starts_at = datetime.fromisoformat(f"{start}:00Z")
     return {
@@ -117,6 +93,30 @@ async def test_moving_a_series_from_tuesday_to_wednesday(
     await update_event(first, "following", **build_one_hour_span("2031-03-19T18"))
 
     assert [event["startsAt"][5:10] for event in await list_events()] == expected_dates
+
+
+async def test_change_reaches_the_following_occurrences_after_an_equal_edit_of_one(
+    update_event, list_events, occurrences
+):
+    changes = {"location": "Gym", **build_one_hour_span("2031-03-26T17")}
+    base_content = {name: occurrences[1][name] for name in ("title", "startsAt", "endsAt")}
+    await update_event(occurrences[1], **changes)
+
+    await update_event(occurrences[1], "following", baseContent=base_content, **changes)
+
+    event = (await list_events())[2]
+    assert (event["location"], event["startsAt"]) == ("Gym", "2031-04-02T16:00:00Z")
+
+
+async def test_following_occurrences_of_a_cancelled_one_can_be_cancelled(
+    cancel_event, list_events, occurrences
+):
+    await cancel_event(occurrences[1])
+
+    await cancel_event(occurrences[1], "following")
+
+    statuses = [event["status"] for event in await list_events()]
+    assert statuses == ["scheduled", "cancelled", "cancelled"]
 
 
 async def test_each_series_change_alerts_an_attendee_once(

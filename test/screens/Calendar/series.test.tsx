@@ -14,7 +14,15 @@ const CREATE_URL = '/communities/elm/events';
 const OCCURRENCE = buildEvent({
   canManage: true,
   canDelete: true,
-  series: { id: 'series', frequency: 'weekly', interval: 2, lastDate: '2027-06-22' },
+  series: {
+    id: 'series',
+    frequency: 'weekly',
+    interval: 2,
+    weekdays: [2],
+    monthlyPattern: 'date',
+    lastDate: '2027-06-22',
+    extensionDate: '2027-07-06',
+  },
 });
 
 describe('a new series', () => {
@@ -44,6 +52,20 @@ describe('a new series', () => {
       excludedDates: ['2027-02-26'],
     };
     expect(listRequestBodies('post', CREATE_URL)).toMatchObject([{ recurrence }]);
+  });
+
+  it('keeps its dates in a corrected retry, if the start date is skipped', async () => {
+    const schedule = { startsAt: '2027-02-27T00:00:00.000Z', endsAt: '2027-02-27T01:30:00.000Z' };
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    server.onPost(CREATE_URL).reply(500);
+    await pressControl('Jan 29', 'checkbox');
+    await pressControl('Publish');
+    server.onPost(CREATE_URL).reply(201, { ...OCCURRENCE, ...schedule });
+
+    await typeText('Title', 'Practice');
+    await pressControl('Publish');
+
+    expect(listRequestBodies('put', '/events/meeting')).toMatchObject([schedule]);
   });
 
   it('previews the dates when the connection returns', async () => {
@@ -89,6 +111,54 @@ describe('an occurrence', () => {
     await pressControl('Save');
 
     expect(server.history.put).toMatchObject([{ params: { scope: 'this' } }]);
+  });
+
+  it('sends the values from before an edit of the following ones', async () => {
+    server.onPut('/events/meeting').replyOnce(409, { code: 'version_conflict' });
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    await renderScreen('EventEditor', { eventId: 'meeting' });
+    await pressControl('This and following', 'radio');
+    await typeText('Place (optional)', 'Gym');
+    server
+      .onGet('/events/meeting')
+      .reply(200, { ...OCCURRENCE, version: 2, title: 'Match', location: 'Gym' });
+
+    await pressControl('Save');
+
+    expect(listRequestBodies('put', '/events/meeting')[1]).toMatchObject({
+      title: 'Match',
+      location: 'Gym',
+      baseContent: { title: 'Match', location: 'Laundry room' },
+    });
+  });
+
+  it('asks before removing a task from the following ones', async () => {
+    const task = { id: 'snacks', title: 'Snacks', slotCount: 1, volunteers: [], isSignedUp: false };
+    server.onGet('/events/meeting').reply(200, { ...OCCURRENCE, tasks: [task] });
+    await renderScreen('EventEditor', { eventId: 'meeting' });
+    await pressControl('This and following', 'radio');
+
+    await pressControl('Remove task');
+
+    expect(screen.getByText(/^Saving cancels every sign-up/)).toBeOnTheScreen();
+  });
+
+  it('extends its series at the same local time after a clock change', async () => {
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onPost(CREATE_URL).reply(201, OCCURRENCE);
+    await renderScreen('Event', { eventId: 'meeting' });
+    await pressControl('Menu');
+    await pressControl('Add more dates');
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
+      {
+        seriesId: 'series',
+        startsAt: '2027-07-06T23:00:00.000Z',
+        recurrence: { frequency: 'weekly', interval: 2, until: '2027-10-06' },
+      },
+    ]);
   });
 
   it('is deleted with the chosen scope', async () => {

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { EventDetail } from '../../../src/api/schema';
 import { buildPage, DANA } from '../../builders/common';
 import { buildEvent } from '../../builders/events';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressSheetButton } from '../../support/openSheet';
-import { pressControl, renderScreen, setOnline } from '../../support/renderApp';
+import { advanceTime, pressControl, renderScreen, setOnline } from '../../support/renderApp';
 
 const EVENT_URL = '/events/meeting';
 const TASK = { id: 'snacks', title: 'Snacks', slotCount: 1, volunteers: [], isSignedUp: false };
@@ -53,6 +53,19 @@ describe('Maybe from the waitlist', () => {
   });
 });
 
+it.each([
+  ['Give up my spot', [{ answer: 'maybe' }]],
+  ['Not now', []],
+])('asks before a spot goes to the waitlist: "%s"', async (answer, expectedBodies) => {
+  server.onPut(`${EVENT_URL}/rsvp`).reply(200, buildEvent());
+  await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'going', waitlistCount: 1 });
+  await pressControl(/^Maybe/, 'radio');
+
+  await pressSheetButton(answer);
+
+  expect(listRequestBodies('put', `${EVENT_URL}/rsvp`)).toMatchObject(expectedBodies);
+});
+
 it('keeps the earlier party when another guest is refused', async () => {
   server.onPut(`${EVENT_URL}/rsvp`).reply(409, { code: 'event_full' });
   await renderEvent({ capacity: 1, goingCount: 1, myAnswer: 'going', maxGuestsPerMember: 2 });
@@ -85,6 +98,25 @@ it('reminds the other members who have not answered', async () => {
   await pressControl('Remind 2 people');
 
   expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
+});
+
+it('adds a new member to the open list of those who have not answered', async () => {
+  const event = buildEvent({ canManage: true, canRemind: true, unansweredCount: 3 });
+  server.onGet(EVENT_URL).reply(200, event);
+  server.onGet(`${EVENT_URL}/unanswered-members`).reply(200, buildPage([]));
+  const { socket } = (await renderScreen('Attendees', { eventId: 'meeting' })).adapters;
+  await pressControl('No answer', 'radio');
+  server.onGet(EVENT_URL).reply(200, { ...event, unansweredCount: 4 });
+  server.onGet(`${EVENT_URL}/unanswered-members`).reply(200, buildPage([DANA]));
+
+  const counts = { memberCount: 4 };
+  act(() =>
+    socket.emitMessage({ type: 'members.changed', communityId: 'elm', refId: 'elm', counts }),
+  );
+  await advanceTime(1000);
+
+  expect(screen.getByText('Dana Reyes')).toBeOnTheScreen();
+  expect(screen.getByText('Remind 3 people')).toBeOnTheScreen();
 });
 
 it('says how many of the reminded members have alerts off', async () => {

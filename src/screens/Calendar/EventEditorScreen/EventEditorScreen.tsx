@@ -8,21 +8,23 @@ import { useCreateForm } from '../../../hooks/useCreateForm';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { closeScreen, replaceScreen } from '../../../utils/navigation';
 import { buildDuplicateValues } from './buildDuplicateValues';
+import { buildExtensionValues } from './buildExtensionValues';
 import { EventEditor } from './EventEditor';
 import { buildEventValues, type EventValues } from './eventForm';
-import { useEventResource } from './useEventResource';
+import { type EventLinks, useEventResource } from './useEventResource';
 
-type CreateFormProps = { draftKey: string; defaultValues: EventValues; pollId?: string };
+type CreateFormProps = EventLinks & { draftKey: string; defaultValues: EventValues };
+type DuplicateFormProps = { sourceEventId: string; extendsSeries?: boolean };
 
-function CreateForm({ draftKey, defaultValues, pollId }: CreateFormProps) {
+function CreateForm({ draftKey, defaultValues, pollId, seriesId }: CreateFormProps) {
   const navigation = useAppNavigation();
   const form = useCreateForm({
     draftKey,
-    resource: useEventResource(pollId),
+    resource: useEventResource({ pollId, seriesId }),
     defaultValues,
     onCreated: ({ id }) => replaceScreen(navigation, 'Event', { eventId: id }),
   });
-  return <EventEditor form={form} hasScopeField={!pollId} />;
+  return <EventEditor form={form} hasScopeField={!pollId && !seriesId} />;
 }
 
 /** Creates an event at one slot of a date poll. Each slot has a draft of its own. */
@@ -40,10 +42,19 @@ function SlotFormLoader({ pollId, optionId }: { pollId: string; optionId: string
 }
 
 /** A duplicate has a draft of its own, so it cannot overwrite that of another new event. */
-function DuplicateFormLoader({ sourceEventId }: { sourceEventId: string }) {
+function DuplicateFormLoader({ sourceEventId, extendsSeries }: DuplicateFormProps) {
   const query = useGetEventQuery(sourceEventId);
   const event = query.currentData;
   if (!event) return <FallbackScreen query={query} />;
+  if (extendsSeries && event.series) {
+    return (
+      <CreateForm
+        draftKey={`event:${event.communityId}:extension:${event.series.id}`}
+        defaultValues={buildExtensionValues(event, event.series)}
+        seriesId={event.series.id}
+      />
+    );
+  }
   return (
     <CreateForm
       draftKey={`event:${event.communityId}:duplicate:${event.id}`}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type Control, useFieldArray } from 'react-hook-form';
+import { type Control, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../api/limits';
 import type { EventDetail } from '../../../api/schema';
@@ -16,14 +16,17 @@ export function TaskFields({ control, event }: TaskFieldsProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { fields, append, remove } = useFieldArray({ control, name: 'tasks' });
+  const editsFollowing = useWatch({ control, name: 'editScope' }) === 'following';
 
   async function removeTask(taskId: string, index: number) {
     const savedTask = event?.tasks.find(({ id }) => id === taskId);
+    // The sign-ups of the following occurrences are not loaded.
+    const mayHaveVolunteers = savedTask && (editsFollowing || savedTask.volunteers.length > 0);
     const isConfirmed =
-      !savedTask?.volunteers.length ||
+      !mayHaveVolunteers ||
       (await confirm({
         title: savedTask.title,
-        message: t('tasks.removeMessage'),
+        message: editsFollowing ? t('tasks.removeFollowingMessage') : t('tasks.removeMessage'),
         confirmLabel: t('tasks.remove'),
       }));
     if (isConfirmed) remove(index);

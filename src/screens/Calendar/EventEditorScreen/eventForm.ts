@@ -110,6 +110,19 @@ export function convertToEventValues(event: EventDetail): EventValues {
   };
 }
 
+/** Moves the event to `startDate`, and keeps its local times. */
+export function moveEventValues(values: EventValues, startDate: string): EventValues {
+  const oldDate = values.allDay ? values.startDate : formatCalendarDate(values.startsAt);
+  const addOffset = (date: string) => dayjs(date).add(dayjs(startDate).diff(oldDate, 'day'), 'day');
+  return {
+    ...values,
+    startsAt: addOffset(values.startsAt).toISOString(),
+    endsAt: addOffset(values.endsAt).toISOString(),
+    startDate,
+    endDate: formatCalendarDate(addOffset(values.endDate)),
+  };
+}
+
 function formatSchedule({ allDay, startsAt, endsAt, startDate, endDate }: EventValues): string {
   if (!allDay) return `${formatDateTime(startsAt)} – ${formatDateTime(endsAt)}`;
   const dateRange = `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;

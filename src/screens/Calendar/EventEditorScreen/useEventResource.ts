@@ -3,10 +3,12 @@ import {
   useLazyGetEventQuery,
   useUpdateEventMutation,
 } from '../../../api/events';
-import type { EventDetail } from '../../../api/schema';
+import type { EventCreate, EventDetail } from '../../../api/schema';
 import { useCoverUpload } from '../../../hooks/useCovers';
 import type { CreatableResource } from '../../../hooks/useCreateForm';
 import { listRemovedAttachmentIds, listUnsavedAttachments } from '../../../utils/attachments';
+import { formatCalendarDate } from '../../../utils/dates';
+import { getLocalStart } from '../../../utils/events';
 import { parseNonNegativeInteger } from '../../../utils/numbers';
 import { omitTextValues } from '../../../utils/translationValues';
 import {
@@ -14,6 +16,7 @@ import {
   convertToEventValues,
   EVENT_SCHEMA,
   type EventValues,
+  moveEventValues,
 } from './eventForm';
 import { buildEventTextContent } from './eventTranslations';
 import { useRecurrenceBuilder } from './recurrenceValues';
@@ -35,8 +38,10 @@ function buildContent(values: EventValues) {
   };
 }
 
-/** A created event is linked to the date poll `pollId`. */
-export function useEventResource(pollId?: string): CreatableResource<EventValues, EventDetail> {
+/** The date poll that a created event results from, or the series that it extends. */
+export type EventLinks = Pick<EventCreate, 'pollId' | 'seriesId'>;
+
+export function useEventResource(links?: EventLinks): CreatableResource<EventValues, EventDetail> {
   const [getEvent] = useLazyGetEventQuery();
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
@@ -58,20 +63,30 @@ export function useEventResource(pollId?: string): CreatableResource<EventValues
     createItem: async (id, values) =>
       createEvent({
         id,
-        pollId,
+        ...links,
         recurrence: buildRecurrence(values.recurrence),
         ...buildContent(values),
         cover: await uploadCover(values.cover, values.communityId),
       }).unwrap(),
-    updateItem: async ({ id, version, attachments }, values) =>
-      updateEvent({
-        id,
-        expectedVersion: version,
-        // Publishing a series again after a lost response corrects all its occurrences.
-        scope: values.recurrence.frequency === 'none' ? values.editScope : 'following',
-        removedAttachmentIds: listRemovedAttachmentIds(values, attachments),
-        ...buildContent(values),
-        cover: await uploadCover(values.cover, values.communityId),
-      }).unwrap(),
+    async updateItem(event, values, _requestId, baseValues) {
+      // Publishing a series again after a lost response corrects all its occurrences. They keep
+      // their dates, of which the first need not be the form's start.
+      const isSeriesRetry = values.recurrence.frequency !== 'none';
+      const scope = isSeriesRetry ? 'following' : values.editScope;
+      const savedDate = formatCalendarDate(getLocalStart(event));
+      const cover = await uploadCover(values.cover, values.communityId);
+      const buildUpdate = (source: EventValues) => ({
+        ...buildContent(isSeriesRetry ? moveEventValues(source, savedDate) : source),
+        cover,
+      });
+      return updateEvent({
+        id: event.id,
+        expectedVersion: event.version,
+        scope,
+        removedAttachmentIds: listRemovedAttachmentIds(values, event.attachments),
+        ...buildUpdate(values),
+        baseContent: scope === 'following' ? buildUpdate(baseValues) : undefined,
+      }).unwrap();
+    },
   };
 }

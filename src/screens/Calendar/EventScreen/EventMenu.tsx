@@ -59,6 +59,16 @@ export function EventMenu({ event }: { event: EventDetail }) {
                   communityId: event.communityId,
                 }),
             },
+          canPublish &&
+            event.series !== null && {
+              icon: 'calendar-plus',
+              label: t('series.extend'),
+              onPress: () =>
+                navigation.navigate('EventEditor', {
+                  sourceEventId: event.id,
+                  extendsSeries: true,
+                }),
+            },
           canPublish && {
             icon: 'content-duplicate',
             label: t('editors.duplicate'),

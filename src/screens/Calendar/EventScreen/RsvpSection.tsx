@@ -27,9 +27,12 @@ import { WaitlistBanner } from './WaitlistBanner';
 function AttendanceCard({ event, isClosed }: { event: EventDetail; isClosed: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { goingCount, guestCount, unansweredCount, firstAttendees } = event;
+  const { goingCount, guestCount, waitlistCount, unansweredCount, firstAttendees } = event;
+  // The other members see the waitlist in its banner.
+  const showsWaitlist = event.myAnswer === 'going' && waitlistCount > 0 && !isClosed;
   const details = joinDetails(
     formatGuestCount(guestCount),
+    showsWaitlist && t('waitlist.waitingCount', { count: waitlistCount }),
     unansweredCount && !isClosed
       ? t('attendees.unansweredCount', { count: unansweredCount })
       : null,

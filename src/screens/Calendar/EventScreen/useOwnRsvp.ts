@@ -5,6 +5,7 @@ import type { EventDetail, RsvpAnswer } from '../../../api/schema';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { itemQueued, selectQueuedRsvp } from '../../../reducers/outbox';
+import { hasStarted } from '../../../utils/events';
 import { playConfirmationHaptic } from '../../../utils/feedback';
 
 function includesGuests(answer: RsvpAnswer | null): answer is 'going' | 'waitlisted' {
@@ -40,18 +41,28 @@ export function useOwnRsvp(event: EventDetail) {
     );
   }
 
-  function confirmLeavingWaitlist(newAnswer: RsvpAnswer): Promise<boolean> {
-    return confirm({
-      title: t('waitlist.leaveTitle'),
-      message: t('waitlist.leaveMessage', { answer: t(`events.answers.${newAnswer}`) }),
-      confirmLabel: t('waitlist.leave'),
-    });
+  /** Asks only where returning to the earlier answer would not undo the change. */
+  async function confirmWithdrawal(newAnswer: 'maybe' | 'no'): Promise<boolean> {
+    const answerLabel = t(`events.answers.${newAnswer}`);
+    if (answer === 'waitlisted') {
+      return confirm({
+        title: t('waitlist.leaveTitle'),
+        message: t('waitlist.leaveMessage', { answer: answerLabel }),
+        confirmLabel: t('waitlist.leave'),
+      });
+    }
+    if (answer === 'going' && event.waitlistCount > 0 && !hasStarted(event)) {
+      return confirm({
+        title: t('waitlist.releaseTitle'),
+        message: t('waitlist.releaseMessage', { answer: answerLabel }),
+        confirmLabel: t('waitlist.release'),
+      });
+    }
+    return true;
   }
 
   async function chooseAnswer(newAnswer: RsvpAnswer) {
-    const leavesWaitlist = answer === 'waitlisted' && ['maybe', 'no'].includes(newAnswer);
-    if (leavesWaitlist && !(await confirmLeavingWaitlist(newAnswer))) return;
-    queueAnswer(newAnswer);
+    if (includesGuests(newAnswer) || (await confirmWithdrawal(newAnswer))) queueAnswer(newAnswer);
   }
 
   function setGuestCount(newGuestCount: number) {
