@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LIMITS } from '../../api/limits';
@@ -12,6 +13,8 @@ import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useAppStore } from '../../hooks/useStore';
+import { selectDraft } from '../../reducers/drafts';
 import { closeScreen } from '../../utils/navigation';
 import { buildTextSchema } from '../../utils/validation';
 import { ActionSummary } from './ActionCard';
@@ -19,12 +22,23 @@ import { checkSubmission } from './checkSubmission';
 
 const SCHEMA = z.object({ text: buildTextSchema(LIMITS.AppealCreate.text) });
 
-function AppealForm({ action, draftKey }: { action: ActionResponse; draftKey: string }) {
+/** An action and its replacement share one draft. */
+function useAppealDraftKey({ id, action, communityId, targetId }: ActionResponse): string {
+  const store = useAppStore();
+  const [draftKey] = useState(() => {
+    // Version 0.1.0 stored a draft per action.
+    if (selectDraft(store.getState(), `appeal:${id}`)) return `appeal:${id}`;
+    return `appeal:${communityId}:${action === 'hide' ? targetId : action}`;
+  });
+  return draftKey;
+}
+
+function AppealForm({ action }: { action: ActionResponse }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [createAppeal] = useCreateAppealMutation();
   const form = useDraftForm({
-    draftKey,
+    draftKey: useAppealDraftKey(action),
     schema: SCHEMA,
     defaultValues: { text: '' },
     async onSubmit(values, history) {
@@ -63,7 +77,7 @@ export function AppealScreen({ route }: ScreenProps<'Appeal'>) {
   const query = useListOwnActionsInfiniteQuery({ refId: route.params.actionId });
   // A replacement precedes the action that the route names.
   const [action] = flattenPages(query.currentData);
-  if (action) return <AppealForm action={action} draftKey={`appeal:${route.params.actionId}`} />;
+  if (action) return <AppealForm action={action} />;
 
   const error = query.currentData ? { failureCode: 'not_found' } : query.error;
   return <FallbackScreen query={{ ...query, error }} />;

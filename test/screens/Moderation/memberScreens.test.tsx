@@ -162,6 +162,31 @@ describe('AppealScreen', () => {
     expect(screen.queryByText('Send appeal')).not.toBeOnTheScreen();
   });
 
+  it('restores the draft for the action that has replaced the appealed one', async () => {
+    const actions = ['replacement', 'action'].map((id) => buildAction({ id, canAppeal: true }));
+    server.onGet('/me/moderation-actions').reply(200, buildPage(actions.slice(1)));
+    const { navigation } = await renderScreen('Appeal', { actionId: 'action' });
+    await typeText('Why should it be undone?', 'It was a tip');
+    await pressControl('Close');
+    server.onGet('/me/moderation-actions').reply(200, buildPage(actions));
+
+    act(() => navigation.navigate('Appeal', { actionId: 'replacement' }));
+    await advanceTime();
+
+    expect(screen.getByDisplayValue('It was a tip')).toBeOnTheScreen();
+  });
+
+  it('restores a draft of version 0.1.0', async () => {
+    server
+      .onGet('/me/moderation-actions')
+      .reply(200, buildPage([buildAction({ canAppeal: true })]));
+    const drafts = { 'appeal:action': { values: { text: 'It was a tip' } } };
+
+    await renderScreen('Appeal', { actionId: 'action' }, { drafts });
+
+    expect(screen.getByDisplayValue('It was a tip')).toBeOnTheScreen();
+  });
+
   it('says that an undone decision needs no appeal', async () => {
     const action = buildAction({ reversedAt: '2027-01-08T14:45:00Z' });
     server.onGet('/me/moderation-actions').reply(200, buildPage([action]));
