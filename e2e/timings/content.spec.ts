@@ -1,11 +1,11 @@
-import { test } from '@playwright/test';
-import type { PageThreadSummary, PostPage } from '../../src/api/schema';
-import { getButton } from '../support/controls';
+import { expect, test } from '@playwright/test';
+import type { PageFileMetadata, PageThreadSummary, PostPage } from '../../src/api/schema';
+import { getButton, getField, pressButton } from '../support/controls';
 import { createAnnouncement, createThread } from '../support/factories';
 import { openCommunityTab } from '../support/navigation';
 import { authenticateUser } from '../support/users';
 import { COMMUNITY_NAME, getItem, MEMBER_EMAIL, ORGANIZER_EMAIL, signInMember } from './dataset';
-import { countMountedRows, timeCachedClick, timeClick } from './measurements';
+import { countMountedRows, scrollDown, timeCachedClick, timeClick } from './measurements';
 
 const THREAD_NAME = 'Thread of 2,000 posts';
 
@@ -51,4 +51,30 @@ test('announcement versions', async ({ page }) => {
   await getItem(page, title).click();
 
   await timeClick('Announcement versions', getButton(page, 'Read earlier versions'), body);
+});
+
+test('deleted announcements', async ({ page }) => {
+  const { user, api, community } = await signInMember(page, ORGANIZER_EMAIL);
+  const { id } = await createAnnouncement(user, community);
+  await api.delete(`/announcements/${id}`);
+  await openCommunityTab(page, 'Announcements', COMMUNITY_NAME);
+  // The link follows the last page.
+  const link = getButton(page, 'Deleted announcements');
+  await expect(async () => {
+    await scrollDown(page, 10_000);
+    expect(await link.isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+
+  await timeClick('Deleted announcements', link, 'Deleted by');
+});
+
+test('directory', async ({ page }) => {
+  const { api, community } = await signInMember(page, MEMBER_EMAIL);
+  const path = `/communities/${community.id}/files?directoryPath=/Photos`;
+  const files = await api.get<PageFileMetadata>(path);
+  await openCommunityTab(page, 'Polls', COMMUNITY_NAME);
+  await pressButton(page, 'Search');
+  await getField(page, 'Search').fill('Photos');
+
+  await timeClick('Folder', getItem(page, /Folder.*Tenants/), files.items[0]?.name ?? '');
 });

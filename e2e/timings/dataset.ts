@@ -10,7 +10,7 @@ export const COMMUNITY_NAME = 'Tenants';
 /** The first in every list of members. */
 export const FIRST_MEMBER_NAME = 'Amara Chen';
 
-export function getItem(page: Page, text: string) {
+export function getItem(page: Page, text: string | RegExp) {
   return page.getByRole('button').filter({ hasText: text }).first();
 }
 

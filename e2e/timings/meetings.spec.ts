@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { getButton, getRadio, pressButton } from '../support/controls';
+import { getButton, getField, getRadio, pressButton } from '../support/controls';
 import { openCommunityTab } from '../support/navigation';
 import {
   COMMUNITY_NAME,
@@ -16,6 +16,8 @@ test('meeting for a member', async ({ page }) => {
   const findMeetingLink = async () => getItem(page, 'Go to the meeting');
 
   await timeClick('Meeting', await findMeetingLink(), 'Item 2');
+  await timeClick('Meeting ballot', getButton(page, 'Vote now'), 'Submit vote');
+  await pressButton(page, 'Back');
   await timeClick('Agenda item', getItem(page, 'Item 2'), 'Motion 2');
   await pressButton(page, 'Back');
   await timeClick('Proxy holders', getItem(page, 'Give your proxy'), FIRST_MEMBER_NAME);
@@ -27,8 +29,32 @@ test('meeting for its chair', async ({ page }) => {
   await getItem(page, 'Go to the meeting').click();
 
   await timeClick('Chair', getButton(page, 'Run the meeting'), 'Close the vote');
+  await timeClick('Show of hands', getButton(page, 'Count a show of hands'), 'Record the result');
+  await pressButton(page, 'Close');
+
+  await getField(page, 'Notes for the minutes').fill('The treasurer reported.');
+  await pressButton(page, 'Add to the minutes');
+  await pressButton(page, 'Options for Note');
+  await timeClick('Note editor', getButton(page, 'Edit'), 'Save');
+  await pressButton(page, 'Close');
+
   await timeClick('Attendance', getRadio(page, /^Attendance/), FIRST_MEMBER_NAME);
-  await pressButton(page, 'Back');
+  await getButton(page, /^Options for/)
+    .first()
+    .click();
+  const proxyButton = getButton(page, 'Record a signed proxy');
+  await timeClick('Signed proxy', proxyButton, 'Who does the form name', FIRST_MEMBER_NAME);
+});
+
+test('meeting editors', async ({ page }) => {
+  await signInMember(page, ORGANIZER_EMAIL);
+  await getItem(page, 'Go to the meeting').click();
+  await pressButton(page, 'Menu');
+
+  await timeClick('Meeting rules', getButton(page, 'Meeting rules'), 'Your bylaws may say');
+  await pressButton(page, 'Close');
+  await timeClick('Agenda item editor', getButton(page, 'Add an item'), 'Save');
+  await pressButton(page, 'Close');
   await getItem(page, 'Item 2').click();
   await timeClick('Amendment editor', getButton(page, 'Add an amendment'), 'New wording');
 });
@@ -44,6 +70,8 @@ test('minutes', async ({ page }) => {
 
   await timeClick('List of minutes', getItem(page, 'Meeting minutes'), 'General meeting');
   await timeClick('Minutes', getItem(page, 'General meeting'), 'Item 2');
+  await timeClick('Correction editor', getButton(page, 'Add a correction'), 'Publish');
+  await pressButton(page, 'Close');
   await timeClick(
     'Attendees in the minutes',
     getItem(page, 'Only organizers see the names'),

@@ -4,6 +4,7 @@ import baseConfig, { defineServer, firstPort } from '../../playwright.config';
 export default defineConfig({
   ...baseConfig,
   workers: 1,
+  reporter: [['list'], ['./tableReporter.ts']],
   projects: [{ name: 'timings', testDir: '.' }],
   webServer: {
     ...defineServer(firstPort),

@@ -19,10 +19,7 @@ test('ranked ballot of 30 options', async ({ page }) => {
     config: { kind: 'ranked', seatCount: 1 },
     options: Array.from({ length: 30 }, (_, index) => ({ label: `Candidate ${index + 10}` })),
   });
-  async function findPoll() {
-    await openCommunityTab(page, 'Polls', COMMUNITY_NAME);
-    return getItem(page, 'Who should chair?');
-  }
+  const findPoll = async () => getItem(page, 'Who should chair?');
 
   await timeClick('Ranked ballot of 30 options', await findPoll(), 'Candidate 39');
   await timeClick('Ranking an option', getButton(page, 'Candidate 39'), 'Your ranking');
