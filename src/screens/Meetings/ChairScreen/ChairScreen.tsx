@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMeetingQuery, useSetMeetingChairMutation } from '../../../api/meetings';
 import type { MeetingDetail } from '../../../api/schema';
@@ -100,12 +100,13 @@ export function ChairScreen({ route, navigation }: ScreenProps<'Chair'>) {
   const query = useGetMeetingQuery(meetingId);
   const meeting = query.currentData;
   const hasEnded = meeting && !isActiveMeeting(meeting);
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    // Without the focus, `replace` would remove the screen above this one, such as a paper count.
-    if (hasEnded && isFocused) navigation.replace('Minutes', { meetingId });
-  }, [hasEnded, isFocused, meetingId, navigation]);
+  // Without the focus, `replace` would remove the screen above this one, such as a paper count.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasEnded) navigation.replace('Minutes', { meetingId });
+    }, [hasEnded, meetingId, navigation]),
+  );
 
   if (!meeting || hasEnded) return <FallbackScreen title={t('chair.title')} query={query} />;
   if (meeting.canManage) return <ChairView meeting={meeting} onRefresh={query.refetch} />;
