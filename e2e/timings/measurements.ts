@@ -1,8 +1,9 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
-import { waitUntilStored } from '../support/offline';
 import type { Figure } from './tableReporter';
 
 const SCREEN_TIMEOUT_MS = 20_000;
+/** Twice the interval at which the app writes its cache. */
+const CACHE_WRITE_DELAY_MS = 2_000;
 const SCROLLED_SCREEN_COUNT = 20;
 
 function recordFigure(figure: Figure) {
@@ -56,8 +57,8 @@ export async function timeStart(
 }
 
 /** Leaves every later request and socket unanswered, so that whatever appears came from the cache. */
-export async function stallApi(page: Page, cachedText: string) {
-  await waitUntilStored(page, JSON.stringify(cachedText));
+export async function stallApi(page: Page) {
+  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
   await page.route('**', (route) =>
     route.request().resourceType() === 'xhr' ? undefined : route.fallback(),
   );
@@ -71,7 +72,7 @@ export async function timeCachedClick(
   findControl: () => Promise<Locator>,
   text: string,
 ) {
-  await stallApi(page, text);
+  await stallApi(page);
   await page.goto('/');
   const value = formatDuration(await measureClick(await findControl(), [text]));
   recordFigure({ screenName, column: 'Cached', value });

@@ -15,6 +15,6 @@ test('settings, and a start from the cache', async ({ page }) => {
   await timeClick('About', getItem(page, 'About Convoca'), 'Version ');
   await timeClick('Servers', getItem(page, '127.0.0.1'), 'In use');
 
-  await stallApi(page, 'General meeting');
+  await stallApi(page);
   await timeStart('Cold start to Home', 'Cached', page, 'General meeting');
 });
