@@ -43,7 +43,7 @@ test('meeting for its chair', async ({ page }) => {
     .first()
     .click();
   const proxyButton = getButton(page, 'Record a signed proxy');
-  await timeClick('Signed proxy', proxyButton, 'Who does the form name', FIRST_MEMBER_NAME);
+  await timeClick('Signed proxy', proxyButton, 'Who ', FIRST_MEMBER_NAME);
 });
 
 test('meeting editors', async ({ page }) => {
