@@ -17,7 +17,7 @@ from convoca.events.schemas import Attendee, AttendeeQuery
 from convoca.events.tasks import list_tasks
 from convoca.models.communities import Membership
 from convoca.models.events import Event, Rsvp
-from convoca.models.users import User
+from convoca.models.users import Language, User
 from convoca.users.display_names import assign_name_tags, format_tagged_name
 from convoca.users.schemas import summarize_member
 
@@ -84,7 +84,7 @@ async def render_attendee_csv(session: AsyncSession, *, actor: Actor, event_id: 
         for volunteer in task.volunteers:
             task_titles[volunteer.id].append(task.title)
 
-    texts = load_catalog((await session.get_one(User, actor.id)).locale)["attendee_csv"]
+    texts = load_catalog(actor.language or Language.EN)["attendee_csv"]
     header = [texts["name"], texts["answer"], texts["guests"], texts["tasks"]]
     rows = [
         [

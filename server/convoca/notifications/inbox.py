@@ -19,7 +19,7 @@ from convoca.models.notifications import Notification, NotificationKind
 from convoca.models.users import User
 from convoca.notifications.kinds import REF_TYPES_BY_KIND, get_category
 from convoca.notifications.schemas import MAX_UNREAD_COUNT, NotificationResponse, UnreadCount
-from convoca.notifications.visibility import IS_VISIBLE, TARGET_TITLE
+from convoca.notifications.visibility import IS_VISIBLE, build_target_title
 
 RETENTION_PERIOD = timedelta(days=180)
 
@@ -47,7 +47,7 @@ async def list_notifications(
         select(
             Notification,
             func.coalesce(Notification.community_name, Community.name).label("visible_name"),
-            TARGET_TITLE.label("title"),
+            build_target_title(actor.language).label("title"),
             POST_AUTHOR_NAME.label("author_name"),
             TASK_TITLES.label("task_titles"),
         )

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from convoca.authorization.actor import Actor
 from convoca.core.csv_text import render_csv
 from convoca.models.roster import RosterEntry
-from convoca.models.users import User
+from convoca.models.users import Language
 from convoca.roster.access import get_roster_community
 from convoca.roster.imports.schemas import ImportField
 from convoca.roster.imports.vocabulary import list_terms
@@ -28,7 +28,7 @@ EXPORTED_FIELDS = [
 
 async def render_roster_csv(session: AsyncSession, *, actor: Actor, community_id: UUID) -> str:
     await get_roster_community(session, actor, community_id)
-    language = (await session.get_one(User, actor.id)).locale
+    language = actor.language or Language.EN
     paths = await get_sub_community_paths(session, community_id)
     entries = await session.scalars(
         select(RosterEntry)

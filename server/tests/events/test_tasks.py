@@ -81,3 +81,11 @@ async def test_attendee_csv_lists_answers_and_tasks_as_text(
         '"\'=1+1","Going",0,""',
         '"María Ortiz","",0,"Snacks"',
     ]
+
+
+async def test_attendee_csv_has_its_header_in_the_language_of_the_request(client, event, organizer):
+    path = f"/events/{event['id']}/attendees.csv"
+
+    response = await client.get(path, headers={"Accept-Language": "es"}, auth=organizer)
+
+    assert response.content.decode("utf-8-sig").startswith('"Nombre",')

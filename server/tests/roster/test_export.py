@@ -14,6 +14,14 @@ async def test_export_escapes_formulas(roster):
     assert lines[1] == '''"'=1+1","'@4;'-2","","","","Yes","Yes"'''
 
 
+async def test_export_has_its_header_in_the_language_of_the_request(client, community, organizer):
+    path = f"/communities/{community.id}/roster/export"
+
+    response = await client.get(path, headers={"Accept-Language": "es"}, auth=organizer)
+
+    assert response.content.decode("utf-8-sig").startswith('"Nombre completo",')
+
+
 @pytest.mark.parametrize("locale", Language)
 async def test_export_imports_back_unchanged(factory, community, roster, locale):
     await factory.send_request("PATCH", "/me", community.organizer, json={"locale": locale})

@@ -54,6 +54,12 @@ async def test_inbox_has_the_translated_title(factory, spanish_reader, announcem
     assert alert["title"] == "Corte de agua"
 
 
+async def test_inbox_has_the_title_in_the_language_of_the_request(client, member, announcement):
+    response = await client.get("/notifications", headers={"Accept-Language": "es"}, auth=member)
+
+    assert [alert["title"] for alert in response.json()["items"]] == ["Corte de agua"]
+
+
 async def test_thread_has_the_translated_title(factory, spanish_reader, announcement):
     thread = await factory.get_json(f"/threads/{announcement['threadId']}", spanish_reader)
 
