@@ -80,12 +80,14 @@ async def preview_deletion(session: AsyncSession, *, user: User) -> DeletionPrev
 
 
 async def appoint_successor(
-    session: AsyncSession, community_id: UUID, user_id: UUID, chosen_id: UUID | None
+    session: AsyncSession, community_id: UUID, user_id: UUID, successor_id: UUID | None
 ) -> None:
-    default_successor = await find_default_successor(session, community_id, user_id)
-    if default_successor is None:
-        return
-    membership = await find_membership(session, community_id, chosen_id or default_successor.id)
+    if successor_id is None:
+        default_successor = await find_default_successor(session, community_id, user_id)
+        if default_successor is None:
+            return
+        successor_id = default_successor.id
+    membership = await find_membership(session, community_id, successor_id)
     if membership is None or membership.user_id == user_id:
         raise InvalidInputError(
             ErrorCode.INVALID_INPUT, f"successorIds[{community_id}] must be another member"

@@ -89,6 +89,16 @@ async def test_successor_from_another_community_is_rejected(
     assert await list_organizers() == ["Dana Reyes"]
 
 
+async def test_successor_who_has_left_is_rejected_when_no_other_member_remains(
+    factory, community, organizer, member, request_deletion
+):
+    await factory.remove_member(community, member)
+
+    response = await request_deletion(organizer, successorIds={community.id: member.id})
+
+    assert response.status_code == 422
+
+
 async def test_user_cannot_be_their_own_successor(community, organizer, member, request_deletion):
     response = await request_deletion(organizer, successorIds={community.id: organizer.id})
 

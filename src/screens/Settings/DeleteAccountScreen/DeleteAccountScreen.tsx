@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviewDeletionQuery, useRequestDeletionMutation } from '../../../api/account';
-import type { UserSummary } from '../../../api/schema';
+import type { Succession, UserSummary } from '../../../api/schema';
 import { Button } from '../../../components/buttons/Button';
 import { IconTile } from '../../../components/graphics/Tile';
 import { Card } from '../../../components/layout/Card';
@@ -45,15 +45,23 @@ export function DeleteAccountScreen() {
   const [requestDeletion] = useRequestDeletionMutation();
   const [successors, setSuccessors] = useState<Record<string, UserSummary>>({});
   const confirmLabel = t('deletion.submit');
-  const lastMemberWarnings = (query.currentData?.successions ?? [])
+  const successions = query.currentData?.successions ?? [];
+  const lastMemberWarnings = successions
     .filter(({ defaultSuccessor }) => defaultSuccessor === null)
     .map(({ communityName }) => t('deletion.lastMember', { name: communityName }));
   const message = [t('deletion.confirmMessage'), ...lastMemberWarnings].join('\n\n');
 
+  function getSuccessor({ communityId, defaultSuccessor }: Succession): UserSummary | null {
+    return successors[communityId] ?? defaultSuccessor;
+  }
+
   async function deleteAccount() {
-    const successorIds = Object.fromEntries(
-      Object.entries(successors).map(([communityId, user]) => [communityId, user.id]),
-    );
+    // A default is sent too, so that the server appoints nobody whom the user has not seen.
+    const successorIds: Record<string, string> = {};
+    for (const succession of successions) {
+      const successor = getSuccessor(succession);
+      if (successor) successorIds[succession.communityId] = successor.id;
+    }
     try {
       await requestDeletion({ successorIds }).unwrap();
     } catch (error) {
@@ -98,11 +106,11 @@ export function DeleteAccountScreen() {
           title={t('deletion.staysTitle')}
           message={t('deletion.stays')}
         />
-        {query.currentData.successions.map((succession) => (
+        {successions.map((succession) => (
           <SuccessionField
             key={succession.communityId}
             succession={succession}
-            successor={successors[succession.communityId] ?? succession.defaultSuccessor}
+            successor={getSuccessor(succession)}
             onChange={(user) => setSuccessors({ ...successors, [succession.communityId]: user })}
           />
         ))}
