@@ -30,6 +30,6 @@ test('a second phone erases a deleted account', async ({ page, member }) => {
 
   await member.api.post('/me/deletion-request', {});
 
-  await expect(getText(page, 'Your account was deleted.')).toBeVisible();
+  await expect(getText(page, /^Your account on .+ was deleted/)).toBeVisible();
   await expect.poll(() => readLocalStorage(page)).not.toMatch(/Mia Moreau|@example\.org/);
 });

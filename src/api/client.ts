@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
+import { i18n } from '../i18n';
 import type { ClientState } from '../reducers/clientState';
 import {
   readRefusedAsBusy,
@@ -10,8 +11,9 @@ import {
 } from '../reducers/connectivity';
 import { selectLanguage } from '../reducers/preferences';
 import { selectToken, sessionExpired, signedOut } from '../reducers/session';
-import { type ApiFailure, describeFailure, type FailureCode } from '../utils/errors';
+import type { ApiFailure, FailureCode } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
+import { getHost } from '../utils/urls';
 import type { ErrorResponse } from './schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -109,7 +111,8 @@ export async function sendRequest<Data>(
     if (failureCode === 'unauthenticated' && isCurrentToken) dispatch(sessionExpired());
     if (failureCode === 'account_deleted' && isCurrentToken) {
       dispatch(signedOut());
-      showErrorToast(describeFailure(failureCode));
+      // The screens can be showing an account on another server.
+      showErrorToast(i18n.t('servers.accountDeleted', { host: getHost(apiUrl) }));
     }
     return { error: { failureCode } };
   }

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { languageChosen } from '../../src/reducers/preferences';
 import { MARIA } from '../builders/common';
 import { dumpStorage, restartApp } from '../support/device';
@@ -71,6 +71,16 @@ describe('after another phone has deleted the account', () => {
     await advanceTime(2000);
 
     expect(await dumpStorage()).not.toMatch(/maria|María|Rent strike|Elm St/);
+  });
+
+  it('names the server of that account', async () => {
+    const { adapters } = await renderScreen('Tabs');
+    server.onGet('/me').reply(401, { code: 'account_deleted' });
+
+    act(() => adapters.socket.dropConnection(1008));
+    await advanceTime();
+
+    expect(screen.getByText('Your account on convoca.example was deleted.')).toBeOnTheScreen();
   });
 
   it('erases the profile on the next start', async () => {

@@ -55,7 +55,7 @@ async def lock_profile(session: AsyncSession, user: User) -> None:
     """Wait for a deletion request in progress, which no new name or photo may follow."""
     await lock_row(session, User, user.id)
     if user.deletion_requested_at is not None:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user.id} is deleted")
+        raise UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, f"user_id={user.id} is deleted")
 
 
 async def update_photo(session: AsyncSession, *, user: User, image_id: UUID | None) -> None:

@@ -1,7 +1,11 @@
+import asyncio
+
 import pytest
 from sqlalchemy import func, select
 
+from convoca.core.locks import LockScope
 from convoca.models.auth import DeletedAccountSession
+from tests.support.locking import queue_requests
 
 
 @pytest.mark.parametrize("path", ["/me", "/dashboard"])
@@ -14,6 +18,21 @@ async def test_token_of_an_erased_account_gets_account_deleted(
     response = await client.get(path, auth=member)
 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+async def test_rename_that_waits_for_the_deletion_gets_account_deleted(
+    client, factory, community, member, request_deletion
+):
+    requests = [
+        request_deletion(member),
+        client.patch("/me", json={"displayName": "María O."}, auth=member),
+    ]
+
+    async with queue_requests(factory, LockScope.MEMBERSHIPS, community.id, requests) as tasks:
+        responses = asyncio.gather(*tasks)
+
+    _, rename_response = await responses
+    assert rename_response.json()["code"] == "account_deleted"
 
 
 async def test_token_of_a_signed_out_session_gets_unauthenticated(client, member):
