@@ -7,7 +7,7 @@ from convoca.authorization.actor import Actor
 from convoca.authorization.filters import match_ids, select_role_holder_ids
 from convoca.authorization.permissions import get_administered_community
 from convoca.communities.admission import APPLICANT_WAS_REMOVED, admit_applicants
-from convoca.communities.members import lock_managed_community
+from convoca.communities.members import find_membership, lock_managed_community
 from convoca.core.errors import ConflictError, ErrorCode
 from convoca.core.pagination import Page, PageRequest, fetch_page
 from convoca.memberships.schemas import JoinRequestResponse
@@ -81,6 +81,7 @@ async def create_join_request(
         recipient_ids=select_role_holder_ids(community, Role.ORGANIZER),
     )
     await publish_join_requests_change(session, community.id)
+    await publish_access_change(session, community.id, user_id)
 
 
 async def delete_join_request(session: AsyncSession, community_id: UUID, user_id: UUID) -> bool:
@@ -93,7 +94,15 @@ async def delete_join_request(session: AsyncSession, community_id: UUID, user_id
     if deleted_user_id is None:
         return False
     await publish_join_requests_change(session, community_id)
+    await publish_access_change(session, community_id, user_id)
     return True
+
+
+async def withdraw_join_request(session: AsyncSession, *, actor: Actor, community_id: UUID) -> None:
+    was_pending = await delete_join_request(session, community_id, actor.id)
+    # `actor.roles` can predate an approval for which the deletion has waited.
+    if not was_pending and await find_membership(session, community_id, actor.id):
+        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={actor.id} is already a member")
 
 
 async def delete_all_join_requests(session: AsyncSession, user_id: UUID) -> None:
@@ -132,4 +141,3 @@ async def decline_join_request(
         raise ConflictError(ErrorCode.ALREADY_HANDLED, f"user_id={user_id} has no pending request")
 
     await notify_non_member(session, NotificationKind.JOIN_DECLINED, community, user_id)
-    await publish_access_change(session, community_id, user_id)

@@ -180,4 +180,4 @@ async def list_own_join_requests(
 async def withdraw_join_request(
     session: DatabaseSession, actor: CurrentActor, community_id: UUID
 ) -> None:
-    await join_requests.delete_join_request(session, community_id, actor.id)
+    await join_requests.withdraw_join_request(session, actor=actor, community_id=community_id)

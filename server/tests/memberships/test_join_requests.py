@@ -90,6 +90,16 @@ async def test_withdrawn_request_cannot_be_approved(
     assert (response.status_code, response.json()["code"]) == (409, "already_handled")
 
 
+async def test_approved_request_cannot_be_withdrawn(
+    client, community, organizer, non_member, request_path
+):
+    await client.post(f"{request_path}/approve", auth=organizer)
+
+    response = await client.delete(f"/me/join-requests/{community.id}", auth=non_member)
+
+    assert (response.status_code, response.json()["code"]) == (409, "already_handled")
+
+
 async def test_first_of_two_concurrent_decisions_applies(
     client, factory, community, organizer, non_member, request_path, get_roles
 ):

@@ -102,3 +102,23 @@ async def test_withdrawn_join_request_does_not_reach_a_moderator(
     await factory.send_request("DELETE", f"/me/join-requests/{community.id}", applicant)
 
     assert await socket.drain_events() == []
+
+
+async def test_new_join_request_reaches_the_applicant(factory, open_socket, non_member):
+    community = await factory.create_community(requiresApproval=True)
+    detail = await factory.get_json(f"/communities/{community.id}", community.organizer)
+    socket = await open_socket(non_member)
+
+    await factory.send_request("POST", f"/invites/{detail['inviteCode']}/accept", non_member)
+
+    assert await socket.drain_event_types() == ["access.changed"]
+
+
+async def test_withdrawn_join_request_reaches_the_applicant(
+    factory, open_socket, community, applicant
+):
+    socket = await open_socket(applicant)
+
+    await factory.send_request("DELETE", f"/me/join-requests/{community.id}", applicant)
+
+    assert await socket.drain_event_types() == ["access.changed"]

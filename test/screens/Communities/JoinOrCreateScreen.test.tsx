@@ -101,6 +101,26 @@ describe('joining', () => {
     expect(listRequestBodies('post', ACCEPT_URL)).toEqual([]);
   });
 
+  it('removes the preview of a code that has been replaced since', async () => {
+    await typeText('Invite code', 'K7MQ4XPD');
+    server.onGet(INVITE_URL).reply(404, { code: 'invalid_code' });
+
+    await pressControl('Join Elm St Tenants');
+
+    expect(screen.queryByRole('heading', { name: 'Elm St Tenants' })).not.toBeOnTheScreen();
+  });
+
+  it('asks a question that has been added since the preview', async () => {
+    const changedInvite = buildInvite({ requiresApproval: true, joinQuestion: 'Which unit?' });
+    await typeText('Invite code', 'K7MQ4XPD');
+    server.onGet(INVITE_URL).reply(200, changedInvite);
+
+    await pressControl('Join Elm St Tenants');
+
+    expect(screen.getByLabelText('Which unit?')).toBeOnTheScreen();
+    expect(listRequestBodies('post', ACCEPT_URL)).toEqual([]);
+  });
+
   it('waits for approval where the community requires it', async () => {
     server.onGet(INVITE_URL).reply(200, buildInvite({ requiresApproval: true }));
     server.onPost(ACCEPT_URL).reply(200, buildInvite({ status: 'pending' }));
@@ -158,7 +178,27 @@ describe('a pending request', () => {
 
     await pullToRefresh();
 
-    expect(screen.getByRole('heading', { name: 'Waiting for approval' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: "This didn't load" })).toBeOnTheScreen();
+  });
+
+  it('is not reported as waiting offline once it has been declined', async () => {
+    await openPendingRequest();
+    await pullToRefresh();
+    await setOnline(false);
+
+    await pullToRefresh();
+
+    expect(screen.queryByText('Waiting for approval')).not.toBeOnTheScreen();
+  });
+
+  it('closes after a withdrawal that lost its response', async () => {
+    server.onDelete('/me/join-requests/elm').networkError();
+    const { navigation } = await openPendingRequest();
+
+    await pressControl('Withdraw request');
+    await pressSheetButton('Withdraw request');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('JoinOrCreate');
   });
 
   it('can be withdrawn', async () => {

@@ -20,6 +20,7 @@ import { useDraft } from '../../../hooks/useDraft';
 import { i18n } from '../../../i18n';
 import { CODE_LENGTH } from '../../../utils/codes';
 import { describeFailure, getFailureCode } from '../../../utils/errors';
+import { showErrorToast } from '../../../utils/feedback';
 import { replaceScreen } from '../../../utils/navigation';
 import { findLengthError } from '../../../utils/validation';
 import { InvitePreview } from './InvitePreview';
@@ -41,12 +42,10 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isComplete = code.length === CODE_LENGTH;
-  const {
-    currentData: invite,
-    error,
-    isFetching,
-    refetch,
-  } = usePreviewInviteQuery(code, { skip: !isComplete });
+  const { currentData, error, isFetching, refetch } = usePreviewInviteQuery(code, {
+    skip: !isComplete,
+  });
+  const invite = getFailureCode(error) === 'invalid_code' ? undefined : currentData;
   const [acceptInvite] = useAcceptInviteMutation();
   const draft = useDraft(`joinAnswer:${invite?.id}`, { answer: '' });
   const { answer } = draft.values;
@@ -76,9 +75,13 @@ export function JoinForm({ heading, code, onChangeCode }: JoinFormProps) {
   const join = useAction(async () => {
     setHasFailedValidation(answerError !== undefined);
     if (!invite || answerError) return;
-    openDestination(
-      invite.status === 'not_member' ? await acceptInvite({ code, answer }).unwrap() : invite,
-    );
+    if (invite.status !== 'not_member') return openDestination(invite);
+    // No socket event tells a non-member that the code or the question has changed.
+    const { joinQuestion } = await refetch().unwrap();
+    if (joinQuestion && joinQuestion !== question) {
+      return showErrorToast(describeFailure('version_conflict'));
+    }
+    openDestination(await acceptInvite({ code, answer }).unwrap());
   });
 
   return (
