@@ -73,7 +73,7 @@ export function getStaleTags(message: SocketMessage): readonly Tag[] {
     case 'moderation.changed':
       return ['Moderation', 'Dashboard'];
     case 'profile.updated':
-      return ['Profile'];
+      return ['Profile', 'Preferences'];
     case 'access.changed':
       return TAG_TYPES;
     case 'ready':

@@ -19,6 +19,12 @@ from convoca.models.notifications import (
 from convoca.models.users import User
 from convoca.notifications.kinds import get_default_channel
 from convoca.notifications.schemas import PreferenceResponse, QuietWindow
+from convoca.realtime.publisher import publish_event
+from convoca.realtime.schemas import RealtimeEventType
+
+
+async def publish_preference_change(session: AsyncSession, user_id: UUID) -> None:
+    await publish_event(session, RealtimeEventType.PROFILE_UPDATED, None, user_id, user_id=user_id)
 
 
 async def list_preferences(
@@ -58,6 +64,7 @@ async def set_preference(
             channel=channel,
         )
     )
+    await publish_preference_change(session, actor.id)
 
 
 async def find_quiet_window(session: AsyncSession, *, actor: Actor) -> QuietWindow | None:
@@ -72,9 +79,11 @@ async def set_quiet_window(
         await session.execute(delete(QuietHours).where(QuietHours.user_id == actor.id))
     else:
         await session.execute(build_upsert(QuietHours, user_id=actor.id, **window.model_dump()))
+    await publish_preference_change(session, actor.id)
 
 
 async def set_email_alerts(session: AsyncSession, *, user_id: UUID, is_enabled: bool) -> None:
-    await session.execute(
-        update(User).filter_by(id=user_id).values(email_alerts_enabled=is_enabled)
-    )
+    statement = update(User).filter_by(id=user_id).values(email_alerts_enabled=is_enabled)
+    # An unsubscribe link can name an erased user.
+    if await session.scalar(statement.returning(User.id)):
+        await publish_preference_change(session, user_id)

@@ -33,6 +33,17 @@ async def test_link_does_not_work_for_another_user(client, organizer, member, un
     assert response.status_code == 404
 
 
+async def test_link_of_an_erased_user_confirms_that_alerts_are_off(
+    client, factory, run_job, member, unsubscribe_url
+):
+    await factory.send_request("POST", "/me/deletion-request", member, json={})
+    await run_job("erase_users")
+
+    response = await client.post(unsubscribe_url, data=ONE_CLICK_FORM)
+
+    assert "E-mail alerts are off" in response.text
+
+
 async def test_page_is_in_the_language_of_the_email(client, factory, community, send_emails):
     await factory.create_member(community, locale="ar")
     await factory.create_announcement(community)

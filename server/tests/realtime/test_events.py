@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import pytest
+
 from convoca.realtime.publisher import publish_event
 from convoca.realtime.schemas import RealtimeEventType
 
@@ -53,6 +55,24 @@ async def test_profile_change_reaches_the_sockets_of_its_user(factory, open_sock
     assert await socket.drain_events() == [
         {"type": "profile.updated", "communityId": None, "refId": str(member.id)}
     ]
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/communities/{id}/notification-preferences/polls", {"channel": "off"}),
+        ("/me/quiet-hours", {"window": None}),
+        ("/me/email-alerts", {"isEnabled": False}),
+    ],
+)
+async def test_preference_change_reaches_the_sockets_of_its_user(
+    factory, open_socket, community, member, path, body
+):
+    socket = await open_socket(member)
+
+    await factory.send_request("PUT", path.format(id=community.id), member, json=body)
+
+    assert await socket.drain_event_types() == ["profile.updated"]
 
 
 async def test_profile_change_does_not_reach_other_members(factory, open_socket, organizer, member):

@@ -3,6 +3,7 @@ import { buildCommunity, buildPage } from '../../builders/common';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import {
+  advanceTime,
   pressControl,
   renderScreen,
   setOnline,
@@ -19,6 +20,17 @@ it('offers the system settings after the permission was denied', async () => {
   await pressControl('Open settings');
 
   expect(adapters.push.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+it('shows a change from another phone', async () => {
+  server.onGet('/me/email-alerts').reply(200, { isEnabled: true });
+  const { adapters } = await renderScreen('NotificationSettings');
+  server.onGet('/me/email-alerts').reply(200, { isEnabled: false });
+
+  adapters.socket.emitMessage({ type: 'profile.updated', communityId: null, refId: 'maria' });
+  await advanceTime(500);
+
+  expect(screen.getByRole('switch', { name: 'E-mail alerts' })).not.toBeChecked();
 });
 
 describe('a preference', () => {
