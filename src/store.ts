@@ -3,7 +3,12 @@ import { createSagaMiddleware, type Task } from 'redux-saga';
 import type { Adapters } from './adapters/types';
 import { baseApi } from './api/baseApi';
 import { buildOfflineCache, offlineCacheSlice } from './api/offlineCache';
-import { applyStoredState, clientReducers, storedStateLoaded } from './reducers/clientState';
+import {
+  applyStoredState,
+  clientReducers,
+  isWriteAfterSignOut,
+  storedStateLoaded,
+} from './reducers/clientState';
 import { socketSlice } from './reducers/socket';
 import { runIsolated } from './sagas/effects';
 import { applyLanguage } from './sagas/language';
@@ -20,6 +25,7 @@ const reduceSlices = combineReducers({
 export type RootState = ReturnType<typeof reduceSlices>;
 
 function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && isWriteAfterSignOut(state, action)) return state;
   const nextState = reduceSlices(state, action);
   if (storedStateLoaded.match(action)) return applyStoredState(nextState, action.payload);
   if (nextState.api === state?.api) return nextState;

@@ -11,7 +11,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { draftDeleted, draftSaved, selectDraft } from '../reducers/drafts';
-import { selectProfile } from '../reducers/session';
 import { describeError, type FailureCode, getFailureCode } from '../utils/errors';
 import { showErrorToast } from '../utils/feedback';
 import { isEqualJson, listChangedNames, pickValues } from '../utils/merge';
@@ -121,9 +120,7 @@ export function useDraftForm<Values extends FieldValues>({
     storeDraft({ sentValues: [...otherAttempts, attempt] });
 
     const result = await onSubmit(values, earlierHistory);
-    // A sign-out also cancels the submit, and the draft that it has deleted must not return.
-    const keepsDraft = result === 'cancelled' && selectProfile(store.getState()) !== null;
-    if (keepsDraft) storeDraft(earlierHistory);
+    if (result === 'cancelled') storeDraft(earlierHistory);
     else store.dispatch(draftDeleted(draftKey));
   }
 

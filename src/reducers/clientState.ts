@@ -1,11 +1,17 @@
-import { createAction, createSelector, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+import {
+  type Action,
+  createAction,
+  createSelector,
+  isAnyOf,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
 import { connectivitySlice } from './connectivity';
-import { draftsSlice } from './drafts';
+import { draftSaved, draftsSlice, SIGN_IN_DRAFT_KEY } from './drafts';
 import { linksSlice, selectContentLink, selectInviteCode } from './links';
-import { outboxSlice, selectOutboxEntries } from './outbox';
+import { itemQueued, outboxSlice, readMarkerQueued, selectOutboxEntries } from './outbox';
 import { preferencesSlice } from './preferences';
 import { selectProfile, sessionSlice } from './session';
-import { selectUploads, uploadsSlice } from './uploads';
+import { selectUploads, uploadsQueued, uploadsSlice } from './uploads';
 
 export const clientReducers = {
   session: sessionSlice.reducer,
@@ -59,4 +65,11 @@ export function applyStoredState<State extends ClientState>(
     session: { ...state.session, profile: stored.profile },
     links: { ...state.links, inviteCode: stored.inviteCode, contentLink: stored.contentLink },
   };
+}
+
+/** A request or a picker can finish after a sign-out, and the next user must not inherit its result. */
+export function isWriteAfterSignOut(state: ClientState, action: Action): boolean {
+  if (selectProfile(state) !== null) return false;
+  if (draftSaved.match(action)) return action.payload.key !== SIGN_IN_DRAFT_KEY;
+  return isAnyOf(itemQueued, readMarkerQueued, uploadsQueued)(action);
 }
