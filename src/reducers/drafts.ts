@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from './session';
+import { profileUpdated, signedIn, signedOut } from './session';
 
 /** Form values by draft key. A form reads its draft over its defaults, so fields can be added. */
 type DraftsState = Record<string, object>;
+type DisplayNameDraft = { values?: { displayName?: string } };
 
 export const SIGN_IN_DRAFT_KEY = 'signIn';
+export const DISPLAY_NAME_DRAFT_KEY = 'displayName';
 
 const initialState: DraftsState = {};
 
@@ -25,6 +27,12 @@ export const draftsSlice = createSlice({
       .addCase(signedOut, () => initialState)
       .addCase(signedIn, (state) => {
         delete state[SIGN_IN_DRAFT_KEY];
+      })
+      // After a lost response, the saved name closes the form before it can delete its draft.
+      .addCase(profileUpdated, (state, { payload: profile }) => {
+        const draft: DisplayNameDraft | undefined = state[DISPLAY_NAME_DRAFT_KEY];
+        const isSaved = draft?.values?.displayName?.trim() === profile.displayName;
+        if (isSaved) delete state[DISPLAY_NAME_DRAFT_KEY];
       }),
   selectors: {
     selectDraft: (state, key: string): object | undefined => state[key],

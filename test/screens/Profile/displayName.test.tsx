@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { STORED_STATE_KEY } from '../../../src/sagas/persistence';
 import { buildPage, buildStoredState, MARIA } from '../../builders/common';
+import { foregroundApp } from '../../support/device';
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import { pressControl, renderScreen, startApp, typeText } from '../../support/renderApp';
@@ -55,4 +56,26 @@ it('shows a changed name in Settings', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('María O.')).toBeOnTheScreen();
+});
+
+it('keeps no draft of a name whose response was lost', async () => {
+  server.onPatch('/me').networkError();
+  const { store } = await renderScreen('DisplayName');
+  await typeText('Your name', 'María O. ');
+  await pressControl('Save');
+  server.onGet('/me').reply(200, { ...MARIA, displayName: 'María O.' });
+
+  await foregroundApp();
+
+  expect(store.getState().drafts).toEqual({});
+});
+
+it("does not overwrite another phone's name with an untouched one", async () => {
+  await renderScreen('DisplayName');
+  server.onGet('/me').reply(200, { ...MARIA, displayName: 'María O.' });
+  await foregroundApp();
+
+  await pressControl('Save');
+
+  expect(listRequestBodies('patch', '/me')).toEqual([]);
 });
