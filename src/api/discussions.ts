@@ -83,7 +83,9 @@ export const discussionsApi = baseApi.injectEndpoints({
       }),
       onQueryStarted({ threadId, postIds }, { dispatch }) {
         dispatch(
-          discussionsApi.util.updateQueryData('getThread', threadId, (thread) => {
+          discussionsApi.util.updateQueryData('getThread', threadId, (thread?: ThreadDetail) => {
+            // The last posts are sent as the list unmounts, which a denied access also causes.
+            if (!thread) return;
             thread.unreadPostIds = thread.unreadPostIds.filter((id) => !postIds.includes(id));
           }),
         );

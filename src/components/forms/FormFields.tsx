@@ -90,10 +90,12 @@ export function FormScopeField<Values extends FieldValues>({
       label: formatName(community),
       hint: t('members.count', { count: community.memberCount ?? 0 }),
     }));
+  const isAvailable = choices.some((choice) => choice.value === value);
   return (
     <SelectField<string>
       icon="account-group-outline"
       label={t('common.audience')}
+      error={isAvailable ? undefined : t('drafts.audienceUnavailable')}
       choices={choices}
       value={value}
       onChange={onChange}

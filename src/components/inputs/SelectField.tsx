@@ -48,9 +48,16 @@ type SelectFieldProps<Value> = ChoiceProps<Value> & {
   label: string;
   icon: IconName;
   hint?: string;
+  error?: string;
 };
 
-export function SelectField<Value>({ label, icon, hint, ...choiceProps }: SelectFieldProps<Value>) {
+export function SelectField<Value>({
+  label,
+  icon,
+  hint,
+  error,
+  ...choiceProps
+}: SelectFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selected = choiceProps.choices.find((choice) => choice.value === choiceProps.value);
   return (
@@ -59,6 +66,7 @@ export function SelectField<Value>({ label, icon, hint, ...choiceProps }: Select
         label={label}
         icon={icon}
         hint={hint}
+        error={error}
         valueText={selected?.label ?? '–'}
         detail={selected?.hint}
         onPress={() => setIsOpen(true)}

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { getFailureCode } from '../../utils/errors';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
@@ -27,12 +28,14 @@ export function QueryFallback({ query, skeleton = 'detail' }: QueryFallbackProps
 
 export function FallbackScreen({
   title,
+  children,
   ...fallbackProps
-}: QueryFallbackProps & { title?: string }) {
+}: PropsWithChildren<QueryFallbackProps & { title?: string }>) {
   return (
     <Screen header={<Header title={title} />}>
       <ScrollBody>
         <QueryFallback {...fallbackProps} />
+        {children}
       </ScrollBody>
     </Screen>
   );

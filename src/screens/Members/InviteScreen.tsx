@@ -84,6 +84,7 @@ function Invitation({ community }: CommunityTabProps) {
               variant="tonal"
               icon="refresh"
               label={t('invites.newCode')}
+              isBusy={replace.isBusy}
               onPress={replace.run}
             />
           </Row>
@@ -118,7 +119,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
   );
 
   return (
-    <CommunityLoader communityId={route.params.communityId}>
+    <CommunityLoader isOrganizerOnly communityId={route.params.communityId}>
       {(community) => <Invitation community={community} />}
     </CommunityLoader>
   );

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../builders/common';
 import { buildThread } from '../../builders/discussions';
+import { foregroundApp } from '../../support/device';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import {
   pressControl,
@@ -20,6 +21,15 @@ it('tells a muted member when they can start a discussion again', async () => {
 
   expect(screen.getByText('You are muted until Jan 15, 6:00 PM')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start discussion' })).toBeDisabled();
+});
+
+it('tells a removed member that they can no longer post', async () => {
+  await renderScreen('ThreadEditor', { communityId: 'elm' });
+  server.onGet('/communities').reply(200, buildPage([]));
+
+  await foregroundApp();
+
+  expect(screen.getByText('You can no longer post in the community you chose.')).toBeOnTheScreen();
 });
 
 it('ignores a mute that has ended', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as postViewModule from '../../../src/screens/Discussions/ThreadScreen/PostView';
 import { buildPost, buildThread } from '../../builders/discussions';
+import { foregroundApp } from '../../support/device';
 import { listRequestBodies, server } from '../../support/fakeServer';
 import {
   advanceTime,
@@ -148,4 +149,14 @@ describe('the composer', () => {
     expect(renderCount).toBeGreaterThan(0);
     expect(renderItem).toHaveBeenCalledTimes(renderCount);
   });
+});
+
+it('keeps a typed reply readable once the thread is unavailable', async () => {
+  await renderThread();
+  await typeText('Write a reply', 'I have the receipts.');
+  server.onGet('/threads/boiler').reply(404, { code: 'not_found' });
+
+  await foregroundApp();
+
+  expect(screen.getByText('I have the receipts.')).toBeOnTheScreen();
 });

@@ -25,6 +25,12 @@ describe('the invitation', () => {
     expect(navigation.getCurrentRoute()?.name).toBe('JoinRequests');
   });
 
+  it('is unavailable to a former organizer', async () => {
+    await renderInvitation({ role: 'member', canManage: false, inviteCode: null });
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  });
+
   it('counts the new members once it is closed', async () => {
     await renderInvitation({ memberCount: 1 });
     server.onGet('/communities').reply(200, buildPage([buildManagedCommunity({ memberCount: 9 })]));

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetThreadQuery } from '../../../api/discussions';
+import { isAccessDenied } from '../../../api/offlineCache';
 import { ArchivedNotice } from '../../../components/content/ArchivedNotice';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
@@ -14,6 +15,7 @@ import { useWatchedCounts } from '../../../hooks/useWatchedCounts';
 import { Composer } from './Composer';
 import { PostList } from './PostList';
 import { SubscriptionButton } from './SubscriptionButton';
+import { UnsentReply } from './UnsentReply';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
@@ -27,7 +29,13 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   useWatchedCounts('reactions.changed', thread?.communityId);
   const title = t('contentTypes.thread');
 
-  if (!thread) return <FallbackScreen title={title} query={query} />;
+  if (!thread) {
+    return (
+      <FallbackScreen title={title} query={query}>
+        {isAccessDenied(query.error) && <UnsentReply threadId={threadId} />}
+      </FallbackScreen>
+    );
+  }
   const header = (
     <Header title={title}>
       <SubscriptionButton thread={thread} />
