@@ -46,6 +46,10 @@ describe('the e-mail step', () => {
     ]);
   });
 
+  it('guards Change server against a tap that was aimed at the previous screen', () => {
+    expect(screen.getByRole('button', { name: /Change server/ })).toBeDisabled();
+  });
+
   it('requests the e-mail in the chosen language', async () => {
     await typeText('E-mail address', 'maria@example.org');
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Touchable } from '../../../components/buttons/Touchable';
+import { GuardedTouchable } from '../../../components/buttons/GuardedTouchable';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Caption } from '../../../components/text/AppText';
 import { useAdapters } from '../../../context/AdaptersContext';
@@ -19,22 +19,22 @@ export function ServerFooter() {
 
   return (
     <Column gap={0} style={styles.footer}>
-      <Touchable style={styles.target} onPress={() => navigation.navigate('Servers')}>
+      <GuardedTouchable style={styles.target} onPress={() => navigation.navigate('Servers')}>
         <Caption align="center">
           {getHost(apiUrl)} · <Caption color="primary">{t('servers.change')}</Caption>
         </Caption>
-      </Touchable>
+      </GuardedTouchable>
       <Row wrap gap={0} style={styles.links}>
         {links &&
           OPERATOR_PAGES.map(({ name }) => (
-            <Touchable
+            <GuardedTouchable
               key={name}
               role="link"
               style={styles.target}
               onPress={() => openExternalLink(links[name])}
             >
               <Caption>{t(`about.pages.${name}`)}</Caption>
-            </Touchable>
+            </GuardedTouchable>
           ))}
       </Row>
     </Column>
