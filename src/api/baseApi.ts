@@ -87,3 +87,10 @@ type QueryDefinitions = Record<
 export const queryUtilities = baseApi.injectEndpoints<QueryDefinitions>({
   endpoints: () => ({}),
 }).util;
+
+/** Wraps a recipe for `updateQueryData`, which also calls it after a denial has cleared the data. */
+export function skipWithoutData<Data>(updateData: (data: Data) => void) {
+  return (data: Data) => {
+    if (data) updateData(data);
+  };
+}

@@ -1,6 +1,6 @@
 import type { Message } from '../reducers/outbox';
 import { buildImageSelection } from '../utils/photos';
-import { baseApi, type Tag } from './baseApi';
+import { baseApi, skipWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   EarlierPage,
@@ -83,11 +83,13 @@ export const discussionsApi = baseApi.injectEndpoints({
       }),
       onQueryStarted({ threadId, postIds }, { dispatch }) {
         dispatch(
-          discussionsApi.util.updateQueryData('getThread', threadId, (thread?: ThreadDetail) => {
-            // The last posts are sent as the list unmounts, which a denied access also causes.
-            if (!thread) return;
-            thread.unreadPostIds = thread.unreadPostIds.filter((id) => !postIds.includes(id));
-          }),
+          discussionsApi.util.updateQueryData(
+            'getThread',
+            threadId,
+            skipWithoutData((thread) => {
+              thread.unreadPostIds = thread.unreadPostIds.filter((id) => !postIds.includes(id));
+            }),
+          ),
         );
       },
     }),

@@ -1,4 +1,4 @@
-import { baseApi, type Tag } from './baseApi';
+import { baseApi, skipWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   CheckInRequest,
@@ -76,9 +76,11 @@ export const meetingsApi = baseApi.injectEndpoints({
         const response = await queryFulfilled.catch(() => null);
         if (!response) return;
         dispatch(
-          meetingsApi.util.updateQueryData('getMeeting', meetingId, (meeting) => {
-            Object.assign(meeting, response.data);
-          }),
+          meetingsApi.util.updateQueryData(
+            'getMeeting',
+            meetingId,
+            skipWithoutData((meeting) => Object.assign(meeting, response.data)),
+          ),
         );
       },
     }),

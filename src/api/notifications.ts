@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, skipWithoutData } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   DeviceTokenUpdate,
@@ -41,10 +41,14 @@ export const notificationsApi = baseApi.injectEndpoints({
       }),
       onQueryStarted({ communityId, category, channel }, { dispatch, queryFulfilled }) {
         const patch = dispatch(
-          notificationsApi.util.updateQueryData('listPreferences', communityId, ({ items }) => {
-            const preference = items.find((item) => item.category === category);
-            if (preference) preference.channel = channel;
-          }),
+          notificationsApi.util.updateQueryData(
+            'listPreferences',
+            communityId,
+            skipWithoutData(({ items }) => {
+              const preference = items.find((item) => item.category === category);
+              if (preference) preference.channel = channel;
+            }),
+          ),
         );
         queryFulfilled.catch(patch.undo);
       },

@@ -1,4 +1,4 @@
-import { baseApi, type Tag } from './baseApi';
+import { baseApi, skipWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   AddendumCreate,
@@ -117,7 +117,15 @@ export const pollsApi = baseApi.injectEndpoints({
             upsertQueryEntries([{ endpointName: 'getOwnBallot', arg: id, value: response.data }]),
           );
         }
-        dispatch(updateQueryData('getPoll', id, (poll) => ({ ...poll, hasVoted: true })));
+        dispatch(
+          updateQueryData(
+            'getPoll',
+            id,
+            skipWithoutData((poll) => {
+              poll.hasVoted = true;
+            }),
+          ),
+        );
       },
     }),
   }),

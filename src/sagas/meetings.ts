@@ -1,5 +1,6 @@
 import type { SagaIterator } from 'redux-saga';
 import { call } from 'redux-saga/effects';
+import { skipWithoutData } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { meetingsApi } from '../api/meetings';
 import { meetingVotesApi } from '../api/meetingVotes';
@@ -20,10 +21,14 @@ export function* markBallotCast(pollId: string, voterId: string | null): SagaIte
     const vote = items.flatMap(({ votes }) => votes).find(({ id }) => id === pollId);
     if (vote) vote.pendingVoterIds = vote.pendingVoterIds.filter((id) => id !== voterId);
   });
-  const updateVoters = meetingVotesApi.util.updateQueryData('listOwnVoters', pollId, (voters) => {
-    const voter = voters.find(({ id, hasProxy }) => (hasProxy ? id : null) === voterId);
-    if (voter) voter.status = 'voted';
-  });
+  const updateVoters = meetingVotesApi.util.updateQueryData(
+    'listOwnVoters',
+    pollId,
+    skipWithoutData((voters) => {
+      const voter = voters.find(({ id, hasProxy }) => (hasProxy ? id : null) === voterId);
+      if (voter) voter.status = 'voted';
+    }),
+  );
   yield call(runThunk, updateAgenda);
   yield call(runThunk, updateVoters);
 }
