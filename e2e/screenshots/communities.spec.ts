@@ -102,6 +102,7 @@ captureScreens(
 captureScreens(
   'member states',
   async ({
+    page,
     t,
     signIn,
     openCommunity,
@@ -113,6 +114,7 @@ captureScreens(
     await signIn('dana');
     await openCommunity('members');
     await fillField(t('members.search'), 'Zzz');
+    await page.getByText(t('search.emptyTitle')).waitFor();
     await captureScreen('members-no-matches');
     await selectMenuAction(t('communities.leave'));
     await captureScreen('community-leave');

@@ -28,7 +28,7 @@ const UPLOAD_FAILURES = {
 
 captureScreens(
   'announcement and event states',
-  async ({ signIn, pressControl, patchResponse, captureScreen, goBack }) => {
+  async ({ page, signIn, pressControl, patchResponse, captureScreen, goBack }) => {
     await signIn('maria');
     for (const [name, changes] of Object.entries(ANNOUNCEMENT_STATES)) {
       await patchResponse(/\/announcements\/[\w-]+$/, changes);
@@ -38,7 +38,7 @@ captureScreens(
     }
     for (const [name, changes] of Object.entries(EVENT_STATES)) {
       await patchResponse(/\/events\/[\w-]+$/, changes);
-      await pressControl('General meeting');
+      await page.getByRole('button', { name: /General meeting/ }).click();
       await captureScreen(`calendar-event-${name}`);
       await goBack();
     }

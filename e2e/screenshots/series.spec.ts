@@ -27,6 +27,9 @@ captureScreens('event series', async (driver) => {
   await selectMenuAction(t('common.edit'));
   await pressControl(t('series.scopes.following'), 'radio');
   await captureScreen('series-edit');
+  await pressControl(t('tasks.remove'));
+  await captureScreen('series-remove-task');
+  await pressControl(t('common.notNow'));
   await driver.closeOverlay();
   await driver.goBack();
 

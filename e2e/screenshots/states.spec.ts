@@ -50,7 +50,7 @@ captureScreens(
     await goBack();
     await openTab('home');
     await captureScreen('state-offline-dashboard');
-    await pressControl('General meeting');
+    await page.getByRole('button', { name: /General meeting/ }).click();
     await pressControl(t('events.answers.maybe'), 'radio');
     await captureScreen('state-offline-queued-rsvp');
     await goBack();
