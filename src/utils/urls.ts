@@ -27,3 +27,8 @@ export function parseUrlSetting(name: string, value: string | undefined): string
 export function getHost(apiUrl: string): string {
   return new URL(apiUrl).host;
 }
+
+/** Adds a zero-width space after each dot, so that a long host wraps between its labels. */
+export function formatWrappableHost(host: string): string {
+  return host.replaceAll('.', '.\u200b');
+}

@@ -82,7 +82,7 @@ it('switches to a saved server from Settings', async () => {
   await pressControl('Settings', TAB_ROLE);
   await pressControl(/Change server/);
 
-  await pressControl(/convoca\.example/);
+  await pressControl(/convoca\.\u200bexample/);
   await pressControl('Settings', TAB_ROLE);
 
   expect(screen.getByText('maria@example.org')).toBeOnTheScreen();

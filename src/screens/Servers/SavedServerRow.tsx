@@ -7,7 +7,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { useServerRegistry } from '../../context/ServersContext';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Connection } from '../../servers/connection';
-import { getHost } from '../../utils/urls';
+import { formatWrappableHost, getHost } from '../../utils/urls';
 
 type SavedServerRowProps = { connection: Connection; isActive: boolean; onPress(): void };
 
@@ -30,7 +30,7 @@ export function SavedServerRow({ connection, isActive, onPress }: SavedServerRow
   return (
     <ListRow
       leading={<IconTile icon="dns-outline" tone={isActive ? 'primary' : 'neutral'} />}
-      title={host}
+      title={formatWrappableHost(host)}
       subtitle={token === null ? t('servers.signedOut') : profile?.email}
       badge={isActive && <Badge label={t('servers.active')} />}
       accessory={

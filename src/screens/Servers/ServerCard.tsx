@@ -5,6 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Flex';
 import { AppText, Caption } from '../../components/text/AppText';
 import { isolateDirection } from '../../utils/text';
+import { formatWrappableHost } from '../../utils/urls';
 
 type ServerCardProps = { apiUrl: string; name: string | undefined; onPress?(): void };
 
@@ -17,9 +18,9 @@ export function ServerCard({ apiUrl, name, onPress }: ServerCardProps) {
         <IconTile icon="dns-outline" tone="primary" />
         <Column gap={1} fill>
           {/* Never truncated: the end of a host decides whose it is. */}
-          <AppText variant="label">{host}</AppText>
+          <AppText variant="label">{formatWrappableHost(host)}</AppText>
           {name !== undefined && name !== hostname && (
-            <Caption numberOfLines={2}>
+            <Caption numberOfLines={3}>
               {t('servers.runBy', { name: isolateDirection(name) })}
             </Caption>
           )}

@@ -28,7 +28,7 @@ describe('a link to a new server', () => {
   it('shows the host and who runs it', async () => {
     await openSignInLink();
 
-    expect(screen.getByText('garden.example')).toBeOnTheScreen();
+    expect(screen.getByText('garden.\u200bexample')).toBeOnTheScreen();
     expect(screen.getByText(/^Run by .Riverside Housing Co-op/)).toBeOnTheScreen();
   });
 
@@ -44,7 +44,7 @@ describe('a link to a new server', () => {
 
     await pressControl('Not now');
 
-    expect(screen.queryByText('garden.example')).toBeNull();
+    expect(screen.queryByText('garden.\u200bexample')).toBeNull();
     expect(await dumpStorage()).not.toContain('garden');
   });
 
