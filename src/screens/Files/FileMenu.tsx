@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteFileMutation, useUpdateFileMutation } from '../../api/files';
 import type { FileMetadata } from '../../api/schema';
 import { MenuButton } from '../../components/overlays/ActionSheet';
+import type { IconName } from '../../constants/icons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommunity } from '../../hooks/useCommunities';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
@@ -12,7 +13,9 @@ import { MoveSheet } from './MoveSheet';
 import { NameSheet } from './NameSheet';
 import { preserveExtension, ROOT_PATH } from './paths';
 
-export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?(): void }) {
+type FileMenuProps = { file: FileMetadata; icon?: IconName; onDeleted?(): void };
+
+export function FileMenu({ file, icon, onDeleted }: FileMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'rename' | 'move'>();
@@ -40,7 +43,7 @@ export function FileMenu({ file, onDeleted }: { file: FileMetadata; onDeleted?()
   return (
     <>
       <MenuButton
-        icon="dots-vertical"
+        icon={icon}
         title={name}
         isBusy={open.isBusy || share.isBusy}
         actions={[

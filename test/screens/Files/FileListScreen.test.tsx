@@ -70,6 +70,16 @@ describe('as a member', () => {
     expect(screen.queryByText('Bylaws.pdf')).not.toBeOnTheScreen();
   });
 
+  it("shows an opened directory's file count instead of the community's storage", async () => {
+    serveFiles([], [buildDirectory({ fileCount: 4 })]);
+    await renderCommunityTab('Files');
+
+    await pressControl('Minutes');
+
+    expect(screen.getByText('4 files')).toBeOnTheScreen();
+    expect(screen.queryByText('2 MB of 5 GB used')).not.toBeOnTheScreen();
+  });
+
   it('returns to the cached parent directory while offline', async () => {
     await renderCommunityTab('Files');
     await pressControl('Minutes');

@@ -51,7 +51,8 @@ export function DirectoryHeading({
       )}
       <Column gap={0} fill>
         <AppText variant="headline">{directory?.name ?? t('tabs.files')}</AppText>
-        {store && (
+        {directory && <Caption>{t('files.count', { count: directory.fileCount })}</Caption>}
+        {!directory && store && (
           <Caption>
             {t('files.quota', {
               used: formatFileSize(store.usedBytes),

@@ -42,7 +42,7 @@ function FileRow({ file }: { file: FileMetadata }) {
         formatUserName(file.uploader),
         formatShortDate(file.createdAt),
       )}
-      accessory={<FileMenu file={file} />}
+      accessory={<FileMenu file={file} icon="dots-vertical" />}
       onPress={() => navigation.navigate('File', { fileId: file.id })}
     />
   );
