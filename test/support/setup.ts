@@ -32,7 +32,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true] }))
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
-  useCalendars: () => [{ firstWeekday: 1, timeZone: 'America/New_York' }],
+  useCalendars: () => [{ timeZone: 'America/New_York' }],
 }));
 
 // Reanimated needs the view tag of a scroll view, which the mock lacks.

@@ -16,9 +16,14 @@ type AnswerTileProps = TonedIcon & {
 
 /** One of two or three large answers in a row, such as Yes, No and Abstain. */
 export function AnswerTile({ icon, label, detail, ...cardProps }: AnswerTileProps) {
-  const color = cardProps.isChecked ? cardProps.tone : 'text';
+  const { isChecked, isDisabled, tone } = cardProps;
+  const uncheckedColor = isDisabled ? 'neutral' : 'text';
+  const color = isChecked ? tone : uncheckedColor;
   return (
-    <SelectableCard style={styles.tile} {...cardProps}>
+    <SelectableCard
+      style={[styles.tile, isDisabled && !isChecked && styles.disabled]}
+      {...cardProps}
+    >
       <Icon name={icon} color={color} size={28} />
       <AppText variant="label" color={color} align="center">
         {label}
@@ -47,4 +52,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: 6,
   },
+  // A disabled tile still reports its count, which must stay legible.
+  disabled: { opacity: 1, backgroundColor: 'transparent' },
 });

@@ -64,6 +64,19 @@ describe('a new series', () => {
   });
 });
 
+it("starts the weekday choices on the device's first weekday", async () => {
+  server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+  server.onPost('/recurrence-preview').reply(200, { dates: ['2027-01-29'] });
+  const { adapters } = await renderScreen('EventEditor', { communityId: 'elm' });
+  adapters.getFirstWeekday.mockReturnValue(1);
+  await pressControl('More options');
+  await pressControl(/^Repeat: /);
+
+  await pressControl('Every week', 'radio');
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent('Mon');
+});
+
 describe('an occurrence', () => {
   beforeEach(() => {
     server.onGet('/events/meeting').reply(200, OCCURRENCE);

@@ -142,5 +142,5 @@ const styles = StyleSheet.create({
   card: { padding: 4 },
   weekdays: { paddingBottom: 4 },
   day: { paddingVertical: 4 },
-  dot: { position: 'absolute', bottom: 4 },
+  dot: { position: 'absolute', bottom: 2 },
 });

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useCalendars } from 'expo-localization';
 import { type Control, useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MonthlyPattern } from '../../../api/schema';
@@ -8,6 +7,7 @@ import { ToggleChips } from '../../../components/inputs/ChipRow';
 import { type Choice, ChoiceList } from '../../../components/inputs/ChoiceList';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
 import { SelectField } from '../../../components/inputs/SelectField';
+import { useAdapters } from '../../../context/AdaptersContext';
 import { formatDateParts } from '../../../i18n/formatDates';
 import { formatCalendarDate } from '../../../utils/dates';
 import type { EventValues } from './eventForm';
@@ -26,7 +26,7 @@ function getIsoWeekday(date: dayjs.Dayjs): number {
 function WeekdaysField({ control, start }: RuleFieldProps) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'recurrence.weekdays' }).field;
-  const firstDayIndex = (useCalendars()[0].firstWeekday ?? 1) - 1;
+  const firstDayIndex = useAdapters().getFirstWeekday();
   const dates = Array.from({ length: 7 }, (_, index) => start.day(firstDayIndex + index));
   return (
     <FieldFrame label={t('series.weekdays')}>

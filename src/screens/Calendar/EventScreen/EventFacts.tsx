@@ -18,7 +18,7 @@ function LocationRow({ location }: { location: string }) {
   return (
     <Row style={styles.location}>
       <IconTile icon="map-marker-outline" tone="green" />
-      <UserText hasLinks fill variant="label">
+      <UserText hasLinks fill variant="label" align="start">
         {location}
       </UserText>
       <IconButton

@@ -76,7 +76,9 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
           <Row>
             <DateTile date={start} tone={isCancelled ? 'neutral' : 'green'} />
             <Column gap={0} fill>
-              <UserText variant="headline">{event.title}</UserText>
+              <UserText variant="headline" align="start">
+                {event.title}
+              </UserText>
               <Caption>{communityLabel}</Caption>
             </Column>
           </Row>

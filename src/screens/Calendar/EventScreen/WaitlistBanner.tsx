@@ -6,6 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { Icon } from '../../../components/graphics/Icon';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AppText, Caption } from '../../../components/text/AppText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 import { getFreeCapacity, isEventFull } from '../../../utils/events';
@@ -13,10 +14,11 @@ import type { OwnRsvp } from './useOwnRsvp';
 
 function Banner({ title, detail, children }: PropsWithChildren<{ title: string; detail: string }>) {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <Row wrap gap={10} style={[styles.banner, { backgroundColor: colors.amberContainer }]}>
       <Icon name="account-clock-outline" color="amber" />
-      <Column gap={0} fill style={styles.text}>
+      <Column gap={0} fill style={isNarrow ? styles.stackedText : styles.text}>
         <AppText variant="label" color="amber">
           {title}
         </AppText>
@@ -64,4 +66,5 @@ export function WaitlistBanner({ event, rsvp }: { event: EventDetail; rsvp: OwnR
 const styles = StyleSheet.create({
   banner: { justifyContent: 'flex-end', padding: 12, borderRadius: RADIUS.button },
   text: { minWidth: 140 },
+  stackedText: { minWidth: '80%' },
 });
