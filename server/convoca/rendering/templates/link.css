@@ -32,6 +32,9 @@
 [hidden] { display: none !important; }
 
 body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
   max-width: 30rem;
   margin: auto;
   background: var(--background);
@@ -50,7 +53,7 @@ header svg { display: block; }
 }
 
 main, article, form, .card { display: grid; gap: 12px; }
-main { padding: 20px 20px 8px; }
+main { flex: 1; align-content: start; padding: 20px 20px 8px; }
 /* With 200% text, a larger heading would break inside its words. */
 h1 { font-size: min(1.75rem, 11vw); font-weight: 600; line-height: 1.2; }
 h2, h3, strong { font-size: 1rem; font-weight: 600; }
@@ -63,7 +66,7 @@ a { color: var(--primary); }
 .caption { color: var(--neutral); font-size: 0.875rem; }
 .centered { text-align: center; }
 .card { padding: 16px; border: 1px solid var(--outline); border-radius: 18px; background: var(--surface); }
-.code { color: var(--primary); font-size: 1.875rem; font-weight: 600; letter-spacing: 0.08em; text-align: center; -webkit-user-select: all; user-select: all; }
+.code { color: var(--primary); font-size: min(1.875rem, 11vw); font-weight: 600; letter-spacing: 0.08em; text-align: center; -webkit-user-select: all; user-select: all; }
 
 .button {
   display: grid;

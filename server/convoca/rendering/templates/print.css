@@ -22,7 +22,7 @@ body {
 }
 
 h1, h2, h3 { line-height: 1.2; break-after: avoid; }
-h1 { margin: 18pt 0 6pt; font-size: 22pt; }
+h1 { margin: 18pt 0 6pt; font-size: 22pt; text-wrap: balance; }
 h2 { margin: 16pt 0 6pt; font-size: 1.25em; }
 h3 { margin: 12pt 0 4pt; font-size: 1.05em; }
 p, ul, ol { margin: 0 0 0.6em; }
