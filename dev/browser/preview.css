@@ -30,6 +30,11 @@ textarea {
   text-align: left !important;
 }
 
+/* A placeholder has the layout's direction. A browser treats an empty input as left-to-right. */
+[dir='rtl'] :placeholder-shown {
+  direction: rtl;
+}
+
 .date-time-input {
   padding: 12px;
   border: 1px solid gray;

@@ -6,7 +6,7 @@ from convoca.models.users import Language
 from convoca.polls.text_schemas import OptionTranslationRequest, PollTranslationRequest
 
 HEAT_GUIDE = """\
-The landlord must keep your apartment at **68 °F** during the day.
+The landlord must keep your apartment at **68°F** during the day.
 
 # If it is colder
 1. Photograph a thermometer.

@@ -41,7 +41,9 @@ export function OutboxCard({ item }: { item: OutboxItem }) {
       {item.kind === 'thread' ? (
         <Column gap={2}>
           <Caption>{t('contentTypes.thread')}</Caption>
-          <UserText variant="label">{item.title}</UserText>
+          <UserText variant="label" align="start">
+            {item.title}
+          </UserText>
         </Column>
       ) : (
         <SubjectLink item={item} />

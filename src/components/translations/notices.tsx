@@ -25,6 +25,6 @@ export function UntranslatedReadersNotice({ usages }: { usages: LanguageUsage[] 
       }),
     );
   if (sentences.length === 0) return null;
-  const message = [...sentences, t('translations.readersGetOriginal')].join(' ');
+  const message = [...sentences, t('translations.readersGetOriginal')].join('\n');
   return <Notice icon="translate" tone="blue" message={message} />;
 }
