@@ -48,7 +48,9 @@ export function TestLogins({ apiUrl, onLink }: { apiUrl: string; onLink(url: str
       <View style={styles.row}>
         {TEST_LOGINS.map(({ label, email }) => (
           <Touchable key={email} style={styles.button} onPress={() => signInAs(email)}>
-            <Text style={styles.label}>{label}</Text>
+            <Text allowFontScaling={false} style={styles.label}>
+              {label}
+            </Text>
           </Touchable>
         ))}
       </View>

@@ -4,6 +4,7 @@ import {
   KeyboardController,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
+import { getComposer, renderThread, serveThread } from '../screens/Discussions/renderThread';
 import { advanceTime, renderScreen, waitForTapGuard } from '../support/renderApp';
 
 it('closes one screen on a double tap on Back', async () => {
@@ -41,6 +42,14 @@ it.each([
   await renderScreen('ThreadEditor', { communityId: 'elm' });
 
   expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});
+
+it('lets a field in the footer grow only as much as the footer', async () => {
+  serveThread([]);
+
+  await renderThread();
+
+  expect(getComposer()).toHaveProp('maxFontSizeMultiplier', 1.4);
 });
 
 it('shortens a list by the height of the keyboard', async () => {

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ScrollStateContext } from '../../context/ScrollStateContext';
 import { useAnimatedFlag } from '../../hooks/useAnimatedFlag';
-import { CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN } from '../../theme/metrics';
+import {
+  CONTROL_HEIGHT,
+  MAX_FLOATING_FONT_SCALE,
+  RADIUS,
+  SCREEN_MARGIN,
+} from '../../theme/metrics';
 import { useColors } from '../../theme/themes';
 import { Icon } from '../graphics/Icon';
 import { AppText } from '../text/AppText';
@@ -36,7 +41,7 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps) {
             variant="button"
             color="onAccent"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
             style={styles.label}
           >
             {label}

@@ -1,7 +1,8 @@
-import { type Ref, useState } from 'react';
+import { type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { useIsRtl } from '../../context/AdaptersContext';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useColors } from '../../theme/themes';
 import { FONTS } from '../../theme/typography';
 import { Icon } from '../graphics/Icon';
@@ -30,6 +31,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({
     error,
@@ -48,7 +50,7 @@ export function TextField({
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.neutral}
           cursorColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

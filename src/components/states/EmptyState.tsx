@@ -1,17 +1,21 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { TonedIcon } from '../../constants/icons';
 import { Illustration } from '../graphics/Illustration';
 import { Column } from '../layout/Flex';
 import { AppText } from '../text/AppText';
 
+/** With larger text, the illustration would push the next step off the screen. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.5;
+
 type EmptyStateProps = PropsWithChildren<TonedIcon & { title: string; message: string }>;
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <Illustration icon={icon} tone={tone} />}
       <AppText variant="headline" align="center" style={styles.title}>
         {title}
       </AppText>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TextFormat } from '../../api/schema';
 import { useIsRtl } from '../../context/AdaptersContext';
 import { useColors } from '../../theme/themes';
@@ -27,13 +27,14 @@ function BlockContent({ block: { kind, spans }, ...textProps }: BlockProps) {
 function ListItem({ block, ...textProps }: BlockProps) {
   const isRtl = isRtlText(joinSpans(block.spans));
   const followsLayout = isRtl === useIsRtl();
+  const minWidth = LIST_INDENT * useWindowDimensions().fontScale;
   return (
     <View style={followsLayout ? styles.row : styles.reversedRow}>
       <View style={{ width: (block.listDepth - 1) * LIST_INDENT, maxWidth: '40%' }} />
       <AppText
         {...textProps}
         align="center"
-        style={[styles.marker, { writingDirection: isRtl ? 'rtl' : 'ltr' }]}
+        style={[styles.marker, { minWidth, writingDirection: isRtl ? 'rtl' : 'ltr' }]}
       >
         {block.marker}
       </AppText>
@@ -84,6 +85,6 @@ const styles = StyleSheet.create({
   divider: { marginBottom: 12, borderTopWidth: 1 },
   row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
-  marker: { flexShrink: 0, minWidth: LIST_INDENT, paddingHorizontal: 4 },
+  marker: { flexShrink: 0, paddingHorizontal: 4 },
   itemContent: { flex: 1 },
 });

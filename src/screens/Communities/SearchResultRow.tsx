@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 import type { ExcerptSegment, SearchResult, SearchResultType } from '../../api/schema';
 import { IconTile } from '../../components/graphics/Tile';
 import { ListRow } from '../../components/layout/ListRow';
@@ -14,6 +14,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useColors } from '../../theme/themes';
 import { isRtlText } from '../../utils/text';
 
+const EXCERPT_LINE_COUNT = 2;
 const RESULT_ICONS: Record<SearchResultType, TonedIcon> = {
   announcement: FEATURE_ICONS.announcements,
   poll: FEATURE_ICONS.polls,
@@ -26,10 +27,16 @@ const RESULT_ICONS: Record<SearchResultType, TonedIcon> = {
 
 function Excerpt({ segments }: { segments: ExcerptSegment[] }) {
   const colors = useColors();
+  // With larger text, a fixed line count would cut off the match.
+  const lineCount = Math.ceil(EXCERPT_LINE_COUNT * useWindowDimensions().fontScale);
   const isRtl = isRtlText(segments.map(({ text }) => text).join(''));
   const matchStyle = { color: colors.amber, backgroundColor: colors.amberContainer };
   return (
-    <Caption color="text" numberOfLines={2} style={{ writingDirection: isRtl ? 'rtl' : 'ltr' }}>
+    <Caption
+      color="text"
+      numberOfLines={lineCount}
+      style={{ writingDirection: isRtl ? 'rtl' : 'ltr' }}
+    >
       {segments.map(({ text, isMatch }, index) => (
         <Text key={index} style={isMatch && matchStyle}>
           {text}

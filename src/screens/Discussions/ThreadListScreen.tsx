@@ -14,6 +14,7 @@ import { PagedList } from '../../components/states/PagedList';
 import { Caption } from '../../components/text/AppText';
 import type { CommunityTabProps } from '../../constants/routes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatAge } from '../../i18n/formatDates';
 import { formatThreadTitle } from '../../i18n/formatNames';
@@ -23,6 +24,15 @@ import { SUBJECT_ICONS } from './subjectIcons';
 
 /** Separate texts, because in one paragraph an excerpt of the other direction loses its start. */
 function LatestPost({ authorName, excerpt }: { authorName: string; excerpt: string }) {
+  const isNarrow = useIsNarrow();
+  if (isNarrow) {
+    return (
+      <>
+        <Caption numberOfLines={1}>{authorName}</Caption>
+        <Caption numberOfLines={1}>{excerpt}</Caption>
+      </>
+    );
+  }
   return (
     <Row gap={4}>
       <Caption numberOfLines={1} style={styles.unshrunk}>

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { Row } from '../../../components/layout/Flex';
-import { GAP, RADIUS, SCREEN_MARGIN } from '../../../theme/metrics';
+import { MaxFontScaleContext } from '../../../context/MaxFontScaleContext';
+import { GAP, MAX_FLOATING_FONT_SCALE, RADIUS, SCREEN_MARGIN } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 
 type JumpButtonsProps = {
@@ -16,28 +17,30 @@ export function JumpButtons({ nextNewPostId, lastPostId, onJump }: JumpButtonsPr
   const colors = useColors();
   const buttonStyle = [styles.button, { boxShadow: `0 4px 12px ${colors.shadow}` }];
   return (
-    <Row wrap gap={8} style={styles.row}>
-      {lastPostId && (
-        <View style={buttonStyle}>
-          <Button
-            isCompact
-            variant="tonal"
-            icon="arrow-collapse-down"
-            label={t('discussions.goToEnd')}
-            onPress={() => onJump(lastPostId)}
-          />
-        </View>
-      )}
-      {nextNewPostId && (
-        <View style={buttonStyle}>
-          <Button
-            isCompact
-            label={t('discussions.nextNew')}
-            onPress={() => onJump(nextNewPostId)}
-          />
-        </View>
-      )}
-    </Row>
+    <MaxFontScaleContext value={MAX_FLOATING_FONT_SCALE}>
+      <Row wrap gap={8} style={styles.row}>
+        {lastPostId && (
+          <View style={buttonStyle}>
+            <Button
+              isCompact
+              variant="tonal"
+              icon="arrow-collapse-down"
+              label={t('discussions.goToEnd')}
+              onPress={() => onJump(lastPostId)}
+            />
+          </View>
+        )}
+        {nextNewPostId && (
+          <View style={buttonStyle}>
+            <Button
+              isCompact
+              label={t('discussions.nextNew')}
+              onPress={() => onJump(nextNewPostId)}
+            />
+          </View>
+        )}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

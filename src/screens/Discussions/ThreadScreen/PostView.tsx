@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { PostResponse, PostStatus, ThreadDetail } from '../../../api/schema';
 import { HiddenContentNotice } from '../../../components/content/HiddenContentNotice';
 import { RoleBadge } from '../../../components/graphics/Badge';
+import { Row } from '../../../components/layout/Flex';
 import { Notice } from '../../../components/states/Notice';
 import { Caption } from '../../../components/text/AppText';
 import { formatAge } from '../../../i18n/formatDates';
@@ -63,17 +64,19 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
   const details = (
     <>
       <RoleBadge role={post.authorRole} />
-      <Caption>
-        {joinDetails(formatAge(post.createdAt), post.editedAt && t('common.edited'))}
-      </Caption>
-      {isNew && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('discussions.newPost')}
-          style={[styles.newDot, { backgroundColor: colors.primary }]}
-        />
-      )}
+      <Row gap={6} style={styles.age}>
+        <Caption>
+          {joinDetails(formatAge(post.createdAt), post.editedAt && t('common.edited'))}
+        </Caption>
+        {isNew && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('discussions.newPost')}
+            style={[styles.newDot, { backgroundColor: colors.primary }]}
+          />
+        )}
+      </Row>
     </>
   );
 
@@ -103,5 +106,6 @@ export function PostView({ thread, post, isNew }: PostViewProps) {
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: 6 },
+  age: { maxWidth: '100%' },
   newDot: { width: 8, height: 8, borderRadius: 4 },
 });
