@@ -25,7 +25,7 @@ export function TaskFields({ control, event }: TaskFieldsProps) {
     const isConfirmed =
       !mayHaveVolunteers ||
       (await confirm({
-        title: savedTask.title,
+        title: t('tasks.removeTitle'),
         message: editsFollowing ? t('tasks.removeFollowingMessage') : t('tasks.removeMessage'),
         confirmLabel: t('tasks.remove'),
       }));
