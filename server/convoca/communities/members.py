@@ -54,7 +54,7 @@ async def lock_active_user(session: AsyncSession, user_id: UUID) -> None:
         select(User.id).filter_by(id=user_id, deletion_requested_at=None).with_for_update(read=True)
     )
     if locked_id is None:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} is deleted")
+        raise UnauthenticatedError(ErrorCode.ACCOUNT_DELETED, f"user_id={user_id} is deleted")
 
 
 async def find_membership(

@@ -20,19 +20,20 @@ async def test_token_of_an_erased_account_gets_account_deleted(
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
 
 
-async def test_rename_that_waits_for_the_deletion_gets_account_deleted(
-    client, factory, community, member, request_deletion
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [("PATCH", "/me", {"displayName": "María O."}), ("POST", "/communities", {"name": "Choir"})],
+)
+async def test_write_that_waits_for_the_deletion_gets_account_deleted(
+    client, factory, community, member, request_deletion, method, path, body
 ):
-    requests = [
-        request_deletion(member),
-        client.patch("/me", json={"displayName": "María O."}, auth=member),
-    ]
+    requests = [request_deletion(member), client.request(method, path, json=body, auth=member)]
 
     async with queue_requests(factory, LockScope.MEMBERSHIPS, community.id, requests) as tasks:
         responses = asyncio.gather(*tasks)
 
-    _, rename_response = await responses
-    assert rename_response.json()["code"] == "account_deleted"
+    _, write_response = await responses
+    assert write_response.json()["code"] == "account_deleted"
 
 
 async def test_token_of_a_signed_out_session_gets_unauthenticated(client, member):
