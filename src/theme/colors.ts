@@ -32,6 +32,7 @@ export const LIGHT_COLORS = {
   redContainer: '#FDE7EA',
   neutral: '#625F7A',
   neutralContainer: '#EFEDF7',
+  secondaryBar: '#8B88A3',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -59,4 +60,5 @@ export const DARK_COLORS: Colors = {
   redContainer: '#461A22',
   neutral: '#A7A4C0',
   neutralContainer: '#26243D',
+  secondaryBar: '#726F90',
 };

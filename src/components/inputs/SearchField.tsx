@@ -3,6 +3,8 @@ import { TextField } from './TextField';
 
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 100;
+/** The placeholder is this field's only label, and cannot wrap. */
+const MAX_FONT_SCALE = 1.5;
 
 type SearchFieldProps = { label: string; autoFocus?: boolean; onSearch(query: string): void };
 
@@ -24,6 +26,7 @@ export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps) {
       autoFocus={autoFocus}
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       returnKeyType="search"
       onChangeText={setText}
     />

@@ -1,17 +1,19 @@
-import { StyleSheet } from 'react-native';
-import { Row } from '../layout/Flex';
+import { StyleSheet, View } from 'react-native';
+import { SpreadRow } from '../layout/Flex';
 import { AppText, Caption } from './AppText';
 
 type SectionTitleProps = { title: string; detail?: string };
 
 export function SectionTitle({ title, detail }: SectionTitleProps) {
   return (
-    <Row style={styles.row}>
-      <AppText variant="label" role="heading" fill>
-        {title}
-      </AppText>
-      {detail !== undefined && <Caption>{detail}</Caption>}
-    </Row>
+    <View style={styles.row}>
+      <SpreadRow>
+        <AppText variant="label" role="heading">
+          {title}
+        </AppText>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </SpreadRow>
+    </View>
   );
 }
 

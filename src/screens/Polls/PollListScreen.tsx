@@ -9,7 +9,7 @@ import { Badge } from '../../components/graphics/Badge';
 import { ProgressBar } from '../../components/graphics/ProgressBar';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Card } from '../../components/layout/Card';
-import { Row, SpreadRow } from '../../components/layout/Flex';
+import { SpreadRow } from '../../components/layout/Flex';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { Caption } from '../../components/text/AppText';
@@ -45,17 +45,17 @@ function PollCard({ poll }: { poll: PollSummary }) {
       {hasTurnout && (
         <ProgressBar
           share={getShare(poll.ballotCount, poll.eligibleCount)}
-          color={isOpen ? 'primary' : 'neutral'}
+          color={isOpen ? 'primary' : 'secondaryBar'}
         />
       )}
       {details !== '' && (
-        <Row>
-          <Caption fill>{details}</Caption>
+        <SpreadRow>
+          <Caption>{details}</Caption>
           {poll.hasVoted && !isAwaitingVote && (
             <Badge tone="green" icon="check" label={t('polls.youVoted')} />
           )}
           {isAwaitingVote && <ButtonFace isCompact label={t('polls.vote')} />}
-        </Row>
+        </SpreadRow>
       )}
     </Card>
   );

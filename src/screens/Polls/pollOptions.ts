@@ -13,6 +13,7 @@ export function formatSlotTime({ startsAt, endsAt }: OptionContent): string {
 export function formatOption(option: OptionContent): string {
   const date = getSlotDate(option);
   if (!date) return option.label;
+  if (option.date) return formatShortDate(date);
   return i18n.t('time.dateAndTime', { date: formatShortDate(date), time: formatSlotTime(option) });
 }
 

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import type { PollDetail } from '../../../api/schema';
 import { DiscussionLink } from '../../../components/content/DiscussionLink';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column, SpreadRow } from '../../../components/layout/Flex';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -46,10 +46,10 @@ export function PollLayout({ poll, title, footer, banner, onRefresh, children }:
         <Column gap={8}>
           <PollBadges poll={poll} kindDetail={formatSeatCount(poll.config)} />
           <UserText variant="headline">{poll.question}</UserText>
-          <Caption>{joinDetails(formatUserName(poll.author), communityLabel)}</Caption>
-          <Row>
+          <SpreadRow>
+            <Caption>{joinDetails(formatUserName(poll.author), communityLabel)}</Caption>
             <PollDeadline poll={poll} hasTime />
-          </Row>
+          </SpreadRow>
         </Column>
         {originalToggle && (
           <TranslationStatus

@@ -3,6 +3,7 @@ import { i18n } from '../../../i18n';
 import { formatDateParts } from '../../../i18n/formatDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { getKindDefinition } from '../kinds';
+import { formatResultRow } from '../results/resultRows';
 import { formatTurnout, getTurnout } from '../turnout';
 import { describeMethod } from './describeMethod';
 import { listVerdicts } from './listVerdicts';
@@ -16,7 +17,7 @@ export function buildResultSummary(poll: PollDetail, results: PollResults): stri
     // The outcome comes first, because it can overrule the count.
     poll.outcome && `${i18n.t('results.outcome')}\n${poll.outcome.text}`,
     ...listVerdicts(poll, results).map(({ title, detail }) => joinDetails(title, detail)),
-    rows.map(({ label, valueText }) => `${label}: ${valueText}`).join('\n'),
+    rows.map(formatResultRow).join('\n'),
     joinDetails(
       formatTurnout(poll, getTurnout(poll)),
       results.quorumReached && i18n.t('results.quorumReached'),

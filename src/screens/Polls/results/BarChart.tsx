@@ -2,33 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/graphics/Badge';
 import { ProgressBar } from '../../../components/graphics/ProgressBar';
 import { Card } from '../../../components/layout/Card';
-import { Column, Row, SpreadRow } from '../../../components/layout/Flex';
+import { Column } from '../../../components/layout/Flex';
 import { AppText } from '../../../components/text/AppText';
 import { GrowingBar } from './GrowingBar';
 import type { ResultRow } from './resultRows';
+import { ValueRow } from './ValueRow';
 
 type LabeledBarProps = { row: ResultRow; isWinner: boolean; isOwn?: boolean; markerShare?: number };
 
 export function LabeledBar({ row, isWinner, isOwn, markerShare }: LabeledBarProps) {
   const { t } = useTranslation();
+  const value = (
+    <AppText variant={isWinner ? 'captionStrong' : 'caption'} color={isWinner ? 'text' : 'neutral'}>
+      {row.valueText}
+    </AppText>
+  );
   return (
     <Column gap={6}>
-      <SpreadRow>
-        <Row wrap gap={6}>
-          <AppText variant={isWinner ? 'label' : 'body'}>{row.label}</AppText>
-          {isOwn && <Badge tone="green" label={t('ballots.yourVote')} />}
-        </Row>
-        <AppText
-          variant={isWinner ? 'captionStrong' : 'caption'}
-          color={isWinner ? 'text' : 'neutral'}
-        >
-          {row.valueText}
-        </AppText>
-      </SpreadRow>
+      <ValueRow value={value}>
+        <AppText variant={isWinner ? 'label' : 'body'}>{row.label}</AppText>
+        {isOwn && <Badge tone="green" label={t('ballots.yourVote')} />}
+      </ValueRow>
       <GrowingBar>
         <ProgressBar
           share={row.share}
-          color={isWinner ? 'primary' : 'neutral'}
+          color={isWinner ? 'primary' : 'secondaryBar'}
           markerShare={markerShare}
         />
       </GrowingBar>

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/text/AppText';
 import { useColors } from '../../../theme/themes';
 import type { ResultRow } from './resultRows';
 import type { Segment } from './segments';
+import { ValueRow } from './ValueRow';
 
 export function Legend({ entries }: { entries: (ResultRow & Segment)[] }) {
   const colors = useColors();
@@ -12,8 +13,11 @@ export function Legend({ entries }: { entries: (ResultRow & Segment)[] }) {
       {entries.map(({ id, label, valueText, color, opacity }) => (
         <Row key={id} gap={8}>
           <View style={[styles.swatch, { backgroundColor: colors[color], opacity }]} />
-          <AppText fill>{label}</AppText>
-          <AppText variant="control">{valueText}</AppText>
+          <Column fill>
+            <ValueRow value={<AppText variant="control">{valueText}</AppText>}>
+              <AppText>{label}</AppText>
+            </ValueRow>
+          </Column>
         </Row>
       ))}
     </Column>

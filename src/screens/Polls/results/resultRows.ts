@@ -13,7 +13,11 @@ export function formatVotes(count: number, total: number): string {
 }
 
 export function formatChoiceCount(choice: Availability | Feedback['vote'], count: number): string {
-  return `${i18n.t(`ballots.choices.${choice}`)} ${formatNumber(count)}`;
+  return `${i18n.t(`ballots.choices.${choice}`)}\u00a0${formatNumber(count)}`;
+}
+
+export function formatResultRow({ label, valueText }: ResultRow): string {
+  return i18n.t('results.row', { label, value: valueText });
 }
 
 export function listCountRows(

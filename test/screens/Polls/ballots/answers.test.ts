@@ -13,7 +13,7 @@ const ANSWERS: [Answer, string][] = [
   [{ kind: 'likert', value: 5 }, 'Strongly agree'],
   [
     { kind: 'date', availability: { wednesday: 'yes', thursday: 'no' } },
-    'Mar\u00a010, All day · Yes\nMar\u00a011, 7\u00a0PM – 8:30\u00a0PM · No',
+    'Mar\u00a010 · Yes\nMar\u00a011, 7\u00a0PM – 8:30\u00a0PM · No',
   ],
   [
     { kind: 'budget', points: { roof: 70, boiler: 30, lift: 0 } },

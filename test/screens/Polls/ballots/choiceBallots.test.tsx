@@ -125,7 +125,7 @@ describe('date', () => {
   it('sends the availability for an all-day and a timed slot', async () => {
     await renderPoll(buildPollOfKind('date'));
 
-    await pressControl('Mar 10, All day: Maybe', 'radio');
+    await pressControl('Mar 10: Maybe', 'radio');
     await pressControl('Mar 11, 7 PM – 8:30 PM: Yes', 'radio');
 
     expect(await submitBallot()).toEqual({

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { Dimensions, type ViewStyle } from 'react-native';
 import type { PollDetail, Round } from '../../../../src/api/schema';
 import { buildClosedPoll, buildPollOptions, buildResults } from '../../../builders/polls';
 import { pressControl, waitForTapGuard } from '../../../support/renderApp';
@@ -44,6 +45,22 @@ it('lists the options in finishing order, followed by the exhausted ballots', as
   expect(readTableText()).toBe(
     'Round by round 1 2 Boiler 5 5 Roof 3 3 Lift 2 – No choice left 0 2',
   );
+});
+
+describe('the rounds table', () => {
+  afterEach(() => jest.mocked(Dimensions.get).mockRestore());
+
+  it.each<[number, ViewStyle]>([
+    [1, { flex: 1 }],
+    [2, { width: '100%' }],
+  ])('gives a row heading at font scale %d the style %j', async (fontScale, expectedStyle) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+
+    await renderRounds(MAJORITY_ROUNDS);
+
+    const headings = screen.UNSAFE_getAllByProps({ role: 'rowheader' });
+    expect(headings.at(-1)).toHaveStyle(expectedStyle);
+  });
 });
 
 it('shows the rounds without a winner below quorum', async () => {

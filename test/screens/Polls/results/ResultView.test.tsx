@@ -38,7 +38,7 @@ it.each<[PollKind, string, string]>([
   ['ranked', 'Roof', 'Wins in round 1 with 1 of 1 vote'],
   ['scoring', 'Roof', '4 out of 5'],
   ['likert', '100% agree', '0% disagree'],
-  ['date', 'Mar 10, All day', 'Yes 1 · Maybe 0 · No 0'],
+  ['date', 'Mar 10', 'Yes 1 · Maybe 0 · No 0'],
   ['budget', 'Roof', '70 points · 70%'],
   ['feature_feedback', 'Roof', 'For 1 · Against 0'],
   ['open_text', '1 answer', 'The stairs'],

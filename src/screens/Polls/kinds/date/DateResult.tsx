@@ -3,9 +3,10 @@ import type { PollDetail, PollOption, SlotAvailability } from '../../../../api/s
 import { Button } from '../../../../components/buttons/Button';
 import { Badge } from '../../../../components/graphics/Badge';
 import { RowGroup } from '../../../../components/layout/Card';
-import { Row } from '../../../../components/layout/Flex';
+import { Column, Row } from '../../../../components/layout/Flex';
 import { Caption } from '../../../../components/text/AppText';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { OptionPanel } from '../../OptionPanel';
 import { StackedBar } from '../../results/StackedBar';
 import type { ChartProps } from '../definition';
@@ -27,6 +28,7 @@ function CreateEventButton({ poll, option }: { poll: PollDetail; option: PollOpt
 
 export function DateResult({ poll, tally, rows }: ChartProps<'date'>) {
   const { t } = useTranslation();
+  const HeadingLayout = useIsNarrow() ? Column : Row;
   const canCreateEvent = poll.canManage && poll.status === 'closed' && !poll.eventId;
 
   function renderSlot(
@@ -39,10 +41,14 @@ export function DateResult({ poll, tally, rows }: ChartProps<'date'>) {
     const isBest = tally.winnerIds.includes(optionId);
     return (
       <OptionPanel key={optionId} gap={8}>
-        <Row>
+        <HeadingLayout gap={8}>
           <SlotLabel option={option} />
-          {isBest && <Badge tone="green" icon="star" label={t('results.bestSlot')} />}
-        </Row>
+          {isBest && (
+            <Row>
+              <Badge tone="green" icon="star" label={t('results.bestSlot')} />
+            </Row>
+          )}
+        </HeadingLayout>
         <StackedBar
           segments={[
             { color: 'green', share: yesCount / total },

@@ -10,10 +10,17 @@ import { MotionBallot } from './MotionBallot';
 import { MotionResult } from './MotionResult';
 import { ThresholdField } from './ThresholdField';
 
+/** In some languages a count of abstentions needs another word than the ballot's "I abstain". */
+const COUNT_LABEL_KEYS = {
+  yes: 'ballots.choices.yes',
+  no: 'ballots.choices.no',
+  abstain: 'results.abstained',
+} as const;
+
 function listChoices(kind: MotionConfig['kind']) {
   const ids: MotionAnswer['choice'][] =
     kind === 'yes_no' ? ['yes', 'no'] : ['yes', 'no', 'abstain'];
-  return ids.map((id) => ({ id, label: i18n.t(`ballots.choices.${id}`) }));
+  return ids.map((id) => ({ id, label: i18n.t(COUNT_LABEL_KEYS[id]) }));
 }
 
 function listMotionRows(tally: MotionTally, ballotCount: number): ResultRow[] {

@@ -7,7 +7,10 @@ import type { ResultRow } from '../../results/resultRows';
 function formatBin({ start, end }: HistogramBin): string {
   if (start === end) return formatNumber(start);
   const fractionDigits = Math.min(6, Math.max(0, 1 - Math.floor(Math.log10(end - start))));
-  return `${formatNumber(start, fractionDigits)} – ${formatNumber(end, fractionDigits)}`;
+  return i18n.t('results.range', {
+    start: formatNumber(start, fractionDigits),
+    end: formatNumber(end, fractionDigits),
+  });
 }
 
 export function listBinRows(histogram: HistogramBin[], ballotCount: number): ResultRow[] {

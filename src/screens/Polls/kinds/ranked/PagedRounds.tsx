@@ -5,27 +5,32 @@ import { Divider } from 'react-native-paper';
 import { IconButton } from '../../../../components/buttons/IconButton';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { Caption } from '../../../../components/text/AppText';
+import { MaxFontScaleContext } from '../../../../context/MaxFontScaleContext';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 
 const CELLS_WIDTH_PERCENT = 57;
+/** Below this width, which only large text reaches, a row's heading goes above its cells. */
+const MIN_INLINE_WIDTH = 300;
+const MAX_CELL_FONT_SCALE = 1.5;
 
 type RoundsRow = { heading: ReactNode; cells: ReactNode[] };
 type TableRowProps = RoundsRow & { startIndex: number; cellCount: number };
 
 function TableRow({ heading, cells, startIndex, cellCount }: TableRowProps) {
+  const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
+  const cellWidth = `${Math.floor((isStacked ? 100 : CELLS_WIDTH_PERCENT) / cellCount)}%` as const;
   return (
-    <Row role="row" gap={0} style={styles.row}>
-      <Column role="rowheader" fill>
+    <Row role="row" wrap={isStacked} gap={0} style={styles.row}>
+      <Column role="rowheader" fill={!isStacked} style={isStacked && styles.stackedHeading}>
         {heading}
       </Column>
-      {cells.slice(startIndex, startIndex + cellCount).map((cell, index) => (
-        <View
-          key={index}
-          role="cell"
-          style={[styles.cell, { width: `${CELLS_WIDTH_PERCENT / cellCount}%` }]}
-        >
-          {cell}
-        </View>
-      ))}
+      <MaxFontScaleContext value={MAX_CELL_FONT_SCALE}>
+        {cells.slice(startIndex, startIndex + cellCount).map((cell, index) => (
+          <View key={index} role="cell" style={[styles.cell, { width: cellWidth }]}>
+            {cell}
+          </View>
+        ))}
+      </MaxFontScaleContext>
     </Row>
   );
 }
@@ -83,5 +88,6 @@ export function PagedRounds({ roundCount, visibleRoundCount, rows }: PagedRounds
 const styles = StyleSheet.create({
   table: { marginVertical: -8 },
   row: { minHeight: 40, paddingVertical: 6 },
+  stackedHeading: { width: '100%' },
   cell: { alignItems: 'center' },
 });

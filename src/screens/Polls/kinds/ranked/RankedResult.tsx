@@ -3,9 +3,9 @@ import { Card } from '../../../../components/layout/Card';
 import { Notice } from '../../../../components/states/Notice';
 import { Caption } from '../../../../components/text/AppText';
 import { i18n } from '../../../../i18n';
-import { joinDetails } from '../../../../i18n/joinDetails';
 import { getOptionLabel } from '../../pollOptions';
 import { BarChart } from '../../results/BarChart';
+import { formatOptionNames } from '../../seats/seatVerdict';
 import type { ChartProps } from '../definition';
 import { getDecidingRound } from './rounds';
 import { RoundsTable } from './RoundsTable';
@@ -27,7 +27,7 @@ function describeLiveTie(
   { rounds, tiedIds = [] }: RankedTally,
 ): string | undefined {
   if (tiedIds.length === 0) return undefined;
-  const names = joinDetails(...tiedIds.map((id) => getOptionLabel(poll, id)));
+  const names = formatOptionNames(poll, tiedIds);
   const areAllTied = tiedIds.length === Object.keys(getDecidingRound(rounds).voteCounts).length;
   return i18n.t(areAllTied ? 'lots.liveTie' : 'lots.liveTieForLast', { names });
 }
@@ -43,7 +43,7 @@ export function RankedResult({ poll, tally, rows }: ChartProps<'ranked'>) {
     <>
       {liveTie !== undefined && <Notice icon="scale-balance" tone="amber" message={liveTie} />}
       <BarChart rows={rows} winnerIds={[tally.winnerId]} markerShare={0.5} />
-      <Card>
+      <Card gap={16}>
         <RoundsTable poll={poll} tally={tally} />
         {tieBreakNotes.map((note) => (
           <Caption key={note}>{note}</Caption>

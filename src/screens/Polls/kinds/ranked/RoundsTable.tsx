@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { PollDetail, PollOption, RankedTally, Round } from '../../../../api/schema';
 import { Badge } from '../../../../components/graphics/Badge';
 import { AppText } from '../../../../components/text/AppText';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { formatNumber } from '../../../../i18n/formatNumbers';
 import { joinDetails } from '../../../../i18n/joinDetails';
 import { PagedRounds } from './PagedRounds';
@@ -18,12 +19,13 @@ function CountCell({
   isWinner: boolean;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const count = round.voteCounts[optionId];
   if (count === undefined) return <AppText color="neutral">–</AppText>;
   if (round.eliminatedId === optionId) {
     return (
       <View accessible aria-label={joinDetails(formatNumber(count), t('results.eliminated'))}>
-        <Badge tone="red" icon="close" label={formatNumber(count)} />
+        <Badge tone="red" icon={isNarrow ? undefined : 'close'} label={formatNumber(count)} />
       </View>
     );
   }
@@ -32,7 +34,6 @@ function CountCell({
     <AppText
       variant={isWinningCount ? 'label' : 'body'}
       color={isWinningCount ? 'primary' : 'text'}
-      maxFontSizeMultiplier={1.4}
     >
       {formatNumber(count)}
     </AppText>

@@ -30,7 +30,6 @@ function StagesTable({ poll, tally }: StvResultProps) {
           key={index}
           variant={isElected ? 'captionStrong' : 'caption'}
           color={isElected ? 'primary' : 'text'}
-          maxFontSizeMultiplier={1.2}
         >
           {isExcluded ? '–' : formatNumber(voteTotals[id] ?? 0, STV_FRACTION_DIGITS)}
         </AppText>

@@ -18,21 +18,19 @@ export function ColumnChart({ columns, height }: ColumnChartProps) {
         const barHeight = Math.max(2, getShare(count, highestCount) * height);
         return (
           <Column key={index} accessible aria-label={`${label}: ${count}`} gap={2} fill>
-            <Column gap={2} style={[styles.bar, { height: height + 20 }]}>
-              <AppText variant="badge" align="center" allowFontScaling={false}>
-                {formatNumber(count)}
-              </AppText>
-              <ChartCanvas height={barHeight}>
-                <Rect
-                  width="100%"
-                  height={barHeight}
-                  rx={4}
-                  fill={colors.primary}
-                  fillOpacity={count === highestCount ? 0.9 : 0.35}
-                />
-              </ChartCanvas>
-            </Column>
-            <AppText variant="tab" color="neutral" align="center">
+            <AppText variant="badge" align="center" maxFontSizeMultiplier={1.5}>
+              {formatNumber(count)}
+            </AppText>
+            <ChartCanvas height={barHeight}>
+              <Rect
+                width="100%"
+                height={barHeight}
+                rx={4}
+                fill={colors.primary}
+                fillOpacity={count === highestCount ? 0.9 : 0.35}
+              />
+            </ChartCanvas>
+            <AppText variant="tab" color="neutral" align="center" maxFontSizeMultiplier={1.5}>
               {label}
             </AppText>
           </Column>
@@ -43,6 +41,5 @@ export function ColumnChart({ columns, height }: ColumnChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'flex-start' },
-  bar: { justifyContent: 'flex-end' },
+  chart: { alignItems: 'flex-end' },
 });
