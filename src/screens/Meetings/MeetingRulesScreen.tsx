@@ -12,6 +12,9 @@ import type { Electorate, MeetingDetail, MeetingRules } from '../../api/schema';
 import { EditorScreen } from '../../components/forms/EditorScreen';
 import { FormTextField } from '../../components/forms/FormFields';
 import { MoreOptions } from '../../components/forms/MoreOptions';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/states/Notice';
 import { FallbackScreen } from '../../components/states/QueryFallback';
 import type { ScreenProps } from '../../constants/routes';
@@ -24,7 +27,8 @@ import { closeScreen, replaceScreen } from '../../utils/navigation';
 import { parseNonNegativeInteger } from '../../utils/numbers';
 import { buildOptionalNumberSchema } from '../../utils/validation';
 import { ElectorateSelect } from '../Polls/PollEditorScreen/ElectorateField';
-import { listVotes } from './agenda';
+import { areRulesLocked } from './agenda';
+import { RulesSummary } from './MeetingScreen/RulesSummary';
 
 const SCHEMA = z.object({
   electorate: z.custom<Electorate>(),
@@ -149,28 +153,33 @@ function EditForm({ meeting }: { meeting: MeetingDetail }) {
     item: meeting,
     onSaved: () => closeScreen(navigation),
   });
-  const isLocked = listVotes(meeting).some(({ eligibleCount }) => eligibleCount > 0);
   return (
-    <EditorScreen
-      title={t('meetings.rules')}
-      submitLabel={t('common.save')}
-      isSubmitDisabled={isLocked}
-      form={form}
-    >
-      {isLocked && (
-        <Notice icon="lock-outline" tone="amber" message={t('errors.meeting_rules_locked')} />
-      )}
+    <EditorScreen title={t('meetings.rules')} submitLabel={t('common.save')} form={form}>
       <RuleFields form={form} communityId={meeting.communityId} />
     </EditorScreen>
   );
 }
 
+function LockedRules({ meeting }: { meeting: MeetingDetail }) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header isEditor title={t('meetings.rules')} />}>
+      <ScrollBody>
+        <Notice icon="lock-outline" tone="amber" message={t('errors.meeting_rules_locked')} />
+        <RulesSummary meeting={meeting} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
 function EditFormLoader({ meetingId }: { meetingId: string }) {
   const query = useGetMeetingQuery(meetingId);
-  return query.currentData ? (
-    <EditForm meeting={query.currentData} />
+  const meeting = query.currentData;
+  if (!meeting) return <FallbackScreen query={query} />;
+  return areRulesLocked(meeting) ? (
+    <LockedRules meeting={meeting} />
   ) : (
-    <FallbackScreen query={query} />
+    <EditForm meeting={meeting} />
   );
 }
 

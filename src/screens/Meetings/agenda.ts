@@ -50,3 +50,7 @@ export function describeVoteType({
   const isMotion = kind === 'yes_no' || kind === 'yes_no_abstain';
   return isMotion ? i18n.t('meetingVotes.motion') : i18n.t(`pollKinds.${kind}.name`);
 }
+
+export function areRulesLocked(meeting: MeetingDetail): boolean {
+  return listVotes(meeting).some(({ eligibleCount }) => eligibleCount > 0);
+}

@@ -36,6 +36,7 @@ it('locks the rules after the first vote', async () => {
   await renderScreen('MeetingRules', { meetingId: 'annual' });
 
   expect(screen.getByText("The rules can't change once a vote has been held.")).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Quorum (optional)')).not.toBeOnTheScreen();
 });
 
 it('names the notice that a new one follows', async () => {

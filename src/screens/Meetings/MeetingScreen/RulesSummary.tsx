@@ -5,6 +5,7 @@ import { RowGroup } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { areRulesLocked } from '../agenda';
 
 export function RulesSummary({ meeting }: { meeting: MeetingDetail }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function RulesSummary({ meeting }: { meeting: MeetingDetail }) {
           maxProxiesPerHolder !== null && t('proxies.limit', { limit: maxProxiesPerHolder }),
         )}
         onPress={
-          meeting.canManage
+          meeting.canManage && !areRulesLocked(meeting)
             ? () => navigation.navigate('MeetingRules', { meetingId: meeting.id })
             : undefined
         }
