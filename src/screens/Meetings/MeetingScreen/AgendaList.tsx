@@ -35,7 +35,7 @@ function AgendaRow({ meeting, item, index }: AgendaRowProps) {
           {isPast ? (
             <Icon name="check" color="green" size={20} />
           ) : (
-            <AppText variant="captionStrong" color="primary">
+            <AppText variant="captionStrong" color="primary" allowFontScaling={false}>
               {formatNumber(index + 1)}
             </AppText>
           )}

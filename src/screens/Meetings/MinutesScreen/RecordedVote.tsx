@@ -1,3 +1,4 @@
+import { Divider } from 'react-native-paper';
 import type { PollDetail } from '../../../api/schema';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/graphics/Icon';
@@ -11,6 +12,7 @@ import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { getKindDefinition } from '../../Polls/kinds';
 import { listVerdicts } from '../../Polls/PollScreen/listVerdicts';
+import { formatResultRow } from '../../Polls/results/resultRows';
 import type { Verdict } from '../../Polls/results/verdicts';
 import { describeCancellation } from '../../Polls/turnout';
 import { describeVoteType } from '../agenda';
@@ -39,7 +41,7 @@ function listCountLines(poll: PollDetail): string[] {
   if (poll.options.length > 0) {
     return rows.map(({ label, valueText }) => joinDetails(label, valueText));
   }
-  return [joinDetails(...rows.map(({ label, valueText }) => `${label}: ${valueText}`))];
+  return [joinDetails(...rows.map(formatResultRow))];
 }
 
 export function RecordedVote({ poll }: { poll: PollDetail }) {
@@ -58,19 +60,22 @@ export function RecordedVote({ poll }: { poll: PollDetail }) {
 
   return (
     <Touchable onPress={() => navigation.navigate('Poll', { pollId: poll.id })}>
-      <Row>
-        <IconTile {...VERDICT_ICONS[style]} />
-        <Column gap={2} fill>
-          <AppText variant="label">
+      <Column gap={10}>
+        <Divider />
+        <Row>
+          <IconTile {...VERDICT_ICONS[style]} />
+          <AppText variant="label" fill>
             {style === 'winner' ? title : joinDetails(voteType, title)}
           </AppText>
+          <Icon name="chevron-right" color="neutral" />
+        </Row>
+        <Column gap={2}>
           <UserText>{poll.question}</UserText>
           {lines.map((line) => (
             <Caption key={line}>{line}</Caption>
           ))}
         </Column>
-        <Icon name="chevron-right" color="neutral" />
-      </Row>
+      </Column>
     </Touchable>
   );
 }

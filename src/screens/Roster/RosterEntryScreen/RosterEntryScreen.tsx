@@ -23,7 +23,7 @@ function EntryHeading({ entry }: { entry: RosterEntryResponse }) {
   const { t } = useTranslation();
   return (
     <Column gap={8} style={styles.heading}>
-      <Avatar user={entry} size={72} />
+      <Avatar user={getEntryPerson(entry)} size={72} />
       <AppText variant="headline" align="center">
         {formatUserName(getEntryPerson(entry))}
       </AppText>

@@ -7,6 +7,7 @@ import { Row } from '../../../components/layout/Flex';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import { AppText, Caption } from '../../../components/text/AppText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themes';
 
@@ -29,6 +30,7 @@ type ColumnRowProps = ImportColumn & { index: number; onChange(field: ImportFiel
 export function ColumnRow({ index, header, samples, field, onChange }: ColumnRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxWidth = useIsNarrow() ? '100%' : 190;
   const [isOpen, setIsOpen] = useState(false);
   const title = header || t('rosterImport.untitledColumn', { number: index + 1 });
 
@@ -37,7 +39,7 @@ export function ColumnRow({ index, header, samples, field, onChange }: ColumnRow
       <ListRow
         title={title}
         badge={
-          <Row gap={4} style={[styles.field, { borderColor: colors.outline }]}>
+          <Row gap={4} style={[styles.field, { maxWidth, borderColor: colors.outline }]}>
             <AppText variant="control" color={field === 'skip' ? 'neutral' : 'text'}>
               {t(`rosterFields.${field}`)}
             </AppText>
@@ -64,7 +66,6 @@ export function ColumnRow({ index, header, samples, field, onChange }: ColumnRow
 
 const styles = StyleSheet.create({
   field: {
-    maxWidth: 190,
     minHeight: 36,
     paddingStart: 14,
     paddingEnd: 10,
