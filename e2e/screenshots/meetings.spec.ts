@@ -1,6 +1,7 @@
 import { captureScreens } from './captureScreens';
 
 const MEETING_URL = /\/meetings\/[\w-]+$/;
+const PLANNED_MEETING = { status: 'planned', currentItemId: null, items: [], presentCount: 0 };
 
 captureScreens('meeting for a member', async (driver) => {
   const { t, pressControl, goBack, captureScreen } = driver;
@@ -17,10 +18,7 @@ captureScreens('meeting for a member', async (driver) => {
   await goBack();
 
   await driver.patchResponse(MEETING_URL, {
-    status: 'planned',
-    currentItemId: null,
-    items: [],
-    presentCount: 0,
+    ...PLANNED_MEETING,
     participation: { voterId: 'maria', isVoter: true, isPresent: false, proxy: null },
     heldProxies: [
       { voterId: 'ruth', displayName: 'Ruth Weiss', household: '4C', status: 'requested' },
@@ -45,12 +43,24 @@ captureScreens('meeting for a member', async (driver) => {
   await driver.capturePrintout('print-minutes');
 });
 
+captureScreens('meeting preparation', async (driver) => {
+  const { t, pressControl, captureScreen } = driver;
+  await driver.signIn('dana');
+  await driver.patchResponse(MEETING_URL, PLANNED_MEETING);
+  await pressControl(t('meetings.open'));
+  await captureScreen('meeting-planned');
+  await driver.selectMenuAction(t('meetings.rules'));
+  await captureScreen('meeting-rules');
+});
+
 captureScreens('meeting for its chair', async (driver) => {
   const { t, pressControl, goBack, closeOverlay, captureScreen } = driver;
+  // The socket would overwrite the patched `ballotCount` with the real one.
+  await driver.page.routeWebSocket('**/socket', () => {});
   await driver.signIn('dana');
   await pressControl(t('meetings.open'));
   await driver.selectMenuAction(t('meetings.rules'));
-  await captureScreen('meeting-rules');
+  await captureScreen('meeting-rules-locked');
   await closeOverlay();
   await pressControl(t('chair.title'));
   await captureScreen('chair');
@@ -69,7 +79,7 @@ captureScreens('meeting for its chair', async (driver) => {
   await pressControl(t('attendance.code'));
   await captureScreen('attendance-code');
   await closeOverlay();
-  await pressControl(t('common.optionsFor', { name: 'A' }));
+  await pressControl(t('common.optionsFor', { name: 'Luc Martin' }));
   await pressControl(t('proxies.record'));
   await captureScreen('signed-proxy');
   await goBack();
