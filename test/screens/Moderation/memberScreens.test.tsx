@@ -61,6 +61,16 @@ describe('ReportScreen', () => {
 
     expect(screen.getByText('You have already reported this.')).toBeOnTheScreen();
   });
+
+  it('does not confirm a refused report that is sent again', async () => {
+    server.onPost('/reports').reply(409, { code: 'already_reported' });
+    await pressControl('Spam', 'radio');
+    await pressControl('Send report');
+
+    await pressControl('Send report');
+
+    expect(screen.queryByText('Report sent to the moderators')).not.toBeOnTheScreen();
+  });
 });
 
 function renderDecisions(overrides: Partial<ActionResponse>) {
@@ -150,6 +160,40 @@ describe('AppealScreen', () => {
     await pressControl('Send appeal');
 
     expect(screen.queryByText('Send appeal')).not.toBeOnTheScreen();
+  });
+
+  it('restores the draft for the action that has replaced the appealed one', async () => {
+    const actions = ['replacement', 'action'].map((id) => buildAction({ id, canAppeal: true }));
+    server.onGet('/me/moderation-actions').reply(200, buildPage(actions.slice(1)));
+    const { navigation } = await renderScreen('Appeal', { actionId: 'action' });
+    await typeText('Why should it be undone?', 'It was a tip');
+    await pressControl('Close');
+    server.onGet('/me/moderation-actions').reply(200, buildPage(actions));
+
+    act(() => navigation.navigate('Appeal', { actionId: 'replacement' }));
+    await advanceTime();
+
+    expect(screen.getByDisplayValue('It was a tip')).toBeOnTheScreen();
+  });
+
+  it('restores a draft of version 0.1.0', async () => {
+    server
+      .onGet('/me/moderation-actions')
+      .reply(200, buildPage([buildAction({ canAppeal: true })]));
+    const drafts = { 'appeal:action': { values: { text: 'It was a tip' } } };
+
+    await renderScreen('Appeal', { actionId: 'action' }, { drafts });
+
+    expect(screen.getByDisplayValue('It was a tip')).toBeOnTheScreen();
+  });
+
+  it('says that an undone decision needs no appeal', async () => {
+    const action = buildAction({ reversedAt: '2027-01-08T14:45:00Z' });
+    server.onGet('/me/moderation-actions').reply(200, buildPage([action]));
+
+    await renderScreen('Appeal', { actionId: 'action' });
+
+    expect(screen.getByText(/^This decision no longer applies/)).toBeOnTheScreen();
   });
 
   it.each([
