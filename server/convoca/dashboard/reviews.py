@@ -8,6 +8,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Subquery,
+    any_,
     bindparam,
     case,
     func,
@@ -79,7 +80,8 @@ def group_waiting_items(user_id: IdExpression, community_ids: Select[UUID]) -> S
     keys = (item.kind, item.community_id, is_own_case, requires_organizer)
     return (
         select(*keys, func.count().label("item_count"))
-        .where(item.community_id.in_(community_ids))
+        # Unlike IN, this condition is applied inside each part of the union, with its index.
+        .where(item.community_id == any_(func.array(community_ids.scalar_subquery())))
         .group_by(*keys)
         .subquery()
     )
