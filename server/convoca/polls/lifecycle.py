@@ -210,8 +210,11 @@ async def sync_community_polls(
     session: AsyncSession, key_store: BallotKeyStore, community_ids: list[UUID]
 ) -> None:
     """Open or close the due polls. One that fails is logged and keeps its status."""
-    poll_ids = await session.scalars(DUE_POLL_IDS, {"community_ids": community_ids})
-    for poll_id in poll_ids.all():
+    poll_ids = (await session.scalars(DUE_POLL_IDS, {"community_ids": community_ids})).all()
+    # An opening takes `VOTER_ACCOUNTS`, which follows every `POLL` lock in the lock order.
+    for poll_id in poll_ids:
+        await acquire_lock(session, LockScope.POLL, poll_id)
+    for poll_id in poll_ids:
         try:
             async with session.begin_nested():
                 await sync_poll_status(session, poll_id, key_store=key_store)

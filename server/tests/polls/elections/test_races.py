@@ -1,5 +1,6 @@
 import asyncio
 from random import Random
+from uuid import UUID
 
 import pytest
 from sqlalchemy import select
@@ -74,6 +75,25 @@ async def test_link_racing_the_opening_gives_the_vote(
     )
 
     assert (await election.get_json(account=member))["canVote"] is True
+
+
+async def test_entry_removal_does_not_deadlock_with_due_polls(
+    factory, client, clock, community, organizer, roster, create_election
+):
+    # The poll list opens the poll with the lower id before it closes the other.
+    await create_election(id=str(UUID("1" * 32)), opensAt=format_time_from_now(days=1))
+    await create_election(id=str(UUID("2" * 32)), closesAt=format_time_from_now(days=1))
+    clock.advance_time(days=2)
+
+    statuses = await send_queued_requests(
+        factory,
+        community.id,
+        client.get(f"/communities/{community.id}/polls", auth=organizer),
+        roster.send_request("DELETE", "Yusuf"),
+        scope=LockScope.VOTER_ACCOUNTS,
+    )
+
+    assert statuses == [200, 204]
 
 
 async def test_papers_racing_the_close_are_each_awaited_or_refused(factory, election):
