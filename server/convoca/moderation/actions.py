@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -91,9 +90,7 @@ async def create_action(session: AsyncSession, *, actor: Actor, request: ActionC
         case "hide":
             await hide_target(session, actor, case, request.reason)
         case "mute" | "hide_and_mute":
-            duration = timedelta(days=request.mute_days)
-            hides_target = request.action == "hide_and_mute"
-            await mute_author(session, actor, case, duration, hides_target=hides_target)
+            await mute_author(session, actor, case, request)
     await publish_case_change(session, case)
 
 

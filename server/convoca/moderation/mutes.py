@@ -27,7 +27,7 @@ from convoca.moderation.cases import (
 )
 from convoca.moderation.hides import confirm_automatic_hide, hide_target
 from convoca.moderation.mute_permissions import can_mute, load_organized_communities
-from convoca.moderation.schemas import CommunityMute, MemberMutes
+from convoca.moderation.schemas import ActionCreate, CommunityMute, MemberMutes
 from convoca.moderation.scope import load_queue_scope
 from convoca.realtime.publisher import publish_access_change
 
@@ -92,12 +92,8 @@ async def find_mute_action(session: AsyncSession, key: MemberKey) -> ModerationA
 
 
 def require_replaceable(
-    actor: Actor, case: Case, mute: ModerationAction, duration: timedelta, *, has_reports: bool
+    actor: Actor, case: Case, mute: ModerationAction, extension: timedelta
 ) -> None:
-    assert mute.until is not None
-    extension = get_current_time() + duration - mute.until
-    if not has_reports and abs(extension) < DUPLICATE_PERIOD:
-        raise ConflictError(ErrorCode.ALREADY_HANDLED, f"muteDays={duration.days} is in force")
     is_organizer = actor.has_inherited_role(case.community, Role.ORGANIZER)
     if mute.is_upheld and extension < timedelta() and not is_organizer:
         raise ForbiddenError(
@@ -106,7 +102,7 @@ def require_replaceable(
 
 
 async def mute_author(
-    session: AsyncSession, actor: Actor, case: Case, duration: timedelta, *, hides_target: bool
+    session: AsyncSession, actor: Actor, case: Case, request: ActionCreate
 ) -> None:
     user_id = case.affected_user_id
     if user_id is None:
@@ -116,16 +112,27 @@ async def mute_author(
         raise ForbiddenError(
             ErrorCode.CANNOT_MUTE_ORGANIZER, "a moderator cannot mute an organizer"
         )
-    reason = await find_most_reported_reason(session, case)
-    closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
-    earlier_mute = await find_mute_action(session, MemberKey(case.community.id, user_id))
-    if earlier_mute is not None:
-        require_replaceable(actor, case, earlier_mute, duration, has_reports=closed_count > 0)
 
-    if hides_target and case.target is not None and not case.target.is_hidden:
+    reason = request.reason or await find_most_reported_reason(session, case)
+    closed_count = await close_reports(session, case, ReportStatus.ACTIONED)
+    is_target_visible = case.target is not None and not case.target.is_hidden
+    hides_target = request.action == "hide_and_mute" and is_target_visible
+    if hides_target:
         await hide_target(session, actor, case, reason)
     else:
         await confirm_automatic_hide(session, actor, case)
+
+    duration = timedelta(days=request.mute_days)
+    earlier_mute = await find_mute_action(session, MemberKey(case.community.id, user_id))
+    if earlier_mute is not None:
+        assert earlier_mute.until is not None
+        extension = get_current_time() + duration - earlier_mute.until
+        if closed_count == 0 and abs(extension) < DUPLICATE_PERIOD:
+            if hides_target:
+                return
+            raise ConflictError(ErrorCode.ALREADY_HANDLED, f"muteDays={duration.days} is in force")
+        require_replaceable(actor, case, earlier_mute, extension)
+
     action = await record_action(
         session, case, ActionType.MUTE, moderator_id=actor.id, duration=duration
     )

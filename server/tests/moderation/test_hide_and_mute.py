@@ -9,6 +9,26 @@ async def test_one_request_hides_for_the_reported_reason_and_mutes(
     assert actions == {("hide", "spam"), ("mute", None)}
 
 
+async def test_requested_reason_overrides_the_reported_reason(moderation, post_target, moderator):
+    await moderation.create_reports(post_target, 1)
+
+    await moderation.create_action(moderator, "hide_and_mute", post_target, reason="abuse")
+
+    reasons = {action["action"]: action["reason"] for action in await moderation.list_history()}
+    assert reasons["hide"] == "abuse"
+
+
+async def test_post_is_hidden_after_another_moderator_has_muted_the_author(
+    moderation, post_target, organizer, moderator
+):
+    await moderation.create_reports(post_target, 1)
+    await moderation.create_action(organizer, "mute", post_target)
+
+    await moderation.create_action(moderator, "hide_and_mute", post_target)
+
+    assert [action["action"] for action in await moderation.list_history()] == ["hide", "mute"]
+
+
 async def test_author_is_muted_after_another_moderator_has_hidden_the_post(
     moderation, post_target, organizer, moderator
 ):
