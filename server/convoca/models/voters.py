@@ -55,7 +55,7 @@ class EligibleVoter(Base):
     )
     status: Mapped[VoterStatus] = mapped_column(default=VoterStatus.PENDING)
 
-    # Copied from a removed entry that has no account, and cleared when the poll ends.
+    # Copied from a removed entry until the poll ends. A linked entry's name is not copied.
     removed_name: Mapped[str | None]
     removed_household: Mapped[str | None]
     removed_search_text: Mapped[str | None]

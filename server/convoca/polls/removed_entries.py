@@ -28,20 +28,21 @@ async def lock_running_polls(session: AsyncSession, root_id: UUID) -> None:
 
 
 async def copy_name_to_voters(session: AsyncSession, entry: RosterEntry) -> None:
-    """A voter or holder with an account gets no copy, so deleting the account erases the name."""
+    """Copy no name if `entry` or its voter has an account, whose deletion must erase the name."""
+    name = entry.display_name if entry.user_id is None else None
     poll_ids = select_running_poll_ids(entry.community_id)
     update_voters = update(EligibleVoter).where(EligibleVoter.poll_id.in_(poll_ids))
-    search_text = normalize_search_text(entry.display_name or "", entry.household or "")
+    search_text = normalize_search_text(name or "", entry.household or "")
     await session.execute(
         update_voters.filter_by(roster_entry_id=entry.id, user_id=None).values(
-            removed_name=entry.display_name,
+            removed_name=name,
             removed_household=entry.household,
             removed_search_text=search_text,
         )
     )
     await session.execute(
         update_voters.filter_by(holder_entry_id=entry.id, caster_id=None).values(
-            removed_holder_name=entry.display_name
+            removed_holder_name=name
         )
     )
 

@@ -1,4 +1,7 @@
 import pytest
+from sqlalchemy import select
+
+from convoca.models.voters import EligibleVoter
 
 
 @pytest.fixture
@@ -33,3 +36,15 @@ async def test_teller_sees_the_name_of_a_removed_holder(
 
     [giver] = await factory.list_items(f"{poll_path}/voters", organizer, query="Ana")
     assert giver["holder"]["displayName"] == "Yusuf"
+
+
+async def test_closed_vote_keeps_no_name_of_a_removed_holder(
+    factory, organizer, entries, open_proxy_vote
+):
+    poll_path = await open_proxy_vote(giver_name="Ana", holder_name="Yusuf")
+    await factory.send_request("DELETE", f"/roster-entries/{entries['Yusuf'].id}", organizer)
+
+    await factory.send_request("POST", f"{poll_path}/close", organizer)
+
+    result = await factory.execute_statement(select(EligibleVoter.removed_holder_name))
+    assert set(result.scalars()) == {None}
