@@ -64,7 +64,12 @@ async def lock_vote(
 
 
 async def delete_vote(session: AsyncSession, *, actor: Actor, poll_id: UUID) -> None:
-    await lock_vote(session, actor, poll_id, *ACTIVE_STATUSES)
+    _, poll = await lock_vote(session, actor, poll_id, *ACTIVE_STATUSES)
+    if poll.status is not PollStatus.DRAFT:
+        is_cancelled = poll.status is PollStatus.CANCELLED
+        error_code = ErrorCode.POLL_CANCELLED if is_cancelled else ErrorCode.VOTE_IN_USE
+        raise ConflictError(error_code, f"poll_id={poll_id} has status={poll.status}")
+
     is_vote_or_amendment = (Poll.id == poll_id) | (Poll.motion_id == poll_id)
     await delete_unused_polls(session, is_vote_or_amendment, ErrorCode.VOTE_IN_USE)
 

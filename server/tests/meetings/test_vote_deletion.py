@@ -34,6 +34,20 @@ async def test_opened_vote_cannot_be_deleted(meeting, motion):
     assert get_error(await send_deletion(meeting, motion)) == (409, "vote_in_use")
 
 
+async def test_vote_cancelled_before_opening_cannot_be_deleted(meeting, motion):
+    await meeting.execute_poll_action(motion, "cancel")
+
+    assert get_error(await send_deletion(meeting, motion)) == (409, "poll_cancelled")
+
+
+async def test_motion_is_deleted_with_an_amendment_cancelled_before_opening(meeting, motion):
+    await meeting.execute_poll_action(await add_amendment(meeting, motion), "cancel")
+
+    await send_deletion(meeting, motion)
+
+    assert await list_questions(meeting) == []
+
+
 async def test_motion_with_a_held_amendment_cannot_be_deleted(meeting, motion, ana):
     await meeting.hold_vote(await add_amendment(meeting, motion), ana, "no")
 
