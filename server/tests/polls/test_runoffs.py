@@ -65,12 +65,19 @@ async def test_retry_returns_the_same_runoff(tied_poll):
     assert response.json()["id"] == runoff_id
 
 
-async def test_cancelled_runoff_can_be_replaced(factory, organizer, tied_poll):
+async def test_poll_does_not_refer_to_a_cancelled_runoff(factory, organizer, tied_poll):
     runoff = (await send_runoff(tied_poll)).json()
 
     await factory.send_request("POST", f"/polls/{runoff['id']}/cancel", organizer)
 
     assert (await tied_poll.get_json())["runoffId"] is None
+
+
+async def test_cancelled_runoff_can_be_replaced(factory, organizer, tied_poll):
+    runoff = (await send_runoff(tied_poll)).json()
+
+    await factory.send_request("POST", f"/polls/{runoff['id']}/cancel", organizer)
+
     assert (await send_runoff(tied_poll)).status_code == 201
 
 

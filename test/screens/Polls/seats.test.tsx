@@ -124,10 +124,15 @@ describe('a tie for the last seat', () => {
     expect(screen.queryByText('Who is it for?')).not.toBeOnTheScreen();
   });
 
-  it('leads to its runoff instead of offering another', async () => {
+  it('offers no second runoff', async () => {
+    await renderPoll(buildTiedPoll({ canManage: true, runoffId: 'runoff' }));
+
+    expect(screen.queryByText('Start a runoff')).not.toBeOnTheScreen();
+  });
+
+  it('leads to its runoff', async () => {
     server.onGet('/polls/runoff').reply(200, RUNOFF);
     await renderPoll(buildTiedPoll({ canManage: true, runoffId: 'runoff' }));
-    expect(screen.queryByText('Start a runoff')).not.toBeOnTheScreen();
 
     await pressControl('See the runoff');
 
