@@ -19,7 +19,7 @@ from convoca.models.base import (
 )
 from convoca.models.images import Image, InlineImages, define_inline_images
 from convoca.models.search import Searchable
-from convoca.models.translations import LanguageExpression, Translatable, Translated
+from convoca.models.translations import Translatable, Translated
 from convoca.models.users import Language, User
 
 
@@ -63,7 +63,7 @@ class Thread(Pinnable, Searchable, Translated, Base):
         return "" if self.is_title_hidden else self.translate_field("title", language)
 
     @classmethod
-    def select_visible_title(cls, language: LanguageExpression = None) -> ColumnElement[str]:
+    def select_visible_title(cls, language: Language | None = None) -> ColumnElement[str]:
         return case((cls.is_title_hidden, ""), else_=cls.translate_column(cls.title, language))
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func
+from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
@@ -16,11 +16,11 @@ TranslationsByLanguage = Annotated[
     dict[str, StoredTranslation], mapped_column(JSONB, default=dict, server_default="{}")
 ]
 StoredTextFormat = Annotated[TextFormat, mapped_column(default=TextFormat.MARKDOWN)]
-# A language of None stands for the original.
-LanguageExpression = Language | SQLColumnExpression[Language] | None
 
 
 class Translated:
+    """A `language` of None stands for the original."""
+
     # Only the translations that readers get.
     translations: Mapped[TranslationsByLanguage]
 
@@ -36,7 +36,7 @@ class Translated:
 
     @classmethod
     def translate_column(
-        cls, column: InstrumentedAttribute[str], language: LanguageExpression
+        cls, column: InstrumentedAttribute[str], language: Language | None
     ) -> ColumnElement[str]:
         text = func.jsonb_extract_path_text(cls.translations, cast(language, Text), column.key)
         return func.coalesce(func.nullif(text, ""), column)
