@@ -89,7 +89,7 @@ export const queryUtilities = baseApi.injectEndpoints<QueryDefinitions>({
 }).util;
 
 /** Wraps a recipe for `updateQueryData`, which also calls it after a denial has cleared the data. */
-export function skipWithoutData<Data>(updateData: (data: Data) => void) {
+export function skipUpdateWithoutData<Data>(updateData: (data: Data) => void) {
   return (data: Data) => {
     if (data) updateData(data);
   };

@@ -1,6 +1,6 @@
 import type { Message } from '../reducers/outbox';
 import { buildImageSelection } from '../utils/photos';
-import { baseApi, skipWithoutData, type Tag } from './baseApi';
+import { baseApi, skipUpdateWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   EarlierPage,
@@ -86,7 +86,7 @@ export const discussionsApi = baseApi.injectEndpoints({
           discussionsApi.util.updateQueryData(
             'getThread',
             threadId,
-            skipWithoutData((thread) => {
+            skipUpdateWithoutData((thread) => {
               thread.unreadPostIds = thread.unreadPostIds.filter((id) => !postIds.includes(id));
             }),
           ),

@@ -1,4 +1,4 @@
-import { baseApi, skipWithoutData, type Tag } from './baseApi';
+import { baseApi, skipUpdateWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   CheckInRequest,
@@ -79,7 +79,7 @@ export const meetingsApi = baseApi.injectEndpoints({
           meetingsApi.util.updateQueryData(
             'getMeeting',
             meetingId,
-            skipWithoutData((meeting) => Object.assign(meeting, response.data)),
+            skipUpdateWithoutData((meeting) => Object.assign(meeting, response.data)),
           ),
         );
       },

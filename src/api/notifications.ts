@@ -1,4 +1,4 @@
-import { baseApi, skipWithoutData } from './baseApi';
+import { baseApi, skipUpdateWithoutData } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   DeviceTokenUpdate,
@@ -44,7 +44,7 @@ export const notificationsApi = baseApi.injectEndpoints({
           notificationsApi.util.updateQueryData(
             'listPreferences',
             communityId,
-            skipWithoutData(({ items }) => {
+            skipUpdateWithoutData(({ items }) => {
               const preference = items.find((item) => item.category === category);
               if (preference) preference.channel = channel;
             }),

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { baseApi, skipWithoutData, type Tag } from './baseApi';
+import { baseApi, skipUpdateWithoutData, type Tag } from './baseApi';
 import { type Cursor, CURSOR_PAGING } from './paging';
 import type {
   AddendumCreate,
@@ -122,7 +122,7 @@ export const pollsApi = baseApi.injectEndpoints({
           updateQueryData(
             'getPoll',
             id,
-            skipWithoutData((poll) => {
+            skipUpdateWithoutData((poll) => {
               poll.hasVoted = true;
             }),
           ),

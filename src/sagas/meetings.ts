@@ -1,6 +1,6 @@
 import type { SagaIterator } from 'redux-saga';
 import { call } from 'redux-saga/effects';
-import { skipWithoutData } from '../api/baseApi';
+import { skipUpdateWithoutData } from '../api/baseApi';
 import { updateResponses } from '../api/cacheUpdates';
 import { meetingsApi } from '../api/meetings';
 import { meetingVotesApi } from '../api/meetingVotes';
@@ -24,7 +24,7 @@ export function* markBallotCast(pollId: string, voterId: string | null): SagaIte
   const updateVoters = meetingVotesApi.util.updateQueryData(
     'listOwnVoters',
     pollId,
-    skipWithoutData((voters) => {
+    skipUpdateWithoutData((voters) => {
       const voter = voters.find(({ id, hasProxy }) => (hasProxy ? id : null) === voterId);
       if (voter) voter.status = 'voted';
     }),
