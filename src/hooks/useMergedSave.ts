@@ -9,6 +9,7 @@ import {
   listChangedNames,
   type MergeFields,
   mergeValues,
+  omitValues,
   pickValues,
 } from '../utils/merge';
 
@@ -38,35 +39,47 @@ export function useMergedSave<Values extends FieldValues, Item extends EditableI
 ) {
   const [conflictChoice, setConflictChoice] = useState<ConflictChoice>();
 
-  async function resolveValues(edit: Edit<Values>, savedValues: Values): Promise<Values | null> {
-    const { values, conflicts } = mergeValues(resource.mergeFields, edit, savedValues);
-    if (conflicts.length === 0) return values;
+  /** Resolves with the fields that keep their saved value, or with null if the user cancels. */
+  async function askDeclinedNames(conflicts: Conflict[]): Promise<string[] | null> {
+    if (conflicts.length === 0) return [];
 
     const declinedConflicts = await new Promise<Conflict[] | null>((resolve) =>
       setConflictChoice({ conflicts, resolve }),
     );
     setConflictChoice(undefined);
-    if (!declinedConflicts) return null;
-    const declinedNames = declinedConflicts.flatMap(({ names }) => names);
-    return { ...values, ...pickValues(savedValues, declinedNames) };
+    return declinedConflicts && declinedConflicts.flatMap(({ names }) => names);
+  }
+
+  function pickReplacedValues({ values, baseValues }: Edit<Values>): FieldValues {
+    const changedNames = listChangedNames(values, baseValues);
+    return pickValues(baseValues, addRelatedNames(resource.mergeFields, changedNames));
   }
 
   /** Resolves with false if the user cancels. */
-  async function saveEdit(item: Item, edit: Edit<Values>, requestId: string): Promise<boolean> {
+  async function saveEdit(
+    item: Item,
+    edit: Edit<Values>,
+    requestId: string,
+    earlierReplacedValues?: FieldValues,
+  ): Promise<boolean> {
     const savedValues = resource.buildValues(item);
-    const values = await resolveValues(edit, savedValues);
-    if (!values) return false;
-    const changedNames = listChangedNames(edit.values, edit.baseValues);
-    const editedNames = addRelatedNames(resource.mergeFields, changedNames);
-    const baseValues = { ...values, ...pickValues(edit.baseValues, editedNames) };
+    const merge = mergeValues(resource.mergeFields, edit, savedValues);
+    const declinedNames = await askDeclinedNames(merge.conflicts);
+    if (!declinedNames) return false;
+    const values = { ...merge.values, ...pickValues(savedValues, declinedNames) };
+    const replacedValues = omitValues(
+      earlierReplacedValues ?? pickReplacedValues(edit),
+      declinedNames,
+    );
     try {
-      await resource.updateItem(item, values, requestId, baseValues);
+      await resource.updateItem(item, values, requestId, { ...values, ...replacedValues });
       return true;
     } catch (error) {
       if (getFailureCode(error) !== 'version_conflict') throw error;
       const latestItem = await resource.fetchItem(item.id);
       if (latestItem.version === item.version) throw error;
-      return saveEdit(latestItem, { ...edit, values, baseValues: savedValues }, requestId);
+      const rebasedEdit = { ...edit, values, baseValues: savedValues };
+      return saveEdit(latestItem, rebasedEdit, requestId, replacedValues);
     }
   }
 

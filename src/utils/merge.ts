@@ -34,6 +34,10 @@ export function pickValues(values: FieldValues, names: string[]): FieldValues {
   return Object.fromEntries(Object.entries(values).filter(([name]) => names.includes(name)));
 }
 
+export function omitValues(values: FieldValues, names: string[]): FieldValues {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => !names.includes(name)));
+}
+
 export function listChangedNames(values: FieldValues, baseValues: FieldValues): string[] {
   return Object.keys(values).filter((name) => !isEqualJson(values[name], baseValues[name]));
 }

@@ -83,6 +83,7 @@ class ErrorCode(StrEnum):
     TOO_MANY_OCCURRENCES = auto()
     NO_OCCURRENCES = auto()
     RECURRENCE_CONFLICT = auto()
+    SERIES_LIMIT_EXCEEDED = auto()
     TASK_FULL = auto()
     CALENDAR_FEED_DISABLED = auto()
 

@@ -85,5 +85,7 @@ async def lock_managed_events(
     if event not in occurrences:
         raise NotFoundError
     require_not_started(event)
+    if scope is SeriesScope.BATCH:
+        occurrences = [other for other in occurrences if other.extension_id == event.extension_id]
     following_events = [other for other in occurrences if other.starts_at > event.starts_at]
     return [event, *sorted(following_events, key=lambda other: other.starts_at)]

@@ -8,7 +8,7 @@ from convoca.authorization.permissions import require_membership
 from convoca.core.errors import NotFoundError
 from convoca.events.deletion import IS_EVENT_IN_USE
 from convoca.events.queries import has_ended, select_events_with_rsvp
-from convoca.events.recurrence import find_extension_date, get_time_zone, list_last_week_dates
+from convoca.events.recurrence import find_extension_date, get_time_zone, list_preceding_dates
 from convoca.events.reminders import can_request_rsvps
 from convoca.events.schemas import EventDetail, EventMeeting, EventTextResponse, EventTranslation
 from convoca.events.series_schemas import SeriesSummary
@@ -40,9 +40,9 @@ async def list_first_attendees(session: AsyncSession, event_id: UUID) -> list[Us
 
 async def get_series_summary(session: AsyncSession, series_id: UUID) -> SeriesSummary:
     is_scheduled = (Event.status == EventStatus.SCHEDULED).label("is_scheduled")
-    all_planned_dates = func.array_agg(Event.planned_date).over()
+    max_planned_date = func.max(Event.planned_date).over()
     result = await session.execute(
-        select(EventSeries, all_planned_dates, Event.starts_at, Event.all_day, is_scheduled)
+        select(EventSeries, max_planned_date, Event.starts_at, Event.all_day, is_scheduled)
         .join_from(EventSeries, Event)
         .where(EventSeries.id == series_id)
         .order_by(is_scheduled.desc(), Event.starts_at.desc())
@@ -51,17 +51,19 @@ async def get_series_summary(session: AsyncSession, series_id: UUID) -> SeriesSu
     row = result.one_or_none()
     if row is None:
         raise NotFoundError
-    series, planned_dates, starts_at, all_day, has_scheduled_occurrence = row
-    last_week_dates = list_last_week_dates([day for day in planned_dates if day])
+    series, last_planned_date, starts_at, all_day, has_scheduled_occurrence = row
+    assert last_planned_date is not None
+    extension_date = find_extension_date(series, last_planned_date)
     last_start = starts_at.astimezone(get_time_zone(series.time_zone, all_day=all_day))
     return SeriesSummary(
         id=series.id,
         frequency=series.frequency,
         interval=series.interval,
-        weekdays=sorted({day.isoweekday() for day in last_week_dates}),
+        weekdays=sorted({day.isoweekday() for day in series.reference_dates}),
         monthly_pattern=series.monthly_pattern,
         last_date=last_start.date() if has_scheduled_occurrence else None,
-        extension_date=find_extension_date(series, last_week_dates),
+        extension_date=extension_date,
+        preceding_dates=list_preceding_dates(series, extension_date),
     )
 
 

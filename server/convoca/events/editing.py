@@ -16,7 +16,7 @@ from convoca.events.queries import has_ended, require_scheduled
 from convoca.events.releases import release_former_member_rsvps
 from convoca.events.rsvps import promote_waitlisted_members
 from convoca.events.schemas import EventContent, EventUpdate
-from convoca.events.series import SeriesEdit, find_moved_date, merge_content
+from convoca.events.series import SeriesEdit, find_moved_date, merge_content, move_reference_dates
 from convoca.events.series_schemas import SeriesScope
 from convoca.events.tasks import delete_signups_of_removed_tasks
 from convoca.files.event_attachments import add_event_attachments, remove_event_attachments
@@ -62,11 +62,14 @@ async def update_following_events(
     assert event.planned_date is not None
     series = await session.get_one(EventSeries, event.series_id)
     edit = SeriesEdit(series, event.planned_date, old_content, read_content(event), request)
+    series.reference_dates = move_reference_dates(edit)
     event.planned_date = find_moved_date(edit, event.planned_date) or event.planned_date
     for occurrence in following_events:
         assert occurrence.planned_date is not None
         moved_date = find_moved_date(edit, occurrence.planned_date)
         occurrence.planned_date = moved_date or occurrence.planned_date
+        if occurrence.status is EventStatus.CANCELLED:
+            continue
         increment_version(occurrence, None)
         content = merge_content(edit, read_content(occurrence), moved_date)
         await save_content(session, occurrence, content)
@@ -78,7 +81,7 @@ async def update_event(
     locked_events = await lock_managed_events(session, actor, event_id, scope)
     require_scheduled(locked_events[0])
     events = list_scheduled_events(locked_events)
-    event, *following_events = events
+    event, *following_events = locked_events
     await require_not_muted(session, actor, event.community_id)
 
     increment_version(event, request.expected_version)
@@ -87,7 +90,7 @@ async def update_event(
     old_values = {other.id: get_alerting_values(other) for other in events}
     old_content = read_content(event)
     await save_content(session, event, request)
-    if following_events:
+    if event.series_id and scope is not SeriesScope.THIS:
         await update_following_events(
             session, event, following_events, old_content=old_content, request=request
         )

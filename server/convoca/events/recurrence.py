@@ -1,8 +1,10 @@
 """Date arithmetic of a series. It uses local times, so 19:00 stays 19:00 across a clock change."""
 
+import heapq
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import count, islice
+from itertools import count, islice, takewhile
 from zoneinfo import ZoneInfo
 
 from dateutil import rrule
@@ -101,9 +103,21 @@ def list_occurrence_dates(recurrence: Recurrence, start_date: date) -> list[date
     return dates
 
 
-def list_last_week_dates(dates: list[date]) -> list[date]:
-    previous_week_end = max(dates) - timedelta(weeks=1)
-    return sorted(day for day in dates if day > previous_week_end)
+def convert_recurrence(recurrence: Recurrence, time_zone: str, offset: timedelta) -> Recurrence:
+    """Express `recurrence` in `time_zone`, where its start date is later by `offset`."""
+    return recurrence.model_copy(
+        update={
+            "time_zone": time_zone,
+            "weekdays": {(weekday - 1 + offset.days) % 7 + 1 for weekday in recurrence.weekdays},
+            "until": recurrence.until + offset,
+            "excluded_dates": {day + offset for day in recurrence.excluded_dates},
+        }
+    )
+
+
+def list_reference_dates(recurrence: Recurrence, start_date: date) -> list[date]:
+    first_week = recurrence.model_copy(update={"until": start_date + timedelta(days=6)})
+    return list_rule_dates(first_week, start_date)
 
 
 def add_intervals(series: EventSeries, day: date, interval_count: int) -> date:
@@ -113,9 +127,30 @@ def add_intervals(series: EventSeries, day: date, interval_count: int) -> date:
     return day + month_offset + build_monthly_offset(series.monthly_pattern, day)
 
 
-def find_extension_date(series: EventSeries, last_week_dates: list[date]) -> date:
+def iterate_series_dates(series: EventSeries) -> Iterator[date]:
+    def repeat_date(reference_date: date) -> Iterator[date]:
+        return (add_intervals(series, reference_date, index) for index in count())
+
+    yield from heapq.merge(*map(repeat_date, series.reference_dates))
+
+
+def find_extension_date(series: EventSeries, last_date: date) -> date:
     today = get_current_time().astimezone(ZoneInfo(series.time_zone)).date()
-    candidates = (
-        add_intervals(series, day, index) for index in count(1) for day in last_week_dates
-    )
-    return next(candidate for candidate in candidates if candidate > today)
+    return next(day for day in iterate_series_dates(series) if day > max(last_date, today))
+
+
+def preserves_rule(series: EventSeries, start_date: date) -> bool:
+    """Whether a recurrence that starts on `start_date` continues on the dates of `series`."""
+    if series.frequency is Frequency.WEEKLY:
+        day_count = 7 * series.interval
+        return all((day - start_date).days % day_count < 7 for day in series.reference_dates)
+    offset = build_monthly_offset(series.monthly_pattern, series.reference_dates[0])
+    return build_monthly_offset(series.monthly_pattern, start_date) == offset
+
+
+def list_preceding_dates(series: EventSeries, extension_date: date) -> list[date]:
+    """List the dates before `extension_date`, from the latest start that preserves the rule."""
+    dates = list(takewhile(lambda day: day <= extension_date, iterate_series_dates(series)))
+    start_dates = (day for day in reversed(dates) if preserves_rule(series, day))
+    start_date = next(start_dates, extension_date)
+    return [day for day in dates if start_date <= day < extension_date]

@@ -15,7 +15,7 @@ from convoca.core.schemas import (
     SingleLine,
     TimeZoneName,
 )
-from convoca.events.series_schemas import Recurrence, SeriesSummary
+from convoca.events.series_schemas import MAX_OCCURRENCE_COUNT, Recurrence, SeriesSummary
 from convoca.files.attachments import MAX_ATTACHMENT_COUNT
 from convoca.files.schemas import FileMetadata
 from convoca.images.covers import Cover, CoverRequest
@@ -111,7 +111,9 @@ class EventCreate(EventContent, IdempotentRequest):
     )
     series_id: UUID | None = Field(
         default=None,
-        description="The series to extend, if it has the same rule and room for the dates.",
+        description=f"The series to extend, to at most {MAX_OCCURRENCE_COUNT} occurrences. Its "
+        "scheduled dates are omitted. Another frequency, interval or monthlyPattern forms a new "
+        "series.",
     )
     poll_id: UUID | None = Field(
         default=None, description="A closed poll of the same community that has no scheduled event."

@@ -70,6 +70,15 @@ def find_moved_date(edit: SeriesEdit, planned_date: date) -> date | None:
     return planned_date + (new_date - edit.planned_date)
 
 
+def move_reference_dates(edit: SeriesEdit) -> list[date]:
+    reference_dates = edit.series.reference_dates
+    if edit.series.frequency is Frequency.WEEKLY:
+        return [find_moved_date(edit, day) or day for day in reference_dates]
+    # The month of the old reference date can lack the new day.
+    moved_date = find_moved_date(edit, edit.planned_date)
+    return [moved_date] if moved_date else reference_dates
+
+
 def merge_schedule(
     edit: SeriesEdit, content: EventContent, moved_date: date | None
 ) -> LocalSchedule:
@@ -95,29 +104,36 @@ def index_tasks(content: EventContent) -> dict[UUID, TaskRequest]:
 
 
 def merge_tasks(edit: SeriesEdit, content: EventContent) -> list[TaskRequest]:
-    old_tasks, new_tasks, tasks = map(index_tasks, [edit.old_content, edit.new_content, content])
-    for task_id, task in new_tasks.items():
-        if task_id not in old_tasks:
-            tasks[task_id] = task
-        elif task_id in tasks:
-            changes = dict(set(task) - set(old_tasks[task_id]))
-            tasks[task_id] = tasks[task_id].model_copy(update=changes)
-    removed_ids = old_tasks.keys() - new_tasks.keys()
-    return [task for task in tasks.values() if task.id not in removed_ids]
+    new_tasks, tasks = map(index_tasks, [edit.new_content, content])
+    for source in (edit.old_content, edit.base_content):
+        if source.tasks is None:
+            continue
+        old_tasks = index_tasks(source)
+        for task_id, task in new_tasks.items():
+            if task_id not in old_tasks:
+                tasks[task_id] = task
+            elif task_id in tasks:
+                changes = dict(set(task) - set(old_tasks[task_id]))
+                tasks[task_id] = tasks[task_id].model_copy(update=changes)
+        for task_id in old_tasks.keys() - new_tasks.keys():
+            tasks.pop(task_id, None)
+    return list(tasks.values())
 
 
 def merge_translation(
     edit: SeriesEdit, content: EventContent, language: Language
 ) -> EventTranslationRequest | None:
-    old, new, own = (
+    old, new, base, requested, own = (
         (source.translations or {}).get(language)
-        for source in [edit.old_content, edit.new_content, content]
+        for source in [edit.old_content, edit.new_content, edit.base_content, edit.request, content]
     )
     changed_names = TEXT_FIELD_NAMES & edit.list_changed_fields().keys()
-    if new == old and not changed_names:
+    if new == old and requested == base and not changed_names:
         return own
     if new is None:
-        return None if old or not own else own.model_copy(update={"matches_original": False})
+        if old or base or not own:
+            return None
+        return own.model_copy(update={"matches_original": False})
 
     # Where the occurrence keeps an original of its own, only its own translation applies.
     own_names = {

@@ -12,10 +12,14 @@ MAX_OCCURRENCE_COUNT = 120
 
 
 class SeriesScope(StrEnum):
-    """Whether a request applies to one event, or also to the later occurrences of its series."""
+    """Whether a request applies to one event, or also to the later occurrences of its series.
+
+    `batch` limits the later occurrences to those that were created together with the event.
+    """
 
     THIS = auto()
     FOLLOWING = auto()
+    BATCH = auto()
 
 
 class Recurrence(RequestModel):
@@ -47,7 +51,11 @@ class SeriesSummary(ResponseModel):
     id: UUID
     frequency: Frequency
     interval: int
-    weekdays: list[int] = Field(description="Those of its last week. Monday is 1.")
+    weekdays: list[int] = Field(description="Monday is 1.")
     monthly_pattern: MonthlyPattern
     last_date: date | None = Field(description="Of the last occurrence that is not cancelled.")
     extension_date: date = Field(description="The first future date that would continue it.")
+    preceding_dates: list[date] = Field(
+        description="Set if a start on extensionDate would change the rule, as 30 April changes "
+        "day 31. An extension then starts on the first of these dates, and excludes them."
+    )

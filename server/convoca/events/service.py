@@ -3,7 +3,6 @@
 from dataclasses import replace
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from convoca.authorization.actor import Actor
@@ -16,13 +15,21 @@ from convoca.core.locks import prevent_deletion
 from convoca.discussions.subject_threads import copy_titles_to_thread, create_subject_thread
 from convoca.events.alerts import publish_event_change
 from convoca.events.content import apply_content
-from convoca.events.extension import find_or_create_series, omit_scheduled_dates
+from convoca.events.extension import (
+    list_occurrences,
+    list_used_dates,
+    lock_series,
+    omit_scheduled_dates,
+    reuse_or_build_series,
+)
 from convoca.events.poll_links import lock_poll_without_event, publish_link_change
 from convoca.events.recurrence import (
     LocalSchedule,
     build_schedule_fields,
+    convert_recurrence,
     convert_to_local_schedule,
     list_occurrence_dates,
+    list_reference_dates,
 )
 from convoca.events.schemas import EventContent, EventCreate
 from convoca.events.series_schemas import Recurrence
@@ -30,19 +37,25 @@ from convoca.files.event_attachments import add_event_attachments
 from convoca.images.covers import claim_event_cover
 from convoca.models.communities import Community, Role
 from convoca.models.discussions import SubjectType
-from convoca.models.events import Event, EventSeries
+from convoca.models.events import Event
 from convoca.models.notifications import NotificationKind
 from convoca.notifications.service import create_notifications
 
 
-def list_schedules(request: EventCreate) -> list[LocalSchedule]:
-    """List the occurrences of the requested series. A single event has none."""
-    if request.recurrence is None:
-        return []
-    schedule = convert_to_local_schedule(
-        request.get_interval(), request.recurrence.time_zone, all_day=request.all_day
-    )
-    dates = list_occurrence_dates(request.recurrence, schedule.start_date)
+def get_first_schedule(request: EventCreate, time_zone: str) -> LocalSchedule:
+    return convert_to_local_schedule(request.get_interval(), time_zone, all_day=request.all_day)
+
+
+def localize_recurrence(request: EventCreate, recurrence: Recurrence, time_zone: str) -> Recurrence:
+    """A series keeps its `time_zone` when a client in another one extends it."""
+    client_date = get_first_schedule(request, recurrence.time_zone).start_date
+    series_date = get_first_schedule(request, time_zone).start_date
+    return convert_recurrence(recurrence, time_zone, series_date - client_date)
+
+
+def list_schedules(request: EventCreate, recurrence: Recurrence) -> list[LocalSchedule]:
+    schedule = get_first_schedule(request, recurrence.time_zone)
+    dates = list_occurrence_dates(recurrence, schedule.start_date)
     return [replace(schedule, start_date=start_date) for start_date in dates]
 
 
@@ -50,12 +63,16 @@ async def require_same_occurrences(
     session: AsyncSession, event: Event, request: EventCreate
 ) -> None:
     """A client saves the other changes of a retry as an edit, but no edit adds or drops dates."""
-    dates = select(Event.planned_date).join(EventSeries).where(EventSeries.id == event.series_id)
-    series_dates = set(await session.scalars(dates))
-    # An extended series also has the dates of earlier requests.
-    created_dates = set(await session.scalars(dates.where(Event.created_at >= event.created_at)))
-    requested_dates = {schedule.start_date for schedule in list_schedules(request)}
-    if not created_dates <= requested_dates <= series_dates:
+    series_ids = [event.series_id, request.series_id]
+    occurrences = await list_occurrences(session, event.community_id, series_ids)
+    created_dates = {
+        other.planned_date for other in occurrences if other.extension_id == event.extension_id
+    }
+    requested_dates = set()
+    if request.recurrence:
+        recurrence = localize_recurrence(request, request.recurrence, event.time_zone)
+        requested_dates = {schedule.start_date for schedule in list_schedules(request, recurrence)}
+    if not created_dates <= requested_dates <= list_used_dates(occurrences):
         raise ConflictError(
             ErrorCode.RECURRENCE_CONFLICT, f"event_id={event.id} exists with other occurrences"
         )
@@ -81,20 +98,29 @@ async def insert_series(
     recurrence: Recurrence,
 ) -> list[Event]:
     """Return the occurrences in order. The first has `request.id`."""
-    time_zone = recurrence.time_zone
     await prevent_deletion(session, Community, community_id)
-    schedules = list_schedules(request)
-    series = await find_or_create_series(
-        session, community_id, recurrence, series_id=request.series_id, added_count=len(schedules)
+    extended_series = await lock_series(session, community_id, request.series_id)
+    time_zone = extended_series.time_zone if extended_series else recurrence.time_zone
+    recurrence = localize_recurrence(request, recurrence, time_zone)
+    # The locking query misses the occurrences that were added while it waited.
+    occurrences = await list_occurrences(session, community_id, [request.series_id])
+    schedules = omit_scheduled_dates(list_schedules(request, recurrence), occurrences)
+    series = reuse_or_build_series(
+        extended_series, community_id, recurrence, total_count=len(occurrences) + len(schedules)
     )
 
+    start_date = get_first_schedule(request, time_zone).start_date
+    series.reference_dates = list_reference_dates(recurrence, start_date)
+    session.add(series)
+    await session.flush()
     events = []
-    for index, schedule in enumerate(await omit_scheduled_dates(session, series, schedules)):
+    for index, schedule in enumerate(schedules):
         event = Event(
             id=request.id if index == 0 else uuid4(),
             community_id=community_id,
             series_id=series.id,
             planned_date=schedule.start_date,
+            extension_id=request.id if request.series_id else None,
             time_zone=time_zone,
         )
         schedule_fields = build_schedule_fields(schedule, time_zone)

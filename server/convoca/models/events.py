@@ -3,7 +3,19 @@ from enum import StrEnum, auto
 from typing import NamedTuple, TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Select, Text, Uuid, column, func, select
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    Date,
+    ForeignKey,
+    Index,
+    Select,
+    Text,
+    Uuid,
+    column,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -60,7 +72,7 @@ class EventText(NamedTuple):
 
 
 class EventSeries(Base):
-    """Groups ordinary events. Their dates are expanded once, when the series is created."""
+    """Groups ordinary events. Their dates are expanded when the series is created or extended."""
 
     __tablename__ = "event_series"
 
@@ -70,6 +82,8 @@ class EventSeries(Base):
     interval: Mapped[int]
     monthly_pattern: Mapped[MonthlyPattern]
     time_zone: Mapped[str]
+    # The rule repeats each of these. A weekly series has one per weekday, a monthly series one.
+    reference_dates: Mapped[list[date]] = mapped_column(ARRAY(Date))
 
 
 class Event(Covered, ThreadSubject, Base):
@@ -98,6 +112,8 @@ class Event(Covered, ThreadSubject, Base):
     )
     # An occurrence's date in its series, which moving this event alone does not change.
     planned_date: Mapped[date | None]
+    # The id of the request that added this occurrence, if that request extended a series.
+    extension_id: Mapped[UUID | None]
     # The poll that this event was created from.
     poll_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("polls.id", ondelete="SET NULL"), index=True

@@ -108,6 +108,25 @@ async def test_change_reaches_the_following_occurrences_after_an_equal_edit_of_o
     assert (event["location"], event["startsAt"]) == ("Gym", "2031-04-02T16:00:00Z")
 
 
+@pytest.mark.parametrize(
+    ("name", "base_value", "new_value"),
+    [
+        ("tasks", [{"id": "00000000-0000-4000-8000-000000000001", "title": "Snacks"}], []),
+        ("translations", {"es": {"title": "Entrenamiento"}}, {"es": None}),
+    ],
+)
+async def test_removal_reaches_the_following_occurrences_after_an_equal_edit_of_one(
+    create_series, update_event, get_event, name, base_value, new_value
+):
+    _, second, third = await create_series(**{name: base_value})
+    base = {key: second[key] for key in ("title", "startsAt", "endsAt")} | {name: base_value}
+    await update_event(second, **{name: new_value})
+
+    await update_event(second, "following", baseContent=base, **{name: new_value})
+
+    assert not (await get_event(third))[name]
+
+
 async def test_following_occurrences_of_a_cancelled_one_can_be_cancelled(
     cancel_event, list_events, occurrences
 ):

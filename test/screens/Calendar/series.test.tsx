@@ -22,6 +22,7 @@ const OCCURRENCE = buildEvent({
     monthlyPattern: 'date',
     lastDate: '2027-06-22',
     extensionDate: '2027-07-06',
+    precedingDates: [],
   },
 });
 
@@ -66,6 +67,18 @@ describe('a new series', () => {
     await pressControl('Publish');
 
     expect(listRequestBodies('put', '/events/meeting')).toMatchObject([schedule]);
+  });
+
+  it('limits a corrected retry to the dates that it created', async () => {
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    server.onPost(CREATE_URL).reply(500);
+    await pressControl('Publish');
+    server.onPost(CREATE_URL).reply(201, OCCURRENCE);
+
+    await typeText('Title', 'Practice');
+    await pressControl('Publish');
+
+    expect(server.history.put).toMatchObject([{ params: { scope: 'batch' } }]);
   });
 
   it('previews the dates when the connection returns', async () => {
@@ -143,6 +156,58 @@ describe('an occurrence', () => {
       location: 'Gym',
       baseContent: { title: 'Match', location: 'Laundry room' },
     });
+  });
+
+  it('sends a declined change as unchanged for the following ones', async () => {
+    server.onPut('/events/meeting').replyOnce(409, { code: 'version_conflict' });
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    await renderScreen('EventEditor', { eventId: 'meeting' });
+    await pressControl('This and following', 'radio');
+    await typeText('Place (optional)', 'Gym');
+    server.onGet('/events/meeting').reply(200, { ...OCCURRENCE, version: 2, location: 'Park' });
+    await pressControl('Save');
+
+    await pressControl(/Current version/, 'radio');
+    await pressControl('Save');
+
+    expect(listRequestBodies('put', '/events/meeting')[1]).toMatchObject({
+      location: 'Park',
+      baseContent: { location: 'Park' },
+    });
+  });
+
+  it('sends the cover from before an edit of the following ones', async () => {
+    server.onGet('/events/meeting').reply(200, { ...OCCURRENCE, cover: { scene: 'garden' } });
+    server.onPut('/events/meeting').reply(200, OCCURRENCE);
+    const draft = {
+      values: { editScope: 'following', cover: { scene: 'harbor' } },
+      baseValues: { cover: { scene: 'garden' } },
+    };
+    await renderScreen(
+      'EventEditor',
+      { eventId: 'meeting' },
+      { drafts: { 'event:meeting': draft } },
+    );
+
+    await pressControl('Save');
+
+    expect(listRequestBodies('put', '/events/meeting')).toMatchObject([
+      { cover: { scene: 'harbor' }, baseContent: { cover: { scene: 'garden' } } },
+    ]);
+  });
+
+  it('starts an extension at the preceding dates, and excludes them', async () => {
+    const series = { ...OCCURRENCE.series, weekdays: [1, 2], precedingDates: ['2027-07-05'] };
+    server.onGet('/events/meeting').reply(200, { ...OCCURRENCE, series });
+    server.onGet('/communities').reply(200, buildPage([buildManagedCommunity()]));
+    server.onPost(CREATE_URL).reply(201, OCCURRENCE);
+    await renderScreen('EventEditor', { sourceEventId: 'meeting', extendsSeries: true });
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('post', CREATE_URL)).toMatchObject([
+      { startsAt: '2027-07-05T23:00:00.000Z', recurrence: { excludedDates: ['2027-07-05'] } },
+    ]);
   });
 
   it('asks before removing a task from the following ones', async () => {

@@ -4,9 +4,9 @@ import { getDefaultUntil } from './recurrenceValues';
 
 /** More dates for `series`, with the content and the local time of its occurrence `event`. */
 export function buildExtensionValues(event: EventDetail, series: SeriesSummary): EventValues {
-  const { frequency, interval, weekdays, monthlyPattern, extensionDate } = series;
+  const { frequency, interval, weekdays, monthlyPattern, extensionDate, precedingDates } = series;
   return {
-    ...moveEventValues(convertToEventValues(event), extensionDate),
+    ...moveEventValues(convertToEventValues(event), precedingDates[0] ?? extensionDate),
     recurrence: {
       frequency,
       interval: String(interval),
@@ -14,7 +14,7 @@ export function buildExtensionValues(event: EventDetail, series: SeriesSummary):
       weekdays: weekdays.length > 1 ? weekdays : [],
       monthlyPattern,
       until: getDefaultUntil(extensionDate),
-      excludedDates: [],
+      excludedDates: precedingDates,
     },
   };
 }

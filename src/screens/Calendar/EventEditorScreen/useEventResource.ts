@@ -55,6 +55,7 @@ export function useEventResource(links?: EventLinks): CreatableResource<EventVal
     fieldsByFailure: {
       too_many_occurrences: 'recurrence.until',
       no_occurrences: 'recurrence.until',
+      series_limit_exceeded: 'recurrence.until',
     },
     detachValues: (values, { attachments }) => ({
       addedAttachments: listUnsavedAttachments(values, attachments),
@@ -69,15 +70,15 @@ export function useEventResource(links?: EventLinks): CreatableResource<EventVal
         cover: await uploadCover(values.cover, values.communityId),
       }).unwrap(),
     async updateItem(event, values, _requestId, baseValues) {
-      // Publishing a series again after a lost response corrects all its occurrences. They keep
-      // their dates, of which the first need not be the form's start.
+      // Publishing a series again after a lost response corrects the occurrences that it created.
+      // They keep their dates, of which the first need not be the form's start.
       const isSeriesRetry = values.recurrence.frequency !== 'none';
-      const scope = isSeriesRetry ? 'following' : values.editScope;
+      const scope = isSeriesRetry ? 'batch' : values.editScope;
       const savedDate = formatCalendarDate(getLocalStart(event));
-      const cover = await uploadCover(values.cover, values.communityId);
+      await uploadCover(values.cover, values.communityId);
       const buildUpdate = (source: EventValues) => ({
         ...buildContent(isSeriesRetry ? moveEventValues(source, savedDate) : source),
-        cover,
+        cover: { scene: source.cover?.scene, imageId: source.cover?.imageId },
       });
       return updateEvent({
         id: event.id,
@@ -85,7 +86,7 @@ export function useEventResource(links?: EventLinks): CreatableResource<EventVal
         scope,
         removedAttachmentIds: listRemovedAttachmentIds(values, event.attachments),
         ...buildUpdate(values),
-        baseContent: scope === 'following' ? buildUpdate(baseValues) : undefined,
+        baseContent: scope === 'this' ? undefined : buildUpdate(baseValues),
       }).unwrap();
     },
   };
