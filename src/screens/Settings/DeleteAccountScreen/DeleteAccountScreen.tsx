@@ -56,7 +56,7 @@ export function DeleteAccountScreen() {
   }
 
   async function deleteAccount() {
-    // A default is sent too, so that the server appoints nobody whom the user has not seen.
+    // A default is sent too, so that the server cannot replace the successor who is shown.
     const successorIds: Record<string, string> = {};
     for (const succession of successions) {
       const successor = getSuccessor(succession);
