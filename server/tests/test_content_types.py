@@ -2,7 +2,7 @@
 
 from convoca.models.base import Base
 from convoca.moderation.targets import TARGET_QUERIES
-from convoca.notifications.visibility import TITLE_QUERIES
+from convoca.notifications.visibility import build_target_title
 from tests.support.database import record_statements
 
 CONTENT_TABLES = [table for table in Base.metadata.sorted_tables if "search_text" in table.columns]
@@ -33,7 +33,7 @@ async def test_every_feature_covers_every_content_type(app, factory, community, 
         await factory.get_json(f"/communities/{community.id}/search", organizer, query="roof")
     sql_by_feature = {
         "search": " ".join(search_statements),
-        "alerts": " ".join(map(str, TITLE_QUERIES.values())),
+        "alerts": str(build_target_title(language=None)),
         "moderation": " ".join(map(str, TARGET_QUERIES.values())),
         "erasure": "".join(list_erased_columns()),
     }
