@@ -22,6 +22,7 @@ export function defineServer(port: number, flags = '') {
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '75%',
   timeout: 240_000,
   // The app refetches up to 10 s after a realtime event.
   expect: { timeout: 40_000 },
