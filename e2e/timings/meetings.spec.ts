@@ -51,7 +51,7 @@ test('meeting editors', async ({ page }) => {
   await getItem(page, 'Go to the meeting').click();
   await pressButton(page, 'Menu');
 
-  await timeClick('Meeting rules', getButton(page, 'Meeting rules'), 'Your bylaws may say');
+  await timeClick('Meeting rules', getButton(page, 'Meeting rules'), 'once a vote has been held');
   await pressButton(page, 'Close');
   await timeClick('Agenda item editor', getButton(page, 'Add an item'), 'Save');
   await pressButton(page, 'Close');
