@@ -21,6 +21,7 @@ COLUMNS_WITHOUT_USER_IDS = {
     "announcements.last_edit_id",
     "attendance_records.holder_id",
     "attendance_records.vote_key",
+    "events.extension_id",
     "meeting_participants.household_id",
     "notifications.post_id",
     "notifications.ref_id",
