@@ -31,6 +31,10 @@ captureScreens('event series', async (driver) => {
   await captureScreen('series-remove-task');
   await pressControl(t('common.notNow'));
   await driver.closeOverlay();
+  await selectMenuAction(t('series.extend'));
+  await page.getByText(t('series.previewHint')).waitFor();
+  await captureScreen('series-extend');
+  await driver.closeOverlay();
   await driver.goBack();
 
   await pressControl(t('events.new'));

@@ -239,6 +239,12 @@ describe('an occurrence', () => {
     ]);
   });
 
+  it('titles the editor of an extension "Add more dates"', async () => {
+    await renderScreen('EventEditor', { sourceEventId: 'meeting', extendsSeries: true });
+
+    expect(await screen.findByText('Add more dates')).toBeOnTheScreen();
+  });
+
   it('is deleted with the chosen scope', async () => {
     server.onDelete('/events/meeting').reply(204, '');
     await renderScreen('Event', { eventId: 'meeting' });

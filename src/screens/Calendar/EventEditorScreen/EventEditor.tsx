@@ -20,6 +20,7 @@ import { ScheduleFields } from './ScheduleFields';
 import { TaskFields } from './TaskFields';
 
 type EventEditorProps = {
+  title: string;
   form: DraftForm<EventValues>;
   event?: EventDetail;
   hasScopeField?: boolean;
@@ -34,7 +35,7 @@ function hasAdvancedValues({ recurrence, maxGuestsPerMember, tasks, cover }: Eve
   );
 }
 
-export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
+export function EventEditor({ title, form, event, hasScopeField }: EventEditorProps) {
   const { t } = useTranslation();
   const { control } = form;
   const publishLabel = usePublishLabel(control);
@@ -51,7 +52,7 @@ export function EventEditor({ form, event, hasScopeField }: EventEditorProps) {
 
   return (
     <EditorScreen
-      title={event ? t('events.edit') : t('events.new')}
+      title={title}
       submitLabel={event ? t('common.save') : publishLabel}
       isSubmitDisabled={uploader.uploads.length > 0}
       form={form}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useGetEventQuery } from '../../../api/events';
 import { useGetPollQuery } from '../../../api/polls';
 import type { EventDetail } from '../../../api/schema';
@@ -17,6 +18,7 @@ type CreateFormProps = EventLinks & { draftKey: string; defaultValues: EventValu
 type DuplicateFormProps = { sourceEventId: string; extendsSeries?: boolean };
 
 function CreateForm({ draftKey, defaultValues, pollId, seriesId }: CreateFormProps) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useCreateForm({
     draftKey,
@@ -24,7 +26,8 @@ function CreateForm({ draftKey, defaultValues, pollId, seriesId }: CreateFormPro
     defaultValues,
     onCreated: ({ id }) => replaceScreen(navigation, 'Event', { eventId: id }),
   });
-  return <EventEditor form={form} hasScopeField={!pollId && !seriesId} />;
+  const title = seriesId ? t('series.extend') : t('events.new');
+  return <EventEditor title={title} form={form} hasScopeField={!pollId && !seriesId} />;
 }
 
 /** Creates an event at one slot of a date poll. Each slot has a draft of its own. */
@@ -64,6 +67,7 @@ function DuplicateFormLoader({ sourceEventId, extendsSeries }: DuplicateFormProp
 }
 
 function EditForm({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useEditForm({
     draftKey: `event:${event.id}`,
@@ -71,7 +75,7 @@ function EditForm({ event }: { event: EventDetail }) {
     item: event,
     onSaved: () => closeScreen(navigation),
   });
-  return <EventEditor form={form} event={event} />;
+  return <EventEditor title={t('events.edit')} form={form} event={event} />;
 }
 
 function EditFormLoader({ eventId }: { eventId: string }) {
